@@ -1,0 +1,24 @@
+import type { DeviceCore } from "@/lib/device/device.types";
+
+/** Raised only together with a migration of what is stored under it. */
+const STORAGE_FORMAT = "v1";
+
+/** Where one account's records and files live, so that a shared tablet never mixes users. */
+export interface AccountScope extends Pick<DeviceCore, "store" | "files"> {
+  key(name: string): string;
+  path(name: string): string;
+}
+
+/** The key of a record that belongs to the device and to no account. */
+export function deviceKey(name: string): string {
+  return `fieldlark/${STORAGE_FORMAT}/${name}`;
+}
+
+export function accountScope({ store, files }: DeviceCore, userId: string): AccountScope {
+  return {
+    store,
+    files,
+    key: (name) => deviceKey(`accounts/${userId}/${name}`),
+    path: (name) => `${STORAGE_FORMAT}/${userId}/${name}`,
+  };
+}

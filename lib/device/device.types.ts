@@ -1,0 +1,55 @@
+import type { AsyncStorageStatic } from "@react-native-async-storage/async-storage";
+import type { ComponentType } from "react";
+
+import type { Camera } from "./camera.types";
+import type { FileStore } from "./file-store.types";
+
+export type KeyValueStore = Pick<
+  AsyncStorageStatic,
+  "getItem" | "setItem" | "removeItem" | "getAllKeys" | "multiGet" | "multiRemove"
+>;
+
+/** A hint only: a login page counts as connected, so always try the request. */
+export interface Connectivity {
+  /** Calls back with the present state and on every change. Returns the way to stop. */
+  watch(listener: (online: boolean) => void): () => void;
+}
+
+export interface Clock {
+  /** Milliseconds since 1970, by a clock that its owner can set. */
+  now(): number;
+  /** Milliseconds that only ever go forward, for durations. */
+  monotonic(): number;
+}
+
+/** What services need of a device. Tests in Node hand in this much. */
+export interface DeviceCore {
+  readonly store: KeyValueStore;
+  readonly files: FileStore;
+  readonly connectivity: Connectivity;
+  readonly clock: Clock;
+  readonly appVersion: string;
+  /** The system's id for this device. It may be missing or change. */
+  systemId(): Promise<string | null>;
+  randomId(): string;
+}
+
+/** Days are "2027-03-28". */
+export interface DatePickerProps {
+  readonly label: string;
+  readonly value: string | null;
+  readonly min?: string;
+  readonly max?: string;
+  readonly accentColor: string;
+  readonly dark: boolean;
+  readonly onPick: (day: string) => void;
+  /** The picker has gone away by itself, as Android's dialog does. */
+  readonly onClose: () => void;
+}
+
+export interface Device extends DeviceCore {
+  readonly camera: Camera;
+  /** Open for as long as it is mounted. */
+  readonly DatePicker: ComponentType<DatePickerProps>;
+  openSettings(): Promise<void>;
+}
