@@ -1,8 +1,15 @@
 export type PhotoSource = "camera" | "library";
 
+/** The right to use the camera or the microphone. */
+export interface Permission {
+  /** Never prompts, so it is safe to call each time the app comes back. */
+  isGranted(): Promise<boolean>;
+  /** Prompts if the system still allows it, and tells whether access was given. */
+  request(): Promise<boolean>;
+}
+
 export interface Camera {
-  /** Whether the camera may be used, asking first if the system still allows a prompt. */
-  requestPermission(): Promise<boolean>;
+  readonly permission: Permission;
   /** The address of the new photo in the cache, or null when the user backed out. */
   pick(source: PhotoSource): Promise<string | null>;
   /** A photo taken while Android had killed the app. It is handed over once. */
