@@ -1,0 +1,29 @@
+import { createHash } from "node:crypto";
+import { z } from "zod";
+
+import { nameKey, ROLES } from "@/lib/protocol/login";
+
+/** The document `users/{userId}`. */
+export const accountSchema = z.object({
+  formatVersion: z.literal(1),
+  licensee: z.int(),
+  company: z.string(),
+  userName: z.string(),
+  passwordHash: z.string(),
+  role: z.enum(ROLES),
+  /** Like the rules, takes anything but `false` as disabled: "true" typed as text must lock. */
+  disabled: z.boolean().catch(true),
+  /** Raised with each new password. Tokens carry it, so older sign-ins end at once. */
+  passwordVersion: z.int(),
+});
+export type Account = z.infer<typeof accountSchema>;
+
+export type AccountName = Pick<Account, "licensee" | "company" | "userName">;
+
+/** Derived from the name, so sign-in needs no query and one name can never exist twice. */
+export function userIdOf({ licensee, company, userName }: AccountName): string {
+  return createHash("sha256")
+    .update(JSON.stringify([licensee, nameKey(company), nameKey(userName)]))
+    .digest("hex")
+    .slice(0, 32);
+}

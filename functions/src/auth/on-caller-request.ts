@@ -1,0 +1,49 @@
+import { FirebaseAuthError, type DecodedIdToken } from "firebase-admin/auth";
+import {
+  HttpsError,
+  onRequest,
+  type HttpsFunction,
+  type HttpsOptions,
+  type Request,
+} from "firebase-functions/https";
+import { error as logError } from "firebase-functions/logger";
+
+import { FUNCTIONS_REGION } from "@/lib/protocol/functions";
+
+import { auth } from "../admin";
+import { activeCaller, type Caller } from "./caller";
+
+export type Response = Parameters<HttpsFunction>[1];
+
+async function verifiedToken(request: Request): Promise<DecodedIdToken | undefined> {
+  const bearer = /^Bearer (.+)$/.exec(request.get("Authorization") ?? "")?.[1];
+  if (!bearer) return undefined;
+  try {
+    return await auth.verifyIdToken(bearer);
+  } catch (error) {
+    if (error instanceof FirebaseAuthError) return undefined;
+    throw error;
+  }
+}
+
+/** An HTTP function for active users only. It answers a thrown HttpsError as a callable would. */
+export function onCallerRequest(
+  options: HttpsOptions,
+  handle: (caller: Caller, request: Request, response: Response) => Promise<void>,
+): HttpsFunction {
+  return onRequest(
+    { region: FUNCTIONS_REGION, cors: true, ...options },
+    async (request, response) => {
+      response.set({ "Cache-Control": "no-store", "X-Content-Type-Options": "nosniff" });
+      try {
+        await handle(await activeCaller(await verifiedToken(request)), request, response);
+      } catch (error) {
+        if (!(error instanceof HttpsError)) logError(error);
+        const reply =
+          error instanceof HttpsError ? error : new HttpsError("internal", "Server fault");
+        if (response.headersSent) response.destroy();
+        else response.status(reply.httpErrorCode.status).json({ error: reply.toJSON() });
+      }
+    },
+  );
+}

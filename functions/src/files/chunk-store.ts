@@ -1,0 +1,143 @@
+import type { DocumentSnapshot, Firestore } from "firebase-admin/firestore";
+import { createHash, randomUUID } from "node:crypto";
+import { z } from "zod";
+
+const CHUNK_BYTES = 256 * 1024;
+const READ_WINDOW_BYTES = 16 * CHUNK_BYTES;
+
+/** One append is one transaction, which has to stay well below Firestore's request limit. */
+export const MAX_APPEND_BYTES = 8 * CHUNK_BYTES;
+
+const storedFileSchema = z.object({
+  formatVersion: z.literal(1),
+  sizeBytes: z.int(),
+  sha256: z.string(),
+  contentType: z.string(),
+  receivedBytes: z.int(),
+  /** True once every byte is stored and the checksum has matched. It never changes after that. */
+  complete: z.boolean(),
+  /** Chunks hang under their attempt, so a late request cannot touch those of a fresh start. */
+  attempt: z.string(),
+});
+const chunkSchema = z.object({ end: z.int(), bytes: z.instanceof(Uint8Array) });
+
+export type StoredFile = z.infer<typeof storedFileSchema>;
+export type FileFacts = Pick<StoredFile, "sizeBytes" | "sha256" | "contentType">;
+
+export type AppendResult =
+  /** Carry on from `receivedBytes`. A part sent for any other offset was ignored. */
+  | { readonly status: "partial"; readonly receivedBytes: number }
+  | { readonly status: "complete" }
+  /** The bytes did not match the size or the checksum. Nothing of them is kept. */
+  | { readonly status: "corrupt" }
+  /** A different file is already complete under this path. */
+  | { readonly status: "conflict" };
+
+export type ChunkStore = ReturnType<typeof createChunkStore>;
+
+const fileOf = (snapshot: DocumentSnapshot) =>
+  snapshot.exists ? storedFileSchema.parse(snapshot.data()) : null;
+
+const isSameFile = (a: FileFacts, b: FileFacts) =>
+  a.sha256 === b.sha256 && a.sizeBytes === b.sizeBytes;
+
+export async function sha256Of(parts: AsyncIterable<Uint8Array> | Iterable<Uint8Array>) {
+  const hash = createHash("sha256");
+  for await (const part of parts) hash.update(part);
+  return hash.digest("hex");
+}
+
+/** Files as Firestore documents, since a function's disk does not last. `path` names a document. */
+export function createChunkStore(db: Firestore) {
+  const chunksOf = (path: string, file: StoredFile) =>
+    db.collection(`${path}/attempts/${file.attempt}/chunks`);
+
+  async function stat(path: string): Promise<StoredFile | null> {
+    return fileOf(await db.doc(path).get());
+  }
+
+  /** The bytes from `start` up to, but not including, `end`, a few megabytes at a time. */
+  async function* read(path: string, file: StoredFile, start = 0, end = file.sizeBytes) {
+    let position = start;
+    while (position < end) {
+      const windowEnd = Math.min(end, position + READ_WINDOW_BYTES);
+      const found = await chunksOf(path, file)
+        .where("end", ">", position)
+        .where("end", "<", windowEnd + CHUNK_BYTES)
+        .orderBy("end")
+        .get();
+      for (const chunk of found.docs.map((doc) => chunkSchema.parse(doc.data()))) {
+        const chunkStart = chunk.end - chunk.bytes.length;
+        if (chunkStart > position || position >= end) break;
+        yield chunk.bytes.subarray(position - chunkStart, end - chunkStart);
+        position = chunk.end;
+      }
+      if (position < windowEnd) throw new Error(`${path} lacks its bytes from ${position}`);
+    }
+  }
+
+  function storePart(path: string, facts: FileFacts, offset: number, bytes: Uint8Array) {
+    return db.runTransaction(async (transaction) => {
+      const found = fileOf(await transaction.get(db.doc(path)));
+      const { sizeBytes, sha256, contentType } = facts;
+      const file: StoredFile =
+        found && (found.complete || isSameFile(found, facts))
+          ? found
+          : {
+              formatVersion: 1,
+              sizeBytes,
+              sha256,
+              contentType,
+              receivedBytes: 0,
+              complete: false,
+              attempt: randomUUID(),
+            };
+      if (file.complete || offset !== file.receivedBytes) return { file, replaced: null };
+
+      for (let at = 0; at < bytes.length; at += CHUNK_BYTES) {
+        const chunk = bytes.subarray(at, at + CHUNK_BYTES);
+        const end = offset + at + chunk.length;
+        transaction.set(chunksOf(path, file).doc(String(end)), { end, bytes: chunk });
+      }
+      const grown = { ...file, receivedBytes: offset + bytes.length };
+      transaction.set(db.doc(path), grown);
+      return { file: grown, replaced: file === found ? null : found };
+    });
+  }
+
+  /** Returns whether the file is now complete. */
+  async function seal(path: string, file: StoredFile, intact: boolean): Promise<boolean> {
+    const sealed = await db.runTransaction(async (transaction) => {
+      const current = fileOf(await transaction.get(db.doc(path)));
+      if (current?.attempt !== file.attempt) return false;
+      if (current.complete) return true;
+      if (intact) transaction.update(db.doc(path), { complete: true });
+      else transaction.delete(db.doc(path));
+      return intact;
+    });
+    if (!sealed) await db.recursiveDelete(chunksOf(path, file));
+    return sealed;
+  }
+
+  /** Safe to repeat and to race. The last part has the whole file read back and checked. */
+  async function append(
+    path: string,
+    facts: FileFacts,
+    offset: number,
+    bytes: Uint8Array,
+  ): Promise<AppendResult> {
+    if (bytes.length > MAX_APPEND_BYTES) throw new RangeError("The part is too large");
+    if (offset + bytes.length > facts.sizeBytes) return { status: "corrupt" };
+
+    const { file, replaced } = await storePart(path, facts, offset, bytes);
+    if (replaced) await db.recursiveDelete(chunksOf(path, replaced));
+    if (file.complete) return { status: isSameFile(file, facts) ? "complete" : "conflict" };
+    if (file.receivedBytes < file.sizeBytes) {
+      return { status: "partial", receivedBytes: file.receivedBytes };
+    }
+    const intact = (await sha256Of(read(path, file))) === file.sha256;
+    return { status: (await seal(path, file, intact)) ? "complete" : "corrupt" };
+  }
+
+  return { stat, read, append };
+}

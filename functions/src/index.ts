@@ -1,0 +1,2 @@
+export { issueToken } from "./auth/issue-token";
+export { projectFile } from "./projects/project-file";

@@ -1,0 +1,25 @@
+import { type FunctionsErrorCode, HttpsError } from "firebase-functions/https";
+import type { z } from "zod";
+
+import type { Refusal } from "@/lib/protocol/refusal";
+
+const REPLIES: Record<Refusal["reason"], readonly [FunctionsErrorCode, string]> = {
+  "login-refused": ["unauthenticated", "Login data not accepted"],
+  "login-throttled": ["resource-exhausted", "Too many failed sign-ins"],
+  "not-signed-in": ["unauthenticated", "Sign in first"],
+  "account-disabled": ["permission-denied", "This account is disabled"],
+  "sign-in-lapsed": ["unauthenticated", "Sign in again"],
+  "bad-request": ["invalid-argument", "The request is malformed"],
+  "not-found": ["not-found", "Not found"],
+};
+
+export function refusal(details: Refusal): HttpsError {
+  const [code, message] = REPLIES[details.reason];
+  return new HttpsError(code, message, details);
+}
+
+export function parseRequest<T>(schema: z.ZodType<T>, input: unknown): T {
+  const parsed = schema.safeParse(input);
+  if (!parsed.success) throw refusal({ reason: "bad-request" });
+  return parsed.data;
+}

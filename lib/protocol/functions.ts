@@ -1,0 +1,11 @@
+export const FUNCTIONS_REGION = "europe-west1";
+
+/** The names under which functions/src/index.ts exports them. */
+export const FUNCTION_NAMES = {
+  issueToken: "issueToken",
+  projectProgress: "projectProgress",
+  projectFile: "projectFile",
+  uploadMedia: "uploadMedia",
+} as const;
+
+export type FunctionName = keyof typeof FUNCTION_NAMES;

@@ -1,0 +1,23 @@
+/** Every Firestore path. Ids are checked with `documentIdSchema` before they get here. */
+export const paths = {
+  users: "users",
+  user: (userId: string) => `users/${userId}`,
+  loginFailures: (key: string) => `loginFailures/${key}`,
+
+  projects: "projects",
+  project: (projectId: string) => `projects/${projectId}`,
+  archive: (projectId: string) => `projects/${projectId}/archive`,
+  archived: (projectId: string, contentHash: string) =>
+    `projects/${projectId}/archive/${contentHash}`,
+
+  interviews: (projectId: string) => `projects/${projectId}/interviews`,
+  interview: (projectId: string, interviewId: string) =>
+    `projects/${projectId}/interviews/${interviewId}`,
+  mediaRecords: (projectId: string, interviewId: string) =>
+    `projects/${projectId}/interviews/${interviewId}/media`,
+  mediaRecord: (projectId: string, interviewId: string, mediaId: string) =>
+    `projects/${projectId}/interviews/${interviewId}/media/${mediaId}`,
+
+  publishedFile: (projectId: string, sha256: string) => `projects/${projectId}/files/${sha256}`,
+  uploadedFile: (userId: string, mediaId: string) => `users/${userId}/uploads/${mediaId}`,
+} as const;

@@ -1,0 +1,10 @@
+/** `projectFile` never answers with more than this, whatever range was asked for. */
+export const MAX_FILE_PART_BYTES = 4 * 1024 * 1024;
+
+/**
+ * Follows the address of `projectFile`. Send a GET with `Authorization: Bearer <ID token>` and
+ * `Range: bytes=first-last`; the reply is 206 with `Content-Range`, as from any web server.
+ */
+export function projectFileQuery(projectId: string, sha256: string): string {
+  return `?projectId=${encodeURIComponent(projectId)}&sha256=${sha256}`;
+}

@@ -1,0 +1,30 @@
+import { z } from "zod";
+
+const refusalSchema = z.object({
+  reason: z.enum([
+    /** Wrong licensee, company, user or password, or a disabled account at sign-in. */
+    "login-refused",
+    /** Too many failed sign-ins. Comes with `retryAfterSec`. */
+    "login-throttled",
+    /** No token, or one that does not verify. A failed token refresh looks the same. */
+    "not-signed-in",
+    /** The account was disabled or removed after it signed in. */
+    "account-disabled",
+    /** The password was changed after this sign-in. */
+    "sign-in-lapsed",
+    "bad-request",
+    /** It does not exist, or it is not the caller's. */
+    "not-found",
+  ]),
+  retryAfterSec: z.number().optional(),
+});
+
+/**
+ * Our own marker on a function's error. Status codes alone cannot tell a refusal from a proxy or
+ * a crash. A callable carries it as `error.details`, an HTTP function as `body.error.details`.
+ */
+export type Refusal = z.infer<typeof refusalSchema>;
+
+export function readRefusal(details: unknown): Refusal | null {
+  return refusalSchema.safeParse(details).data ?? null;
+}
