@@ -1,4 +1,5 @@
 import { type FunctionsErrorCode, HttpsError } from "firebase-functions/https";
+import { error as logError } from "firebase-functions/logger";
 import type { z } from "zod";
 
 import type { Refusal } from "@/lib/protocol/refusal";
@@ -11,6 +12,7 @@ const REPLIES: Record<Refusal["reason"], readonly [FunctionsErrorCode, string]> 
   "sign-in-lapsed": ["unauthenticated", "Sign in again"],
   "bad-request": ["invalid-argument", "The request is malformed"],
   "not-found": ["not-found", "Not found"],
+  "server-fault": ["internal", "The server failed"],
 };
 
 export function refusal(details: Refusal): HttpsError {
@@ -22,4 +24,18 @@ export function parseRequest<T>(schema: z.ZodType<T>, input: unknown): T {
   const parsed = schema.safeParse(input);
   if (!parsed.success) throw refusal({ reason: "bad-request" });
   return parsed.data;
+}
+
+/** Marks a crash as ours, since the app otherwise cannot tell it from a dead connection. */
+export function asRefusal(error: unknown): HttpsError {
+  if (error instanceof HttpsError) return error;
+  logError(error);
+  return refusal({ reason: "server-fault" });
+}
+
+export function markingFaults<In, Out>(handle: (request: In) => Promise<Out>) {
+  return (request: In): Promise<Out> =>
+    handle(request).catch((error: unknown) => {
+      throw asRefusal(error);
+    });
 }

@@ -15,6 +15,8 @@ const refusalSchema = z.object({
     "bad-request",
     /** It does not exist, or it is not the caller's. */
     "not-found",
+    /** The function was reached and failed. */
+    "server-fault",
   ]),
   retryAfterSec: z.number().optional(),
 });

@@ -1,11 +1,11 @@
-import { onCall, type Request } from "firebase-functions/https";
+import { onCall, type CallableRequest, type Request } from "firebase-functions/https";
 
 import { FUNCTIONS_REGION } from "@/lib/protocol/functions";
 import { issueTokenRequestSchema, nameKey, type IssueTokenReply } from "@/lib/protocol/login";
 import { paths } from "@/lib/protocol/paths";
 
 import { auth, db } from "../admin";
-import { refusal } from "../refuse";
+import { markingFaults, refusal } from "../refuse";
 import { accountSchema, userIdOf } from "./account";
 import { loginThrottle } from "./login-throttle";
 import { DECOY_HASH, verifyPassword } from "./password";
@@ -29,27 +29,29 @@ export const issueToken = onCall(
     maxInstances: 10,
     timeoutSeconds: 30,
   },
-  async ({ data, rawRequest }): Promise<IssueTokenReply> => {
-    const login = issueTokenRequestSchema.safeParse(data).data;
-    if (!login) throw refusal({ reason: "login-refused" });
+  markingFaults(
+    async ({ data, rawRequest }: CallableRequest<unknown>): Promise<IssueTokenReply> => {
+      const login = issueTokenRequestSchema.safeParse(data).data;
+      if (!login) throw refusal({ reason: "login-refused" });
 
-    const userId = userIdOf(login);
-    const throttle = loginThrottle(db, userId, addressOf(rawRequest));
-    const [stored, waitMs] = await Promise.all([
-      db.doc(paths.user(userId)).get(),
-      throttle.waitMs(),
-    ]);
-    refuseWhileWaiting(waitMs);
+      const userId = userIdOf(login);
+      const throttle = loginThrottle(db, userId, addressOf(rawRequest));
+      const [stored, waitMs] = await Promise.all([
+        db.doc(paths.user(userId)).get(),
+        throttle.waitMs(),
+      ]);
+      refuseWhileWaiting(waitMs);
 
-    const account = stored.exists ? accountSchema.parse(stored.data()) : null;
-    const matches = await verifyPassword(login.password, account?.passwordHash ?? DECOY_HASH);
-    const accepted = account !== null && matches && !account.disabled;
-    refuseWhileWaiting(await throttle.record(accepted ? "accepted" : "refused"));
-    if (!accepted) throw refusal({ reason: "login-refused" });
+      const account = stored.exists ? accountSchema.parse(stored.data()) : null;
+      const matches = await verifyPassword(login.password, account?.passwordHash ?? DECOY_HASH);
+      const accepted = account !== null && matches && !account.disabled;
+      refuseWhileWaiting(await throttle.record(accepted ? "accepted" : "refused"));
+      if (!accepted) throw refusal({ reason: "login-refused" });
 
-    const { licensee, company, userName, role, passwordVersion } = account;
-    const claims = { licensee, company: nameKey(company), userId, passwordVersion };
-    const token = await auth.createCustomToken(userId, claims);
-    return { token, userId, licensee, company, userName, role };
-  },
+      const { licensee, company, userName, role, passwordVersion } = account;
+      const claims = { licensee, company: nameKey(company), userId, passwordVersion };
+      const token = await auth.createCustomToken(userId, claims);
+      return { token, userId, licensee, company, userName, role };
+    },
+  ),
 );

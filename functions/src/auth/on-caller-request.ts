@@ -1,16 +1,15 @@
 import { FirebaseAuthError, type DecodedIdToken } from "firebase-admin/auth";
 import {
-  HttpsError,
   onRequest,
   type HttpsFunction,
   type HttpsOptions,
   type Request,
 } from "firebase-functions/https";
-import { error as logError } from "firebase-functions/logger";
 
 import { FUNCTIONS_REGION } from "@/lib/protocol/functions";
 
 import { auth } from "../admin";
+import { asRefusal } from "../refuse";
 import { activeCaller, type Caller } from "./caller";
 
 export type Response = Parameters<HttpsFunction>[1];
@@ -38,9 +37,7 @@ export function onCallerRequest(
       try {
         await handle(await activeCaller(await verifiedToken(request)), request, response);
       } catch (error) {
-        if (!(error instanceof HttpsError)) logError(error);
-        const reply =
-          error instanceof HttpsError ? error : new HttpsError("internal", "Server fault");
+        const reply = asRefusal(error);
         if (response.headersSent) response.destroy();
         else response.status(reply.httpErrorCode.status).json({ error: reply.toJSON() });
       }
