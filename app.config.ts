@@ -1,0 +1,58 @@
+import type { ExpoConfig } from "expo/config";
+
+import manifest from "./package.json";
+
+const BUNDLE_ID = "app.fieldlark.interviewer";
+const BRAND_PINK = "#FF1B8D";
+const MICROPHONE_PURPOSE =
+  "Fieldlark records a spoken answer only after you tap Record in a survey question.";
+
+const config: ExpoConfig = {
+  name: "Fieldlark",
+  slug: "fieldlark",
+  scheme: "fieldlark",
+  version: manifest.version,
+  orientation: "default",
+  userInterfaceStyle: "automatic",
+  icon: "./assets/icon.png",
+  ios: { bundleIdentifier: BUNDLE_ID, buildNumber: "1", supportsTablet: true },
+  android: {
+    package: BUNDLE_ID,
+    versionCode: 1,
+    // Respondents' answers must not reach the interviewer's own cloud account.
+    allowBackup: false,
+    blockedPermissions: ["android.permission.SYSTEM_ALERT_WINDOW"],
+    predictiveBackGestureEnabled: false,
+    adaptiveIcon: {
+      backgroundColor: BRAND_PINK,
+      foregroundImage: "./assets/adaptive-icon.png",
+      monochromeImage: "./assets/adaptive-icon-monochrome.png",
+    },
+  },
+  plugins: [
+    "./plugins/with-larger-android-store",
+    "./plugins/with-no-icloud-backup",
+    "@react-native-community/datetimepicker",
+    "expo-asset",
+    "expo-font",
+    "expo-image",
+    "expo-status-bar",
+    "expo-video",
+    ["expo-audio", { microphonePermission: MICROPHONE_PURPOSE, enableBackgroundPlayback: false }],
+    [
+      "expo-image-picker",
+      {
+        cameraPermission: "Fieldlark uses the camera when a survey question asks for a photo.",
+        photosPermission: "Fieldlark adds only the photo that you choose to a survey answer.",
+        microphonePermission: MICROPHONE_PURPOSE,
+      },
+    ],
+    [
+      "expo-splash-screen",
+      { image: "./assets/splash-icon.png", imageWidth: 200, backgroundColor: BRAND_PINK },
+    ],
+  ],
+  experiments: { reactCompiler: true },
+};
+
+export default config;

@@ -1,0 +1,17 @@
+const { getConfig } = require("expo/config");
+const path = require("node:path");
+
+const { name, slug, version, orientation, userInterfaceStyle, experiments } = getConfig(
+  path.join(__dirname, ".."),
+  { skipPlugins: true },
+).exp;
+
+module.exports = {
+  name,
+  slug,
+  version,
+  orientation,
+  userInterfaceStyle,
+  experiments,
+  web: { favicon: "../assets/favicon.png" },
+};

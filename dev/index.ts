@@ -1,0 +1,26 @@
+import { registerRootComponent } from "expo";
+import Constants from "expo-constants";
+import { browserLocalPersistence } from "firebase/auth";
+import { createElement } from "react";
+import { Platform } from "react-native";
+
+import { FieldlarkApp } from "@/app/fieldlark-app";
+import { phoneAuthPersistence } from "@/lib/device/auth-persistence";
+import { expoDevice } from "@/lib/device/expo-device";
+
+import { emulatorBackend, EMULATORS } from "./emulator-settings";
+import { browserDevice } from "./stand-ins/browser-device";
+import { DEMO_LOGIN } from "./test-logins";
+
+/** A phone finds the emulators on the computer that served it this bundle. */
+const computer = Constants.expoConfig?.hostUri?.split(":")[0] ?? EMULATORS.host;
+
+const world =
+  Platform.OS === "web"
+    ? { device: browserDevice(), backend: emulatorBackend(browserLocalPersistence) }
+    : {
+        device: expoDevice,
+        backend: emulatorBackend(phoneAuthPersistence(), { ...EMULATORS, host: computer }),
+      };
+
+registerRootComponent(() => createElement(FieldlarkApp, { ...world, demoLogin: DEMO_LOGIN }));

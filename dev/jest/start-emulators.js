@@ -1,0 +1,5 @@
+const { ensureEmulators } = require("../tools/emulators");
+
+module.exports = async () => {
+  globalThis.stopEmulators = await ensureEmulators();
+};

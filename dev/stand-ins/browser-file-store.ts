@@ -1,0 +1,81 @@
+import { type DBSchema, openDB } from "idb";
+
+import type { FileStore } from "@/lib/device/file-store.types";
+
+interface FilesSchema extends DBSchema {
+  files: { key: string; value: Blob };
+}
+
+const inside = (folder: string) => IDBKeyRange.bound(`${folder}/`, `${folder}/\uffff`);
+
+/** Files as blobs in IndexedDB, keyed by path. */
+export function browserFileStore(): FileStore {
+  const database = openDB<FilesSchema>("fieldlark-files", 1, {
+    upgrade: (opened) => void opened.createObjectStore("files"),
+  });
+  const addresses = new Map<string, string>();
+
+  const find = async (path: string) => (await database).get("files", path);
+
+  async function open(path: string): Promise<Blob> {
+    const blob = await find(path);
+    if (!blob) throw new Error(`No such file: ${path}`);
+    return blob;
+  }
+
+  function forgetAddresses(path: string): void {
+    for (const [known, address] of addresses) {
+      if (known !== path && !known.startsWith(`${path}/`)) continue;
+      URL.revokeObjectURL(address);
+      addresses.delete(known);
+    }
+  }
+
+  async function put(path: string, blob: Blob): Promise<void> {
+    await (await database).put("files", blob, path);
+    forgetAddresses(path);
+  }
+
+  async function remove(path: string): Promise<void> {
+    await (await database).delete("files", path);
+    await (await database).delete("files", inside(path));
+    forgetAddresses(path);
+  }
+
+  return {
+    size: async (path) => (await find(path))?.size ?? null,
+    read: async (path, offset, length) =>
+      new Uint8Array(await (await open(path)).slice(offset, offset + length).arrayBuffer()),
+    append: async (path, bytes) => put(path, new Blob([(await find(path)) ?? "", bytes])),
+    readText: async (path) => (await open(path)).text(),
+    writeText: (path, text) => put(path, new Blob([text])),
+    adopt: async (sourceUri, path) => put(path, await (await fetch(sourceUri)).blob()),
+    async move(from, to) {
+      await put(to, await open(from));
+      await remove(from);
+    },
+    remove,
+    async list(folder) {
+      const paths = await (await database).getAllKeys("files", inside(folder));
+      return [...new Set(paths.map((path) => path.slice(folder.length + 1).replace(/\/.*/, "")))];
+    },
+    async folderSize(folder) {
+      const blobs = await (await database).getAll("files", inside(folder));
+      return blobs.reduce((total, blob) => total + blob.size, 0);
+    },
+    async freeBytes() {
+      const { quota = 0, usage = 0 } = await navigator.storage.estimate();
+      return quota - usage;
+    },
+    async uri(path) {
+      const known = addresses.get(path);
+      if (known) return known;
+      const blob = await open(path);
+      // A browser recognises every other format by its bytes.
+      const type = path.endsWith(".svg") ? "image/svg+xml" : blob.type;
+      const address = addresses.get(path) ?? URL.createObjectURL(new Blob([blob], { type }));
+      addresses.set(path, address);
+      return address;
+    },
+  };
+}

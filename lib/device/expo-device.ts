@@ -1,0 +1,31 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import NetInfo from "@react-native-community/netinfo";
+import { getAndroidId, getIosIdForVendorAsync } from "expo-application";
+import Constants from "expo-constants";
+import { randomUUID } from "expo-crypto";
+import { openSettings } from "expo-linking";
+import { Platform } from "react-native";
+
+import type { Device } from "./device.types";
+import { expoCamera } from "./expo-camera";
+import { expoFileStore } from "./expo-file-store";
+import { systemClock } from "./system-clock";
+import { SystemDatePicker } from "./system-date-picker";
+
+// NetInfo would otherwise poll a third party; our own requests are the real test.
+NetInfo.configure({ reachabilityShouldRun: () => false });
+
+export const expoDevice: Device = {
+  store: AsyncStorage,
+  files: expoFileStore,
+  connectivity: {
+    watch: (listener) => NetInfo.addEventListener((state) => listener(state.isConnected !== false)),
+  },
+  clock: systemClock,
+  appVersion: Constants.expoConfig?.version ?? "unknown",
+  systemId: async () => (Platform.OS === "android" ? getAndroidId() : getIosIdForVendorAsync()),
+  randomId: randomUUID,
+  camera: expoCamera,
+  DatePicker: SystemDatePicker,
+  openSettings,
+};

@@ -1,0 +1,49 @@
+import { Directory, File, FileMode, Paths } from "expo-file-system";
+
+import type { FileStore } from "./file-store.types";
+
+/** plugins/with-no-icloud-backup.js keeps this folder out of backups. */
+const ROOT = "fieldlark";
+
+const fileAt = (path: string) => new File(Paths.document, ROOT, path);
+const folderAt = (path: string) => new Directory(Paths.document, ROOT, path);
+
+function targetAt(path: string): File {
+  const file = fileAt(path);
+  file.parentDirectory.create({ intermediates: true, idempotent: true });
+  return file;
+}
+
+export const expoFileStore: FileStore = {
+  async size(path) {
+    const file = fileAt(path);
+    return file.exists ? file.size : null;
+  },
+  async read(path, offset, length) {
+    const handle = fileAt(path).open(FileMode.ReadOnly);
+    try {
+      handle.offset = offset;
+      return handle.readBytes(length);
+    } finally {
+      handle.close();
+    }
+  },
+  append: async (path, bytes) => targetAt(path).write(bytes, { append: true }),
+  readText: async (path) => fileAt(path).text(),
+  writeText: async (path, text) => targetAt(path).write(text),
+  adopt: async (sourceUri, path) => new File(sourceUri).move(targetAt(path)),
+  move: async (from, to) => fileAt(from).move(targetAt(to), { overwrite: true }),
+  async remove(path) {
+    [folderAt(path), fileAt(path)].find((entry) => entry.exists)?.delete();
+  },
+  async list(path) {
+    const folder = folderAt(path);
+    return folder.exists ? folder.list().map((entry) => entry.name) : [];
+  },
+  async folderSize(path) {
+    const folder = folderAt(path);
+    return folder.exists ? (folder.size ?? 0) : 0;
+  },
+  freeBytes: async () => Paths.availableDiskSpace,
+  uri: async (path) => fileAt(path).uri,
+};

@@ -1,0 +1,14 @@
+import { defineConfig } from "@playwright/test";
+import { availableParallelism } from "node:os";
+
+export default defineConfig({
+  testDir: "e2e",
+  globalSetup: "./e2e/support/global-setup.ts",
+  fullyParallel: true,
+  workers: Math.min(4, availableParallelism()),
+  forbidOnly: Boolean(process.env.CI),
+  timeout: 180_000,
+  expect: { timeout: 20_000 },
+  reporter: "list",
+  use: { actionTimeout: 20_000, screenshot: "only-on-failure" },
+});
