@@ -13,6 +13,10 @@ export interface BackendSettings {
   readonly firebase: FirebaseOptions & { readonly projectId: string };
   readonly authPersistence: Persistence;
   readonly emulators?: EmulatorAddress;
+  /** Keeps the stored sign-ins of several devices apart when they run in one process. */
+  readonly appName?: string;
+  /** How long a request may go without a reply. 30 s when left out. */
+  readonly deadlineMs?: number;
 }
 
 export interface Login {

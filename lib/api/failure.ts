@@ -1,0 +1,82 @@
+import { FirebaseError } from "firebase/app";
+import { FunctionsError } from "firebase/functions";
+
+import { readRefusal, type Refusal } from "@/lib/protocol/refusal";
+
+export type FailureKind =
+  /** No network, no reply in time, or a reply from something else, such as a Wi-Fi login page. */
+  | "connection"
+  /** The server was reached and has a fault of its own. */
+  | "server"
+  /** The server said no, and will again. */
+  | "refused"
+  /** The account must give its password again. */
+  | "lapsed"
+  | "cancelled"
+  /** Nothing to do with the network: a full disk, a missing file. */
+  | "device";
+
+/** Our functions' own word for a refusal, or `denied` from the rules, which give no reason. */
+export type FailureReason = Refusal["reason"] | "denied" | "timeout" | "web-page";
+
+interface FailureDetails {
+  readonly reason?: FailureReason;
+  readonly retryAfterSec?: number;
+  readonly cause?: unknown;
+}
+
+export class Failure extends Error {
+  readonly kind: FailureKind;
+  readonly reason?: FailureReason;
+  readonly retryAfterSec?: number;
+
+  constructor(kind: FailureKind, { reason, retryAfterSec, cause }: FailureDetails = {}) {
+    super(cause instanceof Error ? cause.message : (reason ?? kind), { cause });
+    this.kind = kind;
+    this.reason = reason;
+    this.retryAfterSec = retryAfterSec;
+  }
+}
+
+/** Codes without a prefix are Firestore's. Both SDKs report an HTML reply as a network failure. */
+const SDK_CODES: Readonly<Record<string, readonly [FailureKind, FailureReason?]>> = {
+  unknown: ["connection"],
+  cancelled: ["connection"],
+  "deadline-exceeded": ["connection", "timeout"],
+  "auth/network-request-failed": ["connection"],
+  "auth/user-token-expired": ["lapsed"],
+  "auth/invalid-user-token": ["lapsed"],
+  "auth/invalid-refresh-token": ["lapsed"],
+  "auth/user-disabled": ["lapsed"],
+  unauthenticated: ["refused", "not-signed-in"],
+  "permission-denied": ["refused", "denied"],
+  "invalid-argument": ["refused", "bad-request"],
+  "failed-precondition": ["refused", "bad-request"],
+  "not-found": ["refused", "not-found"],
+};
+
+/**
+ * A function's status is the same for no network, a proxy and a crash. Only the marker in
+ * `details` shows that our server was reached.
+ */
+export function failureOfReply(details: unknown, cause?: unknown): Failure {
+  const refusal = readRefusal(details);
+  if (!refusal) return new Failure("connection", { cause });
+  if (refusal.reason === "server-fault") return new Failure("server", { ...refusal, cause });
+  if (refusal.reason === "sign-in-lapsed") return new Failure("lapsed", { ...refusal, cause });
+  return new Failure("refused", { ...refusal, cause });
+}
+
+export function toFailure(cause: unknown): Failure {
+  if (cause instanceof Failure) return cause;
+  if (cause instanceof FunctionsError) {
+    // Firebase turns a bad token down before our function runs, so that reply has no marker.
+    const badToken = cause.code === "functions/unauthenticated" && { reason: "not-signed-in" };
+    return failureOfReply(cause.details ?? badToken, cause);
+  }
+  if (cause instanceof FirebaseError) {
+    const [kind, reason] = SDK_CODES[cause.code] ?? ["server"];
+    return new Failure(kind, { reason, cause });
+  }
+  return new Failure("device", { cause });
+}
