@@ -1,0 +1,93 @@
+import type { ReactNode } from "react";
+import { ScrollView, StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { maxWidth, radius, shadow, space } from "@/constants/tokens";
+import { commonWording } from "@/constants/wording/common";
+import { useTheme } from "@/contexts/theme-context";
+
+import { Button } from "./button";
+import type { IconName } from "./icon";
+import { IconBadge } from "./icon-badge";
+import { Overlay } from "./overlay";
+import { Text } from "./text";
+
+interface ConfirmDialogProps {
+  readonly visible: boolean;
+  readonly title: string;
+  readonly message?: string;
+  readonly confirmLabel: string;
+  readonly cancelLabel?: string;
+  readonly icon?: IconName;
+  readonly destructive?: boolean;
+  readonly busy?: boolean;
+  readonly onConfirm: () => void;
+  readonly onCancel: () => void;
+  readonly onHidden?: () => void;
+  /** Under the message: a warning, or a field. */
+  readonly children?: ReactNode;
+}
+
+export function ConfirmDialog(props: ConfirmDialogProps) {
+  const { title, message, icon, destructive, busy, onCancel } = props;
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  return (
+    <Overlay
+      visible={props.visible}
+      label={title}
+      onDismiss={() => !busy && onCancel()}
+      onHidden={props.onHidden}
+      style={[
+        styles.stage,
+        { paddingTop: insets.top + space.lg, paddingBottom: insets.bottom + space.lg },
+      ]}
+    >
+      <View style={[styles.dialog, { backgroundColor: colors.raised }]}>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          alwaysBounceVertical={false}
+          contentContainerStyle={styles.content}
+        >
+          {icon && <IconBadge icon={icon} tone={destructive ? "danger" : "brand"} />}
+          <Text role="heading" variant="figure">
+            {title}
+          </Text>
+          {message ? <Text muted>{message}</Text> : null}
+          {props.children}
+          <View style={styles.actions}>
+            <Button
+              variant="outlined"
+              label={props.cancelLabel ?? commonWording.cancel}
+              disabled={busy}
+              onPress={onCancel}
+              style={styles.action}
+            />
+            <Button
+              variant={destructive ? "danger" : "filled"}
+              label={props.confirmLabel}
+              busy={busy}
+              onPress={props.onConfirm}
+              style={styles.action}
+            />
+          </View>
+        </ScrollView>
+      </View>
+    </Overlay>
+  );
+}
+
+const styles = StyleSheet.create({
+  stage: { alignItems: "center", justifyContent: "center", paddingHorizontal: space.lg },
+  dialog: {
+    flexShrink: 1,
+    width: "100%",
+    maxWidth: maxWidth.form,
+    borderRadius: radius.dialog,
+    boxShadow: shadow.high,
+  },
+  content: { gap: space.md, padding: space.xl },
+  // Side by side while both labels fit; otherwise stacked, with the main action on top.
+  actions: { flexDirection: "row", flexWrap: "wrap-reverse", gap: space.md, marginTop: space.md },
+  action: { flexGrow: 1, minWidth: "40%" },
+});

@@ -1,0 +1,52 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import type { Tone } from "@/constants/palette.types";
+import { maxWidth, space } from "@/constants/tokens";
+
+import type { IconName } from "./icon";
+import { IconBadge } from "./icon-badge";
+import { Text } from "./text";
+
+interface EmptyStateProps {
+  readonly title: string;
+  readonly message?: string;
+  readonly icon?: IconName;
+  readonly tone?: Tone;
+  /** A drawing in place of the icon. */
+  readonly picture?: ReactNode;
+  /** What to do next: usually a Button. */
+  readonly children?: ReactNode;
+}
+
+export function EmptyState({ title, message, icon, tone, picture, children }: EmptyStateProps) {
+  return (
+    <View style={styles.state}>
+      {picture ?? (icon && <IconBadge large icon={icon} tone={tone} />)}
+      <View style={styles.words}>
+        <Text role="heading" variant="heading" center>
+          {title}
+        </Text>
+        {message ? (
+          <Text muted center>
+            {message}
+          </Text>
+        ) : null}
+      </View>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  state: {
+    alignItems: "center",
+    alignSelf: "center",
+    width: "100%",
+    maxWidth: maxWidth.form,
+    gap: 20,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.xxl,
+  },
+  words: { alignSelf: "stretch", gap: space.sm },
+});

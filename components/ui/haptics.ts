@@ -1,0 +1,17 @@
+import {
+  impactAsync,
+  ImpactFeedbackStyle,
+  notificationAsync,
+  NotificationFeedbackType,
+} from "expo-haptics";
+
+// Many tablets have no motor, and a missing buzz is no failure.
+const attempt = (feedback: Promise<void>) => void feedback.catch(() => undefined);
+
+export const haptics = {
+  light: () => attempt(impactAsync(ImpactFeedbackStyle.Light)),
+  medium: () => attempt(impactAsync(ImpactFeedbackStyle.Medium)),
+  success: () => attempt(notificationAsync(NotificationFeedbackType.Success)),
+  warning: () => attempt(notificationAsync(NotificationFeedbackType.Warning)),
+  error: () => attempt(notificationAsync(NotificationFeedbackType.Error)),
+} as const;

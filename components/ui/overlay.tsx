@@ -1,0 +1,107 @@
+import { use, useEffect, useId, useState, useSyncExternalStore, type ReactNode } from "react";
+import { StyleSheet, type StyleProp, type ViewStyle } from "react-native";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { KeyboardAvoidingView } from "react-native-keyboard-controller";
+import Modal from "react-native-modal";
+import { useReducedMotion } from "react-native-reanimated";
+import { useSafeAreaFrame } from "react-native-safe-area-context";
+
+import { duration } from "@/constants/tokens";
+import { useTheme } from "@/contexts/theme-context";
+
+import { DirectionView } from "./direction-view";
+import { createModalQueue, ModalQueueContext } from "./modal-queue";
+
+interface OverlayProps {
+  readonly visible: boolean;
+  /** The dialog's accessible name. */
+  readonly label: string;
+  /** A tap outside, Android's back button or Escape. */
+  readonly onDismiss: () => void;
+  /** It has left the screen. */
+  readonly onHidden?: () => void;
+  readonly motion?: "fade" | "rise";
+  readonly dim?: number;
+  /** Lays the children out over the whole screen. */
+  readonly style?: StyleProp<ViewStyle>;
+  readonly children: ReactNode;
+}
+
+// react-native-modal reads a duration of 0 as "use the default".
+const INSTANT_MS = 1;
+
+/** The one modal, under sheets, dialogs and menus. It waits until a sibling has gone. */
+export function Overlay(props: OverlayProps) {
+  const { visible, onHidden } = props;
+  const id = useId();
+  const queue = use(ModalQueueContext);
+  const hasTurn = useSyncExternalStore(queue.subscribe, () => queue.first() === id);
+
+  useEffect(() => {
+    if (visible) queue.join(id);
+    else if (!hasTurn) queue.leave(id);
+  }, [visible, hasTurn, queue, id]);
+  useEffect(() => () => queue.leave(id), [queue, id]);
+
+  if (!hasTurn) return null;
+  return (
+    <PresentedOverlay
+      {...props}
+      onHidden={() => {
+        queue.leave(id);
+        onHidden?.();
+      }}
+    />
+  );
+}
+
+function PresentedOverlay(props: OverlayProps) {
+  const { visible, label, onDismiss, onHidden, motion = "fade", dim = 0.5 } = props;
+  const { direction } = useTheme();
+  const frame = useSafeAreaFrame();
+  const still = useReducedMotion();
+  const [innerQueue] = useState(createModalQueue);
+  const rises = motion === "rise";
+  const inMs = still ? INSTANT_MS : rises ? duration.sheet : duration.fade;
+  const outMs = still ? INSTANT_MS : rises ? duration.fade : duration.press;
+
+  return (
+    <Modal
+      isVisible={visible}
+      aria-label={label}
+      animationIn={rises ? "slideInUp" : "fadeIn"}
+      animationOut={rises ? "slideOutDown" : "fadeOut"}
+      animationInTiming={inMs}
+      animationOutTiming={outMs}
+      backdropTransitionInTiming={inMs}
+      backdropTransitionOutTiming={outMs}
+      backdropOpacity={dim}
+      deviceWidth={frame.width}
+      deviceHeight={frame.height}
+      statusBarTranslucent
+      onBackdropPress={onDismiss}
+      onBackButtonPress={onDismiss}
+      onModalHide={onHidden}
+      style={styles.modal}
+    >
+      <GestureHandlerRootView style={styles.layer}>
+        <KeyboardAvoidingView behavior="padding" style={styles.layer}>
+          <DirectionView
+            direction={direction}
+            onAccessibilityEscape={onDismiss}
+            // A hasty second tap must not reach a button that is fading out.
+            style={[visible ? styles.layer : styles.leaving, props.style]}
+          >
+            <ModalQueueContext value={innerQueue}>{props.children}</ModalQueueContext>
+          </DirectionView>
+        </KeyboardAvoidingView>
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  modal: { margin: 0 },
+  layer: { flex: 1, pointerEvents: "box-none" },
+  leaving: { flex: 1, pointerEvents: "box-only" },
+});

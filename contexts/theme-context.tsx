@@ -1,0 +1,76 @@
+import { createContext, use, type ReactNode } from "react";
+import { StyleSheet } from "react-native";
+import { MD3DarkTheme, MD3LightTheme, ThemeProvider as PaperTheme } from "react-native-paper";
+
+import { DirectionView, type Direction } from "@/components/ui/direction-view";
+import type { Palette } from "@/constants/palette.types";
+import { lightPalette } from "@/constants/palettes";
+
+export interface Theme {
+  readonly colors: Palette;
+  /** A loaded font, or undefined for the system's. */
+  readonly fontFamily: string | undefined;
+  readonly direction: Direction;
+}
+
+const ThemeContext = createContext<Theme>({
+  colors: lightPalette,
+  fontFamily: undefined,
+  direction: "ltr",
+});
+
+interface ThemeProviderProps {
+  readonly palette?: Palette;
+  readonly fontFamily?: string;
+  readonly direction?: Direction;
+  readonly children: ReactNode;
+}
+
+function paperTheme(colors: Palette) {
+  const base = colors.dark ? MD3DarkTheme : MD3LightTheme;
+  return {
+    ...base,
+    colors: {
+      ...base.colors,
+      primary: colors.accent,
+      onPrimary: colors.onAccent,
+      background: colors.page,
+      surface: colors.raised,
+      onSurface: colors.text,
+      onSurfaceVariant: colors.textMuted,
+      outline: colors.controlOutline,
+      outlineVariant: colors.outline,
+    },
+  };
+}
+
+/**
+ * Fills its parent and dresses everything inside, sheets and dialogs too.
+ * Whatever is left out comes from the provider above.
+ */
+export function ThemeProvider({ palette, fontFamily, direction, children }: ThemeProviderProps) {
+  const outer = useTheme();
+  const theme: Theme = {
+    colors: palette ?? outer.colors,
+    fontFamily: fontFamily ?? outer.fontFamily,
+    direction: direction ?? outer.direction,
+  };
+  return (
+    <ThemeContext value={theme}>
+      <PaperTheme theme={paperTheme(theme.colors)}>
+        <DirectionView
+          direction={theme.direction}
+          style={[styles.fill, { backgroundColor: theme.colors.page }]}
+        >
+          {children}
+        </DirectionView>
+      </PaperTheme>
+    </ThemeContext>
+  );
+}
+
+export function useTheme(): Theme {
+  return use(ThemeContext);
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });

@@ -1,0 +1,22 @@
+import { useWindowDimensions } from "react-native";
+
+import { breakpoint, space } from "@/constants/tokens";
+
+const LARGE_TEXT_SCALE = 1.3;
+
+export interface Layout {
+  readonly width: number;
+  readonly height: number;
+  readonly isTablet: boolean;
+  /** A small phone, or text so large that things side by side should be stacked. */
+  readonly isNarrow: boolean;
+  /** The side margin of forms and questions. */
+  readonly gutter: number;
+}
+
+export function useLayout(): Layout {
+  const { width, height, fontScale } = useWindowDimensions();
+  const isTablet = width >= breakpoint.tablet;
+  const isNarrow = width < breakpoint.narrow || (!isTablet && fontScale >= LARGE_TEXT_SCALE);
+  return { width, height, isTablet, isNarrow, gutter: isNarrow ? space.lg : space.xl };
+}
