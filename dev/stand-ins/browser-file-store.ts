@@ -1,3 +1,5 @@
+import { md5 } from "@noble/hashes/legacy.js";
+import { bytesToHex } from "@noble/hashes/utils.js";
 import { type DBSchema, openDB } from "idb";
 
 import type { FileStore } from "@/lib/device/file-store.types";
@@ -46,6 +48,7 @@ export function browserFileStore(): FileStore {
     size: async (path) => (await find(path))?.size ?? null,
     read: async (path, offset, length) =>
       new Uint8Array(await (await open(path)).slice(offset, offset + length).arrayBuffer()),
+    md5: async (path) => bytesToHex(md5(new Uint8Array(await (await open(path)).arrayBuffer()))),
     append: async (path, bytes) => put(path, new Blob([(await find(path)) ?? "", bytes])),
     readText: async (path) => (await open(path)).text(),
     writeText: (path, text) => put(path, new Blob([text])),

@@ -1,3 +1,4 @@
+import { createHash } from "node:crypto";
 import fs from "node:fs";
 import path from "node:path";
 import { fileURLToPath, pathToFileURL } from "node:url";
@@ -32,6 +33,10 @@ export function nodeFileStore(root: string): FileStore {
         fs.closeSync(descriptor);
       }
     },
+    md5: async (file) =>
+      createHash("md5")
+        .update(fs.readFileSync(at(file)))
+        .digest("hex"),
     append: async (file, bytes) => fs.appendFileSync(targetAt(file), bytes),
     readText: async (file) => fs.readFileSync(at(file), "utf8"),
     writeText: async (file, text) => fs.writeFileSync(targetAt(file), text),

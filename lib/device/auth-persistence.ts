@@ -3,7 +3,7 @@ import { getReactNativePersistence, type Persistence } from "firebase/auth";
 
 // Firebase ships this function for React Native but leaves it out of its types.
 declare module "firebase/auth" {
-  export function getReactNativePersistence(storage: ReactNativeAsyncStorage): Persistence;
+  export function getReactNativePersistence(storage: typeof AsyncStorage): Persistence;
 }
 
 /** Without this, Auth on a phone forgets its user at every launch. */

@@ -28,6 +28,11 @@ export const expoFileStore: FileStore = {
       handle.close();
     }
   },
+  async md5(path) {
+    const { md5 } = fileAt(path);
+    if (md5 === null) throw new Error(`Cannot read ${path}`);
+    return md5;
+  },
   append: async (path, bytes) => targetAt(path).write(bytes, { append: true }),
   readText: async (path) => fileAt(path).text(),
   writeText: async (path, text) => targetAt(path).write(text),

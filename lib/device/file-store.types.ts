@@ -7,6 +7,8 @@ export interface FileStore {
   size(path: string): Promise<number | null>;
   /** Up to `length` bytes from `offset`; fewer at the end of the file. */
   read(path: string, offset: number, length: number): Promise<Uint8Array<ArrayBuffer>>;
+  /** Lower-case hex. A phone works it out natively, far faster than JavaScript could. */
+  md5(path: string): Promise<string>;
   /** Creates the file when it is missing. */
   append(path: string, bytes: Uint8Array<ArrayBuffer>): Promise<void>;
   readText(path: string): Promise<string>;

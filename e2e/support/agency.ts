@@ -1,0 +1,68 @@
+import { randomBytes } from "node:crypto";
+import { readFileSync } from "node:fs";
+import path from "node:path";
+
+import { EMULATOR_PROJECT_ID } from "@/dev/emulator-settings";
+import { aimAtEmulators, ROOT } from "@/dev/tools/environment";
+import { connectHost } from "@/host/connection";
+import { publishProject } from "@/host/publish/publish-project";
+import { addUser } from "@/host/users/user-accounts";
+
+export const SAMPLES = path.join(ROOT, "samples");
+
+let sharedHost;
+
+/** The host's side of a test: a company of its own, so that tests never meet. */
+export async function createAgency() {
+  aimAtEmulators();
+  const host = await (sharedHost ??= connectHost({ projectId: EMULATOR_PROJECT_ID }));
+  const owner = { licensee: 1000, company: `agency-${randomBytes(5).toString("hex")}` };
+
+  /** Fills in what a definition leaves out. The same `id` again publishes a new version. */
+  async function publish({ id = "survey", ...parts }, folder = SAMPLES) {
+    const definition = {
+      title: "Test survey",
+      version: 1,
+      status: "open",
+      fieldStart: "2020-01-01",
+      fieldEnd: "2099-12-31",
+      ...parts,
+      ...owner,
+      id: id.endsWith(owner.company) ? id : `${id}-${owner.company}`,
+    };
+    await publishProject(host, { definition, folder, confirm: async () => true });
+    return definition;
+  }
+
+  return {
+    ...owner,
+    host,
+    publish,
+    publishSample(name, changes = {}) {
+      const folder = path.join(SAMPLES, name);
+      const sample = JSON.parse(readFileSync(path.join(folder, "questionnaire.json"), "utf8"));
+      return publish({ ...sample, ...changes }, folder);
+    },
+    async hire(userName = "interviewer") {
+      const login = { ...owner, userName, password: "a long test password" };
+      await addUser(host, login);
+      return login;
+    },
+    projectDocument: (project) => host.db.doc(`projects/${project.id}`),
+    /** The project's interviews in Firestore, oldest first. */
+    async interviews(project) {
+      const found = host.db.collection(`projects/${project.id}/interviews`).orderBy("startedAt");
+      return (await found.get()).docs.map((document) => document.data());
+    },
+  };
+}
+
+/** `{ Q1: value }` of a stored interview. In a loop the key is `Q1@round`. */
+export function valuesOf(interview) {
+  return Object.fromEntries(
+    interview.answers.map(({ questionId, round, value }) => [
+      round ? `${questionId}@${round}` : questionId,
+      value,
+    ]),
+  );
+}

@@ -1,0 +1,36 @@
+import type { Locator, Page } from "@playwright/test";
+
+/** A point on screen, given as fractions of an element's width and height. */
+export async function pointIn(element: Locator, x = 0.5, y = 0.5) {
+  const box = await element.boundingBox();
+  return { x: box.x + box.width * x, y: box.y + box.height * y };
+}
+
+/** Puts a finger down. Chromium treats it as a real touch, so it can also scroll the page. */
+export async function fingerDown(page: Page, start) {
+  const session = await page.context().newCDPSession(page);
+  const send = (type, touchPoints) =>
+    session.send("Input.dispatchTouchEvent", { type, touchPoints });
+  let at = start;
+  await send("touchStart", [at]);
+  return {
+    async moveTo(target, steps = 8) {
+      const from = at;
+      for (let step = 1; step <= steps; step++) {
+        const part = step / steps;
+        at = { x: from.x + (target.x - from.x) * part, y: from.y + (target.y - from.y) * part };
+        await send("touchMove", [at]);
+      }
+    },
+    async lift() {
+      await send("touchEnd", []);
+      await session.detach();
+    },
+  };
+}
+
+export async function drag(page: Page, from, to, steps = 8) {
+  const finger = await fingerDown(page, from);
+  await finger.moveTo(to, steps);
+  await finger.lift();
+}
