@@ -1,0 +1,144 @@
+import { useEffect, useState } from "react";
+import { StyleSheet, View, type AccessibilityActionEvent } from "react-native";
+import { GestureDetector } from "react-native-gesture-handler";
+import { useSharedValue } from "react-native-reanimated";
+
+import { haptics, Text } from "@/components/ui";
+import { opacity, space, target } from "@/constants/tokens";
+import { useTheme } from "@/contexts/theme-context";
+
+import { shareOf, snapToStep, strideOf, valueAt } from "./scale-steps";
+import { SliderBubble, SliderThumb, SliderTrack, THUMB } from "./slider-parts";
+import { useSliderGesture } from "./use-slider-gesture";
+
+const MOST_TICKS = 21;
+const ADJUSTMENTS = [{ name: "increment" }, { name: "decrement" }];
+
+export interface SliderProps {
+  /** What a screen reader says. */
+  readonly label: string;
+  readonly min: number;
+  readonly max: number;
+  readonly step?: number;
+  /** Null until the slider is touched. */
+  readonly value: number | null;
+  /** On release, on a tap and on a screen reader's step. Without it the slider is read-only. */
+  readonly onChange?: (value: number) => void;
+  /** Each new value under the finger, then null when the drag is over. */
+  readonly onSlide?: (value: number | null) => void;
+  /** The thumb stops here, short of the track's end. */
+  readonly ceiling?: number;
+  /** Where the untouched thumb waits, from 0 to 1. */
+  readonly restsAt?: number;
+  readonly minLabel?: string;
+  readonly maxLabel?: string;
+  /** What a screen reader says for the value while there is none. */
+  readonly untouchedText?: string;
+  /** The track alone, with no value above it and no labels below. */
+  readonly bare?: boolean;
+  readonly disabled?: boolean;
+}
+
+export function Slider(props: SliderProps) {
+  const { min, max, step = 1, value, onChange, onSlide, restsAt = 0.5, bare, disabled } = props;
+  const scale = { min, max, step };
+  const ceiling = props.ceiling ?? max;
+  const enabled = onChange !== undefined && !disabled;
+  const mirrored = useTheme().direction === "rtl";
+  const [width, setWidth] = useState(0);
+  // A new object for each release, so that the thumb settles even if the value stays the same.
+  const [drag, setDrag] = useState<{ value: number | null }>({ value: null });
+  const shown = drag.value ?? value;
+
+  const rest = value === null ? restsAt : shareOf(value, scale);
+  const position = useSharedValue(rest);
+  useEffect(() => {
+    if (drag.value === null) position.set(rest);
+  }, [drag, position, rest]);
+
+  const slide = (next: number | null) => {
+    setDrag({ value: next });
+    onSlide?.(next);
+  };
+  const release = (next: number) => {
+    haptics.light();
+    onChange?.(next);
+    slide(null);
+  };
+  const adjust = ({ nativeEvent }: AccessibilityActionEvent) => {
+    const stride = strideOf(scale) * (nativeEvent.actionName === "increment" ? 1 : -1);
+    const from = value ?? valueAt(restsAt, scale);
+    if (enabled) release(Math.min(snapToStep(from + stride, scale), ceiling));
+  };
+
+  const gesture = useSliderGesture({
+    scale,
+    ceiling,
+    minX: mirrored ? width - THUMB / 2 : THUMB / 2,
+    maxX: mirrored ? THUMB / 2 : width - THUMB / 2,
+    enabled: enabled && width > 0,
+    position,
+    onSlide: slide,
+    onRelease: release,
+    onCancel: () => slide(null),
+  });
+
+  const stops = (max - min) / step + 1;
+  const ticks = Number.isInteger(stops) && stops <= MOST_TICKS ? stops : 2;
+  const parts = { position, width, touched: shown !== null };
+  return (
+    <View style={disabled && styles.disabled}>
+      {!bare && <SliderBubble {...parts} text={shown === null ? null : String(shown)} />}
+      <GestureDetector gesture={gesture} touchAction="pan-y">
+        <View
+          accessible
+          // iOS makes a view adjustable by this name only, not by role="slider".
+          accessibilityRole="adjustable"
+          accessibilityActions={ADJUSTMENTS}
+          onAccessibilityAction={adjust}
+          aria-label={props.label}
+          aria-disabled={!enabled}
+          // Phones take whole numbers only; the text has the exact value.
+          aria-valuemin={Math.floor(min)}
+          aria-valuemax={Math.ceil(max)}
+          aria-valuenow={value === null ? undefined : Math.round(value)}
+          aria-valuetext={value === null ? (props.untouchedText ?? "–") : String(value)}
+          onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+        >
+          <View style={styles.rail}>
+            <SliderTrack {...parts} ticks={ticks} />
+            {width > 0 && <SliderThumb {...parts} held={drag.value !== null} />}
+          </View>
+        </View>
+      </GestureDetector>
+      {!bare && (
+        <ScaleEnds low={props.minLabel || String(min)} high={props.maxLabel || String(max)} />
+      )}
+    </View>
+  );
+}
+
+export function ScaleEnds({ low, high }: { readonly low: string; readonly high: string }) {
+  return (
+    <View style={styles.ends}>
+      <View style={styles.low}>
+        <Text variant="label" muted>
+          {low}
+        </Text>
+      </View>
+      <View style={styles.high}>
+        <Text variant="label" muted>
+          {high}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  rail: { height: target.min, justifyContent: "center", pointerEvents: "none" },
+  disabled: { opacity: opacity.disabled },
+  ends: { flexDirection: "row", gap: space.lg },
+  low: { flex: 1, alignItems: "flex-start" },
+  high: { flex: 1, alignItems: "flex-end" },
+});

@@ -1,0 +1,62 @@
+import { Gesture } from "react-native-gesture-handler";
+import { useSharedValue, type SharedValue } from "react-native-reanimated";
+import { scheduleOnRN } from "react-native-worklets";
+
+import { clamp } from "./geometry";
+import { shareOf, valueAt, type Scale } from "./scale-steps";
+import { patientTap, sidewaysPan } from "./touch-slop";
+
+interface SliderGestureOptions {
+  readonly scale: Scale;
+  readonly ceiling: number;
+  /** Where the least and the greatest value lie in the touched view. */
+  readonly minX: number;
+  readonly maxX: number;
+  readonly enabled: boolean;
+  /** The thumb's place, from 0 to 1. */
+  readonly position: SharedValue<number>;
+  readonly onSlide: (value: number) => void;
+  readonly onRelease: (value: number) => void;
+  readonly onCancel: () => void;
+}
+
+export function useSliderGesture(options: SliderGestureOptions) {
+  const { scale, ceiling, minX, maxX, enabled, position, onSlide, onRelease, onCancel } = options;
+  const reached = useSharedValue<number | null>(null);
+
+  const moveTo = (x: number) => {
+    "worklet";
+    const share = clamp((x - minX) / (maxX - minX), 0, shareOf(ceiling, scale));
+    position.set(share);
+    return Math.min(valueAt(share, scale), ceiling);
+  };
+
+  const follow = ({ x }: { x: number }) => {
+    "worklet";
+    const value = moveTo(x);
+    if (value === reached.get()) return;
+    reached.set(value);
+    scheduleOnRN(onSlide, value);
+  };
+
+  const pan = sidewaysPan()
+    .enabled(enabled)
+    .onStart(follow)
+    .onUpdate(follow)
+    .onEnd((_event, released) => {
+      "worklet";
+      const value = reached.get();
+      reached.set(null);
+      if (released && value !== null) scheduleOnRN(onRelease, value);
+      else scheduleOnRN(onCancel);
+    });
+
+  const tap = patientTap()
+    .enabled(enabled)
+    .onEnd(({ x }, released) => {
+      "worklet";
+      if (released) scheduleOnRN(onRelease, moveTo(x));
+    });
+
+  return Gesture.Race(pan, tap);
+}
