@@ -1,0 +1,24 @@
+import type { Project } from "../schema/project.schema";
+
+export interface Problem {
+  /** An error keeps the project from running. A warning is for the host to look at. */
+  readonly severity: "error" | "warning";
+  /** Such as `page "visit", question Q7, showIf`. */
+  readonly place: string;
+  /** Such as `Q33 does not exist`. */
+  readonly cause: string;
+  /** A near miss, such as `Q3`. */
+  readonly suggestion?: string;
+  /** The three of them, on one line. */
+  readonly message: string;
+}
+
+/** Errors come ahead of warnings in `problems`. */
+export type CheckResult =
+  | { readonly ok: true; readonly project: Project; readonly problems: readonly Problem[] }
+  | { readonly ok: false; readonly needsNewerApp: boolean; readonly problems: readonly Problem[] };
+
+export interface CheckOptions {
+  /** For the host tool. A misspelt key is then an error, and any other unknown key a warning. */
+  readonly reportUnknownKeys?: boolean;
+}

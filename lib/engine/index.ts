@@ -1,0 +1,29 @@
+export type * from "./check/problem.types";
+export * from "./interview/content.types";
+export type * from "./interview/run.types";
+export type * from "./interview/view.types";
+export { LIMITS } from "./limits";
+export { createRandom, type Random } from "./ordering/random";
+export { createPhrases, type PhraseKey, type Phrases } from "./phrases";
+export {
+  QUESTION_TYPE_NAMES,
+  type ParamsOf,
+  type QuestionTypeName,
+  type ValueOf,
+} from "./question-types";
+export type * from "./question-types/question-type.types";
+export { contentHash } from "./questionnaire/content-hash";
+export { referencedFiles, type ReferencedFile } from "./questionnaire/referenced-files";
+export { countsTowardQuota, fieldState, fullCells } from "./quotas";
+export { own } from "./records";
+export type { Option } from "./schema/option.schema";
+export type { Page } from "./schema/page.schema";
+export {
+  projectSchema,
+  type Project,
+  type PublishedFile,
+  type Quota,
+  type Theme,
+} from "./schema/project.schema";
+export type { Question } from "./schema/question.schema";
+export { storedSize } from "./stored-size";

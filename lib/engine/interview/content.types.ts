@@ -1,0 +1,98 @@
+export const OUTCOMES = ["complete", "screened_out", "quota_full", "broken_off"] as const;
+export type Outcome = (typeof OUTCOMES)[number];
+
+export const MISSING_REASONS = ["dont_know", "refused", "unplayable"] as const;
+export type MissingReason = (typeof MISSING_REASONS)[number];
+
+export type AnswerSource = "preset" | "carried" | "auto";
+
+/** What a question measures beside its value. */
+export interface AnswerDetails {
+  readonly timingMs?: number;
+  /** The photos that were not taken during the interview, by media id. */
+  readonly takenEarlier?: readonly string[];
+}
+
+/** One question that was shown and is still on the route. A field that does not apply is absent. */
+export interface StoredAnswer extends AnswerDetails {
+  readonly questionId: string;
+  /** JSON, as its type lays down; null when skipped or `missing`. */
+  readonly value: unknown;
+  /** ISO 8601. For a skipped question, when its page was first shown. */
+  readonly answeredAt: string;
+  /** In a loop, the item's code. */
+  readonly round?: string;
+  readonly other?: Readonly<Record<string, string>>;
+  readonly missing?: MissingReason;
+  readonly source?: AnswerSource;
+  /** The codes as shown, when rotated or filtered. */
+  readonly order?: readonly string[];
+  readonly columnOrder?: readonly string[];
+  /** How often it was changed, if ever. */
+  readonly changes?: number;
+}
+
+export interface PageTime {
+  readonly pageId: string;
+  readonly round?: string;
+  readonly ms: number;
+}
+
+export type VariableValue =
+  string | number | boolean | null | readonly (string | number | boolean)[];
+
+/** A page that was shown, whether or not it is still on the route. */
+export interface PageVisit extends PageTime {
+  readonly shownAt: string;
+  readonly language: string;
+}
+
+/** A question's own notes, such as that its stimulus was shown. Never cleared, and never sent. */
+export type QuestionProgress = Readonly<Record<string, number | boolean | string>>;
+
+/** What resuming and reviewing need beyond the answers. It stays on the device. */
+export interface WorkingState {
+  readonly today: string;
+  readonly currentRound: string | null;
+  /** The device's balance counts at the start, from which every balanced draw follows. */
+  readonly balance: Readonly<Record<string, number>>;
+  readonly visits: readonly PageVisit[];
+  /** Answers as given, where they are hidden, lie ahead, or differ from what would be sent. */
+  readonly setAside: readonly StoredAnswer[];
+  /** By question key. */
+  readonly progress: Readonly<Record<string, QuestionProgress>>;
+}
+
+/** All that the engine knows of an interview, as plain JSON. All but `working` is sent. */
+export interface InterviewContent {
+  readonly rotationSeed: number;
+  readonly currentPageId: string;
+  readonly language: string;
+  /** Null until it has ended. */
+  readonly outcome: Outcome | null;
+  /** `no_consent`, the id of the full quota cell, or the reason for breaking off. */
+  readonly endReason: string | null;
+  readonly answers: readonly StoredAnswer[];
+  readonly variables: Readonly<Record<string, VariableValue>>;
+  readonly cells: readonly string[];
+  /** Until the end, this also holds the files of hidden answers, since those may come back. */
+  readonly mediaIds: readonly string[];
+  readonly durationMs: number;
+  /** The pages on the route, in the order shown. */
+  readonly pageTimes: readonly PageTime[];
+  /** `too_fast`, `straight_line:Q9`. */
+  readonly flags: readonly string[];
+  /** The answer that names the interview. */
+  readonly label: string | null;
+  readonly note: string | null;
+  readonly working: WorkingState;
+}
+
+/** What a device keeps from one interview of a project to the next, as plain JSON. */
+export interface DeviceMemory {
+  readonly balance: Readonly<Record<string, number>>;
+  readonly carried: readonly StoredAnswer[];
+  readonly labels: readonly string[];
+}
+
+export const EMPTY_MEMORY: DeviceMemory = { balance: {}, carried: [], labels: [] };

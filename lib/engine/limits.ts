@@ -1,0 +1,19 @@
+/** The newest questionnaire format that this release can run. */
+export const QUESTIONNAIRE_FORMAT_VERSION = 1;
+
+export const LIMITS = {
+  projectBytes: 1024 * 1024,
+  interviewBytes: 1024 * 1024,
+  questions: 10_000,
+  expressionLength: 2_000,
+  expressionDepth: 50,
+  loopRounds: 100,
+  stimulusBytes: 100_000_000,
+  /** Firestore's limits for a field name and for maps and arrays inside one another. */
+  keyBytes: 1_500,
+  nesting: 20,
+  otherLength: 500,
+  noteLength: 2_000,
+  labelLength: 100,
+  variableLength: 500,
+} as const;

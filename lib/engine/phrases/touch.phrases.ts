@@ -1,0 +1,3 @@
+import type { PhraseTable } from "./phrase.types";
+
+export const touchPhrases = {} satisfies PhraseTable;

@@ -1,0 +1,4 @@
+import { multi } from "./multi";
+import { single } from "./single";
+
+export const basicTypes = { single, multi };

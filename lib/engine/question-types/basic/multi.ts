@@ -1,0 +1,75 @@
+import { z } from "zod";
+import { code, countLimit } from "../../schema/fields.schema";
+import type { OptionView } from "../question-type.types";
+import { CHOSEN_LABELS, crossedLimits, defineQuestionType, keepOffered } from "../toolkit";
+import { choiceDisplay } from "./choice-display";
+
+const isExclusive = (chosen: string | undefined, options: readonly OptionView[]) =>
+  options.some((option) => option.exclusive && option.code === chosen);
+
+const ordinary = (options: readonly OptionView[]) => options.filter((option) => !option.exclusive);
+
+/** As if tapped in this order: an exclusive code clears the others, and any other clears it. */
+export function applyExclusive(codes: readonly string[], options: readonly OptionView[]): string[] {
+  let chosen: string[] = [];
+  for (const next of codes) {
+    if (isExclusive(next, options) || isExclusive(chosen[0], options)) chosen = [next];
+    else if (!chosen.includes(next)) chosen.push(next);
+  }
+  return chosen;
+}
+
+export const multi = defineQuestionType({
+  description: "Any number of choices from the options.",
+  params: z.strictObject({
+    ...choiceDisplay,
+    minChoices: countLimit.optional().describe("The fewest choices. An exclusive one is enough."),
+    maxChoices: countLimit.optional().describe("The most choices."),
+  }),
+  resolve: (params, resolver) => ({
+    ...params,
+    minChoices: resolver.number(params.minChoices),
+    maxChoices: resolver.number(params.maxChoices),
+  }),
+  value: z.array(code),
+  kind: "codes",
+  needs: { options: 1 },
+  checkDefinition({ params, options }) {
+    const most = Math.max(1, ordinary(options).length);
+    const problems = crossedLimits(params, "minChoices", "maxChoices");
+    if ((params.minChoices ?? 0) > most) {
+      const cause = `${params.minChoices} choices are needed, but only ${most} can be chosen together`;
+      problems.push({ property: "params.minChoices", cause });
+    }
+    if (params.maxChoices === 0) {
+      problems.push({ property: "params.maxChoices", cause: "0 allows no answer" });
+    }
+    return problems;
+  },
+  accept: (value, { options }) => applyExclusive(value, options),
+  prune: (value, { options }) => keepOffered(value, options),
+  check(value, { params: { minChoices = 0, maxChoices = Infinity }, options }) {
+    if (isExclusive(value[0], options)) return null;
+    if (value.length > maxChoices)
+      return { phrase: "tooManyChoices", slots: { count: maxChoices } };
+    // A filter may leave fewer options than the minimum, which must not trap the respondent.
+    const count = minChoices && Math.min(minChoices, ordinary(options).length);
+    return value.length < count ? { phrase: "tooFewChoices", slots: { count } } : null;
+  },
+  replaces: (before, after) => before.some((chosen) => !after.includes(chosen)),
+  random({ params: { minChoices = 1, maxChoices = Infinity }, options }, random) {
+    const first = random.pick(options);
+    if (first.exclusive) return [first.code];
+    const codes = random.shuffle(ordinary(options)).map((option) => option.code);
+    return codes.slice(0, random.int(Math.max(1, minChoices), Math.min(maxChoices, codes.length)));
+  },
+  exportColumns: ({ options }) =>
+    options.map((option) => ({
+      name: option.code,
+      label: option.label,
+      kind: "number",
+      valueLabels: CHOSEN_LABELS,
+      option: option.code,
+      read: (value) => Number(value.includes(option.code)),
+    })),
+});

@@ -1,0 +1,152 @@
+import type { z } from "zod";
+import type { AnswerDetails } from "../interview/content.types";
+import type { Random } from "../ordering/random";
+import type { PhraseKey } from "../phrases";
+import type { PhraseSlots } from "../phrases/phrase.types";
+import type { NumberLimit, Text } from "../schema/fields.schema";
+import type { ColumnType } from "../schema/option.schema";
+
+export interface OptionView {
+  readonly code: string;
+  /** Translated and filled in; never markup. */
+  readonly label: string;
+  readonly imageRef?: string;
+  readonly exclusive?: boolean;
+  /** Asks for text when chosen. */
+  readonly other?: boolean;
+  /** The heading of its group. Options of one group follow one another. */
+  readonly heading?: string;
+}
+
+/** Everything after `type` is set only on the typed columns of a matrix. */
+export interface ColumnView extends OptionView {
+  readonly type?: ColumnType;
+  readonly options?: readonly OptionView[];
+  readonly min?: number;
+  readonly max?: number;
+  readonly decimals?: number;
+  readonly unit?: string;
+  readonly onlyIf?: string;
+  readonly optional?: boolean;
+}
+
+/** A question as one respondent gets it: lists filtered and ordered, params resolved. */
+export interface Asked<Params = unknown> {
+  readonly id: string;
+  readonly required: boolean;
+  readonly options: readonly OptionView[];
+  readonly columns: readonly ColumnView[];
+  readonly mediaRefs: readonly string[];
+  readonly params: Params;
+}
+
+/**
+ * Passing a param through one of these is what marks it. An interview translates and calculates
+ * it, `check` examines its expressions, and publishing finds its files.
+ */
+export interface ParamResolver {
+  text(text: Text): string;
+  text(text: Text | undefined): string | undefined;
+  /** Undefined also when it is taken from an answer that is not there. */
+  number(limit: NumberLimit | undefined): number | undefined;
+  day(limit: string | undefined): string | undefined;
+  file(ref: string | undefined): string | undefined;
+}
+
+/** Why Next refuses an answer. */
+export interface AnswerProblem {
+  readonly phrase: PhraseKey;
+  readonly slots?: PhraseSlots;
+  /** Put ahead of the message, such as a row's label. */
+  readonly where?: string;
+  /** The options or rows to point out. */
+  readonly codes?: readonly string[];
+}
+
+/** Why no respondent could answer the question, such as `params.min`, `5 is above max 3`. */
+export interface DefinitionProblem {
+  readonly property: string;
+  readonly cause: string;
+}
+
+export type ExportCell = string | number | null;
+
+export interface ExportField {
+  /** Added to the question's id, as in `Q9_3` and `Q4_3_x`. Empty for its only column. */
+  readonly name: string;
+  /** Added to the question's text. */
+  readonly label: string;
+  /** `media` is a media id, which the export replaces with the file's name. */
+  readonly kind: "number" | "code" | "text" | "day" | "media";
+  readonly valueLabels?: readonly { readonly code: string; readonly label: string }[];
+}
+
+export interface ExportColumn<Value = unknown> extends ExportField {
+  /** The option and the column that it tells of. It is "not asked" if either was not offered. */
+  readonly option?: string;
+  readonly column?: string;
+  read(value: Value, details: AnswerDetails): ExportCell;
+}
+
+/** A long table, with a row for each mark or sample. Its cells follow `fields`. */
+export interface ExportTable<Value = unknown> {
+  readonly name: string;
+  readonly fields: readonly ExportField[];
+  rows(value: Value): readonly (readonly ExportCell[])[];
+}
+
+/**
+ * What a value is to conditions, texts and selections.
+ * `codes` are chosen options, `byOption` is keyed by option code (`Q5.rowCode`), `list` can only
+ * be counted, and `{ fields }` is an object with those keys (`Q5.recognized`).
+ */
+export type ValueKind =
+  | "code"
+  | "codes"
+  | "number"
+  | "text"
+  | "day"
+  | "byOption"
+  | "list"
+  | { readonly fields: readonly string[] };
+
+export interface QuestionType<Written, Params, Value> {
+  /** One line for the host's editor. */
+  readonly description: string;
+  /** A `z.strictObject`, each key with a `.describe()`. A second list is `columns: columnList`. */
+  readonly params: z.ZodType<Written, object>;
+  resolve(params: Written, resolver: ParamResolver): Params;
+  /** `check` refuses a question with fewer. With `media` set, even to 0, the type shows its own. */
+  readonly needs?: {
+    readonly options?: number;
+    readonly columns?: number;
+    readonly media?: number;
+  };
+  /** Limits that nothing can meet. It sees all options, and no limit that an answer sets. */
+  checkDefinition?(question: Asked<Params>): readonly DefinitionProblem[];
+
+  /** The shape of a value, unfinished ones included, since every answer is saved as given. */
+  readonly value: z.ZodType<Value>;
+  readonly kind: ValueKind;
+  /** A measurement: its value cannot be cleared, preset or carried. */
+  readonly measured?: boolean;
+  /** Tidies a value as it is given. */
+  accept?(value: Value, question: Asked<Params>): Value;
+  /** Leaves out the options and columns that are no longer offered. */
+  prune?(value: Value, question: Asked<Params>): Value | null;
+  /** The form that conditions read and that is sent. Null, `""`, `[]` and `{}` are unanswered. */
+  settle?(value: Value, question: Asked<Params>): Value | null;
+  /** Run by Next on every value, as it was given. The engine has dealt with `required`. */
+  check(value: Value, question: Asked<Params>): AnswerProblem | null;
+  /** Run by Next when there is no value. After null, a required question gets the usual message. */
+  unanswered?(question: Asked<Params>): AnswerProblem | null;
+  /** Whether an edit takes back something given before, and so counts as a change. */
+  replaces?(before: Value, after: Value): boolean;
+  mediaIds?(value: Value): readonly string[];
+  /** A value that `check` accepts. */
+  random(question: Asked<Params>, random: Random): Value;
+
+  /** Sees all options, in the file's order. */
+  exportColumns(question: Asked<Params>): readonly ExportColumn<Value>[];
+  exportTable?(question: Asked<Params>): ExportTable<Value>;
+}

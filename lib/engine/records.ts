@@ -1,0 +1,16 @@
+/** Reads by a host's code or id. Plain indexing would find `constructor` on every object. */
+export function own<T>(record: Readonly<Record<string, T>> | null | undefined, key: string) {
+  return record && Object.hasOwn(record, key) ? record[key] : undefined;
+}
+
+export function isRecord(value: unknown): value is Record<string, unknown> {
+  return typeof value === "object" && value !== null && !Array.isArray(value);
+}
+
+/** For plain JSON whose keys were written in the same order. */
+export function sameJson(a: unknown, b: unknown): boolean {
+  return a === b || (typeof a === "object" && JSON.stringify(a) === JSON.stringify(b));
+}
+
+/** One empty list for all, so that an unchanged view keeps its identity. */
+export const NONE: readonly never[] = [];
