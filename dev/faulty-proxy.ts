@@ -1,0 +1,155 @@
+import { once } from "node:events";
+import { Agent, createServer, request as forward } from "node:http";
+import type { IncomingMessage, Server, ServerResponse } from "node:http";
+import type { AddressInfo } from "node:net";
+import { buffer } from "node:stream/consumers";
+import { setTimeout as sleep } from "node:timers/promises";
+
+import type { EmulatorAddress } from "@/lib/api/backend.types";
+
+export type Fault =
+  /** The connection breaks before the server hears anything. */
+  | "drop"
+  /** The server gets half of the request's body. */
+  | "cut_request"
+  /** The server does the work, and the connection breaks instead of replying. */
+  | "lose_reply"
+  /** The client gets half of the reply's body. */
+  | "cut_reply"
+  /** Nothing answers, and the server hears nothing. */
+  | "hang"
+  /** The server does the work, and the reply never comes. */
+  | "hang_reply"
+  /** A Wi-Fi login page answers 200 with HTML. */
+  | "login_page";
+
+export interface ProxiedRequest {
+  readonly method: string;
+  readonly url: string;
+  readonly bodyBytes: number;
+}
+
+export interface Conditions {
+  readonly roundTripMs?: number;
+  /** Shared by all requests in flight, in each direction. */
+  readonly bitsPerSecond?: number;
+  /** Asked once for each request. A slow answer delays that request. */
+  readonly fault?: (request: ProxiedRequest) => Fault | undefined | Promise<Fault | undefined>;
+}
+
+export interface Traffic {
+  requests: number;
+  bytesUp: number;
+  bytesDown: number;
+}
+
+export interface FaultyProxy {
+  /** Hand this to the app in place of the emulators' own address. */
+  readonly emulators: EmulatorAddress;
+  /** Replaces the conditions, and counts traffic from zero again. */
+  set(conditions: Conditions): void;
+  traffic(): Traffic;
+  close(): Promise<void>;
+}
+
+const LOOPBACK = "127.0.0.1";
+const SLICE_BYTES = 8 * 1024;
+
+const firstHalf = (bytes: Buffer) => bytes.subarray(0, Math.floor(bytes.length / 2));
+
+/** One direction of a link: slices of all transfers take turns on it. */
+function createLine(bitsPerSecond: () => number | undefined) {
+  let freeAt = 0;
+  return async function* carry(bytes: Buffer) {
+    const rate = bitsPerSecond();
+    if (rate === undefined) return yield bytes;
+    for (let offset = 0; offset < bytes.length; offset += SLICE_BYTES) {
+      const slice = bytes.subarray(offset, offset + SLICE_BYTES);
+      freeAt = Math.max(freeAt, performance.now()) + (slice.length * 8000) / rate;
+      await sleep(freeAt - performance.now());
+      yield slice;
+    }
+  };
+}
+
+/** A bad network on loopback, in front of the three emulators. */
+export async function startFaultyProxy(
+  target: EmulatorAddress,
+  initial: Conditions = {},
+): Promise<FaultyProxy> {
+  let conditions = initial;
+  let traffic: Traffic = { requests: 0, bytesUp: 0, bytesDown: 0 };
+  const agent = new Agent({ keepAlive: false });
+  const up = createLine(() => conditions.bitsPerSecond);
+  const down = createLine(() => conditions.bitsPerSecond);
+  const oneWay = () => conditions.roundTripMs && sleep(conditions.roundTripMs / 2);
+
+  async function relay(port: number, request: IncomingMessage, response: ServerResponse) {
+    const { method = "GET", url = "/", headers } = request;
+    const body = await buffer(request);
+    traffic.requests += 1;
+    traffic.bytesUp += url.length + request.rawHeaders.join(": ").length;
+    const fault = await conditions.fault?.({ method, url, bodyBytes: body.length });
+    for await (const slice of up(body)) {
+      if (response.destroyed) return;
+      traffic.bytesUp += slice.length;
+    }
+    await oneWay();
+
+    if (fault === "hang") return;
+    if (fault === "drop") return response.destroy();
+    if (fault === "login_page") {
+      response.writeHead(200, { "content-type": "text/html", "access-control-allow-origin": "*" });
+      return response.end("<!doctype html><title>Hall Wi-Fi</title><h1>Please log in</h1>");
+    }
+
+    const upstream = forward({ agent, host: target.host, port, method, path: url, headers });
+    upstream.on("error", () => response.destroy());
+    if (fault === "cut_request") return upstream.write(firstHalf(body), () => upstream.destroy());
+    const reply = await new Promise<IncomingMessage>((resolve) =>
+      upstream.on("response", resolve).end(body),
+    );
+    const replyBody = await buffer(reply);
+    await oneWay();
+
+    if (fault === "hang_reply") return;
+    if (fault === "lose_reply") return response.destroy();
+    response.writeHead(reply.statusCode ?? 502, { ...reply.headers, connection: "keep-alive" });
+    for await (const slice of down(fault === "cut_reply" ? firstHalf(replyBody) : replyBody)) {
+      if (response.destroyed) return;
+      traffic.bytesDown += slice.length;
+      await new Promise((written) => response.write(slice, written));
+    }
+    return fault === "cut_reply" ? response.destroy() : response.end();
+  }
+
+  const servers: Server[] = [];
+  async function listenFor(port: number): Promise<number> {
+    const server = createServer({ keepAliveTimeout: 0 }, (request, response) => {
+      relay(port, request, response).catch(() => response.destroy());
+    });
+    servers.push(server);
+    await once(server.listen(0, LOOPBACK), "listening");
+    return (server.address() as AddressInfo).port;
+  }
+
+  return {
+    emulators: {
+      host: LOOPBACK,
+      authPort: await listenFor(target.authPort),
+      firestorePort: await listenFor(target.firestorePort),
+      functionsPort: await listenFor(target.functionsPort),
+    },
+    set(next) {
+      conditions = next;
+      traffic = { requests: 0, bytesUp: 0, bytesDown: 0 };
+    },
+    traffic: () => ({ ...traffic }),
+    async close() {
+      agent.destroy();
+      const closed = servers.map((server) => once(server.close(), "close"));
+      servers.forEach((server) => server.closeAllConnections());
+      await Promise.all(closed);
+    },
+  };
+}
