@@ -1,2 +1,3 @@
 export { issueToken } from "./auth/issue-token";
 export { projectFile } from "./projects/project-file";
+export { projectProgress } from "./projects/project-progress";

@@ -25,7 +25,7 @@ export type QuotaTally = z.infer<typeof quotaTallySchema>;
 /** One project's figures, all read at the same instant. */
 const projectProgressSchema = z.object({
   projectId: z.string(),
-  /** The content that is now archived, or null when the document is not a questionnaire. */
+  /** The content that is now archived, or null when it could not be. */
   contentHash: z.string().nullable(),
   team: quotaTallySchema,
   /** The caller's share of `team`. */

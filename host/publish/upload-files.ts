@@ -1,0 +1,68 @@
+import { createReadStream } from "node:fs";
+import { buffer } from "node:stream/consumers";
+import pMap from "p-map";
+
+import { createChunkStore, MAX_APPEND_BYTES, sha256Of } from "@/functions/src/files/chunk-store";
+import { paths } from "@/lib/protocol/paths";
+
+import type { Host } from "../connection";
+import { HostError } from "../host-error";
+import type { LocalFile } from "../questionnaire/local-files";
+import type { ReportProgress } from "../terminal/progress";
+
+const FILES_AT_ONCE = 6;
+
+export interface HashedFile extends LocalFile {
+  readonly sha256: string;
+}
+
+export function hashFiles(files: readonly LocalFile[]): Promise<HashedFile[]> {
+  return pMap(
+    files,
+    async (file) => ({ ...file, sha256: await sha256Of(createReadStream(file.location)) }),
+    { concurrency: FILES_AT_ONCE },
+  );
+}
+
+/** Sends only the bytes that the project lacks. Returns how many files that concerned. */
+export async function uploadFiles(
+  host: Host,
+  projectId: string,
+  files: readonly HashedFile[],
+  report?: ReportProgress,
+): Promise<number> {
+  const store = createChunkStore(host.db);
+  const distinct = [...new Map(files.map((file) => [file.sha256, file])).values()];
+  const totalBytes = distinct.reduce((sum, file) => sum + file.sizeBytes, 0);
+  let doneBytes = 0;
+
+  function advance(bytes: number) {
+    doneBytes += bytes;
+    report?.("Uploading files", doneBytes, totalBytes);
+  }
+
+  async function upload(file: HashedFile): Promise<boolean> {
+    const path = paths.publishedFile(projectId, file.sha256);
+    const stored = await store.stat(path);
+    let offset = stored?.receivedBytes ?? 0;
+    let complete = stored?.complete ?? false;
+    advance(offset);
+
+    while (!complete) {
+      const part = await buffer(
+        createReadStream(file.location, { start: offset, end: offset + MAX_APPEND_BYTES - 1 }),
+      );
+      const result = await store.append(path, file, offset, part);
+      complete = result.status === "complete";
+      const reached = result.status === "partial" ? result.receivedBytes : offset;
+      if (!complete && reached === offset) {
+        throw new HostError(`"${file.ref}" changed while it was uploaded. Publish again.`);
+      }
+      advance((complete ? file.sizeBytes : reached) - offset);
+      offset = reached;
+    }
+    return !stored?.complete;
+  }
+
+  return (await pMap(distinct, upload, { concurrency: FILES_AT_ONCE })).filter(Boolean).length;
+}
