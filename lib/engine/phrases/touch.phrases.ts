@@ -1,3 +1,9 @@
-import type { PhraseTable } from "./phrase.types";
+import { touchControlsPhrases } from "./touch-controls.phrases";
+import { touchHintsPhrases } from "./touch-hints.phrases";
+import { touchStatusPhrases } from "./touch-status.phrases";
 
-export const touchPhrases = {} satisfies PhraseTable;
+export const touchPhrases = {
+  ...touchHintsPhrases,
+  ...touchStatusPhrases,
+  ...touchControlsPhrases,
+};

@@ -1,0 +1,92 @@
+import { useRef, useState, type ReactNode } from "react";
+import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
+import Animated, {
+  useAnimatedStyle,
+  useDerivedValue,
+  useSharedValue,
+} from "react-native-reanimated";
+
+import { DirectionView, haptics } from "@/components/ui";
+
+import { DragContext, useDrag, type Drag } from "./drag-context";
+import { findDropTarget, type DropTarget, type ZoneFrame } from "./drop-target";
+import type { Point } from "./geometry";
+
+interface DragBoardProps {
+  readonly onDrop: (item: string, target: DropTarget) => void;
+  /** What follows the finger, centred on the point where it would land. */
+  readonly renderCarried: (item: string) => ReactNode;
+  readonly style?: StyleProp<ViewStyle>;
+  readonly children: ReactNode;
+}
+
+function frameWithin(view: View, parent: View) {
+  const { x, y, width, height } = view.getBoundingClientRect();
+  const origin = parent.getBoundingClientRect();
+  return { x: x - origin.x, y: y - origin.y, width, height };
+}
+
+/**
+ * Carries any `Draggable` inside it to any `DropZone` inside it. A copy travels above everything
+ * else, so no parent clips or covers it. All is measured anew at each lift, after any scrolling.
+ */
+export function DragBoard({ onDrop, renderCarried, style, children }: DragBoardProps) {
+  const board = useRef<View>(null);
+  const zones = useRef(new Map<string, View>());
+  const [carried, setCarried] = useState<{ item: string; origin: Point } | null>(null);
+  const holder = useSharedValue<string | null>(null);
+  const reach = useSharedValue<Point>({ x: 0, y: 0 });
+  const frames = useSharedValue<readonly ZoneFrame[]>([]);
+  const over = useDerivedValue(() => findDropTarget(frames.get(), reach.get()));
+
+  const drag: Drag = {
+    holder,
+    reach,
+    over,
+    addZone: (id, view) => {
+      zones.current.set(id, view);
+      return () => void zones.current.delete(id);
+    },
+    lift: (item, source) => {
+      if (!board.current) return;
+      frames.set([...zones.current].map(([id, view]) => ({ id, ...frameWithin(view, source) })));
+      setCarried({ item, origin: frameWithin(source, board.current) });
+      haptics.light();
+    },
+    drop: (item, point) => {
+      const target = point && findDropTarget(frames.get(), point);
+      frames.set([]);
+      setCarried(null);
+      if (target) onDrop(item, target);
+    },
+  };
+
+  return (
+    <DragContext value={drag}>
+      <View ref={board} collapsable={false} style={style}>
+        {children}
+        {carried && <Carried origin={carried.origin}>{renderCarried(carried.item)}</Carried>}
+      </View>
+    </DragContext>
+  );
+}
+
+function Carried({ origin, children }: { readonly origin: Point; readonly children: ReactNode }) {
+  const { reach } = useDrag();
+  const following = useAnimatedStyle(() => ({
+    transform: [{ translateX: origin.x + reach.get().x }, { translateY: origin.y + reach.get().y }],
+  }));
+  return (
+    <DirectionView aria-hidden direction="ltr" style={[StyleSheet.absoluteFill, styles.layer]}>
+      <Animated.View style={[styles.point, following]} testID="carried">
+        <View style={styles.centered}>{children}</View>
+      </Animated.View>
+    </DirectionView>
+  );
+}
+
+const styles = StyleSheet.create({
+  layer: { pointerEvents: "none" },
+  point: { position: "absolute", start: 0, top: 0 },
+  centered: { transform: [{ translateX: "-50%" }, { translateY: "-50%" }, { scale: 1.08 }] },
+});

@@ -1,0 +1,27 @@
+import { createContext, use } from "react";
+import type { View } from "react-native";
+import type { DerivedValue, SharedValue } from "react-native-reanimated";
+
+import type { DropTarget } from "./drop-target";
+import type { Point } from "./geometry";
+
+export interface Drag {
+  /** Which draggable is under way. A second finger lifts nothing. */
+  readonly holder: SharedValue<string | null>;
+  /** The carried point, measured from the top left of that draggable, which itself stays put. */
+  readonly reach: SharedValue<Point>;
+  /** Where it would land now. */
+  readonly over: DerivedValue<DropTarget | null>;
+  readonly addZone: (id: string, view: View) => () => void;
+  readonly lift: (item: string, source: View) => void;
+  /** Null when the system took the touch away. */
+  readonly drop: (item: string, reach: Point | null) => void;
+}
+
+export const DragContext = createContext<Drag | null>(null);
+
+export function useDrag(): Drag {
+  const drag = use(DragContext);
+  if (!drag) throw new Error("Draggables and drop zones belong inside a DragBoard");
+  return drag;
+}

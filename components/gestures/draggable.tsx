@@ -1,0 +1,88 @@
+import { useId, useState, type ReactNode } from "react";
+import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
+import { GestureDetector } from "react-native-gesture-handler";
+import Animated, { useAnimatedStyle, useSharedValue } from "react-native-reanimated";
+import { scheduleOnRN } from "react-native-worklets";
+
+import { Touchable } from "@/components/ui";
+
+import { useDrag } from "./drag-context";
+import type { Point } from "./geometry";
+import { freePan } from "./touch-slop";
+import { useDragEcho } from "./use-drag-echo";
+
+const LEFT_BEHIND = 0.25;
+
+interface DraggableProps {
+  readonly item: string;
+  readonly label: string;
+  /** The way for those who cannot drag. */
+  readonly onPress: () => void;
+  readonly selected?: boolean;
+  /** The point of this view that marks its place. Without one, that is where the finger is. */
+  readonly anchor?: Point;
+  readonly style?: StyleProp<ViewStyle>;
+  readonly testID?: string;
+  readonly children: ReactNode;
+}
+
+export function Draggable(props: DraggableProps) {
+  const { item, anchor, selected = false } = props;
+  const { holder, reach, lift, drop } = useDrag();
+  const { noteDragEnd, isEcho } = useDragEcho();
+  const id = useId();
+  const [view, setView] = useState<View | null>(null);
+  const grip = useSharedValue<Point>({ x: 0, y: 0 });
+
+  const liftThis = () => view && lift(item, view);
+  const follow = ({ x, y }: Point) => {
+    "worklet";
+    if (holder.get() === id) reach.set({ x: x + grip.get().x, y: y + grip.get().y });
+  };
+
+  const pan = freePan()
+    .onBegin(({ x, y }) => {
+      "worklet";
+      if (anchor) grip.set({ x: anchor.x - x, y: anchor.y - y });
+    })
+    .onStart((event) => {
+      "worklet";
+      if (holder.get() !== null) return;
+      holder.set(id);
+      follow(event);
+      scheduleOnRN(liftThis);
+    })
+    .onUpdate(follow)
+    .onEnd((_event, released) => {
+      "worklet";
+      noteDragEnd();
+      if (holder.get() !== id) return;
+      holder.set(null);
+      scheduleOnRN(drop, item, released ? reach.get() : null);
+    });
+
+  const dimmed = useAnimatedStyle(() => ({ opacity: holder.get() === id ? LEFT_BEHIND : 1 }));
+
+  return (
+    <GestureDetector gesture={pan}>
+      <Animated.View style={[props.style, dimmed]}>
+        <Touchable
+          ref={setView}
+          aria-label={props.label}
+          aria-pressed={selected}
+          accessibilityState={{ selected }}
+          onPress={() => isEcho() || props.onPress()}
+          style={styles.fill}
+          testID={props.testID}
+        >
+          <View style={[styles.fill, styles.inert]}>{props.children}</View>
+        </Touchable>
+      </Animated.View>
+    </GestureDetector>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flexGrow: 1 },
+  inert: { pointerEvents: "none" },
+});

@@ -1,0 +1,84 @@
+import { StyleSheet, View } from "react-native";
+import { Gesture, GestureDetector } from "react-native-gesture-handler";
+import Animated, { useAnimatedStyle, useSharedValue } from "react-native-reanimated";
+import { scheduleOnRN } from "react-native-worklets";
+
+import type { MarkColor } from "@/constants/mark-colors";
+import { radius, stroke } from "@/constants/tokens";
+
+import { areaBetween, MIDDLE, toSpot, type Point, type Rect, type Size } from "./geometry";
+import { freePan, patientTap } from "./touch-slop";
+
+/** A stroke shorter than this both ways is a tap by an unsteady finger. */
+const LEAST_STROKE = 16;
+
+interface TouchSurfaceProps {
+  readonly size: Size;
+  readonly onTap: (spot: Point) => void;
+  /** Lets a finger draw a box. Without it, a swipe over the surface scrolls the page. */
+  readonly onDraw?: (area: Rect) => void;
+  readonly pen?: MarkColor;
+}
+
+/** Lies over a picture or a board, under its marks, and reports touches from 0 to 1 of it. */
+export function TouchSurface({ size, onTap, onDraw, pen }: TouchSurfaceProps) {
+  const { width, height } = size;
+  const surface = { x: 0, y: 0, width, height };
+  const corner = useSharedValue(MIDDLE);
+  const draft = useSharedValue<Rect | null>(null);
+
+  const tap = patientTap().onEnd((event, released) => {
+    "worklet";
+    if (released) scheduleOnRN(onTap, toSpot(event, surface));
+  });
+
+  const stretch = (event: Point) => {
+    "worklet";
+    draft.set(areaBetween(corner.get(), toSpot(event, surface)));
+  };
+  const pan = freePan()
+    .onBegin((event) => {
+      "worklet";
+      corner.set(toSpot(event, surface));
+    })
+    .onStart(stretch)
+    .onUpdate(stretch)
+    .onEnd((_event, released) => {
+      "worklet";
+      const area = draft.get();
+      draft.set(null);
+      if (!released || !area || !onDraw) return;
+      const drawn = Math.max(area.width * width, area.height * height) >= LEAST_STROKE;
+      if (drawn) scheduleOnRN(onDraw, area);
+      else scheduleOnRN(onTap, corner.get());
+    });
+
+  const drafted = useAnimatedStyle(() => {
+    const area = draft.get() ?? { x: 0, y: 0, width: 0, height: 0 };
+    return {
+      opacity: draft.get() ? 1 : 0,
+      width: area.width * width,
+      height: area.height * height,
+      transform: [{ translateX: area.x * width }, { translateY: area.y * height }],
+    };
+  });
+
+  return (
+    <GestureDetector
+      gesture={onDraw ? Gesture.Race(pan, tap) : tap}
+      touchAction={onDraw ? "none" : "pan-y"}
+    >
+      <View collapsable={false} style={StyleSheet.absoluteFill} testID="surface">
+        {pen && (
+          <Animated.View
+            style={[styles.draft, { borderColor: pen.solid, backgroundColor: pen.wash }, drafted]}
+          />
+        )}
+      </View>
+    </GestureDetector>
+  );
+}
+
+const styles = StyleSheet.create({
+  draft: { borderRadius: radius.small, borderWidth: stroke.chosen, pointerEvents: "none" },
+});

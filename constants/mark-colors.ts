@@ -1,0 +1,18 @@
+export interface MarkColor {
+  /** A mark, or the edge of an area. */
+  readonly solid: string;
+  /** Text on `solid`, with 4.5:1. */
+  readonly ink: string;
+  /** Laid over words or a picture, thin enough to read through on light and dark pages. */
+  readonly wash: string;
+}
+
+/** Pens keep their colours in every project, because they lie on pictures of any colour. */
+export const markColors = {
+  green: { solid: "#15803D", ink: "#FFFFFF", wash: "rgba(34, 197, 94, 0.3)" },
+  red: { solid: "#DC2626", ink: "#FFFFFF", wash: "rgba(239, 68, 68, 0.28)" },
+  blue: { solid: "#2563EB", ink: "#FFFFFF", wash: "rgba(59, 130, 246, 0.3)" },
+  yellow: { solid: "#FACC15", ink: "#1A1A2E", wash: "rgba(250, 204, 21, 0.36)" },
+  purple: { solid: "#9333EA", ink: "#FFFFFF", wash: "rgba(168, 85, 247, 0.3)" },
+  orange: { solid: "#FB923C", ink: "#1A1A2E", wash: "rgba(251, 146, 60, 0.34)" },
+} as const satisfies Record<string, MarkColor>;

@@ -1,0 +1,60 @@
+import { z } from "zod";
+import type { Random } from "../../ordering/random";
+import { wording, type Text } from "../../schema/fields.schema";
+import type { AnswerProblem, DefinitionProblem, ParamResolver } from "../question-type.types";
+
+const FEWEST_FREE_STEPS = 20;
+
+export interface NumberScale {
+  readonly min: number;
+  readonly max: number;
+  readonly step?: number;
+}
+
+export const scaleEnds = {
+  min: z.number().default(0).describe("The low end of the scale."),
+  max: z.number().default(100).describe("The high end of the scale."),
+  minLabel: wording("Words for the low end."),
+  maxLabel: wording("Words for the high end."),
+};
+
+export function resolveScale<Written extends { minLabel?: Text; maxLabel?: Text }>(
+  { minLabel, maxLabel, ...numbers }: Written,
+  resolver: ParamResolver,
+) {
+  return { ...numbers, minLabel: resolver.text(minLabel), maxLabel: resolver.text(maxLabel) };
+}
+
+/** Where the host set none: 1, 0.1 or 0.01, whichever first makes placing feel free. */
+export function stepOf({ min, max, step }: NumberScale): number {
+  return step ?? Math.min(1, 10 ** Math.floor(Math.log10((max - min) / FEWEST_FREE_STEPS)));
+}
+
+export function stopCount(scale: NumberScale): number {
+  return Math.floor((scale.max - scale.min) / stepOf(scale) + 1e-9) + 1;
+}
+
+export function stopAt(index: number, scale: NumberScale): number {
+  return Number((scale.min + index * stepOf(scale)).toFixed(9)) || 0;
+}
+
+export function randomStop(scale: NumberScale, random: Random): number {
+  return stopAt(random.int(0, stopCount(scale) - 1), scale);
+}
+
+export function scaleProblems(scale: NumberScale): DefinitionProblem[] {
+  const { min, max, step } = scale;
+  if (min >= max) return [{ property: "params.min", cause: `min ${min} is not below max ${max}` }];
+  if (stopCount(scale) > 1) return [];
+  return [{ property: "params.step", cause: `step ${step} is more than from ${min} to ${max}` }];
+}
+
+export function offScale(value: number, scale: NumberScale): AnswerProblem | null {
+  const { min, max, step } = scale;
+  if (value < min || value > max) return { phrase: "numberBetween", slots: { min, max } };
+  if (step === undefined) return null;
+  const steps = (value - min) / step;
+  return Math.abs(steps - Math.round(steps)) < 1e-6
+    ? null
+    : { phrase: "useSteps", slots: { step } };
+}

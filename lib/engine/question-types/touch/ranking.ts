@@ -1,0 +1,27 @@
+import { z } from "zod";
+import { code } from "../../schema/fields.schema";
+import { defineQuestionType, keepOffered } from "../toolkit";
+
+export const ranking = defineQuestionType({
+  description: "Pictures or texts put in order, best first.",
+  params: z.strictObject({}),
+  resolve: (params) => params,
+  value: z.array(code),
+  kind: "codes",
+  needs: { options: 1 },
+  prune: (value, { options }) => keepOffered(value, options),
+  check(value, { options }) {
+    const whole = value.length === options.length && new Set(value).size === value.length;
+    return whole ? null : { phrase: "rankingOpen" };
+  },
+  unanswered: ({ required }) => (required ? { phrase: "rankingOpen" } : null),
+  random: ({ options }, random) => random.shuffle(options).map((option) => option.code),
+  exportColumns: ({ options }) =>
+    options.map((option) => ({
+      name: option.code,
+      label: `${option.label} (rank)`,
+      kind: "number",
+      option: option.code,
+      read: (value) => value.indexOf(option.code) + 1 || null,
+    })),
+});

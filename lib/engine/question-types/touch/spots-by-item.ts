@@ -1,0 +1,34 @@
+import { z } from "zod";
+import { own } from "../../records";
+import type { QuestionType } from "../question-type.types";
+import { keepOfferedKeys } from "../toolkit";
+import { changesAnItem, checkEveryItem, forEveryItem } from "./by-item";
+import { AXES, AXIS_LABELS, randomSpot, spot } from "./spot";
+
+const spots = z.record(z.string(), spot);
+
+type Answering = Omit<
+  QuestionType<unknown, unknown, z.output<typeof spots>>,
+  "description" | "params" | "resolve"
+>;
+
+/** The answer of the types that give each option a spot on an area. */
+export const spotsByItem: Answering = {
+  value: spots,
+  kind: "byOption",
+  needs: { options: 1, media: 0 },
+  prune: (value, { options }) => keepOfferedKeys(value, options),
+  check: (value, question) => checkEveryItem(value, question, "leftToPlace"),
+  replaces: changesAnItem,
+  random: ({ options }, random) => forEveryItem(options, () => randomSpot(random)),
+  exportColumns: ({ options }) =>
+    options.flatMap(({ code, label }) =>
+      AXES.map((axis) => ({
+        name: `${code}_${axis}`,
+        label: `${label}, ${AXIS_LABELS[axis]}`,
+        kind: "number",
+        option: code,
+        read: (value) => own(value, code)?.[axis] ?? null,
+      })),
+    ),
+};
