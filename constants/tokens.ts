@@ -44,7 +44,4 @@ export const typography = {
 
 export type TextVariant = keyof typeof typography;
 
-export const wordmarkType = {
-  large: { fontFamily: WORDMARK_FONT, fontSize: 42, lineHeight: 66 },
-  small: { fontFamily: WORDMARK_FONT, fontSize: 26, lineHeight: 42 },
-} as const satisfies Record<string, TextStyle>;
+export const wordmarkType = { fontFamily: WORDMARK_FONT, fontSize: 42, lineHeight: 66 } as const;

@@ -32,6 +32,7 @@ export function Text({
       {...rest}
       style={[
         variants[variant],
+        fontFamily !== undefined && typography[variant].fontWeight === "700" && styles.loadedBold,
         center ? styles.center : styles.start,
         tabular && styles.tabular,
         { color: color ?? (muted ? colors.textMuted : colors.text), fontFamily },
@@ -46,6 +47,8 @@ const variants = StyleSheet.create(typography);
 const styles = StyleSheet.create({
   // Phones mirror "left" in a right-to-left layout. Browsers don't, but begin at the start anyway.
   start: Platform.select({ web: {}, default: { textAlign: "left" } }),
+  // From 700 up, Android swaps a font that was loaded at run time for the system's.
+  loadedBold: Platform.select({ android: { fontWeight: "600" }, default: {} }),
   center: { textAlign: "center" },
   tabular: { fontVariant: ["tabular-nums"] },
 });

@@ -1,0 +1,17 @@
+import { StyleSheet, Text } from "react-native";
+
+import { space, wordmarkType } from "@/constants/tokens";
+import { commonWording } from "@/constants/wording/common";
+import { useTheme } from "@/contexts/theme-context";
+
+export function Wordmark() {
+  const { colors } = useTheme();
+  return (
+    <Text role="heading" allowFontScaling={false} style={[styles.word, { color: colors.accent }]}>
+      {commonWording.appName}
+    </Text>
+  );
+}
+
+// The script's swashes reach beyond its advance width, and Android clips them without padding.
+const styles = StyleSheet.create({ word: { ...wordmarkType, paddingHorizontal: space.sm } });

@@ -1,0 +1,17 @@
+import { z } from "zod";
+
+import { signInWording as wording } from "@/constants/wording/sign-in";
+
+/** Turns what was typed into a login. The fields' own length limits keep it within the server's. */
+export const loginFormSchema = z.object({
+  licensee: z
+    .string()
+    .transform((typed) => typed.replace(/\s/g, ""))
+    .pipe(z.string().min(1, wording.licenseeMissing).regex(/^\d+$/, wording.licenseeNotNumber))
+    .transform(Number),
+  company: z.string().trim().min(1, wording.companyMissing),
+  userName: z.string().trim().min(1, wording.userMissing),
+  password: z.string().min(1, wording.passwordMissing),
+});
+
+export type LoginFields = z.input<typeof loginFormSchema>;
