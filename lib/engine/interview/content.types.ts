@@ -44,7 +44,6 @@ export type VariableValue =
 /** A page that was shown, whether or not it is still on the route. */
 export interface PageVisit extends PageTime {
   readonly shownAt: string;
-  readonly language: string;
 }
 
 /** A question's own notes, such as that its stimulus was shown. Never cleared, and never sent. */
@@ -56,6 +55,8 @@ export interface WorkingState {
   readonly currentRound: string | null;
   /** The device's balance counts at the start, from which every balanced draw follows. */
   readonly balance: Readonly<Record<string, number>>;
+  /** The language in which each alphabetical list was last sorted. */
+  readonly sortedIn: Readonly<Record<string, string>>;
   readonly visits: readonly PageVisit[];
   /** Answers as given, where they are hidden, lie ahead, or differ from what would be sent. */
   readonly setAside: readonly StoredAnswer[];

@@ -10,6 +10,8 @@ export interface OptionView {
   readonly code: string;
   /** Translated and filled in; never markup. */
   readonly label: string;
+  /** In a matrix of opposites, the other end of the row. */
+  readonly oppositeLabel?: string;
   readonly imageRef?: string;
   readonly exclusive?: boolean;
   /** Asks for text when chosen. */
@@ -130,6 +132,8 @@ export interface QuestionType<Written, Params, Value> {
   readonly kind: ValueKind;
   /** A measurement: its value cannot be cleared, preset or carried. */
   readonly measured?: boolean;
+  /** Has a text field for an option marked `other`. */
+  readonly asksOther?: boolean;
   /** Tidies a value as it is given. */
   accept?(value: Value, question: Asked<Params>): Value;
   /** Leaves out the options and columns that are no longer offered. */

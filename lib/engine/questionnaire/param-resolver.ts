@@ -1,8 +1,7 @@
+import { DAY_PATTERN } from "../days";
+import { tidy, toNumber } from "../numbers";
 import type { ParamResolver } from "../question-types/question-type.types";
 import type { Text } from "../schema/fields.schema";
-
-export const DAY_PATTERN = /^\d{4}-\d{2}-\d{2}$/;
-const NUMBER_PATTERN = /^\s*-?\d+(\.\d+)?\s*$/;
 
 interface ParamReaders {
   text(text: Text): string;
@@ -21,8 +20,8 @@ export function createParamResolver({ text, calculate, onFile }: ParamReaders): 
     text: optionalText,
     number(limit) {
       if (typeof limit !== "string") return limit;
-      const value = NUMBER_PATTERN.test(limit) ? limit : calculate?.(limit, "number");
-      return NUMBER_PATTERN.test(String(value)) ? Number(value) : undefined;
+      const value = toNumber(limit) ?? toNumber(limit && calculate?.(limit, "number"));
+      return value === null ? undefined : tidy(value);
     },
     day(limit) {
       const value = !limit || DAY_PATTERN.test(limit) ? limit : calculate?.(limit, "day");

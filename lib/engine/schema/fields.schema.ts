@@ -17,7 +17,10 @@ export const name = code.pipe(
 
 export const language = z
   .string()
-  .regex(/^[a-z]{2,3}(-[A-Za-z0-9]{2,8})*$/, 'must be a language code such as "en" or "pt-BR"');
+  .regex(
+    /^[a-z]{2,3}(-[A-Za-z]{4})?(-[A-Za-z]{2}|-\d{3})?$/,
+    'must be a language code such as "en" or "pt-BR"',
+  );
 
 /** Wording for respondents: one text, or one for each language. `{{Q1}}` puts an answer in it. */
 export const text = z.union([
@@ -28,8 +31,10 @@ export const text = z.union([
 export type Text = z.output<typeof text>;
 
 export const expression = z.union([
-  z.string(),
-  z.strictObject({ expression: z.string().default("") }).transform((field) => field.expression),
+  z.string().trim(),
+  z
+    .strictObject({ expression: z.string().trim().default("") })
+    .transform((field) => field.expression),
 ]);
 
 export const day = z.iso.date('must be a day such as "2027-03-28"');

@@ -21,10 +21,14 @@ const itemSchema = labelledSchema.extend({
   anchor: flag("Keeps its place when the others rotate."),
   showIf: condition("Offered only while this holds, such as Q1 = 1."),
   points: z.number().optional().describe("What choosing it adds to score()."),
+  notApplicable: flag(
+    "Choosing it leaves the question, or the row, out of score() and maxScore().",
+  ),
 });
 
 export const optionSchema = itemSchema.extend({
   other: flag('Asks for text when chosen, as "Other, please specify" does.'),
+  oppositeLabel: wording("In a matrix of opposites, the label at the other end of the row."),
   group: name.optional().describe("The heading it stands under, or the code of one of `groups`."),
   attributes: z
     .record(name, z.union([z.boolean(), z.number(), text]))

@@ -1,4 +1,9 @@
+import { date } from "./date";
+import { matrix } from "./matrix";
 import { multi } from "./multi";
+import { numeric } from "./numeric";
+import { open } from "./open";
+import { scale } from "./scale";
 import { single } from "./single";
 
-export const basicTypes = { single, multi };
+export const basicTypes = { single, multi, open, numeric, date, scale, matrix };

@@ -33,6 +33,7 @@ export const multi = defineQuestionType({
   }),
   value: z.array(code),
   kind: "codes",
+  asksOther: true,
   needs: { options: 1 },
   checkDefinition({ params, options }) {
     const most = Math.max(1, ordinary(options).length);

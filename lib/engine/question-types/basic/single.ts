@@ -9,6 +9,7 @@ export const single = defineQuestionType({
   resolve: (params) => params,
   value: code,
   kind: "code",
+  asksOther: true,
   needs: { options: 1 },
   prune: (value, { options }) => (isOffered(value, options) ? value : null),
   check: () => null,

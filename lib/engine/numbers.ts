@@ -1,0 +1,26 @@
+const NUMBER_PATTERN = /^-?\d+(\.\d+)?$/;
+
+/** Codes that are numbers count as numbers, and a yes as 1. */
+export function toNumber(value: unknown): number | null {
+  if (typeof value === "number") return value;
+  if (typeof value === "boolean") return Number(value);
+  return typeof value === "string" && NUMBER_PATTERN.test(value) ? Number(value) : null;
+}
+
+/** Equal but for the error of binary fractions, so that 0.1 + 0.2 is 0.3. */
+export function nearlyEqual(a: number, b: number): boolean {
+  if (Number.isInteger(a) && Number.isInteger(b)) return a === b;
+  return Math.abs(a - b) <= Math.max(1e-9, 1e-14 * Math.abs(a));
+}
+
+/** Takes that error off a calculated number before it is shown or stored. */
+export function tidy(value: number): number {
+  const tidied = Number.isInteger(value) ? value : Number(Number(value.toPrecision(15)).toFixed(9));
+  return tidied === 0 ? 0 : tidied;
+}
+
+/** Halves go away from zero, as people round. */
+export function roundTo(value: number, decimals: number): number {
+  const scale = 10 ** decimals;
+  return tidy((Math.sign(value) * Math.round(tidy(Math.abs(value) * scale))) / scale);
+}

@@ -1,0 +1,63 @@
+import { z } from "zod";
+import { code, countLimit, flag, keyword } from "../../schema/fields.schema";
+import { cleanText } from "../../text/clean-text";
+import { crossedLimits, defineQuestionType } from "../toolkit";
+import { applyMask, isEmail, isPhone, randomMasked } from "./text-formats";
+import { withLatinDigits } from "./typed-number";
+
+const REMARKS = ["Friendly staff", "Too expensive", "Easy to find", "More choice, please"];
+
+export const open = defineQuestionType({
+  description: "Typed text.",
+  params: z.strictObject({
+    minLength: countLimit.optional().describe("The fewest characters."),
+    maxLength: countLimit.optional().describe("The most characters."),
+    multiline: flag("A larger field that takes line breaks."),
+    format: keyword(["email", "phone"])
+      .optional()
+      .describe("Checks it, and shows the right keypad."),
+    mask: z
+      .string()
+      .optional()
+      .describe('Its form, as in "9999 AA": 9 a digit, A a letter, * either.'),
+  }),
+  resolve: (params, resolver) => ({
+    multiline: params.multiline,
+    format: params.format,
+    mask: params.mask,
+    minLength: resolver.number(params.minLength),
+    maxLength: resolver.number(params.maxLength),
+  }),
+  value: code,
+  kind: "text",
+  checkDefinition({ params }) {
+    const { mask, minLength = 0, maxLength = Infinity } = params;
+    if (maxLength === 0) return [{ property: "params.maxLength", cause: "0 allows no answer" }];
+    if (mask && (mask.length < minLength || mask.length > maxLength)) {
+      return [{ property: "params.mask", cause: "its length is outside minLength to maxLength" }];
+    }
+    return crossedLimits(params, "minLength", "maxLength");
+  },
+  settle(value, { params: { mask, format } }) {
+    const typed = cleanText(value);
+    if (mask && typed) return applyMask(typed, mask) ?? typed;
+    return format === "phone" ? withLatinDigits(typed) : typed;
+  },
+  check(value, { params: { mask, format, minLength = 0, maxLength = Infinity } }) {
+    if (value.trim() === "") return null;
+    const typed = mask ? applyMask(value, mask) : value.trim();
+    if (typed === null) return { phrase: "notLikeMask", slots: { mask: mask ?? "" } };
+    if (format === "email" && !isEmail(typed)) return { phrase: "notAnEmail" };
+    if (format === "phone" && !isPhone(typed)) return { phrase: "notAPhone" };
+    const { length } = [...typed];
+    if (length < minLength) return { phrase: "textTooShort", slots: { count: minLength } };
+    return length > maxLength ? { phrase: "textTooLong", slots: { count: maxLength } } : null;
+  },
+  random({ params: { mask, format, minLength = 0, maxLength } }, random) {
+    if (mask) return randomMasked(mask, random);
+    if (format === "email") return `r${random.int(1, 999)}@example.com`;
+    if (format === "phone") return `0${random.int(100_000_000, 999_999_999)}`;
+    return random.pick(REMARKS).slice(0, maxLength).trim().padEnd(minLength, ".");
+  },
+  exportColumns: () => [{ name: "", label: "", kind: "text", read: (value) => value }],
+});

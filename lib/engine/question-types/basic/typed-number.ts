@@ -1,0 +1,74 @@
+import { roundTo } from "../../numbers";
+import type { Random } from "../../ordering/random";
+import type { AnswerProblem, DefinitionProblem } from "../question-type.types";
+import { crossedLimits } from "../toolkit";
+
+export const DEFAULT_DECIMALS = 2;
+
+/** Beyond this a number would not be stored as it was typed. */
+const MOST_DIGITS = 15;
+const TYPED_NUMBER = /^([+-]?)(\d*)[.,]?(\d*)$/;
+const LONGEST_TYPED = 40;
+
+export interface NumberRules {
+  readonly min?: number;
+  readonly max?: number;
+  readonly decimals?: number;
+}
+
+/** Arabic, Persian and full-width keypads type digits and signs of their own. */
+export function withLatinDigits(typed: string): string {
+  return typed.replace(/[\u0660-\u0669\u06f0-\u06f9\uff10-\uff19\u066b\u2212]/g, (sign) => {
+    if (sign === "\u066b") return ".";
+    return sign === "\u2212" ? "-" : String(sign.charCodeAt(0) % 16);
+  });
+}
+
+/** The number that was typed, with a comma or a point, or why it is refused. */
+export function readNumber(given: number | string, rules: NumberRules): number | AnswerProblem {
+  const { min, max, decimals = DEFAULT_DECIMALS } = rules;
+  const typed = String(given).trim();
+  const parts = typed.length > LONGEST_TYPED ? null : TYPED_NUMBER.exec(withLatinDigits(typed));
+  const whole = parts?.[2] ?? "";
+  const fraction = parts?.[3] ?? "";
+
+  if (!parts || whole + fraction === "") {
+    return { phrase: "notANumber", slots: { typed: typed.slice(0, LONGEST_TYPED) } };
+  }
+  if (fraction.length > decimals) {
+    return { phrase: decimals ? "tooManyDecimals" : "wholeNumber", slots: { count: decimals } };
+  }
+  const number = Number(`${parts[1]}0${whole}.${fraction}0`) || 0;
+  if (min !== undefined && max !== undefined && (number < min || number > max)) {
+    return { phrase: "numberBetween", slots: { min, max } };
+  }
+  if (min !== undefined && number < min) return { phrase: "numberTooSmall", slots: { min } };
+  if (max !== undefined && number > max) return { phrase: "numberTooLarge", slots: { max } };
+  if (whole.length + fraction.length > MOST_DIGITS) {
+    return { phrase: "tooManyDigits", slots: { count: MOST_DIGITS } };
+  }
+  return number;
+}
+
+/** The least and the greatest allowed number, in units of the last decimal. */
+function unitRange(min: number, max: number, decimals: number) {
+  const units = (limit: number) => roundTo(limit * 10 ** decimals, 3);
+  return { least: Math.ceil(units(min)), most: Math.floor(units(max)) };
+}
+
+export function numberRuleProblems(rules: NumberRules): DefinitionProblem[] {
+  const { min, max, decimals = DEFAULT_DECIMALS } = rules;
+  if (min === undefined || max === undefined || min > max)
+    return crossedLimits(rules, "min", "max");
+  const { least, most } = unitRange(min, max, decimals);
+  const cause = `no number with ${decimals} decimals lies from min ${min} to max ${max}`;
+  return least > most ? [{ property: "params.decimals", cause }] : [];
+}
+
+export function randomNumber(rules: NumberRules, random: Random): number {
+  const min = rules.min ?? Math.min(0, rules.max ?? 0);
+  const max = Math.min(rules.max ?? min + 100, min + 100_000);
+  const decimals = max - min > 20 ? 0 : (rules.decimals ?? DEFAULT_DECIMALS);
+  const { least, most } = unitRange(min, max, decimals);
+  return random.int(least, most) / 10 ** decimals;
+}
