@@ -35,11 +35,15 @@ function configOpenToNetwork(): string {
   return file;
 }
 
-export async function startEmulators({ lan = false } = {}): Promise<Stop> {
+export async function requireRoomForEmulators(): Promise<void> {
   requireEmulatorTools();
   for (const [name, port] of Object.entries(PORTS)) {
     await requireFreePort(port, `the ${name} emulator`);
   }
+}
+
+export async function startEmulators({ lan = false } = {}): Promise<Stop> {
+  await requireRoomForEmulators();
   aimAtEmulators();
   await launch({ name: "Bundling the functions", argv: ["npm", "run", "-s", "build:functions"] });
   return launch({
