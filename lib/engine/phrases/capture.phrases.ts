@@ -1,3 +1,152 @@
 import type { PhraseTable } from "./phrase.types";
 
-export const capturePhrases = {} satisfies PhraseTable;
+export const capturePhrases = {
+  permissionNeeded: { en: "Permission needed", de: "Berechtigung erforderlich", ar: "الإذن مطلوب" },
+  permissionCamera: {
+    en: "Allow the camera in the device's settings, then come back here.",
+    de: "Erlauben Sie die Kamera in den Einstellungen des Geräts und kehren Sie dann hierher zurück.",
+    ar: "اسمح باستخدام الكاميرا من إعدادات الجهاز، ثم عُد إلى هنا.",
+  },
+  permissionMicrophone: {
+    en: "Allow the microphone in the device's settings, then come back here.",
+    de: "Erlauben Sie das Mikrofon in den Einstellungen des Geräts und kehren Sie dann hierher zurück.",
+    ar: "اسمح باستخدام الميكروفون من إعدادات الجهاز، ثم عُد إلى هنا.",
+  },
+  permissionSettings: { en: "Open settings", de: "Einstellungen öffnen", ar: "فتح الإعدادات" },
+  captureNoRoom: {
+    en: "The device is nearly full. Free some space, then try again.",
+    de: "Der Speicher ist fast voll. Schaffen Sie Platz und versuchen Sie es erneut.",
+    ar: "مساحة الجهاز شبه ممتلئة. حرّر بعض المساحة ثم حاول مجددًا.",
+  },
+  captureKeep: { en: "Keep", de: "Behalten", ar: "الاحتفاظ" },
+  record: { en: "Record", de: "Aufnehmen", ar: "تسجيل" },
+  recordPause: { en: "Pause recording", de: "Aufnahme anhalten", ar: "إيقاف التسجيل مؤقتًا" },
+  recordResume: { en: "Resume recording", de: "Aufnahme fortsetzen", ar: "استئناف التسجيل" },
+  recordStop: { en: "Stop recording", de: "Aufnahme beenden", ar: "إنهاء التسجيل" },
+  recordContinue: { en: "Continue recording", de: "Weiter aufnehmen", ar: "متابعة التسجيل" },
+  recordAgain: { en: "Record again", de: "Neu aufnehmen", ar: "إعادة التسجيل" },
+  recordAgainTitle: { en: "Record again?", de: "Neu aufnehmen?", ar: "هل تريد إعادة التسجيل؟" },
+  recordAgainMessage: {
+    en: "The new recording replaces this one.",
+    de: "Die neue Aufnahme ersetzt die bisherige.",
+    ar: "سيحل التسجيل الجديد محل هذا التسجيل.",
+  },
+  recordDelete: { en: "Delete", de: "Löschen", ar: "حذف" },
+  recordDeleteTitle: {
+    en: "Delete this recording?",
+    de: "Diese Aufnahme löschen?",
+    ar: "هل تريد حذف هذا التسجيل؟",
+  },
+  captureGoneForGood: {
+    en: "It cannot be brought back.",
+    de: "Das lässt sich nicht rückgängig machen.",
+    ar: "لا يمكن التراجع عن ذلك.",
+  },
+  recordingReady: { en: "Tap to record", de: "Zum Aufnehmen tippen", ar: "اضغط للتسجيل" },
+  recordingNow: { en: "Recording", de: "Aufnahme läuft", ar: "جارٍ التسجيل" },
+  recordingPaused: { en: "Paused", de: "Angehalten", ar: "متوقف مؤقتًا" },
+  recordingSaving: { en: "Saving", de: "Wird gespeichert", ar: "جارٍ الحفظ" },
+  recordingSaved: { en: "Recorded", de: "Aufgenommen", ar: "تم التسجيل" },
+  recordingName: { en: "Recording", de: "Aufnahme", ar: "التسجيل" },
+  recordingPart: { en: "Part {number}", de: "Teil {number}", ar: "الجزء {number}" },
+  recordingUpTo: { en: "Up to {time}", de: "Bis zu {time}", ar: "حتى {time}" },
+  recordingAtLeast: { en: "At least {time}", de: "Mindestens {time}", ar: "{time} على الأقل" },
+  recordingLeft: { en: "{time} left", de: "Noch {time}", ar: "المتبقي {time}" },
+  recordingEndsSoon: {
+    en: "The recording stops in a moment",
+    de: "Die Aufnahme endet gleich",
+    ar: "سيتوقف التسجيل بعد لحظات",
+  },
+  recordingAtLimit: {
+    en: "The time was up, so the recording stopped by itself.",
+    de: "Die Zeit war um, daher wurde die Aufnahme beendet.",
+    ar: "انتهى الوقت، فتوقف التسجيل تلقائيًا.",
+  },
+  recordingInterrupted: {
+    en: "The recording was interrupted. What you said is kept, and you can continue.",
+    de: "Die Aufnahme wurde unterbrochen. Das Gesagte ist gespeichert, und Sie können fortfahren.",
+    ar: "انقطع التسجيل. ما قلته محفوظ، ويمكنك المتابعة.",
+  },
+  recordingSilent: {
+    en: "This recording is nearly silent. Listen to it, and record again closer to the device if needed.",
+    de: "Diese Aufnahme ist fast stumm. Hören Sie sie an und nehmen Sie sie bei Bedarf näher am Gerät neu auf.",
+    ar: "هذا التسجيل شبه صامت. استمع إليه، وأعد التسجيل بالقرب من الجهاز عند الحاجة.",
+  },
+  recordingLost: {
+    en: "Nothing could be kept of this recording. Please record again.",
+    de: "Diese Aufnahme konnte nicht gespeichert werden. Bitte nehmen Sie neu auf.",
+    ar: "تعذّر حفظ هذا التسجيل. يرجى إعادة التسجيل.",
+  },
+  recordingUnavailable: {
+    en: "The microphone could not be started. End any call, then try again.",
+    de: "Das Mikrofon ließ sich nicht starten. Beenden Sie laufende Anrufe und versuchen Sie es erneut.",
+    ar: "تعذّر تشغيل الميكروفون. أنهِ أي مكالمة ثم حاول مجددًا.",
+  },
+  recordingTooShort: {
+    en: "Record at least {count} seconds",
+    de: "Nehmen Sie mindestens {count} Sekunden auf",
+    ar: "سجّل {count} ثانية على الأقل",
+  },
+  recordingTooShortOne: {
+    en: "Record at least 1 second",
+    de: "Nehmen Sie mindestens 1 Sekunde auf",
+    ar: "سجّل ثانية واحدة على الأقل",
+  },
+  recordingTooLong: {
+    en: "Record at most {count} seconds",
+    de: "Nehmen Sie höchstens {count} Sekunden auf",
+    ar: "سجّل {count} ثانية على الأكثر",
+  },
+  photoTake: { en: "Take photo", de: "Foto aufnehmen", ar: "التقاط صورة" },
+  photoTakeHint: {
+    en: "Up to {count} photos",
+    de: "Bis zu {count} Fotos",
+    ar: "الحد الأقصى للصور: {count}",
+  },
+  photoTakeHintOne: { en: "Opens the camera", de: "Öffnet die Kamera", ar: "يفتح الكاميرا" },
+  photoAdd: { en: "Take another photo", de: "Weiteres Foto aufnehmen", ar: "التقاط صورة أخرى" },
+  photoChoose: {
+    en: "Choose a photo taken earlier",
+    de: "Früher aufgenommenes Foto wählen",
+    ar: "اختيار صورة التُقطت سابقًا",
+  },
+  photoEarlier: { en: "Taken earlier", de: "Früher aufgenommen", ar: "التُقطت سابقًا" },
+  photoName: { en: "Photo {number}", de: "Foto {number}", ar: "الصورة {number}" },
+  photoCount: {
+    en: "{number} of {total} photos",
+    de: "{number} von {total} Fotos",
+    ar: "الصور: {number} من {total}",
+  },
+  photoBusy: {
+    en: "Getting the photo ready",
+    de: "Das Foto wird vorbereitet",
+    ar: "جارٍ تجهيز الصورة",
+  },
+  photoRetake: { en: "Retake", de: "Wiederholen", ar: "إعادة الالتقاط" },
+  photoRemove: { en: "Remove", de: "Entfernen", ar: "إزالة" },
+  photoRemoveTitle: {
+    en: "Remove this photo?",
+    de: "Dieses Foto entfernen?",
+    ar: "هل تريد إزالة هذه الصورة؟",
+  },
+  photoFailed: {
+    en: "The photo could not be kept. Please try again.",
+    de: "Das Foto konnte nicht gespeichert werden. Bitte versuchen Sie es erneut.",
+    ar: "تعذّر حفظ الصورة. يرجى المحاولة مجددًا.",
+  },
+  photosTooMany: {
+    en: "Keep at most {count} photos",
+    de: "Behalten Sie höchstens {count} Fotos",
+    ar: "الحد الأقصى لعدد الصور هو {count}",
+  },
+  photosTooManyOne: {
+    en: "Keep only 1 photo",
+    de: "Behalten Sie nur 1 Foto",
+    ar: "احتفظ بصورة واحدة فقط",
+  },
+  captureUnreadable: {
+    en: "This file cannot be opened on this device.",
+    de: "Diese Datei lässt sich auf diesem Gerät nicht öffnen.",
+    ar: "لا يمكن فتح هذا الملف على هذا الجهاز.",
+  },
+} satisfies PhraseTable;

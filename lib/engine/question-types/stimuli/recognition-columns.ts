@@ -1,0 +1,18 @@
+import type { ExportColumn } from "../question-type.types";
+import { YES_NO_LABELS } from "../toolkit";
+
+export const recognitionColumns: readonly ExportColumn<{ readonly recognized: boolean }>[] = [
+  {
+    name: "recognized",
+    label: "Recognised",
+    kind: "number",
+    valueLabels: YES_NO_LABELS,
+    read: (value) => Number(value.recognized),
+  },
+  {
+    name: "timingMs",
+    label: "Time to recognition in ms",
+    kind: "number",
+    read: (_, details) => details.timingMs ?? null,
+  },
+];

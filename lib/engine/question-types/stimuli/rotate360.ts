@@ -1,0 +1,38 @@
+import { z } from "zod";
+import { defineQuestionType } from "../toolkit";
+import {
+  checkRating,
+  checkRatingScale,
+  randomRating,
+  ratingParams,
+  resolveRating,
+} from "./rating-scale";
+import { checkStimuli } from "./stimulus-files";
+
+/** Every frame stays decoded in memory, which is what keeps the turning free of flicker. */
+const MOST_FRAMES = 72;
+
+export const rotate360 = defineQuestionType({
+  description: "An object is turned through the pictures in mediaRefs, and then rated.",
+  params: ratingParams,
+  resolve: resolveRating,
+  value: z.strictObject({ rating: z.number(), framesSeen: z.int().min(1) }),
+  kind: { fields: ["rating", "framesSeen"] },
+  needs: { media: 2 },
+  checkDefinition: ({ mediaRefs, params }) => [
+    ...checkStimuli(mediaRefs, ["picture"], MOST_FRAMES),
+    ...checkRatingScale(params),
+  ],
+  check: ({ rating, framesSeen }, { params, mediaRefs }) =>
+    framesSeen > mediaRefs.length ? { phrase: "invalidAnswer" } : checkRating(rating, params),
+  unanswered: ({ required }) => (required ? { phrase: "turnAndRate" } : null),
+  replaces: (before, after) => before.rating !== after.rating,
+  random: ({ params, mediaRefs }, random) => ({
+    rating: randomRating(params, random),
+    framesSeen: random.int(2, mediaRefs.length),
+  }),
+  exportColumns: () => [
+    { name: "rating", label: "Rating", kind: "number", read: (value) => value.rating },
+    { name: "framesSeen", label: "Frames seen", kind: "number", read: (value) => value.framesSeen },
+  ],
+});
