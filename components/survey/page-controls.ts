@@ -1,0 +1,42 @@
+import { createContext, use, useEffect, useEffectEvent } from "react";
+import type { View } from "react-native";
+
+/** What a question may ask of the page that it is on. It never changes, so it redraws nothing. */
+export interface PageControls {
+  /** Each of these two returns the way to undo it. */
+  readonly holdNext: () => () => void;
+  readonly beforeLeaving: (finish: () => Promise<void> | void) => () => void;
+  readonly lockScroll: (locked: boolean) => void;
+  /** Scrolls just far enough to show the view. */
+  readonly reveal: (view: View | null) => void;
+  /** A ref for the part of a question that a refused Next should scroll to, such as a row. */
+  readonly problemRef: (questionKey: string) => (view: View | null) => () => void;
+}
+
+const nothing = () => undefined;
+
+/** The review has no page to control. */
+export const PageControlsContext = createContext<PageControls>({
+  holdNext: () => nothing,
+  beforeLeaving: () => nothing,
+  lockScroll: nothing,
+  reveal: nothing,
+  problemRef: () => () => nothing,
+});
+
+export function usePageControls(): PageControls {
+  return use(PageControlsContext);
+}
+
+/** Keeps Next off while a stimulus runs. */
+export function useHoldNext(held: boolean): void {
+  const { holdNext } = usePageControls();
+  useEffect(() => (held ? holdNext() : undefined), [held, holdNext]);
+}
+
+/** Awaited before Next, Back, Pause, breaking off or the page's time limit, ahead of the checks. */
+export function useBeforeLeaving(finish: () => Promise<void> | void): void {
+  const { beforeLeaving } = usePageControls();
+  const finishNow = useEffectEvent(finish);
+  useEffect(() => beforeLeaving(() => finishNow()), [beforeLeaving]);
+}

@@ -1,0 +1,58 @@
+import type { ComponentType } from "react";
+
+import type {
+  AnswerDetails,
+  MissingReason,
+  QuestionProgress,
+  QuestionTypeName,
+  QuestionView,
+  ValueOf,
+} from "@/lib/engine";
+import type { CapturedFile } from "@/lib/services/interview/live-interview.types";
+
+/** The same object for as long as the question is shown. Every change is saved as it is made. */
+export interface QuestionActions<T extends QuestionTypeName> {
+  /** Null clears the answer. A file that the value no longer names is deleted once that is saved. */
+  readonly answer: (value: ValueOf<T> | null, details?: AnswerDetails) => void;
+  /** Answers from the newest value, so that a handler need not depend on the one that was drawn. */
+  readonly update: (change: (value: ValueOf<T> | null) => ValueOf<T> | null) => void;
+  readonly setOther: (code: string, text: string) => void;
+  readonly setMissing: (reason: MissingReason | null) => void;
+  readonly setProgress: (progress: QuestionProgress) => void;
+  /** Whether all that was given so far has reached the disk. It never rejects. */
+  readonly saved: () => Promise<boolean>;
+  /**
+   * Moves the file into the interview's folder and saves it with its answer in one write. It rejects,
+   * and leaves the answer as it was, if the file is empty or cannot be moved. After a failed write it
+   * resolves: the runner then shows the failure, and keeps file and answer for the next attempt.
+   */
+  readonly attach: (
+    file: CapturedFile,
+    toAnswer: (mediaId: string, newest: QuestionView<T>) => AnswerDetails & { value: ValueOf<T> },
+  ) => Promise<void>;
+}
+
+export interface ReviewProps<T extends QuestionTypeName> {
+  readonly question: QuestionView<T>;
+  /** A skipped question, and "Don't know", are drawn by the review itself. */
+  readonly value: ValueOf<T>;
+}
+
+export interface InputProps<T extends QuestionTypeName> {
+  readonly question: QuestionView<T>;
+  readonly actions: QuestionActions<T>;
+}
+
+export interface QuestionComponents<T extends QuestionTypeName> {
+  /** The control alone. Text, pictures, the error and "Don't know" are drawn around it. */
+  readonly Input: ComponentType<InputProps<T>>;
+  readonly Review: ComponentType<ReviewProps<T>>;
+  /** Fills a tablet, where other questions keep to a reading width. */
+  readonly wide?: boolean | ((question: QuestionView<T>) => boolean);
+  /** While this holds, the control is alone on the page, and Next and Back wait. */
+  readonly takesPage?: (question: QuestionView<T>) => boolean;
+}
+
+export type QuestionTable<Names extends QuestionTypeName> = {
+  readonly [T in Names]: QuestionComponents<T>;
+};
