@@ -4,6 +4,7 @@ import { connectFirestoreEmulator, getFirestore, type Firestore } from "firebase
 import { httpsCallable, type Functions } from "firebase/functions";
 
 import { FUNCTION_NAMES, type FunctionName } from "@/lib/protocol/functions";
+import { createSignal, type Signal } from "@/utils/signal";
 
 import type { BackendSettings } from "./backend.types";
 import { DEADLINE_MS, withDeadline, type Attempt, type DeadlineOptions } from "./deadline";
@@ -21,16 +22,16 @@ export interface AccountBackend {
   readonly db: Firestore;
   readonly functions: Functions;
   readonly deadlineMs: number;
+  /** True from the moment that the sign-in proves to have lapsed until the next one. */
+  readonly lapsed: Signal<boolean>;
   functionUrl(name: FunctionName): string;
   /**
    * Runs one call to the server with a valid sign-in and a deadline, and throws only `Failure`.
    * `work` runs a second time if the server turned the token down.
    */
   request<T>(work: (attempt: SignedAttempt) => Promise<T>, options?: DeadlineOptions): Promise<T>;
-  /** Calls back whenever the sign-in proves to have lapsed. Returns the way to stop. */
-  watchLapse(listener: () => void): () => void;
   signIn(customToken: string): Promise<void>;
-  signOut(): Promise<void>;
+  signOut(): void;
   /** Frees the Firebase app. The stored sign-in stays. */
   close(): Promise<void>;
 }
@@ -51,7 +52,8 @@ export function openAccountBackend(settings: BackendSettings, userId: string): A
   const { auth, db } = openClients(app, settings);
   const functions = openFunctions(app, settings);
   const { deadlineMs = DEADLINE_MS } = settings;
-  const lapseListeners = new Set<() => void>();
+  const lapsed = createSignal(false);
+  auth.onAuthStateChanged((user) => lapsed.set(user === null));
 
   async function idToken(renew: boolean): Promise<string> {
     await auth.authStateReady();
@@ -77,7 +79,7 @@ export function openAccountBackend(settings: BackendSettings, userId: string): A
         if (!renew) return signed(work, true);
         failure = new Failure("lapsed", { cause: failure });
       }
-      if (failure.kind === "lapsed") lapseListeners.forEach((listener) => listener());
+      if (failure.kind === "lapsed") lapsed.set(true);
       throw failure;
     }
   }
@@ -86,6 +88,7 @@ export function openAccountBackend(settings: BackendSettings, userId: string): A
     userId,
     db,
     deadlineMs,
+    lapsed,
     functions,
     functionUrl: (name) => functionUrl(settings, name),
 
@@ -100,20 +103,13 @@ export function openAccountBackend(settings: BackendSettings, userId: string): A
         { deadlineMs, ...options },
       ),
 
-    watchLapse(listener) {
-      lapseListeners.add(listener);
-      const stop = auth.onAuthStateChanged((user) => user ?? listener());
-      return () => {
-        lapseListeners.delete(listener);
-        stop();
-      };
-    },
-
     async signIn(customToken) {
       await withDeadline(() => signInWithCustomToken(auth, customToken), { deadlineMs });
+      lapsed.set(false);
     },
 
-    signOut: () => signOut(auth),
+    // Not awaited: Auth queues it behind its start-up request, which bad Wi-Fi holds for a minute.
+    signOut: () => void signOut(auth).catch(() => undefined),
     close: () => deleteApp(app),
   };
 }

@@ -48,3 +48,8 @@ export async function withDeadline<T>(
     attempt.abort();
   }
 }
+
+/** A wait shorter than the deadline, which a cancel cuts short by throwing. */
+export function pause(ms: number, signal: AbortSignal): Promise<void> {
+  return withDeadline(() => new Promise((resolve) => setTimeout(resolve, ms)), { signal });
+}

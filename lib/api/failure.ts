@@ -17,7 +17,8 @@ export type FailureKind =
   | "device";
 
 /** Our functions' own word for a refusal, or `denied` from the rules, which give no reason. */
-export type FailureReason = Refusal["reason"] | "denied" | "timeout" | "web-page";
+export type FailureReason =
+  Refusal["reason"] | "denied" | "timeout" | "web-page" | "too-large" | "damaged";
 
 interface FailureDetails {
   readonly reason?: FailureReason;

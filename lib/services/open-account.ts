@@ -1,0 +1,73 @@
+import type { AccountBackend } from "@/lib/api/account-backend";
+import type { MediaStore } from "@/lib/api/media-store.types";
+import { fetchProjectProgress } from "@/lib/api/project-progress";
+import { accountScope } from "@/lib/db/account-scope";
+import { createInterviewRepository } from "@/lib/db/interview.repository";
+import type { Session } from "@/lib/db/session.repository";
+import type { DeviceCore } from "@/lib/device/device.types";
+
+import { createProjectService } from "./project.service";
+import { createQuotaService } from "./quota/quota.service";
+import { openSync } from "./sync/open-sync";
+import { createUpdateService } from "./update/update.service";
+
+interface AccountSettings {
+  readonly device: DeviceCore;
+  readonly session: Session;
+  readonly backend: AccountBackend;
+  readonly mediaStore?: MediaStore;
+}
+
+export type AccountServices = Awaited<ReturnType<typeof openAccount>>;
+
+/** Everything that belongs to one account, bound to its storage and to its token. */
+export async function openAccount({ device, session, backend, mediaStore }: AccountSettings) {
+  const { clock } = device;
+  const lifetime = new AbortController();
+  const scope = accountScope(device, session.userId);
+  const interviews = createInterviewRepository(scope, device);
+  const unsent = () => interviews.overview.get().unsent;
+
+  const projects = createProjectService(scope);
+  const quotas = createQuotaService({
+    scope,
+    clock,
+    unsent,
+    termsOf: (projectId) => projects.card(projectId)?.terms ?? null,
+    fetchProgress: (asked, signal) => fetchProjectProgress(backend, asked, signal),
+  });
+  const work = { unsent, snapshotsInUse: interviews.snapshotsInUse };
+  const updates = createUpdateService({ session, scope, backend, clock, projects, quotas, work });
+
+  await Promise.all([interviews.load(), projects.load(), quotas.load()]);
+  const sync = await openSync({
+    device,
+    scope,
+    backend,
+    interviews,
+    mediaStore,
+    beforeSent: quotas.noteSent,
+    afterSending: (projectIds) => quotas.refresh(projectIds, lifetime.signal),
+    afterDeleting: updates.cleanUp,
+  });
+
+  return {
+    device,
+    session,
+    scope,
+    backend,
+    interviews,
+    projects,
+    quotas,
+    updates,
+    sync,
+
+    /** For subscriptions and timers, none of which may outlive the sign-in. */
+    onClose: (stop: () => void) => lifetime.signal.addEventListener("abort", () => stop()),
+
+    async close() {
+      lifetime.abort();
+      await Promise.all([updates.cancel(), sync.close()]);
+    },
+  };
+}

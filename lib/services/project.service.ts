@@ -1,0 +1,67 @@
+import pLimit from "p-limit";
+
+import type { AccountScope } from "@/lib/db/account-scope";
+import { createProjectCardRepository } from "@/lib/db/project-card.repository";
+import type { ProjectCard, ProjectSnapshot } from "@/lib/db/project.types";
+import { createSnapshotRepository } from "@/lib/db/snapshot.repository";
+import { createSignal } from "@/utils/signal";
+
+export type ProjectService = ReturnType<typeof createProjectService>;
+
+/** The projects on this device. */
+export function createProjectService(scope: AccountScope) {
+  const repository = createProjectCardRepository(scope);
+  const snapshots = createSnapshotRepository(scope);
+  const cards = createSignal<readonly ProjectCard[]>([]);
+  const inTurn = pLimit(1);
+  let readable = false;
+  let lastOpened: { id: string; snapshot?: ProjectSnapshot } | undefined;
+
+  function replaceCards(
+    ids: readonly string[],
+    replacement: readonly ProjectCard[],
+  ): Promise<void> {
+    return inTurn(async () => {
+      const next = [...cards.get().filter((card) => !ids.includes(card.id)), ...replacement];
+      await repository.save(next);
+      readable = true;
+      cards.set(next);
+    });
+  }
+
+  return {
+    cards,
+    card: (id: string) => cards.get().find((card) => card.id === id),
+    saveCards: (changed: readonly ProjectCard[]) =>
+      replaceCards(
+        changed.map(({ id }) => id),
+        changed,
+      ),
+    removeCard: (id: string) => replaceCards([id], []),
+
+    async load() {
+      const stored = await repository.read();
+      readable = stored !== null;
+      cards.set(stored ?? []);
+    },
+
+    /** The same object comes back while the id stays the same, so the engine's caches hold. */
+    async openSnapshot(id: string): Promise<ProjectSnapshot> {
+      const opening = lastOpened?.id === id ? lastOpened : { id };
+      lastOpened = opening;
+      const snapshot = opening.snapshot ?? (await snapshots.read(id));
+      if (!snapshot) throw new Error(`The questionnaire ${id} cannot be read`);
+      opening.snapshot = snapshot;
+      return snapshot;
+    },
+
+    /**
+     * The snapshots that new interviews may start on, or null when that is not known. The one last
+     * opened counts, since its interview may not have been stored yet.
+     */
+    currentSnapshotIds(): string[] | null {
+      const current = [...cards.get().map((card) => card.snapshot), lastOpened];
+      return readable ? current.flatMap((snapshot) => snapshot?.id ?? []) : null;
+    },
+  };
+}

@@ -1,0 +1,153 @@
+import pLimit from "p-limit";
+
+import type { AccountBackend } from "@/lib/api/account-backend";
+import { Failure, toFailure, type FailureReason } from "@/lib/api/failure";
+import { isWebAddress, publishedSource, webSource, type FileSource } from "@/lib/api/file-source";
+import type { AccountScope } from "@/lib/db/account-scope";
+import type { FileTrouble, ProjectProblem } from "@/lib/db/project.types";
+import { createStimulusRepository } from "@/lib/db/stimulus.repository";
+import { referencedFiles, type Project, type ReferencedFile } from "@/lib/engine";
+
+import { downloadFile, downloadKey, refuseOversize, type Download } from "./download-file";
+import { createDownloadMeter, type DownloadMeter } from "./download-meter";
+import { createRetrying } from "./retries";
+
+const DOWNLOADS_AT_ONCE = 6;
+const CHECKS_AT_ONCE = 16;
+/** An update never takes the room that the day's interviews need. */
+const KEEP_FREE_BYTES = 50_000_000;
+
+const TROUBLES: Partial<Record<FailureReason, FileTrouble>> = {
+  "web-page": "web-page",
+  "not-found": "missing",
+  "too-large": "too-large",
+  damaged: "damaged",
+};
+
+export interface Stimuli {
+  /** By the name or address in the questionnaire. */
+  readonly paths: Map<string, string>;
+  /** The first thing that keeps the project from running. A font is no such thing. */
+  problem: ProjectProblem | null;
+}
+
+type Missing = ReferencedFile & Download & { readonly receivedBytes: number };
+
+function problemOf(ref: string, { kind, reason }: Failure): ProjectProblem {
+  if (kind === "device") return { kind: "not-saved" };
+  const general = kind === "connection" || kind === "server" ? kind : "forbidden";
+  return { kind: "file", ref, trouble: (reason && TROUBLES[reason]) ?? general };
+}
+
+/** One update's downloads. All its projects share the connections and the free space. */
+export function createStimulusFetcher(
+  scope: AccountScope,
+  backend: AccountBackend,
+  signal: AbortSignal,
+) {
+  const { files } = scope;
+  const stimuli = createStimulusRepository(scope);
+  const retrying = createRetrying(signal, backend.deadlineMs);
+  const [checks, downloads] = [pLimit(CHECKS_AT_ONCE), pLimit(DOWNLOADS_AT_ONCE)];
+  const started = new Map<string, Promise<string>>();
+  const promisedBytes = new Map<string, number>();
+
+  function sourceOf(project: Project, ref: string): FileSource {
+    if (isWebAddress(ref)) return webSource(ref, backend.deadlineMs);
+    const published = project.files?.find((file) => file.ref === ref);
+    if (!published) throw new Failure("refused", { reason: "not-found" });
+    return publishedSource(backend, project.id, published);
+  }
+
+  async function describe(source: FileSource) {
+    const facts = await retrying(source.url, async (gotFurther) => {
+      const described = await source.describe(signal);
+      gotFurther();
+      return described;
+    });
+    refuseOversize(facts.sizeBytes);
+    return facts;
+  }
+
+  /** Returns how many bytes are lacking, or sets the room aside and returns 0. */
+  async function reserveRoom(missing: readonly Missing[]): Promise<number> {
+    const free = await files.freeBytes();
+    const promised = new Map(promisedBytes);
+    for (const file of missing.filter((file) => !started.has(downloadKey(file)))) {
+      promised.set(downloadKey(file), (file.facts.sizeBytes ?? 0) - file.receivedBytes);
+    }
+    const needed = [...promised.values()].reduce((total, bytes) => total + bytes, KEEP_FREE_BYTES);
+    if (needed <= free) promised.forEach((bytes, key) => promisedBytes.set(key, bytes));
+    return Math.max(0, needed - free);
+  }
+
+  /** A file that several projects use is fetched once. */
+  function download(file: Missing, meter: DownloadMeter): Promise<string> {
+    const key = downloadKey(file);
+    const onProgress = (receivedBytes: number) => {
+      promisedBytes.set(key, Math.max(0, (file.facts.sizeBytes ?? 0) - receivedBytes));
+      meter.advance(file.ref, receivedBytes);
+    };
+    const path =
+      started.get(key) ??
+      downloads(() => {
+        meter.advance(file.ref);
+        return downloadFile(file, { files, stimuli, retrying, signal, onProgress });
+      }).finally(() => promisedBytes.delete(key));
+    started.set(key, path);
+    return path;
+  }
+
+  return async function fetchStimuli(project: Project, onProgress: (meter: DownloadMeter) => void) {
+    const result: Stimuli = { paths: new Map(), problem: null };
+    const missing: Missing[] = [];
+    const wanted: string[] = [];
+
+    /** One file's failure stops no other: whatever arrives is kept for the next update. */
+    async function forAll<File extends ReferencedFile>(
+      list: readonly File[],
+      work: (file: File) => Promise<void>,
+    ) {
+      const settled = await Promise.allSettled(list.map(work));
+      if (signal.aborted) throw new Failure("cancelled");
+      list.forEach(({ ref, role }, index) => {
+        const end = settled[index];
+        if (end?.status !== "rejected" || role === "font") return;
+        result.problem ??= problemOf(ref, toFailure(end.reason));
+      });
+    }
+
+    await forAll(referencedFiles(project), (file) =>
+      checks(async () => {
+        const source = sourceOf(project, file.ref);
+        const facts = await describe(source);
+        const key = downloadKey({ source, facts });
+        const path = facts.version && (await stimuli.find(key, facts.sizeBytes));
+        wanted.push(key);
+        if (path) return void result.paths.set(file.ref, path);
+        const receivedBytes = (await files.size(stimuli.partialPath(key))) ?? 0;
+        missing.push({ ...file, source, facts, receivedBytes });
+      }),
+    );
+    if (result.problem) return result;
+
+    const missingBytes = missing.length > 0 ? await reserveRoom(missing) : 0;
+    if (missingBytes > 0) {
+      const needed = missing.some((file) => file.role !== "font");
+      return { ...result, problem: needed ? { kind: "no-space" as const, missingBytes } : null };
+    }
+    await stimuli.want(project.id, wanted);
+
+    const expected = missing.map(({ ref, receivedBytes, facts: { sizeBytes } }) => {
+      return { ref, receivedBytes, sizeBytes };
+    });
+    const meter = createDownloadMeter(expected, () => onProgress(meter));
+    if (missing.length > 0) onProgress(meter);
+    await forAll(missing, (file) =>
+      download(file, meter)
+        .then((path) => void result.paths.set(file.ref, path))
+        .finally(() => meter.end(file.ref, result.paths.has(file.ref))),
+    );
+    return result;
+  };
+}

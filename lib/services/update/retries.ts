@@ -1,0 +1,48 @@
+import { pause } from "@/lib/api/deadline";
+import { toFailure, type Failure } from "@/lib/api/failure";
+
+/** The pause before each further try, as a share of the deadline: half a second, then two. */
+const PAUSES = [1 / 60, 1 / 15];
+
+export type Retrying = ReturnType<typeof createRetrying>;
+
+const mayPass = ({ kind, reason }: Failure) =>
+  kind === "server" || (kind === "connection" && reason !== "web-page");
+
+/**
+ * Tries a transfer again for as long as that gets it further. A server that has gone silent is
+ * given up on once for the whole update, and not once for each of its files.
+ */
+export function createRetrying(signal: AbortSignal, deadlineMs: number) {
+  const servers = new Map<string, { signsOfLife: number; silence?: Failure }>();
+
+  return async function retrying<T>(url: string, work: (gotFurther: () => void) => Promise<T>) {
+    const origin = url.split("/", 3).join("/");
+    const server = servers.get(origin) ?? { signsOfLife: 0 };
+    servers.set(origin, server);
+    let failures = 0;
+    let signsAtStart = server.signsOfLife;
+
+    function gotFurther() {
+      failures = 0;
+      server.signsOfLife += 1;
+      server.silence = undefined;
+    }
+
+    for (;;) {
+      if (server.silence?.reason === "timeout") throw server.silence;
+      try {
+        return await work(gotFurther);
+      } catch (error) {
+        const failure = toFailure(error);
+        if (!mayPass(failure)) throw failure;
+        const share = PAUSES[failures++];
+        const waitedLong = share === undefined || failure.reason === "timeout";
+        if (waitedLong && server.signsOfLife === signsAtStart) server.silence = failure;
+        if (share === undefined || server.silence) throw failure;
+        signsAtStart = server.signsOfLife;
+        await pause(deadlineMs * share, signal);
+      }
+    }
+  };
+}

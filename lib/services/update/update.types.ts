@@ -1,0 +1,65 @@
+import type { ProjectProblem } from "@/lib/db/project.types";
+
+import type { LocalInterview } from "../quota/quota-counts";
+
+/** What an update has to know of the interviews on the device, so as to harm none. */
+export interface LocalWork {
+  unsent(): readonly LocalInterview[];
+  /** Of sent interviews too. Not `complete` while any record is unreadable. */
+  snapshotsInUse(): Promise<{ readonly ids: ReadonlySet<string>; readonly complete: boolean }>;
+}
+
+export type ProjectChange =
+  "new" | "updated" | "unchanged" | "closed" | "reopened" | "withdrawn" | "failed";
+
+export interface FileProgress {
+  /** The name or web address in the questionnaire. */
+  readonly ref: string;
+  readonly receivedBytes: number;
+  /** Null when the web server does not say. */
+  readonly sizeBytes: number | null;
+}
+
+/** Of the files that have to be fetched. Those already on the device are not counted. */
+export interface DownloadProgress {
+  readonly filesDone: number;
+  readonly filesTotal: number;
+  readonly bytesDone: number;
+  readonly bytesTotal: number;
+  /** The files on their way right now. */
+  readonly active: readonly FileProgress[];
+}
+
+export interface ProjectOutcome {
+  readonly change: ProjectChange;
+  /** The version now on the device, which after a failure is the last good one. */
+  readonly version: number | null;
+  /** A project can be new, or fail, and be closed as well. */
+  readonly closed: boolean;
+  readonly problem: ProjectProblem | null;
+  /** The project runs, in the system font. */
+  readonly fontMissing: boolean;
+  /** A withdrawn project stays on the device while this is above 0. */
+  readonly unsentCount: number;
+}
+
+export interface ProjectUpdate {
+  readonly id: string;
+  readonly title: string;
+  readonly download: DownloadProgress | null;
+  /** Null while it is being worked on, and for good if the update stopped first. */
+  readonly outcome: ProjectOutcome | null;
+}
+
+/** Why an update as a whole did not run to its end. */
+export type UpdateStop =
+  "cancelled" | "connection" | "timeout" | "lapsed" | "account-disabled" | "server" | "device";
+
+export interface UpdateState {
+  /** While "listing", the projects are not known yet. */
+  readonly phase: "idle" | "listing" | "downloading" | "ended";
+  /** It started by itself, so it opens no sheet. */
+  readonly automatic: boolean;
+  readonly projects: readonly ProjectUpdate[];
+  readonly stop: UpdateStop | null;
+}

@@ -1,0 +1,47 @@
+import {
+  combineSlices,
+  configureStore,
+  createListenerMiddleware,
+  type ThunkAction,
+  type ThunkDispatch,
+  type UnknownAction,
+} from "@reduxjs/toolkit";
+
+import type { Services } from "@/lib/services/create-services";
+
+import { accountOpened } from "./account-actions";
+import { connectionSlice } from "./connection.slice";
+import { followProjects } from "./follow-projects";
+import { linkAccount } from "./link-account";
+import { projectsSlice } from "./projects.slice";
+import { sessionSlice } from "./session.slice";
+
+const reducer = combineSlices(connectionSlice, sessionSlice, projectsSlice);
+
+export type RootState = ReturnType<typeof reducer>;
+export type AppDispatch = ThunkDispatch<RootState, Services, UnknownAction>;
+export type AppThunk<Result> = ThunkAction<Result, RootState, Services, UnknownAction>;
+
+/** The services own the data. The store mirrors what screens show, and thunks call the services. */
+export function createStore(services: Services) {
+  const listeners = createListenerMiddleware();
+  const store = configureStore({
+    reducer,
+    middleware: (defaults) =>
+      defaults({
+        thunk: { extraArgument: services },
+        // These development checks walk the whole state on each tick of a progress bar.
+        immutableCheck: false,
+        serializableCheck: false,
+      }).prepend(listeners.middleware),
+  });
+
+  listeners.startListening({
+    actionCreator: accountOpened,
+    effect() {
+      const link = linkAccount(store, services.account());
+      followProjects(link);
+    },
+  });
+  return store;
+}
