@@ -12,6 +12,11 @@ const REPLIES: Record<Refusal["reason"], readonly [FunctionsErrorCode, string]> 
   "sign-in-lapsed": ["unauthenticated", "Sign in again"],
   "bad-request": ["invalid-argument", "The request is malformed"],
   "not-found": ["not-found", "Not found"],
+  "file-too-large": ["invalid-argument", "The file is larger than 50 MB"],
+  "file-kind": ["invalid-argument", "The file is not a photo or a recording"],
+  "file-damaged": ["invalid-argument", "The file does not match its checksum"],
+  "file-conflict": ["already-exists", "A different file is stored under this id"],
+  "daily-cap": ["resource-exhausted", "Today's uploads are used up"],
   "server-fault": ["internal", "The server failed"],
 };
 

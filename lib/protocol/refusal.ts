@@ -15,6 +15,15 @@ const refusalSchema = z.object({
     "bad-request",
     /** It does not exist, or it is not the caller's. */
     "not-found",
+    "file-too-large",
+    /** The file is not a photo or a recording. */
+    "file-kind",
+    /** The uploaded bytes did not match their checksum, and were not kept. */
+    "file-damaged",
+    /** A different file is already stored under this id. */
+    "file-conflict",
+    /** The demonstration account has uploaded its share for today. */
+    "daily-cap",
     /** The function was reached and failed. */
     "server-fault",
   ]),

@@ -1,0 +1,59 @@
+import type { SendCause } from "@/lib/db/interview.types";
+
+/** `advice` is stored as an interview's `lastError`, so it also stands alone. */
+export const SEND_PROBLEMS: Record<SendCause, { title: string; advice: string }> = {
+  offline: {
+    title: "No connection",
+    advice: "The server could not be reached. Check the Wi-Fi or mobile data, then tap Retry.",
+  },
+  timeout: {
+    title: "No reply",
+    advice: "The server did not reply within 30 seconds. Find a better signal, then tap Retry.",
+  },
+  "web-page": {
+    title: "Wi-Fi login needed",
+    advice: "This Wi-Fi answered with a login page. Log in to it in a browser, then tap Retry.",
+  },
+  server: {
+    title: "Server problem",
+    advice: "The server had a problem of its own. Tap Retry in a few minutes.",
+  },
+  lapsed: {
+    title: "Sign-in expired",
+    advice: "Your sign-in has expired. Enter your password again, then tap Retry.",
+  },
+  "account-disabled": {
+    title: "Account disabled",
+    advice: "Your account is disabled. Ask the project host to enable it, then tap Retry.",
+  },
+  "answers-refused": {
+    title: "Answers refused",
+    advice:
+      "The server refused the answers. Ask the project host whether the project is still yours, then tap Retry.",
+  },
+  "file-refused": {
+    title: "File refused",
+    advice: "The server refused a file. Tap Retry, and tell the project host if it happens again.",
+  },
+  "file-too-large": {
+    title: "File too large",
+    advice:
+      "A file is over the server's limit of 50 MB. Keep the interview and tell the project host.",
+  },
+  "file-damaged": {
+    title: "File arrived damaged",
+    advice: "A file was damaged on its way. Tap Retry to send it again.",
+  },
+  "file-missing": {
+    title: "File missing",
+    advice: "A file is no longer on this device. The answers have arrived; tell the project host.",
+  },
+  "daily-cap": {
+    title: "Demo limit reached",
+    advice: "The demonstration account has used up today's uploads. Tap Retry tomorrow.",
+  },
+  device: {
+    title: "Could not be read",
+    advice: "This device could not read the interview. Restart the app, then tap Retry.",
+  },
+};

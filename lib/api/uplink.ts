@@ -1,0 +1,84 @@
+import type { Clock } from "@/lib/device/device.types";
+import { MAX_UPLOAD_PART_BYTES } from "@/lib/protocol/media-upload";
+
+import type { AccountBackend, SignedAttempt } from "./account-backend";
+import { Failure } from "./failure";
+
+/** At 100 kbit/s this much takes half of the 30 s that a call has. */
+const FIRST_WINDOW_BYTES = 192 * 1024;
+const SMALLEST_WINDOW_BYTES = 16 * 1024;
+const HEADER_BYTES = 1500;
+
+export type Uplink = ReturnType<typeof createUplink>;
+
+/**
+ * Requests in flight share the line, so on a slow one they would all miss their deadline together.
+ * This admits only as many bytes as the line has lately carried in a third of a deadline.
+ */
+export function createUplink(
+  backend: Pick<AccountBackend, "request" | "deadlineMs">,
+  clock: Clock,
+) {
+  const aimMs = backend.deadlineMs / 3;
+  const waiting = new Set<{ readonly bytes: number; readonly admit: () => void }>();
+  let windowBytes = FIRST_WINDOW_BYTES;
+  let bytesInFlight = 0;
+
+  /** A small request may pass a large one, and one larger than the window goes alone. */
+  function admitWhatFits() {
+    for (const waiter of waiting) {
+      if (bytesInFlight > 0 && bytesInFlight + waiter.bytes > windowBytes) continue;
+      waiting.delete(waiter);
+      bytesInFlight += waiter.bytes;
+      waiter.admit();
+    }
+  }
+
+  function roomFor(bytes: number, signal?: AbortSignal) {
+    return new Promise<void>((resolve, reject) => {
+      function leave() {
+        waiting.delete(waiter);
+        reject(new Failure("cancelled"));
+      }
+      function admit() {
+        signal?.removeEventListener("abort", leave);
+        resolve();
+      }
+      const waiter = { bytes, admit };
+      if (signal?.aborted) return leave();
+      signal?.addEventListener("abort", leave);
+      waiting.add(waiter);
+      admitWhatFits();
+    });
+  }
+
+  return {
+    /** How much of a file to put into the next request. */
+    partBytes: () => Math.min(MAX_UPLOAD_PART_BYTES, Math.floor(windowBytes / 2)),
+
+    /** The deadline starts once the request is admitted. */
+    async send<T>(
+      bodyBytes: number,
+      work: (attempt: SignedAttempt) => Promise<T>,
+      signal?: AbortSignal,
+    ): Promise<T> {
+      const bytes = bodyBytes + HEADER_BYTES;
+      await roomFor(bytes, signal);
+      const windowBefore = windowBytes;
+      const startedAt = clock.monotonic();
+      const slack = () => aimMs / Math.max(1, clock.monotonic() - startedAt);
+      try {
+        const reply = await backend.request(work, { signal });
+        windowBytes = Math.max(windowBytes, bytes * slack());
+        return reply;
+      } finally {
+        if (slack() < 1) {
+          const carried = Math.min(windowBefore, FIRST_WINDOW_BYTES) * slack();
+          windowBytes = Math.max(SMALLEST_WINDOW_BYTES, Math.min(windowBytes, carried));
+        }
+        bytesInFlight -= bytes;
+        admitWhatFits();
+      }
+    },
+  };
+}

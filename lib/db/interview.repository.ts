@@ -1,0 +1,184 @@
+import pLimit from "p-limit";
+
+import type { DeviceCore } from "@/lib/device/device.types";
+import type { Signal } from "@/utils/signal";
+
+import type { AccountScope } from "./account-scope";
+import type { Capture, Interview, InterviewDraft, InterviewOverview } from "./interview.types";
+import { createInterviewIndex } from "./interviews/interview-index";
+import { createInterviewStorage } from "./interviews/interview-storage";
+import { mayBeOnServer, summarise } from "./interviews/interview-summary";
+import { encodeRecord } from "./record";
+
+export type InterviewRepository = ReturnType<typeof createInterviewRepository>;
+
+type DeviceFacts = Pick<DeviceCore, "clock" | "appVersion" | "randomId">;
+
+function interviewOf(draft: InterviewDraft, endedAt: number, appVersion: string): Interview {
+  const { content, media } = draft;
+  const ended = content.outcome !== null;
+  return {
+    ...draft,
+    media: ended ? media.filter(({ id }) => content.mediaIds.includes(id)) : media,
+    state: ended ? "complete" : "in_progress",
+    completedAt: ended ? endedAt : null,
+    sentAt: null,
+    delivery: "unsent",
+    lastError: null,
+    cause: null,
+    appVersion,
+    utcOffsetMin: 0 - new Date(draft.startedAt).getTimezoneOffset(),
+  };
+}
+
+export function createInterviewRepository(scope: AccountScope, device: DeviceFacts) {
+  const storage = createInterviewStorage(scope);
+  const { keys, copies, media, archive } = storage;
+  const index = createInterviewIndex(storage);
+  const { summaries, damaged, unwritten, inTurn } = index;
+  const overview: Signal<InterviewOverview> = index.overview;
+  const archiveTurn = pLimit(1);
+
+  const inArchiveTurn = <T>(task: () => Promise<T>) => index.load().then(() => archiveTurn(task));
+  const readUnsent = async (id: string) => unwritten.get(id) ?? (await keys.read(id));
+
+  async function save(draft: InterviewDraft, paused: boolean) {
+    const { id } = draft;
+    const before = summaries.get(id);
+    if (index.gone.has(id) || (before && mayBeOnServer(before))) {
+      throw new Error("The interview was sent or deleted, and can no longer change");
+    }
+    const endedAt = before?.completedAt ?? device.clock.now();
+    const interview = interviewOf(draft, endedAt, device.appVersion);
+    const encoded = encodeRecord(interview);
+    await keys.write(id, encoded);
+    unwritten.delete(id);
+    summaries.set(id, summarise(interview));
+
+    const ended = interview.state === "complete";
+    const isKept = (mediaId: string) => interview.media.some((file) => file.id === mediaId);
+    const dropped = before?.media.map((file) => file.id).filter((fileId) => !isKept(fileId)) ?? [];
+    if (paused || ended || dropped.length > 0) {
+      // The interview is saved by now, so neither of these may fail the save.
+      await copies.write(id, encoded).catch(() => undefined);
+      await media
+        .removeWhere(id, (mediaId) => (ended ? !isKept(mediaId) : dropped.includes(mediaId)))
+        .catch(() => undefined);
+    }
+    if (paused || ended || !before) index.publish();
+  }
+
+  /** Stops at the first failure, and starts with that one next time: see the archive's `lastId`. */
+  async function moveSentToArchive() {
+    const ids = index.sentInStore().map(({ id }) => id);
+    const halfMoved = ids.filter((id) => id === archive.lastId());
+    for (const id of new Set([...halfMoved, ...ids])) {
+      const interview = await readUnsent(id);
+      if (!interview) return;
+      await archive.add(interview);
+      await copies.remove(id);
+      await keys.remove(id);
+      index.forget(id);
+    }
+  }
+
+  async function erase(id: string) {
+    await storage.erase(id);
+    index.forget(id);
+  }
+
+  /** On a full disk they stay in the store, still listed as sent. */
+  const archiveSent = () => inArchiveTurn(moveSentToArchive).catch(() => undefined);
+
+  return {
+    /** Changes when an interview begins, pauses, ends, moves on in sending, or goes. */
+    overview,
+    archiveSent,
+    summary: (id: string) => summaries.get(id),
+
+    /** Reads the unsent interviews, and restores those that the store has lost. */
+    load: () => index.load().then(archiveSent),
+
+    /** Null when there is no such interview, or it cannot be read. */
+    get: (id: string) => inTurn(id, async () => (await readUnsent(id)) ?? archive.get(id)),
+
+    /**
+     * Resolves once the interview would survive a kill. The file of any media that it no longer lists
+     * is removed. A complete one can be saved again, as for a note, until sending begins.
+     */
+    save: (draft: InterviewDraft, { paused = false } = {}) =>
+      inTurn(draft.id, () => save(draft, paused)),
+
+    /** Moves the file into the interview's folder. It belongs to the interview once a save lists it. */
+    addMedia: (capture: Capture) => media.adopt(device.randomId(), capture),
+
+    /**
+     * Stores a step of sending. If the store refuses, the step is kept in memory: a full device is
+     * the one that most needs to send, and after a kill the step is safely repeated.
+     */
+    amend: (id: string, change: (interview: Interview) => Partial<Interview>) =>
+      inTurn(id, async () => {
+        const before = await readUnsent(id);
+        if (!before) {
+          index.markDamaged(id);
+          throw new Error("The interview cannot be read");
+        }
+        const interview = { ...before, ...change(before) };
+        await keys.write(id, encodeRecord(interview)).then(
+          () => unwritten.delete(id),
+          () => unwritten.set(id, interview),
+        );
+        summaries.set(id, summarise(interview));
+        index.publish();
+        return interview;
+      }),
+
+    /** For the deleting service alone, which first makes sure that nothing is sending it. */
+    remove: (id: string) => inTurn(id, () => erase(id)),
+
+    /** Replaces a damaged record with its copy from the last Pause, or from its end. */
+    recover: (id: string) =>
+      inTurn(id, async () => {
+        const copy = damaged.has(id) ? await copies.read(id) : null;
+        if (!copy) return;
+        await keys.write(id, encodeRecord(copy));
+        damaged.delete(id);
+        summaries.set(id, summarise(copy));
+        index.publish();
+      }),
+
+    /** A project's newest `limit` sent interviews, last sent first. */
+    listSent: (projectId: string, limit: number) =>
+      inArchiveTurn(async () => {
+        const unlisted = index.unlisted().filter((summary) => summary.projectId === projectId);
+        return [...unlisted.reverse(), ...(await archive.list(projectId, limit))].slice(0, limit);
+      }),
+
+    /** Frees room before it writes anything, so that it works on a full disk. */
+    purgeSent: () =>
+      inArchiveTurn(async () => {
+        for (const { id } of index.sentInStore()) await erase(id);
+        for (const id of await archive.ids()) {
+          // One that was restored from its copy is unsent again, and needs its files.
+          if (!summaries.has(id) && !damaged.has(id)) await media.remove(id);
+          await archive.removeRecord(id);
+        }
+        await archive.clearLists();
+        index.publish();
+      }),
+
+    /** Unless `complete`, some record is unreadable and may need any snapshot. */
+    async snapshotsInUse() {
+      await index.load();
+      const inStore = [...summaries.values()].map(({ snapshotId }) => snapshotId);
+      return { ids: new Set([...inStore, ...archive.snapshotIds()]), complete: damaged.size === 0 };
+    },
+
+    measure: () =>
+      inArchiveTurn(async () => {
+        const unsent = [...summaries.values()].filter(({ state }) => state !== "sent");
+        const sizes = await storage.measure([...unsent.map(({ id }) => id), ...damaged.keys()]);
+        return { ...sizes, sentCount: sizes.sentCount + index.unlisted().length };
+      }),
+  };
+}

@@ -1,0 +1,79 @@
+import type { AccountScope } from "../account-scope";
+import type { DamagedInterview, Interview, InterviewSummary } from "../interview.types";
+import { encodeRecord } from "../record";
+import { createInterviewCopies } from "./interview-copies";
+import { createInterviewKeys } from "./interview-keys";
+import { createInterviewMedia } from "./interview-media";
+import { summarise } from "./interview-summary";
+import { createSentArchive } from "./sent-archive";
+
+export interface Inventory {
+  readonly summaries: InterviewSummary[];
+  readonly damaged: DamagedInterview[];
+  /** Restored from their copies into a store that would not take them. */
+  readonly unwritten: Interview[];
+}
+
+export type InterviewStorage = ReturnType<typeof createInterviewStorage>;
+
+/** The four places that hold an interview, and the steps that must touch them in a safe order. */
+export function createInterviewStorage(scope: AccountScope) {
+  const { files } = scope;
+  const keys = createInterviewKeys(scope);
+  const copies = createInterviewCopies(scope);
+  const media = createInterviewMedia(scope);
+  const archive = createSentArchive(scope);
+  const deletions = scope.path("interviews/deleting");
+
+  /** The copy goes first, so that nothing can bring the interview back. */
+  async function erase(id: string) {
+    // The note lets start-up finish after a kill. A full disk must not prevent deleting.
+    await files.writeText(`${deletions}/${id}`, "").catch(() => undefined);
+    try {
+      await copies.remove(id);
+      await keys.remove(id);
+      await media.remove(id);
+    } finally {
+      await files.remove(`${deletions}/${id}`);
+    }
+  }
+
+  /** Finishes cut-off deletions, then brings back what the store has lost. */
+  async function takeInventory(): Promise<Inventory> {
+    await Promise.all((await files.list(deletions)).map(erase));
+    const [stored, copied] = await Promise.all([keys.ids(), copies.ids(), archive.load()]);
+    const inventory: Inventory = { summaries: [], damaged: [], unwritten: [] };
+
+    async function check(id: string) {
+      const interview = await keys.read(id);
+      if (interview) inventory.summaries.push(summarise(interview));
+      else inventory.damaged.push({ id, hasCopy: (await copies.read(id)) !== null });
+    }
+
+    async function restore(id: string) {
+      const copy = await copies.read(id);
+      if (!copy) return void inventory.damaged.push({ id, hasCopy: false });
+      await keys.write(id, encodeRecord(copy)).catch(() => inventory.unwritten.push(copy));
+      inventory.summaries.push(summarise(copy));
+    }
+
+    const present = new Set(stored);
+    const lost = copied.filter((id) => !present.has(id));
+    await Promise.all([...stored.map(check), ...lost.map(restore)]);
+    return inventory;
+  }
+
+  /** `unsentIds` are those in the store, readable or not. */
+  async function measure(unsentIds: readonly string[]) {
+    const total = async (sizeOf: (id: string) => Promise<number>) =>
+      (await Promise.all(unsentIds.map(sizeOf))).reduce((sum, size) => sum + size, 0);
+    const unsentMedia = await total(media.sizeBytes);
+    return {
+      unsentBytes: unsentMedia + (await total(keys.sizeBytes)) + (await copies.sizeBytes()),
+      sentBytes: (await media.totalBytes()) - unsentMedia + (await archive.sizeBytes()),
+      sentCount: (await archive.ids()).length,
+    };
+  }
+
+  return { keys, copies, media, archive, erase, takeInventory, measure };
+}

@@ -1,0 +1,107 @@
+import { own } from "@/lib/engine/records";
+
+import type { AccountScope } from "../account-scope";
+import type { Interview, InterviewSummary, SentTotals } from "../interview.types";
+import { decodeRecord, encodeRecord } from "../record";
+import { summarise } from "./interview-summary";
+
+const PAGE_SIZE = 25;
+
+interface Shelf extends SentTotals {
+  /** Names its folder, since a project id need not be a valid file name. */
+  readonly number: number;
+  readonly snapshotIds: readonly string[];
+}
+
+interface Ledger {
+  /** The last one added, so that adding it again after a kill lists it only once. */
+  readonly lastId: string | null;
+  readonly shelves: Readonly<Record<string, Shelf>>;
+}
+
+/**
+ * Sent interviews are files, listed in pages of summaries. The store holds only one small ledger of
+ * them, so neither its size nor the time to list its keys grows with a field period.
+ */
+export function createSentArchive({ store, files, key, path }: AccountScope) {
+  const ledgerKey = key("sent");
+  const root = path("interviews/sent");
+  const recordPath = (id: string) => `${root}/records/${id}.json`;
+  /** A page is named after the count at its last entry, so a growing page is always a new file. */
+  const pagePath = (shelf: Shelf, upTo: number) => `${root}/lists/${shelf.number}/${upTo}.json`;
+  const read = <T>(file: string) => files.readText(file).then(decodeRecord<T>, () => null);
+  const readPage = async (shelf: Shelf, upTo: number) =>
+    (await read<InterviewSummary[]>(pagePath(shelf, upTo))) ?? [];
+
+  let ledger: Ledger = { lastId: null, shelves: {} };
+
+  async function switchTo(next: Ledger) {
+    await store.setItem(ledgerKey, encodeRecord(next));
+    ledger = next;
+  }
+
+  function shelfOf(projectId: string): Shelf {
+    const number = Object.keys(ledger.shelves).length;
+    return own(ledger.shelves, projectId) ?? { number, count: 0, lastSentAt: 0, snapshotIds: [] };
+  }
+
+  return {
+    totals: (): Readonly<Record<string, SentTotals>> => ledger.shelves,
+    lastId: () => ledger.lastId,
+    snapshotIds: () => Object.values(ledger.shelves).flatMap((shelf) => shelf.snapshotIds),
+    sizeBytes: () => files.folderSize(root),
+    get: (id: string) => read<Interview>(recordPath(id)),
+    removeRecord: (id: string) => files.remove(recordPath(id)),
+
+    async load() {
+      ledger = decodeRecord<Ledger>(await store.getItem(ledgerKey)) ?? ledger;
+    },
+
+    /** From the files, so that it also finds those whose ledger was lost with the store. */
+    async ids() {
+      return (await files.list(`${root}/records`)).map((name) => name.replace(/\.json$/, ""));
+    },
+
+    /** One call at a time. */
+    async add(interview: Interview) {
+      if (ledger.lastId === interview.id) return;
+      const shelf = shelfOf(interview.projectId);
+      const pageHasRoom = shelf.count % PAGE_SIZE !== 0;
+      const page = [
+        summarise(interview),
+        ...(pageHasRoom ? await readPage(shelf, shelf.count) : []),
+      ];
+      await files.writeText(recordPath(interview.id), encodeRecord(interview));
+      await files.writeText(pagePath(shelf, shelf.count + 1), encodeRecord(page));
+      const grown: Shelf = {
+        number: shelf.number,
+        count: shelf.count + 1,
+        lastSentAt: interview.sentAt ?? shelf.lastSentAt,
+        snapshotIds: [...new Set([...shelf.snapshotIds, interview.snapshotId])],
+      };
+      const shelves = { ...ledger.shelves, [interview.projectId]: grown };
+      await switchTo({ lastId: interview.id, shelves });
+      if (pageHasRoom) await files.remove(pagePath(shelf, shelf.count));
+    },
+
+    /** A project's newest `limit`, newest first. */
+    async list(projectId: string, limit: number): Promise<InterviewSummary[]> {
+      const shelf = shelfOf(projectId);
+      const pages: Promise<InterviewSummary[]>[] = [];
+      const oldest = Math.max(0, shelf.count - limit);
+      for (let upTo = shelf.count; upTo > oldest; upTo -= upTo % PAGE_SIZE || PAGE_SIZE) {
+        pages.push(readPage(shelf, upTo));
+      }
+      return (await Promise.all(pages)).flat().slice(0, limit);
+    },
+
+    /** Empties every list, and keeps when each project last sent. */
+    async clearLists() {
+      const emptied = Object.entries(ledger.shelves).map(
+        ([projectId, shelf]) => [projectId, { ...shelf, count: 0, snapshotIds: [] }] as const,
+      );
+      await switchTo({ lastId: null, shelves: Object.fromEntries(emptied) });
+      await files.remove(root);
+    },
+  };
+}

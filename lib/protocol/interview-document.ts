@@ -1,0 +1,87 @@
+import { z } from "zod";
+
+import { MISSING_REASONS, OUTCOMES } from "@/lib/engine/interview/content.types";
+
+import { MEDIA_KINDS } from "./media-upload";
+
+export const INTERVIEW_FORMAT_VERSION = 1;
+
+/** Written as a `Date`, stored as a Firestore timestamp, and read back with either SDK. */
+const timestamp = z
+  .custom<{ toDate(): Date }>((value) => value instanceof Object && "toDate" in value)
+  .transform((value) => value.toDate());
+
+const texts = z.array(z.string()).readonly();
+const plainValue = z.union([z.string(), z.number(), z.boolean()]);
+
+const answerEntrySchema = z.object({
+  interviewId: z.string(),
+  questionId: z.string(),
+  value: z.unknown(),
+  answeredAt: timestamp,
+  timingMs: z.number().optional(),
+  round: z.string().optional(),
+  other: z.record(z.string(), z.string()).optional(),
+  missing: z.enum(MISSING_REASONS).optional(),
+  source: z.enum(["preset", "carried", "auto"]).optional(),
+  order: texts.optional(),
+  columnOrder: texts.optional(),
+  changes: z.int().optional(),
+  takenEarlier: texts.optional(),
+});
+export type AnswerEntry = z.output<typeof answerEntrySchema>;
+
+/** `projects/{projectId}/interviews/{id}`. Every field is always there. */
+export const interviewDocumentSchema = z.object({
+  formatVersion: z.literal(INTERVIEW_FORMAT_VERSION),
+  id: z.string(),
+  projectId: z.string(),
+  projectVersion: z.int(),
+  contentHash: z.string(),
+  interviewerId: z.string(),
+  /** The answers go first, so the document cannot say `sent`. `mediaIds` shows what is to follow. */
+  state: z.literal("complete"),
+  outcome: z.enum(OUTCOMES),
+  endReason: z.string().nullable(),
+  practice: z.boolean(),
+  cells: texts,
+  startedAt: timestamp,
+  completedAt: timestamp,
+  durationMs: z.number(),
+  currentPageId: z.string(),
+  rotationSeed: z.int(),
+  language: z.string(),
+  answers: z.array(answerEntrySchema).readonly(),
+  variables: z.record(z.string(), z.union([plainValue, z.null(), z.array(plainValue).readonly()])),
+  mediaIds: texts,
+  pageTimes: z
+    .array(z.object({ pageId: z.string(), round: z.string().optional(), ms: z.number() }))
+    .readonly(),
+  flags: texts,
+  label: z.string().nullable(),
+  note: z.string().nullable(),
+  deviceId: z.string(),
+  appVersion: z.string(),
+  utcOffsetMin: z.int(),
+  sentAt: timestamp,
+  /** The server's time. Against `sentAt` it exposes a wrong device clock. */
+  receivedAt: timestamp,
+});
+export type InterviewDocument = z.output<typeof interviewDocumentSchema>;
+
+/** `…/interviews/{interviewId}/media/{id}`, written once the server has confirmed the bytes. */
+export const mediaDocumentSchema = z.object({
+  formatVersion: z.literal(INTERVIEW_FORMAT_VERSION),
+  id: z.string(),
+  interviewId: z.string(),
+  interviewerId: z.string(),
+  questionId: z.string(),
+  /** In a loop, the item's code. */
+  round: z.string().nullable(),
+  kind: z.enum(MEDIA_KINDS),
+  contentType: z.string(),
+  sizeBytes: z.int(),
+  remoteUrl: z.string(),
+  uploaded: z.literal(true),
+});
+export type MediaDocument = z.output<typeof mediaDocumentSchema>;

@@ -1,0 +1,106 @@
+import type { InterviewRepository } from "@/lib/db/interview.repository";
+import type { InterviewSummary } from "@/lib/db/interview.types";
+import type { DeviceCore } from "@/lib/device/device.types";
+
+import { isReadyToSend } from "./send-cause";
+import type { SendService } from "./send.service";
+
+/** Time for the interviewer to review or delete an interview that has just ended. */
+export const GRACE_MS = 120_000;
+const AFTER_RECONNECTING_MS = 1000;
+const FIRST_WAIT_MS = 5000;
+const LONGEST_WAIT_MS = 120_000;
+
+interface Dependencies {
+  readonly interviews: Pick<InterviewRepository, "overview">;
+  readonly sending: Pick<SendService, "progress" | "send">;
+  readonly device: Pick<DeviceCore, "clock" | "connectivity">;
+}
+
+export type AutoSendService = ReturnType<typeof createAutoSendService>;
+
+/** Starts sending whenever there is a connection and something is due. It is off until enabled. */
+export function createAutoSendService({ interviews, sending, device }: Dependencies) {
+  const { clock, connectivity } = device;
+  const holds = new Set<{ readonly id: string }>();
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  let enabled = false;
+  let online = false;
+  let nextWaitMs = FIRST_WAIT_MS;
+  let notBefore = 0;
+  let last = sending.progress.get();
+
+  function graceLeft({ completedAt }: InterviewSummary): number {
+    const age = clock.now() - (completedAt ?? 0);
+    // An end far in the future means that the clock was set back.
+    return age < -GRACE_MS ? 0 : GRACE_MS - age;
+  }
+
+  function dueIn(interview: InterviewSummary): number {
+    const { running, steps } = sending.progress.get();
+    const isHeld = [...holds].some(({ id }) => id === interview.id);
+    const hadItsTurn = running && (interview.id in steps || interview.state === "error");
+    if (isHeld || hadItsTurn || !isReadyToSend(interview)) return Infinity;
+    return Math.max(0, graceLeft(interview), notBefore - clock.monotonic());
+  }
+
+  function plan() {
+    clearTimeout(timer);
+    if (!enabled || !online) return;
+    const soonest = Math.min(...interviews.overview.get().unsent.map(dueIn));
+    if (soonest === Infinity) return;
+    timer = setTimeout(() => {
+      void sending.send((interview) => dueIn(interview) === 0);
+      plan();
+    }, Math.ceil(soonest));
+  }
+
+  function onProgress() {
+    const before = last;
+    last = sending.progress.get();
+    if (last.sent.length > before.sent.length) nextWaitMs = FIRST_WAIT_MS;
+    if (!before.running || last.running) return;
+    notBefore = clock.monotonic() + nextWaitMs;
+    nextWaitMs = Math.min(LONGEST_WAIT_MS, nextWaitMs * 2);
+    plan();
+  }
+
+  function onConnection(connected: boolean) {
+    if (connected && !online) {
+      nextWaitMs = FIRST_WAIT_MS;
+      notBefore = clock.monotonic() + AFTER_RECONNECTING_MS;
+    }
+    online = connected;
+    plan();
+  }
+
+  function setEnabled(value: boolean) {
+    enabled = value;
+    plan();
+  }
+
+  const subscriptions = [
+    interviews.overview.subscribe(plan),
+    sending.progress.subscribe(onProgress),
+    connectivity.watch(onConnection),
+  ];
+
+  return {
+    setEnabled,
+
+    /** Leaves an interview alone, as while it is reviewed. Returns the way to let go. */
+    hold(id: string) {
+      const hold = { id };
+      holds.add(hold);
+      return () => {
+        holds.delete(hold);
+        plan();
+      };
+    },
+
+    close() {
+      subscriptions.forEach((stop) => stop());
+      setEnabled(false);
+    },
+  };
+}

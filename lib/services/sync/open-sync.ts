@@ -1,0 +1,81 @@
+import type { AccountBackend } from "@/lib/api/account-backend";
+import { createFunctionMediaStore } from "@/lib/api/function-media-store";
+import { createInterviewsApi } from "@/lib/api/interviews.api";
+import type { MediaStore } from "@/lib/api/media-store.types";
+import { createUplink } from "@/lib/api/uplink";
+import type { AccountScope } from "@/lib/db/account-scope";
+import { readDeviceId } from "@/lib/db/device-id.repository";
+import type { InterviewRepository } from "@/lib/db/interview.repository";
+import type { InterviewSummary } from "@/lib/db/interview.types";
+import { createSettingsRepository, type Settings } from "@/lib/db/settings.repository";
+import type { DeviceCore } from "@/lib/device/device.types";
+import type { Role } from "@/lib/protocol/login";
+import { createSignal } from "@/utils/signal";
+
+import { createAutoSendService } from "./auto-send.service";
+import { createSendInterview } from "./send-interview";
+import { createSendService } from "./send.service";
+import { createStorageService } from "./storage.service";
+
+export interface SyncDependencies {
+  readonly device: DeviceCore;
+  readonly scope: AccountScope;
+  readonly backend: AccountBackend;
+  readonly role: Role;
+  readonly interviews: InterviewRepository;
+  /** The one that posts to `uploadMedia`, when left out. */
+  readonly mediaStore?: MediaStore;
+  /** The server has the whole interview, and the device is about to mark it sent. */
+  beforeSent(interview: InterviewSummary): Promise<void>;
+  afterSending(projectIds: string[]): Promise<unknown>;
+  afterDeleting(): Promise<unknown>;
+}
+
+export type SyncServices = Awaited<ReturnType<typeof openSync>>;
+
+/** One account's sending and keeping of interviews. Opening it needs no network. */
+export async function openSync(dependencies: SyncDependencies) {
+  const { device, backend, interviews } = dependencies;
+  const settingsRepository = createSettingsRepository(device.store);
+  const [deviceId, storedSettings] = await Promise.all([
+    readDeviceId(device),
+    settingsRepository.read(),
+    interviews.load(),
+  ]);
+
+  const uplink = createUplink(backend, device.clock);
+  const mediaStore =
+    dependencies.mediaStore ?? createFunctionMediaStore(backend, uplink, device.files);
+  const sendInterview = createSendInterview({
+    ...dependencies,
+    mediaStore,
+    api: createInterviewsApi(backend, uplink, dependencies.role),
+    sender: { interviewerId: backend.userId, deviceId },
+  });
+  const { deadlineMs } = backend;
+  const sending = createSendService({ ...dependencies, sendInterview, deadlineMs });
+  const autoSend = createAutoSendService({ interviews, sending, device });
+  const settings = createSignal(storedSettings);
+  autoSend.setEnabled(storedSettings.autoSend);
+
+  return {
+    deviceId,
+    settings,
+    mediaStore,
+    sending,
+    storage: createStorageService({ ...dependencies, sending }),
+    hold: autoSend.hold,
+
+    async changeSettings(change: Partial<Settings>) {
+      const next = { ...settings.get(), ...change };
+      await settingsRepository.save(next);
+      settings.set(next);
+      autoSend.setEnabled(next.autoSend);
+    },
+
+    async close() {
+      autoSend.close();
+      await sending.close();
+    },
+  };
+}

@@ -1,0 +1,30 @@
+import type { Failure, FailureReason } from "@/lib/api/failure";
+import type { InterviewSummary, SendCause } from "@/lib/db/interview.types";
+
+const BY_REASON: Partial<Record<FailureReason, SendCause>> = {
+  timeout: "timeout",
+  "web-page": "web-page",
+  "account-disabled": "account-disabled",
+  "file-too-large": "file-too-large",
+  "file-damaged": "file-damaged",
+  "daily-cap": "daily-cap",
+};
+
+const MAY_PASS: readonly SendCause[] = ["offline", "timeout", "web-page", "server", "lapsed"];
+
+export function causeOf({ kind, reason }: Failure, part: "answers" | "file"): SendCause {
+  const known = reason && BY_REASON[reason];
+  if (known) return known;
+  if (kind === "refused") return `${part}-refused`;
+  if (kind === "connection") return "offline";
+  // A run cancels what is left once the network has been silent for a whole deadline.
+  return kind === "cancelled" ? "timeout" : kind;
+}
+
+/** Whether trying again can help without anyone doing anything about the interview. */
+export const mayPass = (cause: SendCause) => MAY_PASS.includes(cause);
+
+/** What Send data and automatic sending take. A refusal waits for Retry. */
+export function isReadyToSend({ state, cause }: InterviewSummary): boolean {
+  return state === "complete" || (state === "error" && cause !== null && mayPass(cause));
+}

@@ -1,0 +1,164 @@
+import pLimit from "p-limit";
+
+import type { InterviewRepository } from "@/lib/db/interview.repository";
+import type { Interview, InterviewSummary } from "@/lib/db/interview.types";
+import { isWaiting } from "@/lib/db/interviews/interview-summary";
+import { createSignal } from "@/utils/signal";
+
+import { isReadyToSend } from "./send-cause";
+import type { SendInterview } from "./send-interview";
+import { NOT_SENDING, type SendStep } from "./send.types";
+
+const INTERVIEWS_IN_FLIGHT = 10;
+
+interface Dependencies {
+  readonly interviews: InterviewRepository;
+  readonly sendInterview: SendInterview;
+  readonly deadlineMs: number;
+  afterSending(projectIds: string[]): Promise<unknown>;
+}
+
+interface Job {
+  readonly controller: AbortController;
+  withdrawn: boolean;
+  /** Set once it has left the queue. */
+  attempt?: Promise<unknown>;
+}
+
+export type SendService = ReturnType<typeof createSendService>;
+
+const backToComplete = ({ media }: Interview): Partial<Interview> => ({
+  state: "complete",
+  lastError: null,
+  cause: null,
+  media: media.map(({ cause, ...file }) => file),
+});
+
+const hasFailed = ({ state, media }: InterviewSummary) =>
+  state === "error" || media.some(({ cause }) => cause);
+
+/** Oldest first, but answers that once got no reply go last, in case they are what jams the line. */
+const inSendingOrder = (a: InterviewSummary, b: InterviewSummary) =>
+  Number(a.delivery === "unconfirmed") - Number(b.delivery === "unconfirmed") ||
+  a.startedAt - b.startedAt;
+
+/** There is one run at a time. Whatever is asked for while it lasts joins it. */
+export function createSendService(dependencies: Dependencies) {
+  const { interviews, sendInterview, deadlineMs, afterSending } = dependencies;
+  const progress = createSignal(NOT_SENDING);
+  const inSlot = pLimit(INTERVIEWS_IN_FLIGHT);
+  const jobs = new Map<string, Job>();
+  const projectsSent = new Set<string>();
+  let allEnded: Promise<unknown> = Promise.resolve();
+  let silence: ReturnType<typeof setTimeout> | undefined;
+  let leftUnsent = false;
+  let closed = false;
+
+  const quiet = createSignal(false);
+  quiet.subscribe(() => (inSlot.concurrency = quiet.get() ? 1 : INTERVIEWS_IN_FLIGHT));
+
+  /** A dead network ends the whole run after one deadline, however many interviews are queued. */
+  function expectReply() {
+    clearTimeout(silence);
+    silence = setTimeout(() => jobs.forEach(({ controller }) => controller.abort()), deadlineMs);
+  }
+
+  function show(steps: Record<string, SendStep>) {
+    progress.set({
+      ...progress.get(),
+      running: true,
+      steps: { ...progress.get().steps, ...steps },
+    });
+  }
+
+  function attempt(id: string, job: Job) {
+    show({ [id]: { part: "answers" } });
+    return sendInterview(id, {
+      signal: job.controller.signal,
+      isWithdrawn: () => job.withdrawn,
+      onReply: expectReply,
+      onFileProgress: (mediaId, storedBytes) =>
+        show({ [id]: { part: "file", mediaId, storedBytes } }),
+    });
+  }
+
+  function end(id: string, job: Job, sent: InterviewSummary | null) {
+    if (jobs.get(id) !== job) return;
+    jobs.delete(id);
+    if (sent) projectsSent.add(sent.projectId);
+    else leftUnsent = true;
+    const before = progress.get();
+    const { [id]: ended, ...steps } = before.steps;
+    const running = jobs.size > 0;
+    if (!running) clearTimeout(silence);
+    progress.set({ running, steps, sent: sent ? [...before.sent, sent] : before.sent });
+  }
+
+  async function work(interview: InterviewSummary, job: Job) {
+    const { id } = interview;
+    // Only an unreadable record gets this far, and the repository reports that itself.
+    const unreadable = () => null;
+    if (hasFailed(interview)) void interviews.amend(id, backToComplete).catch(unreadable);
+    await inSlot(async () => {
+      if (job.withdrawn) return;
+      const outcome = attempt(id, job).catch(unreadable);
+      await (job.attempt = outcome.then((sent) => end(id, job, sent)));
+    });
+    await interviews.archiveSent();
+    if (jobs.size > 0 || projectsSent.size === 0 || closed) return;
+    const projectIds = [...projectsSent];
+    projectsSent.clear();
+    void afterSending(projectIds).catch(() => undefined);
+  }
+
+  /** Resolves once the chosen interviews are sent or have failed. It never rejects. */
+  async function send(chosen: (interview: InterviewSummary) => boolean): Promise<void> {
+    const joining = interviews.overview
+      .get()
+      .unsent.filter((each) => isWaiting(each) && !jobs.has(each.id) && chosen(each))
+      .sort(inSendingOrder);
+    if (joining.length > 0 && !closed) {
+      if (jobs.size === 0) {
+        if (!leftUnsent) progress.set(NOT_SENDING);
+        leftUnsent = false;
+        expectReply();
+      }
+      show(Object.fromEntries(joining.map(({ id }) => [id, { part: "queued" }])));
+      const ends = joining.map((interview) => {
+        const job = { controller: new AbortController(), withdrawn: false };
+        jobs.set(interview.id, job);
+        return work(interview, job);
+      });
+      allEnded = Promise.all([allEnded, ...ends]).then(() => undefined);
+    }
+    await allEnded;
+  }
+
+  /** Takes an interview out of the run, and resolves once nothing more will be done with it. */
+  async function withdraw(id: string) {
+    const job = jobs.get(id);
+    if (!job) return;
+    job.withdrawn = true;
+    job.controller.abort();
+    await job.attempt;
+    end(id, job, null);
+  }
+
+  return {
+    progress,
+    /** Set while a respondent is answering. Interviews then go one at a time. */
+    quiet,
+    send,
+    withdraw,
+    sendData: () => send(isReadyToSend),
+
+    /** Moves one failed interview, or all of them, back to complete, and sends what is missing. */
+    retry: (id?: string) => send((interview) => id === undefined || interview.id === id),
+
+    async close() {
+      closed = true;
+      await Promise.all([...jobs.keys()].map(withdraw));
+      await allEnded;
+    },
+  };
+}

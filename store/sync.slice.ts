@@ -1,0 +1,51 @@
+import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
+
+import { NOT_SENDING, type SendProgress } from "@/lib/services/sync/send.types";
+
+import type { AppThunk } from "./store.types";
+
+interface SyncState {
+  readonly progress: SendProgress;
+  readonly sheetOpen: boolean;
+}
+
+const initialState: SyncState = { progress: NOT_SENDING, sheetOpen: false };
+
+export const syncSlice = createSlice({
+  name: "sync",
+  initialState,
+  reducers: {
+    sendProgressed: ({ sheetOpen }, { payload }: PayloadAction<SendProgress>): SyncState => ({
+      sheetOpen,
+      progress: payload,
+    }),
+    syncSheetOpened: (state) => void (state.sheetOpen = true),
+    syncSheetClosed: (state) => void (state.sheetOpen = false),
+  },
+  selectors: {
+    selectSendProgress: (state) => state.progress,
+    selectSyncSheetOpen: (state) => state.sheetOpen,
+  },
+});
+
+export const { sendProgressed, syncSheetOpened, syncSheetClosed } = syncSlice.actions;
+export const { selectSendProgress, selectSyncSheetOpen } = syncSlice.selectors;
+
+export const sendData = (): AppThunk => (dispatch, _getState, services) => {
+  void services.account().sync.sending.sendData();
+  dispatch(syncSheetOpened());
+};
+
+/** One failed interview, or all that wait. */
+export const retrySending =
+  (id?: string): AppThunk =>
+  (dispatch, _getState, services) => {
+    void services.account().sync.sending.retry(id);
+    dispatch(syncSheetOpened());
+  };
+
+/** Keeps automatic sending away from an interview. Returns the way to let go. */
+export const holdInterview =
+  (id: string): AppThunk<() => void> =>
+  (_dispatch, _getState, services) =>
+    services.account().sync.hold(id);
