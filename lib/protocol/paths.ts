@@ -2,6 +2,7 @@
 export const paths = {
   users: "users",
   user: (userId: string) => `users/${userId}`,
+  interviewAllowance: (userId: string) => `users/${userId}/allowances/interviews`,
   loginFailures: (key: string) => `loginFailures/${key}`,
 
   projects: "projects",

@@ -33,6 +33,8 @@ export type AppendResult =
   /** A different file is already complete under this path. */
   | { readonly status: "conflict" };
 
+export class MissingBytesError extends Error {}
+
 export type ChunkStore = ReturnType<typeof createChunkStore>;
 
 const fileOf = (snapshot: DocumentSnapshot) =>
@@ -72,7 +74,8 @@ export function createChunkStore(db: Firestore) {
         yield chunk.bytes.subarray(position - chunkStart, end - chunkStart);
         position = chunk.end;
       }
-      if (position < windowEnd) throw new Error(`${path} lacks its bytes from ${position}`);
+      if (position < windowEnd)
+        throw new MissingBytesError(`${path} lacks its bytes from ${position}`);
     }
   }
 

@@ -18,6 +18,7 @@ import { db } from "../admin";
 import { activeCaller, isAssigned, type Caller } from "../auth/caller";
 import { markingFaults, parseRequest } from "../refuse";
 import { archiveContent } from "./archive";
+import { renewInterviewAllowance } from "./interview-allowance";
 import { countQuotas } from "./quota-counts";
 
 /** Forgiving, because a project that was broken in the console still runs its last good version. */
@@ -55,6 +56,7 @@ export const projectProgress = onCall(
   { region: FUNCTIONS_REGION, memory: "512MiB", concurrency: 20, timeoutSeconds: 60 },
   markingFaults(async ({ auth, data }: CallableRequest<unknown>): Promise<ProjectProgressReply> => {
     const caller = await activeCaller(auth?.token);
+    if (caller.role === "demo") await renewInterviewAllowance(db, caller.userId, new Date());
     const { projects } = parseRequest(projectProgressRequestSchema, data);
     const found = await pMap(projects, (project) => progressOf(caller, project), {
       concurrency: 10,

@@ -10,6 +10,14 @@ interface QuotaQuery {
   readonly unconfirmedIds: readonly string[];
 }
 
+/** `countsTowardQuota`, as a query. */
+export function completesOf(db: Firestore, projectId: string): Query {
+  return db
+    .collection(paths.interviews(projectId))
+    .where("outcome", "==", "complete")
+    .where("practice", "==", false);
+}
+
 async function tally(
   reader: Transaction,
   completes: Query,
@@ -31,7 +39,7 @@ export function countQuotas(
   { projectId, interviewerId, cellIds, unconfirmedIds }: QuotaQuery,
 ): Promise<Pick<ProjectProgress, "team" | "own" | "countedIds">> {
   const interviews = db.collection(paths.interviews(projectId));
-  const completes = interviews.where("outcome", "==", "complete").where("practice", "==", false);
+  const completes = completesOf(db, projectId);
 
   async function findCounted(reader: Transaction): Promise<string[]> {
     if (unconfirmedIds.length === 0) return [];
