@@ -60,7 +60,7 @@ const firstHalf = (bytes: Buffer) => bytes.subarray(0, Math.floor(bytes.length /
 /** One direction of a link: slices of all transfers take turns on it. */
 function createLine(bitsPerSecond: () => number | undefined) {
   let freeAt = 0;
-  return async function* carry(bytes: Buffer) {
+  return async function* carry(bytes: Buffer): AsyncGenerator<Buffer, void, void> {
     const rate = bitsPerSecond();
     if (rate === undefined) return yield bytes;
     for (let offset = 0; offset < bytes.length; offset += SLICE_BYTES) {

@@ -12,11 +12,22 @@ import type { Services } from "@/lib/services/create-services";
 import { accountOpened } from "./account-actions";
 import { connectionSlice } from "./connection.slice";
 import { followProjects } from "./follow-projects";
+import { followSync } from "./follow-sync";
+import { interviewsSlice } from "./interviews.slice";
 import { linkAccount } from "./link-account";
 import { projectsSlice } from "./projects.slice";
 import { sessionSlice } from "./session.slice";
+import { settingsSlice } from "./settings.slice";
+import { syncSlice } from "./sync.slice";
 
-const reducer = combineSlices(connectionSlice, sessionSlice, projectsSlice);
+const reducer = combineSlices(
+  connectionSlice,
+  sessionSlice,
+  projectsSlice,
+  interviewsSlice,
+  syncSlice,
+  settingsSlice,
+);
 
 export type RootState = ReturnType<typeof reducer>;
 export type AppDispatch = ThunkDispatch<RootState, Services, UnknownAction>;
@@ -41,6 +52,7 @@ export function createStore(services: Services) {
     effect() {
       const link = linkAccount(store, services.account());
       followProjects(link);
+      followSync(link, store.dispatch);
     },
   });
   return store;

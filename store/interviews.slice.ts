@@ -5,9 +5,10 @@ import { isWaiting } from "@/lib/db/interviews/interview-summary";
 import { own } from "@/lib/engine/records";
 import type { DeleteResult } from "@/lib/services/sync/storage.service";
 
-import type { AppThunk } from "./store.types";
+import { accountClosed } from "./account-actions";
+import type { AppThunk } from "./create-store";
 
-export const NO_INTERVIEWS: InterviewOverview = { unsent: [], damaged: [], sent: {} };
+const initialState: InterviewOverview = { unsent: [], damaged: [], sent: {} };
 
 const unsentOf = (overview: InterviewOverview) => overview.unsent;
 const sentIn = (overview: InterviewOverview, projectId: string) => own(overview.sent, projectId);
@@ -18,10 +19,11 @@ const unsentIn = createSelector(
 
 export const interviewsSlice = createSlice({
   name: "interviews",
-  initialState: NO_INTERVIEWS,
+  initialState,
   reducers: {
     interviewsChanged: (_, { payload }: PayloadAction<InterviewOverview>) => payload,
   },
+  extraReducers: (builder) => builder.addCase(accountClosed, () => initialState),
   selectors: {
     /** Paused ones included. */
     selectUnsent: unsentOf,

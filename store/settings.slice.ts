@@ -3,7 +3,8 @@ import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 import { DEFAULT_SETTINGS, type Settings } from "@/lib/db/settings.repository";
 import type { StorageUse } from "@/lib/services/sync/storage.service";
 
-import type { AppThunk } from "./store.types";
+import { accountClosed } from "./account-actions";
+import type { AppThunk } from "./create-store";
 
 interface SettingsState extends Settings {
   readonly deviceId: string;
@@ -20,6 +21,7 @@ export const settingsSlice = createSlice({
     settingsChanged: (state, { payload }: PayloadAction<Partial<SettingsState>>) =>
       void Object.assign(state, payload),
   },
+  extraReducers: (builder) => builder.addCase(accountClosed, () => initialState),
 });
 
 export const { settingsChanged } = settingsSlice.actions;
@@ -27,10 +29,8 @@ export const selectSettings = settingsSlice.selectSlice;
 
 export const setAutoSend =
   (autoSend: boolean): AppThunk<Promise<void>> =>
-  async (dispatch, _getState, services) => {
-    await services.account().sync.changeSettings({ autoSend });
-    dispatch(settingsChanged({ autoSend }));
-  };
+  (_dispatch, _getState, services) =>
+    services.account().sync.changeSettings({ autoSend });
 
 export const measureStorage =
   (): AppThunk<Promise<void>> => async (dispatch, _getState, services) => {

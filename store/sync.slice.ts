@@ -1,8 +1,11 @@
-import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
+import { createSelector, createSlice, type PayloadAction } from "@reduxjs/toolkit";
 
+import { sendReport } from "@/lib/services/sync/send-report";
 import { NOT_SENDING, type SendProgress } from "@/lib/services/sync/send.types";
 
-import type { AppThunk } from "./store.types";
+import { accountClosed } from "./account-actions";
+import type { AppThunk } from "./create-store";
+import { selectWaiting } from "./interviews.slice";
 
 interface SyncState {
   readonly progress: SendProgress;
@@ -22,6 +25,7 @@ export const syncSlice = createSlice({
     syncSheetOpened: (state) => void (state.sheetOpen = true),
     syncSheetClosed: (state) => void (state.sheetOpen = false),
   },
+  extraReducers: (builder) => builder.addCase(accountClosed, () => initialState),
   selectors: {
     selectSendProgress: (state) => state.progress,
     selectSyncSheetOpen: (state) => state.sheetOpen,
@@ -29,16 +33,20 @@ export const syncSlice = createSlice({
 });
 
 export const { sendProgressed, syncSheetOpened, syncSheetClosed } = syncSlice.actions;
-export const { selectSendProgress, selectSyncSheetOpen } = syncSlice.selectors;
+export const { selectSyncSheetOpen } = syncSlice.selectors;
+export const selectSendReport = createSelector(
+  [selectWaiting, syncSlice.selectors.selectSendProgress],
+  sendReport,
+);
 
-export const sendData = (): AppThunk => (dispatch, _getState, services) => {
+export const sendData = (): AppThunk<void> => (dispatch, _getState, services) => {
   void services.account().sync.sending.sendData();
   dispatch(syncSheetOpened());
 };
 
 /** One failed interview, or all that wait. */
 export const retrySending =
-  (id?: string): AppThunk =>
+  (id?: string): AppThunk<void> =>
   (dispatch, _getState, services) => {
     void services.account().sync.sending.retry(id);
     dispatch(syncSheetOpened());

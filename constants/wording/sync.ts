@@ -1,4 +1,5 @@
 import type { SendCause } from "@/lib/db/interview.types";
+import { countOf } from "@/utils/format";
 
 /** `advice` is stored as an interview's `lastError`, so it also stands alone. */
 export const SEND_PROBLEMS: Record<SendCause, { title: string; advice: string }> = {
@@ -57,3 +58,37 @@ export const SEND_PROBLEMS: Record<SendCause, { title: string; advice: string }>
     advice: "This device could not read the interview. Restart the app, then tap Retry.",
   },
 };
+
+const interviews = (count: number) => countOf(count, "interview");
+
+export const syncWording = {
+  title: "Send data",
+  retry: "Retry",
+  send: "Send",
+  sendNow: "Send now",
+  done: "Done",
+  closingStopsNothing: "You can close this. Sending carries on.",
+  overallProgress: "All interviews",
+
+  sending: "Sending…",
+  sentOf: (sent: number, total: number) => `${sent} of ${interviews(total)} sent`,
+  notSent: (count: number) => `${interviews(count)} not sent`,
+  safeHere: "Nothing is lost. Everything stays on this device.",
+  waiting: (count: number) => `${interviews(count)} waiting`,
+  offlineAutomatic: "Safe on this device. Sending starts once you are online.",
+  offlineManual: "Safe on this device. Send once you are online.",
+  onlineAutomatic: "Sending starts by itself shortly.",
+  onlineManual: "Automatic sending is off.",
+  allSent: "Everything is sent",
+  confirmed: (count: number, files: number) =>
+    `The server has confirmed ${interviews(count)}${files ? ` and ${countOf(files, "file")}` : ""}.`,
+  nothingToSend: "Nothing to send",
+  nothingWaits: "No finished interview is waiting on this device.",
+
+  status: { failed: "Error", sending: "Sending", waiting: "Waiting", sent: "Sent" },
+  practice: "Practice",
+  answers: "Answers",
+  answerCount: (count: number) => countOf(count, "answer"),
+  kind: { photo: "Photo", audio: "Recording" },
+  bytesOf: (stored: string, size: string) => `${stored} of ${size}`,
+} as const;

@@ -15,14 +15,16 @@ export interface MediaFormat {
   readonly kind: MediaKind;
   readonly contentType: string;
   readonly extension: string;
+  /** Matches such a file's first eight bytes, in hex. */
+  readonly beginning: RegExp;
 }
 
 /** All that an interview may hold. Phones record MP4; browsers record WebM, Ogg or MP4. */
 const MEDIA_FORMATS: readonly MediaFormat[] = [
-  { kind: "photo", contentType: "image/jpeg", extension: "jpg" },
-  { kind: "audio", contentType: "audio/mp4", extension: "m4a" },
-  { kind: "audio", contentType: "audio/webm", extension: "webm" },
-  { kind: "audio", contentType: "audio/ogg", extension: "ogg" },
+  { kind: "photo", contentType: "image/jpeg", extension: "jpg", beginning: /^ffd8ff/ },
+  { kind: "audio", contentType: "audio/mp4", extension: "m4a", beginning: /^.{8}66747970/ },
+  { kind: "audio", contentType: "audio/webm", extension: "webm", beginning: /^1a45dfa3/ },
+  { kind: "audio", contentType: "audio/ogg", extension: "ogg", beginning: /^4f676753/ },
 ];
 
 /** Parameters such as `;codecs=opus` make no difference. */

@@ -3,6 +3,7 @@ export const paths = {
   users: "users",
   user: (userId: string) => `users/${userId}`,
   interviewAllowance: (userId: string) => `users/${userId}/allowances/interviews`,
+  fileAllowance: (userId: string) => `users/${userId}/allowances/files`,
   loginFailures: (key: string) => `loginFailures/${key}`,
 
   projects: "projects",

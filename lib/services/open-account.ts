@@ -6,6 +6,7 @@ import { createInterviewRepository } from "@/lib/db/interview.repository";
 import type { Session } from "@/lib/db/session.repository";
 import type { DeviceCore } from "@/lib/device/device.types";
 
+import { createRunnerService } from "./interview/runner.service";
 import { createProjectService } from "./project.service";
 import { createQuotaService } from "./quota/quota.service";
 import { openSync } from "./sync/open-sync";
@@ -38,12 +39,15 @@ export async function openAccount({ device, session, backend, mediaStore }: Acco
   });
   const work = { unsent, snapshotsInUse: interviews.snapshotsInUse };
   const updates = createUpdateService({ session, scope, backend, clock, projects, quotas, work });
+  const fullCells = (projectId: string) => quotas.progress(projectId).fullCells;
+  const runner = createRunnerService({ device, scope, interviews, projects, fullCells });
 
   await Promise.all([interviews.load(), projects.load(), quotas.load()]);
   const sync = await openSync({
     device,
     scope,
     backend,
+    role: session.role,
     interviews,
     mediaStore,
     beforeSent: quotas.noteSent,
@@ -60,6 +64,7 @@ export async function openAccount({ device, session, backend, mediaStore }: Acco
     projects,
     quotas,
     updates,
+    runner,
     sync,
 
     /** For subscriptions and timers, none of which may outlive the sign-in. */

@@ -7,6 +7,7 @@ export function summarise(interview: Interview): InterviewSummary {
     outcome: content.outcome,
     label: content.label,
     cells: content.cells,
+    flags: content.flags,
     answerCount: content.answers.filter(({ value, missing }) => value !== null || missing).length,
     durationMs: content.durationMs,
     hasNote: content.note !== null,

@@ -54,9 +54,6 @@ export function createSendService(dependencies: Dependencies) {
   let leftUnsent = false;
   let closed = false;
 
-  const quiet = createSignal(false);
-  quiet.subscribe(() => (inSlot.concurrency = quiet.get() ? 1 : INTERVIEWS_IN_FLIGHT));
-
   /** A dead network ends the whole run after one deadline, however many interviews are queued. */
   function expectReply() {
     clearTimeout(silence);
@@ -146,14 +143,17 @@ export function createSendService(dependencies: Dependencies) {
 
   return {
     progress,
-    /** Set while a respondent is answering. Interviews then go one at a time. */
-    quiet,
     send,
     withdraw,
     sendData: () => send(isReadyToSend),
 
     /** Moves one failed interview, or all of them, back to complete, and sends what is missing. */
     retry: (id?: string) => send((interview) => id === undefined || interview.id === id),
+
+    /** While a respondent is answering, interviews go one at a time. */
+    setQuiet(quiet: boolean) {
+      inSlot.concurrency = quiet ? 1 : INTERVIEWS_IN_FLIGHT;
+    },
 
     async close() {
       closed = true;

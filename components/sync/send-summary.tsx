@@ -1,0 +1,63 @@
+import { StyleSheet, View } from "react-native";
+
+import { Icon, Notice, Text } from "@/components/ui";
+import { iconSize, space } from "@/constants/tokens";
+import { SEND_PROBLEMS, syncWording } from "@/constants/wording/sync";
+import { useTheme } from "@/contexts/theme-context";
+import { useAnnouncement } from "@/hooks/use-announcement";
+import type { SendReport } from "@/lib/services/sync/send-report";
+
+import { ProgressRing } from "./progress-ring";
+import { useSendHeadline } from "./use-send-headline";
+
+const RING_SIZE = 68;
+
+/** The top of the Sync sheet: how far sending has come, and what to do about each cause of failure. */
+export function SendSummary({ report }: { readonly report: SendReport }) {
+  const { tone, icon, title, detail } = useSendHeadline(report);
+  const { ink } = useTheme().colors[tone];
+  const percent = Math.floor(report.fraction * 100);
+  useAnnouncement(title);
+
+  return (
+    <View style={styles.summary}>
+      <View style={styles.headline}>
+        <ProgressRing value={report.fraction} size={RING_SIZE} tone={tone}>
+          {report.status === "sending" ? (
+            <View
+              accessible
+              role="progressbar"
+              aria-label={syncWording.overallProgress}
+              aria-valuemin={0}
+              aria-valuemax={100}
+              aria-valuenow={percent}
+            >
+              <Text variant="strong" color={ink} tabular maxFontSizeMultiplier={1.2}>
+                {percent}%
+              </Text>
+            </View>
+          ) : (
+            <Icon name={icon} size={iconSize.tile} color={ink} />
+          )}
+        </ProgressRing>
+        <View style={styles.words}>
+          <Text role="status" variant="figure">
+            {title}
+          </Text>
+          <Text variant="support" muted tabular>
+            {detail}
+          </Text>
+        </View>
+      </View>
+      {report.causes.map((cause) => (
+        <Notice key={cause} tone="danger" message={SEND_PROBLEMS[cause].advice} />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { gap: space.md, paddingBottom: space.xs },
+  headline: { flexDirection: "row", alignItems: "center", gap: space.lg, paddingBottom: space.xs },
+  words: { flex: 1, gap: space.xxs },
+});

@@ -1,0 +1,63 @@
+import type { IconName } from "@/components/ui/icon";
+import type { Tone } from "@/constants/palette.types";
+import { syncWording as words } from "@/constants/wording/sync";
+import type { SendReport } from "@/lib/services/sync/send-report";
+import { selectOnline } from "@/store/connection.slice";
+import { useAppSelector } from "@/store/hooks";
+import { selectSettings } from "@/store/settings.slice";
+
+interface Headline {
+  readonly tone: Tone;
+  readonly icon: IconName;
+  readonly title: string;
+  readonly detail: string;
+}
+
+function outlook(online: boolean, automatic: boolean): string {
+  if (online) return automatic ? words.onlineAutomatic : words.onlineManual;
+  return automatic ? words.offlineAutomatic : words.offlineManual;
+}
+
+/** The state of sending in two lines, for the banner and the top of the sheet. */
+export function useSendHeadline({ status, counts, interviews }: SendReport): Headline {
+  const online = useAppSelector(selectOnline);
+  const { autoSend } = useAppSelector(selectSettings);
+
+  switch (status) {
+    case "sending":
+      return {
+        tone: "info",
+        icon: "arrow-up",
+        title: words.sending,
+        detail: words.sentOf(counts.sent, interviews.length),
+      };
+    case "failed":
+      return {
+        tone: "danger",
+        icon: "alert",
+        title: words.notSent(counts.failed),
+        detail: words.safeHere,
+      };
+    case "waiting":
+      return {
+        tone: "warning",
+        icon: online ? "cloud-upload-outline" : "cloud-offline-outline",
+        title: words.waiting(counts.waiting),
+        detail: outlook(online, autoSend),
+      };
+    case "sent":
+      return {
+        tone: "success",
+        icon: "checkmark",
+        title: words.allSent,
+        detail: words.confirmed(counts.sent, interviews.flatMap(({ files }) => files).length),
+      };
+    case "empty":
+      return {
+        tone: "success",
+        icon: "cloud-done-outline",
+        title: words.nothingToSend,
+        detail: words.nothingWaits,
+      };
+  }
+}

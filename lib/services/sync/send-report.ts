@@ -1,0 +1,98 @@
+import type { InterviewSummary, MediaSummary, SendCause } from "@/lib/db/interview.types";
+
+import type { SendProgress, SendStep } from "./send.types";
+
+/** In the order in which they are listed. */
+const SEND_STATUSES = ["failed", "sending", "waiting", "sent"] as const;
+export type SendStatus = (typeof SEND_STATUSES)[number];
+
+/** What an interview's answers weigh against its files, in the overall progress. */
+const ANSWERS_BYTES = 30_000;
+
+export interface FileReport {
+  readonly file: MediaSummary;
+  readonly status: SendStatus;
+  readonly storedBytes: number;
+}
+
+export interface InterviewReport {
+  readonly interview: InterviewSummary;
+  readonly status: SendStatus;
+  readonly answers: SendStatus;
+  readonly files: readonly FileReport[];
+}
+
+export interface SendReport {
+  readonly status: SendStatus | "empty";
+  readonly interviews: readonly InterviewReport[];
+  readonly counts: Readonly<Record<SendStatus, number>>;
+  readonly causes: readonly SendCause[];
+  /** The share that the server has confirmed, from 0 to 1. */
+  readonly fraction: number;
+}
+
+function statusOf(sent: boolean, failed: boolean, sending: boolean): SendStatus {
+  if (sent) return "sent";
+  if (failed) return "failed";
+  return sending ? "sending" : "waiting";
+}
+
+function fileReport(file: MediaSummary, step?: SendStep): FileReport {
+  const moving = step?.part === "file" && step.mediaId === file.id ? step : null;
+  return {
+    file,
+    status: statusOf(file.uploaded, file.cause !== undefined, moving !== null),
+    storedBytes: file.uploaded ? file.sizeBytes : (moving?.storedBytes ?? 0),
+  };
+}
+
+function interviewReport(interview: InterviewSummary, step?: SendStep): InterviewReport {
+  const failed = interview.state === "error" && !step;
+  return {
+    interview,
+    status: statusOf(interview.state === "sent", failed, !!step && step.part !== "queued"),
+    answers: statusOf(interview.delivery === "confirmed", failed, step?.part === "answers"),
+    files: interview.media.map((file) => fileReport(file, step)),
+  };
+}
+
+function fractionOf(reports: readonly InterviewReport[]): number {
+  let stored = 0;
+  let total = 0;
+  for (const { answers, files } of reports) {
+    stored += answers === "sent" ? ANSWERS_BYTES : 0;
+    total += ANSWERS_BYTES;
+    for (const { file, storedBytes } of files) {
+      stored += storedBytes;
+      total += file.sizeBytes;
+    }
+  }
+  return total && stored / total;
+}
+
+/** Where every finished interview stands: those that wait, newest first, and those just sent. */
+export function sendReport(
+  waiting: readonly InterviewSummary[],
+  progress: SendProgress,
+): SendReport {
+  const all = [...progress.sent, ...[...waiting].reverse()].map((interview) =>
+    interviewReport(interview, progress.steps[interview.id]),
+  );
+  const having = (wanted: SendStatus) => all.filter(({ status }) => status === wanted);
+  const counts = {
+    failed: having("failed").length,
+    sending: having("sending").length,
+    waiting: having("waiting").length,
+    sent: having("sent").length,
+  };
+  const causes = having("failed").flatMap(({ interview }) =>
+    [interview, ...interview.media].flatMap(({ cause }) => cause ?? []),
+  );
+  return {
+    status: progress.running ? "sending" : (SEND_STATUSES.find((each) => counts[each]) ?? "empty"),
+    interviews: SEND_STATUSES.flatMap(having),
+    counts,
+    causes: [...new Set(causes)],
+    fraction: fractionOf(all),
+  };
+}

@@ -1,0 +1,43 @@
+import type { Dispatch } from "@reduxjs/toolkit";
+
+import { interviewsChanged } from "./interviews.slice";
+import type { AccountLink } from "./link-account";
+import { selectInterviewing } from "./session.slice";
+import { settingsChanged } from "./settings.slice";
+import { sendProgressed } from "./sync.slice";
+
+const WATCHED_PACE_MS = 150;
+
+/** A run changes many times a second, so the store gets it paced, and not at all in an interview. */
+export function followSync({ account, mirror, watch }: AccountLink, dispatch: Dispatch): void {
+  const { overview } = account.interviews;
+  const { sending, settings, deviceId } = account.sync;
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  let shownRunning = false;
+  let interviewing = false;
+
+  function report() {
+    clearTimeout(timer);
+    timer = undefined;
+    shownRunning = sending.progress.get().running;
+    dispatch(interviewsChanged(overview.get()));
+    dispatch(sendProgressed(sending.progress.get()));
+  }
+
+  function onChange() {
+    if (interviewing) return;
+    if (shownRunning && sending.progress.get().running)
+      timer ??= setTimeout(report, WATCHED_PACE_MS);
+    else report();
+  }
+
+  mirror(settings, (chosen) => settingsChanged({ ...chosen, deviceId }));
+  watch(selectInterviewing, (value) => {
+    interviewing = value;
+    sending.setQuiet(value);
+    report();
+  });
+  account.onClose(overview.subscribe(onChange));
+  account.onClose(sending.progress.subscribe(onChange));
+  account.onClose(() => clearTimeout(timer));
+}
