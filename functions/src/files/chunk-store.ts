@@ -11,7 +11,8 @@ export const MAX_APPEND_BYTES = 8 * CHUNK_BYTES;
 const storedFileSchema = z.object({
   formatVersion: z.literal(1),
   sizeBytes: z.int(),
-  sha256: z.string(),
+  /** Against damage on the way, not forgery. It is the one checksum that phones compute natively. */
+  md5: z.string(),
   contentType: z.string(),
   receivedBytes: z.int(),
   /** True once every byte is stored and the checksum has matched. It never changes after that. */
@@ -22,7 +23,7 @@ const storedFileSchema = z.object({
 const chunkSchema = z.object({ end: z.int(), bytes: z.instanceof(Uint8Array) });
 
 export type StoredFile = z.infer<typeof storedFileSchema>;
-export type FileFacts = Pick<StoredFile, "sizeBytes" | "sha256" | "contentType">;
+export type FileFacts = Pick<StoredFile, "sizeBytes" | "md5" | "contentType">;
 
 export type AppendResult =
   /** Carry on from `receivedBytes`. A part sent for any other offset was ignored. */
@@ -40,11 +41,10 @@ export type ChunkStore = ReturnType<typeof createChunkStore>;
 const fileOf = (snapshot: DocumentSnapshot) =>
   snapshot.exists ? storedFileSchema.parse(snapshot.data()) : null;
 
-const isSameFile = (a: FileFacts, b: FileFacts) =>
-  a.sha256 === b.sha256 && a.sizeBytes === b.sizeBytes;
+const isSameFile = (a: FileFacts, b: FileFacts) => a.md5 === b.md5 && a.sizeBytes === b.sizeBytes;
 
-export async function sha256Of(parts: AsyncIterable<Uint8Array> | Iterable<Uint8Array>) {
-  const hash = createHash("sha256");
+export async function md5Of(parts: AsyncIterable<Uint8Array> | Iterable<Uint8Array>) {
+  const hash = createHash("md5");
   for await (const part of parts) hash.update(part);
   return hash.digest("hex");
 }
@@ -82,14 +82,14 @@ export function createChunkStore(db: Firestore) {
   function storePart(path: string, facts: FileFacts, offset: number, bytes: Uint8Array) {
     return db.runTransaction(async (transaction) => {
       const found = fileOf(await transaction.get(db.doc(path)));
-      const { sizeBytes, sha256, contentType } = facts;
+      const { sizeBytes, md5, contentType } = facts;
       const file: StoredFile =
         found && (found.complete || isSameFile(found, facts))
           ? found
           : {
               formatVersion: 1,
               sizeBytes,
-              sha256,
+              md5,
               contentType,
               receivedBytes: 0,
               complete: false,
@@ -138,7 +138,7 @@ export function createChunkStore(db: Firestore) {
     if (file.receivedBytes < file.sizeBytes) {
       return { status: "partial", receivedBytes: file.receivedBytes };
     }
-    const intact = (await sha256Of(read(path, file))) === file.sha256;
+    const intact = (await md5Of(read(path, file))) === file.md5;
     return { status: (await seal(path, file, intact)) ? "complete" : "corrupt" };
   }
 

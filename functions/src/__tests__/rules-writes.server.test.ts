@@ -1,0 +1,148 @@
+import { doc, getDoc, increment, serverTimestamp, setDoc, writeBatch } from "firebase/firestore";
+
+import { interviewDocumentSchema, mediaDocumentSchema } from "@/lib/protocol/interview-document";
+
+import { ACCOUNTS, createRulesWorld, interviewBy, isAllowed, mediaBy } from "./rules-world";
+
+let world;
+beforeAll(async () => {
+  world = await createRulesWorld("demo-rules-writes");
+});
+afterAll(() => world.close());
+
+const ownerWrites = (path, data) => isAllowed(setDoc(doc(world.as.owner, path), data));
+
+describe("an interview's shape", () => {
+  const PATH = "projects/survey/interviews/i1";
+
+  test("the rules take exactly the fields of the protocol", async () => {
+    const [interview, media] = [interviewBy("owner", "i1"), mediaBy("owner", "i1", "m1")];
+    expect(Object.keys(interview).sort()).toEqual(
+      Object.keys(interviewDocumentSchema.shape).sort(),
+    );
+    expect(Object.keys(media).sort()).toEqual(Object.keys(mediaDocumentSchema.shape).sort());
+    expect(await ownerWrites(PATH, interview)).toBe(true);
+    expect(await ownerWrites(`${PATH}/media/m1`, media)).toBe(true);
+  });
+
+  test.each([
+    { role: "admin" },
+    { id: "i2" },
+    { projectId: "other" },
+    { outcome: "great" },
+    { state: "in_progress" },
+    { practice: "no" },
+    { formatVersion: 2 },
+    { receivedAt: new Date(0) },
+  ])("an interview with %j is refused", async (change) => {
+    expect(await ownerWrites(PATH, { ...interviewBy("owner", "i1"), ...change })).toBe(false);
+  });
+
+  test("an interview that lacks a field is refused", async () => {
+    const { flags: _flags, ...lacking } = interviewBy("owner", "i1");
+    expect(await ownerWrites(PATH, lacking)).toBe(false);
+  });
+
+  test.each([
+    { paid: true },
+    { id: "m2" },
+    { interviewId: "i2" },
+    { kind: "video" },
+    { uploaded: false },
+  ])("a media record with %j is refused", async (change) => {
+    expect(await ownerWrites(`${PATH}/media/m1`, mediaBy("owner", "i1", "m1", change))).toBe(false);
+  });
+
+  test("a media record needs an interview that names it", async () => {
+    expect(await ownerWrites(`${PATH}/media/m9`, mediaBy("owner", "i1", "m9"))).toBe(false);
+    expect(
+      await ownerWrites("projects/survey/interviews/none/media/m1", mediaBy("owner", "none", "m1")),
+    ).toBe(false);
+  });
+});
+
+test.each([
+  ["closed", true, { licensee: 1, company: "acme", status: "closed" }],
+  ["as-the-host-spells-it", true, { licensee: 1, company: "Acme" }],
+  ["reassigned", false, { licensee: 1, company: "rival" }],
+  ["deleted", false, null],
+])("a project that is %s takes interviews: %s", async (projectId, takes, project) => {
+  if (project) await world.seed({ [`projects/${projectId}`]: project });
+  expect(
+    await ownerWrites(
+      `projects/${projectId}/interviews/i1`,
+      interviewBy("owner", "i1", { projectId }),
+    ),
+  ).toBe(takes);
+});
+
+test.each([
+  ["ticked-disabled", { disabled: true }],
+  ["typed-disabled", { disabled: "true" }],
+  ["new-password", { passwordVersion: 2 }],
+])("%s shuts out a token that is still valid", async (userId, change) => {
+  const db = world.signIn(userId, ACCOUNTS.owner);
+  const path = `projects/survey/interviews/${userId}`;
+  const work = async () => [
+    await isAllowed(getDoc(doc(db, "projects/survey"))),
+    await isAllowed(setDoc(doc(db, path), interviewBy(userId, userId))),
+    await isAllowed(setDoc(doc(db, `${path}/media/m1`), mediaBy(userId, userId, "m1"))),
+  ];
+
+  expect(await work()).toEqual([false, false, false]);
+  await world.seed({ [`users/${userId}`]: ACCOUNTS.owner });
+  expect(await work()).toEqual([true, true, true]);
+  await world.seed({ [`users/${userId}`]: { ...ACCOUNTS.owner, ...change } });
+  expect(await work()).toEqual([false, false, false]);
+});
+
+describe("the demonstration account", () => {
+  const ALLOWANCE = "users/demo/allowances/interviews";
+
+  function send(ids, change = {}) {
+    const db = world.as.demo;
+    const batch = writeBatch(db);
+    for (const id of ids)
+      batch.set(doc(db, "projects/survey/interviews", id), interviewBy("demo", id));
+    const counted = {
+      count: increment(1),
+      projectId: "survey",
+      interviewId: ids[0],
+      at: serverTimestamp(),
+      ...change,
+    };
+    return isAllowed(batch.set(doc(db, ALLOWANCE), counted, { merge: true }).commit());
+  }
+
+  test("sends one counted interview at a time, up to the day's cap", async () => {
+    expect(await send(["first"])).toBe(true);
+    expect(await send(["second", "smuggled"])).toBe(false);
+    expect(
+      await isAllowed(
+        setDoc(
+          doc(world.as.demo, "projects/survey/interviews/first"),
+          interviewBy("demo", "first"),
+        ),
+      ),
+    ).toBe(false);
+
+    await world.seed({ [ALLOWANCE]: { day: "2027-03-28", count: 999 } });
+    expect(await send(["reset"], { count: 1 })).toBe(false);
+    expect(await send(["redated"], { day: "2027-03-27" })).toBe(false);
+    expect(await send(["last"])).toBe(true);
+    expect(await send(["over"])).toBe(false);
+  });
+
+  test("records only files that went through the capped upload", async () => {
+    const record = () =>
+      isAllowed(
+        setDoc(
+          doc(world.as.demo, "projects/survey/interviews/d1/media/m2"),
+          mediaBy("demo", "d1", "m2"),
+        ),
+      );
+    expect(await record()).toBe(false);
+    await world.seed({ "users/demo/uploads/m2": { complete: true } });
+    expect(await record()).toBe(true);
+  });
+});
