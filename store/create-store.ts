@@ -9,7 +9,6 @@ import {
 
 import type { Services } from "@/lib/services/create-services";
 
-import { accountOpened } from "./account-actions";
 import { connectionSlice } from "./connection.slice";
 import { followProjects } from "./follow-projects";
 import { followSync } from "./follow-sync";
@@ -33,9 +32,11 @@ export type RootState = ReturnType<typeof reducer>;
 export type AppDispatch = ThunkDispatch<RootState, Services, UnknownAction>;
 export type AppThunk<Result> = ThunkAction<Result, RootState, Services, UnknownAction>;
 
+const userOf = ({ session }: RootState) => session.session?.userId;
+
 /** The services own the data. The store mirrors what screens show, and thunks call the services. */
 export function createStore(services: Services) {
-  const listeners = createListenerMiddleware();
+  const listeners = createListenerMiddleware<RootState>();
   const store = configureStore({
     reducer,
     middleware: (defaults) =>
@@ -48,7 +49,8 @@ export function createStore(services: Services) {
   });
 
   listeners.startListening({
-    actionCreator: accountOpened,
+    predicate: (_action, state, before) =>
+      userOf(state) !== undefined && userOf(state) !== userOf(before),
     effect() {
       const link = linkAccount(store, services.account());
       followProjects(link);

@@ -11,7 +11,7 @@ export function createProjectCardRepository({ store, key }: AccountScope) {
   return {
     /** Null when the value is there but cannot be read. The next update writes it afresh. */
     async read(): Promise<readonly ProjectCard[] | null> {
-      const text = await store.getItem(cardsKey);
+      const text = await store.getItem(cardsKey).catch(() => "");
       return text === null ? [] : decodeRecord<ProjectCard[]>(text);
     },
     save: (cards: readonly ProjectCard[]) => store.setItem(cardsKey, encodeRecord(cards)),

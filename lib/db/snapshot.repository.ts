@@ -21,8 +21,7 @@ export function createSnapshotRepository({ files, path }: AccountScope) {
 
   /** Writing is not atomic, so a part that an interview may depend on is never written again. */
   async function writeOnce(file: string, record: object) {
-    const text = encodeRecord(record);
-    if ((await read(file)) === null) await files.writeText(file, text);
+    if ((await read(file)) === null) await files.writeText(file, encodeRecord(record));
   }
 
   return {

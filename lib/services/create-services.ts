@@ -1,3 +1,5 @@
+import pLimit from "p-limit";
+
 import { connectBackend } from "@/lib/api/backend";
 import type { BackendSettings, Login } from "@/lib/api/backend.types";
 import type { MediaStore } from "@/lib/api/media-store.types";
@@ -51,29 +53,33 @@ export function createServices(settings: ServiceSettings): Services {
     current = null;
   }
 
+  async function restore() {
+    const session = await sessions.read();
+    return current ?? (session && open(session));
+  }
+
+  async function signIn(login: Login) {
+    const { token, ...identity } = await backend.issueToken(login);
+    if (current && current.session.userId !== identity.userId) await signOut();
+    const connection = current?.backend ?? backend.forAccount(identity.userId);
+    await connection.signIn(token);
+    const session = { ...identity, signedInAt: device.clock.now() };
+    await sessions.save(session);
+    return current ?? open(session, connection);
+  }
+
+  // A sign-in that ended after a sign-out would leave the tablet open to the next user.
+  const inTurn = pLimit(1);
   return {
     device,
-    signOut,
-    close,
+    restore: () => inTurn(restore),
+    signIn: (login) => inTurn(signIn, login),
+    signOut: () => inTurn(signOut),
+    close: () => inTurn(close),
 
     account() {
       if (!current) throw new Error("Nobody is signed in");
       return current;
-    },
-
-    async restore() {
-      const session = await sessions.read();
-      return current ?? (session && open(session));
-    },
-
-    async signIn(login) {
-      const { token, ...identity } = await backend.issueToken(login);
-      if (current && current.session.userId !== identity.userId) await signOut();
-      const connection = current?.backend ?? backend.forAccount(identity.userId);
-      await connection.signIn(token);
-      const session = { ...identity, signedInAt: device.clock.now() };
-      await sessions.save(session);
-      return current ?? open(session, connection);
     },
   };
 }

@@ -25,6 +25,7 @@ export type AccountServices = Awaited<ReturnType<typeof openAccount>>;
 export async function openAccount({ device, session, backend, mediaStore }: AccountSettings) {
   const { clock } = device;
   const lifetime = new AbortController();
+  const stops = [() => lifetime.abort()];
   const scope = accountScope(device, session.userId);
   const interviews = createInterviewRepository(scope, device);
   const unsent = () => interviews.overview.get().unsent;
@@ -68,10 +69,10 @@ export async function openAccount({ device, session, backend, mediaStore }: Acco
     sync,
 
     /** For subscriptions and timers, none of which may outlive the sign-in. */
-    onClose: (stop: () => void) => lifetime.signal.addEventListener("abort", () => stop()),
+    onClose: (stop: () => void) => void stops.push(stop),
 
     async close() {
-      lifetime.abort();
+      stops.splice(0).forEach((stop) => stop());
       await Promise.all([updates.cancel(), sync.close()]);
     },
   };

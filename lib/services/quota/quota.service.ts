@@ -26,7 +26,8 @@ interface QuotaDependencies {
   ): Promise<ProjectProgress[]>;
 }
 
-const isUntried = ({ delivery }: LocalInterview) => delivery === "unsent";
+const wentOut = ({ delivery }: LocalInterview) => delivery !== "unsent";
+const idsOf = (interviews: readonly { id: string }[]) => interviews.map(({ id }) => id);
 
 export type QuotaService = ReturnType<typeof createQuotaService>;
 
@@ -47,35 +48,34 @@ export function createQuotaService(dependencies: QuotaDependencies) {
     });
   }
 
+  const unsentIn = (projectId: string) =>
+    unsent().filter((interview) => interview.projectId === projectId);
+
   async function refresh(projectIds: readonly string[], signal?: AbortSignal) {
     const question = ++questionsAsked;
+    const arrived = new Set(projectIds.flatMap((id) => idsOf(ledgerOf(id).sentSince)));
     // Any unsent interview may arrive while we ask. If they are too many, the likeliest go first.
-    const waiting = [...unsent()].sort((a, b) => Number(isUntried(a)) - Number(isUntried(b)));
-    const arrived = new Set(
-      projectIds.flatMap((id) => ledgerOf(id).sentSince.map((interview) => interview.id)),
-    );
-    const waitingIn = (projectId: string) =>
-      waiting.filter((interview) => interview.projectId === projectId).map(({ id }) => id);
+    const asked = projectIds.map((projectId) => {
+      const likeliest = unsentIn(projectId).sort((a, b) => Number(wentOut(b)) - Number(wentOut(a)));
+      return { projectId, unconfirmedIds: idsOf(likeliest).slice(0, MAX_UNCONFIRMED_IDS) };
+    });
+    const accountedFor = new Set([...arrived, ...asked.flatMap((ask) => ask.unconfirmedIds)]);
 
-    const answers = await fetchProgress(
-      projectIds.map((projectId) => ({
-        projectId,
-        unconfirmedIds: waitingIn(projectId).slice(0, MAX_UNCONFIRMED_IDS),
-      })),
-      signal,
-    );
+    /** Not if it may hold an interview that we did not ask about. Sending that one asks again. */
+    const isUsable = ({ projectId }: ProjectProgress) =>
+      question > (newestAnswered.get(projectId) ?? 0) &&
+      idsOf([...ledgerOf(projectId).sentSince, ...unsentIn(projectId).filter(wentOut)]).every(
+        (id) => accountedFor.has(id),
+      );
 
+    const answers = await fetchProgress(asked, signal);
     await change(() => {
-      const fresh = answers.filter(
-        ({ projectId }) => question > (newestAnswered.get(projectId) ?? 0),
-      );
-      fresh.forEach(({ projectId }) => newestAnswered.set(projectId, question));
-      return Object.fromEntries(
-        fresh.map(({ projectId, contentHash: _, ...counts }) => {
-          const sentSince = ledgerOf(projectId).sentSince.filter(({ id }) => !arrived.has(id));
-          return [projectId, { asOf: clock.now(), ...counts, sentSince }];
-        }),
-      );
+      const entries = answers.filter(isUsable).map(({ projectId, contentHash: _, ...counts }) => {
+        newestAnswered.set(projectId, question);
+        const sentSince = ledgerOf(projectId).sentSince.filter(({ id }) => !arrived.has(id));
+        return [projectId, { asOf: clock.now(), ...counts, sentSince }] as const;
+      });
+      return Object.fromEntries(entries);
     });
     return answers;
   }

@@ -21,7 +21,8 @@ interface ProjectContext {
 
 type Arrival =
   | { readonly snapshot: CurrentSnapshot; readonly fontMissing: boolean }
-  | { readonly problem: ProjectProblem };
+  /** `outdated` is false when, for all that is known, the device still holds the newest version. */
+  | { readonly problem: ProjectProblem; readonly outdated?: boolean };
 
 async function storeSnapshot(
   project: Project,
@@ -29,9 +30,12 @@ async function storeSnapshot(
   { projects, snapshots, clock, fetchStimuli }: ProjectContext,
 ): Promise<Arrival> {
   const { paths, problem } = await fetchStimuli(project);
-  if (problem) return { problem };
-
   const current = projects.card(project.id)?.snapshot;
+  if (problem) {
+    const unreached = problem.kind === "file" && problem.trouble === "connection";
+    return { problem, outdated: !unreached || current?.contentHash !== hash };
+  }
+
   const { fontUrl, logoUrl, primaryColor } = project.theme ?? {};
   if (fontUrl && current && !paths.has(fontUrl)) {
     const earlierFont = own((await snapshots.readFiles(current.id)) ?? {}, fontUrl);
@@ -74,7 +78,6 @@ async function bringIn(
 }
 
 function changeBetween(before: ProjectCard | undefined, after: ProjectCard): ProjectChange {
-  if (after.problem) return "failed";
   if (!before?.snapshot) return "new";
   if (before.terms?.status !== after.terms?.status) {
     return after.terms?.status === "closed" ? "closed" : "reopened";
@@ -96,17 +99,17 @@ export async function updateProject(
     id,
     ...facts,
     snapshot: arrived ? arrival.snapshot : (before?.snapshot ?? null),
-    problem: arrived ? null : arrival.problem,
+    problem: arrived || arrival.outdated === false ? null : arrival.problem,
     withdrawn: false,
     checkedAt: context.clock.now(),
   };
   await context.projects.saveCards([after]);
 
   return {
-    change: changeBetween(before, after),
+    change: arrived ? changeBetween(before, after) : "failed",
     version: after.snapshot?.version ?? null,
     closed: after.terms?.status === "closed",
-    problem: after.problem,
+    problem: arrived ? null : arrival.problem,
     fontMissing: arrived && arrival.fontMissing,
     unsentCount: 0,
   };

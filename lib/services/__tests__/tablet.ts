@@ -1,0 +1,105 @@
+import { inMemoryPersistence } from "firebase/auth";
+import { randomUUID } from "node:crypto";
+import { setMaxListeners } from "node:events";
+import { readFileSync } from "node:fs";
+import path from "node:path";
+
+import { emulatorBackend, EMULATORS } from "@/dev/emulator-settings";
+import { startFaultyProxy } from "@/dev/faulty-proxy";
+import { nodeDevice } from "@/dev/stand-ins/node-device";
+import { resumeInterview, startInterview } from "@/lib/engine";
+import { createServices } from "@/lib/services/create-services";
+import { createStore } from "@/store/create-store";
+import { updateProjects } from "@/store/projects.thunks";
+import { signIn, startUp } from "@/store/session.thunks";
+
+// Every transfer of an update listens to one signal, and Node warns above ten.
+setMaxListeners(50);
+
+export const pageAsking = (id, mediaRefs = []) => ({
+  id: `page-${id}`,
+  questions: [{ id, type: "open", text: `${id}?`, mediaRefs }],
+});
+
+/** The app below its screens, with a network of its own in front of the emulators. */
+export async function openTablet() {
+  const device = nodeDevice();
+  const network = await startFaultyProxy(EMULATORS);
+  const backend = {
+    ...emulatorBackend(inMemoryPersistence, network.emulators),
+    appName: randomUUID(),
+  };
+  let services, store;
+  const account = () => services.account();
+
+  async function launch({ deadlineMs = undefined } = {}) {
+    await services?.close();
+    services = createServices({ device, backend: { ...backend, deadlineMs } });
+    store = createStore(services);
+    await store.dispatch(startUp());
+  }
+
+  async function play(draft, run, answers) {
+    for (const [question, value] of Object.entries(answers)) {
+      run.answer(question, value);
+      run.next();
+    }
+    await account().interviews.save({ ...draft, content: run.content() }, { paused: true });
+    return draft.id;
+  }
+
+  await launch();
+  return {
+    device,
+    network,
+    account,
+    launch,
+    state: () => store.getState(),
+    dispatch: (action) => store.dispatch(action),
+    signIn: (login) => store.dispatch(signIn(login)),
+    update: () => store.dispatch(updateProjects()),
+    send: () => account().sync.sending.retry(),
+    card: ({ id }) => account().projects.card(id),
+    stored: (folder) => device.files.list(account().scope.path(folder)),
+
+    /** Answers one question a page, and pauses wherever that leaves it. Returns its id. */
+    async interview({ id: projectId }, answers) {
+      const { projects } = account();
+      const {
+        id: snapshotId,
+        contentHash,
+        project,
+      } = await projects.openSnapshot(projects.card(projectId).snapshot.id);
+      const draft = {
+        id: randomUUID(),
+        projectId,
+        projectTitle: project.title,
+        projectVersion: project.version,
+        snapshotId,
+        contentHash,
+        practice: false,
+        startedAt: Date.now(),
+        media: [],
+      };
+      const options = { clock: device.clock, rotationSeed: 1, today: "2027-03-15" };
+      return play(draft, startInterview(project, options), answers);
+    },
+
+    async resume(id, answers) {
+      const draft = await account().interviews.get(id);
+      const { project } = await account().projects.openSnapshot(draft.snapshotId);
+      return play(draft, resumeInterview(project, draft.content, device), answers);
+    },
+
+    async stimulus(snapshotId, ref) {
+      const { files } = await account().projects.openSnapshot(snapshotId);
+      return readFileSync(path.join(device.folder, files[ref]));
+    },
+
+    async close() {
+      await services.close();
+      await network.close();
+      device.dispose();
+    },
+  };
+}
