@@ -16,8 +16,8 @@ const LEFT_BEHIND = 0.25;
 interface DraggableProps {
   readonly item: string;
   readonly label: string;
-  /** The way for those who cannot drag. */
-  readonly onPress: () => void;
+  /** Picks it up, for those who cannot drag. Left out when the drop zones are buttons. */
+  readonly onPress?: () => void;
   readonly selected?: boolean;
   /** The point of this view that marks its place. Without one, that is where the finger is. */
   readonly anchor?: Point;
@@ -27,7 +27,7 @@ interface DraggableProps {
 }
 
 export function Draggable(props: DraggableProps) {
-  const { item, anchor, selected = false } = props;
+  const { item, anchor, onPress, selected = false } = props;
   const { holder, reach, lift, drop } = useDrag();
   const { noteDragEnd, isEcho } = useDragEcho();
   const id = useId();
@@ -63,20 +63,26 @@ export function Draggable(props: DraggableProps) {
 
   const dimmed = useAnimatedStyle(() => ({ opacity: holder.get() === id ? LEFT_BEHIND : 1 }));
 
+  const face = {
+    ref: setView,
+    "aria-label": props.label,
+    style: styles.fill,
+    testID: props.testID,
+    children: <View style={[styles.fill, styles.inert]}>{props.children}</View>,
+  };
   return (
     <GestureDetector gesture={pan}>
       <Animated.View style={[props.style, dimmed]}>
-        <Touchable
-          ref={setView}
-          aria-label={props.label}
-          aria-pressed={selected}
-          accessibilityState={{ selected }}
-          onPress={() => isEcho() || props.onPress()}
-          style={styles.fill}
-          testID={props.testID}
-        >
-          <View style={[styles.fill, styles.inert]}>{props.children}</View>
-        </Touchable>
+        {onPress ? (
+          <Touchable
+            {...face}
+            aria-pressed={selected}
+            accessibilityState={{ selected }}
+            onPress={() => isEcho() || onPress()}
+          />
+        ) : (
+          <View {...face} accessible role="img" />
+        )}
       </Animated.View>
     </GestureDetector>
   );

@@ -29,7 +29,6 @@ export const touchControlsPhrases = {
   },
   placeInMiddle: { en: "Place in the middle", de: "In die Mitte setzen", ar: "ضعه في المنتصف" },
   placedItem: { en: "{label}, placed", de: "{label}, platziert", ar: "{label}، تم وضعه" },
-  notPlaced: { en: "Not placed", de: "Nicht platziert", ar: "لم يوضع" },
   itemAtValue: {
     en: "{label}, at {value}",
     de: "{label}, bei {value}",
@@ -40,7 +39,6 @@ export const touchControlsPhrases = {
     de: "{label}, {x} % von links, {y} % von oben",
     ar: "{label}، {x}٪ من اليسار و{y}٪ من الأعلى",
   },
-  cardNumber: { en: "{number} of {count}", de: "{number} von {count}", ar: "{number} من {count}" },
   ratedCards: {
     en: "Tap a card to rate it again",
     de: "Karte antippen, um sie neu zu bewerten",
@@ -60,5 +58,10 @@ export const touchControlsPhrases = {
     ar: "تعليق على الدبوس {number}",
   },
   noPinComment: { en: "No comment", de: "Kein Kommentar", ar: "لا يوجد تعليق" },
-  markDone: { en: "Done", de: "Fertig", ar: "تم" },
+  pinPlaceholder: {
+    en: "What about this spot?",
+    de: "Was fällt Ihnen hier auf?",
+    ar: "ما رأيك في هذا الموضع؟",
+  },
+  skipCanvas: { en: "Skip this question", de: "Frage überspringen", ar: "تخطي هذا السؤال" },
 } satisfies PhraseTable;

@@ -64,10 +64,11 @@ export const touchStatusPhrases = {
     ar: "تم تحديد {count} من {max} كحد أقصى",
   },
   marksFull: {
-    en: "No marks left: move or remove one",
-    de: "Alle gesetzt: verschieben oder entfernen",
-    ar: "لا علامات متبقية: حرّك واحدة أو أزلها",
+    en: "All {count} marks used",
+    de: "Alle {count} gesetzt",
+    ar: "استُخدمت كل العلامات ({count})",
   },
+  marksFullOne: { en: "Marked", de: "Markiert", ar: "تم التحديد" },
   tooManyMarks: {
     en: "Mark at most {count}",
     de: "Markieren Sie höchstens {count}",
@@ -88,9 +89,9 @@ export const touchStatusPhrases = {
     de: "„{text}“ steht so nicht im Text. Bitte entfernen Sie diese Markierung",
     ar: "«{text}» غير موجود في النص الحالي. أزل هذه العلامة",
   },
-  canvasFailed: {
-    en: "This picture cannot be shown",
-    de: "Dieses Bild kann nicht angezeigt werden",
-    ar: "تعذّر عرض هذه الصورة",
+  canvasSkipped: {
+    en: "The question is skipped. You can go on",
+    de: "Die Frage wird übersprungen. Sie können fortfahren",
+    ar: "تم تخطي السؤال. يمكنك المتابعة",
   },
 } satisfies PhraseTable;

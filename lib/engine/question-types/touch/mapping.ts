@@ -1,10 +1,8 @@
 import { z } from "zod";
-import { defineQuestionType } from "../toolkit";
-import { spotsByItem } from "./spots-by-item";
+import { defineSpotsType } from "./spots-by-item";
 
-export const mapping = defineQuestionType({
+export const mapping = defineSpotsType({
   description: "The options placed freely on a square, or on the picture in mediaRefs.",
   params: z.strictObject({}),
   resolve: (params) => params,
-  ...spotsByItem,
 });

@@ -1,7 +1,6 @@
 import { z } from "zod";
 import { wording } from "../../schema/fields.schema";
-import { defineQuestionType } from "../toolkit";
-import { spotsByItem } from "./spots-by-item";
+import { defineSpotsType } from "./spots-by-item";
 
 const axis = (description: string, low: string, high: string) =>
   z
@@ -9,7 +8,7 @@ const axis = (description: string, low: string, high: string) =>
     .default({})
     .describe(description);
 
-export const portfolio = defineQuestionType({
+export const portfolio = defineSpotsType({
   description: "The options placed on a grid with two labelled axes.",
   params: z.strictObject({
     gridAxes: z
@@ -26,5 +25,4 @@ export const portfolio = defineQuestionType({
       y: { low: resolver.text(y.low), high: resolver.text(y.high) },
     },
   }),
-  ...spotsByItem,
 });

@@ -7,13 +7,13 @@ import { AXES, AXIS_LABELS, randomSpot, spot } from "./spot";
 
 const spots = z.record(z.string(), spot);
 
-type Answering = Omit<
-  QuestionType<unknown, unknown, z.output<typeof spots>>,
-  "description" | "params" | "resolve"
->;
+type SpotsType<Written, Params> = QuestionType<Written, Params, z.output<typeof spots>>;
 
-/** The answer of the types that give each option a spot on an area. */
-export const spotsByItem: Answering = {
+/** A type that gives each option a spot on an area. */
+export const defineSpotsType = <Written, Params>(
+  settings: Pick<SpotsType<Written, Params>, "description" | "params" | "resolve">,
+): SpotsType<Written, Params> => ({
+  ...settings,
   value: spots,
   kind: "byOption",
   needs: { options: 1, media: 0 },
@@ -31,4 +31,4 @@ export const spotsByItem: Answering = {
         read: (value) => own(value, code)?.[axis] ?? null,
       })),
     ),
-};
+});

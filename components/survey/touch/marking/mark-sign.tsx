@@ -1,0 +1,107 @@
+import { StyleSheet, View } from "react-native";
+import Svg, { Circle, Path } from "react-native-svg";
+
+import { fromSpot, type Point, type Rect, type Size } from "@/components/gestures/geometry";
+import { Text } from "@/components/ui";
+import type { MarkColor } from "@/constants/mark-colors";
+import { fixedColors } from "@/constants/palettes";
+import { radius, stroke, target } from "@/constants/tokens";
+
+import { boxStyle } from "../parts/box-style";
+import type { MarkLook, PictureMark } from "./mark.types";
+
+const SIDE = target.min;
+
+/** Each outline in a box as large as a finger, with the point that marks the spot. */
+const SHAPES = {
+  pin: {
+    outline: "M24 45C20 38 10 29 10 19a14 14 0 0 1 28 0C38 29 28 38 24 45Z",
+    anchor: { x: 24, y: 45 },
+    numberY: 19,
+  },
+  disc: {
+    outline: "M10 24a14 14 0 0 1 28 0a14 14 0 0 1-28 0Z",
+    anchor: { x: 24, y: 24 },
+    numberY: 24,
+  },
+} as const;
+
+export const anchorOf = ({ shape }: MarkLook): Point => SHAPES[shape].anchor;
+
+export function signBox(mark: PictureMark, look: MarkLook, picture: Size): Rect {
+  const point = fromSpot(mark, picture);
+  const anchor = anchorOf(look);
+  return { x: point.x - anchor.x, y: point.y - anchor.y, width: SIDE, height: SIDE };
+}
+
+interface MarkSignProps {
+  readonly look: MarkLook;
+  readonly number: number;
+  readonly chosen?: boolean;
+  /** Makes the spot that it marks the middle of the view, as a drag wants it. */
+  readonly carried?: boolean;
+}
+
+/** Edged in white and black, so that it shows on any picture. */
+export function MarkSign({ look, number, chosen, carried }: MarkSignProps) {
+  const { outline, anchor, numberY } = SHAPES[look.shape];
+  const { solid, ink } = look.color;
+  return (
+    <View style={{ width: SIDE, height: carried ? 2 * anchor.y : SIDE }}>
+      <Svg width={SIDE} height={SIDE}>
+        {chosen && (
+          <Circle
+            cx={24}
+            cy={24}
+            r={22}
+            fill={fixedColors.white}
+            fillOpacity={0.6}
+            stroke={solid}
+            strokeWidth={2}
+          />
+        )}
+        <Path
+          d={outline}
+          stroke={fixedColors.black}
+          strokeOpacity={0.25}
+          strokeWidth={5}
+          strokeLinejoin="round"
+        />
+        <Path
+          d={outline}
+          fill={solid}
+          stroke={fixedColors.white}
+          strokeWidth={2.5}
+          strokeLinejoin="round"
+        />
+      </Svg>
+      <View style={[styles.number, { height: 2 * numberY }]}>
+        <Text variant="label" center color={ink} maxFontSizeMultiplier={1.2}>
+          {number}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+interface MarkAreaProps {
+  readonly mark: PictureMark;
+  readonly color: MarkColor;
+  readonly picture: Size;
+}
+
+export function MarkArea({ mark, color, picture }: MarkAreaProps) {
+  if (mark.width === undefined || mark.height === undefined) return null;
+  const size = { width: mark.width * picture.width, height: mark.height * picture.height };
+  const paint = { backgroundColor: color.wash, borderColor: color.solid };
+  return <View style={[boxStyle({ ...fromSpot(mark, picture), ...size }), styles.area, paint]} />;
+}
+
+const styles = StyleSheet.create({
+  number: { position: "absolute", top: 0, width: SIDE, justifyContent: "center" },
+  area: {
+    borderRadius: radius.small,
+    borderWidth: stroke.chosen,
+    boxShadow: `0 0 0 1px ${fixedColors.white}`,
+  },
+});

@@ -1,0 +1,15 @@
+import type { Point } from "@/components/gestures/geometry";
+import type { MarkColor } from "@/constants/mark-colors";
+
+/** A spot on a picture. With a width and a height, it is the top left of an area. */
+export interface PictureMark extends Point {
+  readonly width?: number;
+  readonly height?: number;
+}
+
+export interface MarkLook {
+  readonly shape: "pin" | "disc";
+  readonly color: MarkColor;
+  /** What the mark says: its kind, or its comment. */
+  readonly caption: string | undefined;
+}

@@ -1,0 +1,24 @@
+import { Notice } from "@/components/ui";
+import type { MissingReason } from "@/lib/engine";
+
+import { usePhrases } from "../../survey-context";
+
+interface CanvasFailureProps {
+  readonly missing: MissingReason | null;
+  readonly setMissing: (reason: MissingReason) => void;
+}
+
+/** Marks on a picture that nobody saw would be no answer, so the question is passed over instead. */
+export function CanvasFailure({ missing, setMissing }: CanvasFailureProps) {
+  const phrases = usePhrases();
+  const skip = { label: phrases("skipCanvas"), onPress: () => setMissing("unplayable") };
+  return (
+    <Notice
+      tone="warning"
+      icon="image-outline"
+      title={missing ? phrases("pictureUnavailable") : undefined}
+      message={phrases(missing ? "canvasSkipped" : "pictureUnavailable")}
+      action={missing ? undefined : skip}
+    />
+  );
+}

@@ -1,0 +1,46 @@
+import { Image, type ImageStyle } from "expo-image";
+import { StyleSheet, View, type StyleProp } from "react-native";
+
+import { Icon } from "@/components/ui";
+import { radius } from "@/constants/tokens";
+import { useTheme } from "@/contexts/theme-context";
+import type { OptionView } from "@/lib/engine";
+
+import { useStimulusUri } from "../../survey-context";
+
+export const havePictures = (items: readonly OptionView[]) => items.some((item) => item.imageRef);
+
+interface ItemPictureProps {
+  readonly item: OptionView;
+  readonly style: StyleProp<ImageStyle>;
+}
+
+/** Never cropped: what was cut off might be what is being rated. Its control carries the name. */
+export function ItemPicture({ item, style }: ItemPictureProps) {
+  const { colors } = useTheme();
+  const uri = useStimulusUri(item.imageRef);
+  return (
+    <View aria-hidden style={[styles.frame, style]}>
+      {uri === null ? (
+        <Icon name="pricetag-outline" color={colors.textMuted} />
+      ) : (
+        <Image
+          source={uri}
+          accessibilityLabel=""
+          contentFit="contain"
+          style={StyleSheet.absoluteFill}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: {
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: radius.small,
+    overflow: "hidden",
+    pointerEvents: "none",
+  },
+});

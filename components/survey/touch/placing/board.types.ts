@@ -1,0 +1,35 @@
+import type { ReactNode } from "react";
+
+import type { Point, Rect, Size } from "@/components/gestures/geometry";
+import type { OptionView } from "@/lib/engine";
+
+/** An item on a board. All is measured from the board's top left, in every language. */
+export interface Stand {
+  readonly item: OptionView;
+  readonly box: Rect;
+  /** The point that a drag carries. It is off the box's centre near an edge. */
+  readonly point: Point;
+  /** The item and its place, for a screen reader. */
+  readonly description: string;
+  readonly badge?: string;
+}
+
+/** What differs between the types that place items: a `Place` is a number or a spot. */
+export interface Board<Place> {
+  readonly size: Size;
+  readonly token: Size;
+  readonly stands: readonly Stand[];
+  /** False while the board's shape is not known yet. */
+  readonly ready: boolean;
+  /** The one way that items move, on a scale. */
+  readonly axis?: "x" | "y";
+  readonly backdrop: ReactNode;
+  readonly above?: ReactNode;
+  readonly below?: ReactNode;
+  /** Drawn over the items. `guide` only while the board can be changed. */
+  readonly overlay?: ReactNode;
+  readonly guide?: ReactNode;
+  /** Undefined when there is no room there. */
+  readonly placeAt: (code: string, spot: Point) => Place | undefined;
+  readonly nudged: (code: string, place: Place, direction: Point) => Place | undefined;
+}

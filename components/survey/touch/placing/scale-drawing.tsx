@@ -1,0 +1,167 @@
+import { useState } from "react";
+import { StyleSheet, View } from "react-native";
+import Animated, {
+  useAnimatedReaction,
+  useAnimatedStyle,
+  useDerivedValue,
+} from "react-native-reanimated";
+import Svg, { Circle, Path } from "react-native-svg";
+import { scheduleOnRN } from "react-native-worklets";
+
+import { useDrag } from "@/components/gestures/drag-context";
+import { fromSpot, type Size } from "@/components/gestures/geometry";
+import { shareOf, valueAt, type Scale } from "@/components/gestures/scale-steps";
+import { Text } from "@/components/ui";
+import { stroke } from "@/constants/tokens";
+import { useTheme } from "@/contexts/theme-context";
+
+import { Badge } from "../parts/badge";
+import { boxStyle } from "../parts/box-style";
+import { BlankBoard } from "./area-backdrops";
+import type { Stand } from "./board.types";
+import { pointOnLine, shareOnLine, tickValues, type ScaleLine } from "./scale-layout";
+import { TRAY } from "./tray";
+
+const NUMBER = { width: 48, height: 20 };
+const GUIDE = { width: 72, height: 30 };
+const TICK_ROOM = { level: 44, upright: 30 };
+const MOST_TICKS = 10;
+/** Half the thickness of the line at its ends: it widens toward "more". */
+const WEDGE = { low: 1.5, high: 6 };
+
+interface ScaleProps {
+  readonly size: Size;
+  readonly line: ScaleLine;
+  readonly scale: Scale;
+}
+
+function wedgePath({ low, high, upright }: ScaleLine): string {
+  const corner = (end: typeof low, by: number) =>
+    upright ? `${end.x + by} ${end.y}` : `${end.x} ${end.y + by}`;
+  const corners = [
+    corner(low, WEDGE.low),
+    corner(high, WEDGE.high),
+    corner(high, -WEDGE.high),
+    corner(low, -WEDGE.low),
+  ];
+  return `M${corners.join("L")}Z`;
+}
+
+export function ScaleDrawing({
+  size,
+  line,
+  scale,
+  stands,
+}: ScaleProps & { stands: readonly Stand[] }) {
+  const { colors } = useTheme();
+  const { low, high, upright } = line;
+  const length = Math.hypot(high.x - low.x, high.y - low.y);
+  const fitting = Math.max(1, Math.floor(length / TICK_ROOM[upright ? "upright" : "level"]));
+  const ticks = tickValues(scale, Math.min(MOST_TICKS, fitting)).map((value) => ({
+    value,
+    ...pointOnLine(shareOf(value, scale), line),
+  }));
+  const onLeft = low.x < size.width / 2;
+  const rules = ticks.map(
+    ({ x, y }) => `M${x} ${y}${upright ? `H${onLeft ? size.width : 0}` : "V0"}`,
+  );
+  const feet = stands.map(({ item, point }) => ({
+    code: item.code,
+    top: point,
+    ...pointOnLine(shareOnLine(point, line), line),
+  }));
+  const numberAt = ({ x, y }: (typeof ticks)[number]) =>
+    upright
+      ? { x: onLeft ? x - NUMBER.width - 6 : x + 6, y: y - NUMBER.height / 2 }
+      : { x: x - NUMBER.width / 2, y: y + 12 };
+
+  return (
+    <>
+      <BlankBoard />
+      <Svg {...size} style={StyleSheet.absoluteFill}>
+        <Path
+          d={rules.join("")}
+          stroke={colors.controlOutline}
+          strokeOpacity={0.3}
+          strokeDasharray="2 5"
+        />
+        <Path
+          d={wedgePath(line)}
+          fill={colors.accent}
+          stroke={colors.accent}
+          strokeWidth={3}
+          strokeLinejoin="round"
+        />
+        {feet.map(({ code, top, x, y }) => (
+          <Path
+            key={code}
+            d={`M${top.x} ${top.y}L${x} ${y}`}
+            stroke={colors.accent}
+            strokeWidth={stroke.chosen}
+          />
+        ))}
+        {feet.map(({ code, x, y }) => (
+          <Circle
+            key={code}
+            cx={x}
+            cy={y}
+            r={6}
+            fill={colors.raised}
+            stroke={colors.accent}
+            strokeWidth={3}
+          />
+        ))}
+      </Svg>
+      {ticks.map((tick) => (
+        <View
+          aria-hidden
+          key={tick.value}
+          style={[boxStyle({ ...numberAt(tick), ...NUMBER }), styles.centered]}
+        >
+          <Text variant="pill" muted center tabular numberOfLines={1} maxFontSizeMultiplier={1.2}>
+            {tick.value}
+          </Text>
+        </View>
+      ))}
+    </>
+  );
+}
+
+/** Runs along the line during a drag, with the value that a drop would give. */
+export function ScaleGuide({ size, line, scale }: ScaleProps) {
+  const { over } = useDrag();
+  const [value, setValue] = useState<number | null>(null);
+  const share = useDerivedValue(() => {
+    const target = over.get();
+    return target && target.zone !== TRAY ? shareOnLine(fromSpot(target.spot, size), line) : null;
+  });
+  useAnimatedReaction(
+    () => {
+      const reached = share.get();
+      return reached === null ? null : valueAt(reached, scale);
+    },
+    (now, before) => {
+      if (now !== before) scheduleOnRN(setValue, now);
+    },
+  );
+  const following = useAnimatedStyle(() => {
+    const { x, y } = pointOnLine(share.get() ?? 0, line);
+    return {
+      opacity: share.get() === null ? 0 : 1,
+      transform: [{ translateX: x }, { translateY: y }],
+    };
+  });
+  return (
+    <Animated.View aria-hidden style={[styles.guide, styles.centered, following]}>
+      {value !== null && <Badge large text={String(value)} />}
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  centered: { alignItems: "center", justifyContent: "center" },
+  guide: {
+    ...boxStyle({ x: -GUIDE.width / 2, y: -GUIDE.height / 2, ...GUIDE }),
+    pointerEvents: "none",
+  },
+});

@@ -1,0 +1,19 @@
+import type { InputProps, ReviewProps } from "../question.types";
+import { usePhrases } from "../survey-context";
+import { useBoardRoom, useReviewRoom } from "./parts/board-layout";
+import { BoardInput } from "./placing/board-input";
+import { BoardReview } from "./placing/board-surface";
+import { useScaleBoard } from "./placing/use-scale-board";
+
+type ProductScale = "product_compare" | "product_rank_scale";
+
+export function ProductScaleQuestion({ question, actions }: InputProps<ProductScale>) {
+  const phrases = usePhrases();
+  const board = useScaleBoard(question, useBoardRoom().board);
+  const hint = phrases(question.type === "product_compare" ? "compareHint" : "rankScaleHint");
+  return <BoardInput board={board} hint={hint} question={question} onChange={actions.answer} />;
+}
+
+export function ProductScaleReview({ question }: ReviewProps<ProductScale>) {
+  return <BoardReview board={useScaleBoard(question, useReviewRoom())} />;
+}

@@ -1,0 +1,69 @@
+import { AccessibilityInfo, StyleSheet, View } from "react-native";
+import { reorderItems } from "react-native-reorderable-list";
+
+import { Button, haptics } from "@/components/ui";
+import { space } from "@/constants/tokens";
+import type { OptionView, QuestionView } from "@/lib/engine";
+
+import type { InputProps, ReviewProps } from "../question.types";
+import { usePhrases } from "../survey-context";
+import { Badge } from "./parts/badge";
+import { ItemRow } from "./parts/item-row";
+import { TouchFrame } from "./parts/touch-frame";
+import { useUndo } from "./parts/use-undo";
+import { RankingList } from "./ranking/ranking-list";
+
+/** Items that were not offered when the ranking was made come last. */
+function orderOf({ options, value }: QuestionView<"ranking">): OptionView[] {
+  const codes = value ?? [];
+  return [
+    ...codes.flatMap((code) => options.filter((option) => option.code === code)),
+    ...options.filter((option) => !codes.includes(option.code)),
+  ];
+}
+
+export function RankingQuestion({ question, actions }: InputProps<"ranking">) {
+  const phrases = usePhrases();
+  const { change, undo } = useUndo(question.value, actions.answer);
+  const order = orderOf(question);
+  const codes = order.map(({ code }) => code);
+  const ranked = question.value?.length === order.length;
+
+  const move = (from: number, to: number) => {
+    haptics.light();
+    change(reorderItems(codes, from, to));
+    const moved = { label: order[from]?.label ?? "", rank: to + 1, count: order.length };
+    AccessibilityInfo.announceForAccessibility(phrases("rankedItem", moved));
+  };
+
+  return (
+    <TouchFrame
+      hint={phrases("rankingHint")}
+      status={phrases(ranked ? "rankingDone" : "rankingUntouched")}
+      done={ranked}
+      undo={undo}
+    >
+      <RankingList order={order} ranked={ranked} onMove={move} />
+      {!ranked && (
+        <Button
+          variant="tonal"
+          icon="checkmark"
+          label={phrases("keepOrder")}
+          onPress={() => change(codes)}
+        />
+      )}
+    </TouchFrame>
+  );
+}
+
+export function RankingReview({ question }: ReviewProps<"ranking">) {
+  return (
+    <View style={styles.rows}>
+      {orderOf(question).map((item, index) => (
+        <ItemRow key={item.code} item={item} leading={<Badge large text={String(index + 1)} />} />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ rows: { gap: space.sm } });

@@ -1,0 +1,78 @@
+import { useEffect, useState } from "react";
+import { StyleSheet } from "react-native";
+import { Gesture } from "react-native-gesture-handler";
+import { NestedReorderableList } from "react-native-reorderable-list";
+import { scheduleOnRN } from "react-native-worklets";
+
+import { duration, space } from "@/constants/tokens";
+import type { OptionView } from "@/lib/engine";
+
+import { RankingRow } from "./ranking-row";
+
+const PAN_AFTER = 8;
+const LIFTED = { opacity: 1 };
+/** The list reports no reorder for a row that is let go exactly on its new place. */
+const LATEST_LANDING_MS = 4 * duration.fade;
+
+interface RankingListProps {
+  readonly order: OptionView[];
+  readonly ranked: boolean;
+  readonly onMove: (from: number, to: number) => void;
+}
+
+export function RankingList({ order, ranked, onMove }: RankingListProps) {
+  const [chosen, setChosen] = useState<string | null>(null);
+  const [listPan] = useState(() => Gesture.Pan().activeOffsetY([-PAN_AFTER, PAN_AFTER]));
+  // The answer is stored on release, but the list needs its old order until the row has landed.
+  const [landingFrom, setLandingFrom] = useState<OptionView[] | null>(null);
+  const [redraws, setRedraws] = useState(0);
+
+  useEffect(() => {
+    if (!landingFrom) return;
+    const timer = setTimeout(() => {
+      setLandingFrom(null);
+      setRedraws((count) => count + 1);
+    }, LATEST_LANDING_MS);
+    return () => clearTimeout(timer);
+  }, [landingFrom]);
+
+  const release = (from: number, to: number) => {
+    setLandingFrom(order);
+    setChosen(null);
+    onMove(from, to);
+  };
+  const choose = (code: string) => setChosen((before) => (before === code ? null : code));
+
+  return (
+    <NestedReorderableList
+      data={landingFrom ?? order}
+      keyExtractor={({ code }) => `${redraws}:${code}`}
+      renderItem={({ item }) => (
+        <RankingRow
+          item={item}
+          index={order.findIndex(({ code }) => code === item.code)}
+          count={order.length}
+          ranked={ranked}
+          chosen={item.code === chosen}
+          listPan={listPan}
+          onChoose={choose}
+          onMove={onMove}
+        />
+      )}
+      panGesture={listPan}
+      onDragEnd={({ from, to }) => {
+        "worklet";
+        if (from !== to) scheduleOnRN(release, from, to);
+      }}
+      onReorder={() => setLandingFrom(null)}
+      animationDuration={duration.fade}
+      cellAnimations={LIFTED}
+      initialNumToRender={order.length}
+      scrollEnabled={false}
+      style={styles.list}
+    />
+  );
+}
+
+// The list clips its rows, so it reaches into the gutter to leave room for a lifted one.
+const styles = StyleSheet.create({ list: { marginHorizontal: -space.sm } });

@@ -1,0 +1,33 @@
+import { Slider } from "@/components/gestures/slider";
+
+import type { InputProps, ReviewProps } from "../question.types";
+import { usePhrases } from "../survey-context";
+import { TouchFrame } from "./parts/touch-frame";
+import { useUndo } from "./parts/use-undo";
+
+export function SlidebarQuestion({ question, actions }: InputProps<"slidebar">) {
+  const { value, params, plainText } = question;
+  const phrases = usePhrases();
+  const { change, undo } = useUndo(value, actions.answer);
+  const untouched = phrases("sliderUntouched");
+  return (
+    <TouchFrame
+      hint={phrases("slidebarHint")}
+      status={value === null ? untouched : phrases("sliderSet", { value })}
+      done={value !== null}
+      undo={undo}
+    >
+      <Slider
+        {...params}
+        label={plainText}
+        value={value}
+        onChange={change}
+        untouchedText={untouched}
+      />
+    </TouchFrame>
+  );
+}
+
+export function SlidebarReview({ question, value }: ReviewProps<"slidebar">) {
+  return <Slider {...question.params} label={question.plainText} value={value} />;
+}
