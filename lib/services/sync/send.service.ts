@@ -2,7 +2,7 @@ import pLimit from "p-limit";
 
 import type { InterviewRepository } from "@/lib/db/interview.repository";
 import type { Interview, InterviewSummary } from "@/lib/db/interview.types";
-import { isWaiting } from "@/lib/db/interviews/interview-summary";
+import { isWaiting, mayBeOnServer } from "@/lib/db/interviews/interview-summary";
 import { createSignal } from "@/utils/signal";
 
 import { isReadyToSend } from "./send-cause";
@@ -37,10 +37,9 @@ const backToComplete = ({ media }: Interview): Partial<Interview> => ({
 const hasFailed = ({ state, media }: InterviewSummary) =>
   state === "error" || media.some(({ cause }) => cause);
 
-/** Oldest first, but answers that once got no reply go last, in case they are what jams the line. */
+/** Oldest first, but those that were tried before go last, in case they are what jams the line. */
 const inSendingOrder = (a: InterviewSummary, b: InterviewSummary) =>
-  Number(a.delivery === "unconfirmed") - Number(b.delivery === "unconfirmed") ||
-  a.startedAt - b.startedAt;
+  Number(mayBeOnServer(a)) - Number(mayBeOnServer(b)) || a.startedAt - b.startedAt;
 
 /** There is one run at a time. Whatever is asked for while it lasts joins it. */
 export function createSendService(dependencies: Dependencies) {

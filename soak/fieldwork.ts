@@ -1,0 +1,92 @@
+import { setTimeout as sleep } from "node:timers/promises";
+
+import { photoBytes, storeInterview } from "@/lib/db/__tests__/interview-fixtures";
+import { countsTowardQuota } from "@/lib/engine";
+import { createRandom, seedFor } from "@/lib/engine/ordering/random";
+
+const BREAKS = ["drop", "cut_request", "lose_reply", "cut_reply", "login_page"];
+const TEXTS = ["Größe ✓", "مرحبا", "=1+1", 'a "quoted"\nline', "🙂".repeat(40), "x".repeat(3000)];
+const OUTCOMES = ["complete", "complete", "complete", "complete", "screened_out", "broken_off"];
+const MOST_LAUNCHES = 200;
+
+export const CELLS = ["young", "old"];
+
+function dice(seed, purpose) {
+  const random = createRandom(seedFor(seed, purpose));
+  const below = (limit) => random.int(0, limit - 1);
+  return {
+    below,
+    oneIn: (odds) => below(odds) === 0,
+    pick: random.pick,
+  };
+}
+
+export const photosOf = ({ id, photoSizes }) =>
+  photoSizes.map((size, index) => photoBytes(size, `${id}/${index}`));
+
+/** What one device's respondents will say, which is the truth that both sides are held against. */
+export function planInterviews(seed, deviceName, count, projectId) {
+  const { below, oneIn, pick } = dice(seed, `${deviceName}/plan`);
+  const photoSize = () => (oneIn(12) ? 130_000 + below(200_000) : 500 + below(20_000));
+  return Array.from({ length: count }, (_, index) => ({
+    id: `${deviceName}-${index}`,
+    projectId,
+    outcome: pick(OUTCOMES),
+    practice: oneIn(15),
+    values: { AGE: 18 + below(60), SAID: pick(TEXTS), SPOTS: [{ x: below(1000) / 1000, y: 0.5 }] },
+    content: { cells: [pick(CELLS)] },
+    photoSizes: Array.from({ length: oneIn(5) ? 2 + below(2) : 1 }, photoSize),
+  }));
+}
+
+function badNetwork(seed, deviceName, tally) {
+  const { below, oneIn, pick } = dice(seed, `${deviceName}/network`);
+  return {
+    async fault() {
+      const fault = oneIn(400) ? pick(["hang", "hang_reply"]) : oneIn(8) ? pick(BREAKS) : undefined;
+      if (oneIn(10)) await sleep(below(400));
+      if (fault) tally.faults += 1;
+      return fault;
+    },
+  };
+}
+
+/** Interviews and sends in turns, launch after launch, until all is sent. Returns what it saw. */
+export async function workUntilSent(tablet, planned, { seed, deviceName, deadlineMs }) {
+  const { below, oneIn } = dice(seed, `${deviceName}/day`);
+  const tally = { faults: 0, kills: 0, quotaSlips: [] };
+  const { projectId } = planned[0];
+  let stored = 0;
+
+  function checkOwnQuota() {
+    const expected = planned.slice(0, stored).filter(countsTowardQuota).length;
+    const shown = tablet.account.quotas.progress(projectId).own.count;
+    if (shown !== expected) tally.quotaSlips.push(`showed ${shown} for ${expected}`);
+  }
+
+  async function oneLaunch() {
+    const { account } = tablet;
+    // A kill can fall between a save and its confirmation.
+    if (stored < planned.length && (await account.interviews.get(planned[stored].id))) stored += 1;
+    checkOwnQuota();
+    for (const { photoSizes, ...parts } of planned.slice(stored, stored + 3 + below(10))) {
+      await storeInterview(account, { ...parts, photos: photosOf({ ...parts, photoSizes }) });
+      stored += 1;
+    }
+    await account.sync.sending.sendData();
+    checkOwnQuota();
+    return stored === planned.length && account.interviews.overview.get().unsent.length === 0;
+  }
+
+  tablet.network.set(badNetwork(seed, deviceName, tally));
+  for (let launch = 0; launch < MOST_LAUNCHES; launch++) {
+    const writesUntilKill = oneIn(3) ? Infinity : below(120);
+    const opened = await tablet.relaunch({ writesUntilKill, deadlineMs });
+    const result = opened === "killed" ? opened : await tablet.unlessKilled(oneLaunch());
+    if (result === "killed") tally.kills += 1;
+    else if (result) break;
+  }
+  tablet.network.set({});
+  await tablet.relaunch();
+  return tally;
+}
