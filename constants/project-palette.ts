@@ -45,6 +45,12 @@ function shade(color: string, lighter: boolean, others: readonly string[], ratio
   return candidate;
 }
 
+/** White labels look right on strong colours, so those are deepened a little to carry one. */
+export function solidColors(color: string): Pick<Palette, "fill" | "onFill"> {
+  const onFill = contrast(white, color) >= 3.5 ? white : black;
+  return { fill: shade(color, onFill === black, [onFill], TEXT_CONTRAST), onFill };
+}
+
 /** Every role of the app's palette from a host's two colours, readable whatever they are. */
 export function projectPalette({ primaryColor, backgroundColor }: ProjectColors): Palette {
   const primary = colord(primaryColor).alpha(1).toHex();
@@ -76,9 +82,7 @@ export function projectPalette({ primaryColor, backgroundColor }: ProjectColors)
   const accent = shade(primary, dark, [...grounds, track], CONTROL_CONTRAST);
   const link = readable(primary);
   const textMuted = readable(mix(ink, page, 0.34));
-  // White labels look right on strong colours, so those are deepened a little to carry one.
-  const onFill = contrast(white, primary) >= 3.5 ? white : black;
-  const fill = shade(primary, onFill === black, [onFill], TEXT_CONTRAST);
+  const { fill, onFill } = solidColors(primary);
 
   return {
     ...surfaces,

@@ -8,6 +8,7 @@ export interface Layout {
   readonly width: number;
   readonly height: number;
   readonly isTablet: boolean;
+  readonly hasLargeText: boolean;
   /** A small phone, or text so large that things side by side should be stacked. */
   readonly isNarrow: boolean;
   /** The side margin of forms and questions. */
@@ -17,6 +18,8 @@ export interface Layout {
 export function useLayout(): Layout {
   const { width, height, fontScale } = useWindowDimensions();
   const isTablet = width >= breakpoint.tablet;
-  const isNarrow = width < breakpoint.narrow || (!isTablet && fontScale >= LARGE_TEXT_SCALE);
-  return { width, height, isTablet, isNarrow, gutter: isNarrow ? space.lg : space.xl };
+  const hasLargeText = fontScale >= LARGE_TEXT_SCALE;
+  const isNarrow = width < breakpoint.narrow || (!isTablet && hasLargeText);
+  const gutter = isNarrow ? space.lg : space.xl;
+  return { width, height, isTablet, hasLargeText, isNarrow, gutter };
 }

@@ -1,6 +1,8 @@
-import { useEffect, useState } from "react";
+import { useState } from "react";
 
 import { useDevice } from "@/contexts/device-context";
+
+import { useInterval } from "./use-interval";
 
 const TICK_MS = 15_000;
 
@@ -8,9 +10,6 @@ const TICK_MS = 15_000;
 export function useNow(): number {
   const { clock } = useDevice();
   const [now, setNow] = useState(() => clock.now());
-  useEffect(() => {
-    const timer = setInterval(() => setNow(clock.now()), TICK_MS);
-    return () => clearInterval(timer);
-  }, [clock]);
+  useInterval(() => setNow(clock.now()), TICK_MS);
   return now;
 }

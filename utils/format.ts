@@ -41,3 +41,8 @@ export function formatAgo(time: number, now: number): string {
   if (age < DAY_MS) return `${Math.floor(age / HOUR_MS)} h ago`;
   return `${countOf(Math.floor(age / DAY_MS), "day")} ago`;
 }
+
+/** "45 s", "12 min". */
+export function formatDuration(ms: number): string {
+  return ms < MINUTE_MS ? `${Math.floor(ms / 1000)} s` : `${Math.round(ms / MINUTE_MS)} min`;
+}

@@ -8,7 +8,7 @@ import { commonWording } from "@/constants/wording/common";
 import { useTheme } from "@/contexts/theme-context";
 import { usePageMargins } from "@/hooks/use-page-margins";
 
-interface ScreenHeaderProps {
+export interface ScreenHeaderProps {
   readonly title: string;
   readonly subtitle?: string;
   readonly onBack?: () => void;

@@ -9,9 +9,10 @@ interface CardProps extends ViewProps {
   readonly tinted?: boolean;
   /** Makes the whole card a button. */
   readonly onPress?: () => void;
+  readonly disabled?: boolean;
 }
 
-export function Card({ tinted, onPress, style, ...rest }: CardProps) {
+export function Card({ tinted, onPress, disabled, style, ...rest }: CardProps) {
   const { colors } = useTheme();
   const look = [
     styles.card,
@@ -19,7 +20,7 @@ export function Card({ tinted, onPress, style, ...rest }: CardProps) {
     style,
   ];
   return onPress ? (
-    <Touchable {...rest} onPress={onPress} style={look} />
+    <Touchable {...rest} onPress={() => onPress()} disabled={disabled} style={look} />
   ) : (
     <View {...rest} style={look} />
   );

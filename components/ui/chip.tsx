@@ -2,6 +2,7 @@ import { StyleSheet } from "react-native";
 
 import { iconSize, radius, space, stroke, target } from "@/constants/tokens";
 import { useTheme } from "@/contexts/theme-context";
+import { formatNumber } from "@/utils/format";
 
 import { Icon, type IconName } from "./icon";
 import { Text } from "./text";
@@ -41,7 +42,7 @@ export function Chip(props: ChipProps) {
       </Text>
       {count !== undefined && (
         <Text variant="support" tabular color={selected ? ink : colors.textMuted}>
-          {count}
+          {formatNumber(count)}
         </Text>
       )}
     </Touchable>

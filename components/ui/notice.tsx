@@ -22,8 +22,9 @@ export const toneIcons: Record<Tone, IconName> = {
 interface NoticeProps {
   readonly message: string;
   readonly title?: string;
-  /** A danger notice is announced when it appears. */
   readonly tone?: Tone;
+  /** A danger notice is announced when it appears, unless it is quiet, as in a list. */
+  readonly quiet?: boolean;
   readonly icon?: IconName;
   readonly action?: { readonly label: string; readonly onPress: () => void };
   readonly children?: ReactNode;
@@ -34,7 +35,7 @@ interface NoticeProps {
 export function Notice(props: NoticeProps) {
   const { message, title, tone = "info", icon, action } = props;
   const { ink, fill } = useTheme().colors[tone];
-  const urgent = tone === "danger";
+  const urgent = tone === "danger" && !props.quiet;
   useAnnouncement(urgent ? [title, message].filter(Boolean).join(". ") : null);
   return (
     <View

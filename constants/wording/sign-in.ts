@@ -15,11 +15,11 @@ export const signInWording = {
   companyMissing: "Enter your company",
   userMissing: "Enter your user name",
   passwordMissing: "Enter your password",
-  steps: [
-    { title: "Download your projects", text: "Once, wherever you have a connection." },
-    { title: "Interview anywhere", text: "Every answer is saved as it is given." },
-    { title: "Send when you can", text: "Finished interviews go when the signal is back." },
-  ],
+  steps: {
+    download: { title: "Download your projects", text: "Once, wherever you have a connection." },
+    interview: { title: "Interview anywhere", text: "Every answer is saved as it is given." },
+    send: { title: "Send when you can", text: "Finished interviews go when the signal is back." },
+  },
 } as const;
 
 export const renewWording = {

@@ -1,0 +1,67 @@
+import { ScrollView } from "react-native";
+
+import { ProjectAbout } from "@/components/projects/project-about";
+import { ProjectActions } from "@/components/projects/project-actions";
+import { ProjectProblemNotice } from "@/components/projects/project-problem-notice";
+import { ProjectProgress } from "@/components/projects/project-progress";
+import { QuotaCells } from "@/components/projects/quota-cells";
+import { Screen } from "@/components/shared/screen";
+import { TwoPanes } from "@/components/shared/two-panes";
+import { Button, EmptyState } from "@/components/ui";
+import { projectsWording, projectWording as wording } from "@/constants/wording/projects";
+import { usePageMargins } from "@/hooks/use-page-margins";
+import { useProjectStatus } from "@/hooks/use-project-status";
+import type { ProjectCard } from "@/lib/db/project.types";
+import { useAppSelector } from "@/store/hooks";
+import { selectProject } from "@/store/projects.slice";
+
+import type { ScreenProps } from "./navigation.types";
+
+interface ProjectDetailProps extends Pick<ScreenProps<"Project">, "navigation"> {
+  readonly project: ProjectCard;
+}
+
+function ProjectDetail({ project, navigation }: ProjectDetailProps) {
+  const margins = usePageMargins();
+  const status = useProjectStatus(project);
+  const projectId = project.id;
+  return (
+    <ScrollView contentContainerStyle={margins}>
+      <TwoPanes
+        first={
+          <>
+            <ProjectProblemNotice project={project} />
+            {project.terms && <ProjectProgress terms={project.terms} status={status} />}
+            <ProjectActions
+              status={status}
+              onStart={(practice) => navigation.navigate("Runner", { projectId, practice })}
+              onInterviews={() => navigation.navigate("Interviews", { projectId })}
+            />
+          </>
+        }
+        second={
+          <>
+            <QuotaCells status={status} />
+            <ProjectAbout project={project} status={status} />
+          </>
+        }
+      />
+    </ScrollView>
+  );
+}
+
+export default function ProjectScreen({ navigation, route }: ScreenProps<"Project">) {
+  const project = useAppSelector((state) => selectProject(state, route.params.projectId));
+  return (
+    <Screen title={project?.title ?? projectsWording.title} onBack={navigation.goBack}>
+      {project ? (
+        <ProjectDetail project={project} navigation={navigation} />
+      ) : (
+        // An automatic update can withdraw the project while it is on screen.
+        <EmptyState icon="archive-outline" title={wording.gone} message={wording.goneHint}>
+          <Button label={wording.backToProjects} onPress={navigation.goBack} />
+        </EmptyState>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,59 @@
+import { useState } from "react";
+
+import { ConfirmDialog, Notice, showToast } from "@/components/ui";
+import { deleteWording as wording, interviewsWording } from "@/constants/wording/interviews";
+import { useAttempt } from "@/hooks/use-attempt";
+import { useHeldInterview } from "@/hooks/use-held-interview";
+import { useNow } from "@/hooks/use-now";
+import type { InterviewSummary } from "@/lib/db/interview.types";
+import { mayBeOnServer } from "@/lib/db/interviews/interview-summary";
+import { useAppDispatch, useAppSelector } from "@/store/hooks";
+import { deleteInterview, selectUnsent } from "@/store/interviews.slice";
+
+import { interviewName } from "./interview-facts";
+
+interface DeleteInterviewDialogProps {
+  readonly interview: InterviewSummary;
+  /** It is open from when it mounts, and calls this when it can be unmounted. */
+  readonly onClosed: () => void;
+}
+
+export function DeleteInterviewDialog({ interview, onClosed }: DeleteInterviewDialogProps) {
+  const dispatch = useAppDispatch();
+  const now = useNow();
+  const attempt = useAttempt();
+  const [visible, setVisible] = useState(true);
+  // A send that was already under way can move on while the question stands.
+  const shown = useAppSelector(selectUnsent).find(({ id }) => id === interview.id) ?? interview;
+  const name = interviewName(shown, now);
+  useHeldInterview(interview.id);
+
+  async function remove() {
+    const result = await dispatch(deleteInterview(shown));
+    // The dialog stays, now with the warning, for a second answer.
+    if (result === "reached_server") return;
+    setVisible(false);
+    if (result === "deleted") showToast(wording.deleted);
+    else showToast(wording.alreadySent, "info");
+  }
+
+  return (
+    <ConfirmDialog
+      destructive
+      visible={visible}
+      icon="trash-outline"
+      title={wording.title}
+      message={mayBeOnServer(shown) ? wording.partlySent(name) : wording.unsent(name)}
+      confirmLabel={interviewsWording.delete}
+      busy={attempt.busy}
+      onConfirm={() => attempt.run(remove)}
+      onCancel={() => setVisible(false)}
+      onHidden={onClosed}
+    >
+      {mayBeOnServer(shown) && (
+        <Notice tone="warning" title={wording.onServerTitle} message={wording.onServer} />
+      )}
+      {attempt.failed && <Notice tone="danger" message={wording.failed} />}
+    </ConfirmDialog>
+  );
+}

@@ -1,0 +1,44 @@
+import type { IconName, PillProps } from "@/components/ui";
+import type { Tone } from "@/constants/palette.types";
+import {
+  interviewsWording as wording,
+  outcomeLabels,
+  stateLabels,
+} from "@/constants/wording/interviews";
+import type { InterviewState, InterviewSummary } from "@/lib/db/interview.types";
+import type { Outcome } from "@/lib/engine";
+import { formatMoment } from "@/utils/format";
+
+export const STATE_LOOKS: Record<InterviewState, { icon: IconName; tone: Tone }> = {
+  in_progress: { icon: "play", tone: "info" },
+  complete: { icon: "cloud-upload-outline", tone: "warning" },
+  sent: { icon: "cloud-done", tone: "success" },
+  error: { icon: "alert-circle", tone: "danger" },
+};
+
+const OUTCOME_ICONS: Record<Outcome, IconName> = {
+  complete: "checkmark",
+  screened_out: "funnel-outline",
+  quota_full: "people-outline",
+  broken_off: "hand-left-outline",
+};
+
+/** The answer that names the interview, or else when it began. */
+export function interviewName({ label, startedAt }: InterviewSummary, now: number): string {
+  return label ?? formatMoment(startedAt, now);
+}
+
+/** Where the interview stands in sending, how it ended, and what is special about it. */
+export function interviewPills(interview: InterviewSummary): PillProps[] {
+  const { state, outcome, practice, flags, hasNote } = interview;
+  const pills: PillProps[] = [{ label: stateLabels[state], tone: STATE_LOOKS[state].tone }];
+  if (outcome) pills.push({ label: outcomeLabels[outcome], icon: OUTCOME_ICONS[outcome] });
+  if (practice) pills.push({ label: wording.practice, icon: "school-outline", tone: "brand" });
+  if (flags.includes("too_fast"))
+    pills.push({ label: wording.tooFast, icon: "flag", tone: "brand" });
+  if (flags.some((flag) => flag.startsWith("straight_line"))) {
+    pills.push({ label: wording.straightLine, icon: "flag", tone: "brand" });
+  }
+  if (hasNote) pills.push({ label: wording.note, icon: "create-outline" });
+  return pills;
+}

@@ -1,0 +1,56 @@
+import { useRef, type ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import Swipeable, { type SwipeableMethods } from "react-native-gesture-handler/ReanimatedSwipeable";
+
+import { haptics, Icon, Text } from "@/components/ui";
+import { radius, space } from "@/constants/tokens";
+import { interviewsWording as wording } from "@/constants/wording/interviews";
+import { useTheme } from "@/contexts/theme-context";
+
+interface SwipeToDeleteProps {
+  readonly onSwipeStart: () => void;
+  readonly onDelete: () => void;
+  readonly children: ReactNode;
+}
+
+/** A swipe asks at once and the card slides back, so there is no half-open state to get lost in. */
+export function SwipeToDelete({ onSwipeStart, onDelete, children }: SwipeToDeleteProps) {
+  const { colors } = useTheme();
+  const swipeable = useRef<SwipeableMethods>(null);
+  return (
+    <Swipeable
+      ref={swipeable}
+      overshootFriction={6}
+      containerStyle={styles.fill}
+      childrenContainerStyle={styles.fill}
+      onSwipeableOpenStartDrag={onSwipeStart}
+      onSwipeableWillOpen={() => {
+        haptics.medium();
+        onDelete();
+      }}
+      onSwipeableOpen={() => swipeable.current?.close()}
+      renderRightActions={() => (
+        <View aria-hidden style={[styles.action, { backgroundColor: colors.danger.ink }]}>
+          <Icon name="trash" color={colors.page} />
+          <Text variant="pill" color={colors.page}>
+            {wording.delete}
+          </Text>
+        </View>
+      )}
+    >
+      {children}
+    </Swipeable>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flexGrow: 1, borderRadius: radius.card },
+  action: {
+    minWidth: 88,
+    alignItems: "center",
+    justifyContent: "center",
+    gap: space.xs,
+    marginStart: space.sm,
+    borderRadius: radius.card,
+  },
+});

@@ -1,0 +1,49 @@
+import { Divider } from "react-native-paper";
+
+import { FactRow } from "@/components/shared/fact-row";
+import { Section } from "@/components/shared/section";
+import { Card, Text } from "@/components/ui";
+import { projectsWording, projectWording as wording } from "@/constants/wording/projects";
+import type { ProjectStatus } from "@/hooks/use-project-status";
+import type { ProjectCard } from "@/lib/db/project.types";
+import { formatMoment } from "@/utils/format";
+
+interface ProjectAboutProps {
+  readonly project: ProjectCard;
+  readonly status: ProjectStatus;
+}
+
+export function ProjectAbout({ project, status }: ProjectAboutProps) {
+  const { description, terms, snapshot } = project;
+  return (
+    <Section title={wording.about}>
+      <Card>
+        {description ? (
+          <>
+            <Text>{description}</Text>
+            <Divider bold />
+          </>
+        ) : null}
+        {terms && (
+          <FactRow
+            icon="calendar-outline"
+            label={wording.fieldPeriod}
+            value={wording.period(terms.fieldStart, terms.fieldEnd)}
+          />
+        )}
+        {snapshot && (
+          <FactRow
+            icon="document-text-outline"
+            label={wording.questionnaire}
+            value={projectsWording.version(snapshot.version)}
+          />
+        )}
+        <FactRow
+          icon="sync-outline"
+          label={wording.lastSync}
+          value={formatMoment(status.lastSyncAt, status.now)}
+        />
+      </Card>
+    </Section>
+  );
+}

@@ -1,0 +1,107 @@
+import { StyleSheet, View } from "react-native";
+
+import { Button, Card, Icon, Notice, Text, type IconName } from "@/components/ui";
+import { iconSize, radius, space } from "@/constants/tokens";
+import { describeStartBlock } from "@/constants/wording/causes";
+import { projectsWording, projectWording as wording } from "@/constants/wording/projects";
+import { useTheme } from "@/contexts/theme-context";
+import { useLayout } from "@/hooks/use-layout";
+import type { ProjectStatus } from "@/hooks/use-project-status";
+
+interface TileProps {
+  readonly icon: IconName;
+  readonly label: string;
+  readonly hint: string;
+  readonly main?: boolean;
+  readonly disabled?: boolean;
+  readonly onPress: () => void;
+}
+
+function Tile({ icon, label, hint, main, disabled, onPress }: TileProps) {
+  const { colors } = useTheme();
+  const { isNarrow, hasLargeText } = useLayout();
+  const solid = main && !disabled;
+  return (
+    <Card
+      aria-label={label}
+      accessibilityHint={hint}
+      disabled={disabled}
+      onPress={onPress}
+      style={[
+        styles.tile,
+        !hasLargeText && styles.half,
+        solid && { backgroundColor: colors.fill, borderColor: colors.fill },
+        disabled && { backgroundColor: colors.neutral.fill, borderColor: colors.controlOutline },
+      ]}
+    >
+      <Icon
+        name={icon}
+        size={iconSize.tile}
+        color={solid ? colors.onFill : disabled ? colors.text : colors.link}
+      />
+      <View>
+        <Text variant={isNarrow ? "strong" : "heading"} color={solid ? colors.onFill : colors.text}>
+          {label}
+        </Text>
+        <Text variant="support" color={solid ? colors.onFill : colors.textMuted}>
+          {hint}
+        </Text>
+      </View>
+    </Card>
+  );
+}
+
+function interviewsHint({ in_progress, waiting, all }: ProjectStatus["counts"]): string {
+  const pending = [
+    in_progress > 0 && projectsWording.inProgressCount(in_progress),
+    waiting > 0 && projectsWording.unsentCount(waiting),
+  ];
+  return pending.filter(Boolean).join("\n") || wording.interviewsHint(all);
+}
+
+interface ProjectActionsProps {
+  readonly status: ProjectStatus;
+  readonly onStart: (practice: boolean) => void;
+  readonly onInterviews: () => void;
+}
+
+export function ProjectActions({ status, onStart, onInterviews }: ProjectActionsProps) {
+  const { hasLargeText } = useLayout();
+  const { block, counts } = status;
+  return (
+    <View style={styles.actions}>
+      <View style={[styles.actions, !hasLargeText && styles.row]}>
+        <Tile
+          main
+          icon={block ? "lock-closed-outline" : "add-circle"}
+          label={wording.newInterview}
+          hint={block ? wording.newInterviewOff : wording.newInterviewHint}
+          disabled={block !== null}
+          onPress={() => onStart(false)}
+        />
+        <Tile
+          icon="file-tray-full-outline"
+          label={wording.interviews}
+          hint={interviewsHint(counts)}
+          onPress={onInterviews}
+        />
+      </View>
+      {block && <Notice tone="neutral" message={describeStartBlock(block)} />}
+      {(!block || block.kind === "not-started") && (
+        <Button
+          variant="tonal"
+          icon="school-outline"
+          label={wording.practice}
+          onPress={() => onStart(true)}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: { gap: space.md },
+  row: { flexDirection: "row" },
+  tile: { gap: space.lg, borderRadius: radius.tile, paddingEnd: space.sm },
+  half: { flex: 1 },
+});

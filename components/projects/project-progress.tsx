@@ -1,0 +1,92 @@
+import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
+import { parseISO } from "date-fns/parseISO";
+import { StyleSheet, View } from "react-native";
+
+import { SummaryCard } from "@/components/shared/summary-card";
+import { Pill, Text } from "@/components/ui";
+import { space, typography } from "@/constants/tokens";
+import {
+  projectsWording,
+  projectWording,
+  quotaWording as wording,
+  startBlockLabel,
+} from "@/constants/wording/projects";
+import { useTheme } from "@/contexts/theme-context";
+import type { ProjectStatus } from "@/hooks/use-project-status";
+import type { ProjectTerms } from "@/lib/db/project.types";
+import { formatAgo, formatNumber } from "@/utils/format";
+
+import { isReached, QuotaBar } from "./quota-bar";
+
+/** Further off than this, the end of fieldwork is no news. */
+const COUNTDOWN_DAYS = 60;
+
+interface ProjectProgressProps {
+  readonly terms: ProjectTerms;
+  readonly status: ProjectStatus;
+}
+
+function StandingPill({ terms, status: { block, quota, now } }: ProjectProgressProps) {
+  const onWash = { backgroundColor: useTheme().colors.page };
+  if (block) return <Pill label={startBlockLabel(block)} icon="lock-closed" style={onWash} />;
+  if (isReached(quota.team)) return <Pill label={wording.reached} icon="flag" tone="success" />;
+  const daysLeft = differenceInCalendarDays(parseISO(terms.fieldEnd), now) + 1;
+  const label = daysLeft > COUNTDOWN_DAYS ? projectWording.open : projectWording.daysLeft(daysLeft);
+  return <Pill label={label} icon="calendar-outline" tone="brand" style={onWash} />;
+}
+
+/** The whole team's completes against the target, and the interviewer's own. */
+export function ProjectProgress({ terms, status }: ProjectProgressProps) {
+  const { team, own, asOf, newer } = status.quota;
+  return (
+    <SummaryCard>
+      <View>
+        <View style={styles.line}>
+          <Text role="heading" variant="label" muted>
+            {wording.team}
+          </Text>
+          <StandingPill terms={terms} status={status} />
+        </View>
+        <Text variant="display" tabular>
+          {formatNumber(team.count)}
+          <Text muted style={styles.outOf}>
+            {" "}
+            {wording.outOf(team.target, team.count)}
+          </Text>
+        </Text>
+      </View>
+      <QuotaBar label={wording.team} figure={team} style={styles.thick} />
+      {own.target !== null && (
+        <View style={styles.own}>
+          <View style={styles.line}>
+            <Text variant="label" muted>
+              {wording.own}
+            </Text>
+            <Text variant="label" tabular>
+              {projectsWording.figure(own.count, own.target)}
+            </Text>
+          </View>
+          <QuotaBar label={wording.own} figure={own} />
+        </View>
+      )}
+      <Text variant="caption" muted>
+        {wording.asOf(asOf === null ? null : formatAgo(asOf, status.now))}
+        {newer > 0 && wording.newer(newer)}
+      </Text>
+    </SummaryCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "space-between",
+    columnGap: space.md,
+  },
+  // On phones a nested text's line height would apply to the whole line, and clip the figure.
+  outOf: { lineHeight: typography.display.lineHeight },
+  thick: { height: 10 },
+  own: { gap: 6 },
+});

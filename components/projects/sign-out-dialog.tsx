@@ -1,0 +1,40 @@
+import { ConfirmDialog, Notice } from "@/components/ui";
+import { menuWording, signOutWording as wording } from "@/constants/wording/projects";
+import { useAttempt } from "@/hooks/use-attempt";
+import { useAppDispatch, useAppSelector } from "@/store/hooks";
+import { selectUnsent } from "@/store/interviews.slice";
+import { signOut } from "@/store/session.thunks";
+
+interface SignOutDialogProps {
+  readonly visible: boolean;
+  readonly userName: string;
+  readonly onCancel: () => void;
+}
+
+export function SignOutDialog({ visible, userName, onCancel }: SignOutDialogProps) {
+  const dispatch = useAppDispatch();
+  const unsentCount = useAppSelector((state) => selectUnsent(state).length);
+  const attempt = useAttempt();
+  return (
+    <ConfirmDialog
+      visible={visible}
+      icon="log-out-outline"
+      title={wording.title}
+      message={wording.message}
+      confirmLabel={menuWording.signOut}
+      busy={attempt.busy}
+      onConfirm={() => attempt.run(() => dispatch(signOut()))}
+      onCancel={onCancel}
+      onHidden={attempt.reset}
+    >
+      {unsentCount > 0 && (
+        <Notice
+          tone="warning"
+          title={wording.unsentTitle(unsentCount)}
+          message={wording.unsent(userName)}
+        />
+      )}
+      {attempt.failed && <Notice tone="danger" message={wording.failed} />}
+    </ConfirmDialog>
+  );
+}

@@ -1,0 +1,97 @@
+import { StyleSheet, View } from "react-native";
+
+import { Card, Pill, ProgressBar, Text, type PillProps } from "@/components/ui";
+import { space } from "@/constants/tokens";
+import { fileNameOf } from "@/constants/wording/causes";
+import { projectsWording } from "@/constants/wording/projects";
+import {
+  changeLabels,
+  describeOutcome,
+  updateWording as wording,
+} from "@/constants/wording/update";
+import { useTheme } from "@/contexts/theme-context";
+import type {
+  DownloadProgress,
+  ProjectChange,
+  ProjectUpdate,
+} from "@/lib/services/update/update.types";
+
+const CHANGE_LOOKS: Record<ProjectChange, Omit<PillProps, "label">> = {
+  new: { tone: "success", icon: "add-circle" },
+  updated: { tone: "info", icon: "arrow-up-circle" },
+  reopened: { tone: "success", icon: "lock-open" },
+  unchanged: { tone: "neutral", icon: "checkmark" },
+  closed: { tone: "warning", icon: "lock-closed" },
+  withdrawn: { tone: "warning", icon: "remove-circle" },
+  failed: { tone: "danger", icon: "alert-circle" },
+};
+
+interface UpdateRowProps {
+  readonly project: ProjectUpdate;
+  readonly running: boolean;
+}
+
+function statusOf({ download, outcome }: ProjectUpdate, running: boolean): string | null {
+  if (outcome) return outcome.version === null ? null : projectsWording.version(outcome.version);
+  if (!running) return wording.unfinished;
+  if (!download?.filesTotal) return wording.waiting;
+  return wording.files(download.filesDone, download.filesTotal, download.bytesDone);
+}
+
+/** By files, because a web address tells its size only once its download has begun. */
+function shareDone({ filesDone, filesTotal, active }: DownloadProgress): number {
+  const begun = active.map(({ receivedBytes, sizeBytes }) =>
+    sizeBytes ? receivedBytes / sizeBytes : 0,
+  );
+  return begun.reduce((sum, share) => sum + share, filesDone) / filesTotal;
+}
+
+export function UpdateRow({ project, running }: UpdateRowProps) {
+  const { colors } = useTheme();
+  const { title, download, outcome } = project;
+  const status = statusOf(project, running);
+  const remark = outcome && describeOutcome(outcome);
+  return (
+    <Card role="listitem" style={styles.card}>
+      <View style={styles.line}>
+        <View style={styles.words}>
+          <Text variant="strong">{title}</Text>
+          {status ? (
+            <Text variant="support" muted tabular>
+              {status}
+            </Text>
+          ) : null}
+        </View>
+        {outcome && <Pill label={changeLabels[outcome.change]} {...CHANGE_LOOKS[outcome.change]} />}
+      </View>
+      {remark ? (
+        <Text variant="support" color={outcome.problem ? colors.danger.ink : colors.textMuted}>
+          {remark}
+        </Text>
+      ) : null}
+      {running && !outcome && download && download.filesTotal > 0 && (
+        <>
+          <ProgressBar label={title} value={shareDone(download)} />
+          <View>
+            {download.active.map(({ ref, receivedBytes, sizeBytes }) => (
+              <View key={ref} style={styles.line}>
+                <Text variant="caption" muted numberOfLines={1} style={styles.words}>
+                  {fileNameOf(ref)}
+                </Text>
+                <Text variant="caption" muted tabular>
+                  {wording.fileBytes(receivedBytes, sizeBytes)}
+                </Text>
+              </View>
+            ))}
+          </View>
+        </>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: space.sm, padding: space.md },
+  line: { flexDirection: "row", gap: space.md },
+  words: { flex: 1 },
+});
