@@ -1,7 +1,8 @@
 const path = require("node:path");
 
 /** Libraries that ship only ES modules, which Jest has to transform. */
-const ES_MODULES = "@noble|p-[a-z-]+|yocto-queue|is-network-error|immer|@reduxjs|react-redux";
+const ES_MODULES =
+  "@noble|p-[a-z-]+|pretty-bytes|yocto-queue|is-network-error|immer|@reduxjs|react-redux";
 
 const nodeProject = {
   rootDir: path.join(__dirname, "..", ".."),
