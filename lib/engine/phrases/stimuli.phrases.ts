@@ -38,6 +38,8 @@ export const stimuliPhrases = {
   playsLeftOne: { en: "1 play left", de: "Noch einmal abspielbar", ar: "بقيت مرة تشغيل واحدة" },
   playsUsedUp: { en: "No plays left", de: "Nicht mehr abspielbar", ar: "لم تبقَ مرات تشغيل" },
   playLast: { en: "Last play", de: "Letzte Wiedergabe", ar: "التشغيل الأخير" },
+  playWatch: { en: "Please watch", de: "Bitte ansehen", ar: "يرجى المشاهدة" },
+  playListen: { en: "Please listen", de: "Bitte anhören", ar: "يرجى الاستماع" },
   playSummary: {
     en: "Played {count} times, {time} in all",
     de: "{count}-mal abgespielt, insgesamt {time}",
@@ -60,7 +62,7 @@ export const stimuliPhrases = {
     de: "Es kann nicht noch einmal gezeigt werden.",
     ar: "لا يمكن عرضه مرة أخرى.",
   },
-  stimulusSeconds: { en: "{seconds} s", de: "{seconds} s", ar: "{seconds} ث" },
+  stimulusSeconds: { en: "{whole}.{tenths} s", de: "{whole},{tenths} s", ar: "{whole}.{tenths} ث" },
   startFirst: {
     en: "Please tap Start",
     de: "Bitte tippen Sie auf Starten",
@@ -98,7 +100,7 @@ export const stimuliPhrases = {
   recognise: { en: "I recognise it", de: "Ich erkenne es", ar: "تعرّفت عليه" },
   recognised: { en: "Recognised", de: "Erkannt", ar: "تم التعرّف عليه" },
   notRecognised: { en: "Not recognised", de: "Nicht erkannt", ar: "لم يتم التعرّف عليه" },
-  recognisedAfter: { en: "After {seconds} s", de: "Nach {seconds} s", ar: "بعد {seconds} ث" },
+  recognisedAfter: { en: "After {time}", de: "Nach {time}", ar: "بعد {time}" },
   puzzleIntro: {
     en: "An advert appears piece by piece. Tap the button as soon as you recognise it.",
     de: "Eine Werbung erscheint Stück für Stück. Tippen Sie auf die Schaltfläche, sobald Sie sie erkennen.",
@@ -126,31 +128,23 @@ export const stimuliPhrases = {
     de: "Bitte spielen Sie das Video ab und bewegen Sie den Regler",
     ar: "يرجى تشغيل الفيديو وتحريك المؤشر",
   },
-  videoRated: {
-    en: "Your rating is saved",
-    de: "Ihre Bewertung ist gespeichert",
-    ar: "تم حفظ تقييمك",
-  },
+  videoRated: { en: "The video is rated", de: "Das Video ist bewertet", ar: "تم تقييم الفيديو" },
   videoUntouched: {
     en: "The slider was not moved.",
     de: "Der Regler wurde nicht bewegt.",
     ar: "لم يتم تحريك المؤشر.",
   },
   videoAgain: { en: "Watch again", de: "Noch einmal ansehen", ar: "المشاهدة مجددًا" },
-  videoCurve: {
-    en: "Rating over time, {mean} on average",
-    de: "Bewertung im Verlauf, im Mittel {mean}",
-    ar: "التقييم عبر الزمن، بمتوسط {mean}",
-  },
+  videoCurve: { en: "Rating over time", de: "Bewertung im Verlauf", ar: "التقييم عبر الزمن" },
+  videoMean: { en: "{mean} on average", de: "Im Mittel {mean}", ar: "بمتوسط {mean}" },
   turnObject: { en: "Object that can be turned", de: "Drehbares Objekt", ar: "مجسّم قابل للتدوير" },
-  turnHint: { en: "Drag to turn", de: "Zum Drehen ziehen", ar: "اسحب للتدوير" },
+  turnHint: {
+    en: "Drag to turn it, then rate it",
+    de: "Zum Drehen ziehen, dann bewerten",
+    ar: "اسحب لتدويره ثم قيّمه",
+  },
   turnLeft: { en: "Turn left", de: "Nach links drehen", ar: "تدوير لليسار" },
   turnRight: { en: "Turn right", de: "Nach rechts drehen", ar: "تدوير لليمين" },
-  turnFirst: {
-    en: "Turn it first, then rate it",
-    de: "Erst drehen, dann bewerten",
-    ar: "دوّره أولًا ثم قيّمه",
-  },
   turnAndRate: {
     en: "Please turn the object, then rate it",
     de: "Bitte drehen Sie das Objekt und bewerten Sie es dann",

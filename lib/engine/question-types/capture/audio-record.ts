@@ -35,7 +35,12 @@ export const audioRecord = defineQuestionType({
   ],
   exportColumns: () => [
     { name: "", label: "", kind: "media", read: (parts) => parts[0]?.mediaId ?? null },
-    { name: "durationMs", label: "Length in ms", kind: "number", read: recordedMs },
+    {
+      name: "durationMs",
+      label: "Length in ms",
+      kind: "number",
+      read: (parts) => recordedMs(parts),
+    },
     { name: "parts", label: "Number of files", kind: "number", read: (parts) => parts.length },
   ],
   exportTable: () => ({

@@ -3,6 +3,34 @@ import { flag } from "../../schema/fields.schema";
 import type { ExportColumn } from "../question-type.types";
 import { defineQuestionType, YES_NO_LABELS } from "../toolkit";
 
+interface Photos {
+  readonly value: readonly string[] | null;
+  readonly takenEarlier?: readonly string[];
+}
+
+interface NewPhoto {
+  readonly id: string;
+  readonly earlier: boolean;
+  /** A retake keeps the place of the photo that it replaces. */
+  readonly replaces: string;
+}
+
+function marked(value: string[], earlierIds: readonly string[] = []) {
+  const takenEarlier = value.filter((id) => earlierIds.includes(id));
+  return { value, takenEarlier: takenEarlier.length > 0 ? takenEarlier : undefined };
+}
+
+export function withPhoto({ value, takenEarlier = [] }: Photos, photo: NewPhoto) {
+  const ids = value?.includes(photo.replaces)
+    ? value.map((id) => (id === photo.replaces ? photo.id : id))
+    : [...(value ?? []), photo.id];
+  return marked(ids, photo.earlier ? [...takenEarlier, photo.id] : takenEarlier);
+}
+
+export function withoutPhoto({ value, takenEarlier }: Photos, unwanted: string) {
+  return marked(value?.filter((id) => id !== unwanted) ?? [], takenEarlier);
+}
+
 function photoColumns(index: number, allowEarlier = false): ExportColumn<string[]>[] {
   const number = index + 1;
   const file: ExportColumn<string[]> = {

@@ -5,6 +5,11 @@ import { recognitionColumns } from "./recognition-columns";
 import { checkStimuli } from "./stimulus-files";
 
 const tileCount = z.int().min(1).max(12).default(4);
+const result = z.strictObject({
+  recognized: z.boolean(),
+  tilesShown: z.int().min(0),
+  tilesTotal: z.int().min(1),
+});
 
 /** The tiles in the order of their uncovering, numbered row by row from the top left. */
 export function tileOrder(seed: number, tilesTotal: number): number[] {
@@ -24,11 +29,7 @@ export const adPuzzle = defineQuestionType({
       .describe("The time from one tile to the next, in ms."),
   }),
   resolve: (params) => params,
-  value: z.strictObject({
-    recognized: z.boolean(),
-    tilesShown: z.int().min(0),
-    tilesTotal: z.int().min(1),
-  }),
+  value: result,
   kind: { fields: ["recognized", "tilesShown", "tilesTotal"] },
   measured: true,
   needs: { media: 1 },
@@ -43,7 +44,7 @@ export const adPuzzle = defineQuestionType({
     return { recognized, tilesShown, tilesTotal };
   },
   exportColumns: () => [
-    ...recognitionColumns,
+    ...recognitionColumns<z.output<typeof result>>(),
     { name: "tilesShown", label: "Tiles uncovered", kind: "number", read: (ad) => ad.tilesShown },
     { name: "tilesTotal", label: "Tiles in all", kind: "number", read: (ad) => ad.tilesTotal },
   ],

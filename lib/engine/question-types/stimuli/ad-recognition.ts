@@ -15,5 +15,5 @@ export const adRecognition = defineQuestionType({
   check: () => null,
   unanswered: ({ required }) => (required ? { phrase: "startFirst" } : null),
   random: (_, random) => ({ recognized: random.pick([true, false]) }),
-  exportColumns: () => recognitionColumns,
+  exportColumns: () => recognitionColumns(),
 });

@@ -1,7 +1,9 @@
 import type { ExportColumn } from "../question-type.types";
 import { YES_NO_LABELS } from "../toolkit";
 
-export const recognitionColumns: readonly ExportColumn<{ readonly recognized: boolean }>[] = [
+export const recognitionColumns = <
+  Value extends { recognized: boolean },
+>(): ExportColumn<Value>[] => [
   {
     name: "recognized",
     label: "Recognised",

@@ -1,0 +1,67 @@
+import { StyleSheet, View } from "react-native";
+
+import { soundFocus } from "@/components/media/sound-focus";
+import { Card, Notice } from "@/components/ui";
+import { space } from "@/constants/tokens";
+import { useSignal } from "@/hooks/use-signal";
+
+import type { InputProps, ReviewProps } from "../question.types";
+import { usePhrases } from "../survey-context";
+import { KeptRecording } from "./kept-recording";
+import { PermissionNotice } from "./permission-notice";
+import { RecorderPanel } from "./recorder-panel";
+import { RecordingParts } from "./recording-parts";
+import { useRecording } from "./use-recording";
+
+const FAULTS = {
+  "no-room": "captureNoRoom",
+  unavailable: "recordingUnavailable",
+  lost: "recordingLost",
+} as const;
+
+export function AudioRecordInput({ question, actions }: InputProps<"audio_record">) {
+  const phrases = usePhrases();
+  const { recorder, state, earlierMs, start, denied } = useRecording({ question, actions });
+  const microphoneTaken = useSignal(soundFocus.recording);
+  const idle = state.phase === "idle";
+  const canRecord = idle && !denied && !microphoneTaken;
+
+  return (
+    <View style={styles.question}>
+      {denied && <PermissionNotice to="microphone" />}
+      {!denied && idle && state.fault && (
+        <Notice tone="danger" message={phrases(FAULTS[state.fault])} />
+      )}
+      {idle && question.value?.length ? (
+        <KeptRecording
+          question={question}
+          value={question.value}
+          canRecord={canRecord}
+          onRecord={(mode) => void start(mode)}
+          onDelete={() => actions.answer(null)}
+        />
+      ) : (
+        !(idle && denied) && (
+          <RecorderPanel
+            recorder={recorder}
+            phase={state.phase}
+            earlierMs={earlierMs}
+            limits={question.params}
+            canRecord={canRecord}
+            onRecord={() => void start("anew")}
+          />
+        )
+      )}
+    </View>
+  );
+}
+
+export function AudioRecordReview({ value }: ReviewProps<"audio_record">) {
+  return (
+    <Card>
+      <RecordingParts parts={value} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ question: { gap: space.md } });

@@ -1,0 +1,119 @@
+import { useState } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { Button, Card, ConfirmDialog, Notice, Pill } from "@/components/ui";
+import { space } from "@/constants/tokens";
+import { recordedMs } from "@/lib/engine/question-types/capture/audio-record";
+
+import type { ReviewProps } from "../question.types";
+import { usePhrases } from "../survey-context";
+import { RecordingParts } from "./recording-parts";
+
+const SHORTEST_PART_MS = 1000;
+
+const QUESTIONS = {
+  again: {
+    icon: "mic-outline",
+    title: "recordAgainTitle",
+    message: "recordAgainMessage",
+    yes: "recordAgain",
+  },
+  delete: {
+    icon: "trash-outline",
+    title: "recordDeleteTitle",
+    message: "captureGoneForGood",
+    yes: "recordDelete",
+  },
+} as const;
+
+interface KeptRecordingProps extends ReviewProps<"audio_record"> {
+  readonly canRecord: boolean;
+  readonly onRecord: (mode: "anew" | "continue") => void;
+  readonly onDelete: () => void;
+}
+
+export function KeptRecording({
+  question,
+  value,
+  canRecord,
+  onRecord,
+  onDelete,
+}: KeptRecordingProps) {
+  const phrases = usePhrases();
+  const [intent, setIntent] = useState<keyof typeof QUESTIONS>("again");
+  const [reply, setReply] = useState<"awaited" | "yes" | "no">("no");
+  const ask = (about: keyof typeof QUESTIONS) => {
+    setIntent(about);
+    setReply("awaited");
+  };
+
+  const { minSec, maxSec } = question.params;
+  const totalMs = recordedMs(value);
+  const { ending } = question.progress;
+  const canContinue = ending === "interrupted" && maxSec * 1000 - totalMs >= SHORTEST_PART_MS;
+  const dialog = QUESTIONS[intent];
+
+  return (
+    <>
+      <Card>
+        {totalMs < minSec * 1000 ? (
+          <Pill
+            tone="warning"
+            icon="time-outline"
+            label={phrases("recordingTooShort", { count: minSec })}
+          />
+        ) : (
+          <Pill tone="success" icon="checkmark-circle" label={phrases("recordingSaved")} />
+        )}
+        <RecordingParts parts={value} warnOfSilence />
+      </Card>
+      {ending === "limit" && <Notice icon="time-outline" message={phrases("recordingAtLimit")} />}
+      {canContinue && <Notice message={phrases("recordingInterrupted")} />}
+      {canContinue && (
+        <Button
+          icon="mic"
+          label={phrases("recordContinue")}
+          disabled={!canRecord}
+          onPress={() => onRecord("continue")}
+        />
+      )}
+      <View style={styles.actions}>
+        <Button
+          compact
+          variant="tonal"
+          icon="refresh"
+          label={phrases("recordAgain")}
+          disabled={!canRecord}
+          onPress={() => ask("again")}
+          style={styles.action}
+        />
+        <Button
+          compact
+          variant="dangerTonal"
+          icon="trash-outline"
+          label={phrases("recordDelete")}
+          onPress={() => ask("delete")}
+          style={styles.action}
+        />
+      </View>
+      <ConfirmDialog
+        visible={reply === "awaited"}
+        icon={dialog.icon}
+        title={phrases(dialog.title)}
+        message={phrases(dialog.message)}
+        confirmLabel={phrases(dialog.yes)}
+        cancelLabel={phrases("captureKeep")}
+        destructive={intent === "delete"}
+        onConfirm={() => setReply("yes")}
+        onCancel={() => setReply("no")}
+        // Either step takes this view, and the dialog with it, off the screen.
+        onHidden={() => reply === "yes" && (intent === "delete" ? onDelete() : onRecord("anew"))}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: "row", flexWrap: "wrap", gap: space.md },
+  action: { flexGrow: 1, minWidth: "40%" },
+});

@@ -1,0 +1,116 @@
+import { Image } from "expo-image";
+import { useState, type ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { Notice, Pill, Touchable } from "@/components/ui";
+import { radius, space, stroke } from "@/constants/tokens";
+import { useTheme } from "@/contexts/theme-context";
+
+import { ZoomBadge } from "../picture";
+import { PictureViewer } from "../picture-viewer";
+import type { ReviewProps } from "../question.types";
+import { useMediaFile, usePhrases, useRoom } from "../survey-context";
+
+const TWO_COLUMNS_FROM = 560;
+const PREVIEW_SHAPE = 3 / 2;
+const LEAST_HEIGHT = 160;
+
+interface PhotoGridProps extends ReviewProps<"snapshot"> {
+  /** Drawn under each photo. */
+  readonly renderActions?: (mediaId: string, name: string) => ReactNode;
+}
+
+export function PhotoGrid({ question, value, renderActions }: PhotoGridProps) {
+  const phrases = usePhrases();
+  const room = useRoom();
+  const paired = question.params.maxPhotos > 1 && room.width >= TWO_COLUMNS_FROM;
+  const width = paired ? Math.floor((room.width - space.lg) / 2) : room.width;
+  const height = Math.max(LEAST_HEIGHT, Math.min(width / PREVIEW_SHAPE, room.height / 2));
+
+  return (
+    <View style={styles.grid}>
+      {value.map((mediaId, at) => {
+        const name = phrases("photoName", { number: at + 1 });
+        const earlier = question.takenEarlier?.includes(mediaId) ?? false;
+        return (
+          <View key={mediaId} style={[styles.cell, { width }]}>
+            <Photo mediaId={mediaId} name={name} earlier={earlier} height={height} />
+            {renderActions?.(mediaId, name)}
+          </View>
+        );
+      })}
+    </View>
+  );
+}
+
+interface PhotoProps {
+  readonly mediaId: string;
+  readonly name: string;
+  readonly earlier: boolean;
+  readonly height: number;
+}
+
+function Photo({ mediaId, name, earlier, height }: PhotoProps) {
+  const phrases = usePhrases();
+  const { colors } = useTheme();
+  const file = useMediaFile(mediaId);
+  const [enlarged, setEnlarged] = useState(false);
+  const [broken, setBroken] = useState(false);
+  if (!file || broken)
+    return <Notice tone="danger" title={name} message={phrases("captureUnreadable")} />;
+
+  const label = earlier ? `${name} (${phrases("photoEarlier")})` : name;
+  return (
+    <>
+      <Touchable
+        aria-label={phrases("enlargePicture", { label })}
+        onPress={() => setEnlarged(true)}
+        style={[
+          styles.frame,
+          { height, borderColor: colors.success.ink, backgroundColor: colors.card },
+        ]}
+      >
+        <Image
+          source={file.uri}
+          accessibilityLabel={name}
+          // A copy in the image cache on disk would outlive the interview.
+          cachePolicy="memory"
+          contentFit="cover"
+          onError={() => setBroken(true)}
+          style={StyleSheet.absoluteFill}
+        />
+        <View style={styles.marks}>
+          {earlier && <Pill tone="warning" icon="time-outline" label={phrases("photoEarlier")} />}
+          <Pill tone="success" icon="checkmark-circle" label={name} />
+        </View>
+        <ZoomBadge />
+      </Touchable>
+      <PictureViewer
+        visible={enlarged}
+        uri={file.uri}
+        label={name}
+        onClose={() => setEnlarged(false)}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: "row", flexWrap: "wrap", gap: space.lg },
+  cell: { gap: space.sm, maxWidth: "100%" },
+  frame: {
+    alignItems: "flex-end",
+    justifyContent: "space-between",
+    padding: space.sm,
+    borderRadius: radius.dialog,
+    borderWidth: stroke.chosen,
+    overflow: "hidden",
+  },
+  marks: {
+    alignSelf: "stretch",
+    flexDirection: "row",
+    flexWrap: "wrap",
+    justifyContent: "flex-end",
+    gap: space.xs,
+  },
+});

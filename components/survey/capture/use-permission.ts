@@ -1,0 +1,22 @@
+import { useEffect, useState } from "react";
+
+import { useForegroundChange } from "@/hooks/use-foreground-change";
+import type { Permission } from "@/lib/device/camera.types";
+
+/** Asks when the question opens, and looks again, without asking, on each return to the app. */
+export function usePermission(permission: Permission) {
+  const [denied, setDenied] = useState(false);
+
+  useEffect(() => {
+    void permission
+      .isGranted()
+      .then((granted) => granted || permission.request())
+      .catch(() => false)
+      .then((granted) => setDenied(!granted));
+  }, [permission]);
+
+  const recheck = async () => setDenied(!(await permission.isGranted().catch(() => false)));
+  useForegroundChange((inFront) => inFront && void recheck());
+
+  return { denied, recheck };
+}

@@ -1,0 +1,58 @@
+import { useAudioRecorder } from "expo-audio";
+import { useEffect, useState } from "react";
+
+import { soundFocus } from "@/components/media/sound-focus";
+import { haptics } from "@/components/ui";
+import { useDevice } from "@/contexts/device-context";
+import { useForegroundChange } from "@/hooks/use-foreground-change";
+import { useSignal } from "@/hooks/use-signal";
+import { useStayAwake } from "@/hooks/use-stay-awake";
+import { expoMicrophone, microphonePermission, SPEECH_PRESET } from "@/lib/device/expo-microphone";
+import { recordedMs } from "@/lib/engine/question-types/capture/audio-record";
+import { createVoiceRecorder, type Take } from "@/lib/services/recording/voice-recorder";
+
+import { useBeforeLeaving } from "../page-controls";
+import type { InputProps } from "../question.types";
+import { usePermission } from "./use-permission";
+
+/** Left free beyond the take itself, so that the interview can still be saved. */
+const SPARE_BYTES = 5_000_000;
+
+/** Joins the recorder to one question: its limit, its answer, and every way of leaving it. */
+export function useRecording({ question, actions }: InputProps<"audio_record">) {
+  const { files } = useDevice();
+  const permission = usePermission(microphonePermission);
+  const audioRecorder = useAudioRecorder(SPEECH_PRESET);
+  const [recorder] = useState(() => createVoiceRecorder(expoMicrophone(audioRecorder)));
+  const state = useSignal(recorder.state);
+  const [earlierMs, setEarlierMs] = useState(0);
+  const active = state.phase !== "idle";
+
+  useStayAwake(active);
+  useEffect(() => (active ? soundFocus.beginRecording() : undefined), [active]);
+  useBeforeLeaving(() => recorder.stop("interrupted"));
+  useForegroundChange((inFront) => !inFront && void recorder.stop("interrupted"));
+  useEffect(() => () => void recorder.stop("interrupted"), [recorder]);
+
+  /** What was recorded before stays the answer until the new take is safe. */
+  async function start(mode: "anew" | "continue") {
+    const earlier = mode === "continue" ? (question.value ?? []) : [];
+    const limitMs = Math.floor(question.params.maxSec * 1000) - recordedMs(earlier);
+    const takeBytes = (limitMs / 1000) * (SPEECH_PRESET.bitRate / 8);
+
+    async function keep({ durationMs, ending, ...file }: Take) {
+      await actions.attach(file, (mediaId) => ({
+        value: [...earlier, { mediaId, durationMs }],
+      }));
+      actions.setProgress({ ending });
+      haptics.success();
+    }
+
+    setEarlierMs(recordedMs(earlier));
+    const hasRoom = async () => (await files.freeBytes()) >= takeBytes + SPARE_BYTES;
+    await recorder.start({ limitMs, hasRoom, keep });
+    if (recorder.state.get().phase === "idle") await permission.recheck();
+  }
+
+  return { recorder, state, earlierMs, start, denied: permission.denied };
+}

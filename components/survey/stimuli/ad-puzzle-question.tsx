@@ -1,0 +1,115 @@
+import { useEffect, useEffectEvent, useRef, useState } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { fitInside } from "@/components/gestures/geometry";
+import { radius, space } from "@/constants/tokens";
+import { useDevice } from "@/contexts/device-context";
+import type { QuestionView } from "@/lib/engine";
+
+import type { InputProps, ReviewProps } from "../question.types";
+import { usePhrases, useRoom, useStimulusUri } from "../survey-context";
+import { Playable, type StimulusProps } from "./parts/playable";
+import { PuzzleTiles } from "./parts/puzzle-tiles";
+import { RecognitionResult, RecognitionTrial } from "./parts/recognition-trial";
+import { StimulusImage } from "./parts/stimulus-image";
+import { useOneShot } from "./parts/use-one-shot";
+
+const USUAL_ASPECT = 4 / 3;
+const REVIEW_HEIGHT = 280;
+
+export function AdPuzzleInput(props: InputProps<"ad_puzzle">) {
+  return <Playable {...props} Stimulus={Puzzle} />;
+}
+
+function Puzzle({ question, actions, uri, onFail }: StimulusProps<"ad_puzzle">) {
+  const phrases = usePhrases();
+  const { clock } = useDevice();
+  const { phase, begin, finish } = useOneShot({ question, actions });
+  const [aspect, setAspect] = useState(USUAL_ASPECT);
+  const [loaded, setLoaded] = useState(false);
+  const [uncovered, setUncovered] = useState(1);
+  const startedAt = useRef(0);
+
+  const { rows, cols, intervalMs } = question.params;
+  const tilesTotal = rows * cols;
+  const tilesShown = phase === "running" ? uncovered : 0;
+
+  // The whole advert has one interval too, like every step before it.
+  const advance = useEffectEvent(() => {
+    if (tilesShown < tilesTotal) setUncovered(tilesShown + 1);
+    else finish({ recognized: false, tilesShown, tilesTotal });
+  });
+  useEffect(() => {
+    if (tilesShown === 0) return;
+    if (tilesShown === 1) startedAt.current = clock.monotonic();
+    const dueAt = startedAt.current + tilesShown * intervalMs;
+    const timer = setTimeout(() => advance(), dueAt - clock.monotonic());
+    return () => clearTimeout(timer);
+  }, [tilesShown, intervalMs, clock]);
+
+  if (phase === "over") return <PuzzleResult question={question} />;
+
+  const recognise = () => {
+    const timingMs = Math.round(clock.monotonic() - startedAt.current);
+    finish({ recognized: true, tilesShown, tilesTotal }, { timingMs });
+  };
+  return (
+    <RecognitionTrial
+      phase={phase}
+      intro={phrases("puzzleIntro")}
+      aspect={aspect}
+      loaded={loaded}
+      onStart={begin}
+      onRecognise={recognise}
+    >
+      {(size) => (
+        <View style={[styles.board, size]}>
+          <View style={[StyleSheet.absoluteFill, tilesShown === 0 && styles.unseen]}>
+            <StimulusImage
+              uri={uri}
+              label={phrases("advert")}
+              onShape={setAspect}
+              onReady={() => setLoaded(true)}
+              onFail={onFail}
+            />
+          </View>
+          <PuzzleTiles question={question} tilesShown={tilesShown} size={size} />
+        </View>
+      )}
+    </RecognitionTrial>
+  );
+}
+
+function PuzzleResult({ question }: { readonly question: QuestionView<"ad_puzzle"> }) {
+  const phrases = usePhrases();
+  const { value, timingMs } = question;
+  const extent = value
+    ? phrases("puzzleTiles", { number: value.tilesShown, total: value.tilesTotal })
+    : undefined;
+  return <RecognitionResult recognized={value?.recognized} timingMs={timingMs} extent={extent} />;
+}
+
+/** Shows as much of the advert as the respondent saw. */
+export function AdPuzzleReview({ question, value }: ReviewProps<"ad_puzzle">) {
+  const phrases = usePhrases();
+  const uri = useStimulusUri(question.mediaRefs[0]);
+  const [aspect, setAspect] = useState(USUAL_ASPECT);
+  const size = fitInside(aspect, { width: useRoom().width, height: REVIEW_HEIGHT });
+  return (
+    <View style={styles.review}>
+      <PuzzleResult question={question} />
+      {uri && (
+        <View style={[styles.board, size]}>
+          <StimulusImage uri={uri} label={phrases("advert")} onShape={setAspect} />
+          <PuzzleTiles question={question} tilesShown={value.tilesShown} size={size} />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  board: { borderRadius: radius.card, overflow: "hidden" },
+  unseen: { opacity: 0 },
+  review: { gap: space.md },
+});

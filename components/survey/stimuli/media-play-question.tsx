@@ -1,0 +1,91 @@
+import { StyleSheet, View } from "react-native";
+
+import { clockLength } from "@/components/media/clock-time";
+import { PlayerBar } from "@/components/media/player-bar";
+import { useAudioPlayback } from "@/components/media/use-audio-playback";
+import { useVideoPlayback } from "@/components/media/use-video-playback";
+import { VideoSurface } from "@/components/media/video-surface";
+import { Card, Pill, PillRow } from "@/components/ui";
+import { space, target } from "@/constants/tokens";
+import type { QuestionView } from "@/lib/engine";
+import { stimulusKind } from "@/lib/engine/question-types/stimuli/stimulus-files";
+
+import type { InputProps, ReviewProps } from "../question.types";
+import { usePhrases } from "../survey-context";
+import { Playable, type StimulusProps } from "./parts/playable";
+import { ResultCard } from "./parts/result-card";
+import { Stage } from "./parts/stage";
+import { useCountedPlayback } from "./parts/use-counted-playback";
+
+export const isVideo = ({ params, mediaRefs }: QuestionView<"media_play">) =>
+  !params.soundOnly && stimulusKind(mediaRefs[0] ?? "") !== "sound";
+
+export function MediaPlayInput(props: InputProps<"media_play">) {
+  return <Playable {...props} Stimulus={isVideo(props.question) ? Video : Sound} />;
+}
+
+function Sound(props: StimulusProps<"media_play">) {
+  const { playback, usedUp, seekable } = useCountedPlayback(useAudioPlayback(props.uri), props);
+  return (
+    <Card>
+      <PlayFacts question={props.question} />
+      <PlayerBar playback={playback} seekable={seekable} disabled={usedUp} />
+    </Card>
+  );
+}
+
+function Video(props: StimulusProps<"media_play">) {
+  const video = useVideoPlayback(props.uri);
+  const { playback, usedUp, seekable } = useCountedPlayback(video, props);
+  return (
+    <View style={styles.video}>
+      <PlayFacts question={props.question} />
+      <Stage
+        aspect={video.aspectRatio}
+        controlsHeight={target.min}
+        controls={<PlayerBar playback={playback} seekable={seekable} disabled={usedUp} />}
+      >
+        {() => <VideoSurface playback={video} onPlay={usedUp ? undefined : playback.play} />}
+      </Stage>
+    </View>
+  );
+}
+
+function PlayFacts({ question }: { readonly question: QuestionView<"media_play"> }) {
+  const phrases = usePhrases();
+  const { params, value, progress } = question;
+  const count = (params.maxPlays ?? 0) - (value?.plays ?? 0);
+  const lastWords = progress.underWay ? "playLast" : "playsUsedUp";
+  const video = isVideo(question);
+  const invitation = video ? "playWatch" : "playListen";
+  return (
+    <PillRow>
+      {value?.finished ? (
+        <Pill tone="success" icon="checkmark-circle" label={phrases("playFinished")} />
+      ) : (
+        <Pill
+          tone="brand"
+          icon={video ? "film-outline" : "volume-medium-outline"}
+          label={phrases(params.mustFinish ? "playMustFinish" : invitation)}
+        />
+      )}
+      {params.maxPlays !== undefined && (
+        <Pill icon="repeat" label={phrases(count > 0 ? "playsLeft" : lastWords, { count })} />
+      )}
+    </PillRow>
+  );
+}
+
+export function MediaPlayReview({ value }: ReviewProps<"media_play">) {
+  const phrases = usePhrases();
+  return (
+    <ResultCard
+      icon={value.finished ? "checkmark-circle" : "play-circle-outline"}
+      tone={value.finished ? "success" : "brand"}
+      title={phrases(value.finished ? "playFinished" : "playUnfinished")}
+      detail={phrases("playSummary", { count: value.plays, time: clockLength(value.playedMs) })}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ video: { gap: space.md } });

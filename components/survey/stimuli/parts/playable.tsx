@@ -1,0 +1,56 @@
+import { useEffect, type ComponentType } from "react";
+
+import { Notice } from "@/components/ui";
+import type { QuestionTypeName } from "@/lib/engine";
+
+import type { InputProps } from "../../question.types";
+import { usePhrases, useStimulusUris } from "../../survey-context";
+
+export interface StimulusProps<T extends QuestionTypeName> extends InputProps<T> {
+  /** The local addresses of the question's files, and of the first one. */
+  readonly uris: readonly string[];
+  readonly uri: string;
+  readonly onFail: () => void;
+}
+
+interface PlayableProps<T extends QuestionTypeName> extends InputProps<T> {
+  readonly Stimulus: ComponentType<StimulusProps<T>>;
+}
+
+/** Shows a stimulus, or records that it could not be shown, which lets the respondent go on. */
+export function Playable<T extends QuestionTypeName>({
+  question,
+  actions,
+  Stimulus,
+}: PlayableProps<T>) {
+  const phrases = usePhrases();
+  const uris = useStimulusUris(question.mediaRefs).filter((found) => found !== null);
+  const uri = uris.length === question.mediaRefs.length ? uris[0] : undefined;
+  const unrecorded = uri === undefined && question.missing === null;
+
+  useEffect(() => {
+    if (unrecorded) actions.setMissing("unplayable");
+  }, [unrecorded, actions]);
+
+  if (uri !== undefined && question.missing !== "unplayable") {
+    const onFail = () => {
+      actions.setProgress({ failed: true });
+      actions.setMissing("unplayable");
+    };
+    return <Stimulus question={question} actions={actions} uris={uris} uri={uri} onFail={onFail} />;
+  }
+
+  const { spent, failed } = question.progress;
+  const retry = () => {
+    actions.setProgress({ failed: false });
+    actions.setMissing(null);
+  };
+  return (
+    <Notice
+      tone="warning"
+      title={phrases(spent && !failed ? "cutOffTitle" : "unplayableTitle")}
+      message={phrases("unplayableMessage")}
+      action={uri && !spent ? { label: phrases("unplayableRetry"), onPress: retry } : undefined}
+    />
+  );
+}

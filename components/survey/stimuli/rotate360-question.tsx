@@ -1,0 +1,83 @@
+import { useState } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { Slider } from "@/components/gestures/slider";
+import { space } from "@/constants/tokens";
+
+import { Hint } from "../hint";
+import { StimulusPicture } from "../picture";
+import type { InputProps, ReviewProps } from "../question.types";
+import { usePhrases } from "../survey-context";
+import { Playable, type StimulusProps } from "./parts/playable";
+import { ResultCard } from "./parts/result-card";
+import { Stage } from "./parts/stage";
+import { Turntable } from "./parts/turntable";
+
+const SLIDER_HEIGHT = 110;
+const REVIEW_SIZE = 180;
+
+export function Rotate360Input(props: InputProps<"rotate360">) {
+  return <Playable {...props} Stimulus={TurnAndRate} />;
+}
+
+function TurnAndRate({ question, actions, uris, onFail }: StimulusProps<"rotate360">) {
+  const phrases = usePhrases();
+  const [aspect, setAspect] = useState(1);
+  const seenBefore = String(question.progress.seen ?? 0).split(",");
+  const [seen] = useState(() => new Set(seenBefore.map(Number)));
+  const turned = seenBefore.length > 1;
+
+  function keepSeen() {
+    actions.setProgress({ seen: [...seen].join(",") });
+    if (question.value) actions.answer({ rating: question.value.rating, framesSeen: seen.size });
+  }
+
+  const slider = (
+    <Slider
+      {...question.params}
+      label={phrases("yourRating")}
+      untouchedText={phrases("notRatedYet")}
+      disabled={!turned}
+      value={question.value?.rating ?? null}
+      onChange={(rating) => actions.answer({ rating, framesSeen: seen.size })}
+    />
+  );
+  return (
+    <View style={styles.question}>
+      <Hint icon="sync-outline" text={phrases("turnHint")} />
+      <Stage aspect={aspect} controls={slider} controlsHeight={SLIDER_HEIGHT}>
+        {({ width }) => (
+          <Turntable
+            uris={uris}
+            width={width}
+            onShape={setAspect}
+            onFrame={(frame) => void seen.add(frame)}
+            onTurned={keepSeen}
+            onFail={onFail}
+          />
+        )}
+      </Stage>
+    </View>
+  );
+}
+
+export function Rotate360Review({ question, value }: ReviewProps<"rotate360">) {
+  const phrases = usePhrases();
+  const { mediaRefs, params } = question;
+  return (
+    <ResultCard
+      icon="sync-outline"
+      title={phrases("turnSeen", { number: value.framesSeen, total: mediaRefs.length })}
+    >
+      <StimulusPicture
+        fileRef={mediaRefs[0] ?? ""}
+        label={phrases("turnObject")}
+        maxWidth={REVIEW_SIZE}
+        maxHeight={REVIEW_SIZE}
+      />
+      <Slider {...params} label={phrases("yourRating")} value={value.rating} />
+    </ResultCard>
+  );
+}
+
+const styles = StyleSheet.create({ question: { gap: space.md } });

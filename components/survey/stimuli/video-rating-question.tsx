@@ -1,0 +1,142 @@
+import { useRef } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { Slider } from "@/components/gestures/slider";
+import { PlayerBar } from "@/components/media/player-bar";
+import {
+  usePlaybackEnd,
+  usePlaybackFailure,
+  useResumeAt,
+} from "@/components/media/use-playback-events";
+import { useVideoPlayback } from "@/components/media/use-video-playback";
+import { VideoSurface } from "@/components/media/video-surface";
+import { Notice } from "@/components/ui";
+import { space } from "@/constants/tokens";
+import { useInterval } from "@/hooks/use-interval";
+import {
+  meanRating,
+  ratingsOf,
+  SAMPLE_INTERVAL_MS,
+  sampleUpTo,
+} from "@/lib/engine/question-types/stimuli/video-rating";
+
+import { Hint } from "../hint";
+import { useBeforeLeaving, useHoldNext } from "../page-controls";
+import type { InputProps, ReviewProps } from "../question.types";
+import { usePhrases } from "../survey-context";
+import { Playable, type StimulusProps } from "./parts/playable";
+import { RatingCurve } from "./parts/rating-curve";
+import { ResultCard } from "./parts/result-card";
+import { Stage } from "./parts/stage";
+
+const CONTROLS_HEIGHT = 170;
+
+export function VideoRatingInput(props: InputProps<"video_rating">) {
+  const phrases = usePhrases();
+  const { question, actions } = props;
+  if (!question.progress.ended || !question.value)
+    return <Playable {...props} Stimulus={Viewing} />;
+  if (ratingsOf(question.value).length > 0) {
+    return <VideoRatingReview question={question} value={question.value} />;
+  }
+
+  const watchAgain = () => {
+    actions.answer(sampleUpTo([], 0, null));
+    actions.setProgress({ ended: false });
+  };
+  return (
+    <Notice
+      tone="warning"
+      message={phrases("videoUntouched")}
+      action={{ label: phrases("videoAgain"), onPress: watchAgain }}
+    />
+  );
+}
+
+function Viewing({ question, actions, uri, onFail }: StimulusProps<"video_rating">) {
+  const phrases = usePhrases();
+  const playback = useVideoPlayback(uri);
+  const released = typeof question.progress.rating === "number" ? question.progress.rating : null;
+  /** Where the slider is at this instant, which while it is held is ahead of `released`. */
+  const rating = useRef(released);
+  const samples = useRef(question.value ?? []);
+
+  function sampleTo(positionMs: number) {
+    const longer = sampleUpTo(samples.current, positionMs, rating.current);
+    if (positionMs === 0 || longer === samples.current) return;
+    samples.current = longer;
+    actions.answer(longer);
+  }
+
+  function slideTo(value: number | null) {
+    if (value === null) return;
+    sampleTo(playback.positionMs());
+    rating.current = value;
+  }
+
+  function release(value: number) {
+    slideTo(value);
+    actions.setProgress({ rating: value });
+  }
+
+  useResumeAt(playback, question.value?.at(-1)?.t ?? 0);
+  useInterval(() => sampleTo(playback.positionMs()), SAMPLE_INTERVAL_MS);
+  useBeforeLeaving(() => {
+    playback.pause();
+    sampleTo(playback.positionMs());
+  });
+  usePlaybackEnd(playback, () => {
+    sampleTo(playback.durationMs);
+    actions.setProgress({ ended: true });
+  });
+  usePlaybackFailure(playback, onFail);
+
+  const playing = playback.status === "playing";
+  const mustGoOn = question.required && question.value !== null;
+  useHoldNext(playing || mustGoOn);
+
+  const controls = (
+    <>
+      <PlayerBar playback={playback} />
+      <Slider
+        {...question.params}
+        label={phrases("yourRating")}
+        untouchedText={phrases("notRatedYet")}
+        value={released}
+        onSlide={slideTo}
+        onChange={release}
+      />
+    </>
+  );
+  return (
+    <View style={styles.viewing}>
+      <Hint
+        icon="options-outline"
+        text={phrases("videoRateHint")}
+        status={mustGoOn && !playing ? phrases("playMustFinish") : undefined}
+      />
+      <Stage aspect={playback.aspectRatio} controls={controls} controlsHeight={CONTROLS_HEIGHT}>
+        {() => <VideoSurface playback={playback} onPlay={playback.play} />}
+      </Stage>
+    </View>
+  );
+}
+
+export function VideoRatingReview({ question, value }: ReviewProps<"video_rating">) {
+  const phrases = usePhrases();
+  const ratings = ratingsOf(value);
+  if (ratings.length === 0)
+    return <ResultCard icon="pulse" tone="neutral" title={phrases("videoUntouched")} />;
+  return (
+    <ResultCard
+      icon="pulse"
+      tone="success"
+      title={phrases("videoRated")}
+      detail={phrases("videoMean", { mean: meanRating(ratings) })}
+    >
+      <RatingCurve samples={value} scale={question.params} />
+    </ResultCard>
+  );
+}
+
+const styles = StyleSheet.create({ viewing: { gap: space.md } });
