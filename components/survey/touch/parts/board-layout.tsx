@@ -7,7 +7,7 @@ import { space } from "@/constants/tokens";
 import { useRoom } from "../../survey-context";
 
 /** Kept free for the question's wording and hint, and for the first row of a panel below. */
-const HEADING = 180;
+const HEADING = 220;
 const PANEL_BELOW = 140;
 const PANEL_BESIDE = { least: 264, share: 0.28 };
 const BESIDE_FROM = 560;

@@ -1,6 +1,5 @@
 import { useEffect, useState } from "react";
 import { StyleSheet } from "react-native";
-import { Gesture } from "react-native-gesture-handler";
 import { NestedReorderableList } from "react-native-reorderable-list";
 import { scheduleOnRN } from "react-native-worklets";
 
@@ -8,8 +7,8 @@ import { duration, space } from "@/constants/tokens";
 import type { OptionView } from "@/lib/engine";
 
 import { RankingRow } from "./ranking-row";
+import { useListGrip } from "./row-handle";
 
-const PAN_AFTER = 8;
 const LIFTED = { opacity: 1 };
 /** The list reports no reorder for a row that is let go exactly on its new place. */
 const LATEST_LANDING_MS = 4 * duration.fade;
@@ -22,7 +21,7 @@ interface RankingListProps {
 
 export function RankingList({ order, ranked, onMove }: RankingListProps) {
   const [chosen, setChosen] = useState<string | null>(null);
-  const [listPan] = useState(() => Gesture.Pan().activeOffsetY([-PAN_AFTER, PAN_AFTER]));
+  const grip = useListGrip();
   // The answer is stored on release, but the list needs its old order until the row has landed.
   const [landingFrom, setLandingFrom] = useState<OptionView[] | null>(null);
   const [redraws, setRedraws] = useState(0);
@@ -54,12 +53,12 @@ export function RankingList({ order, ranked, onMove }: RankingListProps) {
           count={order.length}
           ranked={ranked}
           chosen={item.code === chosen}
-          listPan={listPan}
+          grip={grip}
           onChoose={choose}
           onMove={onMove}
         />
       )}
-      panGesture={listPan}
+      panGesture={grip.listPan}
       onDragEnd={({ from, to }) => {
         "worklet";
         if (from !== to) scheduleOnRN(release, from, to);
