@@ -1,6 +1,9 @@
+export { checkProject } from "./check/check-project";
 export type * from "./check/problem.types";
 export * from "./interview/content.types";
+export { reviewInterview } from "./interview/review";
 export type * from "./interview/run.types";
+export { resumeInterview, startInterview } from "./interview/start";
 export type * from "./interview/view.types";
 export { LIMITS } from "./limits";
 export { createRandom, type Random } from "./ordering/random";
@@ -12,10 +15,14 @@ export {
   type ValueOf,
 } from "./question-types";
 export type * from "./question-types/question-type.types";
-export { contentHash } from "./questionnaire/content-hash";
+export { contentHash, contentOf } from "./questionnaire/content-hash";
+export { describeProject, type DescribedQuestion } from "./questionnaire/describe-project";
 export { referencedFiles, type ReferencedFile } from "./questionnaire/referenced-files";
 export { countsTowardQuota, fieldState, fullCells } from "./quotas";
 export { own } from "./records";
+export { checkCases, type ReplayCase } from "./replay/cases";
+export { replayCase, type ReplayResult } from "./replay/replay-case";
+export { simulateInterview } from "./replay/simulate";
 export type { Option } from "./schema/option.schema";
 export type { Page } from "./schema/page.schema";
 export {

@@ -8,6 +8,8 @@ export const LIMITS = {
   expressionLength: 2_000,
   expressionDepth: 50,
   loopRounds: 100,
+  blocks: 2_000,
+  variableChain: 100,
   stimulusBytes: 100_000_000,
   /** Firestore's limits for a field name and for maps and arrays inside one another. */
   keyBytes: 1_500,

@@ -14,3 +14,8 @@ export function sameJson(a: unknown, b: unknown): boolean {
 
 /** One empty list for all, so that an unchanged view keeps its identity. */
 export const NONE: readonly never[] = [];
+
+/** The earlier one if the two are equal, so that whatever holds it need not redraw. */
+export function sameOr<T>(earlier: T | undefined, later: T): T {
+  return earlier !== undefined && sameJson(earlier, later) ? earlier : later;
+}

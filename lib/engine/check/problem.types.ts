@@ -9,7 +9,9 @@ export interface Problem {
   readonly cause: string;
   /** A near miss, such as `Q3`. */
   readonly suggestion?: string;
-  /** The three of them, on one line. */
+  /** It names something that a later release of the app may know. */
+  readonly needsNewerApp?: boolean;
+  /** The place, the cause and the suggestion, on one line. */
   readonly message: string;
 }
 

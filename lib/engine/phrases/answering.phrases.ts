@@ -4,7 +4,18 @@ import type { PhraseTable } from "./phrase.types";
 export const answeringPhrases = {
   forInterviewer: { en: "For the interviewer", de: "Interviewerhinweis", ar: "للمحاوِر" },
   questionHelp: { en: "Help", de: "Hilfe", ar: "مساعدة" },
-  optionalQuestion: { en: "Optional", de: "Freiwillig", ar: "اختياري" },
+  requiredMark: { en: "Required", de: "Pflichtfrage", ar: "مطلوب" },
+  replaceAnswerTitle: {
+    en: "Replace the answer?",
+    de: "Antwort ersetzen?",
+    ar: "استبدال الإجابة؟",
+  },
+  replaceAnswerMessage: {
+    en: "“{label}” takes the place of the answer given so far.",
+    de: "„{label}“ ersetzt die bisher gegebene Antwort.",
+    ar: "ستحل «{label}» محل الإجابة الحالية.",
+  },
+  replaceAnswer: { en: "Replace", de: "Ersetzen", ar: "استبدال" },
   answerCarried: {
     en: "Kept from the last interview",
     de: "Aus dem letzten Interview übernommen",
@@ -62,6 +73,9 @@ export const answeringPhrases = {
   dateToday: { en: "Today", de: "Heute", ar: "اليوم" },
   clearDate: { en: "Clear the date", de: "Datum löschen", ar: "مسح التاريخ" },
   scalePoint: { en: "{value} of {max}", de: "{value} von {max}", ar: "{value} من {max}" },
+  recommendLeast: { en: "Not at all likely", de: "Sehr unwahrscheinlich", ar: "غير محتمل إطلاقًا" },
+  recommendMost: { en: "Extremely likely", de: "Äußerst wahrscheinlich", ar: "محتمل جدًا" },
+  chooseFromList: { en: "Choose", de: "Wählen", ar: "اختر" },
   onePerRow: {
     en: "Choose one answer for each",
     de: "Jeweils eine Antwort wählen",

@@ -22,6 +22,11 @@ export const enginePhrases = {
     de: "Aus Ihrer Gruppe haben wir bereits genug Personen befragt. Vielen Dank für Ihre Zeit.",
     ar: "لقد تحدثنا مع عدد كافٍ من الأشخاص في فئتك. شكرًا على وقتك.",
   },
+  closingBrokenOff: {
+    en: "We will stop here. Thank you for your time.",
+    de: "Wir hören an dieser Stelle auf. Vielen Dank für Ihre Zeit.",
+    ar: "سنتوقف هنا. شكرًا على وقتك.",
+  },
   closingNoConsent: {
     en: "That is quite all right. None of your answers have been kept.",
     de: "Das ist völlig in Ordnung. Keine Ihrer Antworten wurde gespeichert.",

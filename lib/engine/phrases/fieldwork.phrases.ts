@@ -26,6 +26,11 @@ export const fieldworkPhrases = {
   },
   leaveConfirm: { en: "Pause and leave", de: "Unterbrechen", ar: "إيقاف ومغادرة" },
   leaveUnsavedConfirm: { en: "Leave anyway", de: "Trotzdem verlassen", ar: "المغادرة على أي حال" },
+  leaveDiscard: {
+    en: "Discard this empty interview",
+    de: "Leeres Interview verwerfen",
+    ar: "تجاهل هذه المقابلة الفارغة",
+  },
   leaveCancel: { en: "Stay", de: "Bleiben", ar: "البقاء" },
   saveFailedTitle: { en: "Not saved", de: "Nicht gespeichert", ar: "لم يتم الحفظ" },
   saveFailedMessage: {

@@ -3,4 +3,4 @@ export type PhraseTable = Readonly<
 >;
 
 /** Fills `{name}` slots. When `count` is 1, the phrase `<key>One` is used if there is one. */
-export type PhraseSlots = Readonly<Record<string, string | number>>;
+export type PhraseSlots = Readonly<Record<string, string | number | undefined>>;

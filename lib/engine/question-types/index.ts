@@ -6,14 +6,48 @@ import type { QuestionType } from "./question-type.types";
 import { stimuliTypes } from "./stimuli";
 import { touchTypes } from "./touch";
 
-const questionTypes = { ...basicTypes, ...captureTypes, ...stimuliTypes, ...touchTypes };
+export const QUESTION_TYPE_NAMES = [
+  "single",
+  "multi",
+  "open",
+  "numeric",
+  "date",
+  "scale",
+  "matrix",
+  "snapshot",
+  "audio_record",
+  "media_play",
+  "ad_puzzle",
+  "tachistoscope",
+  "ad_recognition",
+  "product_compare",
+  "product_rank_scale",
+  "ranking",
+  "stack_matrix",
+  "slidebar",
+  "point_allocation",
+  "poi",
+  "marker",
+  "portfolio",
+  "mapping",
+  "feature_mark",
+  "association",
+  "rotate360",
+  "video_rating",
+  "flip_page",
+] as const;
+export type QuestionTypeName = (typeof QUESTION_TYPE_NAMES)[number];
+
+const questionTypes = {
+  ...basicTypes,
+  ...captureTypes,
+  ...stimuliTypes,
+  ...touchTypes,
+} satisfies Record<QuestionTypeName, AnyQuestionType>;
 
 type QuestionTypes = typeof questionTypes;
-export type QuestionTypeName = keyof QuestionTypes;
 export type ParamsOf<T extends QuestionTypeName> = ReturnType<QuestionTypes[T]["resolve"]>;
 export type ValueOf<T extends QuestionTypeName> = z.output<QuestionTypes[T]["value"]>;
-
-export const QUESTION_TYPE_NAMES = Object.keys(questionTypes) as QuestionTypeName[];
 
 export interface WrittenParams {
   readonly columns?: readonly Column[];

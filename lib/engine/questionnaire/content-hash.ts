@@ -30,16 +30,21 @@ function canonical(_key: string, value: unknown): unknown {
   return Object.fromEntries(Object.entries(value).sort(([a], [b]) => (a < b ? -1 : 1)));
 }
 
-/**
- * Names the exact questionnaire, as 64 hex digits. It takes the document as written, not as
- * checked, so that every release of the app and of the server gives it the same name.
- */
-export function contentHash(document: object): string {
+/** The part of a project document that matters to an interview. */
+export function contentOf(document: object): Record<string, unknown> {
   const content = without(FIELDWORK_KEYS, document);
   if (Array.isArray(content.quotas)) {
     content.quotas = content.quotas.map((quota: unknown) =>
       isRecord(quota) ? without(QUOTA_FIELDWORK_KEYS, quota) : quota,
     );
   }
-  return bytesToHex(sha256(utf8ToBytes(JSON.stringify(content, canonical))));
+  return content;
+}
+
+/**
+ * Names the exact questionnaire, as 64 hex digits. It takes the document as written, not as
+ * checked, so that every release of the app and of the server gives it the same name.
+ */
+export function contentHash(document: object): string {
+  return bytesToHex(sha256(utf8ToBytes(JSON.stringify(contentOf(document), canonical))));
 }

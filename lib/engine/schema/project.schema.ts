@@ -72,6 +72,7 @@ export type Split = z.output<typeof splitSchema>;
 const publishedFileSchema = z.strictObject({
   ref: fileRef,
   sha256: z.string(),
+  md5: z.string(),
   sizeBytes: z.int().min(0).max(LIMITS.stimulusBytes, "is over the limit of 100 MB a file"),
   contentType: z.string(),
 });
@@ -123,9 +124,11 @@ export const projectSchema = z.strictObject({
   splits: z.array(splitSchema).optional().describe("Random groups, stored with the variables."),
   blocks: z
     .array(blockSchema)
+    .max(LIMITS.blocks)
     .optional()
     .describe("Runs of pages to hide, rotate, pick or repeat."),
   pages: z.array(pageSchema).min(1).describe("The pages, in the order in which they are asked."),
+  downloadedAt: z.unknown().optional().describe("Set by the app. Leave it out."),
   files: z.array(publishedFileSchema).optional().describe("Written by publishing. Leave it out."),
 });
 

@@ -1,0 +1,55 @@
+import { QUESTIONNAIRE_FORMAT_VERSION } from "../limits";
+import { createChecker } from "./checker";
+import { cleanInput } from "./clean-input";
+import { childAt } from "./place";
+import type { CheckOptions, CheckResult } from "./problem.types";
+import { readShape } from "./read-shape";
+import { createReport, type Report } from "./report";
+import { checkBlocks } from "./rules/blocks.rule";
+import { checkPages } from "./rules/pages.rule";
+import { checkProjectFields } from "./rules/project.rule";
+import { checkWording } from "./rules/texts.rule";
+import { checkUniqueNames } from "./rules/unique-names.rule";
+import { checkVariables } from "./rules/variables.rule";
+import { checkSizeLimits } from "./size-limits";
+
+const RULES = [
+  checkUniqueNames,
+  checkProjectFields,
+  checkVariables,
+  checkBlocks,
+  checkPages,
+  checkWording,
+];
+
+function refusal(report: Report): CheckResult {
+  const problems = report.problems();
+  return { ok: false, problems, needsNewerApp: problems.some((problem) => problem.needsNewerApp) };
+}
+
+function checkFormatVersion(written: unknown, report: Report): void {
+  const version = childAt(written, "formatVersion");
+  if (typeof version !== "number" || version <= QUESTIONNAIRE_FORMAT_VERSION) return;
+  const cause = `format ${version} needs a newer app; this one reads format ${QUESTIONNAIRE_FORMAT_VERSION}`;
+  report.add("error", ["formatVersion"], cause, { needsNewerApp: true });
+}
+
+/** Checks a host's file or a project document, and lists every problem at once. */
+export function checkProject(written: unknown, options: CheckOptions = {}): CheckResult {
+  const gate = createReport(written);
+  checkFormatVersion(written, gate);
+  checkSizeLimits(written, gate);
+  if (gate.problems().length > 0) return refusal(gate);
+
+  const input = cleanInput(written);
+  const report = createReport(input);
+  const shape = readShape(input, report, options);
+  if (!shape) return refusal(report);
+
+  const checker = createChecker(shape, report);
+  for (const rule of RULES) rule(checker);
+  const problems = report.problems();
+  return problems[0]?.severity === "error"
+    ? refusal(report)
+    : { ok: true, project: shape.project, problems };
+}

@@ -1,0 +1,66 @@
+import type { Expression } from "../expressions/expression.types";
+import type { Candidate } from "../questionnaire/candidates";
+import { loopAround, type BlockPart, type Part } from "../questionnaire/outline";
+import {
+  openQuestionnaire,
+  type PlacedQuestion,
+  type Questionnaire,
+} from "../questionnaire/questionnaire";
+import type { Path } from "./place";
+import type { Shape } from "./read-shape";
+import type { Report } from "./report";
+
+/** Where in the interview something is worked out, which decides what it may read. */
+export interface Site {
+  readonly path: Path;
+  /** It may read the questions below this ordinal. */
+  readonly before: number;
+  readonly part?: Part;
+  readonly loop?: BlockPart;
+  /** What `option` may stand for. */
+  readonly options?: readonly Candidate[];
+}
+
+export const at = (site: Site, ...keys: Path): Site => ({ ...site, path: [...site.path, ...keys] });
+
+export interface Checker {
+  readonly questionnaire: Questionnaire;
+  readonly report: Report;
+  /** How many texts lack each of the project's languages. */
+  readonly untranslated: Map<string, { count: number; readonly first: Path }>;
+  /** Null for a faulty expression, which is reported where it is written. */
+  tryParse(source: string): Expression | null;
+  isPatched(placed: PlacedQuestion): boolean;
+  /** On arriving at a page or block, and on leaving it. */
+  siteBefore(part: Part, path: Path): Site;
+  siteAfter(part: Part, path: Path): Site;
+}
+
+export function createChecker({ project, isPatched }: Shape, report: Report): Checker {
+  const questionnaire = openQuestionnaire(project);
+  let count = 0;
+  const askedBefore = [0, ...project.pages.map((page) => (count += page.questions.length))];
+  const siteAt = (pageIndex: number, part: Part, path: Path): Site => ({
+    path,
+    part,
+    before: askedBefore[pageIndex] ?? 0,
+    loop: loopAround(part),
+  });
+
+  return {
+    questionnaire,
+    report,
+    untranslated: new Map(),
+    tryParse(source) {
+      try {
+        return questionnaire.parse(source);
+      } catch {
+        return null;
+      }
+    },
+    isPatched: ({ page, ordinal }) =>
+      isPatched(["pages", page.first, "questions", ordinal - (askedBefore[page.first] ?? 0)]),
+    siteBefore: (part, path) => siteAt(part.first, part, path),
+    siteAfter: (part, path) => siteAt(part.last + 1, part, path),
+  };
+}

@@ -1,0 +1,34 @@
+import { rotates } from "../../ordering/arrange";
+import { blocksAround, findPart, isWithin, type Part } from "../../questionnaire/outline";
+import type { Checker, Site } from "../checker";
+
+export function checkJump(
+  { questionnaire: { outline }, report }: Checker,
+  { path }: Site,
+  from: Part,
+  id: string,
+): void {
+  const target = findPart(outline, id);
+  if (!target) {
+    return report.unknown(path, `the page or block "${id}" does not exist`, id, [
+      ...outline.pagesById.keys(),
+      ...outline.blocksById.keys(),
+    ]);
+  }
+  if (target.first <= from.last) {
+    return report.error(path, `"${id}" does not come later, and jumping back would make a cycle`);
+  }
+
+  const around = blocksAround(target);
+  const shared = around.find((block) => isWithin(from, block));
+  const entered = around.filter((block) => !isWithin(from, block));
+  const unsteady =
+    entered.find(({ block }) => block.loop) ??
+    [...entered, shared].find((part) => part && (rotates(part.block.rotate) || part.block.pick));
+  if (unsteady) {
+    report.error(
+      path,
+      `"${id}" has no fixed place, since block "${unsteady.code}" rotates, picks or repeats`,
+    );
+  }
+}

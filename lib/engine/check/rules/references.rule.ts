@@ -1,0 +1,135 @@
+import type { Expression, Reference } from "../../expressions/expression.types";
+import { matches } from "../../expressions/values";
+import { ANSWER_DETAILS } from "../../interview/read-answer";
+import { questionType } from "../../question-types";
+import type { Candidate } from "../../questionnaire/candidates";
+import type { Question } from "../../schema/question.schema";
+import type { Checker, Site } from "../checker";
+
+type Coded = readonly { readonly code: string }[];
+
+const codesOf = (items: Coded) => items.map((item) => item.code);
+const attributesOf = (items: readonly Candidate[]) =>
+  items.flatMap((item) => Object.keys(item.attributes ?? {}));
+
+/** Null stands for a key that is calculated, as in `Q9[item]`. */
+const keysOf = ({ path }: Reference) =>
+  path.map((key) => (key.kind === "literal" ? String(key.value) : null));
+
+/** What `item` or `option` may stand for here. */
+function itemsNamed({ questionnaire }: Checker, site: Site, name: string) {
+  if (name === "option") return site.options;
+  const loop = name === "item" ? site.loop?.block.loop : undefined;
+  return loop && questionnaire.candidates.rounds(loop);
+}
+
+/** The keys allowed at each step after a question's id. Undefined allows any. */
+function allowedKeys({ questionnaire: { candidates } }: Checker, question: Question) {
+  const { kind } = questionType(question.type);
+  const options = candidates.options(question);
+  const details = Object.keys(ANSWER_DETAILS);
+  if (kind === "list") return undefined;
+  if (typeof kind === "object") return [[...kind.fields, ...details], undefined];
+  if (kind !== "byOption") return [[...codesOf(options), ...attributesOf(options), ...details]];
+
+  const columns = candidates.columns(question);
+  const fields = columns[0]?.type ? codesOf(columns) : [];
+  return [[...codesOf(options), ...fields, ...details], columns.length > 0 ? fields : ["x", "y"]];
+}
+
+function checkKeys(
+  { report }: Checker,
+  site: Site,
+  reference: Reference,
+  allowed: (string[] | undefined)[] | undefined,
+) {
+  keysOf(reference).forEach((key, step) => {
+    const known = allowed && (step < allowed.length ? allowed[step] : []);
+    if (key === null || !known || known.includes(key)) return;
+    report.unknown(
+      site.path,
+      `${reference.name} has no row, item or attribute with the code ${key}`,
+      key,
+      known,
+    );
+  });
+}
+
+export function checkReference(checker: Checker, site: Site, reference: Reference): void {
+  const { questions, variables, splits } = checker.questionnaire;
+  const { name } = reference;
+  const placed = questions.get(name);
+  const isPlain =
+    variables.has(name) ||
+    splits.has(name) ||
+    name.toLowerCase() === "today" ||
+    (name === "roundNumber" && site.loop);
+  const items = itemsNamed(checker, site, name);
+
+  if (placed) {
+    if (reference.path.length === 0 || checker.isPatched(placed)) return;
+    checkKeys(checker, site, reference, allowedKeys(checker, placed.question));
+  } else if (isPlain) checkKeys(checker, site, reference, []);
+  else if (items) checkKeys(checker, site, reference, [attributesOf(items)]);
+  else if (name === "item" || name === "roundNumber") {
+    checker.report.error(site.path, `${name} does not exist outside a loop`);
+  } else {
+    const known = (function* () {
+      for (const names of [questions, variables, splits]) yield* names.keys();
+    })();
+    checker.report.unknown(site.path, `${name} does not exist`, name, known);
+  }
+}
+
+/** The codes that a reference can come to, when it is a code at all. */
+function possibleCodes(checker: Checker, site: Site, reference: Reference): Coded | undefined {
+  const { questions, splits, variables, candidates } = checker.questionnaire;
+  const keys = keysOf(reference);
+  const placed = questions.get(reference.name);
+  if (!placed) {
+    if (keys.length > 0 || variables.has(reference.name)) return undefined;
+    return splits.get(reference.name)?.groups ?? itemsNamed(checker, site, reference.name);
+  }
+  if (checker.isPatched(placed) || Object.hasOwn(ANSWER_DETAILS, keys[0] ?? "")) return undefined;
+
+  const { kind } = questionType(placed.question.type);
+  if (kind === "code" || kind === "codes")
+    return keys.length === 0 ? candidates.options(placed.question) : undefined;
+  const columns = candidates.columns(placed.question);
+  return columns[0]?.type ? columns.find(({ code }) => code === keys.at(-1))?.options : columns;
+}
+
+export function checkCodes(
+  { report }: Checker,
+  site: Site,
+  owner: string,
+  items: Coded | undefined,
+  values: readonly unknown[],
+): void {
+  if (!items?.length) return;
+  for (const value of values) {
+    if (items.some((item) => matches(item.code, value))) continue;
+    report.unknown(
+      site.path,
+      `${owner} has no code ${String(value)}`,
+      String(value),
+      codesOf(items),
+    );
+  }
+}
+
+export function literalsIn(expression: Expression | undefined): unknown[] {
+  if (expression?.kind === "list") return expression.items.flatMap(literalsIn);
+  return expression?.kind === "literal" ? [expression.value] : [];
+}
+
+/** `Q1 = 7` can never hold when Q1 has no code 7. */
+export function checkComparedCodes(
+  checker: Checker,
+  site: Site,
+  answer: Expression | undefined,
+  codes: Expression | undefined,
+): void {
+  if (answer?.kind !== "reference") return;
+  checkCodes(checker, site, answer.name, possibleCodes(checker, site, answer), literalsIn(codes));
+}

@@ -1,0 +1,58 @@
+import { NONE } from "../records";
+import type { Call, Expression, Operation, Reference, Scope } from "./expression.types";
+import { findFunction } from "./functions";
+import { calculate, holdsForAny, isTrue } from "./values";
+
+export function pathOf({ path }: Reference, scope: Scope): readonly string[] {
+  return path.length === 0 ? NONE : path.map((key) => String(evaluate(key, scope)));
+}
+
+function operate({ operator, left, right }: Operation, scope: Scope): unknown {
+  const first = evaluate(left, scope);
+  switch (operator) {
+    case "and":
+      return isTrue(first) && isTrue(evaluate(right, scope));
+    case "or":
+      return isTrue(first) || isTrue(evaluate(right, scope));
+    case "+":
+    case "-":
+    case "*":
+    case "/":
+      return calculate(operator, first, evaluate(right, scope));
+    default:
+      return holdsForAny(operator, first, evaluate(right, scope));
+  }
+}
+
+function call({ name, args }: Call, scope: Scope): unknown {
+  return findFunction(name)?.call({
+    scope,
+    value(index, within = scope) {
+      const arg = args[index];
+      return arg ? evaluate(arg, within) : null;
+    },
+    values: () => args.map((arg) => evaluate(arg, scope)),
+    references: () =>
+      args
+        .filter((arg) => arg.kind === "reference")
+        .map((arg) => ({ name: arg.name, path: pathOf(arg, scope) })),
+  });
+}
+
+/** Null is unanswered. */
+export function evaluate(expression: Expression, scope: Scope): unknown {
+  switch (expression.kind) {
+    case "literal":
+      return expression.value;
+    case "reference":
+      return scope.read(expression.name, pathOf(expression, scope));
+    case "operation":
+      return operate(expression, scope);
+    case "not":
+      return !isTrue(evaluate(expression.operand, scope));
+    case "list":
+      return expression.items.map((item) => evaluate(item, scope));
+    case "call":
+      return call(expression, scope) ?? null;
+  }
+}

@@ -1,0 +1,49 @@
+export type Scalar = string | number | boolean;
+
+export const OPERATORS = ["or", "and", "=", "<", "<=", ">", ">=", "+", "-", "*", "/"] as const;
+
+/** `in` is `=` against a list, and `!=` and `not in` are `not` around it. */
+export type Operator = (typeof OPERATORS)[number];
+
+/** `Q5`, `Q5.row` or `Q5[item]`. */
+export interface Reference {
+  readonly kind: "reference";
+  readonly name: string;
+  readonly path: readonly Expression[];
+}
+
+export interface Call {
+  readonly kind: "call";
+  readonly name: string;
+  readonly args: readonly Expression[];
+}
+
+export interface Operation {
+  readonly kind: "operation";
+  readonly operator: Operator;
+  readonly left: Expression;
+  readonly right: Expression;
+}
+
+export type Expression =
+  | Reference
+  | Call
+  | Operation
+  | { readonly kind: "literal"; readonly value: Scalar }
+  | { readonly kind: "list"; readonly items: readonly Expression[] }
+  | { readonly kind: "not"; readonly operand: Expression };
+
+export interface Score {
+  readonly points: number;
+  readonly most: number;
+}
+
+/** What an expression can ask of an interview. Null is unanswered. */
+export interface Scope {
+  readonly today: string;
+  read(name: string, path: readonly string[]): unknown;
+  isShown(name: string, path: readonly string[]): boolean;
+  /** Over these questions, pages and blocks, or over all. Null when no question applied. */
+  score(names: readonly string[]): Score | null;
+  inRound(code: string): Scope;
+}

@@ -1,0 +1,120 @@
+import { daysBetween, toDay, yearsBetween } from "../days";
+import { roundTo, toNumber } from "../numbers";
+import { isRecord, own } from "../records";
+import type { Scope } from "./expression.types";
+import { finite, holdsForAny, isScalar, isTrue, matches, numbersOf } from "./values";
+
+/** A call's arguments, worked out only as far as the function asks for them. */
+export interface Arguments {
+  readonly scope: Scope;
+  value(index: number, scope?: Scope): unknown;
+  values(): unknown[];
+  /** The names themselves, as `Q5.row` gives `{ name: "Q5", path: ["row"] }`. */
+  references(): { readonly name: string; readonly path: readonly string[] }[];
+}
+
+export interface ExpressionFunction {
+  /** The fewest and the most arguments. */
+  readonly takes: readonly [number, number];
+  call(args: Arguments): unknown;
+}
+
+const sum = (numbers: number[]) => numbers.reduce((total, number) => total + number, 0);
+
+const overNumbers = (reduce: (numbers: number[]) => number): ExpressionFunction => ({
+  takes: [1, Infinity],
+  call(args) {
+    const numbers = numbersOf(args.values());
+    return numbers.length > 0 ? finite(reduce(numbers)) : null;
+  },
+});
+
+const onNumber = (
+  takes: ExpressionFunction["takes"],
+  call: (number: number, args: Arguments) => number,
+): ExpressionFunction => ({
+  takes,
+  call(args) {
+    const number = toNumber(args.value(0));
+    return number === null ? null : finite(call(number, args));
+  },
+});
+
+function countOf(value: unknown): number {
+  return typeof value === "object" && value
+    ? Object.values(value).filter(isTrue).length
+    : Number(isTrue(value));
+}
+
+/** The place in a ranking, or by size among numbers, where ties share the better place. */
+export function rankOf(answer: unknown, code: unknown): number | null {
+  if (Array.isArray(answer)) return answer.findIndex((item) => matches(item, code)) + 1 || null;
+  const amount = isRecord(answer) ? toNumber(own(answer, String(code))) : null;
+  return amount === null ? null : numbersOf(answer).filter((other) => other > amount).length + 1;
+}
+
+function contains(whole: unknown, part: unknown): boolean {
+  if (!isScalar(whole) || !isScalar(part)) return matches(whole, part);
+  return String(whole).toLowerCase().includes(String(part).toLowerCase());
+}
+
+function betweenDays(measure: (from: string, to: string) => number, from: unknown, to: unknown) {
+  const first = toDay(from);
+  const last = toDay(to);
+  return first && last ? measure(first, last) : null;
+}
+
+const scoreOf = (args: Arguments) => args.scope.score(args.references().map(({ name }) => name));
+
+export const FUNCTIONS = {
+  answered: {
+    takes: [1, 1],
+    call: (args) => args.value(0) !== null,
+  },
+  shown: {
+    takes: [1, 1],
+    call: (args) => args.references().some(({ name, path }) => args.scope.isShown(name, path)),
+  },
+  count: { takes: [1, Infinity], call: (args) => sum(args.values().map(countOf)) },
+  sum: overNumbers(sum),
+  mean: overNumbers((numbers) => sum(numbers) / numbers.length),
+  min: overNumbers((numbers) => numbers.reduce((a, b) => Math.min(a, b))),
+  max: overNumbers((numbers) => numbers.reduce((a, b) => Math.max(a, b))),
+  round: onNumber([1, 2], (number, args) => roundTo(number, toNumber(args.value(1)) ?? 0)),
+  abs: onNumber([1, 1], (number) => Math.abs(number)),
+  if: { takes: [2, 3], call: (args) => args.value(isTrue(args.value(0)) ? 1 : 2) },
+  rank: { takes: [2, 2], call: (args) => rankOf(args.value(0), args.value(1)) },
+  length: {
+    takes: [1, 1],
+    call(args) {
+      const text = args.value(0);
+      return isScalar(text) ? [...String(text)].length : null;
+    },
+  },
+  contains: { takes: [2, 2], call: (args) => contains(args.value(0), args.value(1)) },
+  today: { takes: [0, 0], call: (args) => args.scope.today },
+  daysBetween: {
+    takes: [2, 2],
+    call: (args) => betweenDays(daysBetween, args.value(0), args.value(1)),
+  },
+  age: {
+    takes: [1, 1],
+    call: (args) => betweenDays(yearsBetween, args.value(0), args.scope.today),
+  },
+  band: onNumber([2, Infinity], (number, args) => {
+    const bounds = numbersOf(args.values().slice(1));
+    return bounds.filter((bound) => holdsForAny(">=", number, bound)).length + 1;
+  }),
+  score: { takes: [0, Infinity], call: (args) => scoreOf(args)?.points ?? null },
+  maxScore: { takes: [0, Infinity], call: (args) => scoreOf(args)?.most ?? null },
+  inRound: {
+    takes: [2, 2],
+    call: (args) => args.value(0, args.scope.inRound(String(args.value(1)))),
+  },
+} satisfies Record<string, ExpressionFunction>;
+
+const byLowerCase = new Map<string, ExpressionFunction>(
+  Object.entries(FUNCTIONS).map(([name, definition]) => [name.toLowerCase(), definition]),
+);
+
+export const findFunction = (name: string) => byLowerCase.get(name.toLowerCase());

@@ -1,0 +1,72 @@
+import jsep from "jsep";
+import { LIMITS } from "../limits";
+
+const PRECEDENCE = [
+  ["or"],
+  ["and"],
+  ["not"],
+  ["=", "==", "!=", "<>", "<", "<=", ">", ">=", "in", "not_in"],
+  ["+", "-"],
+  ["*", "/"],
+];
+
+const WORD = String.raw`[\w.$\u00c0-\u1fff]`;
+const STARTS_WITH_NOT = new RegExp(`^not(?!${WORD})`);
+const PIECES = new RegExp(
+  [
+    String.raw`"(?:[^"\\]|\\.)*"|'(?:[^'\\]|\\.)*'`,
+    String.raw`[“„]([^"“”]*)[”“]`,
+    String.raw`(?<!${WORD})(not\s+in|and|or|not|in|true|false)(?!${WORD})`,
+    String.raw`[()[\]\u00a0]`,
+  ].join("|"),
+  "gi",
+);
+
+/** The left side of `not`, which jsep must treat as binary to bind it looser than `=`. */
+export const NOTHING: jsep.Expression = { type: "Nothing" };
+
+jsep.removeAllBinaryOps();
+PRECEDENCE.forEach((operators, level) => {
+  for (const operator of operators) jsep.addBinaryOp(operator, level + 1, operator === "not");
+});
+jsep.removeAllUnaryOps();
+jsep.addUnaryOp("-");
+jsep.removeLiteral("null");
+// A row's code may be a number, so `Q9.1` is read as one name and split afterwards.
+jsep.addIdentifierChar(".");
+
+jsep.hooks.add("gobble-token", function (found) {
+  if (this.char === "n" && STARTS_WITH_NOT.test(this.expr.slice(this.index))) found.node = NOTHING;
+});
+// Left to itself, jsep takes `Q1 = 1 Q2` and `[1 2]` for lists.
+jsep.hooks.add("after-expression", function () {
+  if (!",)]".includes(this.char)) {
+    this.throwError(`unexpected "${this.expr.slice(this.index).split(" ")[0]}"`);
+  }
+});
+
+/** Evens out the case of keywords, and the quotes and spaces of a word processor. */
+function normalise(source: string): string {
+  let depth = 0;
+  return source.replace(PIECES, (piece, quoted?: string, keyword?: string) => {
+    if (keyword) return keyword.toLowerCase().replace(/\s+/, "_").padEnd(keyword.length);
+    if (quoted !== undefined) return `"${quoted}"`;
+    if (piece === ")" || piece === "]") depth -= 1;
+    if (piece === "(" || piece === "[") assertDepth(++depth);
+    return piece === "\u00a0" ? " " : piece;
+  });
+}
+
+export function assertDepth(depth: number): void {
+  if (depth > LIMITS.expressionDepth) {
+    throw new RangeError("is nested too deeply: the limit is 50 levels an expression");
+  }
+}
+
+export function readSyntax(source: string): jsep.Expression {
+  if (source.length > LIMITS.expressionLength) {
+    throw new RangeError("is too long: the limit is 2,000 characters an expression");
+  }
+  if (/^[,;]|,$/.test(source)) throw new SyntaxError("a separator has nothing beside it");
+  return jsep(normalise(source));
+}

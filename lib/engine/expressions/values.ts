@@ -1,0 +1,72 @@
+import { addDays, daysBetween, toDay } from "../days";
+import { nearlyEqual, toNumber } from "../numbers";
+import type { Scalar } from "./expression.types";
+
+export function isScalar(value: unknown): value is Scalar {
+  return typeof value === "string" || typeof value === "number" || typeof value === "boolean";
+}
+
+/** Every single value within an answer: the codes of a multiple choice, the cells of a grid. */
+export function scalarsOf(value: unknown): Scalar[] {
+  if (isScalar(value)) return [value];
+  return typeof value === "object" && value ? Object.values(value).flatMap(scalarsOf) : [];
+}
+
+export function numbersOf(value: unknown): number[] {
+  return scalarsOf(value)
+    .map(toNumber)
+    .filter((number) => number !== null);
+}
+
+/** Below, at or above zero; NaN when the two cannot be compared. */
+function compare(a: Scalar, b: Scalar): number {
+  const x = toNumber(a);
+  const y = toNumber(b);
+  if (x !== null && y !== null) return nearlyEqual(x, y) ? 0 : x - y;
+  if (x !== null || y !== null) return NaN;
+  return Number(a > b) - Number(a < b);
+}
+
+const COMPARISONS = {
+  // Two texts are equal only letter for letter, so that the codes "01" and "1" stay apart.
+  "=": (a: Scalar, b: Scalar) =>
+    typeof a === "string" && typeof b === "string" ? a === b : compare(a, b) === 0,
+  "<": (a: Scalar, b: Scalar) => compare(a, b) < 0,
+  "<=": (a: Scalar, b: Scalar) => compare(a, b) <= 0,
+  ">": (a: Scalar, b: Scalar) => compare(a, b) > 0,
+  ">=": (a: Scalar, b: Scalar) => compare(a, b) >= 0,
+};
+
+/** True when it holds for any value on the left and any on the right, so never when unanswered. */
+export function holdsForAny(operator: keyof typeof COMPARISONS, left: unknown, right: unknown) {
+  const holds = COMPARISONS[operator];
+  if (isScalar(left) && isScalar(right)) return holds(left, right);
+  const others = scalarsOf(right);
+  return scalarsOf(left).some((a) => others.some((b) => holds(a, b)));
+}
+
+export const matches = (left: unknown, right: unknown) => holdsForAny("=", left, right);
+
+/** 0 is an answer like any other, so only unanswered and false do not hold. */
+export const isTrue = (value: unknown) => value !== null && value !== false;
+
+const ARITHMETIC = {
+  "+": (x: number, y: number) => x + y,
+  "-": (x: number, y: number) => x - y,
+  "*": (x: number, y: number) => x * y,
+  "/": (x: number, y: number) => (nearlyEqual(y, 0) ? NaN : x / y),
+};
+
+export function calculate(operator: keyof typeof ARITHMETIC, left: unknown, right: unknown) {
+  const x = toNumber(left);
+  const y = toNumber(right);
+  if (x !== null && y !== null) return finite(ARITHMETIC[operator](x, y));
+
+  const day = toDay(left);
+  if (day === null || operator === "*" || operator === "/") return null;
+  if (y !== null) return addDays(day, ARITHMETIC[operator](0, y));
+  const earlier = toDay(right);
+  return earlier !== null && operator === "-" ? daysBetween(earlier, day) : null;
+}
+
+export const finite = (number: number) => (Number.isFinite(number) ? number : null);

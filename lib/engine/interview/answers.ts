@@ -1,0 +1,114 @@
+import { rotates } from "../ordering/arrange";
+import { isBlank } from "../question-types/toolkit";
+import type { Item } from "../questionnaire/item";
+import { own } from "../records";
+import { storedSize } from "../stored-size";
+import { cleanText } from "../text/clean-text";
+import type { StoredAnswer } from "./content.types";
+import { chosenItems } from "./live-questions";
+import type { AskedQuestion, LiveQuestion } from "./state.types";
+
+/** The field names of an entry as it is sent, with its time and the interview's id. */
+const ENTRY_BYTES = 70;
+const FIELD_BYTES = 16;
+
+const codesOf = (items: readonly Item[]) => items.map((item) => item.code);
+const isConditional = (item: { showIf?: string; group?: string }) => item.showIf || item.group;
+
+function storesOrder({ question, options }: AskedQuestion): boolean {
+  if (options === question.options || options.length === 0) return false;
+  const { rotate, orderLike, optionsFrom } = question;
+  return (
+    rotates(rotate) || Boolean(orderLike ?? optionsFrom) || question.options.some(isConditional)
+  );
+}
+
+function storesColumnOrder({ question, columns }: AskedQuestion): boolean {
+  const written = question.params.columns;
+  if (columns === written || columns.length === 0) return false;
+  return (
+    rotates(question.rotateColumns) || Boolean(question.columnsFrom ?? written?.some(isConditional))
+  );
+}
+
+/** The texts of those "other" options that are chosen. */
+function otherTexts(asked: AskedQuestion, value: unknown, typed: Readonly<Record<string, string>>) {
+  const texts = chosenItems({ asked, value })
+    .filter((item) => item.other)
+    .map(({ code }) => [code, cleanText(own(typed, code) ?? "")] as const)
+    .filter(([, text]) => text !== "");
+  return texts.length > 0 ? Object.fromEntries(texts) : undefined;
+}
+
+function entryBytes(
+  key: string,
+  asked: AskedQuestion,
+  draft: unknown,
+  given: StoredAnswer | undefined,
+) {
+  let bytes = ENTRY_BYTES + storedSize(key) + storedSize(draft);
+  if (key !== asked.id) bytes += FIELD_BYTES;
+  if (storesOrder(asked)) bytes += FIELD_BYTES + storedSize(codesOf(asked.options));
+  if (storesColumnOrder(asked)) bytes += FIELD_BYTES + storedSize(codesOf(asked.columns));
+  if (given?.changes) bytes += FIELD_BYTES;
+  if (given?.other) bytes += FIELD_BYTES + storedSize(given.other);
+  if (given?.missing || given?.source || given?.timingMs || asked.standing)
+    bytes += 2 * FIELD_BYTES;
+  // Media ids stand in the header's `mediaIds` too, and perhaps in `takenEarlier`.
+  return asked.type.mediaIds ? bytes + 2 * storedSize(draft) : bytes;
+}
+
+/** Joins a question with what was given for it. What was given stays whole, so it can come back. */
+export function toLive(
+  key: string,
+  round: string | undefined,
+  asked: AskedQuestion,
+  entered: StoredAnswer | undefined,
+): LiveQuestion {
+  const { type, standing } = asked;
+  const given = standing?.source === "auto" ? undefined : entered;
+
+  let draft: unknown = (given ?? standing)?.value ?? null;
+  if (draft !== null && type.prune) draft = type.prune(draft, asked);
+  let value = given?.missing ? null : draft;
+  if (value !== null && type.settle) value = type.settle(value, asked);
+  if (isBlank(value)) value = null;
+
+  const other = given?.other && otherTexts(asked, value, given.other);
+  return {
+    key,
+    round,
+    asked,
+    given,
+    draft,
+    value,
+    other,
+    bytes: entryBytes(key, asked, draft, given),
+  };
+}
+
+export const sourceOf = ({ given, asked, value }: LiveQuestion) =>
+  value === null ? undefined : (given ?? asked.standing)?.source;
+
+type Writable<T> = { -readonly [Key in keyof T]: T[Key] };
+
+/** The entry that is sent. Firestore refuses `undefined`, so what does not apply is left out. */
+export function toEntry(live: LiveQuestion, shownAt: string): StoredAnswer {
+  const { asked, given, value, round, other } = live;
+  const source = sourceOf(live);
+  const entry: Writable<StoredAnswer> = {
+    questionId: asked.id,
+    value,
+    answeredAt: given?.answeredAt ?? shownAt,
+  };
+  if (round) entry.round = round;
+  if (other) entry.other = other;
+  if (source) entry.source = source;
+  if (given?.missing) entry.missing = given.missing;
+  if (given?.changes) entry.changes = given.changes;
+  if (value !== null && given?.timingMs !== undefined) entry.timingMs = given.timingMs;
+  if (value !== null && given?.takenEarlier?.length) entry.takenEarlier = given.takenEarlier;
+  if (storesOrder(asked)) entry.order = codesOf(asked.options);
+  if (storesColumnOrder(asked)) entry.columnOrder = codesOf(asked.columns);
+  return entry;
+}

@@ -1,0 +1,121 @@
+import { isScalar, scalarsOf } from "../expressions/values";
+import type { Scalar } from "../expressions/expression.types";
+import { LIMITS } from "../limits";
+import { tidy } from "../numbers";
+import { questionType } from "../question-types";
+import { NONE } from "../records";
+import { cleanText } from "../text/clean-text";
+import { toEntry } from "./answers";
+import type {
+  InterviewContent,
+  PageTime,
+  PageVisit,
+  StoredAnswer,
+  VariableValue,
+} from "./content.types";
+import { flagsOf } from "./flags";
+import { interviewLabel } from "./interview-label";
+import { cellsDecided } from "./quota-cells";
+import { read } from "./scope";
+import type { Session } from "./session.types";
+import type { InterviewState } from "./state.types";
+
+export const NO_CONSENT = "no_consent";
+
+function storable(value: Scalar): Scalar {
+  if (typeof value === "string") return cleanText(value, LIMITS.variableLength);
+  return typeof value === "number" ? tidy(value) : value;
+}
+
+function variablesOf(state: InterviewState): Record<string, VariableValue> {
+  const { variables, splits } = state.questionnaire;
+  const values = [...splits.keys(), ...variables.keys()].map((id) => {
+    const value = read({ state }, id, NONE);
+    if (value === null) return [id, null];
+    return [id, isScalar(value) ? storable(value) : scalarsOf(value).map(storable)];
+  });
+  return Object.fromEntries(values);
+}
+
+function answersOf({ state, clock }: Session): StoredAnswer[] {
+  const answers: StoredAnswer[] = [];
+  let shownAt: string | undefined;
+  for (const page of state.route) {
+    shownAt = clock.shownAt(page) ?? shownAt ?? clock.timestamp();
+    for (const { live } of page.shownOrder) if (live) answers.push(toEntry(live, shownAt));
+  }
+  return answers;
+}
+
+/** What was given and cannot be told from the entries that would be sent. */
+function setAsideOf(state: InterviewState): StoredAnswer[] {
+  const setAside: StoredAnswer[] = [];
+  state.given.forEach((given, key) => {
+    const isSentAsGiven = given.value !== null && given.value === state.live.get(key)?.value;
+    if (!isSentAsGiven || given.other) setAside.push(given);
+  });
+  return setAside;
+}
+
+function mediaIdsOf({ questionnaire }: InterviewState, answers: readonly StoredAnswer[]): string[] {
+  const ids = new Set<string>();
+  for (const { questionId, value } of answers) {
+    const placed = Array.isArray(value) ? questionnaire.questions.get(questionId) : undefined;
+    const found = placed && questionType(placed.question.type).mediaIds?.(value);
+    if (found) for (const id of found) ids.add(id);
+  }
+  return [...ids];
+}
+
+function timesOf({ state, clock }: Session) {
+  const byPage = clock.visits();
+  const visits: PageVisit[] = [];
+  byPage.forEach((visit) => visits.push({ ...visit, ms: Math.round(visit.ms) }));
+
+  const pageTimes: PageTime[] = [];
+  for (const page of state.route) {
+    const visit = byPage.get(page.key);
+    if (!visit) continue;
+    const time = { pageId: visit.pageId, ms: Math.round(visit.ms) };
+    pageTimes.push(visit.round ? { ...time, round: visit.round } : time);
+  }
+  return { visits, pageTimes, durationMs: visits.reduce((total, visit) => total + visit.ms, 0) };
+}
+
+export function buildContent(session: Session): InterviewContent {
+  const { state, page, ending } = session;
+  const { project } = state.questionnaire;
+  const outcome = ending?.outcome ?? null;
+  const isKept = !(outcome === "screened_out" && ending?.reason === NO_CONSENT);
+  const answers = isKept ? answersOf(session) : [];
+  const setAside = ending ? [] : setAsideOf(state);
+  const { visits, pageTimes, durationMs } = timesOf(session);
+  const reached = outcome === "complete" ? Infinity : (ending?.reached ?? page?.part.first ?? 0);
+  const cells = isKept ? cellsDecided(state, project.quotas ?? NONE, 0, reached) : [];
+
+  return {
+    rotationSeed: state.seed,
+    currentPageId: (page?.part.page ?? project.pages[0])?.id ?? "",
+    language: state.language.code,
+    outcome,
+    endReason: ending?.reason ?? null,
+    answers,
+    variables: isKept ? variablesOf(state) : {},
+    cells: cells.map((cell) => cell.id),
+    mediaIds: mediaIdsOf(state, setAside.length > 0 ? [...answers, ...setAside] : answers),
+    durationMs,
+    pageTimes: isKept ? pageTimes : [],
+    flags: isKept ? flagsOf(state, outcome, durationMs) : [],
+    label: isKept ? interviewLabel(state) : null,
+    note: session.note,
+    working: {
+      today: state.today,
+      currentRound: (isKept && page?.cursor.round?.item.code) || null,
+      balance: state.balance,
+      sortedIn: Object.fromEntries(state.sortedIn),
+      visits: isKept ? visits : [],
+      setAside,
+      progress: ending ? {} : Object.fromEntries(state.progress),
+    },
+  };
+}

@@ -1,0 +1,147 @@
+import { scalarsOf } from "../expressions/values";
+import { LIMITS } from "../limits";
+import type { PhraseKey } from "../phrases";
+import { isBlank } from "../question-types/toolkit";
+import { isRecord, own, sameJson, sameOr } from "../records";
+import type { AnswerDetails, MissingReason, StoredAnswer } from "./content.types";
+import { toItems } from "./items";
+import { isSlotShown, refreshFrom } from "./pages";
+import type { Session } from "./session.types";
+import type { AskedQuestion, Context, LiveQuestion, OpenPage, Slot } from "./state.types";
+import { errorOf, messageOf, updateErrors } from "./validation";
+
+/** What the route may take, leaving room for the header, the variables and the note. */
+export const ROUTE_BYTES = LIMITS.interviewBytes - 48 * 1024;
+
+/** Long answers stop earlier, so that the questions after them can still be answered. */
+const LONG_ANSWERS_BYTES = ROUTE_BYTES - 96 * 1024;
+const LONG_ANSWER_BYTES = 1024;
+
+/** A question that is shown on the current page. */
+export interface Target {
+  readonly session: Session;
+  readonly page: OpenPage;
+  readonly slot: Slot;
+  readonly live: LiveQuestion;
+}
+
+export function findTarget(session: Session, name: string): Target | null {
+  const { page } = session;
+  const slot = page?.slots.find(({ key, question }) => key === name || question.id === name);
+  if (!page || !slot?.live || !isSlotShown(slot) || session.ending) return null;
+  return { session, page, slot, live: slot.live };
+}
+
+function refuse({ session, slot }: Target, phrase: PhraseKey): false {
+  slot.refusal = messageOf(session.state, phrase);
+  slot.stale = true;
+  session.viewIsStale = true;
+  return false;
+}
+
+type Edit = Pick<StoredAnswer, "value" | "other" | "missing" | "timingMs" | "takenEarlier">;
+
+function store(target: Target, edit: Edit, isChange: boolean): boolean {
+  const { session, page, slot, live } = target;
+  const { state } = session;
+  const { bytes } = state;
+  state.given.set(slot.key, {
+    questionId: slot.question.id,
+    round: live.round,
+    value: edit.value,
+    other: edit.other ?? live.given?.other,
+    missing: edit.missing,
+    timingMs: edit.timingMs ?? live.given?.timingMs,
+    takenEarlier: edit.takenEarlier ?? live.given?.takenEarlier,
+    changes: (live.given?.changes ?? 0) + Number(isChange),
+    answeredAt: session.clock.timestamp(),
+  });
+  refreshFrom(page, slot);
+
+  const limit = (slot.live?.bytes ?? 0) > LONG_ANSWER_BYTES ? LONG_ANSWERS_BYTES : ROUTE_BYTES;
+  if (state.bytes > limit && state.bytes > bytes) {
+    if (live.given) state.given.set(slot.key, live.given);
+    else state.given.delete(slot.key);
+    refreshFrom(page, slot);
+    return refuse(target, "interviewFull");
+  }
+  slot.refusal = null;
+  updateErrors(page);
+  session.editing = slot.key;
+  session.pageError = null;
+  session.advance = Boolean(page.part.page.autoNext) && isPageDone(page);
+  session.viewIsStale = true;
+  return true;
+}
+
+/** Each question took one tap, so nobody can still be in the middle of an answer. */
+function isPageDone({ slots, context }: OpenPage): boolean {
+  return slots.filter(isSlotShown).every((slot) => {
+    const { live, question } = slot;
+    if (!live || live.other || (question.type !== "single" && question.type !== "scale"))
+      return false;
+    return (live.value !== null || live.given?.missing !== undefined) && !errorOf(context, slot);
+  });
+}
+
+/** Building an answer up is no change. Taking part of it back, or returning to it later, is one. */
+function isChangeOfMind({ session, live }: Target, value: unknown): boolean {
+  const { draft, asked, given, key } = live;
+  if (asked.type.measured) return false;
+  if (given?.missing) return true;
+  if (isBlank(draft) || sameJson(draft, value)) return false;
+  if (session.editing !== key) return true;
+  return asked.type.replaces !== undefined && (value === null || asked.type.replaces(draft, value));
+}
+
+/** A code that is merely filtered out is pruned; one that the question never has is a mistake. */
+function hasUnknownCodes(context: Context, asked: AskedQuestion, value: unknown): boolean {
+  const { type, question } = asked;
+  if (!type.prune || sameJson(type.prune(value, asked), value)) return false;
+  const { candidates } = context.state.questionnaire;
+  const options = toItems(context, candidates.options(question));
+  const columns = toItems(context, candidates.columns(question));
+  return leafCount(type.prune(value, { ...asked, options, columns })) < leafCount(value);
+}
+
+const leafCount = (value: unknown) => scalarsOf(value).filter((leaf) => leaf !== "").length;
+
+/** Checking a value copies it. Rows that are the same keep their identity, so they do not redraw. */
+function withSameRows(value: unknown, before: unknown): unknown {
+  if (!isRecord(value) || !isRecord(before)) return value;
+  const rows = Object.entries(value).map(([code, row]) => [code, sameOr(own(before, code), row)]);
+  return Object.fromEntries(rows);
+}
+
+export function answer(target: Target, given: unknown, details?: AnswerDetails): boolean {
+  const { asked, draft } = target.live;
+  const { type } = asked;
+  let value: unknown = null;
+  if (given !== null && given !== undefined && given !== "") {
+    const parsed = type.value.safeParse(given);
+    if (!parsed.success || hasUnknownCodes(target.page.context, asked, parsed.data)) {
+      return refuse(target, "invalidAnswer");
+    }
+    value = withSameRows(type.accept ? type.accept(parsed.data, asked) : parsed.data, draft);
+  }
+  if (value === null && type.measured && draft !== null) return false;
+  const edit = { value, timingMs: details?.timingMs, takenEarlier: details?.takenEarlier };
+  return store(target, edit, isChangeOfMind(target, value));
+}
+
+export function setOther(target: Target, code: string, text: string): boolean {
+  const { given, asked } = target.live;
+  if (!asked.options.some((item) => item.other && item.code === code)) return false;
+  const other = { ...given?.other, [code]: text.slice(0, LIMITS.otherLength) };
+  const value = (given ?? asked.standing)?.value ?? null;
+  return store(target, { value, other, missing: given?.missing }, false);
+}
+
+/** A measurement or a recording stays beneath "Don't know", since a slip must not destroy it. */
+export function setMissing(target: Target, missing: MissingReason | null): boolean {
+  const { asked, draft, given } = target.live;
+  if ((given?.missing ?? null) === missing) return true;
+  const value = asked.type.measured || asked.type.mediaIds ? draft : null;
+  const isChange = missing !== "unplayable" && (given?.missing !== undefined || !isBlank(draft));
+  return store(target, { value, missing: missing ?? undefined }, isChange);
+}

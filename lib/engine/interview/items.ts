@@ -1,0 +1,49 @@
+import type { DrawOwner } from "../ordering/draws";
+import type { ParamResolver } from "../question-types/question-type.types";
+import type { Candidate } from "../questionnaire/candidates";
+import { createParamResolver } from "../questionnaire/param-resolver";
+import { toItem, type Item, type Selected } from "../questionnaire/item";
+import type { Selection } from "../schema/selection.schema";
+import { hasPipes } from "../text/template";
+import { calculate } from "./scope";
+import { isOptionShown, select } from "./selections";
+import type { Context } from "./state.types";
+import { plainWording } from "./wording";
+
+export function resolverFor(context: Context): ParamResolver {
+  return createParamResolver({
+    text: (text) => plainWording(context, text),
+    calculate: (source) => calculate(context, source),
+  });
+}
+
+/** Most options read the same for everyone, and are then shown as they were written. */
+function isPlain(item: Selected): item is Selected & Item {
+  const { label } = item;
+  return (
+    typeof label === "string" &&
+    !hasPipes(label) &&
+    !(item.showIf || item.heading || item.oppositeLabel || item.type || item.typed)
+  );
+}
+
+export function toItems(context: Context, candidates: readonly Selected[]): readonly Item[] {
+  if (candidates.every(isPlain)) return candidates;
+  const resolver = resolverFor(context);
+  return candidates.map((candidate) => toItem(candidate, resolver));
+}
+
+/** Of a question's candidates, those from its selection and then its own, as far as they are shown. */
+export function offeredItems(
+  context: Context,
+  candidates: readonly Candidate[],
+  selection: Selection | undefined,
+  owner: DrawOwner,
+): readonly Item[] {
+  if (!selection && candidates.every(isPlain)) return candidates;
+  const count = selection ? context.state.questionnaire.candidates.selected(selection).length : 0;
+  return toItems(context, [
+    ...(selection ? select(context, selection, candidates.slice(0, count), owner) : []),
+    ...candidates.slice(count).filter((item) => isOptionShown(context, item)),
+  ]);
+}

@@ -1,0 +1,57 @@
+import { keyOf } from "../questionnaire/questionnaire";
+import type { PageVisit } from "./content.types";
+import type { EngineClock } from "./run.types";
+import type { OpenPage } from "./state.types";
+
+export type PageClock = ReturnType<typeof createPageClock>;
+
+type Visit = Omit<PageVisit, "ms"> & { ms: number };
+
+/** Adds up the time on each page, over all the visits to it and without pauses. */
+export function createPageClock(clock: EngineClock, earlier: readonly PageVisit[]) {
+  const visits = new Map<string, Visit>();
+  for (const visit of earlier) visits.set(keyOf(visit.pageId, visit.round), { ...visit });
+  let current: Visit | undefined;
+  let paused = false;
+  let since = 0;
+
+  function tick(): void {
+    const now = clock.monotonic();
+    if (current && !paused) current.ms += now - since;
+    since = now;
+  }
+
+  const timestamp = () => new Date(clock.now()).toISOString();
+
+  return {
+    timestamp,
+    wasShown: (page: OpenPage) => visits.has(page.key),
+    shownAt: (page: OpenPage) => visits.get(page.key)?.shownAt,
+
+    show({ key, part, cursor: { round } }: OpenPage): void {
+      tick();
+      current = visits.get(key);
+      if (current) return;
+      current = { pageId: part.code, ms: 0, shownAt: timestamp() };
+      if (round) current = { ...current, round: round.item.code };
+      visits.set(key, current);
+    },
+    stop(): void {
+      tick();
+      current = undefined;
+    },
+    setPaused(isPaused: boolean): void {
+      tick();
+      paused = isPaused;
+    },
+    msOn(page: OpenPage): number {
+      tick();
+      return visits.get(page.key)?.ms ?? 0;
+    },
+    /** By page key, in the order first shown. */
+    visits(): ReadonlyMap<string, PageVisit> {
+      tick();
+      return visits;
+    },
+  };
+}

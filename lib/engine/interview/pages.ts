@@ -1,0 +1,109 @@
+import { arrange, rotates } from "../ordering/arrange";
+import { seedFor } from "../ordering/random";
+import type { ParamResolver } from "../question-types/question-type.types";
+import type { PagePart } from "../questionnaire/outline";
+import { keyOf } from "../questionnaire/questionnaire";
+import type { Page } from "../schema/page.schema";
+import { toLive } from "./answers";
+import { ask } from "./ask";
+import { resolverFor } from "./items";
+import type { AskedQuestion, Context, Cursor, InterviewState, OpenPage, Slot } from "./state.types";
+
+/** Its entry in `pageTimes`. */
+const pageBytes = (key: string) => 26 + key.length;
+
+function place(context: Context, slot: Slot, asked: AskedQuestion | null): void {
+  const { state } = context;
+  const live =
+    asked && toLive(slot.key, context.round?.item.code, asked, state.given.get(slot.key));
+  if (!live && !slot.live) return;
+
+  state.bytes += (live?.bytes ?? 0) - (slot.live?.bytes ?? 0);
+  if (live) state.live.set(slot.key, live);
+  else state.live.delete(slot.key);
+  if (state.calculated.size > 0) state.calculated.clear();
+  slot.live = live;
+  slot.stale = true;
+}
+
+function askAnew(context: Context, slot: Slot, resolver: ParamResolver): void {
+  const { reads } = context.state;
+  const asked = ask(context, slot.question, resolver);
+  slot.dependent ||= context.state.reads !== reads;
+  place(context, slot, asked);
+}
+
+function inShownOrder({ id, rotate }: Page, slots: readonly Slot[], seed: number): readonly Slot[] {
+  if (!rotates(rotate)) return slots;
+  const places = slots.map((slot) => ({
+    code: slot.question.id,
+    anchor: slot.question.anchor,
+    slot,
+  }));
+  return arrange(places, { rotation: rotate, seed: seedFor(seed, `page:${id}`) }).map(
+    ({ slot }) => slot,
+  );
+}
+
+/** Puts a page on top of the route. */
+export function openPage(state: InterviewState, part: PagePart, cursor: Cursor): OpenPage {
+  const context = { state, round: cursor.round };
+  const round = cursor.round?.item.code;
+  const resolver = resolverFor(context);
+  const slots = part.page.questions.map((question) => {
+    const key = keyOf(question.id, round);
+    const slot: Slot = {
+      question,
+      key,
+      live: null,
+      dependent: false,
+      error: null,
+      refusal: null,
+      view: null,
+      stale: true,
+    };
+    askAnew(context, slot, resolver);
+    return slot;
+  });
+  const key = keyOf(part.code, round);
+  const page = {
+    part,
+    key,
+    cursor,
+    context,
+    slots,
+    shownOrder: inShownOrder(part.page, slots, state.seed),
+  };
+  state.bytes += pageBytes(key);
+  state.route.push(page);
+  return page;
+}
+
+/** Takes pages off the route until it has this many. Their answers stay in `given`. */
+export function closePagesAbove(state: InterviewState, length: number): void {
+  for (const page of state.route.splice(length)) {
+    for (const slot of page.slots) place(page.context, slot, null);
+    state.bytes -= pageBytes(page.key);
+  }
+}
+
+/** Takes in a changed answer, and asks anew whatever follows it on the page and read an answer. */
+export function refreshFrom({ context, slots }: OpenPage, changed: Slot): void {
+  place(context, changed, changed.live?.asked ?? null);
+  let resolver: ParamResolver | undefined;
+  for (let at = slots.indexOf(changed) + 1; at < slots.length; at++) {
+    const slot = slots[at];
+    if (slot?.dependent) askAnew(context, slot, (resolver ??= resolverFor(context)));
+  }
+}
+
+export const isSlotShown = ({ live }: Slot) =>
+  live !== null && live.asked.standing?.source !== "auto";
+
+export const hasOwnContent = ({ title, text, instruction, mediaRefs, imageFrom }: Page) =>
+  Boolean(title || text || instruction || imageFrom || mediaRefs?.length);
+
+/** A page that is not shown may still be on the route, for the questions that answered themselves. */
+export function isPageShown({ slots, part }: OpenPage): boolean {
+  return slots.length > 0 ? slots.some(isSlotShown) : hasOwnContent(part.page);
+}

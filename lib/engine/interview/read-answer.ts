@@ -1,0 +1,71 @@
+import { rankOf } from "../expressions/functions";
+import { isBlank } from "../question-types/toolkit";
+import type { Candidate } from "../questionnaire/candidates";
+import { isRecord, own } from "../records";
+import { firstLanguage, translate } from "../text/languages";
+import { chosenItems } from "./live-questions";
+import type { InterviewState, LiveQuestion } from "./state.types";
+
+/** What every question has after a dot, unless a row or an attribute has the same name. */
+export const ANSWER_DETAILS: Readonly<Record<string, (live: LiveQuestion) => unknown>> = {
+  timingMs: (live) => (live.value === null ? null : live.given?.timingMs),
+  missing: (live) => live.given?.missing,
+  other: (live) => live.other && Object.values(live.other).join(", "),
+};
+
+/** In a condition an attribute reads in the first language, so that language never reroutes. */
+export function attributeOf(
+  item: Pick<Candidate, "attributes">,
+  name: string,
+  state: InterviewState,
+  language?: string,
+) {
+  const first = firstLanguage(state.questionnaire.project);
+  const attribute = own(item.attributes, name) ?? null;
+  return isRecord(attribute) ? translate(attribute, language ?? first, first) : attribute;
+}
+
+export const answeredOnes = (values: readonly unknown[]) => {
+  const answered = values.filter((value) => !isBlank(value));
+  return answered.length > 0 ? answered : null;
+};
+
+function readChoice(live: LiveQuestion, key: string, state: InterviewState, language?: string) {
+  const { asked, value } = live;
+  if (value === null) return null;
+  if (asked.options.some((item) => item.code === key)) {
+    const place = rankOf([value].flat(), key);
+    return asked.question.type === "ranking" ? place : place !== null;
+  }
+  const attributes = chosenItems(live).map((item) => attributeOf(item, key, state, language));
+  return asked.type.kind === "code" ? attributes[0] : answeredOnes(attributes);
+}
+
+/** A row; or, of a grid or a list of marks, that field of every row. */
+function readField(value: unknown, key: string): unknown {
+  if (typeof value !== "object" || value === null) return null;
+  const field = isRecord(value) ? own(value, key) : undefined;
+  return (
+    field ?? answeredOnes(Object.values(value).map((row) => (isRecord(row) ? own(row, key) : null)))
+  );
+}
+
+export function readAnswer(
+  live: LiveQuestion,
+  path: readonly string[],
+  state: InterviewState,
+  language?: string,
+): unknown {
+  const key = path[0];
+  if (key === undefined) return live.value;
+  const { type, options } = live.asked;
+  if (type.kind === "byOption" && options.some((item) => item.code === key)) {
+    const row = isRecord(live.value) ? (own(live.value, key) ?? null) : null;
+    return path.slice(1).reduce(readField, row);
+  }
+  const isChoice = type.kind === "code" || type.kind === "codes";
+  const found = isChoice
+    ? readChoice(live, key, state, language)
+    : path.reduce(readField, live.value);
+  return found ?? own(ANSWER_DETAILS, key)?.(live) ?? null;
+}

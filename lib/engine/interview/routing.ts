@@ -1,0 +1,86 @@
+import type { Item } from "../questionnaire/item";
+import { findPart, type Part } from "../questionnaire/outline";
+import type { Option } from "../schema/option.schema";
+import { chosenItems } from "./live-questions";
+import { closePagesAbove, isPageShown } from "./pages";
+import { holds } from "./scope";
+import type { InterviewState, OpenPage } from "./state.types";
+import { openNextPage } from "./walk";
+
+export type EndKind = NonNullable<Option["end"]>;
+
+/** Where Next leads. `by` is the page that ended the interview ahead of its last page. */
+export type Destination =
+  | { readonly page: OpenPage; readonly end?: undefined; readonly by?: undefined }
+  | { readonly page?: undefined; readonly end: EndKind; readonly by?: OpenPage };
+
+const steers = (item: Item) => item.goTo !== undefined || item.end !== undefined;
+
+/** The chosen options of a page that end the interview or jump. */
+function steeringChoices({ slots }: OpenPage): Item[] {
+  const choices: Item[] = [];
+  for (const { live } of slots) {
+    if (live?.asked.options.some(steers)) choices.push(...chosenItems(live).filter(steers));
+  }
+  return choices;
+}
+
+export const refusesConsent = (page: OpenPage) =>
+  steeringChoices(page).some((item) => item.end === "no_consent");
+
+/** Whether anything but the order of the pages may decide what follows this one. */
+export function mayLeaveTheOrder(open: OpenPage): boolean {
+  const { endIf, jumps } = open.part.page;
+  return Boolean(endIf ?? jumps) || steeringChoices(open).length > 0;
+}
+
+function endAfter({ context, part: { page } }: OpenPage, choices: readonly Item[]): EndKind | null {
+  const isChosen = (end: EndKind) => choices.some((item) => item.end === end);
+  if (isChosen("no_consent")) return "no_consent";
+  if (isChosen("screened_out") || (page.screenOutIf && holds(context, page.screenOutIf))) {
+    return "screened_out";
+  }
+  return isChosen("complete") || (page.endIf && holds(context, page.endIf)) ? "complete" : null;
+}
+
+function jumpAfter({ context, part }: OpenPage, choices: readonly Item[]): Part | undefined {
+  const to =
+    choices.find((item) => item.goTo)?.goTo ??
+    part.page.jumps?.find((jump) => holds(context, jump.if))?.to;
+  return to === undefined ? undefined : findPart(context.state.questionnaire.outline, to);
+}
+
+/** Follows the routing from the top of the route to the next page that is shown, and opens it. */
+export function goOn(state: InterviewState): Destination {
+  for (;;) {
+    const from = state.route.at(-1);
+    const choices = from ? steeringChoices(from) : [];
+    const end = from && endAfter(from, choices);
+    if (end) return { end, by: from };
+
+    const page = openNextPage(state, from && jumpAfter(from, choices));
+    if (!page) return { end: "complete" };
+    if (isPageShown(page)) return { page };
+  }
+}
+
+/** Goes on through pages that were shown before, as far as `until`. Returns the page it stops on. */
+export function retrace(
+  state: InterviewState,
+  wasShown: (page: OpenPage) => boolean,
+  until?: string,
+): OpenPage | undefined {
+  let current = state.route.at(-1);
+  state.retracing = true;
+  while (!current || current.key !== until) {
+    const { length } = state.route;
+    const { page } = goOn(state);
+    if (!page || (current && !wasShown(page))) {
+      closePagesAbove(state, length);
+      break;
+    }
+    current = page;
+  }
+  state.retracing = false;
+  return current;
+}

@@ -1,0 +1,86 @@
+import { createPhrases } from "../phrases";
+import { questionType } from "../question-types";
+import { keyOf, openQuestionnaire } from "../questionnaire/questionnaire";
+import type { Project } from "../schema/project.schema";
+import { baseLanguage, firstLanguage, isRightToLeft } from "../text/languages";
+import type { InterviewContent, StoredAnswer, WorkingState } from "./content.types";
+import type { InterviewState } from "./state.types";
+import type { LanguageView } from "./view.types";
+
+/** A language that the project does not have falls back to its first. */
+export function languageView(project: Project, wanted = ""): LanguageView {
+  const code =
+    project.languages?.find((known) => known === wanted) ??
+    project.languages?.find((known) => baseLanguage(known) === baseLanguage(wanted)) ??
+    firstLanguage(project);
+  return { code, rightToLeft: isRightToLeft(code), phrases: createPhrases(project, code) };
+}
+
+interface Beginning extends Pick<WorkingState, "today" | "balance"> {
+  readonly seed: number;
+  readonly language: string | undefined;
+}
+
+export function createState(
+  project: Project,
+  { seed, today, balance, language }: Beginning,
+): InterviewState {
+  return {
+    questionnaire: openQuestionnaire(project),
+    seed,
+    today,
+    balance,
+    language: languageView(project, language),
+    given: new Map(),
+    progress: new Map(),
+    sortedIn: new Map(),
+    route: [],
+    live: new Map(),
+    rounds: new Map(),
+    calculated: new Map(),
+    bytes: 0,
+    reads: 0,
+    retracing: false,
+  };
+}
+
+/** A new version of the project may have dropped the question or changed its type. */
+export function carryOver(
+  state: InterviewState,
+  carried: readonly StoredAnswer[],
+  answeredAt: string,
+) {
+  for (const entry of carried) {
+    const question = state.questionnaire.questions.get(entry.questionId)?.question;
+    const value = question?.carry && questionType(question.type).value.safeParse(entry.value).data;
+    if (!question?.carry || value === undefined) continue;
+    state.given.set(keyOf(question.id, entry.round), {
+      ...entry,
+      value,
+      answeredAt,
+      source: "carried",
+    });
+  }
+}
+
+/** Presets and skipped questions were never given: they follow from the other answers. */
+const wasGiven = ({ value, missing, source }: StoredAnswer) =>
+  (value !== null || missing !== undefined) && source !== "preset" && source !== "auto";
+
+/** The state of a stored interview, with its route still to be retraced. */
+export function restoreState(project: Project, content: InterviewContent): InterviewState {
+  const { working, rotationSeed: seed, language, outcome } = content;
+  const state = createState(project, {
+    seed,
+    language,
+    today: working.today,
+    balance: working.balance,
+  });
+  const give = (entry: StoredAnswer) =>
+    state.given.set(keyOf(entry.questionId, entry.round), entry);
+  for (const entry of content.answers) if (outcome || wasGiven(entry)) give(entry);
+  working.setAside.forEach(give);
+  for (const [key, progress] of Object.entries(working.progress)) state.progress.set(key, progress);
+  for (const [key, code] of Object.entries(working.sortedIn)) state.sortedIn.set(key, code);
+  return state;
+}

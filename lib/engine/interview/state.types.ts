@@ -1,0 +1,120 @@
+import type { Chance } from "../ordering/draws";
+import type { AnyQuestionType } from "../question-types";
+import type { Asked } from "../question-types/question-type.types";
+import type { Candidate } from "../questionnaire/candidates";
+import type { Item } from "../questionnaire/item";
+import type { BlockPart, PagePart, Part } from "../questionnaire/outline";
+import type { Questionnaire } from "../questionnaire/questionnaire";
+import type { Question } from "../schema/question.schema";
+import type { QuestionProgress, StoredAnswer } from "./content.types";
+import type { LanguageView, QuestionView } from "./view.types";
+
+export interface Round {
+  readonly loop: BlockPart;
+  readonly item: Item;
+  readonly number: number;
+  readonly count: number;
+}
+
+/** A question as the answers before it shape it. */
+export interface AskedQuestion extends Asked {
+  readonly question: Question;
+  readonly type: AnyQuestionType;
+  readonly options: readonly Item[];
+  readonly columns: readonly Item[];
+  /** What it has until somebody answers: a preset, or the one option left. */
+  readonly standing: { readonly value: unknown; readonly source: "preset" | "auto" } | undefined;
+}
+
+/** A question on the route, with its answer. */
+export interface LiveQuestion {
+  readonly key: string;
+  readonly round: string | undefined;
+  readonly asked: AskedQuestion;
+  readonly given: StoredAnswer | undefined;
+  /** As given, less what is no longer offered. */
+  readonly draft: unknown;
+  /** As conditions read it and as it is sent. */
+  readonly value: unknown;
+  readonly other: Readonly<Record<string, string>> | undefined;
+  readonly bytes: number;
+}
+
+export interface Message {
+  readonly text: string;
+  readonly codes: readonly string[];
+}
+
+/** A question's place on an open page. */
+export interface Slot {
+  readonly question: Question;
+  readonly key: string;
+  /** Null while it is hidden. */
+  live: LiveQuestion | null;
+  /** It read other answers, so it is asked anew when one on its page changes. */
+  dependent: boolean;
+  error: Message | null;
+  /** Why the last value given was not taken. */
+  refusal: Message | null;
+  view: QuestionView | null;
+  stale: boolean;
+}
+
+/** A position in the outline. It never changes, so the page before is still there for Back. */
+export interface Cursor {
+  readonly parent: Cursor | null;
+  /** The parts at this level in the order asked, or the rounds of a loop. */
+  readonly steps: readonly (Part | Round)[];
+  readonly index: number;
+  readonly round: Round | undefined;
+  /** The progress up to here, and the progress for each unit of weight at this level. */
+  readonly progress: number;
+  readonly scale: number;
+}
+
+export interface OpenPage {
+  readonly part: PagePart;
+  readonly key: string;
+  readonly cursor: Cursor;
+  readonly context: Context;
+  /** In the file's order, in which they depend on one another. */
+  readonly slots: readonly Slot[];
+  readonly shownOrder: readonly Slot[];
+}
+
+/**
+ * Conditions look only backwards, and answers change only on the current page. So the route is a
+ * stack: Next opens a page on top, Back closes it, and nothing below ever needs working out again.
+ */
+export interface InterviewState extends Chance {
+  readonly questionnaire: Questionnaire;
+  readonly today: string;
+  language: LanguageView;
+
+  /** Every answer given, hidden ones included, by question key. */
+  readonly given: Map<string, StoredAnswer>;
+  readonly progress: Map<string, QuestionProgress>;
+  readonly sortedIn: Map<string, string>;
+
+  readonly route: OpenPage[];
+  /** The questions that the route shows. Whatever is not here reads as unanswered. */
+  readonly live: Map<string, LiveQuestion>;
+  readonly rounds: Map<BlockPart, readonly Round[]>;
+  readonly calculated: Map<string, unknown>;
+  /** About what the route takes in Firestore. */
+  bytes: number;
+  /** Counts each look at an answer, which tells whether a piece of work depends on any. */
+  reads: number;
+  /** Pages that were shown before are being opened again, and must come out as they were. */
+  retracing: boolean;
+}
+
+/** Where an expression or a text stands. */
+export interface Context {
+  readonly state: InterviewState;
+  readonly round?: Round;
+  /** Set by `inRound`: the round to read, of any loop. */
+  readonly roundCode?: string;
+  /** The item that a selection's `where`, or an option's `showIf`, is deciding on. */
+  readonly option?: Candidate;
+}

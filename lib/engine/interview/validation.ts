@@ -1,0 +1,100 @@
+import type { PhraseKey } from "../phrases";
+import type { AnswerProblem } from "../question-types/question-type.types";
+import { isBlank } from "../question-types/toolkit";
+import { NONE, own } from "../records";
+import { formatDay, formatNumber } from "../text/formats";
+import { chosenItems } from "./live-questions";
+import { holds } from "./scope";
+import type { Context, InterviewState, LiveQuestion, Message, OpenPage, Slot } from "./state.types";
+import { isSlotShown } from "./pages";
+import { plainWording } from "./wording";
+
+function toMessage(
+  { language }: InterviewState,
+  { phrase, slots = {}, where, codes }: AnswerProblem,
+): Message {
+  const spelled = Object.entries(slots).map(([name, value = ""]) => {
+    if (typeof value === "string") return [name, formatDay(value, language.code)];
+    return [name, Number.isInteger(value) ? value : formatNumber(value, language.code)];
+  });
+  const text = language.phrases(phrase, Object.fromEntries(spelled));
+  return { text: where ? `${where}: ${text}` : text, codes: codes ?? NONE };
+}
+
+export const messageOf = (state: InterviewState, phrase: PhraseKey) => toMessage(state, { phrase });
+
+function untypedOther(live: LiveQuestion): AnswerProblem | null {
+  if (!live.asked.type.asksOther || !live.asked.options.some((item) => item.other)) return null;
+  const item = chosenItems(live).find(({ other, code }) => other && !own(live.other, code));
+  return item ? { phrase: "otherNeeded", slots: { label: item.label }, codes: [item.code] } : null;
+}
+
+function answerProblem(live: LiveQuestion): AnswerProblem | null {
+  const { asked, draft, value } = live;
+  const refused = isBlank(draft) ? null : asked.type.check(draft, asked);
+  if (refused || value !== null) return refused ?? untypedOther(live);
+  return asked.type.unanswered?.(asked) ?? (asked.required ? { phrase: "required" } : null);
+}
+
+function brokenRules(
+  context: Context,
+  { asked, value }: LiveQuestion,
+  warn: boolean,
+): readonly string[] {
+  if (!asked.question.checks || value === null) return NONE;
+  return asked.question.checks
+    .filter((check) => Boolean(check.warn) === warn && !holds(context, check.rule))
+    .map((check) => plainWording(context, check.message));
+}
+
+/** Why Next would refuse this question. */
+export function errorOf(context: Context, slot: Slot): Message | null {
+  const { live } = slot;
+  if (!live || !isSlotShown(slot) || live.given?.missing) return null;
+  const problem = answerProblem(live);
+  if (problem) return toMessage(context.state, problem);
+  const text = brokenRules(context, live, false)[0];
+  return text === undefined ? null : { text, codes: NONE };
+}
+
+export function warningsOf({ context, shownOrder }: OpenPage): string[] {
+  const warnings: string[] = [];
+  for (const slot of shownOrder) {
+    if (slot.question.checks && slot.live && isSlotShown(slot)) {
+      warnings.push(...brokenRules(context, slot.live, true));
+    }
+  }
+  return warnings;
+}
+
+/** Puts the errors on the page's questions, and returns the first that has one. */
+export function showErrors({ context, shownOrder }: OpenPage): Slot | undefined {
+  let first: Slot | undefined;
+  for (const slot of shownOrder) {
+    const error = (slot.live && slot.refusal) ?? errorOf(context, slot);
+    slot.refusal = null;
+    if (error || slot.error) slot.stale = true;
+    slot.error = error;
+    if (error) first ??= slot;
+  }
+  return first;
+}
+
+/** Lets the errors that are showing follow the answers, and raises no new one before Next. */
+export function updateErrors({ context, slots }: OpenPage): void {
+  for (const slot of slots) {
+    if (!slot.error) continue;
+    slot.error = errorOf(context, slot);
+    slot.stale = true;
+  }
+}
+
+/**
+ * Whether an answer must go when the interview leaves its page unchecked. Words, recordings and
+ * measurements are worth keeping unfinished; 90 of 100 points would falsify the data.
+ */
+export function isUnsendable({ asked, value }: LiveQuestion): boolean {
+  const { type } = asked;
+  if (value === null || type.measured || type.mediaIds || type.kind === "text") return false;
+  return type.check(value, { ...asked, required: false }) !== null;
+}

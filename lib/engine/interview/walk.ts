@@ -1,0 +1,109 @@
+import { LIMITS } from "../limits";
+import { arrange } from "../ordering/arrange";
+import { drawSome } from "../ordering/draws";
+import { seedFor } from "../ordering/random";
+import { isWithin, totalWeight, type BlockPart, type Part } from "../questionnaire/outline";
+import type { Loop } from "../schema/block.schema";
+import { orderingFor } from "./item-order";
+import { resolverFor, toItems } from "./items";
+import { closePagesAbove, isPageShown, openPage } from "./pages";
+import { holds } from "./scope";
+import { select } from "./selections";
+import type { Context, Cursor, InterviewState, OpenPage, Round } from "./state.types";
+
+type Step = Part | Round;
+
+const isRound = (step: Step): step is Round => "item" in step;
+const weightOf = (step: Step | undefined) => (step && !isRound(step) ? step.weight : 1);
+
+function roundsOf(context: Context, part: BlockPart, loop: Loop): Round[] {
+  const owner = `loop:${part.code}` as const;
+  const all = context.state.questionnaire.candidates.rounds(loop);
+  const selected = loop.over
+    ? select(context, loop.over, all, owner)
+    : all.slice(0, Math.max(0, resolverFor(context).number(loop.times) ?? 0));
+  const items = arrange(toItems(context, selected), orderingFor(context, loop.rotate, owner));
+  const asked = items.slice(0, loop.max ?? LIMITS.loopRounds);
+  const rounds = asked.map((item, at) => ({
+    loop: part,
+    item,
+    number: at + 1,
+    count: asked.length,
+  }));
+  context.state.rounds.set(part, rounds);
+  return rounds;
+}
+
+function partsOf(state: InterviewState, { block, parts }: BlockPart): readonly Part[] {
+  const owner = `block:${block.id}` as const;
+  const drawn =
+    block.pick &&
+    drawSome(
+      parts.filter((part) => !part.anchor),
+      block,
+      owner,
+      state,
+    );
+  const asked = drawn ? parts.filter((part) => part.anchor || drawn.has(part)) : parts;
+  return arrange(asked, { rotation: block.rotate, seed: seedFor(state.seed, owner) });
+}
+
+/** The first of the steps inside the one that `parent` stands on. They share its progress. */
+function enter(parent: Cursor, steps: readonly Step[], round = parent.round): Cursor {
+  const span = weightOf(parent.steps[parent.index]) * parent.scale;
+  const scale = span / steps.reduce((total, step) => total + weightOf(step), 0);
+  return { parent, steps, index: 0, round, progress: parent.progress, scale };
+}
+
+function stepOver({ parent, steps, index, round, progress, scale }: Cursor): Cursor {
+  const passed = weightOf(steps[index]) * scale;
+  return { parent, steps, index: index + 1, round, progress: progress + passed, scale };
+}
+
+function firstCursor({ questionnaire: { outline } }: InterviewState): Cursor {
+  const scale = 1 / totalWeight(outline.parts);
+  return { parent: null, steps: outline.parts, index: 0, round: undefined, progress: 0, scale };
+}
+
+/**
+ * Opens the next page that has anything on it, and returns it, or null at the end. A jump passes over
+ * everything ahead of its target, and goes on from there if the target is hidden.
+ */
+export function openNextPage(state: InterviewState, jumpTo?: Part): OpenPage | null {
+  const current = state.route.at(-1);
+  let cursor = current ? stepOver(current.cursor) : firstCursor(state);
+  let target = jumpTo;
+
+  for (;;) {
+    const step = cursor.steps[cursor.index];
+    if (!step) {
+      if (!cursor.parent) return null;
+      cursor = stepOver(cursor.parent);
+      continue;
+    }
+    const part = isRound(step) ? step.loop : step;
+    if (target && !isWithin(target, part)) {
+      cursor = stepOver(cursor);
+      continue;
+    }
+    if (isRound(step)) {
+      cursor = enter(cursor, partsOf(state, step.loop), step);
+      continue;
+    }
+
+    const context = { state, round: cursor.round };
+    const isShown = holds(context, step.kind === "page" ? step.page.showIf : step.block.showIf);
+    if (step === target || !isShown) target = undefined;
+    if (isShown && step.kind === "block") {
+      const { loop } = step.block;
+      cursor = enter(cursor, loop ? roundsOf(context, step, loop) : partsOf(state, step));
+      continue;
+    }
+    if (isShown && step.kind === "page") {
+      const page = openPage(state, step, cursor);
+      if (page.slots.some((slot) => slot.live) || isPageShown(page)) return page;
+      closePagesAbove(state, state.route.length - 1);
+    }
+    cursor = stepOver(cursor);
+  }
+}

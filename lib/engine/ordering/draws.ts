@@ -1,0 +1,44 @@
+import { own } from "../records";
+import type { Split } from "../schema/project.schema";
+import { shuffle, type Orderable } from "./arrange";
+import { fractionFor, seedFor } from "./random";
+
+/** Every draw follows from these two, which are fixed when the interview begins. */
+export interface Chance {
+  readonly seed: number;
+  readonly balance: Readonly<Record<string, number>>;
+}
+
+export type DrawOwner = `${"options" | "columns" | "block" | "loop" | "split"}:${string}`;
+
+export const balanceKey = (owner: DrawOwner, code: string) => `${owner}:${code}`;
+
+const timesAsked = (chance: Chance, owner: DrawOwner, { code }: Orderable) =>
+  own(chance.balance, balanceKey(owner, code)) ?? 0;
+
+/** The first `pick` of an order of preference that no change of answers can alter. */
+export function drawSome<Item extends Orderable>(
+  items: readonly Item[],
+  { pick, pickBy }: { readonly pick?: number; readonly pickBy?: "random" | "least_asked" },
+  owner: DrawOwner,
+  chance: Chance,
+): Set<Item> {
+  const preferred = shuffle(items, seedFor(chance.seed, `pick ${owner}`));
+  if (pickBy === "least_asked") {
+    preferred.sort((a, b) => timesAsked(chance, owner, a) - timesAsked(chance, owner, b));
+  }
+  return new Set(preferred.slice(0, pick));
+}
+
+export function drawGroup({ id, groups, even }: Split, chance: Chance) {
+  const owner = `split:${id}` as const;
+  if (even) {
+    // As seats go to parties: the next one to the group that is furthest behind its share.
+    const load = (group: Split["groups"][number]) =>
+      (timesAsked(chance, owner, group) + 0.5) / (group.weight ?? 1);
+    return shuffle(groups, seedFor(chance.seed, owner)).sort((a, b) => load(a) - load(b))[0];
+  }
+  const total = groups.reduce((sum, group) => sum + (group.weight ?? 1), 0);
+  let left = fractionFor(chance.seed, owner) * total;
+  return groups.find((group) => (left -= group.weight ?? 1) < 0);
+}

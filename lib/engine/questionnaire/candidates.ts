@@ -1,0 +1,120 @@
+import { LIMITS } from "../limits";
+import { memoize } from "../memoize";
+import { NONE, own } from "../records";
+import type { Loop } from "../schema/block.schema";
+import type { Text } from "../schema/fields.schema";
+import type { Column } from "../schema/option.schema";
+import type { Project } from "../schema/project.schema";
+import type { Question } from "../schema/question.schema";
+import type { Selection, SelectionRules } from "../schema/selection.schema";
+import type { PlacedQuestion } from "./questionnaire";
+
+/** An option, column or loop item as written. */
+export type Candidate = Column & {
+  readonly heading?: Text;
+  /** An earlier question's "other", which takes the text typed there as its label. */
+  readonly typedEarlier?: boolean;
+};
+
+/** All that may be offered to anyone, in the file's order. */
+export interface Candidates {
+  rules(selection: Selection): SelectionRules;
+  selected(selection: Selection): readonly Candidate[];
+  options(question: Question): readonly Candidate[];
+  columns(question: Question): readonly Candidate[];
+  rounds(loop: Loop): readonly Candidate[];
+}
+
+/** The questions from whose answers a selection takes its items. */
+export function choiceSources(rules: SelectionRules): string[] {
+  return [rules.chosenIn, rules.chosenInAll, rules.ratedIn, rules.topOf].flatMap(
+    (ids) => ids ?? [],
+  );
+}
+
+export function selectionSources(rules: SelectionRules): string[] {
+  return [...choiceSources(rules), ...(rules.notChosenIn ?? []), ...(rules.shownIn ?? [])];
+}
+
+export function numberedRounds(count: number): Candidate[] {
+  const length = Math.min(count, LIMITS.loopRounds);
+  return Array.from({ length }, (_, at) => ({ code: String(at + 1), label: String(at + 1) }));
+}
+
+function withHeadings(items: readonly Candidate[], { groups }: Question): readonly Candidate[] {
+  if (!items.some((item) => item.group)) return items;
+  return items.map((item) => {
+    const heading = groups?.find(({ code }) => code === item.group)?.label;
+    return item.group ? { ...item, heading: heading ?? item.heading ?? item.group } : item;
+  });
+}
+
+/** What choosing it did in its own question does not come along. */
+function carryForward({ goTo: _goTo, end: _end, other, ...item }: Candidate): Candidate {
+  return other ? { ...item, typedEarlier: true } : item;
+}
+
+function eachCodeOnce(items: readonly Candidate[]): Candidate[] {
+  const byCode = new Map<string, Candidate>();
+  for (const item of items) if (!byCode.has(item.code)) byCode.set(item.code, item);
+  return [...byCode.values()];
+}
+
+export function createCandidates(
+  project: Project,
+  questions: ReadonlyMap<string, PlacedQuestion>,
+): Candidates {
+  const rules = (selection: Selection): SelectionRules => {
+    if (typeof selection !== "string") return selection;
+    return own(project.lists, selection) ? { list: selection } : { chosenIn: [selection] };
+  };
+
+  // `check` also comes here, with questions that may take their options from one another.
+  const underWay = new Set<string>();
+  function optionsOfSource(id: string): readonly Candidate[] {
+    const source = questions.get(id);
+    if (!source || underWay.has(id)) return NONE;
+    underWay.add(id);
+    const found = options(source.question);
+    underWay.delete(id);
+    return found;
+  }
+
+  const selected = memoize((selection: Selection): readonly Candidate[] => {
+    const { list, always } = rules(selection);
+    const sources = selectionSources(rules(selection));
+    const listed = list ? (own(project.lists, list) ?? NONE) : undefined;
+    if (sources.length === 0) return listed ?? NONE;
+
+    const followsChoices = choiceSources(rules(selection)).length > 0;
+    return eachCodeOnce(listed ?? sources.flatMap(optionsOfSource)).flatMap((item) => {
+      if (always?.includes(item.code)) return item.other ? item : carryForward(item);
+      return item.exclusive || (item.other && !followsChoices) ? [] : carryForward(item);
+    });
+  });
+
+  const withSelected = (selection: Selection | undefined, written: readonly Candidate[]) =>
+    selection ? [...selected(selection), ...written] : written;
+
+  const combined = memoize((question: Question) =>
+    withHeadings(withSelected(question.optionsFrom, question.options), question),
+  );
+  const options = (question: Question): readonly Candidate[] =>
+    question.optionsFrom ? combined(question) : withHeadings(question.options, question);
+
+  function mostTimes({ times, max = Infinity }: Loop): number {
+    const limit = typeof times === "string" ? questions.get(times)?.question.params.max : times;
+    return Math.min(max, typeof limit === "number" ? limit : Infinity);
+  }
+
+  return {
+    rules,
+    selected,
+    options,
+    columns: (question) => withSelected(question.columnsFrom, question.params.columns ?? NONE),
+    rounds: (loop) =>
+      loop.over
+        ? selected(loop.over).filter((item) => !item.exclusive && !item.other)
+        : numberedRounds(mostTimes(loop)),
+  };
+}

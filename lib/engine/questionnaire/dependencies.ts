@@ -1,0 +1,53 @@
+import type { Expression } from "../expressions/expression.types";
+import { findFunction, FUNCTIONS } from "../expressions/functions";
+import { operandsOf } from "../expressions/operands";
+import { questionsNamed, type PlacedQuestion, type Questionnaire } from "./questionnaire";
+
+export function isScoreCall(expression: Expression): boolean {
+  const called = expression.kind === "call" && findFunction(expression.name);
+  return called === FUNCTIONS.score || called === FUNCTIONS.maxScore;
+}
+
+export function hasPoints({ candidates }: Questionnaire, { question }: PlacedQuestion): boolean {
+  const items = [...candidates.options(question), ...candidates.columns(question)];
+  return items.some((item) => item.points !== undefined);
+}
+
+export interface Dependencies {
+  readonly questions: ReadonlySet<PlacedQuestion>;
+  readonly variables: ReadonlySet<string>;
+}
+
+/** Everything that an expression reads, directly or through variables. */
+export function dependenciesOf(
+  questionnaire: Questionnaire,
+  expression: Expression,
+  parse: (source: string) => Expression | null = questionnaire.parse,
+): Dependencies {
+  const questions = new Set<PlacedQuestion>();
+  const variables = new Set<string>();
+  const waiting = [expression];
+
+  for (let next = waiting.pop(); next; next = waiting.pop()) {
+    const operands = operandsOf(next);
+    if (isScoreCall(next)) {
+      const names = operands.flatMap((arg) => (arg.kind === "reference" ? arg.name : []));
+      for (const placed of questionsNamed(questionnaire, names)) {
+        if (hasPoints(questionnaire, placed)) questions.add(placed);
+      }
+      continue;
+    }
+    waiting.push(...operands);
+    if (next.kind !== "reference") continue;
+
+    const placed = questionnaire.questions.get(next.name);
+    const variable = questionnaire.variables.get(next.name);
+    if (placed) questions.add(placed);
+    else if (variable && !variables.has(variable.id)) {
+      variables.add(variable.id);
+      const value = parse(variable.value);
+      if (value) waiting.push(value);
+    }
+  }
+  return { questions, variables };
+}

@@ -1,0 +1,26 @@
+import type { ColumnView, ParamResolver } from "../question-types/question-type.types";
+import type { Candidate } from "./candidates";
+
+/** A candidate with the text that was typed for it, which is never read as a template. */
+export type Selected = Candidate & { readonly typed?: string };
+
+/** An option, column or loop item in one respondent's words. */
+export type Item = ColumnView &
+  Omit<Candidate, keyof ColumnView> & {
+    /** Set when its wording may differ from what was written. */
+    readonly written?: Candidate;
+  };
+
+export function toItem(candidate: Selected, resolver: ParamResolver): Item {
+  return {
+    ...candidate,
+    written: candidate.typed ? undefined : candidate,
+    label: candidate.typed ?? resolver.text(candidate.label),
+    oppositeLabel: resolver.text(candidate.oppositeLabel),
+    heading: candidate.exclusive ? undefined : resolver.text(candidate.heading),
+    options: candidate.options?.map(({ code, label }) => ({ code, label: resolver.text(label) })),
+    min: resolver.number(candidate.min),
+    max: resolver.number(candidate.max),
+    unit: resolver.text(candidate.unit),
+  };
+}

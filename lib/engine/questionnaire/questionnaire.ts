@@ -1,0 +1,99 @@
+import type { Expression } from "../expressions/expression.types";
+import { parseExpression } from "../expressions/parse";
+import { memoize } from "../memoize";
+import type { Project, Split, Variable } from "../schema/project.schema";
+import type { Question } from "../schema/question.schema";
+import { createCandidates, type Candidates } from "./candidates";
+import {
+  createOutline,
+  findPart,
+  loopAround,
+  type BlockPart,
+  type Outline,
+  type PagePart,
+} from "./outline";
+
+export interface PlacedQuestion {
+  readonly question: Question;
+  readonly page: PagePart;
+  readonly loop: BlockPart | undefined;
+  /** Its place among all the questions of the file. */
+  readonly ordinal: number;
+}
+
+/** A checked project with its names looked up. Expressions are parsed when they are first needed. */
+export interface Questionnaire {
+  readonly project: Project;
+  readonly outline: Outline;
+  readonly questions: ReadonlyMap<string, PlacedQuestion>;
+  readonly variables: ReadonlyMap<string, Variable>;
+  readonly splits: ReadonlyMap<string, Split>;
+  readonly candidates: Candidates;
+  /** The place of the last page that no answer can hide, or -1. */
+  readonly lastCertainPage: number;
+  parse(source: string): Expression;
+}
+
+const opened = new WeakMap<Project, Questionnaire>();
+
+function placeQuestions(outline: Outline): Map<string, PlacedQuestion> {
+  const questions = new Map<string, PlacedQuestion>();
+  let ordinal = 0;
+  for (const page of outline.pages) {
+    const loop = loopAround(page);
+    for (const question of page.page.questions) {
+      if (!questions.has(question.id))
+        questions.set(question.id, { question, page, loop, ordinal });
+      ordinal += 1;
+    }
+  }
+  return questions;
+}
+
+function isAlwaysAsked(question: Question): boolean {
+  const { showIf, optionsFrom, columnsFrom, autoAnswer, options, params } = question;
+  const items = [...options, ...(params.columns ?? [])];
+  return !(showIf || optionsFrom || columnsFrom || autoAnswer || items.some((item) => item.showIf));
+}
+
+const isCertain = ({ page, parent }: PagePart) =>
+  !parent && !page.showIf && page.questions.some(isAlwaysAsked);
+
+export function openQuestionnaire(project: Project): Questionnaire {
+  const known = opened.get(project);
+  if (known) return known;
+
+  const outline = createOutline(project);
+  const questions = placeQuestions(outline);
+  const questionnaire: Questionnaire = {
+    project,
+    outline,
+    questions,
+    variables: new Map(project.variables?.map((variable) => [variable.id, variable])),
+    splits: new Map(project.splits?.map((split) => [split.id, split])),
+    candidates: createCandidates(project, questions),
+    lastCertainPage: outline.pages.findLastIndex(isCertain),
+    parse: memoize(parseExpression),
+  };
+  opened.set(project, questionnaire);
+  return questionnaire;
+}
+
+/** The questions that these names of questions, pages and blocks stand for; with no name, all. */
+export function questionsNamed(
+  { questions, outline }: Questionnaire,
+  names: readonly string[],
+): PlacedQuestion[] {
+  if (names.length === 0) return [...questions.values()];
+  const ids = names.flatMap((name) => {
+    const part = questions.has(name) ? undefined : findPart(outline, name);
+    if (!part) return name;
+    const pages = outline.pages.slice(part.first, part.last + 1);
+    return pages.flatMap(({ page }) => page.questions.map(({ id }) => id));
+  });
+  return [...new Set(ids)].flatMap((id) => questions.get(id) ?? []);
+}
+
+/** `Q5`, or `Q5[acme]` in a loop. Pages are keyed in the same way. */
+export const keyOf = (id: string, round: string | null | undefined) =>
+  round ? `${id}[${round}]` : id;

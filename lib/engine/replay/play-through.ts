@@ -1,0 +1,105 @@
+import type { DeviceMemory, InterviewContent, Outcome } from "../interview/content.types";
+import type { InterviewRun, NextResult } from "../interview/run.types";
+import { startInterview } from "../interview/start";
+import type { PageView, QuestionView } from "../interview/view.types";
+import type { Project } from "../schema/project.schema";
+
+const USUAL_SECONDS_A_PAGE = 20;
+
+export interface Playing {
+  readonly seed: number;
+  readonly today: string;
+  readonly language?: string;
+  readonly fullCells?: readonly string[];
+  readonly memory?: DeviceMemory;
+  /** Left out, the respondent keeps within each page's least and most time. */
+  readonly secondsPerPage?: number;
+}
+
+export interface PlayedInterview {
+  readonly outcome: Outcome | "blocked";
+  /** The keys of the pages shown. */
+  readonly pages: readonly string[];
+  /** As each was when its page was left. */
+  readonly questions: readonly QuestionView[];
+  /** By question key, or by page key when no question is the cause. */
+  readonly errors: Readonly<Record<string, string>>;
+  readonly warnings: readonly string[];
+  /** A blocked interview is broken off where it stands. */
+  readonly content: InterviewContent;
+  readonly run: InterviewRun;
+}
+
+export type Respondent = (question: QuestionView, run: InterviewRun) => void;
+
+/** An answer may show or change the questions after it, so the page is read again after each. */
+function answerPage(run: InterviewRun, respond: Respondent): void {
+  const done = new Set<string>();
+  const isOpen = (question: QuestionView | undefined) => question && !done.has(question.key);
+  for (;;) {
+    const { questions } = run.page();
+    const following = questions[done.size];
+    const question = isOpen(following) ? following : questions.find(isOpen);
+    if (!question) return;
+    done.add(question.key);
+    respond(question, run);
+  }
+}
+
+function errorsOn(page: PageView): Record<string, string> {
+  const entries = [page, ...page.questions].flatMap(({ key, error }) =>
+    error ? [[key, error]] : [],
+  );
+  return Object.fromEntries(entries);
+}
+
+/** Runs a whole interview as the runner would, and confirms every warning. */
+export function playThrough(
+  project: Project,
+  playing: Playing,
+  respond: Respondent,
+  attempts = 1,
+): PlayedInterview {
+  const { seed, secondsPerPage, ...surroundings } = playing;
+  const noon = Date.parse(`${playing.today}T12:00:00Z`);
+  let elapsed = 0;
+  const clock = { now: () => noon + elapsed, monotonic: () => elapsed };
+  const run = startInterview(project, { ...surroundings, rotationSeed: seed, clock });
+  const shown: PageView[] = [];
+  const warnings: string[] = [];
+
+  function leavePage(): NextResult {
+    const { untilNext, untilTimeUp } = run.timeLeft();
+    const usual = Math.min(
+      Math.max(untilNext, USUAL_SECONDS_A_PAGE * 1000),
+      untilTimeUp ?? Infinity,
+    );
+    const spent = secondsPerPage === undefined ? usual : secondsPerPage * 1000;
+    elapsed += Math.ceil(Math.min(spent, untilTimeUp ?? Infinity));
+    if (spent > (untilTimeUp ?? Infinity)) return run.timeUp();
+
+    const result = run.next();
+    if (result.status !== "warned") return result;
+    warnings.push(...result.warnings);
+    return run.next({ confirmed: true });
+  }
+
+  for (let failures = 0; !run.ending() && failures < attempts;) {
+    answerPage(run, respond);
+    if (failures > 0) shown.pop();
+    shown.push(run.page());
+    failures = leavePage().status === "blocked" ? failures + 1 : 0;
+  }
+  const outcome = run.ending()?.outcome ?? "blocked";
+  const errors = outcome === "blocked" ? errorsOn(run.page()) : {};
+  run.breakOff("");
+  return {
+    outcome,
+    pages: shown.map((page) => page.key),
+    questions: shown.flatMap((page) => page.questions),
+    errors,
+    warnings,
+    content: run.content(),
+    run,
+  };
+}

@@ -1,0 +1,103 @@
+import type { DeviceMemory, InterviewContent, StoredAnswer } from "../interview/content.types";
+import type { InterviewRun } from "../interview/run.types";
+import type { QuestionView } from "../interview/view.types";
+import { isBlank } from "../question-types/toolkit";
+import { keyOf } from "../questionnaire/questionnaire";
+import { fullCells } from "../quotas";
+import { own } from "../records";
+import type { Project } from "../schema/project.schema";
+import type { ReplayCase } from "./cases";
+import { playThrough, type PlayedInterview } from "./play-through";
+
+type ByKey<Value> = Readonly<Record<string, NonNullable<Value>>>;
+
+/** All after `errors` is there only when it has something to say. */
+export interface ReplayResult extends Partial<
+  Pick<InterviewContent, "variables" | "cells" | "flags" | "label" | "endReason">
+> {
+  readonly outcome: PlayedInterview["outcome"];
+  readonly pages: readonly string[];
+  readonly answers: Readonly<Record<string, unknown>>;
+  readonly order: ByKey<readonly string[]>;
+  readonly errors: ByKey<string>;
+  readonly other?: ByKey<StoredAnswer["other"]>;
+  readonly missing?: ByKey<StoredAnswer["missing"]>;
+  readonly columnOrder?: ByKey<readonly string[]>;
+  readonly warnings?: readonly string[];
+}
+
+function followScript(script: ReplayCase, { key, id }: QuestionView, run: InterviewRun): void {
+  function scripted<Value>(byKey: Readonly<Record<string, Value>> | null | undefined) {
+    return own(byKey, byKey && Object.hasOwn(byKey, key) ? key : id);
+  }
+  const value = scripted(script.answers);
+  const missing = scripted(script.missing);
+  if (missing && own(script.answers, key) === undefined) run.setMissing(key, missing);
+  else if (value === undefined || run.answer(key, value, { timingMs: scripted(script.timingMs) })) {
+    for (const [code, text] of Object.entries(scripted(script.other) ?? {}))
+      run.setOther(key, code, text);
+  }
+}
+
+function memoryOf({ balance, carried, usedLabels }: ReplayCase): DeviceMemory {
+  return {
+    balance: balance ?? {},
+    carried: Object.entries(carried ?? {}).map(([questionId, value]) => ({
+      questionId,
+      value,
+      answeredAt: "",
+    })),
+    labels: usedLabels ?? [],
+  };
+}
+
+function fieldByKey<Field extends keyof StoredAnswer>(
+  answers: readonly StoredAnswer[],
+  field: Field,
+) {
+  const present = answers.filter((entry) => entry[field] !== undefined);
+  return Object.fromEntries(
+    present.map((entry) => [keyOf(entry.questionId, entry.round), entry[field]]),
+  );
+}
+
+/** Plays one scripted respondent. `today` is the day to use when the case names none. */
+export function replayCase(project: Project, script: ReplayCase, today: string): ReplayResult {
+  const counts = { team: script.quotaCounts ?? {}, own: script.ownQuotaCounts ?? {} };
+  const secondsPerPage = script.secondsPerPage ?? undefined;
+  const playing = {
+    seed: script.seed ?? 1,
+    today: script.today ?? today,
+    language: script.language ?? undefined,
+    fullCells: fullCells(project.quotas, counts),
+    memory: memoryOf(script),
+    secondsPerPage,
+  };
+  const played = playThrough(project, playing, (question, run) =>
+    followScript(script, question, run),
+  );
+  const { answers, variables, cells, flags, label, endReason } = played.content;
+
+  const withOptions = played.questions.filter((question) => question.options.length > 0);
+  const more = {
+    other: fieldByKey(answers, "other"),
+    missing: fieldByKey(answers, "missing"),
+    columnOrder: fieldByKey(answers, "columnOrder"),
+    warnings: played.warnings,
+    variables,
+    cells,
+    flags: flags.filter((flag) => flag !== "too_fast" || secondsPerPage !== undefined),
+    label,
+    endReason,
+  };
+  return {
+    outcome: played.outcome,
+    pages: played.pages,
+    answers: fieldByKey(answers, "value"),
+    order: Object.fromEntries(
+      withOptions.map(({ key, options }) => [key, options.map((option) => option.code)]),
+    ),
+    errors: played.errors,
+    ...Object.fromEntries(Object.entries(more).filter(([, value]) => !isBlank(value))),
+  };
+}

@@ -1,0 +1,33 @@
+import { toDay } from "../days";
+import { memoize } from "../memoize";
+import { tidy } from "../numbers";
+import type { Phrases } from "../phrases";
+
+const numberFormat = memoize((language: string) => new Intl.NumberFormat(language));
+const dayFormat = memoize(
+  (language: string) =>
+    new Intl.DateTimeFormat(`${language}-u-ca-gregory-nu-latn`, {
+      day: "numeric",
+      month: "long",
+      year: "numeric",
+      timeZone: "UTC",
+    }),
+);
+
+/** With no thousands separator, as it would be typed, and since it may be a year. */
+export function formatNumber(number: number, language: string): string {
+  const plain = String(tidy(number));
+  const usesComma = plain.includes(".") && numberFormat(language).format(0.5).includes(",");
+  return usesComma ? plain.replace(".", ",") : plain;
+}
+
+/** A day in words; any other text as it is. */
+export function formatDay(text: string, language: string): string {
+  return toDay(text) ? dayFormat(language).format(Date.parse(text)) : text;
+}
+
+/** "A, B and C". */
+export function formatList(items: readonly string[], phrases: Phrases): string {
+  if (items.length < 2) return items[0] ?? "";
+  return items.slice(0, -1).join(phrases("listComma")) + phrases("listAnd") + items.at(-1);
+}

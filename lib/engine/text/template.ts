@@ -1,0 +1,41 @@
+import type { RichText, TextRun } from "../interview/view.types";
+
+const PIPE = /\{\{([^{}]*)\}\}/g;
+
+/** Stands for a piped value while the markup is read, so that no answer is ever taken for markup. */
+const PIPED = "\ufffc";
+
+// A star inside a word or beside a space is just a star: "4* hotel", "Kund*innen", "2 * 3".
+const EMPHASIS = /(?<![\p{L}\d*])\*(?=[^\s*])([^*\n]*[^\s*])\*(?![\p{L}\d*])/u;
+const STRONG = /\*\*(?=\S)((?:[^*]|\*(?!\*))+?\*?)\*\*/;
+
+export const hasPipes = (template: string) => template.includes("{{");
+
+export function pipedExpressions(template: string): string[] {
+  return [...template.matchAll(PIPE)].map(([, source = ""]) => source.trim());
+}
+
+export function fillPipes(template: string, fill: (expression: string) => string): string {
+  return template.replace(PIPE, (_pipe, source: string) => fill(source.trim()));
+}
+
+function readMarkup(text: string): TextRun[] {
+  return text.split(STRONG).flatMap((part, outer) =>
+    part.split(EMPHASIS).map((run, inner) => ({
+      text: run,
+      ...(outer % 2 === 1 && { bold: true }),
+      ...(inner % 2 === 1 && { italic: true }),
+    })),
+  );
+}
+
+export function toRichText(template: string, fill: (expression: string) => string): RichText {
+  const values = pipedExpressions(template).map(fill);
+  return readMarkup(fillPipes(template.replaceAll(PIPED, ""), () => PIPED))
+    .map((run) => ({ ...run, text: run.text.replaceAll(PIPED, () => values.shift() ?? "") }))
+    .filter((run) => run.text !== "");
+}
+
+export function plainTextOf(text: RichText): string {
+  return text.reduce((plain, run) => plain + run.text, "");
+}
