@@ -1,8 +1,9 @@
+import { createHash } from "node:crypto";
 import { createReadStream } from "node:fs";
 import { buffer } from "node:stream/consumers";
 import pMap from "p-map";
 
-import { createChunkStore, MAX_APPEND_BYTES, sha256Of } from "@/functions/src/files/chunk-store";
+import { createChunkStore, MAX_APPEND_BYTES } from "@/functions/src/files/chunk-store";
 import { paths } from "@/lib/protocol/paths";
 
 import type { Host } from "../connection";
@@ -14,14 +15,22 @@ const FILES_AT_ONCE = 6;
 
 export interface HashedFile extends LocalFile {
   readonly sha256: string;
+
+  readonly md5: string;
+}
+
+async function hashFile(file: LocalFile): Promise<HashedFile> {
+  const [sha256, md5] = [createHash("sha256"), createHash("md5")];
+  const parts: AsyncIterable<Buffer> = createReadStream(file.location);
+  for await (const part of parts) {
+    sha256.update(part);
+    md5.update(part);
+  }
+  return { ...file, sha256: sha256.digest("hex"), md5: md5.digest("hex") };
 }
 
 export function hashFiles(files: readonly LocalFile[]): Promise<HashedFile[]> {
-  return pMap(
-    files,
-    async (file) => ({ ...file, sha256: await sha256Of(createReadStream(file.location)) }),
-    { concurrency: FILES_AT_ONCE },
-  );
+  return pMap(files, hashFile, { concurrency: FILES_AT_ONCE });
 }
 
 /** Sends only the bytes that the project lacks. Returns how many files that concerned. */

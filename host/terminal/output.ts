@@ -15,10 +15,6 @@ export function oneLine(text: string): string {
   return text.replace(/\p{Cc}+/gu, " ");
 }
 
-export function countOf(count: number, noun: string): string {
-  return `${count.toLocaleString("en")} ${noun}${count === 1 ? "" : "s"}`;
-}
-
 const BORDERS = ["top", "bottom", "left", "right", "mid"].flatMap((edge) =>
   ["", "-mid", "-left", "-right"].map((joint) => [edge + joint, ""] as const),
 );
@@ -34,4 +30,13 @@ export function table(head: string[], rows: readonly (readonly (string | number)
   });
   for (const row of rows) layout.push(row.map((cell) => oneLine(String(cell))));
   return layout.toString().replace(/ +$/gm, "");
+}
+
+/** A table under a heading, or nothing when it has no rows. */
+export function section(
+  title: string,
+  head: string[],
+  rows: readonly (readonly (string | number)[])[],
+): string[] {
+  return rows.length === 0 ? [] : [`${title}\n${table(head, rows)}`];
 }

@@ -1,19 +1,12 @@
 import { randomBytes } from "node:crypto";
 
+import { madeUpInterview } from "@/dev/made-up-interviews";
 import { contentHash } from "@/lib/engine/questionnaire/content-hash";
 import { paths } from "@/lib/protocol/paths";
 import { MAX_FILE_PART_BYTES, projectFileQuery } from "@/lib/protocol/project-file";
 
 import { createChunkStore, MAX_APPEND_BYTES } from "../files/chunk-store";
-import {
-  call,
-  factsOf,
-  functionUrl,
-  host,
-  interviewDocument,
-  signedInUser,
-  unique,
-} from "./support";
+import { call, factsOf, functionUrl, host, signedInUser, unique } from "./support";
 
 let anna, rival;
 beforeAll(async () => {
@@ -70,7 +63,7 @@ describe("projectProgress", () => {
     for (const interview of interviews) {
       await host.db
         .doc(paths.interview(projectId, interview.id))
-        .set(interviewDocument({ interviewerId: anna.userId, ...interview }));
+        .set(madeUpInterview({ interviewerId: anna.userId, ...interview }));
     }
 
     const [counts] = await progress(

@@ -4,9 +4,8 @@ import { readFileSync } from "node:fs";
 import path from "node:path";
 
 import { EMULATORS } from "@/dev/emulator-settings";
+import { madeUpInterview } from "@/dev/made-up-interviews";
 import { ROOT } from "@/dev/tools/environment";
-
-import { interviewDocument, mediaDocument } from "./documents";
 
 const ACME = {
   licensee: 1,
@@ -27,7 +26,7 @@ export const ACCOUNTS = {
 };
 
 export const interviewBy = (interviewerId, id, changes = {}) =>
-  interviewDocument({
+  madeUpInterview({
     id,
     interviewerId,
     mediaIds: ["m1", "m2"],
@@ -35,8 +34,20 @@ export const interviewBy = (interviewerId, id, changes = {}) =>
     ...changes,
   });
 
-export const mediaBy = (interviewerId, interviewId, id, changes = {}) =>
-  mediaDocument({ id, interviewId, interviewerId, ...changes });
+export const mediaBy = (interviewerId, interviewId, id, changes = {}) => ({
+  formatVersion: 1,
+  id,
+  interviewId,
+  interviewerId,
+  questionId: "PHOTO",
+  round: null,
+  kind: "photo",
+  contentType: "image/jpeg",
+  sizeBytes: 10,
+  remoteUrl: "https://example.test/file",
+  uploaded: true,
+  ...changes,
+});
 
 /** Any failure but a refusal by the rules is the test's own fault, and is thrown. */
 export const isAllowed = (operation) =>

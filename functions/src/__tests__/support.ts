@@ -6,8 +6,6 @@ import { connectHost } from "@/host/connection";
 import { addUser } from "@/host/users/user-accounts";
 import { FUNCTIONS_REGION } from "@/lib/protocol/functions";
 
-export { interviewDocument } from "./documents";
-
 aimAtEmulators();
 export const host = connectHost({ projectId: EMULATOR_PROJECT_ID });
 afterAll(() => host.db.terminate());

@@ -1,0 +1,92 @@
+import type { ExportCell, ExportField } from "@/lib/engine";
+import { YES_NO_LABELS } from "@/lib/engine/question-types/toolkit";
+import type { AnswerEntry } from "@/lib/protocol/interview-document";
+
+import { clockErrorSec, fieldDay, type NamedInterview } from "../fieldwork/interview-facts";
+
+export interface FixedColumn<Source> extends ExportField {
+  read(source: Source): ExportCell;
+}
+
+const columnOf =
+  (kind: ExportField["kind"]) =>
+  <Source>(
+    name: string,
+    label: string,
+    read: (source: Source) => ExportCell | undefined,
+  ): FixedColumn<Source> => ({ name, label, kind, read: (source) => read(source) ?? null });
+const text = columnOf("text");
+const number = columnOf("number");
+
+const listed = (items: readonly string[] | undefined) => (items?.length ? items.join(" | ") : null);
+
+export const HEADER_COLUMNS: readonly FixedColumn<NamedInterview>[] = [
+  text("interview_id", "Interview", (it) => it.id),
+  text("interview_label", "The answer that names the interview", (it) => it.label),
+  text("interviewer", "Interviewer", (it) => it.interviewer),
+  text("outcome", "Outcome", (it) => it.outcome),
+  text("end_reason", "Why it ended early", (it) => it.endReason),
+  {
+    ...number<NamedInterview>("practice", "Practice interview", (it) => Number(it.practice)),
+    valueLabels: YES_NO_LABELS,
+  },
+  columnOf("day")("field_day", "Day of completion, in the device's time zone", fieldDay),
+  text("started_at", "Start, by the device's clock (UTC)", (it) => it.startedAt.toISOString()),
+  text("completed_at", "End, by the device's clock (UTC)", (it) => it.completedAt.toISOString()),
+  text("received_at", "Arrival, by the server's clock (UTC)", (it) => it.receivedAt.toISOString()),
+  number(
+    "utc_offset_min",
+    "The device's time zone, in minutes east of UTC",
+    (it) => it.utcOffsetMin,
+  ),
+  number(
+    "clock_error_sec",
+    "Seconds that the device's clock was ahead when sending",
+    clockErrorSec,
+  ),
+  number(
+    "duration_sec",
+    "Duration in seconds, without pauses",
+    (it) => Math.round(it.durationMs) / 1000,
+  ),
+  text("interview_language", "Language", (it) => it.language),
+  text("quota_cells", "Quota cells", (it) => listed(it.cells)),
+  text("quality_flags", "Quality flags", (it) => listed(it.flags)),
+  text("interviewer_note", "The interviewer's note", (it) => it.note),
+  number("project_version", "Questionnaire version", (it) => it.projectVersion),
+  text("content_hash", "The exact questionnaire", (it) => it.contentHash),
+  number("rotation_seed", "Rotation seed", (it) => it.rotationSeed),
+  text("device_id", "Device", (it) => it.deviceId),
+  text("app_version", "App version", (it) => it.appVersion),
+];
+
+type PageTime = NamedInterview["pageTimes"][number] & {
+  readonly interviewId: string;
+  readonly position: number;
+};
+
+export const PAGE_TIME_COLUMNS: readonly FixedColumn<PageTime>[] = [
+  text("interview_id", "Interview", (page) => page.interviewId),
+  number("position", "Place in the order shown", (page) => page.position),
+  text("page", "Page", (page) => page.pageId),
+  text("round", "Loop round", (page) => page.round),
+  number("ms", "Milliseconds on the page", (page) => page.ms),
+];
+
+export const ANSWER_DETAIL_COLUMNS: readonly FixedColumn<AnswerEntry>[] = [
+  text("interview_id", "Interview", (answer) => answer.interviewId),
+  text("question", "Question", (answer) => answer.questionId),
+  text("round", "Loop round", (answer) => answer.round),
+  text("answered_at", "Time, by the device's clock (UTC)", (answer) =>
+    answer.answeredAt.toISOString(),
+  ),
+  text("source", "Where it came from, if nobody entered it", (answer) => answer.source),
+  number("changes", "How often it was changed", (answer) => answer.changes ?? 0),
+  number("timing_ms", "Measured milliseconds", (answer) => answer.timingMs),
+  text("option_order", "Options as shown, if rotated or filtered", (answer) =>
+    listed(answer.order),
+  ),
+  text("column_order", "Columns as shown, if rotated or filtered", (answer) =>
+    listed(answer.columnOrder),
+  ),
+];

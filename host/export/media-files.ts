@@ -1,0 +1,94 @@
+import { createReadStream, createWriteStream, existsSync } from "node:fs";
+import { mkdir, rename, rm } from "node:fs/promises";
+import path from "node:path";
+import { pipeline } from "node:stream/promises";
+
+import {
+  MissingBytesError,
+  md5Of,
+  type ChunkStore,
+  type StoredFile,
+} from "@/functions/src/files/chunk-store";
+import { formatOfType } from "@/lib/protocol/media-upload";
+import { paths } from "@/lib/protocol/paths";
+
+import type { NamedInterview } from "../fieldwork/interview-facts";
+import { safeName } from "./unique-names";
+
+const MEDIA_FOLDER = "media";
+
+/** `label_interview_question_round_number`, for each media id. */
+function fileStems({ id, label, answers, mediaIds }: NamedInterview): Map<string, string> {
+  const stems = new Map<string, string>();
+  const taken = new Set<string>();
+
+  function name(mediaId: string, ...place: (string | undefined)[]) {
+    const base = [label, id, ...place]
+      .flatMap((part) => (part ? safeName(part, 48, "-") : []))
+      .filter(Boolean)
+      .join("_");
+    let number = 1;
+    while (taken.has(`${base}_${number}`.toLowerCase())) number++;
+    taken.add(`${base}_${number}`.toLowerCase());
+    stems.set(mediaId, `${base}_${number}`);
+  }
+
+  // By looking for the ids in the values, so that a file is found without its questionnaire too.
+  for (const { questionId, round, value } of answers) {
+    const text = JSON.stringify(value ?? null);
+    const placeOf = (mediaId: string) => text.indexOf(JSON.stringify(mediaId));
+    const held = mediaIds
+      .filter((mediaId) => placeOf(mediaId) >= 0)
+      .sort((a, b) => placeOf(a) - placeOf(b));
+    for (const mediaId of held) name(mediaId, questionId, round);
+  }
+  for (const mediaId of mediaIds) if (!stems.has(mediaId)) name(mediaId);
+  return stems;
+}
+
+const matches = async (target: string, file: StoredFile) =>
+  existsSync(target) && (await md5Of(createReadStream(target))) === file.md5;
+
+/** The file gets its name only once its checksum has matched. */
+async function download(
+  store: ChunkStore,
+  source: string,
+  file: StoredFile,
+  target: string,
+): Promise<boolean> {
+  const partial = `${target}.part`;
+  await mkdir(path.dirname(target), { recursive: true });
+  try {
+    await pipeline(store.read(source, file), createWriteStream(partial));
+    if (!(await matches(partial, file))) return false;
+    await rename(partial, target);
+    return true;
+  } catch (error) {
+    if (error instanceof MissingBytesError) return false;
+    throw error;
+  } finally {
+    await rm(partial, { force: true });
+  }
+}
+
+/** Saves the files that are whole on the server and not yet here. Gives their paths by media id. */
+export async function saveMediaFiles(
+  store: ChunkStore,
+  interview: NamedInterview,
+  folder: string,
+): Promise<Map<string, string>> {
+  const saved = new Map<string, string>();
+  if (interview.mediaIds.length === 0) return saved;
+
+  for (const [mediaId, stem] of fileStems(interview)) {
+    const source = paths.uploadedFile(interview.interviewerId, mediaId);
+    const file = await store.stat(source);
+    if (!file?.complete) continue;
+
+    const name = `${MEDIA_FOLDER}/${stem}.${formatOfType(file.contentType)?.extension ?? "bin"}`;
+    const target = path.join(folder, name);
+    if ((await matches(target, file)) || (await download(store, source, file, target)))
+      saved.set(mediaId, name);
+  }
+  return saved;
+}

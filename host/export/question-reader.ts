@@ -1,0 +1,144 @@
+import {
+  own,
+  type DescribedQuestion,
+  type ExportCell,
+  type ExportColumn,
+  type ExportField,
+  type OptionView,
+} from "@/lib/engine";
+import { questionType } from "@/lib/engine/question-types";
+import type { AnswerEntry } from "@/lib/protocol/interview-document";
+
+import type { Slot, TableBuilder } from "./table-builder";
+import type { Cell } from "./table.types";
+
+/** The cell for a media id: the name of its file, or why there is none. */
+export type FileCell = (mediaId: string) => Cell;
+
+export interface RowWriter {
+  /** The interview's own row. */
+  readonly row: Cell[];
+  readonly fileCell: FileCell;
+  addRow(table: TableBuilder): Cell[];
+}
+
+/** Puts an answer into its columns. False when they cannot hold all of it. */
+export type AnswerReader = (answer: AnswerEntry, writer: RowWriter) => boolean;
+
+interface Place {
+  readonly question: DescribedQuestion;
+  readonly round: OptionView | undefined;
+  readonly version: number;
+}
+
+const joined = (separator: string, ...parts: (string | undefined)[]) =>
+  parts.filter(Boolean).join(separator);
+
+const wasOffered = (code: string | undefined, shown: readonly string[] | undefined) =>
+  code === undefined || !shown || shown.includes(code);
+
+/** `"2"` becomes a number, and `"02"` stays the text that it is. */
+export function codeCell(code: string): string | number {
+  return /^(0|-?[1-9]\d{0,14})$/.test(code) ? Number(code) : code;
+}
+
+function cellOf(value: ExportCell, kind: ExportField["kind"], fileCell: FileCell): Cell {
+  if (typeof value !== "string") return value;
+  if (kind === "media") return fileCell(value);
+  return kind === "code" ? codeCell(value) : value;
+}
+
+function otherTextColumn({
+  code,
+  label,
+}: OptionView): Omit<ExportColumn, "read"> & {
+  read(value: unknown, answer: AnswerEntry): ExportCell;
+} {
+  return {
+    name: `${code}_text`,
+    label: `${label} (text)`,
+    kind: "text",
+    option: code,
+    read: (_value, answer) => own(answer.other, code) ?? null,
+  };
+}
+
+function wideReader(table: TableBuilder, { question, round, version }: Place) {
+  const { id, type, text, options, exportColumns } = question;
+  const otherTexts = options.filter((option) => option.other).map(otherTextColumn);
+  const placed = [...exportColumns, ...otherTexts].map((column, position) => ({
+    column,
+    // No text is asked for an "other" that was not chosen, and no second photo after the first.
+    mayStayEmpty: position >= exportColumns.length || column.kind === "media",
+    slot: table.slot({
+      ...column,
+      name: joined("_", id, round?.code, column.name),
+      label: joined(" - ", text, round?.label, column.label),
+      group: `question ${id}`,
+      question: { id, type },
+      version,
+    }),
+  }));
+
+  return (answer: AnswerEntry, value: unknown, { row, fileCell }: RowWriter) => {
+    for (const { column, mayStayEmpty, slot } of placed) {
+      if (
+        !wasOffered(column.option, answer.order) ||
+        !wasOffered(column.column, answer.columnOrder)
+      )
+        continue;
+      const cell =
+        value === null ? null : cellOf(column.read(value, answer), column.kind, fileCell);
+      row[slot.index] =
+        cell ?? (value !== null && mayStayEmpty ? null : { gap: answer.missing ?? "skipped" });
+    }
+  };
+}
+
+function longReader(
+  tableNamed: (name: string) => TableBuilder,
+  { question, round, version }: Place,
+) {
+  const { id, type, exportTable } = question;
+  if (!exportTable) return undefined;
+
+  const table = tableNamed(`${id}_${exportTable.name}`);
+  const key = (name: string, label: string): Slot =>
+    table.slot({ name, label, kind: "text", group: "key" });
+  const interviewSlot = key("interview_id", "Interview");
+  const roundSlot = round && key("round", "Loop round");
+  const placed = exportTable.fields.map((field) => ({
+    kind: field.kind,
+    slot: table.slot({ ...field, group: "values", question: { id, type }, version }),
+  }));
+
+  return (answer: AnswerEntry, value: unknown, writer: RowWriter) => {
+    for (const values of exportTable.rows(value)) {
+      const row = writer.addRow(table);
+      row[interviewSlot.index] = answer.interviewId;
+      if (roundSlot) row[roundSlot.index] = answer.round ?? null;
+      placed.forEach(({ kind, slot }, position) => {
+        row[slot.index] = cellOf(values[position] ?? null, kind, writer.fileCell);
+      });
+    }
+  };
+}
+
+/** Claims the columns of one question, in one round of one version. */
+export function createAnswerReader(
+  main: TableBuilder,
+  tableNamed: (name: string) => TableBuilder,
+  place: Place,
+): AnswerReader {
+  const shape = questionType(place.question.type).value.nullable();
+  const readWide = wideReader(main, place);
+  const readLong = longReader(tableNamed, place);
+
+  return (answer, writer) => {
+    const parsed = shape.safeParse(answer.value);
+    if (!parsed.success) return false;
+    readWide(answer, parsed.data, writer);
+    if (parsed.data !== null) readLong?.(answer, parsed.data, writer);
+    return true;
+  };
+}

@@ -1,0 +1,87 @@
+import { describeProject, type Project, type Question } from "@/lib/engine";
+import { isRecord } from "@/lib/engine/records";
+import { firstLanguage } from "@/lib/engine/text/languages";
+
+/** The params that say what a stored value stands for. */
+const MEASURE = [
+  "minLabel",
+  "maxLabel",
+  "unit",
+  "totalPoints",
+  "gridAxes",
+  "passage",
+  "durationMs",
+  "rows",
+  "cols",
+  "intervalMs",
+];
+const SCALE_ENDS = ["min", "max"];
+/** In these, `min` and `max` only limit what may be typed. */
+const TYPED_IN: readonly string[] = ["numeric", "date"];
+
+function inWords(value: unknown, language: string): string {
+  if (!isRecord(value)) return typeof value === "string" ? value : JSON.stringify(value);
+  if (language in value) return inWords(value[language], language);
+  return Object.keys(value)
+    .sort()
+    .map((key) => `${key}: ${inWords(value[key], language)}`)
+    .join(", ");
+}
+
+/** All that gives stored answers their meaning, by its place in the questionnaire. */
+function meaningsOf(project: Project): Map<string, string> {
+  const meanings = new Map<string, string>();
+  const checksums = new Map(project.files?.map(({ ref, sha256 }) => [ref, sha256]));
+  const fileOf = (ref: string) =>
+    checksums.has(ref) ? `file ${checksums.get(ref)?.slice(0, 8)}` : ref;
+
+  function addSettings({ id, type, params, mediaRefs }: Question) {
+    meanings.set(`question ${id}, type`, type);
+    if (mediaRefs.length > 0)
+      meanings.set(`question ${id}, stimulus`, mediaRefs.map(fileOf).join(", "));
+    for (const key of TYPED_IN.includes(type) ? MEASURE : [...MEASURE, ...SCALE_ENDS]) {
+      if (params[key] !== undefined)
+        meanings.set(`question ${id}, ${key}`, inWords(params[key], firstLanguage(project)));
+    }
+  }
+
+  project.pages.flatMap((page) => page.questions).forEach(addSettings);
+  for (const { id, text, options, columns, rounds } of describeProject(project).questions) {
+    meanings.set(`question ${id}, text`, text);
+    for (const [kind, items] of [
+      ["code", options],
+      ["column", columns],
+      ["round", rounds ?? []],
+    ] as const) {
+      for (const { code, label, imageRef } of items) {
+        meanings.set(`question ${id}, ${kind} ${code}`, label);
+        if (imageRef) meanings.set(`question ${id}, picture of ${kind} ${code}`, fileOf(imageRef));
+      }
+    }
+    for (const { code, type, unit, options: choices = [] } of columns) {
+      if (type)
+        meanings.set(`question ${id}, type of column ${code}`, [type, unit].join(" ").trim());
+      for (const choice of choices)
+        meanings.set(`question ${id}, column ${code}, code ${choice.code}`, choice.label);
+    }
+  }
+  for (const { id, value } of project.variables ?? []) meanings.set(`variable ${id}`, value);
+  for (const { id, when } of project.quotas ?? []) meanings.set(`quota cell ${id}`, when);
+  return meanings;
+}
+
+const essence = (text: string) => text.toLowerCase().replace(/\s+|[.?!:]+$/g, "");
+
+/**
+ * Where `after` uses an id or a code of `before` for something else. Adding and removing are
+ * harmless. No tool can tell a mended typo from "likely" turned "unlikely", so rewording counts.
+ */
+export function meaningChanges(before: Project, after: Project): string[] {
+  const old = meaningsOf(before);
+  return [...meaningsOf(after)].flatMap(([place, now]) => {
+    const was = old.get(place);
+    return was === undefined || essence(was) === essence(now)
+      ? []
+      : `${place}: "${was}" becomes "${now}"`;
+  });
+}

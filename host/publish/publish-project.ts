@@ -1,0 +1,102 @@
+import { z } from "zod";
+
+import { archiveContent } from "@/functions/src/projects/archive";
+import { contentHash, LIMITS, storedSize } from "@/lib/engine";
+import { documentIdSchema } from "@/lib/protocol/ids";
+import { nameKey } from "@/lib/protocol/login";
+import { paths } from "@/lib/protocol/paths";
+
+import type { Host } from "../connection";
+import { HostError } from "../host-error";
+import { findLocalFiles } from "../questionnaire/local-files";
+import { requireValid } from "../questionnaire/require-valid";
+import type { ReportProgress } from "../terminal/progress";
+import { contentConcerns, fieldworkConcerns } from "./publishing-concerns";
+import { hashFiles, uploadFiles } from "./upload-files";
+
+/** Room for the document's path and for what its archived copy adds. */
+const OVERHEAD_BYTES = 1024;
+
+export interface PublishRequest {
+  /** The questionnaire file, parsed. */
+  readonly definition: unknown;
+  /** Where the files lie that it refers to. */
+  readonly folder: string;
+  /** Asked before a change that could spoil collected answers. Without it, the answer is no. */
+  readonly confirm?: (concerns: readonly string[]) => Promise<boolean>;
+  readonly report?: ReportProgress;
+}
+
+export interface Published {
+  readonly projectId: string;
+  readonly version: number;
+  readonly contentHash: string;
+  readonly content: "new" | "changed" | "unchanged";
+  readonly uploadedFiles: number;
+}
+
+async function prepare({ definition, folder }: PublishRequest) {
+  const project = requireValid(definition);
+  if (!documentIdSchema.safeParse(project.id).success) throw new HostError("id: is too long");
+  const local = await findLocalFiles(project, folder);
+  if (local.problems.length > 0) throw new HostError(local.problems.join("\n"));
+
+  const hashed = await hashFiles(local.files);
+  const files = hashed.map(({ location: _location, ...file }) => file);
+  const {
+    $schema: _schema,
+    files: _files,
+    ...written
+  } = z.record(z.string(), z.unknown()).parse(JSON.parse(JSON.stringify(definition)));
+  // The document stays as written. The fields that queries and rules compare take their one form.
+  const document = {
+    ...written,
+    id: project.id,
+    licensee: project.licensee,
+    company: nameKey(project.company),
+    ...(files.length > 0 && { files }),
+  };
+  if (storedSize(document) + OVERHEAD_BYTES > LIMITS.projectBytes) {
+    throw new HostError("With its list of files, the project is over the limit of 1 MiB.");
+  }
+  return { project: { ...project, files }, document, hashed };
+}
+
+/** Files go first and the project last, so that no device ever sees a version that is not whole. */
+export async function publishProject(host: Host, request: PublishRequest): Promise<Published> {
+  const { project, document, hashed } = await prepare(request);
+  const doc = host.db.doc(paths.project(project.id));
+  const before = await doc.get();
+  const published = before.data();
+  const hash = contentHash(document);
+  const publishedHash = published ? contentHash(published) : null;
+
+  const concerns = [
+    ...(published ? await fieldworkConcerns(host, published, project) : []),
+    ...(hash === publishedHash ? [] : await contentConcerns(host, publishedHash, project)),
+  ];
+  if (concerns.length > 0 && !(await request.confirm?.(concerns))) {
+    throw new HostError(
+      "Nothing was published. Give a new meaning a new id or code, or agree with --yes.",
+    );
+  }
+
+  const lastVersion = z.coerce.number().int().catch(1).parse(published?.version);
+  const version = published
+    ? Math.max(project.version, lastVersion + (hash === publishedHash ? 0 : 1))
+    : project.version;
+  const next = { ...document, version };
+
+  const uploadedFiles = await uploadFiles(host, project.id, hashed, request.report);
+  await archiveContent(host.db, project.id, next, { fielded: false });
+  await host.db.runTransaction(async (transaction) => {
+    const now = await transaction.get(doc);
+    if (now.updateTime?.valueOf() !== before.updateTime?.valueOf()) {
+      throw new HostError(`Somebody changed "${project.id}" just now. Publish again.`);
+    }
+    transaction.set(doc, next);
+  });
+
+  const content = !published ? "new" : hash === publishedHash ? "unchanged" : "changed";
+  return { projectId: project.id, version, contentHash: hash, content, uploadedFiles };
+}

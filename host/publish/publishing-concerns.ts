@@ -1,0 +1,54 @@
+import type { DocumentData } from "firebase-admin/firestore";
+
+import { projectSchema, type Project } from "@/lib/engine";
+import { nameKey } from "@/lib/protocol/login";
+
+import type { Host } from "../connection";
+import { HostError } from "../host-error";
+import { archivedQuestionnaires, hasInterviews } from "../questionnaire/archived-questionnaires";
+import { meaningChanges } from "./meaning-changes";
+
+/** What replacing `published` does beside changing its content. */
+export async function fieldworkConcerns(
+  host: Host,
+  published: DocumentData,
+  next: Project,
+): Promise<string[]> {
+  const concerns: string[] = [];
+  const company = String(published.company);
+
+  if (Number(published.licensee) !== next.licensee || nameKey(company) !== nameKey(next.company)) {
+    const owner = `company "${company}" (licensee ${String(published.licensee)})`;
+    if (await hasInterviews(host, next.id)) {
+      throw new HostError(`The id "${next.id}" holds interviews of ${owner}. Choose another id.`);
+    }
+    concerns.push(`the project is taken away from ${owner}`);
+  }
+  if (
+    projectSchema.shape.status.safeParse(published.status).data === "closed" &&
+    next.status === "open"
+  ) {
+    concerns.push('the project is closed, and the file\'s "status" opens it again');
+  }
+  return concerns;
+}
+
+/** Compares with every version that may have answers, on the server or still on a device. */
+export async function contentConcerns(
+  host: Host,
+  publishedHash: string | null,
+  next: Project,
+): Promise<string[]> {
+  const archived = await archivedQuestionnaires(host, next.id);
+  const published = archived.find((copy) => copy.contentHash === publishedHash);
+  const concerns = new Set<string>();
+
+  for (const { contentHash, fielded, project } of archived) {
+    if (!fielded && !(await hasInterviews(host, next.id, contentHash))) continue;
+    const agreedBefore = new Set(published && meaningChanges(project, published.project));
+    for (const change of meaningChanges(project, next)) {
+      if (!agreedBefore.has(change)) concerns.add(change);
+    }
+  }
+  return [...concerns];
+}
