@@ -8,7 +8,7 @@ import type {
   QuestionView,
   ValueOf,
 } from "@/lib/engine";
-import type { CapturedFile } from "@/lib/services/interview/live-interview.types";
+import type { AnswerWithFile, CapturedFile } from "@/lib/services/interview/live-interview.types";
 
 /** The same object for as long as the question is shown. Every change is saved as it is made. */
 export interface QuestionActions<T extends QuestionTypeName> {
@@ -28,7 +28,7 @@ export interface QuestionActions<T extends QuestionTypeName> {
    */
   readonly attach: (
     file: CapturedFile,
-    toAnswer: (mediaId: string, newest: QuestionView<T>) => AnswerDetails & { value: ValueOf<T> },
+    toAnswer: (mediaId: string, newest: QuestionView<T>) => AnswerWithFile<ValueOf<T>>,
   ) => Promise<void>;
 }
 
@@ -41,6 +41,8 @@ export interface ReviewProps<T extends QuestionTypeName> {
 export interface InputProps<T extends QuestionTypeName> {
   readonly question: QuestionView<T>;
   readonly actions: QuestionActions<T>;
+  /** The page holds nothing else, so a text field may open the keyboard. */
+  readonly alone?: boolean;
 }
 
 export interface QuestionComponents<T extends QuestionTypeName> {

@@ -1,7 +1,9 @@
 import { createContext, use } from "react";
 
-import { createPhrases, own, type Phrases } from "@/lib/engine";
-import type { OpenedMedia } from "@/lib/services/interview/live-interview.types";
+import { createPhrases, own, type LanguageView, type Phrases } from "@/lib/engine";
+import { DEFAULT_LANGUAGE } from "@/lib/engine/text/languages";
+import type { MediaLibrary, OpenedMedia } from "@/lib/services/interview/live-interview.types";
+import type { Stimuli } from "@/lib/services/interview/open-files";
 
 export interface Room {
   /** Of the question's own content. */
@@ -10,13 +12,21 @@ export interface Room {
   readonly height: number;
 }
 
-export const PhrasesContext = createContext<Phrases>(createPhrases({}));
-export const StimuliContext = createContext<Readonly<Record<string, string>>>({});
-export const MediaContext = createContext<Readonly<Record<string, OpenedMedia>>>({});
+export const LanguageContext = createContext<LanguageView>({
+  code: DEFAULT_LANGUAGE,
+  rightToLeft: false,
+  phrases: createPhrases({}),
+});
+export const StimuliContext = createContext<Stimuli>({});
+export const MediaContext = createContext<MediaLibrary>({});
 export const RoomContext = createContext<Room>({ width: 0, height: 0 });
 
 export function usePhrases(): Phrases {
-  return use(PhrasesContext);
+  return use(LanguageContext).phrases;
+}
+
+export function useLanguageCode(): string {
+  return use(LanguageContext).code;
 }
 
 export function useRoom(): Room {

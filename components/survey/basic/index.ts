@@ -1,5 +1,27 @@
+import type { QuestionView } from "@/lib/engine";
 import type { basicTypes } from "@/lib/engine/question-types/basic";
 
 import type { QuestionTable } from "../question.types";
+import { DateQuestion, DateReview } from "./date-question";
+import { MatrixQuestion } from "./matrix-question";
+import { MatrixReview } from "./matrix-review";
+import { MultiQuestion, MultiReview } from "./multi-question";
+import { NumericQuestion, NumericReview } from "./numeric-question";
+import { OpenQuestion, OpenReview } from "./open-question";
+import { ScaleQuestion, ScaleReview } from "./scale-question";
+import { SingleQuestion, SingleReview } from "./single-question";
 
-export const basicComponents: QuestionTable<keyof typeof basicTypes> = {};
+const COLUMNS_IN_READING_WIDTH = 3;
+
+const spreadsOut = ({ params }: QuestionView<"single" | "multi">) =>
+  params.display === "pictures" || (params.optionColumns ?? 1) > COLUMNS_IN_READING_WIDTH;
+
+export const basicComponents: QuestionTable<keyof typeof basicTypes> = {
+  single: { Input: SingleQuestion, Review: SingleReview, wide: spreadsOut },
+  multi: { Input: MultiQuestion, Review: MultiReview, wide: spreadsOut },
+  open: { Input: OpenQuestion, Review: OpenReview },
+  numeric: { Input: NumericQuestion, Review: NumericReview },
+  date: { Input: DateQuestion, Review: DateReview },
+  scale: { Input: ScaleQuestion, Review: ScaleReview },
+  matrix: { Input: MatrixQuestion, Review: MatrixReview, wide: true },
+};

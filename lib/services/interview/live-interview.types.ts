@@ -1,9 +1,21 @@
+import type { Capture, MediaFile } from "@/lib/db/interview.types";
+import type {
+  AnswerDetails,
+  EndingView,
+  InterviewContent,
+  LanguageView,
+  PageView,
+} from "@/lib/engine";
+
 export interface CapturedFile {
   /** Where the camera or the recorder left it. */
   readonly sourceUri: string;
-  readonly kind: "photo" | "audio";
   readonly contentType: string;
   readonly waveform?: readonly number[];
+}
+
+export interface AnswerWithFile<Value = unknown> extends AnswerDetails {
+  readonly value: Value;
 }
 
 /** A photo or a recording of an interview, ready to show or play. */
@@ -11,4 +23,34 @@ export interface OpenedMedia {
   readonly uri: string;
   readonly contentType: string;
   readonly waveform?: readonly number[];
+}
+
+/** By media id. A file that is gone has no entry. */
+export type MediaLibrary = Readonly<Record<string, OpenedMedia>>;
+
+/** Where one interview is kept. */
+export interface InterviewKeeper {
+  save(content: InterviewContent, media: readonly MediaFile[], paused: boolean): Promise<void>;
+  adopt(capture: Omit<Capture, "interviewId">): Promise<MediaFile>;
+  open(media: readonly MediaFile[]): Promise<MediaLibrary>;
+}
+
+export interface LiveState {
+  readonly page: PageView;
+  readonly language: LanguageView;
+  /** Set once the interview has ended and that has been saved. */
+  readonly ending: EndingView | null;
+  readonly note: string;
+  readonly media: MediaLibrary;
+  /** False until the first change. Only then is there an interview to keep. */
+  readonly begun: boolean;
+  readonly saveFailed: boolean;
+  /** A question keeps Next off while its stimulus runs. */
+  readonly held: boolean;
+  /** What brought this page, until something is answered on it. */
+  readonly turnedBy: "tap" | "itself" | null;
+  /** A new object for each refused Next. A null question means the page itself. */
+  readonly refusal: { readonly questionId: string | null } | null;
+  /** Next waits for these to be confirmed. */
+  readonly warnings: readonly string[] | null;
 }

@@ -1,0 +1,29 @@
+import { useState } from "react";
+
+import { OpeningState } from "@/components/runner/opening-state";
+import { RunningInterview } from "@/components/runner/running-interview";
+import { useOpening, type InterviewRequest } from "@/components/runner/use-opening";
+import { useInterviewing } from "@/hooks/use-interviewing";
+
+import type { ScreenProps } from "./navigation.types";
+
+export default function RunnerScreen({ navigation, route }: ScreenProps<"Runner">) {
+  const { projectId } = route.params;
+  const [request, setRequest] = useState<InterviewRequest>(route.params);
+  const { opening, fontFamily } = useOpening(request) ?? {};
+  useInterviewing();
+
+  const leave = () => navigation.popTo("Project", { projectId });
+
+  if (opening?.status !== "open") return <OpeningState failure={opening} onLeave={leave} />;
+  const { id, practice } = opening;
+  return (
+    <RunningInterview
+      key={id}
+      interview={opening}
+      fontFamily={fontFamily}
+      onNextInterview={(language) => setRequest({ projectId, practice, language })}
+      onLeave={leave}
+    />
+  );
+}

@@ -1,0 +1,46 @@
+import { languageName } from "@/components/runner/language-name";
+import { reviewWording as wording } from "@/constants/wording/review";
+import type { VariableValue } from "@/lib/engine";
+import type { OpenedReview } from "@/lib/services/interview/runner.types";
+import { formatDuration, formatMoment, formatNumber } from "@/utils/format";
+
+export interface Fact {
+  readonly name: string;
+  readonly value: string;
+  /** A sentence, which needs a line of its own. */
+  readonly long?: boolean;
+}
+
+export function headerFacts({ interview, project }: OpenedReview, now: number): Fact[] {
+  const { outcome, endReason, cells, note, language, durationMs } = interview.content;
+  const cellName = (id: string) => project.quotas?.find((cell) => cell.id === id)?.label ?? id;
+  const reason = outcome === "quota_full" ? cellName(endReason ?? "") : (endReason ?? "");
+  return [
+    { name: wording.started, value: formatMoment(interview.startedAt, now) },
+    { name: wording.duration, value: formatDuration(durationMs) },
+    { name: wording.version, value: String(interview.projectVersion) },
+    { name: wording.language, value: project.languages ? languageName(language) : "" },
+    { name: wording.quotaCells, value: cells.map(cellName).join("\n"), long: true },
+    {
+      name: wording.endReason,
+      value: endReason === "no_consent" ? wording.noConsent : reason,
+      long: true,
+    },
+    { name: wording.note, value: note ?? "", long: true },
+  ].filter(({ value }) => value !== "");
+}
+
+function inWords(value: VariableValue): string {
+  if (value === null) return "–";
+  if (typeof value === "boolean") return value ? wording.yes : wording.no;
+  if (typeof value === "number") return formatNumber(value);
+  return typeof value === "string" ? value : value.map(inWords).join(", ");
+}
+
+export function variableFacts({ interview, project }: OpenedReview): Fact[] {
+  const defined = [...(project.variables ?? []), ...(project.splits ?? [])];
+  return Object.entries(interview.content.variables).map(([id, value]) => ({
+    name: defined.find((variable) => variable.id === id)?.label ?? id,
+    value: inWords(value),
+  }));
+}

@@ -1,0 +1,69 @@
+import { FlatList, StyleSheet } from "react-native";
+
+import {
+  LanguageContext,
+  MediaContext,
+  RoomContext,
+  StimuliContext,
+} from "@/components/survey/survey-context";
+import { DirectionView, EmptyState } from "@/components/ui";
+import { maxWidth, space, stroke } from "@/constants/tokens";
+import { reviewWording } from "@/constants/wording/review";
+import { ThemeProvider } from "@/contexts/theme-context";
+import { useLayout } from "@/hooks/use-layout";
+import { usePageMargins } from "@/hooks/use-page-margins";
+import type { OpenedReview } from "@/lib/services/interview/runner.types";
+
+import { ReviewSummary } from "./review-summary";
+import { ReviewedQuestion, type ReviewedQuestionProps } from "./reviewed-question";
+
+const CARD_EDGES = 2 * (space.lg + stroke.card);
+/** A graphic leaves its question and a neighbour in sight. */
+const SHARE_OF_SCREEN = 0.7;
+
+function questionsOf({ pages, interview }: OpenedReview): ReviewedQuestionProps[] {
+  return pages.flatMap((page) =>
+    page.questions.map((question) => ({
+      question,
+      roundLabel: page.round?.label,
+      straightLined: interview.content.flags.includes(`straight_line:${question.key}`),
+    })),
+  );
+}
+
+export function ReviewList({ review }: { readonly review: OpenedReview }) {
+  const { language, stimuli, media } = review;
+  const { width, height } = useLayout();
+  const margins = usePageMargins(maxWidth.reading);
+  const room = {
+    width: width - 2 * margins.paddingHorizontal - CARD_EDGES,
+    height: height * SHARE_OF_SCREEN,
+  };
+  return (
+    <ThemeProvider direction={language.rightToLeft ? "rtl" : "ltr"}>
+      <LanguageContext value={language}>
+        <StimuliContext value={stimuli}>
+          <MediaContext value={media}>
+            <RoomContext value={room}>
+              <FlatList
+                tabIndex={0}
+                data={questionsOf(review)}
+                keyExtractor={({ question }) => question.key}
+                renderItem={({ item }) => <ReviewedQuestion {...item} />}
+                ListHeaderComponent={
+                  <DirectionView direction="ltr">
+                    <ReviewSummary review={review} />
+                  </DirectionView>
+                }
+                ListEmptyComponent={<EmptyState icon="document-outline" {...reviewWording.empty} />}
+                contentContainerStyle={[styles.list, margins]}
+              />
+            </RoomContext>
+          </MediaContext>
+        </StimuliContext>
+      </LanguageContext>
+    </ThemeProvider>
+  );
+}
+
+const styles = StyleSheet.create({ list: { gap: space.md } });

@@ -1,0 +1,45 @@
+import { StyleSheet, View } from "react-native";
+
+import { componentsOf } from "@/components/survey/question-table";
+import { RichText } from "@/components/survey/rich-text";
+import { Card, Pill, PillRow } from "@/components/ui";
+import { space } from "@/constants/tokens";
+import { interviewsWording } from "@/constants/wording/interviews";
+import { missingLabels, reviewWording, sourceLabels } from "@/constants/wording/review";
+import type { QuestionTypeName, QuestionView } from "@/lib/engine";
+
+export interface ReviewedQuestionProps<T extends QuestionTypeName = QuestionTypeName> {
+  readonly question: QuestionView<T>;
+  /** In a loop, the item that it was asked about. */
+  readonly roundLabel: string | undefined;
+  readonly straightLined: boolean;
+}
+
+export function ReviewedQuestion<T extends QuestionTypeName>(props: ReviewedQuestionProps<T>) {
+  const { question, roundLabel, straightLined } = props;
+  const { id, value, missing, source } = question;
+  const { Review } = componentsOf(question.type);
+  return (
+    <Card testID={`question-${id}`}>
+      <View style={styles.asked}>
+        <PillRow>
+          <Pill tone="brand" label={id} />
+          {roundLabel !== undefined && <Pill icon="layers-outline" label={roundLabel} />}
+          {source !== null && <Pill label={sourceLabels[source]} />}
+          {straightLined && <Pill icon="flag" label={interviewsWording.straightLine} />}
+        </PillRow>
+        <RichText muted role="heading" runs={question.text} />
+      </View>
+      {value === null ? (
+        <Pill
+          icon="remove-circle-outline"
+          label={missing === null ? reviewWording.skipped : missingLabels[missing]}
+        />
+      ) : (
+        <Review question={question} value={value} />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ asked: { gap: space.sm } });

@@ -1,0 +1,38 @@
+import { useState } from "react";
+
+import { usePhrases } from "@/components/survey/survey-context";
+import { Button } from "@/components/ui";
+import { useHeldInterview } from "@/hooks/use-held-interview";
+import { mayBeOnServer } from "@/lib/db/interviews/interview-summary";
+import type { OpenedInterview } from "@/lib/services/interview/runner.types";
+import { useAppSelector } from "@/store/hooks";
+import { selectUnsent } from "@/store/interviews.slice";
+
+import { NoteSheet } from "./note-sheet";
+import { useLive } from "./use-live";
+
+/** A note can be added once the respondent has gone, until the interview is sent. */
+export function ClosingNote({ interview: { id, live } }: { readonly interview: OpenedInterview }) {
+  const phrases = usePhrases();
+  const hasNote = useLive(live, ({ note }) => note.trim() !== "");
+  const canChange = useAppSelector((state) =>
+    selectUnsent(state).some((unsent) => unsent.id === id && !mayBeOnServer(unsent)),
+  );
+  const [noting, setNoting] = useState(false);
+  useHeldInterview(noting ? id : null);
+
+  return (
+    <>
+      {canChange && (
+        <Button
+          compact
+          variant="plain"
+          icon={hasNote ? "document-text" : "create-outline"}
+          label={phrases("interviewNote")}
+          onPress={() => setNoting(true)}
+        />
+      )}
+      <NoteSheet live={live} visible={noting && canChange} onClose={() => setNoting(false)} />
+    </>
+  );
+}

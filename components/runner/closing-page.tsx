@@ -1,0 +1,116 @@
+import { useEffect } from "react";
+import { ScrollView, StyleSheet, View } from "react-native";
+
+import { RichText } from "@/components/survey/rich-text";
+import { usePhrases } from "@/components/survey/survey-context";
+import { Button, haptics, Icon, Pill, Text } from "@/components/ui";
+import { iconSize, maxWidth, radius, space, stroke } from "@/constants/tokens";
+import { useTheme } from "@/contexts/theme-context";
+import { useAnnouncement } from "@/hooks/use-announcement";
+import type { EndingView } from "@/lib/engine";
+import type { OpenedInterview } from "@/lib/services/interview/runner.types";
+
+import { ClosingNote } from "./closing-note";
+import { RunnerHeader } from "./runner-header";
+import { SaveFailure } from "./save-failure";
+import { useLive } from "./use-live";
+import { useRunnerMargins } from "./use-runner-margins";
+
+interface ClosingPageProps {
+  readonly interview: OpenedInterview;
+  readonly ending: EndingView;
+  readonly onNextInterview: () => void;
+  readonly onLeave: () => void;
+}
+
+const OUTCOME_PHRASES = {
+  screened_out: "outcomeScreenedOut",
+  quota_full: "outcomeQuotaFull",
+  broken_off: "outcomeBrokenOff",
+} as const;
+
+export function ClosingPage({ interview, ending, onNextInterview, onLeave }: ClosingPageProps) {
+  const { live } = interview;
+  const { colors } = useTheme();
+  const phrases = usePhrases();
+  const { side, insets } = useRunnerMargins();
+  const unsaved = useLive(live, (state) => state.saveFailed);
+  useAnnouncement(phrases("thankYou"));
+  useEffect(() => haptics.success(), []);
+
+  return (
+    <>
+      <RunnerHeader interview={interview} />
+      <ScrollView
+        contentContainerStyle={[
+          styles.page,
+          { paddingHorizontal: side, paddingBottom: insets.bottom + space.xxl },
+        ]}
+      >
+        <View style={styles.thanks}>
+          <View style={[styles.halo, { backgroundColor: colors.selected }]}>
+            <View
+              style={[
+                styles.seal,
+                { backgroundColor: colors.fill, borderColor: colors.fillOutline },
+              ]}
+            >
+              <Icon name="checkmark" size={iconSize.hero} color={colors.onFill} />
+            </View>
+          </View>
+          <Text role="heading" variant="display" center>
+            {phrases("thankYou")}
+          </Text>
+          <RichText muted center runs={ending.text} />
+          <View style={styles.facts}>
+            {!unsaved && (
+              <Pill tone="success" icon="shield-checkmark" label={phrases("savedOnDevice")} />
+            )}
+            {ending.outcome !== "complete" && (
+              <Pill label={phrases(OUTCOME_PHRASES[ending.outcome])} />
+            )}
+          </View>
+        </View>
+        <View style={styles.actions}>
+          <SaveFailure live={live} />
+          <Button
+            trailingIcon="arrow-forward"
+            label={phrases("nextInterview")}
+            disabled={unsaved}
+            onPress={onNextInterview}
+          />
+          <Button variant="outlined" label={phrases("backToProject")} onPress={onLeave} />
+          <ClosingNote interview={interview} />
+        </View>
+      </ScrollView>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: {
+    flexGrow: 1,
+    alignItems: "center",
+    justifyContent: "center",
+    gap: 40,
+    paddingTop: space.xxl,
+  },
+  thanks: { alignItems: "center", gap: space.md, width: "100%", maxWidth: maxWidth.sheet },
+  halo: { padding: space.lg, marginBottom: space.sm, borderRadius: radius.round },
+  seal: {
+    width: 80,
+    height: 80,
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: radius.round,
+    borderWidth: stroke.control,
+  },
+  facts: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    justifyContent: "center",
+    gap: space.sm,
+    marginTop: space.xs,
+  },
+  actions: { gap: space.md, width: "100%", maxWidth: maxWidth.form },
+});

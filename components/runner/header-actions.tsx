@@ -1,0 +1,79 @@
+import { useState } from "react";
+import { Keyboard } from "react-native";
+
+import { usePhrases } from "@/components/survey/survey-context";
+import { Button, IconButton, PopupMenu, type IconName } from "@/components/ui";
+import { useTheme } from "@/contexts/theme-context";
+import { useLayout } from "@/hooks/use-layout";
+import type { OpenedInterview } from "@/lib/services/interview/runner.types";
+
+import { BreakOffDialog } from "./break-off-dialog";
+import { LanguageSheet } from "./language-sheet";
+import { NoteSheet } from "./note-sheet";
+
+interface HeaderActionsProps {
+  readonly interview: OpenedInterview;
+  readonly onPause: () => void;
+}
+
+export function HeaderActions({ interview, onPause }: HeaderActionsProps) {
+  const { live, project } = interview;
+  const { languages = [] } = project;
+  const phrases = usePhrases();
+  const [opened, setOpened] = useState<"language" | "note" | "break-off" | null>(null);
+  const close = () => setOpened(null);
+
+  function open(what: typeof opened) {
+    Keyboard.dismiss();
+    setOpened(what);
+  }
+
+  return (
+    <>
+      {languages.length > 1 && (
+        <Action icon="language" label={phrases("language")} onPress={() => open("language")} />
+      )}
+      <Action icon="pause-circle-outline" label={phrases("pause")} onPress={onPause} />
+      <PopupMenu
+        label={phrases("interviewOptions")}
+        items={[
+          { label: phrases("interviewNote"), icon: "create-outline", onPress: () => open("note") },
+          {
+            label: phrases("breakOff"),
+            icon: "stop-circle-outline",
+            destructive: true,
+            onPress: () => open("break-off"),
+          },
+        ]}
+      />
+      <LanguageSheet
+        live={live}
+        languages={languages}
+        visible={opened === "language"}
+        onClose={close}
+      />
+      <NoteSheet live={live} visible={opened === "note"} onClose={close} />
+      <BreakOffDialog
+        live={live}
+        reasons={project.breakOffReasons}
+        visible={opened === "break-off"}
+        onClose={close}
+      />
+    </>
+  );
+}
+
+interface ActionProps {
+  readonly icon: IconName;
+  readonly label: string;
+  readonly onPress: () => void;
+}
+
+function Action({ icon, label, onPress }: ActionProps) {
+  const { colors } = useTheme();
+  return useLayout().isTablet ? (
+    <Button compact variant="plain" icon={icon} label={label} onPress={onPress} />
+  ) : (
+    <IconButton icon={icon} label={label} color={colors.link} onPress={() => onPress()} />
+  );
+}

@@ -1,0 +1,70 @@
+import { useNavigation, usePreventRemove, type NavigationAction } from "@react-navigation/native";
+import { useEffect, useState } from "react";
+import { BackHandler, Keyboard, Platform } from "react-native";
+
+import { usePhrases } from "@/components/survey/survey-context";
+import { Button, ConfirmDialog } from "@/components/ui";
+
+import { mayGoBack } from "./page-state";
+import { useLive, type LiveProps } from "./use-live";
+
+/** Asks before the runner is left, whether by Pause, a back button or a gesture. */
+export function LeaveGuard({ live }: LiveProps) {
+  const navigation = useNavigation();
+  const phrases = usePhrases();
+  const ended = useLive(live, (state) => state.ending !== null);
+  const begun = useLive(live, (state) => state.begun);
+  const unsaved = useLive(live, (state) => state.saveFailed);
+  const [exit, setExit] = useState<NavigationAction | null>(null);
+  const [step, setStep] = useState<"staying" | "asking" | "saving" | "leaving">("staying");
+
+  usePreventRemove(!ended || unsaved, ({ data }) => {
+    Keyboard.dismiss();
+    void live.finishQuestions();
+    setExit(data.action);
+    if (step === "staying") setStep("asking");
+  });
+
+  useEffect(() => {
+    if (Platform.OS !== "android") return undefined;
+    const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
+      const stepsBack = mayGoBack(live.state.get());
+      if (stepsBack) void live.back();
+      return stepsBack;
+    });
+    return () => subscription.remove();
+  }, [live]);
+
+  async function pause() {
+    setStep("saving");
+    // Someone who was already told that the save fails may leave all the same.
+    setStep((await live.pause()) || unsaved ? "leaving" : "asking");
+  }
+
+  return (
+    <ConfirmDialog
+      visible={step === "asking" || step === "saving"}
+      busy={step === "saving"}
+      destructive={unsaved}
+      icon={unsaved ? "alert-circle-outline" : "pause"}
+      title={phrases(unsaved ? "saveFailedTitle" : "leaveTitle")}
+      message={phrases(unsaved ? "leaveUnsavedMessage" : "leaveMessage")}
+      confirmLabel={phrases(unsaved ? "leaveUnsavedConfirm" : "leaveConfirm")}
+      cancelLabel={phrases("leaveCancel")}
+      onConfirm={pause}
+      onCancel={() => setStep("staying")}
+      // iOS cannot remove a screen from under a modal that it still presents.
+      onHidden={() => step === "leaving" && exit && navigation.dispatch(exit)}
+    >
+      {!begun && (
+        <Button
+          compact
+          variant="tonal"
+          icon="trash-outline"
+          label={phrases("leaveDiscard")}
+          onPress={() => setStep("leaving")}
+        />
+      )}
+    </ConfirmDialog>
+  );
+}

@@ -1,0 +1,60 @@
+import { useLayoutEffect } from "react";
+import { Keyboard, StyleSheet, View } from "react-native";
+
+import { isWide, takesPage } from "@/components/survey/question-table";
+import { RoomContext } from "@/components/survey/survey-context";
+import { maxWidth, space } from "@/constants/tokens";
+import { useAnnouncement } from "@/hooks/use-announcement";
+
+import { LiveQuestion } from "./live-question";
+import { hasIntro, PageIntro } from "./page-intro";
+import type { PageScroll } from "./page-scroll";
+import { useLive, type LiveProps } from "./use-live";
+import { useRunnerMargins } from "./use-runner-margins";
+
+interface PageContentProps extends LiveProps {
+  readonly scroll: PageScroll;
+  readonly height: number;
+}
+
+export function PageContent({ live, scroll, height }: PageContentProps) {
+  const page = useLive(live, (state) => state.page);
+  const { contentWidth } = useRunnerMargins();
+  const readingWidth = Math.min(contentWidth, maxWidth.reading);
+  const fullWidth = Math.min(contentWidth, maxWidth.page);
+
+  useLayoutEffect(() => {
+    scroll.toTop();
+    return () => Keyboard.dismiss();
+  }, [scroll, page.key]);
+  useAnnouncement(page.title ?? page.questions[0]?.plainText);
+
+  const taker = page.questions.find(takesPage);
+  const shown = taker ? [taker] : page.questions;
+  const introduced = !taker && hasIntro(page);
+  return (
+    <View style={[styles.page, { width: shown.some(isWide) ? fullWidth : readingWidth }]}>
+      {introduced && (
+        <RoomContext value={{ width: readingWidth, height }}>
+          <PageIntro key={page.key} page={page} />
+        </RoomContext>
+      )}
+      {shown.map((question) => (
+        <LiveQuestion
+          key={question.key}
+          live={live}
+          scroll={scroll}
+          question={question}
+          width={isWide(question) ? fullWidth : readingWidth}
+          height={height}
+          bare={question === taker}
+          alone={shown.length === 1 && !page.text && page.illustrations.length === 0}
+        />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { alignSelf: "center", gap: 40, paddingTop: space.xl, paddingBottom: space.xxl },
+});

@@ -1,0 +1,73 @@
+import type { ScrollView, View } from "react-native";
+
+import { space } from "@/constants/tokens";
+import { createSignal } from "@/utils/signal";
+
+export type PageScroll = ReturnType<typeof createPageScroll>;
+
+const MARGIN = space.lg;
+/** Leaves what is above a row in sight, such as the head of its grid. */
+const ROW_LEAD = 96;
+
+const measure = (view: View) =>
+  new Promise<{ top: number; height: number }>((resolve) =>
+    view.measureInWindow((_left, top, _width, height) => resolve({ top, height })),
+  );
+
+const refInto = (views: Map<string, View>) => (key: string) => (view: View | null) => {
+  if (view) views.set(key, view);
+  return () => void (views.get(key) === view && views.delete(key));
+};
+
+/** The scrolling of the runner's page, kept out of React's state so that it redraws no question. */
+export function createPageScroll(animated: boolean) {
+  const parts = new Map<string, View>();
+  const questions = new Map<string, View>();
+  const problems = new Map<string, View>();
+  let scroller: Pick<ScrollView, "scrollTo"> | null = null;
+
+  /** Where a view lies in the page, and which part of the page is in sight. */
+  async function locate(view: View | null | undefined) {
+    const [viewport, content] = [parts.get("viewport"), parts.get("content")];
+    if (!view || !viewport || !content) return null;
+    const [own, window, page] = await Promise.all([
+      measure(view),
+      measure(viewport),
+      measure(content),
+    ]);
+    const top = own.top - page.top - MARGIN;
+    const bottom = top + own.height + 2 * MARGIN;
+    return { top, bottom, offset: window.top - page.top, inSight: window.height };
+  }
+
+  const scrollTo = (y: number) => scroller?.scrollTo({ y: Math.max(0, y), animated });
+
+  async function reveal(view: View | null | undefined) {
+    const place = await locate(view);
+    if (place) scrollTo(Math.min(place.top, Math.max(place.offset, place.bottom - place.inSight)));
+  }
+
+  return {
+    locked: createSignal(false),
+    setScroller: (view: typeof scroller) => void (scroller = view),
+    setViewport: refInto(parts)("viewport"),
+    setContent: refInto(parts)("content"),
+    questionRef: refInto(questions),
+    problemRef: refInto(problems),
+    reveal: (view: View | null) => void reveal(view),
+    toTop: () => scroller?.scrollTo({ y: 0, animated: false }),
+
+    /** Whether the whole question, with the message at its foot, could be brought into sight. */
+    async revealProblem(questionKey: string): Promise<boolean> {
+      const question = questions.get(questionKey);
+      const [whole, row] = await Promise.all([locate(question), locate(problems.get(questionKey))]);
+      if (!whole || whole.bottom - whole.top <= whole.inSight) {
+        await reveal(question);
+        return true;
+      }
+      const farDown = row && row.bottom - whole.top > whole.inSight - ROW_LEAD;
+      scrollTo(farDown ? row.top - ROW_LEAD : whole.top);
+      return false;
+    },
+  };
+}

@@ -1,0 +1,81 @@
+import { useState } from "react";
+import { StyleSheet, View } from "react-native";
+import {
+  KeyboardAwareScrollView,
+  type KeyboardAwareScrollViewProps,
+} from "react-native-keyboard-controller";
+import { useReducedMotion } from "react-native-reanimated";
+import { ScrollViewContainer } from "react-native-reorderable-list";
+
+import { PageControlsContext, type PageControls } from "@/components/survey/page-controls";
+import { space } from "@/constants/tokens";
+import { useLayout } from "@/hooks/use-layout";
+import { useSignal } from "@/hooks/use-signal";
+
+import { PageContent } from "./page-content";
+import { createPageScroll } from "./page-scroll";
+import { ProblemPointer } from "./problem-pointer";
+import { TapShield } from "./tap-shield";
+import { useLive, type LiveProps } from "./use-live";
+
+interface PageScrollerProps extends LiveProps {
+  /** The footer rides on the keyboard, so a focused field has to stay above both. */
+  readonly footerHeight: number;
+}
+
+const USUAL_BARS_HEIGHT = 150;
+
+// A ranking can be dragged only inside this one. It hands all its props to Reanimated's scroll view.
+const RankingScrollView =
+  ScrollViewContainer as KeyboardAwareScrollViewProps["ScrollViewComponent"];
+
+/** One scroll view serves every page, so that a page turn mounts only its questions. */
+export function PageScroller({ live, footerHeight }: PageScrollerProps) {
+  const still = useReducedMotion();
+  const window = useLayout();
+  const [height, setHeight] = useState(window.height - USUAL_BARS_HEIGHT);
+  const [scroll] = useState(() => createPageScroll(!still));
+  const { setViewport, setScroller, setContent } = scroll;
+  const [controls] = useState<PageControls>(() => ({
+    holdNext: live.holdNext,
+    beforeLeaving: live.beforeLeaving,
+    lockScroll: scroll.locked.set,
+    reveal: scroll.reveal,
+    problemRef: scroll.problemRef,
+  }));
+  const locked = useSignal(scroll.locked);
+
+  return (
+    <View
+      ref={setViewport}
+      onLayout={({ nativeEvent }) => setHeight(Math.round(nativeEvent.layout.height))}
+      style={styles.viewport}
+    >
+      <KeyboardAwareScrollView
+        ref={setScroller}
+        ScrollViewComponent={RankingScrollView}
+        bottomOffset={footerHeight + space.xxl}
+        scrollEnabled={!locked}
+        keyboardShouldPersistTaps="handled"
+        tabIndex={0}
+        testID="interview-page"
+      >
+        <View ref={setContent} collapsable={false}>
+          <PageControlsContext value={controls}>
+            <PageContent live={live} scroll={scroll} height={height} />
+          </PageControlsContext>
+        </View>
+      </KeyboardAwareScrollView>
+      <ProblemPointer live={live} scroll={scroll} />
+      <PageShield live={live} />
+    </View>
+  );
+}
+
+/** A tap meant for a page that has just turned by itself must not answer the next one. */
+function PageShield({ live }: LiveProps) {
+  const freshPage = useLive(live, ({ turnedBy, page }) => turnedBy === "itself" && page.key);
+  return freshPage ? <TapShield key={freshPage} /> : null;
+}
+
+const styles = StyleSheet.create({ viewport: { flex: 1 } });

@@ -1,0 +1,48 @@
+import { StatusBar } from "expo-status-bar";
+import type { ReactNode } from "react";
+
+import { LanguageContext, MediaContext, StimuliContext } from "@/components/survey/survey-context";
+import { lightPalette } from "@/constants/palettes";
+import { projectPalette } from "@/constants/project-palette";
+import { ThemeProvider, useTheme } from "@/contexts/theme-context";
+import type { Theme } from "@/lib/engine";
+import type { OpenedInterview } from "@/lib/services/interview/runner.types";
+
+import { useLive } from "./use-live";
+
+interface ProjectDressProps {
+  readonly interview: OpenedInterview;
+  readonly fontFamily?: string;
+  readonly children: ReactNode;
+}
+
+function paletteOf({ primaryColor, backgroundColor }: Theme = {}) {
+  if (!primaryColor && !backgroundColor) return undefined;
+  return projectPalette({
+    primaryColor: primaryColor ?? lightPalette.fill,
+    backgroundColor: backgroundColor ?? lightPalette.page,
+  });
+}
+
+/** The project's colours, font, language and files, for everything that a respondent sees. */
+export function ProjectDress({ interview, fontFamily, children }: ProjectDressProps) {
+  const { live, project, stimuli } = interview;
+  const language = useLive(live, (state) => state.language);
+  const media = useLive(live, (state) => state.media);
+  const appColors = useTheme().colors;
+  const palette = paletteOf(project.theme) ?? appColors;
+  return (
+    <ThemeProvider
+      palette={palette}
+      fontFamily={fontFamily}
+      direction={language.rightToLeft ? "rtl" : "ltr"}
+    >
+      <StatusBar style={palette.dark ? "light" : "dark"} />
+      <LanguageContext value={language}>
+        <StimuliContext value={stimuli}>
+          <MediaContext value={media}>{children}</MediaContext>
+        </StimuliContext>
+      </LanguageContext>
+    </ThemeProvider>
+  );
+}

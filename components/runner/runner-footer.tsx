@@ -1,0 +1,98 @@
+import { StyleSheet, View } from "react-native";
+
+import { usePhrases } from "@/components/survey/survey-context";
+import { Button, haptics, Notice, Pill } from "@/components/ui";
+import { maxWidth, space, stroke } from "@/constants/tokens";
+import { useTheme } from "@/contexts/theme-context";
+import { useLayout } from "@/hooks/use-layout";
+
+import { mayGoBack, mayGoOn } from "./page-state";
+import { SaveFailure } from "./save-failure";
+import { TapShield } from "./tap-shield";
+import { useLive, type LiveProps } from "./use-live";
+import { useAutoAdvance, usePageClock } from "./use-page-clock";
+import { useRunnerMargins } from "./use-runner-margins";
+
+const LAST_SECONDS = 5;
+
+export function RunnerFooter({ live }: LiveProps) {
+  const { colors } = useTheme();
+  const phrases = usePhrases();
+  const { isNarrow } = useLayout();
+  const { bar, insets, contentWidth } = useRunnerMargins();
+  const isLast = useLive(live, ({ page }) => page.isLast);
+  const pageError = useLive(live, ({ page }) => page.error);
+  const canGoBack = useLive(live, mayGoBack);
+  const canGoOn = useLive(live, mayGoOn);
+  const { untilNext, untilTimeUp } = usePageClock(live);
+  useAutoAdvance(live);
+
+  function next() {
+    haptics.light();
+    void live.next();
+  }
+
+  return (
+    <View
+      style={[
+        styles.footer,
+        { paddingTop: bar, paddingBottom: insets.bottom + bar },
+        { backgroundColor: colors.page, borderColor: colors.outline },
+      ]}
+    >
+      <View style={[styles.column, { width: Math.min(contentWidth, maxWidth.reading) }]}>
+        <SaveFailure live={live} />
+        {pageError !== null && <Notice tone="danger" message={pageError} />}
+        {(untilNext > 0 || untilTimeUp !== null) && (
+          <View role="timer" style={styles.clock}>
+            <Pill
+              icon="timer-outline"
+              tone={untilTimeUp !== null && untilTimeUp <= LAST_SECONDS ? "warning" : "neutral"}
+              label={
+                untilNext > 0
+                  ? phrases("secondsUntilNext", { seconds: untilNext })
+                  : phrases("secondsOnPage", { seconds: untilTimeUp ?? 0 })
+              }
+            />
+          </View>
+        )}
+        <View style={styles.buttons}>
+          <Button
+            variant="outlined"
+            icon={isNarrow ? undefined : "arrow-back"}
+            label={phrases("back")}
+            disabled={!canGoBack}
+            onPress={live.back}
+            style={styles.back}
+          />
+          <View style={styles.next}>
+            <Button
+              trailingIcon={isLast ? "checkmark" : "arrow-forward"}
+              label={phrases(isLast ? "finish" : "next")}
+              disabled={!canGoOn || untilNext > 0}
+              onPress={next}
+              style={styles.nextButton}
+            />
+            <NextShield live={live} />
+          </View>
+        </View>
+      </View>
+    </View>
+  );
+}
+
+/** A double tap on Next must not skip the page that the first tap brought. */
+function NextShield({ live }: LiveProps) {
+  const freshPage = useLive(live, ({ turnedBy, page }) => turnedBy && page.key);
+  return freshPage ? <TapShield key={freshPage} /> : null;
+}
+
+const styles = StyleSheet.create({
+  footer: { alignItems: "center", borderTopWidth: stroke.card },
+  column: { gap: space.md },
+  clock: { alignSelf: "center" },
+  buttons: { flexDirection: "row", gap: space.md },
+  back: { minWidth: "32%", maxWidth: "50%" },
+  next: { flex: 1 },
+  nextButton: { flexGrow: 1 },
+});

@@ -1,0 +1,68 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { usePhrases } from "@/components/survey/survey-context";
+import { Icon, Text } from "@/components/ui";
+import { iconSize, space, stroke, target } from "@/constants/tokens";
+import { useTheme } from "@/contexts/theme-context";
+import type { OpenedInterview } from "@/lib/services/interview/runner.types";
+
+import { ProjectBrand } from "./project-brand";
+import { useRunnerMargins } from "./use-runner-margins";
+
+interface RunnerHeaderProps {
+  readonly interview: OpenedInterview;
+  readonly actions?: ReactNode;
+  readonly progress?: ReactNode;
+}
+
+export function RunnerHeader({ interview, actions, progress }: RunnerHeaderProps) {
+  const { colors } = useTheme();
+  const phrases = usePhrases();
+  const { side, bar, insets } = useRunnerMargins();
+  return (
+    <>
+      <View
+        style={[
+          styles.header,
+          { paddingHorizontal: side, paddingTop: insets.top + space.xs, paddingBottom: bar },
+          { borderColor: colors.outline },
+        ]}
+      >
+        <View style={styles.bar}>
+          <ProjectBrand project={interview.project} />
+          <View style={styles.actions}>{actions}</View>
+        </View>
+        {progress}
+      </View>
+      {interview.practice && (
+        <View
+          style={[
+            styles.practice,
+            { paddingHorizontal: side, backgroundColor: colors.warning.fill },
+          ]}
+        >
+          <Icon name="school-outline" size={iconSize.pill} color={colors.warning.ink} />
+          <Text variant="pill" color={colors.warning.ink} style={styles.practiceText}>
+            {phrases("practiceMark")}
+          </Text>
+        </View>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: space.xs, borderBottomWidth: stroke.card },
+  bar: { flexDirection: "row", alignItems: "center", gap: space.sm, minHeight: target.min },
+  // The last icon, not its touch target, lines up with the margin.
+  actions: { flexDirection: "row", alignItems: "center", marginEnd: -space.lg },
+  practice: {
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "center",
+    gap: space.sm,
+    paddingVertical: 6,
+  },
+  practiceText: { flexShrink: 1 },
+});

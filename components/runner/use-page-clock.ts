@@ -1,0 +1,47 @@
+import { useEffect, useSyncExternalStore } from "react";
+
+import type { LiveInterview } from "@/lib/services/interview/live-interview";
+
+import { mayGoOn } from "./page-state";
+import { useLive } from "./use-live";
+
+const TICK_MS = 100;
+/** Long enough to see the mark, and to correct a slip. */
+const ADVANCE_DELAY_MS = 380;
+
+const inSeconds = (ms: number) => Math.max(0, Math.ceil(ms / 1000));
+
+/** Counts down a page's least and most time, and turns the page when the most is up. */
+export function usePageClock(live: LiveInterview) {
+  const timedPage = useLive(live, ({ page }) => (page.timed ? page.key : null));
+
+  function subscribe(onTick: () => void) {
+    if (timedPage === null) return () => undefined;
+    const timer = setInterval(onTick, TICK_MS);
+    return () => clearInterval(timer);
+  }
+  const untilNext = useSyncExternalStore(subscribe, () => inSeconds(live.timeLeft().untilNext));
+  const untilTimeUp = useSyncExternalStore(subscribe, () => {
+    const left = live.timeLeft().untilTimeUp;
+    return left === null ? null : inSeconds(left);
+  });
+
+  const saveFailed = useLive(live, (state) => state.saveFailed);
+  useEffect(() => {
+    if (untilTimeUp === 0 && !saveFailed) void live.timeUp();
+  }, [live, timedPage, untilTimeUp, saveFailed]);
+
+  return { untilNext, untilTimeUp };
+}
+
+/** Goes on from a page that asks for it, once its answer is given. A new answer starts the wait again. */
+export function useAutoAdvance(live: LiveInterview): void {
+  const answeredPage = useLive(live, (state) =>
+    state.page.advance && mayGoOn(state) ? state.page : null,
+  );
+  useEffect(() => {
+    if (!answeredPage) return undefined;
+    const timer = setTimeout(live.advance, ADVANCE_DELAY_MS + live.timeLeft().untilNext);
+    return () => clearTimeout(timer);
+  }, [live, answeredPage]);
+}

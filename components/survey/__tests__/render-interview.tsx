@@ -1,0 +1,64 @@
+import { act, fireEvent, render, screen } from "@testing-library/react-native";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+
+import { InterviewPages } from "@/components/runner/interview-pages";
+import { ProjectDress } from "@/components/runner/project-dress";
+import { DeviceContext } from "@/contexts/device-context";
+import { systemClock } from "@/lib/device/system-clock";
+import { checkProject, referencedFiles, startInterview } from "@/lib/engine";
+import { createLiveInterview } from "@/lib/services/interview/live-interview";
+
+const BASICS = {
+  id: "survey",
+  licensee: 1,
+  company: "agency",
+  title: "Survey",
+  fieldStart: "2020-01-01",
+  fieldEnd: "2099-12-31",
+};
+
+function memoryKeeper() {
+  let count = 0;
+  return {
+    save: jest.fn(async () => undefined),
+    adopt: jest.fn(async (capture) => ({ ...capture, id: `media-${++count}` })),
+    open: async (media) =>
+      Object.fromEntries(media.map((file) => [file.id, { ...file, uri: file.sourceUri }])),
+  };
+}
+
+/** The runner's pages on the real engine, kept in memory. A stimulus is at `file:///stimuli/<ref>`. */
+export async function renderInterview({ questions, device, ...fields }) {
+  const checked = checkProject({ ...BASICS, pages: [{ id: "page", questions }], ...fields });
+  if (!checked.ok) throw new Error(checked.problems.map(({ message }) => message).join("\n"));
+  const { project } = checked;
+  const clock = device?.clock ?? systemClock;
+  const run = startInterview(project, { clock, rotationSeed: 1, today: "2027-03-28" });
+  const keeper = memoryKeeper();
+  const live = createLiveInterview(run, keeper);
+  const stimuli = Object.fromEntries(
+    referencedFiles(project).map(({ ref }) => [ref, `file:///stimuli/${ref}`]),
+  );
+  const interview = { id: "interview", practice: false, project, stimuli, live };
+
+  render(
+    <GestureHandlerRootView>
+      <DeviceContext value={{ clock, ...device }}>
+        <ProjectDress interview={interview}>
+          <InterviewPages interview={interview} onPause={live.pause} />
+        </ProjectDress>
+      </DeviceContext>
+    </GestureHandlerRootView>,
+  );
+  await act(async () => undefined);
+
+  const press = (name) => act(async () => fireEvent.press(screen.getByRole("button", { name })));
+  return {
+    run,
+    live,
+    keeper,
+    question: (id) => run.page().questions.find((shown) => shown.id === id),
+    next: () => press(/^(Next|Finish)$/),
+    back: () => press("Back"),
+  };
+}

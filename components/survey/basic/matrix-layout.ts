@@ -1,0 +1,78 @@
+import { space, target } from "@/constants/tokens";
+import type { ColumnView, OptionView } from "@/lib/engine";
+import { hasTypedColumns } from "@/lib/engine/question-types/basic/matrix-cells";
+
+import { balancedPerRow } from "./even-rows";
+
+export interface MatrixLayout {
+  /** A true grid, or else a card for each row. */
+  readonly grid: boolean;
+  /** Each column's width in a grid, and its least width on a card. */
+  readonly widths: readonly number[];
+  /** How many choices stand side by side on a card. */
+  readonly perRow: number;
+}
+
+interface MatrixSpace {
+  readonly width: number;
+  readonly fontScale: number;
+  readonly isTablet: boolean;
+  readonly opposites: boolean;
+}
+
+/** Generous averages for a letter of a column's head, and of a tile. */
+const LETTER = { head: 6.8, tile: 8.5 };
+const LEAST = { rowLabel: 170, opposite: 120, number: 88, text: 160, oppositePoint: 40 };
+const WIDEST_CELL = 180;
+const CELLS_SHARE = 0.64;
+const CARD_EDGES = 2 * space.xs + 2;
+const MOST_TILES = 3;
+const LONGEST_TILE_LABEL = 10;
+/** Points such as 1 to 10 may wrap. Words in wrapped rows would lose their order. */
+const LONGEST_POINT_LABEL = 3;
+
+const longestWord = ({ label }: OptionView) =>
+  Math.max(...label.split(/\s+/).map((word) => word.length));
+
+/** Whether a column's choices are few and short enough to tap in place, with no list to open. */
+export const showsTiles = ({ options = [] }: ColumnView) =>
+  options.length <= MOST_TILES && options.every(({ label }) => label.length <= LONGEST_TILE_LABEL);
+
+function leastWidth(column: ColumnView, fontScale: number): number {
+  const tiles = (count: number, letters: number) =>
+    count * (Math.max(target.min, letters * LETTER.tile * fontScale + space.md) + space.xs);
+  const head = longestWord(column) * LETTER.head * fontScale + space.xs;
+  const { type, options = [] } = column;
+  if (type === undefined) return Math.max(target.min, head);
+  if (type === "yes_no") return Math.max(head, tiles(2, 4));
+  if (type === "single" && showsTiles(column)) {
+    return Math.max(head, tiles(options.length, Math.max(...options.map(longestWord))));
+  }
+  return Math.max(head, (type === "numeric" ? LEAST.number : LEAST.text) * fontScale);
+}
+
+export function matrixLayout(columns: readonly ColumnView[], room: MatrixSpace): MatrixLayout {
+  const { width, fontScale, opposites } = room;
+  const count = columns.length;
+  const least = columns.map((column) => leastWidth(column, fontScale));
+  const needed = least.reduce((sum, one) => sum + one, 0);
+  const gaps = hasTypedColumns(columns) ? count * space.md : 0;
+  const labels = (opposites ? 2 * LEAST.opposite : LEAST.rowLabel) * fontScale;
+  const forCells = width - labels - gaps - 2 * space.lg;
+
+  if (room.isTablet && needed <= forCells) {
+    const spare = Math.max(0, Math.min(forCells, width * CELLS_SHARE) - needed);
+    const even = Math.min(WIDEST_CELL, (needed + spare) / count);
+    // Steps of one scale should look equal, so they differ only where a long word demands it.
+    const widths = least.map((one) => (even >= Math.max(...least) ? even : one + spare / count));
+    return { grid: true, widths: widths.map(Math.floor), perRow: count };
+  }
+
+  const inner = width - CARD_EDGES;
+  const arePoints = columns.every(({ label }) => label.length <= LONGEST_POINT_LABEL);
+  // A scale between two words loses its meaning when it wraps, so its points may be a little slim.
+  const cell = opposites && arePoints ? LEAST.oppositePoint : Math.max(...least);
+  const perRow = balancedPerRow(count, inner, cell, 0);
+  const mayWrap = arePoints && !opposites;
+  return { grid: false, widths: least, perRow: perRow === count || mayWrap ? perRow : 1 };
+}

@@ -1,0 +1,73 @@
+import { StyleSheet, View } from "react-native";
+
+import { Text } from "@/components/ui";
+import { space, stroke } from "@/constants/tokens";
+import { useTheme } from "@/contexts/theme-context";
+import { own, type ColumnView, type Phrases } from "@/lib/engine";
+import { cellApplies, type Cell } from "@/lib/engine/question-types/basic/matrix-cells";
+import {
+  chosenColumns,
+  typedRowOf,
+  type MatrixRow,
+} from "@/lib/engine/question-types/basic/matrix-rows";
+
+import type { ReviewProps } from "../question.types";
+import { usePhrases } from "../survey-context";
+import { labelWithOther } from "./given-answer";
+import { rowName } from "./matrix-names";
+
+const labelOf = (code: Cell, options: ColumnView["options"]) =>
+  options?.find((option) => option.code === code)?.label ?? String(code);
+
+function cellText(cell: Cell, { label, options, unit }: ColumnView, phrases: Phrases): string {
+  const text = typeof cell === "boolean" ? phrases(cell ? "yes" : "no") : labelOf(cell, options);
+  return `${label}: ${text} ${unit ?? ""}`.trim();
+}
+
+function rowText(answer: MatrixRow | undefined, columns: readonly ColumnView[], phrases: Phrases) {
+  const cells = typedRowOf(answer);
+  if (!cells) {
+    return chosenColumns(answer)
+      .map((code) => labelOf(code, columns))
+      .join(phrases("listComma"));
+  }
+  return columns
+    .flatMap((column) => {
+      const cell = own(cells, column.code);
+      return cell !== undefined && cellApplies(column, cells)
+        ? cellText(cell, column, phrases)
+        : [];
+    })
+    .join(" · ");
+}
+
+export function MatrixReview({ question, value }: ReviewProps<"matrix">) {
+  const { colors } = useTheme();
+  const phrases = usePhrases();
+  return (
+    <View>
+      {question.options.map((row) => (
+        <View key={row.code} style={[styles.row, { borderColor: colors.outline }]}>
+          <Text variant="support" style={styles.text}>
+            {labelWithOther({ code: row.code, label: rowName(row) }, question.other)}
+          </Text>
+          <Text variant="label" style={styles.text}>
+            {rowText(own(value, row.code), question.columns, phrases) || "–"}
+          </Text>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    justifyContent: "space-between",
+    columnGap: space.lg,
+    paddingVertical: space.sm,
+    borderTopWidth: stroke.card,
+  },
+  text: { flexShrink: 1 },
+});

@@ -1,0 +1,138 @@
+import { memo } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { Icon, Text } from "@/components/ui";
+import { iconSize, radius, space, stroke } from "@/constants/tokens";
+import { useTheme } from "@/contexts/theme-context";
+import { hasTypedColumns } from "@/lib/engine/question-types/basic/matrix-cells";
+
+import { usePageControls } from "../page-controls";
+import { Thumbnail } from "../thumbnail";
+import { MatrixChoices } from "./matrix-choices";
+import { columnName } from "./matrix-names";
+import type { Matrix, RowProps } from "./matrix.types";
+import { OtherField } from "./other-field";
+import { ScaleEnds } from "./scale-ends";
+import { TypedCells } from "./typed-cells";
+
+interface MatrixRowProps extends RowProps {
+  readonly otherText: string | undefined;
+  /** A refused Next scrolls here. */
+  readonly firstFlagged: boolean;
+}
+
+const THUMBNAIL = 40;
+
+/** A card on a phone, and a line of the grid on a tablet. */
+export const MatrixRow = memo(function MatrixRow({
+  otherText,
+  firstFlagged,
+  ...props
+}: MatrixRowProps) {
+  const { matrix, row, answer, flagged } = props;
+  const { layout, opposites } = matrix;
+  const { colors } = useTheme();
+  const { problemRef } = usePageControls();
+
+  const cells = hasTypedColumns(matrix.columns) ? (
+    <TypedCells {...props} />
+  ) : (
+    <MatrixChoices {...props} />
+  );
+  const labelType = layout.grid ? "body" : "strong";
+  const label = (
+    <View style={[styles.label, layout.grid && styles.share]}>
+      {row.imageRef !== undefined && <Thumbnail fileRef={row.imageRef} size={THUMBNAIL} />}
+      <Text variant={labelType} style={styles.words}>
+        {row.label}
+      </Text>
+      {flagged && <Icon name="alert-circle" size={iconSize.small} color={colors.danger.ink} />}
+    </View>
+  );
+  const opposite = opposites && (
+    <Text variant={labelType} style={layout.grid && [styles.share, styles.opposite]}>
+      {row.oppositeLabel}
+    </Text>
+  );
+  const hasEnds = opposites && !layout.grid && layout.perRow > 1;
+
+  return (
+    <View
+      ref={firstFlagged ? problemRef(matrix.questionKey) : undefined}
+      style={[
+        layout.grid ? styles.line : styles.card,
+        { backgroundColor: colors.card, borderColor: colors.outline },
+        flagged &&
+          (layout.grid
+            ? { backgroundColor: colors.danger.fill }
+            : { borderColor: colors.danger.ink }),
+      ]}
+    >
+      {hasEnds ? <ScaleEnds variant="strong" low={row.label} high={row.oppositeLabel} /> : label}
+      {cells}
+      {!hasEnds && opposite}
+      {row.other && (
+        <View style={styles.other}>
+          <OtherField
+            option={row}
+            shown={answer !== undefined}
+            text={otherText}
+            invalid={flagged}
+            onType={matrix.setOther}
+          />
+        </View>
+      )}
+    </View>
+  );
+});
+
+interface MatrixHeadProps {
+  readonly matrix: Matrix;
+  /** Of the group of rows below. */
+  readonly heading: string | undefined;
+}
+
+/** The names of a grid's columns. A screen reader skips them, since each cell says its own. */
+export const MatrixHead = memo(function MatrixHead({ matrix, heading }: MatrixHeadProps) {
+  const { columns, layout, opposites } = matrix;
+  const { colors } = useTheme();
+  return (
+    <View style={[styles.line, styles.head, { backgroundColor: colors.cardTint }]}>
+      <View style={styles.share}>
+        {heading ? (
+          <Text role="heading" variant="label" color={colors.onSelected}>
+            {heading}
+          </Text>
+        ) : null}
+      </View>
+      <View aria-hidden style={[styles.names, hasTypedColumns(columns) && styles.fieldNames]}>
+        {columns.map((column, index) => (
+          <Text center key={column.code} variant="pill" style={{ width: layout.widths[index] }}>
+            {columnName(column)}
+          </Text>
+        ))}
+      </View>
+      {opposites && <View style={[styles.share, styles.opposite]} />}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  card: { gap: space.sm, padding: space.md, borderRadius: radius.card, borderWidth: stroke.card },
+  line: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    paddingHorizontal: space.lg,
+    paddingVertical: space.xs,
+    borderTopWidth: stroke.card,
+  },
+  head: { paddingVertical: space.md, borderTopWidth: 0 },
+  names: { flexDirection: "row", alignItems: "center" },
+  fieldNames: { gap: space.md },
+  label: { flexDirection: "row", alignItems: "center", gap: space.sm },
+  words: { flexShrink: 1, marginEnd: space.xs },
+  share: { flex: 1 },
+  opposite: { marginStart: space.lg },
+  other: { width: "100%", paddingVertical: space.xxs },
+});

@@ -1,0 +1,43 @@
+import { haptics } from "@/components/ui";
+import type { ParamsOf, Phrases } from "@/lib/engine";
+
+import { Hint } from "../hint";
+import type { InputProps, ReviewProps } from "../question.types";
+import { usePhrases } from "../survey-context";
+import { Choices } from "./choices";
+import { ChosenOptions } from "./given-answer";
+
+function howMany({ minChoices: min = 0, maxChoices: max }: ParamsOf<"multi">, phrases: Phrases) {
+  if (max === undefined) return min > 1 ? phrases("chooseOrMore", { min }) : phrases("chooseAny");
+  if (min >= max) return phrases("chooseExactly", { max });
+  return phrases(min > 1 ? "chooseBetween" : "chooseUpTo", { min, max });
+}
+
+/** The engine then lets an exclusive code clear the others. */
+export function toggled(codes: readonly string[], code: string): string[] {
+  return codes.includes(code) ? codes.filter((other) => other !== code) : [...codes, code];
+}
+
+export function MultiQuestion({ question, actions }: InputProps<"multi">) {
+  const phrases = usePhrases();
+  const chosen = question.value ?? [];
+
+  function toggle(code: string) {
+    haptics.light();
+    actions.update((codes) => toggled(codes ?? [], code));
+  }
+
+  return (
+    <>
+      <Hint
+        text={howMany(question.params, phrases)}
+        status={chosen.length > 0 ? phrases("chosenCount", { count: chosen.length }) : undefined}
+      />
+      <Choices question={question} chosen={chosen} onChoose={toggle} onOther={actions.setOther} />
+    </>
+  );
+}
+
+export function MultiReview({ question, value }: ReviewProps<"multi">) {
+  return <ChosenOptions question={question} codes={value} />;
+}

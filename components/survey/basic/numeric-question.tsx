@@ -1,0 +1,50 @@
+import { StyleSheet } from "react-native";
+
+import { Text, TextField } from "@/components/ui";
+import { maxWidth, space, typography } from "@/constants/tokens";
+
+import type { InputProps, ReviewProps } from "../question.types";
+import { usePhrases } from "../survey-context";
+import { GivenAnswer } from "./given-answer";
+import { numberKeypad } from "./number-keypad";
+import { rangeText } from "./range-text";
+
+/** The text goes to the engine as it is typed, which reads it or refuses it by name. */
+export function NumericQuestion({ question, actions, alone }: InputProps<"numeric">) {
+  const phrases = usePhrases();
+  const { params, value } = question;
+  return (
+    <TextField
+      hideLabel
+      label={question.plainText}
+      keyboardType={numberKeypad(params)}
+      enterKeyHint="done"
+      autoComplete="off"
+      autoCorrect={false}
+      autoFocus={alone && value === null && question.missing === null}
+      hint={rangeText(params.min, params.max, phrases)}
+      invalid={question.error !== null}
+      value={String(value ?? "")}
+      onChangeText={(typed) => actions.answer(typed)}
+      trailing={
+        params.unit && (
+          <Text variant="heading" muted style={styles.unit}>
+            {params.unit}
+          </Text>
+        )
+      }
+      style={styles.field}
+      inputStyle={styles.figure}
+    />
+  );
+}
+
+export function NumericReview({ question, value }: ReviewProps<"numeric">) {
+  return <GivenAnswer text={`${value} ${question.params.unit ?? ""}`.trim()} />;
+}
+
+const styles = StyleSheet.create({
+  field: { maxWidth: maxWidth.form },
+  figure: { fontSize: typography.title.fontSize, fontWeight: "600", paddingVertical: space.lg },
+  unit: { paddingHorizontal: space.md },
+});

@@ -1,0 +1,96 @@
+import { Fragment } from "react";
+import { useWindowDimensions } from "react-native";
+
+import { space } from "@/constants/tokens";
+import { own, type OptionView, type QuestionView } from "@/lib/engine";
+
+import { OptionRow } from "../option-row";
+import { useRoom } from "../survey-context";
+import { balancedPerRow, EvenRows } from "./even-rows";
+import { GroupHeading } from "./group-heading";
+import { OptionTile } from "./option-tile";
+import { OtherField } from "./other-field";
+
+export interface ChoicesProps {
+  readonly question: QuestionView<"single" | "multi">;
+  readonly chosen: readonly string[];
+  readonly onChoose: (code: string) => void;
+  readonly onOther: (code: string, text: string) => void;
+}
+
+/** Neighbours that are laid out together. */
+interface Stretch {
+  readonly heading: string | undefined;
+  readonly pictured: boolean;
+  readonly options: OptionView[];
+}
+
+const LEAST_ROW_WIDTH = 190;
+const LEAST_TILE_WIDTH = 130;
+const USUAL_TILE_WIDTH = 180;
+
+function stretchesOf(options: readonly OptionView[], asPictures: boolean): Stretch[] {
+  const stretches: Stretch[] = [];
+  options.forEach((option, index) => {
+    const pictured = asPictures && option.imageRef !== undefined;
+    const last = stretches.at(-1);
+    const before = options[index - 1];
+    const sameGroup = option.heading === before?.heading;
+    if (last?.pictured === pictured && sameGroup && !before?.other) last.options.push(option);
+    else
+      stretches.push({
+        heading: sameGroup ? undefined : (option.heading ?? ""),
+        pictured,
+        options: [option],
+      });
+  });
+  return stretches;
+}
+
+/** Options as rows, columns or a grid of pictures, under their headings. */
+export function OptionList(props: ChoicesProps & { readonly options: readonly OptionView[] }) {
+  const { question, options, chosen, onChoose, onOther } = props;
+  const { display, optionColumns } = question.params;
+  const width = useRoom().width / useWindowDimensions().fontScale;
+  const multiple = question.type === "multi";
+
+  function perRow({ pictured, options: { length } }: Stretch) {
+    if (!pictured) return Math.min(optionColumns ?? 1, Math.floor(width / LEAST_ROW_WIDTH));
+    const usual = balancedPerRow(length, width, USUAL_TILE_WIDTH, space.sm);
+    return Math.max(2, Math.min(optionColumns ?? usual, Math.floor(width / LEAST_TILE_WIDTH)));
+  }
+
+  return stretchesOf(options, display === "pictures").map((stretch, index) => {
+    const last = stretch.options.at(-1);
+    return (
+      <Fragment key={index}>
+        {stretch.heading !== undefined && <GroupHeading text={stretch.heading} />}
+        <EvenRows perRow={perRow(stretch)} gap={space.sm}>
+          {stretch.options.map(({ code, label, imageRef }, place) => {
+            const option = { code, label, imageRef, multiple, onChoose };
+            // Keyed by place, so that a search changes the rows' words and mounts nothing.
+            return stretch.pictured ? (
+              <OptionTile
+                key={code}
+                {...option}
+                chosen={chosen.includes(code)}
+                zoom={question.zoom}
+              />
+            ) : (
+              <OptionRow key={place} {...option} chosen={chosen.includes(code)} />
+            );
+          })}
+        </EvenRows>
+        {last?.other && (
+          <OtherField
+            option={last}
+            shown={chosen.includes(last.code)}
+            text={own(question.other, last.code)}
+            invalid={question.error !== null}
+            onType={onOther}
+          />
+        )}
+      </Fragment>
+    );
+  });
+}

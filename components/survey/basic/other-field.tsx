@@ -1,0 +1,35 @@
+import { useState } from "react";
+
+import { TextField } from "@/components/ui";
+import { LIMITS, type OptionView } from "@/lib/engine";
+
+import { usePhrases } from "../survey-context";
+
+interface OtherFieldProps {
+  readonly option: OptionView;
+  readonly shown: boolean;
+  readonly text: string | undefined;
+  readonly invalid: boolean;
+  readonly onType: (code: string, text: string) => void;
+}
+
+/** The text for "Other". It takes the focus when a tap brings it, and not when Back does. */
+export function OtherField({ option, shown, text = "", invalid, onType }: OtherFieldProps) {
+  const phrases = usePhrases();
+  const [cameWithPage] = useState(shown);
+  if (!shown) return null;
+  return (
+    <TextField
+      hideLabel
+      icon="create-outline"
+      label={`${option.label}: ${phrases("pleaseSpecify")}`}
+      placeholder={phrases("pleaseSpecify")}
+      autoFocus={!cameWithPage}
+      invalid={invalid && text.trim() === ""}
+      maxLength={LIMITS.otherLength}
+      enterKeyHint="done"
+      value={text}
+      onChangeText={(typed) => onType(option.code, typed)}
+    />
+  );
+}

@@ -1,0 +1,38 @@
+import { StyleSheet, View } from "react-native";
+
+import { Icon, Text } from "@/components/ui";
+import { iconSize, radius, space, stroke } from "@/constants/tokens";
+import { useTheme } from "@/contexts/theme-context";
+import type { RichText as TextRuns } from "@/lib/engine";
+
+import { RichText } from "./rich-text";
+import { usePhrases } from "./survey-context";
+
+/** For the interviewer alone, so it must not look like anything that is read out. */
+export function Instruction({ runs }: { readonly runs: TextRuns }) {
+  const { colors } = useTheme();
+  const phrases = usePhrases();
+  return (
+    <View role="note" style={[styles.box, { borderColor: colors.controlOutline }]}>
+      <Icon name="clipboard-outline" size={iconSize.small} color={colors.textMuted} />
+      <View style={styles.words}>
+        <Text variant="pill" muted>
+          {phrases("forInterviewer")}
+        </Text>
+        <RichText variant="support" runs={runs} />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  box: {
+    flexDirection: "row",
+    gap: space.sm,
+    padding: space.md,
+    borderRadius: radius.field,
+    borderWidth: stroke.card,
+    borderStyle: "dashed",
+  },
+  words: { flex: 1, gap: space.xxs, paddingTop: space.xxs },
+});

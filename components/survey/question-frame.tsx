@@ -1,0 +1,77 @@
+import type { Ref } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { Notice, Pill, PillRow } from "@/components/ui";
+import { space } from "@/constants/tokens";
+import type { QuestionTypeName, QuestionView } from "@/lib/engine";
+
+import { Illustrations } from "./illustrations";
+import { Instruction } from "./instruction";
+import { MissingChoices } from "./missing-choices";
+import { QuestionHeading } from "./question-heading";
+import { componentsOf } from "./question-table";
+import type { InputProps } from "./question.types";
+import { usePhrases, useRoom } from "./survey-context";
+
+interface QuestionFrameProps<T extends QuestionTypeName> extends InputProps<T> {
+  /** The control alone, while it takes the page. */
+  readonly bare: boolean;
+  readonly ref?: Ref<View>;
+}
+
+/** What every question type has around its control. */
+export function QuestionFrame<T extends QuestionTypeName>({
+  question,
+  actions,
+  alone,
+  bare,
+  ref,
+}: QuestionFrameProps<T>) {
+  const { width } = useRoom();
+  const { Input } = componentsOf(question.type);
+  const { instruction, illustrations, required, source, error } = question;
+  return (
+    <View ref={ref} testID={`question-${question.id}`} style={[styles.frame, { width }]}>
+      {!bare && (
+        <View style={styles.asking}>
+          {instruction && <Instruction runs={instruction} />}
+          {(required || source !== null) && (
+            <Marks required={required} source={source} refused={error !== null} />
+          )}
+          <QuestionHeading text={question.text} help={question.help} />
+        </View>
+      )}
+      {!bare && illustrations.length > 0 && (
+        <Illustrations fileRefs={illustrations} zoom={question.zoom} />
+      )}
+      <Input question={question} actions={actions} alone={alone && illustrations.length === 0} />
+      {!bare && question.missingChoices.length > 0 && (
+        <MissingChoices
+          question={question}
+          answered={question.value !== null}
+          onChoose={actions.setMissing}
+        />
+      )}
+      {/* Below the control, so that nothing moves under a finger when the error clears. */}
+      {error !== null && <Notice tone="danger" message={error} />}
+    </View>
+  );
+}
+
+type MarksProps = Pick<QuestionView, "required" | "source"> & { readonly refused: boolean };
+
+function Marks({ required, source, refused }: MarksProps) {
+  const phrases = usePhrases();
+  return (
+    <PillRow>
+      {required && <Pill tone={refused ? "danger" : "brand"} label={phrases("requiredMark")} />}
+      {source === "carried" && <Pill icon="repeat" label={phrases("answerCarried")} />}
+      {source === "preset" && <Pill icon="create-outline" label={phrases("answerPreset")} />}
+    </PillRow>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { gap: space.lg },
+  asking: { gap: space.md },
+});

@@ -1,0 +1,22 @@
+import { Image } from "expo-image";
+
+import { radius } from "@/constants/tokens";
+
+import { useStimulusUri } from "./survey-context";
+
+interface ThumbnailProps {
+  readonly fileRef: string;
+  readonly size: number;
+}
+
+/** Decoration beside a label, which names it. */
+export function Thumbnail({ fileRef, size }: ThumbnailProps) {
+  return (
+    <Image
+      source={useStimulusUri(fileRef)}
+      accessibilityLabel=""
+      contentFit="contain"
+      style={{ width: size, height: size, borderRadius: radius.small }}
+    />
+  );
+}

@@ -1,0 +1,85 @@
+import type { MediaFile } from "@/lib/db/interview.types";
+import type { InterviewRun, QuestionView } from "@/lib/engine";
+import { createSignal } from "@/utils/signal";
+
+import type {
+  AnswerWithFile,
+  CapturedFile,
+  InterviewKeeper,
+  LiveState,
+  MediaLibrary,
+} from "./live-interview.types";
+import { createSaveQueue } from "./save-queue";
+
+/** What a resumed interview already has. */
+export interface EarlierWork {
+  readonly note: string;
+  readonly files: readonly MediaFile[];
+  readonly media: MediaLibrary;
+}
+
+export type KeptRun = ReturnType<typeof keepRun>;
+
+/** Ties a run of the engine to the screen and the disk: each change is published and saved. */
+export function keepRun(run: InterviewRun, keeper: InterviewKeeper, earlier?: EarlierWork) {
+  let files = earlier?.files ?? [];
+  let paused = false;
+  const state = createSignal<LiveState>({
+    page: run.page(),
+    language: run.language(),
+    ending: null,
+    note: earlier?.note ?? "",
+    media: earlier?.media ?? {},
+    begun: earlier !== undefined,
+    saveFailed: false,
+    held: false,
+    turnedBy: null,
+    refusal: null,
+    warnings: null,
+  });
+
+  const publish = (news?: Partial<LiveState>) =>
+    state.set({ ...state.get(), page: run.page(), language: run.language(), ...news });
+
+  function write() {
+    const content = run.content();
+    files = files.filter(({ id }) => content.mediaIds.includes(id));
+    return keeper.save(content, files, paused);
+  }
+  const saves = createSaveQueue(write, (saved) =>
+    publish(saved ? { saveFailed: false, ending: run.ending() } : { saveFailed: true }),
+  );
+
+  function changed(news?: Partial<LiveState>) {
+    publish({ begun: true, ...news });
+    saves.changed();
+  }
+
+  const question = (key: string) => run.page().questions.find((shown) => shown.key === key);
+
+  async function attach(
+    key: string,
+    captured: CapturedFile,
+    toAnswer: (mediaId: string, newest: QuestionView) => AnswerWithFile,
+  ) {
+    const asked = question(key);
+    if (!asked) throw new Error(`${key} is no longer on the page`);
+    const { sourceUri, contentType, waveform } = captured;
+    const { id: questionId, round } = asked;
+    const file = await keeper.adopt({ sourceUri, contentType, waveform, questionId, round });
+    const opened = await keeper.open([file]);
+
+    const { value, ...details } = toAnswer(file.id, question(key) ?? asked);
+    if (!run.answer(key, value, details)) throw new Error(`${key} cannot take the file`);
+    files = [...files, file];
+    changed({ media: { ...state.get().media, ...opened } });
+    await saves.flush();
+  }
+
+  function setPaused(value: boolean) {
+    paused = value;
+    run.setPaused(value);
+  }
+
+  return { state, publish, changed, question, attach, setPaused, saved: saves.flush };
+}

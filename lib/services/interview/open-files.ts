@@ -1,0 +1,44 @@
+import type { MediaFile } from "@/lib/db/interview.types";
+import type { ProjectSnapshot } from "@/lib/db/project.types";
+import type { FileStore } from "@/lib/device/file-store.types";
+import { own } from "@/lib/engine";
+
+import type { MediaLibrary } from "./live-interview.types";
+
+/** Local addresses, by the name that the questionnaire gives each file. */
+export type Stimuli = Readonly<Record<string, string>>;
+
+const TTF_AND_OTF_SIGNATURES = ["\0\x01\0\0", "true", "OTTO"];
+
+/** A file that is gone is left out, so that its question can say so while the rest still runs. */
+async function openEach<Item, Opened>(
+  items: readonly Item[],
+  open: (item: Item) => Promise<[string, Opened]>,
+) {
+  const ends = await Promise.allSettled(items.map(open));
+  return Object.fromEntries(ends.flatMap((end) => (end.status === "fulfilled" ? [end.value] : [])));
+}
+
+export function openStimuli(files: FileStore, snapshot: ProjectSnapshot): Promise<Stimuli> {
+  return openEach(Object.entries(snapshot.files), async ([ref, path]) => [
+    ref,
+    await files.uri(path),
+  ]);
+}
+
+export function openMedia(files: FileStore, media: readonly MediaFile[]): Promise<MediaLibrary> {
+  return openEach(media, async ({ id, localPath, contentType, waveform }) => [
+    id,
+    { uri: await files.uri(localPath), contentType, waveform },
+  ]);
+}
+
+/** Only TTF and OTF get an address, because loading another format can crash a phone. */
+export async function openFont(files: FileStore, snapshot: ProjectSnapshot) {
+  const path = own(snapshot.files, snapshot.project.theme?.fontUrl ?? "");
+  if (!path) return null;
+  const firstBytes = await files.read(path, 0, 4).catch(() => []);
+  return TTF_AND_OTF_SIGNATURES.includes(String.fromCharCode(...firstBytes))
+    ? files.uri(path)
+    : null;
+}

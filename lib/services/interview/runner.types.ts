@@ -1,0 +1,37 @@
+import type { Interview } from "@/lib/db/interview.types";
+import type { Project, ReviewView } from "@/lib/engine";
+
+import type { StartBlock } from "../start-block";
+import type { LiveInterview } from "./live-interview";
+import type { MediaLibrary } from "./live-interview.types";
+import type { Stimuli } from "./open-files";
+
+export interface NewInterview {
+  readonly projectId: string;
+  readonly practice?: boolean;
+  readonly language?: string;
+}
+
+export interface OpenedInterview {
+  readonly status: "open";
+  readonly id: string;
+  readonly practice: boolean;
+  readonly project: Project;
+  readonly stimuli: Stimuli;
+  readonly fontUri: string | null;
+  readonly live: LiveInterview;
+}
+
+export type FailedOpening =
+  | { readonly status: "blocked"; readonly block: StartBlock }
+  | { readonly status: "ended" }
+  | { readonly status: "unreadable" };
+
+export type Opening = OpenedInterview | FailedOpening;
+
+export interface OpenedReview extends ReviewView {
+  readonly interview: Interview;
+  readonly project: Project;
+  readonly stimuli: Stimuli;
+  readonly media: MediaLibrary;
+}
