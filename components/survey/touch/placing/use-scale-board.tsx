@@ -3,7 +3,7 @@ import { shareOf, strideOf, valueAt } from "@/components/gestures/scale-steps";
 import { ScaleEnds } from "@/components/gestures/slider";
 import { useTheme } from "@/contexts/theme-context";
 import { own, type QuestionView } from "@/lib/engine";
-import { stepOf } from "@/lib/engine/question-types/touch/number-scale";
+import { stepOf } from "@/lib/engine/question-types/number-scale";
 
 import { Hint } from "../../hint";
 import { usePhrases } from "../../survey-context";

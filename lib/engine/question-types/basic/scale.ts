@@ -1,20 +1,19 @@
 import { z } from "zod";
-import { nearlyEqual, tidy, toNumber } from "../../numbers";
+import { toNumber } from "../../numbers";
 import { keyword, wording } from "../../schema/fields.schema";
-import { crossedLimits, defineQuestionType } from "../toolkit";
-
-interface ScaleRange {
-  readonly min: number;
-  readonly max: number;
-  readonly step: number;
-}
-
-const stepCount = ({ min, max, step }: ScaleRange) => Math.floor(tidy((max - min) / step));
-const pointAt = ({ min, step }: ScaleRange, steps: number) => tidy(min + steps * step);
+import {
+  offScale,
+  randomStop,
+  scaleProblems,
+  stopAt,
+  stopCount,
+  type NumberScale,
+} from "../number-scale";
+import { defineQuestionType } from "../toolkit";
 
 /** The numbers that can be chosen, lowest first. */
-export function scalePoints(range: ScaleRange): number[] {
-  return Array.from({ length: stepCount(range) + 1 }, (_, steps) => pointAt(range, steps));
+export function scalePoints(range: NumberScale): number[] {
+  return Array.from({ length: stopCount(range) }, (_, index) => stopAt(index, range));
 }
 
 export const scale = defineQuestionType({
@@ -39,15 +38,10 @@ export const scale = defineQuestionType({
   }),
   value: z.union([z.number(), z.preprocess(toNumber, z.number())]),
   kind: "number",
-  checkDefinition: ({ params }) => crossedLimits(params, "min", "max"),
-  check(value, { params }) {
-    const { min, max, step } = params;
-    if (value < min || value > max) return { phrase: "numberBetween", slots: { min, max } };
-    const nearest = pointAt(params, Math.round((value - min) / step));
-    return nearlyEqual(value, nearest) ? null : { phrase: "invalidAnswer" };
-  },
+  checkDefinition: ({ params }) => scaleProblems(params),
+  check: (value, { params }) => offScale(value, params),
   replaces: () => true,
-  random: ({ params }, random) => pointAt(params, random.int(0, stepCount(params))),
+  random: ({ params }, random) => randomStop(params, random),
   exportColumns({ params: { min, max, minLabel = "", maxLabel = "" } }) {
     const ends = [
       { code: String(min), label: minLabel },

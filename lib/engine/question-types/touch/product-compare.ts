@@ -2,7 +2,7 @@ import { z } from "zod";
 import { own } from "../../records";
 import { defineQuestionType, keepOfferedKeys } from "../toolkit";
 import { changesAnItem, checkEveryItem, forEveryItem } from "./by-item";
-import { offScale, randomStop, resolveScale, scaleEnds, scaleProblems } from "./number-scale";
+import { offScale, randomStop, resolveScale, scaleEnds, scaleProblems } from "../number-scale";
 
 export const productCompare = defineQuestionType({
   description: "The options dragged onto a scale; several may share a place.",

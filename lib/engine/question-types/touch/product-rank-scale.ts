@@ -1,5 +1,5 @@
 import { forEveryItem } from "./by-item";
-import { scaleProblems, stopAt, stopCount } from "./number-scale";
+import { scaleProblems, stopAt, stopCount } from "../number-scale";
 import { productCompare } from "./product-compare";
 
 export const productRankScale: typeof productCompare = {

@@ -1,6 +1,6 @@
 import { z } from "zod";
 import { defineQuestionType } from "../toolkit";
-import { offScale, randomStop, resolveScale, scaleEnds, scaleProblems } from "./number-scale";
+import { offScale, randomStop, resolveScale, scaleEnds, scaleProblems } from "../number-scale";
 
 export const slidebar = defineQuestionType({
   description: "A rating with a slider.",

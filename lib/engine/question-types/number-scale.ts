@@ -1,7 +1,8 @@
 import { z } from "zod";
-import type { Random } from "../../ordering/random";
-import { wording, type Text } from "../../schema/fields.schema";
-import type { AnswerProblem, DefinitionProblem, ParamResolver } from "../question-type.types";
+import { tidy } from "../numbers";
+import type { Random } from "../ordering/random";
+import { wording, type Text } from "../schema/fields.schema";
+import type { AnswerProblem, DefinitionProblem, ParamResolver } from "./question-type.types";
 
 const FEWEST_FREE_STEPS = 20;
 
@@ -35,7 +36,7 @@ export function stopCount(scale: NumberScale): number {
 }
 
 export function stopAt(index: number, scale: NumberScale): number {
-  return Number((scale.min + index * stepOf(scale)).toFixed(9)) || 0;
+  return tidy(scale.min + index * stepOf(scale));
 }
 
 export function randomStop(scale: NumberScale, random: Random): number {
