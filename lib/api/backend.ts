@@ -17,8 +17,8 @@ export interface Backend {
 
 /** Sends nothing until it is asked to, so a launch never waits for the network. */
 export function connectBackend(settings: BackendSettings): Backend {
-  // At its default level Firestore logs every failed request whole, respondents' answers included.
-  setLogLevel("error");
+  // Firestore logs being offline as an error, and each failed request whole, answers included.
+  setLogLevel("silent");
   const functions = openFunctions(openApp(settings, "sign-in"), settings);
   const issueToken = httpsCallable(functions, FUNCTION_NAMES.issueToken);
 
