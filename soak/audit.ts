@@ -49,8 +49,8 @@ export async function auditServerList({ db }, projectId, planned) {
 
 export async function auditDeviceList({ account }, projectId, planned) {
   assertSame(sortedIds(await account.interviews.listSent(projectId, Infinity)), sortedIds(planned));
-  const { unsent, sent } = account.interviews.overview.get();
-  assertSame([unsent, sent[projectId].count], [[], planned.length]);
+  const { unsent, damaged, sent } = account.interviews.overview.get();
+  assertSame([unsent, damaged, sent[projectId].count], [[], [], planned.length]);
 }
 
 export async function auditQuota({ account }, projectId, everyones, slips) {

@@ -34,9 +34,9 @@ export function SendRow({ report: { interview, status, answers, files }, now }: 
   const { colors } = useTheme();
   const began = formatMoment(interview.startedAt, now);
   const facts = [
+    interview.label && began,
     interview.practice && words.practice,
     interview.projectTitle,
-    interview.label && began,
   ];
 
   return (

@@ -1,11 +1,14 @@
 import { StyleSheet, View } from "react-native";
 
+import { LapsedSignIn } from "@/components/sign-in/lapsed-sign-in";
 import { Icon, Notice, Text } from "@/components/ui";
 import { iconSize, space } from "@/constants/tokens";
 import { SEND_PROBLEMS, syncWording } from "@/constants/wording/sync";
 import { useTheme } from "@/contexts/theme-context";
 import { useAnnouncement } from "@/hooks/use-announcement";
 import type { SendReport } from "@/lib/services/sync/send-report";
+import { useAppDispatch } from "@/store/hooks";
+import { sendData } from "@/store/sync.slice";
 
 import { ProgressRing } from "./progress-ring";
 import { useSendHeadline } from "./use-send-headline";
@@ -14,6 +17,7 @@ const RING_SIZE = 68;
 
 /** The top of the Sync sheet: how far sending has come, and what to do about each cause of failure. */
 export function SendSummary({ report }: { readonly report: SendReport }) {
+  const dispatch = useAppDispatch();
   const { tone, icon, title, detail } = useSendHeadline(report);
   const { ink } = useTheme().colors[tone];
   const percent = Math.floor(report.fraction * 100);
@@ -49,9 +53,12 @@ export function SendSummary({ report }: { readonly report: SendReport }) {
           </Text>
         </View>
       </View>
-      {report.causes.map((cause) => (
-        <Notice key={cause} tone="danger" message={SEND_PROBLEMS[cause].advice} />
-      ))}
+      <LapsedSignIn onRenewed={() => dispatch(sendData())} />
+      {report.causes
+        .filter((cause) => cause !== "lapsed")
+        .map((cause) => (
+          <Notice key={cause} tone="danger" message={SEND_PROBLEMS[cause].advice} />
+        ))}
     </View>
   );
 }

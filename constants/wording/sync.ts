@@ -73,7 +73,7 @@ export const syncWording = {
   sending: "Sending…",
   sentOf: (sent: number, total: number) => `${sent} of ${interviews(total)} sent`,
   notSent: (count: number) => `${interviews(count)} not sent`,
-  safeHere: "Nothing is lost. Everything stays on this device.",
+  safeHere: "Unsent work is safe on this device.",
   waiting: (count: number) => `${interviews(count)} waiting`,
   offlineAutomatic: "Safe on this device. Sending starts once you are online.",
   offlineManual: "Safe on this device. Send once you are online.",
@@ -83,7 +83,7 @@ export const syncWording = {
   confirmed: (count: number, files: number) =>
     `The server has confirmed ${interviews(count)}${files ? ` and ${countOf(files, "file")}` : ""}.`,
   nothingToSend: "Nothing to send",
-  nothingWaits: "No finished interview is waiting on this device.",
+  nothingWaits: "No finished interview is waiting.",
 
   status: { failed: "Error", sending: "Sending", waiting: "Waiting", sent: "Sent" },
   practice: "Practice",

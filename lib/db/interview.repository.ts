@@ -14,6 +14,8 @@ export type InterviewRepository = ReturnType<typeof createInterviewRepository>;
 
 type DeviceFacts = Pick<DeviceCore, "clock" | "appVersion" | "randomId">;
 
+const idsOf = (list: readonly { readonly id: string }[]) => list.map(({ id }) => id);
+
 function interviewOf(draft: InterviewDraft, endedAt: number, appVersion: string): Interview {
   const { content, media } = draft;
   const ended = content.outcome !== null;
@@ -57,7 +59,7 @@ export function createInterviewRepository(scope: AccountScope, device: DeviceFac
 
     const ended = interview.state === "complete";
     const isKept = (mediaId: string) => interview.media.some((file) => file.id === mediaId);
-    const dropped = before?.media.map((file) => file.id).filter((fileId) => !isKept(fileId)) ?? [];
+    const dropped = idsOf(before?.media ?? []).filter((mediaId) => !isKept(mediaId));
     if (paused || ended || dropped.length > 0) {
       // The interview is saved by now, so neither of these may fail the save.
       await copies.write(id, encoded).catch(() => undefined);
@@ -70,7 +72,7 @@ export function createInterviewRepository(scope: AccountScope, device: DeviceFac
 
   /** Stops at the first failure, and starts with that one next time: see the archive's `lastId`. */
   async function moveSentToArchive() {
-    const ids = index.sentInStore().map(({ id }) => id);
+    const ids = idsOf(index.sentInStore());
     const halfMoved = ids.filter((id) => id === archive.lastId());
     for (const id of new Set([...halfMoved, ...ids])) {
       const interview = await readUnsent(id);
@@ -175,10 +177,9 @@ export function createInterviewRepository(scope: AccountScope, device: DeviceFac
     },
 
     measure: () =>
-      inArchiveTurn(async () => {
-        const unsent = [...summaries.values()].filter(({ state }) => state !== "sent");
-        const sizes = await storage.measure([...unsent.map(({ id }) => id), ...damaged.keys()]);
-        return { ...sizes, sentCount: sizes.sentCount + index.unlisted().length };
+      inArchiveTurn(() => {
+        const unsentIds = [...idsOf(overview.get().unsent), ...damaged.keys()];
+        return storage.measure(unsentIds, idsOf(index.sentInStore()));
       }),
   };
 }

@@ -9,6 +9,7 @@ export function createInterviewMedia({ files, path }: AccountScope) {
   const folderOf = (interviewId: string) => `${root}/${interviewId}`;
 
   return {
+    interviewIds: () => files.list(root),
     remove: (interviewId: string) => files.remove(folderOf(interviewId)),
     sizeBytes: (interviewId: string) => files.folderSize(folderOf(interviewId)),
     totalBytes: () => files.folderSize(root),

@@ -7,7 +7,7 @@ import { createInterviewMedia } from "./interview-media";
 import { summarise } from "./interview-summary";
 import { createSentArchive } from "./sent-archive";
 
-export interface Inventory {
+interface Inventory {
   readonly summaries: InterviewSummary[];
   readonly damaged: DamagedInterview[];
   /** Restored from their copies into a store that would not take them. */
@@ -15,6 +15,9 @@ export interface Inventory {
 }
 
 export type InterviewStorage = ReturnType<typeof createInterviewStorage>;
+
+const sum = async (sizes: Promise<number>[]) =>
+  (await Promise.all(sizes)).reduce((total, size) => total + size, 0);
 
 /** The four places that hold an interview, and the steps that must touch them in a safe order. */
 export function createInterviewStorage(scope: AccountScope) {
@@ -63,15 +66,17 @@ export function createInterviewStorage(scope: AccountScope) {
     return inventory;
   }
 
-  /** `unsentIds` are those in the store, readable or not. */
-  async function measure(unsentIds: readonly string[]) {
-    const total = async (sizeOf: (id: string) => Promise<number>) =>
-      (await Promise.all(unsentIds.map(sizeOf))).reduce((sum, size) => sum + size, 0);
-    const unsentMedia = await total(media.sizeBytes);
+  /** Files count as unsent unless their interview is known to be sent, as purging treats them. */
+  async function measure(unsentIds: readonly string[], sentInStore: readonly string[]) {
+    const sent = new Set([...(await archive.ids()), ...sentInStore]);
+    unsentIds.forEach((id) => sent.delete(id));
+    const withUnsentMedia = (await media.interviewIds()).filter((id) => !sent.has(id));
+    const unsentMedia = await sum(withUnsentMedia.map(media.sizeBytes));
     return {
-      unsentBytes: unsentMedia + (await total(keys.sizeBytes)) + (await copies.sizeBytes()),
-      sentBytes: (await media.totalBytes()) - unsentMedia + (await archive.sizeBytes()),
-      sentCount: (await archive.ids()).length,
+      unsentBytes:
+        unsentMedia + (await sum([copies.sizeBytes(), ...unsentIds.map(keys.sizeBytes)])),
+      sentBytes: (await sum([media.totalBytes(), archive.sizeBytes()])) - unsentMedia,
+      sentCount: sent.size,
     };
   }
 

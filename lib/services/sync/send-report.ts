@@ -27,7 +27,7 @@ export interface SendReport {
   readonly interviews: readonly InterviewReport[];
   readonly counts: Readonly<Record<SendStatus, number>>;
   readonly causes: readonly SendCause[];
-  /** The share that the server has confirmed, from 0 to 1. */
+  /** The share that the server has confirmed, from 0 to 1. It is 0 while work lies idle. */
   readonly fraction: number;
 }
 
@@ -70,14 +70,14 @@ function fractionOf(reports: readonly InterviewReport[]): number {
   return total && stored / total;
 }
 
-/** Where every finished interview stands: those that wait, newest first, and those just sent. */
+/** Where every finished interview stands: those that wait, and those just sent. */
 export function sendReport(
   waiting: readonly InterviewSummary[],
   progress: SendProgress,
 ): SendReport {
-  const all = [...progress.sent, ...[...waiting].reverse()].map((interview) =>
-    interviewReport(interview, progress.steps[interview.id]),
-  );
+  const all = [...progress.sent, ...waiting]
+    .sort((a, b) => a.startedAt - b.startedAt)
+    .map((interview) => interviewReport(interview, progress.steps[interview.id]));
   const having = (wanted: SendStatus) => all.filter(({ status }) => status === wanted);
   const counts = {
     failed: having("failed").length,
@@ -93,6 +93,6 @@ export function sendReport(
     interviews: SEND_STATUSES.flatMap(having),
     counts,
     causes: [...new Set(causes)],
-    fraction: fractionOf(all),
+    fraction: progress.running || waiting.length === 0 ? fractionOf(all) : 0,
   };
 }

@@ -110,9 +110,7 @@ it("resends only the second of three files, from where it was cut short", async 
   const second = draft.media[1].id;
   const exist = () =>
     Promise.all(draft.media.map(({ id }) => tablet.account.sync.mediaStore.exists(id)));
-  watchRequests(({ url }) =>
-    url.includes(second) && !url.endsWith("offset=0") ? "cut_request" : undefined,
-  );
+  watchRequests(({ url }) => (/offset=[1-9]/.test(url) ? "cut_request" : undefined));
   await sendData();
   expect([(await onDevice(draft)).state, await exist()]).toEqual(["error", [true, false, true]]);
 
