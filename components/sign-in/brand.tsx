@@ -3,8 +3,8 @@ import { ScrollView, StyleSheet, View } from "react-native";
 
 import { Meadow } from "@/components/shared/meadow";
 import { Wordmark } from "@/components/shared/wordmark";
-import { IconBadge, Text, type IconName } from "@/components/ui";
-import { space } from "@/constants/tokens";
+import { Icon, Text, type IconName } from "@/components/ui";
+import { iconSize, space } from "@/constants/tokens";
 import { signInWording as wording } from "@/constants/wording/sign-in";
 import { useTheme } from "@/contexts/theme-context";
 import { useLayout } from "@/hooks/use-layout";
@@ -42,7 +42,7 @@ export function BrandPanel() {
         <View style={styles.steps}>
           {STEPS.map(({ icon, title, text }) => (
             <View key={icon} style={styles.step}>
-              <IconBadge icon={icon} />
+              <Icon name={icon} size={iconSize.tile} color={colors.link} />
               <View style={styles.stepWords}>
                 <Text variant="strong">{title}</Text>
                 <Text variant="support" muted>
@@ -62,6 +62,6 @@ const styles = StyleSheet.create({
   panel: { flex: 1 },
   panelContent: { flexGrow: 1, justifyContent: "center", gap: space.xxxl, padding: space.xxxl },
   steps: { alignSelf: "center", maxWidth: "100%", gap: space.lg },
-  step: { flexDirection: "row", alignItems: "center", gap: space.md },
+  step: { flexDirection: "row", alignItems: "center", gap: space.lg },
   stepWords: { flexShrink: 1 },
 });

@@ -1,35 +1,36 @@
 import { StyleSheet } from "react-native";
+import { TouchableRipple } from "react-native-paper";
 
-import { iconSize, radius, stroke, target } from "@/constants/tokens";
+import { iconSize, opacity, radius, stroke, target } from "@/constants/tokens";
 import { useTheme } from "@/contexts/theme-context";
 
 import { Icon, type IconName } from "./icon";
-import { Touchable, type TouchableProps } from "./touchable";
+import type { TouchableProps } from "./touchable";
 
-interface IconButtonProps extends Omit<TouchableProps, "children"> {
+interface IconButtonProps extends Pick<TouchableProps, "style" | "testID" | "aria-expanded"> {
   readonly icon: IconName;
   /** What a screen reader says. */
   readonly label: string;
+  readonly onPress: () => void;
+  readonly disabled?: boolean;
   readonly variant?: "plain" | "tonal" | "filled";
   readonly color?: string;
 }
 
-export function IconButton({
-  icon,
-  label,
-  variant = "plain",
-  color,
-  style,
-  ...rest
-}: IconButtonProps) {
+export function IconButton(props: IconButtonProps) {
+  const { icon, label, variant = "plain", color, onPress, style, ...rest } = props;
   const { colors } = useTheme();
   const ink = { plain: colors.text, tonal: colors.brand.ink, filled: colors.onFill }[variant];
   return (
-    <Touchable
+    <TouchableRipple
       {...rest}
+      borderless
+      role="button"
       aria-label={label}
+      onPress={() => onPress()}
       style={[
         styles.button,
+        rest.disabled && styles.disabled,
         variant === "tonal" && { backgroundColor: colors.brand.fill },
         variant === "filled" && {
           backgroundColor: colors.fill,
@@ -40,7 +41,7 @@ export function IconButton({
       ]}
     >
       <Icon name={icon} size={iconSize.bar} color={color ?? ink} />
-    </Touchable>
+    </TouchableRipple>
   );
 }
 
@@ -52,4 +53,5 @@ const styles = StyleSheet.create({
     alignItems: "center",
     justifyContent: "center",
   },
+  disabled: { opacity: opacity.disabled },
 });

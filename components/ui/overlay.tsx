@@ -1,11 +1,12 @@
 import { use, useEffect, useId, useState, useSyncExternalStore, type ReactNode } from "react";
-import { StyleSheet, type StyleProp, type ViewStyle } from "react-native";
+import { Pressable, StyleSheet, type StyleProp, type ViewStyle } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import Modal from "react-native-modal";
 import { useReducedMotion } from "react-native-reanimated";
 import { useSafeAreaFrame } from "react-native-safe-area-context";
 
+import { fixedColors } from "@/constants/palettes";
 import { duration } from "@/constants/tokens";
 import { useTheme } from "@/contexts/theme-context";
 
@@ -79,7 +80,10 @@ function PresentedOverlay(props: OverlayProps) {
       deviceWidth={frame.width}
       deviceHeight={frame.height}
       statusBarTranslucent
-      onBackdropPress={onDismiss}
+      // The library's own backdrop logs a React 19 error under react-native-web.
+      customBackdrop={
+        <Pressable aria-hidden tabIndex={-1} onPress={() => onDismiss()} style={styles.backdrop} />
+      }
       onBackButtonPress={onDismiss}
       onModalHide={onHidden}
       style={styles.modal}
@@ -102,6 +106,7 @@ function PresentedOverlay(props: OverlayProps) {
 
 const styles = StyleSheet.create({
   modal: { margin: 0 },
+  backdrop: { flex: 1, backgroundColor: fixedColors.black, outlineStyle: "solid", outlineWidth: 0 },
   layer: { flex: 1, pointerEvents: "box-none" },
   leaving: { flex: 1, pointerEvents: "box-only" },
 });

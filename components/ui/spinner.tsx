@@ -1,7 +1,8 @@
-import { ActivityIndicator } from "react-native-paper";
+import { ActivityIndicator } from "react-native";
 
 import { iconSize } from "@/constants/tokens";
 import { commonWording } from "@/constants/wording/common";
+import { useTheme } from "@/contexts/theme-context";
 
 interface SpinnerProps {
   readonly label?: string;
@@ -10,11 +11,12 @@ interface SpinnerProps {
 }
 
 export function Spinner({ label, size, color }: SpinnerProps) {
+  const { colors } = useTheme();
   return (
     <ActivityIndicator
       aria-label={label ?? commonWording.loading}
       size={size ?? iconSize.medium}
-      color={color}
+      color={color ?? colors.accent}
     />
   );
 }

@@ -43,7 +43,7 @@ export function TextField(props: TextFieldProps) {
   return (
     <View style={[styles.field, style]}>
       {!hideLabel && (
-        <Text aria-hidden variant="label" color={focused ? colors.link : colors.text}>
+        <Text aria-hidden variant="label" color={focused && !error ? colors.link : colors.text}>
           {label}
         </Text>
       )}
@@ -101,7 +101,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.field,
     borderWidth: stroke.control,
   },
-  icon: { justifyContent: "center", paddingStart: 14 },
+  icon: { justifyContent: "center", paddingStart: 14, marginEnd: -space.xs },
   input: {
     ...typography.input,
     flex: 1,

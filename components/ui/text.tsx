@@ -13,27 +13,24 @@ export interface TextProps extends NativeTextProps {
   readonly muted?: boolean;
   readonly color?: string;
   readonly center?: boolean;
+  /** Against the end of the line: the right, or the left in a right-to-left language. */
+  readonly atEnd?: boolean;
   /** Digits of equal width, for figures that change or line up. */
   readonly tabular?: boolean;
 }
 
-export function Text({
-  variant = "body",
-  muted,
-  color,
-  center,
-  tabular,
-  style,
-  ...rest
-}: TextProps) {
-  const { colors, fontFamily } = useTheme();
+export function Text(props: TextProps) {
+  const { variant = "body", muted, color, center, atEnd, tabular, style, ...rest } = props;
+  const { colors, fontFamily, direction } = useTheme();
+  // Phones swap left and right by themselves in a right-to-left layout. Browsers don't.
+  const swapped = direction === "rtl" && Platform.OS === "web";
   return (
     <NativeText
       {...rest}
       style={[
         variants[variant],
         fontFamily !== undefined && typography[variant].fontWeight === "700" && styles.loadedBold,
-        center ? styles.center : styles.start,
+        center ? styles.center : Boolean(atEnd) === swapped ? styles.left : styles.right,
         tabular && styles.tabular,
         { color: color ?? (muted ? colors.textMuted : colors.text), fontFamily },
         style,
@@ -45,10 +42,10 @@ export function Text({
 const variants = StyleSheet.create(typography);
 
 const styles = StyleSheet.create({
-  // Phones mirror "left" in a right-to-left layout. Browsers don't, but begin at the start anyway.
-  start: Platform.select({ web: {}, default: { textAlign: "left" } }),
   // From 700 up, Android swaps a font that was loaded at run time for the system's.
   loadedBold: Platform.select({ android: { fontWeight: "600" }, default: {} }),
+  left: { textAlign: "left" },
+  right: { textAlign: "right" },
   center: { textAlign: "center" },
   tabular: { fontVariant: ["tabular-nums"] },
 });

@@ -1,7 +1,7 @@
 export const signInWording = {
   tagline: "Face-to-face interviews, with or without a signal",
   title: "Welcome",
-  guidance: "Your login data comes from the organisation that runs the survey.",
+  guidance: "Your project host gives you the login data.",
   licensee: "Licensee",
   company: "Company",
   user: "User",
@@ -10,7 +10,7 @@ export const signInWording = {
   hidePassword: "Hide what I type",
   submit: "Sign in",
   demo: "Try the demonstration",
-  licenseeMissing: "Enter the number",
+  licenseeMissing: "Enter a number",
   licenseeNotNumber: "Use digits only",
   companyMissing: "Enter your company",
   userMissing: "Enter your user name",
