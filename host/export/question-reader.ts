@@ -7,6 +7,7 @@ import {
   type OptionView,
 } from "@/lib/engine";
 import { questionType } from "@/lib/engine/question-types";
+import { sameJson } from "@/lib/engine/records";
 import type { AnswerEntry } from "@/lib/protocol/interview-document";
 
 import type { Slot, TableBuilder } from "./table-builder";
@@ -24,6 +25,11 @@ export interface RowWriter {
 
 /** Puts an answer into its columns. False when they cannot hold all of it. */
 export type AnswerReader = (answer: AnswerEntry, writer: RowWriter) => boolean;
+
+interface AnswerColumn extends Omit<ExportColumn, "read" | "applies"> {
+  applies?(value: unknown, answer: AnswerEntry): boolean;
+  read(value: unknown, answer: AnswerEntry): ExportCell;
+}
 
 interface Place {
   readonly question: DescribedQuestion;
@@ -48,50 +54,53 @@ function cellOf(value: ExportCell, kind: ExportField["kind"], fileCell: FileCell
   return kind === "code" ? codeCell(value) : value;
 }
 
-function otherTextColumn({
-  code,
-  label,
-}: OptionView): Omit<ExportColumn, "read"> & {
-  read(value: unknown, answer: AnswerEntry): ExportCell;
-} {
+function otherTextColumn({ code, label }: OptionView): AnswerColumn {
   return {
     name: `${code}_text`,
     label: `${label} (text)`,
     kind: "text",
     option: code,
+    applies: (_value, answer) => own(answer.other, code) !== undefined,
     read: (_value, answer) => own(answer.other, code) ?? null,
   };
+}
+
+function answerCell(
+  column: AnswerColumn,
+  answer: AnswerEntry,
+  value: unknown,
+  fileCell: FileCell,
+): Cell {
+  const offered =
+    wasOffered(column.option, answer.order) && wasOffered(column.column, answer.columnOrder);
+  if (!offered) return null;
+  if (value === null) return { gap: answer.missing ?? "skipped" };
+  if (column.applies?.(value, answer) === false) return null;
+
+  const cell = cellOf(column.read(value, answer), column.kind, fileCell);
+  // Taking fewer photos than are allowed skips nothing.
+  return cell === null && column.kind !== "media" ? { gap: "skipped" } : cell;
 }
 
 function wideReader(table: TableBuilder, { question, round, version }: Place) {
   const { id, type, text, options, exportColumns } = question;
   const otherTexts = options.filter((option) => option.other).map(otherTextColumn);
-  const placed = [...exportColumns, ...otherTexts].map((column, position) => ({
+  const placed = [...exportColumns, ...otherTexts].map((column) => ({
     column,
-    // No text is asked for an "other" that was not chosen, and no second photo after the first.
-    mayStayEmpty: position >= exportColumns.length || column.kind === "media",
     slot: table.slot({
       ...column,
       name: joined("_", id, round?.code, column.name),
-      label: joined(" - ", text, round?.label, column.label),
+      label: joined(" – ", text, round?.label, column.label),
       group: `question ${id}`,
+      identity: [round?.code, column.option, column.column],
       question: { id, type },
       version,
     }),
   }));
 
   return (answer: AnswerEntry, value: unknown, { row, fileCell }: RowWriter) => {
-    for (const { column, mayStayEmpty, slot } of placed) {
-      if (
-        !wasOffered(column.option, answer.order) ||
-        !wasOffered(column.column, answer.columnOrder)
-      )
-        continue;
-      const cell =
-        value === null ? null : cellOf(column.read(value, answer), column.kind, fileCell);
-      row[slot.index] =
-        cell ?? (value !== null && mayStayEmpty ? null : { gap: answer.missing ?? "skipped" });
-    }
+    for (const { column, slot } of placed)
+      row[slot.index] = answerCell(column, answer, value, fileCell);
   };
 }
 
@@ -124,6 +133,18 @@ function longReader(
   };
 }
 
+function usesOnlyKnownCodes(
+  question: DescribedQuestion,
+  { other = {} }: AnswerEntry,
+  value: unknown,
+) {
+  const type = questionType(question.type);
+  const takesText = (code: string) =>
+    question.options.some((option) => option.other && option.code === code);
+  const pruned = value !== null && type.prune ? type.prune(value, question) : value;
+  return sameJson(pruned, value) && Object.keys(other).every(takesText);
+}
+
 /** Claims the columns of one question, in one round of one version. */
 export function createAnswerReader(
   main: TableBuilder,
@@ -139,6 +160,6 @@ export function createAnswerReader(
     if (!parsed.success) return false;
     readWide(answer, parsed.data, writer);
     if (parsed.data !== null) readLong?.(answer, parsed.data, writer);
-    return true;
+    return usesOnlyKnownCodes(place.question, answer, parsed.data);
   };
 }

@@ -9,6 +9,8 @@ const NAME_BYTES = 64;
 export interface FieldRequest extends ExportField, Pick<Field, "question"> {
   /** Fields of one group stand together. */
   readonly group: string;
+  /** Tells apart fields of one name, such as row `1_2` of round `1` and row `2` of round `1_1`. */
+  readonly identity?: readonly (string | undefined)[];
   /** The questionnaire version that asks for the field. */
   readonly version?: number;
 }
@@ -44,7 +46,12 @@ export function createTableBuilder(name: string) {
   function slot(request: FieldRequest): Slot {
     const group = entryOf(groups, request.group, () => new Map<string, MergedField>());
     // A question whose type changed measures something else, and gets columns of its own.
-    const key = JSON.stringify([request.name, request.kind, request.question?.type]);
+    const key = JSON.stringify([
+      request.name,
+      request.identity,
+      request.kind,
+      request.question?.type,
+    ]);
     const field = entryOf(group, key, (): MergedField => ({
       index: -1,
       request,

@@ -1,6 +1,5 @@
-import { describeProject, type Project, type Question } from "@/lib/engine";
+import { describeProject, type DescribedQuestion, type Project } from "@/lib/engine";
 import { isRecord } from "@/lib/engine/records";
-import { firstLanguage } from "@/lib/engine/text/languages";
 
 /** The params that say what a stored value stands for. */
 const MEASURE = [
@@ -19,14 +18,7 @@ const SCALE_ENDS = ["min", "max"];
 /** In these, `min` and `max` only limit what may be typed. */
 const TYPED_IN: readonly string[] = ["numeric", "date"];
 
-function inWords(value: unknown, language: string): string {
-  if (!isRecord(value)) return typeof value === "string" ? value : JSON.stringify(value);
-  if (language in value) return inWords(value[language], language);
-  return Object.keys(value)
-    .sort()
-    .map((key) => `${key}: ${inWords(value[key], language)}`)
-    .join(", ");
-}
+const inWords = (value: unknown) => (typeof value === "string" ? value : JSON.stringify(value));
 
 /** All that gives stored answers their meaning, by its place in the questionnaire. */
 function meaningsOf(project: Project): Map<string, string> {
@@ -35,18 +27,17 @@ function meaningsOf(project: Project): Map<string, string> {
   const fileOf = (ref: string) =>
     checksums.has(ref) ? `file ${checksums.get(ref)?.slice(0, 8)}` : ref;
 
-  function addSettings({ id, type, params, mediaRefs }: Question) {
+  function addSettings({ id, type, params, mediaRefs }: DescribedQuestion) {
     meanings.set(`question ${id}, type`, type);
     if (mediaRefs.length > 0)
       meanings.set(`question ${id}, stimulus`, mediaRefs.map(fileOf).join(", "));
     for (const key of TYPED_IN.includes(type) ? MEASURE : [...MEASURE, ...SCALE_ENDS]) {
-      if (params[key] !== undefined)
-        meanings.set(`question ${id}, ${key}`, inWords(params[key], firstLanguage(project)));
+      const value = isRecord(params) ? params[key] : undefined;
+      if (value !== undefined) meanings.set(`question ${id}, ${key}`, inWords(value));
     }
   }
 
-  project.pages.flatMap((page) => page.questions).forEach(addSettings);
-  for (const { id, text, options, columns, rounds } of describeProject(project).questions) {
+  function addWording({ id, text, options, columns, rounds }: DescribedQuestion) {
     meanings.set(`question ${id}, text`, text);
     for (const [kind, items] of [
       ["code", options],
@@ -64,6 +55,11 @@ function meaningsOf(project: Project): Map<string, string> {
       for (const choice of choices)
         meanings.set(`question ${id}, column ${code}, code ${choice.code}`, choice.label);
     }
+  }
+
+  for (const question of describeProject(project).questions) {
+    addSettings(question);
+    addWording(question);
   }
   for (const { id, value } of project.variables ?? []) meanings.set(`variable ${id}`, value);
   for (const { id, when } of project.quotas ?? []) meanings.set(`quota cell ${id}`, when);

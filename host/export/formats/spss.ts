@@ -60,8 +60,9 @@ function* commandsFor({
 }
 
 function syntaxFor(name: string, variables: readonly SpssVariable[]): string {
+  // No line begins with a name, or PSPP would take a variable called "comment" for that command.
   const declarations = variables.map(
-    ({ field, isString, format }) => `\n    ${field.name} ${isString ? format : "F40.0"}`,
+    ({ field, isString, format }) => ` ${field.name}\n    ${isString ? format : "F40.0"}`,
   );
   return [
     "\ufeff* Encoding: UTF-8.",

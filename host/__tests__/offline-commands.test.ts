@@ -1,0 +1,181 @@
+import { spawnSync } from "node:child_process";
+import { readFileSync } from "node:fs";
+import path from "node:path";
+
+import { ROOT } from "@/dev/tools/environment";
+
+import { definition, options, question } from "./questionnaires";
+import { fileWith, run } from "./support";
+
+jest.mock("firebase-admin/app", () => {
+  throw new Error("An offline command loaded Firebase");
+});
+jest.mock("firebase-admin/firestore", () => {
+  throw new Error("An offline command loaded Firebase");
+});
+
+const SURVEY = definition([
+  question("Q1", "single", { required: true, options: options("Já", "No") }),
+  question("Q2", "numeric", { showIf: "Q1 = 1", required: true }),
+  question("Q3", "open"),
+]);
+
+describe("check", () => {
+  test("lists every problem of every file, each on a line that names its file", async () => {
+    const broken = fileWith(
+      definition([
+        question("Q3", "open", { requierd: true }),
+        question("Q7", "open", { showIf: "Q33 = 1" }),
+      ]),
+    );
+    const unfinished = fileWith('{\n  "id": "a"\n  "title": "b"\n}');
+
+    const { out, exitCode } = await run([
+      "check",
+      broken,
+      "missing.json",
+      unfinished,
+      fileWith(SURVEY),
+    ]);
+
+    expect(exitCode).toBe(1);
+    expect(out.trim().split("\n")).toEqual([
+      expect.stringMatching(
+        /survey\.json: page "page-Q3", question Q3.*requierd.*did you mean required/,
+      ),
+      `${broken}: page "page-Q7", question Q7, showIf: Q33 does not exist (did you mean Q3?)`,
+      "missing.json: there is no such file",
+      `${unfinished}: line 3, column 3: not valid JSON (comma expected)`,
+    ]);
+  });
+
+  test("passes a file as Windows editors save it, and names a wrong encoding", async () => {
+    const text = JSON.stringify(SURVEY, null, 2);
+    const windows = `\ufeff// Spring wave\n${text.replace(/\n}$/, ",\n}")}`.replaceAll(
+      "\n",
+      "\r\n",
+    );
+
+    expect(await run(["check", fileWith(windows)])).toMatchObject({ out: "", exitCode: 0 });
+    expect((await run(["check", fileWith(Buffer.from(text, "latin1"))])).out).toContain(
+      "save it again with the encoding UTF-8",
+    );
+  });
+
+  test("only warns of a picture that is not there yet", async () => {
+    const file = fileWith(definition([question("Q1", "open", { mediaRefs: ["pack.jpg"] })]));
+
+    expect(await run(["check", file])).toMatchObject({
+      out: `${file}: warning: file "pack.jpg": not found beside the questionnaire\n`,
+      exitCode: 0,
+    });
+  });
+});
+
+describe("replay", () => {
+  const cases = [
+    { seed: 1, answers: { Q1: "2", Q3: "Fine" } },
+    { seed: 2, answers: { Q1: 1 } },
+  ];
+
+  test("prints one result a case, and exits 0 even when one is blocked", async () => {
+    const { out, exitCode } = await run(["replay", fileWith(SURVEY), fileWith(cases), "--json"]);
+
+    expect(exitCode).toBe(0);
+    expect(JSON.parse(out)).toEqual([
+      {
+        outcome: "complete",
+        pages: ["page-Q1", "page-Q3"],
+        answers: { Q1: "2", Q3: "Fine" },
+        order: { Q1: ["1", "2"] },
+        errors: {},
+      },
+      expect.objectContaining({
+        outcome: "blocked",
+        pages: ["page-Q1", "page-Q2"],
+        errors: { Q2: expect.any(String) },
+      }),
+    ]);
+  });
+
+  test("prints the same for a person to read", async () => {
+    const { out } = await run(["replay", fileWith(SURVEY), fileWith(cases)]);
+
+    expect(out).toContain(
+      'Case 1: complete\n  pages: page-Q1 > page-Q3\n  answers:\n    Q1: "2"\n    Q3: "Fine"',
+    );
+    expect(out).toMatch(/Case 2: blocked[^]*errors:\n {4}Q2: /);
+  });
+
+  test("names the cases file when that is at fault", async () => {
+    const { error } = await run([
+      "replay",
+      fileWith(SURVEY),
+      fileWith([{ today: "soon" }], "cases.json"),
+    ]);
+
+    expect(error).toMatch(/cases\.json: .*today/);
+  });
+});
+
+describe("simulate", () => {
+  test("reports routes, unreached pages and how quotas fill, the same for the same seed", async () => {
+    const never = {
+      id: "never",
+      showIf: "Q1 = 2 and answered(Q2)",
+      questions: [question("Q4", "open")],
+    };
+    const file = fileWith({
+      ...SURVEY,
+      pages: [...SURVEY.pages, never],
+      quotas: [{ id: "yes", when: "Q1 = 1", target: 5 }],
+    });
+
+    const { out, exitCode } = await run(["simulate", file, "-n", "60"]);
+
+    expect(exitCode).toBe(0);
+    expect(out).toContain("Shortest complete route: 2 pages: page-Q1 > page-Q3");
+    expect(out).toContain("Longest complete route: 3 pages: page-Q1 > page-Q2 > page-Q3");
+    expect(out).toContain("Pages never reached: never\nQuestions never asked: Q4\nDead ends: none");
+    expect(out).toMatch(/quota_full[^]*yes +5 +5 +after \d+ respondents/);
+    expect((await run(["simulate", file, "-n", "60"])).out).toBe(out);
+  });
+
+  test("fails on a page that nobody can leave", async () => {
+    const checks = [{ rule: "Q1 > 10", message: "Too few" }];
+    const file = fileWith(
+      definition([
+        question("Q1", "numeric", { required: true, params: { min: 0, max: 5 }, checks }),
+      ]),
+    );
+
+    expect(await run(["simulate", file, "-n", "3"])).toMatchObject({
+      out: expect.stringMatching(/page-Q1 +Q1 +3 +Too few/),
+      exitCode: 1,
+    });
+  });
+});
+
+test("questionnaire.schema.json is what `npm run -s host -- schema` prints", async () => {
+  const committed = JSON.parse(readFileSync(path.join(ROOT, "questionnaire.schema.json"), "utf8"));
+  const printed = JSON.parse((await run(["schema"])).out);
+
+  expect(JSON.stringify(printed) === JSON.stringify(committed)).toBe(true);
+});
+
+test.each([
+  [["close", "survey"], /^error: required option '--firebase <project-id>' not specified\n$/],
+  [
+    "user add anna --licensee 1 --company a --firebase demo-none --password=secret".split(" "),
+    /^error: unknown option '--password/,
+  ],
+])("the tool guesses no Firebase project and takes no password: %j", (args, line) => {
+  const env = { ...process.env, GCLOUD_PROJECT: "demo-tempting", FIELDLARK_FIREBASE: undefined };
+  const { status, stderr } = spawnSync(
+    process.execPath,
+    ["--import", "tsx", "host/cli.ts", ...args],
+    { cwd: ROOT, env, encoding: "utf8" },
+  );
+
+  expect([status, stderr]).toEqual([1, expect.stringMatching(line)]);
+});
