@@ -36,6 +36,8 @@ export function DragBoard({ onDrop, renderCarried, style, children }: DragBoardP
   const [carried, setCarried] = useState<{ item: string; origin: Point } | null>(null);
   const holder = useSharedValue<string | null>(null);
   const reach = useSharedValue<Point>({ x: 0, y: 0 });
+  // Kept on both threads: after a quick flick the drop comes before the shared value is set.
+  const measured = useRef<readonly ZoneFrame[]>([]);
   const frames = useSharedValue<readonly ZoneFrame[]>([]);
   const over = useDerivedValue(() => findDropTarget(frames.get(), reach.get()));
 
@@ -49,12 +51,16 @@ export function DragBoard({ onDrop, renderCarried, style, children }: DragBoardP
     },
     lift: (item, source) => {
       if (!board.current) return;
-      frames.set([...zones.current].map(([id, view]) => ({ id, ...frameWithin(view, source) })));
+      measured.current = [...zones.current].map(([id, view]) => ({
+        id,
+        ...frameWithin(view, source),
+      }));
+      frames.set(measured.current);
       setCarried({ item, origin: frameWithin(source, board.current) });
       haptics.light();
     },
     drop: (item, point) => {
-      const target = point && findDropTarget(frames.get(), point);
+      const target = point && findDropTarget(measured.current, point);
       frames.set([]);
       setCarried(null);
       if (target) onDrop(item, target);

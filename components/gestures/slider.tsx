@@ -3,6 +3,7 @@ import { StyleSheet, View, type AccessibilityActionEvent } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 import { useSharedValue } from "react-native-reanimated";
 
+import { useNumberText } from "@/components/survey/use-number-text";
 import { haptics, Text } from "@/components/ui";
 import { opacity, space, target } from "@/constants/tokens";
 import { useTheme } from "@/contexts/theme-context";
@@ -44,6 +45,7 @@ export function Slider(props: SliderProps) {
   const scale = { min, max, step };
   const ceiling = props.ceiling ?? max;
   const enabled = onChange !== undefined && !disabled;
+  const numberText = useNumberText();
   const mirrored = useTheme().direction === "rtl";
   const [width, setWidth] = useState(0);
   // A new object for each release, so that the thumb settles even if the value stays the same.
@@ -84,11 +86,11 @@ export function Slider(props: SliderProps) {
   });
 
   const stops = (max - min) / step + 1;
-  const ticks = Number.isInteger(stops) && stops <= MOST_TICKS ? stops : 2;
+  const ticks = Number.isInteger(stops) && stops <= MOST_TICKS ? stops : 0;
   const parts = { position, width, touched: shown !== null };
   return (
     <View style={disabled && styles.disabled}>
-      {!bare && <SliderBubble {...parts} text={shown === null ? null : String(shown)} />}
+      {!bare && <SliderBubble {...parts} text={shown === null ? null : numberText(shown)} />}
       <GestureDetector gesture={gesture} touchAction="pan-y">
         <View
           accessible
@@ -102,7 +104,7 @@ export function Slider(props: SliderProps) {
           aria-valuemin={Math.floor(min)}
           aria-valuemax={Math.ceil(max)}
           aria-valuenow={value === null ? undefined : Math.round(value)}
-          aria-valuetext={value === null ? (props.untouchedText ?? "–") : String(value)}
+          aria-valuetext={value === null ? (props.untouchedText ?? "–") : numberText(value)}
           onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
         >
           <View style={styles.rail}>
@@ -112,7 +114,10 @@ export function Slider(props: SliderProps) {
         </View>
       </GestureDetector>
       {!bare && (
-        <ScaleEnds low={props.minLabel || String(min)} high={props.maxLabel || String(max)} />
+        <ScaleEnds
+          low={props.minLabel || numberText(min)}
+          high={props.maxLabel || numberText(max)}
+        />
       )}
     </View>
   );

@@ -9,6 +9,7 @@ export function useDragEcho() {
     "worklet";
     endedAt.set(performance.now());
   };
-  const isEcho = () => performance.now() - endedAt.get() < ECHO_MS;
+  // A phone's two threads need not share a clock, and there a drag cancels the press anyway.
+  const isEcho = () => Math.abs(performance.now() - endedAt.get()) < ECHO_MS;
   return { noteDragEnd, isEcho };
 }

@@ -4,8 +4,9 @@ import { StyleSheet, View } from "react-native";
 import { ProgressBar, Text } from "@/components/ui";
 import { space } from "@/constants/tokens";
 import { own, type QuestionView } from "@/lib/engine";
+import { tidy } from "@/lib/engine/numbers";
 import { forEveryItem } from "@/lib/engine/question-types/touch/by-item";
-import { pointsGiven } from "@/lib/engine/question-types/touch/point-allocation";
+import { pointsLeft } from "@/lib/engine/question-types/touch/point-allocation";
 
 import type { InputProps, ReviewProps } from "../question.types";
 import { usePhrases } from "../survey-context";
@@ -19,11 +20,11 @@ export function PointAllocationQuestion({ question, actions }: InputProps<"point
   const phrases = usePhrases();
   const { change, undo } = useUndo(value, actions.answer);
   const [reaching, setReaching] = useState(0);
-  const left = params.totalPoints - pointsGiven(value) - reaching;
+  const left = pointsLeft(value, params.totalPoints - reaching);
 
   const give = (code: string, points: number) => {
-    const next = { ...forEveryItem(options, () => 0), ...value, [code]: points };
-    change(pointsGiven(next) > 0 ? next : null);
+    const next = { ...forEveryItem(options, () => 0), ...value, [code]: tidy(points) };
+    change(Object.values(next).some((given) => given > 0) ? next : null);
   };
 
   const open = phrases(left > 0 ? "pointsLeft" : "pointsOver", { count: Math.abs(left) });
@@ -51,7 +52,7 @@ function AllocationRows({
   onChange,
   onReach,
 }: AllocationRowsProps) {
-  const left = params.totalPoints - pointsGiven(value);
+  const left = pointsLeft(value, params.totalPoints);
   return (
     <View style={styles.rows}>
       {options.map((item) => (

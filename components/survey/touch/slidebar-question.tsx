@@ -2,18 +2,20 @@ import { Slider } from "@/components/gestures/slider";
 
 import type { InputProps, ReviewProps } from "../question.types";
 import { usePhrases } from "../survey-context";
+import { useNumberText } from "../use-number-text";
 import { TouchFrame } from "./parts/touch-frame";
 import { useUndo } from "./parts/use-undo";
 
 export function SlidebarQuestion({ question, actions }: InputProps<"slidebar">) {
   const { value, params, plainText } = question;
   const phrases = usePhrases();
+  const numberText = useNumberText();
   const { change, undo } = useUndo(value, actions.answer);
   const untouched = phrases("sliderUntouched");
   return (
     <TouchFrame
       hint={phrases("slidebarHint")}
-      status={value === null ? untouched : phrases("sliderSet", { value })}
+      status={value === null ? untouched : phrases("sliderSet", { value: numberText(value) })}
       done={value !== null}
       undo={undo}
     >

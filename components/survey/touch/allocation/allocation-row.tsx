@@ -8,6 +8,7 @@ import { useTheme } from "@/contexts/theme-context";
 import type { OptionView, ParamsOf } from "@/lib/engine";
 
 import { usePhrases, useRoom } from "../../survey-context";
+import { useNumberText } from "../../use-number-text";
 import { ItemPicture } from "../parts/item-picture";
 
 const ONE_ROW_FROM = 600;
@@ -33,6 +34,7 @@ export function AllocationRow({
 }: AllocationRowProps) {
   const { code, label } = item;
   const phrases = usePhrases();
+  const numberText = useNumberText();
   const { colors } = useTheme();
   const oneRow = useRoom().width >= ONE_ROW_FROM;
   const [sliding, setSliding] = useState<number | null>(null);
@@ -51,7 +53,7 @@ export function AllocationRow({
   const figure = (
     <View aria-hidden style={styles.figure}>
       <Text variant="figure" tabular color={shown > 0 ? colors.link : colors.textMuted}>
-        {shown}
+        {numberText(shown)}
       </Text>
     </View>
   );

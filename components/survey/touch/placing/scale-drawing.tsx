@@ -15,6 +15,7 @@ import { Text } from "@/components/ui";
 import { stroke } from "@/constants/tokens";
 import { useTheme } from "@/contexts/theme-context";
 
+import { useNumberText } from "../../use-number-text";
 import { Badge } from "../parts/badge";
 import { boxStyle } from "../parts/box-style";
 import { BlankBoard } from "./area-backdrops";
@@ -54,6 +55,7 @@ export function ScaleDrawing({
   stands,
 }: ScaleProps & { stands: readonly Stand[] }) {
   const { colors } = useTheme();
+  const numberText = useNumberText();
   const { low, high, upright } = line;
   const length = Math.hypot(high.x - low.x, high.y - low.y);
   const fitting = Math.max(1, Math.floor(length / TICK_ROOM[upright ? "upright" : "level"]));
@@ -119,7 +121,7 @@ export function ScaleDrawing({
           style={[boxStyle({ ...numberAt(tick), ...NUMBER }), styles.centered]}
         >
           <Text variant="pill" muted center tabular numberOfLines={1} maxFontSizeMultiplier={1.2}>
-            {tick.value}
+            {numberText(tick.value)}
           </Text>
         </View>
       ))}
@@ -130,6 +132,7 @@ export function ScaleDrawing({
 /** Runs along the line during a drag, with the value that a drop would give. */
 export function ScaleGuide({ size, line, scale }: ScaleProps) {
   const { over } = useDrag();
+  const numberText = useNumberText();
   const [value, setValue] = useState<number | null>(null);
   const share = useDerivedValue(() => {
     const target = over.get();
@@ -153,7 +156,7 @@ export function ScaleGuide({ size, line, scale }: ScaleProps) {
   });
   return (
     <Animated.View aria-hidden style={[styles.guide, styles.centered, following]}>
-      {value !== null && <Badge large text={String(value)} />}
+      {value !== null && <Badge large text={numberText(value)} />}
     </Animated.View>
   );
 }

@@ -7,6 +7,7 @@ import { stepOf } from "@/lib/engine/question-types/number-scale";
 
 import { Hint } from "../../hint";
 import { usePhrases } from "../../survey-context";
+import { useNumberText } from "../../use-number-text";
 import { tokenSize } from "../parts/item-token";
 import { without } from "../parts/without";
 import type { Board } from "./board.types";
@@ -23,6 +24,7 @@ export function useScaleBoard(
   room: Size,
 ): Board<number> {
   const phrases = usePhrases();
+  const numberText = useNumberText();
   const mirrored = useTheme().direction === "rtl";
   const ranked = type === "product_rank_scale";
   const { min, max, minLabel = "", maxLabel = "" } = params;
@@ -60,8 +62,8 @@ export function useScaleBoard(
       point: ranked
         ? { ...foot, x: box.x + box.width / 2 }
         : { ...foot, y: box.y + box.height / 2 },
-      badge: String(ranked ? rank : place),
-      description: phrases("itemAtValue", { label: name, value: place }),
+      badge: numberText(ranked ? rank : place),
+      description: phrases("itemAtValue", { label: name, value: numberText(place) }),
     };
   });
 

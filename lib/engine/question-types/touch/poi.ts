@@ -1,5 +1,6 @@
 import { z } from "zod";
 import { flag } from "../../schema/fields.schema";
+import { cleanText } from "../../text/clean-text";
 import { defineQuestionType } from "../toolkit";
 import { maxMarks, randomMarks, SPOT_FIELDS, tooManyMarks } from "./marks";
 import { randomSpot, spot } from "./spot";
@@ -15,7 +16,7 @@ export const poi = defineQuestionType({
   value: z.array(spot.extend({ comment: z.string().default("") })),
   kind: "list",
   needs: { media: 1 },
-  settle: (pins) => pins.map((pin) => ({ ...pin, comment: pin.comment.trim() })),
+  settle: (pins) => pins.map((pin) => ({ ...pin, comment: cleanText(pin.comment) })),
   check(pins, { params }) {
     const lengths = pins.map(({ comment }) => [...comment.trim()].length);
     const tooLong = lengths.findIndex((length) => length > LONGEST_COMMENT);

@@ -1,43 +1,64 @@
 import { z } from "zod";
+import { tidy } from "../../numbers";
 import { own } from "../../records";
+import { countLimit } from "../../schema/fields.schema";
 import type { AnswerProblem } from "../question-type.types";
 import { defineQuestionType, keepOfferedKeys } from "../toolkit";
 import { forEveryItem } from "./by-item";
 
-export function pointsGiven(value: Readonly<Record<string, number>> | null): number {
-  return Object.values(value ?? {}).reduce((sum, points) => sum + points, 0);
+const USUAL_TOTAL = 100;
+
+export function pointsLeft(value: Readonly<Record<string, number>> | null, total: number): number {
+  return tidy(Object.values(value ?? {}).reduce((left, points) => left - points, total));
+}
+
+const divides = (step: number, points: number) => Number.isInteger(tidy(points / step));
+
+function remainder(left: number): AnswerProblem | null {
+  if (left === 0) return null;
+  return { phrase: left > 0 ? "pointsLeft" : "pointsOver", slots: { count: Math.abs(left) } };
 }
 
 export const pointAllocation = defineQuestionType({
   description: "Points shared out among the options with sliders.",
   params: z.strictObject({
-    totalPoints: z.int().positive().default(100).describe("What the points must add up to."),
-    step: z.int().positive().default(1).describe("Points are given in multiples of this."),
+    totalPoints: countLimit
+      .default(USUAL_TOTAL)
+      .describe('What the points must add up to: a number, or an earlier answer such as "Q5".'),
+    step: z.number().positive().default(1).describe("Points are given in multiples of this."),
   }),
-  resolve: (params) => params,
+  resolve({ totalPoints, step }, resolver) {
+    if (typeof totalPoints === "number") return { totalPoints, step };
+    // A total from an answer becomes whole steps, at least one, so that it can always be met.
+    const steps = Math.round((resolver.number(totalPoints) ?? USUAL_TOTAL) / step);
+    return { totalPoints: tidy(Math.max(1, steps) * step), step };
+  },
   value: z.record(z.string(), z.number().min(0)),
   kind: "byOption",
   needs: { options: 1 },
   checkDefinition({ params: { totalPoints, step } }) {
-    if (totalPoints % step === 0) return [];
+    if (totalPoints === 0) return [{ property: "params.totalPoints", cause: "0 allows no answer" }];
+    if (divides(step, totalPoints)) return [];
     return [{ property: "params.step", cause: `steps of ${step} never add up to ${totalPoints}` }];
   },
   prune: (value, { options }) => keepOfferedKeys(value, options),
-  check(value, { params: { totalPoints, step } }): AnswerProblem | null {
-    if (Object.values(value).some((points) => points % step !== 0)) {
-      return { phrase: "useSteps", slots: { step } };
-    }
-    const left = totalPoints - pointsGiven(value);
-    if (left === 0) return null;
-    return { phrase: left > 0 ? "pointsLeft" : "pointsOver", slots: { count: Math.abs(left) } };
+  check(value, { params: { totalPoints, step } }) {
+    const onSteps = Object.values(value).every((points) => divides(step, points));
+    return onSteps
+      ? remainder(pointsLeft(value, totalPoints))
+      : { phrase: "useSteps", slots: { step } };
   },
+  unanswered: ({ required, params }) => (required ? remainder(params.totalPoints) : null),
   // Every option starts at 0 and is worked upward, so only taking points back is a change of mind.
   replaces: (before, after) =>
     Object.entries(before).some(([code, points]) => (own(after, code) ?? 0) < points),
   random({ params: { totalPoints, step }, options }, random) {
-    const cuts = options.slice(1).map(() => random.int(0, totalPoints / step) * step);
+    const steps = Math.round(totalPoints / step);
+    const cuts = options.slice(1).map(() => random.int(0, steps));
     cuts.sort((a, b) => a - b);
-    return forEveryItem(options, (index) => (cuts[index] ?? totalPoints) - (cuts[index - 1] ?? 0));
+    return forEveryItem(options, (index) =>
+      tidy(((cuts[index] ?? steps) - (cuts[index - 1] ?? 0)) * step),
+    );
   },
   exportColumns: ({ options }) =>
     options.map(({ code, label }) => ({

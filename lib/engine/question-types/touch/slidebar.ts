@@ -13,6 +13,7 @@ export const slidebar = defineQuestionType({
   kind: "number",
   checkDefinition: ({ params }) => scaleProblems(params),
   check: (value, { params }) => offScale(value, params),
+  replaces: () => true,
   random: ({ params }, random) => randomStop(params, random),
   exportColumns: () => [{ name: "", label: "", kind: "number", read: (value) => value }],
 });

@@ -14,6 +14,7 @@ describe("answers that are refused", () => {
     ["slidebar", "high", MISFIT],
     ["slidebar", NaN, MISFIT],
     ["point_allocation", { a: 60, b: 30 }, "10 points left"],
+    ["point_allocation", null, "100 points left"],
     ["point_allocation", { a: 99 }, "1 point left"],
     ["point_allocation", { a: 60, b: 50 }, "10 points too many"],
     ["point_allocation", { a: 110, b: -10 }, MISFIT],
@@ -56,6 +57,7 @@ describe("answers that are sent as given", () => {
     ["slidebar", 0, {}],
     ["slidebar", 0.3, { params: { min: 0, max: 1, step: 0.1 } }],
     ["point_allocation", { a: 100, b: 0, c: 0 }, {}],
+    ["point_allocation", { a: 0.1, b: 0.2, c: 0.7 }, { params: { totalPoints: 1, step: 0.1 } }],
     ["product_compare", { a: 2.55, b: 2.55, c: 0 }, {}],
     ["mapping", { b: at(0, 1) }, { required: false }],
     ["mapping", { constructor: at(1, 0) }, { options: items("constructor") }],
@@ -72,6 +74,13 @@ test("an optional allocation may be skipped, but not left half done", () => {
   expect(ask("point_allocation", { required: false }).give({ a: 90 })).toEqual({
     refused: "10 points left",
   });
+});
+
+test("an allocation can share out an earlier answer", () => {
+  const visits = { id: "Visits", type: "numeric", text: "How many visits?" };
+  const { run, give } = ask("point_allocation", { params: { totalPoints: "Visits" } }, [visits]);
+  run.answer("Visits", 12);
+  expect(give({ a: 10 })).toEqual({ refused: "2 points left" });
 });
 
 test("an exclusive brand stands alone on its picture", () => {
