@@ -1,5 +1,6 @@
 import { ScrollView } from "react-native";
 
+import { PausedInterviews } from "@/components/projects/paused-interviews";
 import { ProjectAbout } from "@/components/projects/project-about";
 import { ProjectActions } from "@/components/projects/project-actions";
 import { ProjectProblemNotice } from "@/components/projects/project-problem-notice";
@@ -36,6 +37,10 @@ function ProjectDetail({ project, navigation }: ProjectDetailProps) {
               status={status}
               onStart={(practice) => navigation.navigate("Runner", { projectId, practice })}
               onInterviews={() => navigation.navigate("Interviews", { projectId })}
+            />
+            <PausedInterviews
+              projectId={projectId}
+              onResume={(interviewId) => navigation.navigate("Runner", { projectId, interviewId })}
             />
           </>
         }

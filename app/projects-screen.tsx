@@ -14,7 +14,10 @@ import { SyncBanner } from "@/components/sync/sync-banner";
 import { Button, EmptyState, PopupMenu, type MenuItem } from "@/components/ui";
 import { menuWording, projectsWording as wording } from "@/constants/wording/projects";
 import { useTheme } from "@/contexts/theme-context";
+import { useNow } from "@/hooks/use-now";
 import { usePageMargins } from "@/hooks/use-page-margins";
+import type { ProjectCard } from "@/lib/db/project.types";
+import { startBlock } from "@/lib/services/start-block";
 import { useAppDispatch, useAppSelector } from "@/store/hooks";
 import { selectProjects } from "@/store/projects.slice";
 import { updateProjects } from "@/store/projects.thunks";
@@ -23,10 +26,16 @@ import { sendData } from "@/store/sync.slice";
 
 import type { ScreenProps } from "./navigation.types";
 
+function workableFirst(projects: readonly ProjectCard[], now: number): ProjectCard[] {
+  const isBlocked = (project: ProjectCard) => startBlock(project, now) !== null;
+  return [...projects.filter((project) => !isBlocked(project)), ...projects.filter(isBlocked)];
+}
+
 export default function ProjectsScreen({ navigation }: ScreenProps<"Projects">) {
   const dispatch = useAppDispatch();
   const { colors } = useTheme();
   const { paddingHorizontal } = usePageMargins();
+  const now = useNow();
   const session = useAppSelector(selectSession);
   const projects = useAppSelector(selectProjects);
   const [shown, setShown] = useState<"update" | "sign-out" | null>(null);
@@ -56,7 +65,7 @@ export default function ProjectsScreen({ navigation }: ScreenProps<"Projects">) 
       trailing={<PopupMenu items={menu} variant="tonal" endOffset={paddingHorizontal} />}
     >
       <CardList
-        items={projects}
+        items={workableFirst(projects, now)}
         renderCard={(project) => <ProjectListCard project={project} onOpen={open} />}
         // The sheet shows the progress, so the pull's own spinner goes at once.
         refreshControl={

@@ -1,6 +1,6 @@
 import { createContext, use, type ReactNode } from "react";
 import { StyleSheet } from "react-native";
-import { MD3DarkTheme, MD3LightTheme, ThemeProvider as PaperTheme } from "react-native-paper";
+import { DefaultTheme, ThemeProvider as PaperTheme } from "react-native-paper";
 
 import { DirectionView, type Direction } from "@/components/ui/direction-view";
 import type { Palette } from "@/constants/palette.types";
@@ -26,12 +26,13 @@ interface ThemeProviderProps {
   readonly children: ReactNode;
 }
 
+/** Built on DefaultTheme, since importing the MD3 themes by name brings in the whole of Paper. */
 function paperTheme(colors: Palette) {
-  const base = colors.dark ? MD3DarkTheme : MD3LightTheme;
   return {
-    ...base,
+    ...DefaultTheme,
+    dark: colors.dark,
     colors: {
-      ...base.colors,
+      ...DefaultTheme.colors,
       primary: colors.accent,
       onPrimary: colors.onAccent,
       background: colors.page,

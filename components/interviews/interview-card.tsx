@@ -2,22 +2,21 @@ import { useRef } from "react";
 import { StyleSheet, View } from "react-native";
 
 import {
+  Button,
   Card,
   IconBadge,
   IconButton,
-  Notice,
   Pill,
   PillRow,
   Text,
   Touchable,
 } from "@/components/ui";
-import { radius, space } from "@/constants/tokens";
+import { radius, space, stroke } from "@/constants/tokens";
 import { interviewsWording as wording } from "@/constants/wording/interviews";
 import { useTheme } from "@/contexts/theme-context";
 import type { InterviewSummary } from "@/lib/db/interview.types";
-import { formatDuration, formatMoment } from "@/utils/format";
 
-import { interviewName, interviewPills, STATE_LOOKS } from "./interview-facts";
+import { interviewDetails, interviewName, interviewPills, STATE_LOOKS } from "./interview-facts";
 import { SwipeToDelete } from "./swipe-to-delete";
 
 interface InterviewCardProps {
@@ -28,25 +27,13 @@ interface InterviewCardProps {
   readonly onRetry: (interview: InterviewSummary) => void;
 }
 
-function detailsOf(interview: InterviewSummary, now: number): string {
-  const { label, startedAt, answerCount, durationMs, media } = interview;
-  return [
-    label !== null && formatMoment(startedAt, now),
-    wording.answers(answerCount),
-    media.length > 0 && wording.files(media.length),
-    formatDuration(durationMs),
-  ]
-    .filter(Boolean)
-    .join(" · ");
-}
-
 export function InterviewCard({ interview, now, onOpen, onDelete, onRetry }: InterviewCardProps) {
   const { colors } = useTheme();
   // With a mouse, the end of a swipe also counts as a press.
   const swiped = useRef(false);
   const { state, lastError } = interview;
   const name = interviewName(interview, now);
-  const details = detailsOf(interview, now);
+  const details = interviewDetails(interview, now);
   const pills = interviewPills(interview);
   const verb = state === "in_progress" ? wording.resume : wording.review;
 
@@ -76,13 +63,18 @@ export function InterviewCard({ interview, now, onOpen, onDelete, onRetry }: Int
         </View>
       </Touchable>
       {state === "error" && lastError ? (
-        <Notice
-          quiet
-          tone="danger"
-          message={lastError}
-          action={{ label: wording.retry, onPress: () => onRetry(interview) }}
-          style={styles.error}
-        />
+        <View style={[styles.error, { borderColor: colors.outline }]}>
+          <Text variant="support" color={colors.danger.ink} style={styles.cause}>
+            {lastError}
+          </Text>
+          <Button
+            compact
+            variant="tonal"
+            icon="refresh"
+            label={wording.retry}
+            onPress={() => onRetry(interview)}
+          />
+        </View>
       ) : null}
       {state !== "sent" && (
         <IconButton
@@ -118,6 +110,14 @@ const styles = StyleSheet.create({
   },
   body: { flex: 1, gap: space.sm },
   besideDelete: { paddingEnd: space.xxl },
-  error: { margin: space.md, marginTop: 0 },
+  error: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    gap: space.md,
+    padding: space.md,
+    borderTopWidth: stroke.card,
+  },
+  cause: { flexGrow: 1, flexBasis: "55%" },
   delete: { position: "absolute", top: space.sm, end: space.xxs },
 });

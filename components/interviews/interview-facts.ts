@@ -7,7 +7,7 @@ import {
 } from "@/constants/wording/interviews";
 import type { InterviewState, InterviewSummary } from "@/lib/db/interview.types";
 import type { Outcome } from "@/lib/engine";
-import { formatMoment } from "@/utils/format";
+import { formatDuration, formatMoment } from "@/utils/format";
 
 export const STATE_LOOKS: Record<InterviewState, { icon: IconName; tone: Tone }> = {
   in_progress: { icon: "play", tone: "info" },
@@ -26,6 +26,18 @@ const OUTCOME_ICONS: Record<Outcome, IconName> = {
 /** The answer that names the interview, or else when it began. */
 export function interviewName({ label, startedAt }: InterviewSummary, now: number): string {
   return label ?? formatMoment(startedAt, now);
+}
+
+export function interviewDetails(interview: InterviewSummary, now: number): string {
+  const { label, startedAt, answerCount, durationMs, media } = interview;
+  return [
+    label !== null && formatMoment(startedAt, now),
+    wording.answers(answerCount),
+    media.length > 0 && wording.files(media.length),
+    formatDuration(durationMs),
+  ]
+    .filter(Boolean)
+    .join(" · ");
 }
 
 /** Where the interview stands in sending, how it ended, and what is special about it. */

@@ -19,7 +19,7 @@ interface TileProps {
 
 function Tile({ icon, label, hint, main, disabled, onPress }: TileProps) {
   const { colors } = useTheme();
-  const { isNarrow, hasLargeText } = useLayout();
+  const { isNarrow, isTablet, hasLargeText } = useLayout();
   const solid = main && !disabled;
   return (
     <Card
@@ -29,6 +29,7 @@ function Tile({ icon, label, hint, main, disabled, onPress }: TileProps) {
       onPress={onPress}
       style={[
         styles.tile,
+        isTablet && styles.roomy,
         !hasLargeText && styles.half,
         solid && { backgroundColor: colors.fill, borderColor: colors.fill },
         disabled && { backgroundColor: colors.neutral.fill, borderColor: colors.controlOutline },
@@ -49,14 +50,6 @@ function Tile({ icon, label, hint, main, disabled, onPress }: TileProps) {
       </View>
     </Card>
   );
-}
-
-function interviewsHint({ in_progress, waiting, all }: ProjectStatus["counts"]): string {
-  const pending = [
-    in_progress > 0 && projectsWording.inProgressCount(in_progress),
-    waiting > 0 && projectsWording.unsentCount(waiting),
-  ];
-  return pending.filter(Boolean).join("\n") || wording.interviewsHint(all);
 }
 
 interface ProjectActionsProps {
@@ -82,7 +75,11 @@ export function ProjectActions({ status, onStart, onInterviews }: ProjectActions
         <Tile
           icon="file-tray-full-outline"
           label={wording.interviews}
-          hint={interviewsHint(counts)}
+          hint={
+            counts.waiting > 0
+              ? projectsWording.unsentCount(counts.waiting)
+              : wording.interviewsHint(counts.all)
+          }
           onPress={onInterviews}
         />
       </View>
@@ -103,5 +100,6 @@ const styles = StyleSheet.create({
   actions: { gap: space.md },
   row: { flexDirection: "row" },
   tile: { gap: space.lg, borderRadius: radius.tile, paddingEnd: space.sm },
+  roomy: { gap: space.xxxl },
   half: { flex: 1 },
 });

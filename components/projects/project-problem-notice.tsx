@@ -9,7 +9,7 @@ export function ProjectProblemNotice({ project }: { readonly project: ProjectCar
   return (
     <Notice
       tone="warning"
-      title={snapshot ? wording.problem : undefined}
+      title={snapshot ? wording.problem(snapshot.version) : undefined}
       message={describeProjectProblem(problem)}
     />
   );

@@ -37,6 +37,7 @@ function StandingPill({ terms, status: { block, quota, now } }: ProjectProgressP
 
 /** The whole team's completes against the target, and the interviewer's own. */
 export function ProjectProgress({ terms, status }: ProjectProgressProps) {
+  const onWash = { backgroundColor: useTheme().colors.page };
   const { team, own, asOf, newer } = status.quota;
   return (
     <SummaryCard>
@@ -55,7 +56,7 @@ export function ProjectProgress({ terms, status }: ProjectProgressProps) {
           </Text>
         </Text>
       </View>
-      <QuotaBar label={wording.team} figure={team} style={styles.thick} />
+      <QuotaBar label={wording.team} figure={team} style={[styles.thick, onWash]} />
       {own.target !== null && (
         <View style={styles.own}>
           <View style={styles.line}>
@@ -66,7 +67,7 @@ export function ProjectProgress({ terms, status }: ProjectProgressProps) {
               {projectsWording.figure(own.count, own.target)}
             </Text>
           </View>
-          <QuotaBar label={wording.own} figure={own} />
+          <QuotaBar label={wording.own} figure={own} style={onWash} />
         </View>
       )}
       <Text variant="caption" muted>

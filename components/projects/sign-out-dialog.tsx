@@ -2,7 +2,7 @@ import { ConfirmDialog, Notice } from "@/components/ui";
 import { menuWording, signOutWording as wording } from "@/constants/wording/projects";
 import { useAttempt } from "@/hooks/use-attempt";
 import { useAppDispatch, useAppSelector } from "@/store/hooks";
-import { selectUnsent } from "@/store/interviews.slice";
+import { selectUnsent, selectWaiting } from "@/store/interviews.slice";
 import { signOut } from "@/store/session.thunks";
 
 interface SignOutDialogProps {
@@ -14,6 +14,7 @@ interface SignOutDialogProps {
 export function SignOutDialog({ visible, userName, onCancel }: SignOutDialogProps) {
   const dispatch = useAppDispatch();
   const unsentCount = useAppSelector((state) => selectUnsent(state).length);
+  const finishedCount = useAppSelector((state) => selectWaiting(state).length);
   const attempt = useAttempt();
   return (
     <ConfirmDialog
@@ -30,7 +31,7 @@ export function SignOutDialog({ visible, userName, onCancel }: SignOutDialogProp
       {unsentCount > 0 && (
         <Notice
           tone="warning"
-          title={wording.unsentTitle(unsentCount)}
+          title={wording.unsentTitle(unsentCount, unsentCount - finishedCount)}
           message={wording.unsent(userName)}
         />
       )}

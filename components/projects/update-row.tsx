@@ -53,16 +53,14 @@ export function UpdateRow({ project, running }: UpdateRowProps) {
   const remark = outcome && describeOutcome(outcome);
   return (
     <Card role="listitem" style={styles.card}>
-      <View style={styles.line}>
-        <View style={styles.words}>
-          <Text variant="strong">{title}</Text>
-          {status ? (
-            <Text variant="support" muted tabular>
-              {status}
-            </Text>
-          ) : null}
-        </View>
+      <Text variant="strong">{title}</Text>
+      <View style={styles.status}>
         {outcome && <Pill label={changeLabels[outcome.change]} {...CHANGE_LOOKS[outcome.change]} />}
+        {status ? (
+          <Text variant="support" muted tabular>
+            {status}
+          </Text>
+        ) : null}
       </View>
       {remark ? (
         <Text variant="support" color={outcome.problem ? colors.danger.ink : colors.textMuted}>
@@ -91,7 +89,15 @@ export function UpdateRow({ project, running }: UpdateRowProps) {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: space.sm, padding: space.md },
+  card: { gap: 6, padding: space.md },
+  // As high as a pill, so that the row does not jump when its outcome comes.
+  status: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    gap: space.sm,
+    minHeight: 26,
+  },
   line: { flexDirection: "row", gap: space.md },
   words: { flex: 1 },
 });

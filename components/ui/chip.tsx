@@ -2,7 +2,6 @@ import { StyleSheet } from "react-native";
 
 import { iconSize, radius, space, stroke, target } from "@/constants/tokens";
 import { useTheme } from "@/contexts/theme-context";
-import { formatNumber } from "@/utils/format";
 
 import { Icon, type IconName } from "./icon";
 import { Text } from "./text";
@@ -12,18 +11,17 @@ interface ChipProps extends Omit<TouchableProps, "children" | "role"> {
   readonly label: string;
   readonly selected?: boolean;
   readonly icon?: IconName;
-  readonly count?: number;
   /** Put radios inside a view with the role "radiogroup". */
   readonly role?: "radio" | "checkbox" | "button";
 }
 
 export function Chip(props: ChipProps) {
-  const { label, selected = false, icon, count, role = "checkbox", style, ...rest } = props;
+  const { label, selected = false, icon, role = "checkbox", style, ...rest } = props;
   const { colors } = useTheme();
   const ink = selected ? colors.onSelected : colors.text;
   return (
     <Touchable
-      aria-label={count === undefined ? label : `${label}, ${count}`}
+      aria-label={label}
       {...rest}
       role={role}
       aria-checked={role === "button" ? undefined : selected}
@@ -40,11 +38,6 @@ export function Chip(props: ChipProps) {
       <Text variant="label" color={ink} style={styles.label}>
         {label}
       </Text>
-      {count !== undefined && (
-        <Text variant="support" tabular color={selected ? ink : colors.textMuted}>
-          {formatNumber(count)}
-        </Text>
-      )}
     </Touchable>
   );
 }

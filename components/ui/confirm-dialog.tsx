@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { maxWidth, radius, shadow, space } from "@/constants/tokens";
+import { maxWidth, radius, shadow, space, stroke } from "@/constants/tokens";
 import { commonWording } from "@/constants/wording/common";
 import { useTheme } from "@/contexts/theme-context";
 
@@ -43,7 +43,7 @@ export function ConfirmDialog(props: ConfirmDialogProps) {
         { paddingTop: insets.top + space.lg, paddingBottom: insets.bottom + space.lg },
       ]}
     >
-      <View style={[styles.dialog, { backgroundColor: colors.raised }]}>
+      <View style={[styles.dialog, { backgroundColor: colors.raised, borderColor: colors.track }]}>
         <ScrollView
           keyboardShouldPersistTaps="handled"
           alwaysBounceVertical={false}
@@ -84,6 +84,7 @@ const styles = StyleSheet.create({
     width: "100%",
     maxWidth: maxWidth.form,
     borderRadius: radius.dialog,
+    borderWidth: stroke.card,
     boxShadow: shadow.high,
   },
   content: { gap: space.md, padding: space.xl },

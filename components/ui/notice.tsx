@@ -22,9 +22,8 @@ export const toneIcons: Record<Tone, IconName> = {
 interface NoticeProps {
   readonly message: string;
   readonly title?: string;
+  /** A danger notice is announced when it appears. */
   readonly tone?: Tone;
-  /** A danger notice is announced when it appears, unless it is quiet, as in a list. */
-  readonly quiet?: boolean;
   readonly icon?: IconName;
   readonly action?: { readonly label: string; readonly onPress: () => void };
   readonly children?: ReactNode;
@@ -35,7 +34,7 @@ interface NoticeProps {
 export function Notice(props: NoticeProps) {
   const { message, title, tone = "info", icon, action } = props;
   const { ink, fill } = useTheme().colors[tone];
-  const urgent = tone === "danger" && !props.quiet;
+  const urgent = tone === "danger";
   useAnnouncement(urgent ? [title, message].filter(Boolean).join(". ") : null);
   return (
     <View

@@ -1,5 +1,11 @@
 import { use, useEffect, useId, useState, useSyncExternalStore, type ReactNode } from "react";
-import { Pressable, StyleSheet, type StyleProp, type ViewStyle } from "react-native";
+import {
+  Pressable,
+  StyleSheet,
+  useWindowDimensions,
+  type StyleProp,
+  type ViewStyle,
+} from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import Modal from "react-native-modal";
@@ -59,6 +65,7 @@ export function Overlay(props: OverlayProps) {
 function PresentedOverlay(props: OverlayProps) {
   const { visible, label, onDismiss, onHidden, motion = "fade", dim = 0.5 } = props;
   const { direction } = useTheme();
+  const { width, height } = useWindowDimensions();
   const frame = useSafeAreaFrame();
   const still = useReducedMotion();
   const [innerQueue] = useState(createModalQueue);
@@ -77,8 +84,9 @@ function PresentedOverlay(props: OverlayProps) {
       backdropTransitionInTiming={inMs}
       backdropTransitionOutTiming={outMs}
       backdropOpacity={dim}
-      deviceWidth={frame.width}
-      deviceHeight={frame.height}
+      deviceWidth={width}
+      // On Android the window's height can leave out the system bars; the frame has them.
+      deviceHeight={Math.max(height, frame.height)}
       statusBarTranslucent
       // The library's own backdrop logs a React 19 error under react-native-web.
       customBackdrop={

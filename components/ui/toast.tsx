@@ -47,16 +47,20 @@ export function ToastHost() {
   const insets = useSafeAreaInsets();
   const still = useReducedMotion();
   return (
-    <Toast
-      config={config}
-      position="bottom"
-      bottomOffset={insets.bottom + space.xl}
-      animationConfig={{ type: "timing", duration: still ? 0 : duration.fade }}
-    />
+    <View style={styles.layer}>
+      <Toast
+        config={config}
+        position="bottom"
+        bottomOffset={insets.bottom + space.xl}
+        animationConfig={{ type: "timing", duration: still ? 0 : duration.fade }}
+      />
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  // A hidden toast waits below the window, where a browser would let the page scroll to it.
+  layer: { position: "absolute", inset: 0, overflow: "hidden", pointerEvents: "none" },
   card: {
     flexDirection: "row",
     alignItems: "center",

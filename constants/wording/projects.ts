@@ -50,13 +50,16 @@ export const projectWording = {
   interviewsHint: (count: number) =>
     count === 0 ? "None yet" : `${formatNumber(count)} on this device`,
   practice: "Practice interview",
+  paused: "Paused",
+  morePaused: (count: number) => `${formatNumber(count)} more under Interviews`,
+  carryOn: (name: string) => `Carry on with ${name}`,
   about: "About this project",
   fieldPeriod: "Field period",
   period: (start: string, end: string) => `${formatDay(start)} – ${formatDay(end)}`,
   daysLeft: (days: number) => (days === 1 ? "Last day" : `${countOf(days, "day")} left`),
   questionnaire: "Questionnaire",
   lastSync: "Last sync",
-  problem: "The newest version did not arrive",
+  problem: (version: number) => `Not updated: version ${version} still runs`,
   stillRuns: (version: number) => `Version ${version} still runs.`,
   gone: "This project is no longer on the device",
   goneHint: "The project host has withdrawn it.",
@@ -74,7 +77,7 @@ export const quotaWording = {
   cells: "Quotas",
   full: "Full",
   ownInCell: (figure: string) => `Yours: ${figure}`,
-  asOf: (ago: string | null) => (ago ? `Team figures from ${ago}` : "No team figures yet"),
+  asOf: (ago: string | null) => (ago ? `Team figures synced ${ago}` : "No team figures yet"),
   newer: (count: number) => `, plus ${formatNumber(count)} from this device`,
   overshoot: "Colleagues may have filled a quota since then. Update projects for fresh figures.",
 } as const;
@@ -82,8 +85,9 @@ export const quotaWording = {
 export const signOutWording = {
   title: "Sign out?",
   message: "Signing in again needs a connection.",
-  unsentTitle: (count: number) =>
-    `${countOf(count, "interview")} ${count === 1 ? "has" : "have"} not been sent`,
+  unsentTitle: (count: number, paused: number) =>
+    `${countOf(count, "interview")} ${count === 1 ? "has" : "have"} not been sent` +
+    (paused > 0 ? ` (${formatNumber(paused)} paused)` : ""),
   unsent: (userName: string) =>
     `Unsent work stays on this device. Only ${userName} can see and send it, after signing in again.`,
   failed: "This device could not sign you out. Try again.",

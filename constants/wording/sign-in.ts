@@ -1,5 +1,5 @@
 export const signInWording = {
-  tagline: "Face-to-face interviews, with or without a signal",
+  tagline: "Face-to-face interviews, even with no signal",
   title: "Welcome",
   guidance: "Your project host gives you the login data.",
   licensee: "Licensee",

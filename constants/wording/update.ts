@@ -63,5 +63,5 @@ export function describeOutcome(outcome: ProjectOutcome): string {
     fontMissing && "Its font did not arrive, so it uses the system font.",
   ]
     .filter(Boolean)
-    .join(" ");
+    .join("\n");
 }

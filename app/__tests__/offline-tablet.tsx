@@ -1,0 +1,82 @@
+import { act, render } from "@testing-library/react-native";
+import { inMemoryPersistence } from "firebase/auth";
+import { Provider } from "react-redux";
+
+import { DeviceContext } from "@/contexts/device-context";
+import { ServicesContext } from "@/contexts/services-context";
+import { emulatorBackend } from "@/dev/emulator-settings";
+import { nodeDevice } from "@/dev/stand-ins/node-device";
+import { accountScope } from "@/lib/db/account-scope";
+import { createProjectCardRepository } from "@/lib/db/project-card.repository";
+import { createSessionRepository } from "@/lib/db/session.repository";
+import { createServices } from "@/lib/services/create-services";
+import { createStore } from "@/store/create-store";
+import { startUp } from "@/store/session.thunks";
+import { setAutoSend } from "@/store/settings.slice";
+
+const ANNA = {
+  userId: "u1",
+  licensee: 1000,
+  company: "Acme",
+  userName: "anna",
+  role: "interviewer",
+};
+
+export function projectCard(terms = {}) {
+  return {
+    id: "survey",
+    title: "Test survey",
+    description: "",
+    terms: {
+      status: "open",
+      fieldStart: "2020-01-01",
+      fieldEnd: "2099-12-31",
+      quotas: [],
+      ...terms,
+    },
+    snapshot: { id: "snapshot-1", version: 3, primaryColor: null },
+    problem: null,
+    withdrawn: false,
+    checkedAt: Date.now(),
+  };
+}
+
+/** The real store and services on a device that holds one project and has no connection. */
+export async function offlineTablet(card = projectCard()) {
+  global.fetch = jest.fn(() => Promise.reject(new TypeError("Network request failed")));
+  const device = nodeDevice();
+  device.setOnline(false);
+  await createSessionRepository(device.store).save(ANNA);
+  await createProjectCardRepository(accountScope(device, ANNA.userId)).save([card]);
+  const services = createServices({ device, backend: emulatorBackend(inMemoryPersistence) });
+  const store = createStore(services);
+  await store.dispatch(startUp());
+  await store.dispatch(setAutoSend(false));
+  const navigation = { navigate: jest.fn(), goBack: jest.fn() };
+
+  return {
+    device,
+    navigation,
+    interviews: services.account().interviews,
+    async show(Screen, props) {
+      render(
+        <DeviceContext value={device}>
+          <ServicesContext value={services}>
+            <Provider store={store}>
+              <Screen
+                navigation={navigation}
+                route={{ params: { projectId: card.id } }}
+                {...props}
+              />
+            </Provider>
+          </ServicesContext>
+        </DeviceContext>,
+      );
+      await act(async () => undefined);
+    },
+    async switchOff() {
+      await services.close();
+      device.dispose();
+    },
+  };
+}

@@ -1,0 +1,61 @@
+import { StyleSheet, View } from "react-native";
+
+import {
+  interviewDetails,
+  interviewName,
+  STATE_LOOKS,
+} from "@/components/interviews/interview-facts";
+import { Section } from "@/components/shared/section";
+import { Card, Icon, IconBadge, Text } from "@/components/ui";
+import { iconSize, space } from "@/constants/tokens";
+import { projectWording as wording } from "@/constants/wording/projects";
+import { useTheme } from "@/contexts/theme-context";
+import { useNow } from "@/hooks/use-now";
+import { useAppSelector } from "@/store/hooks";
+import { selectUnsentIn } from "@/store/interviews.slice";
+
+const MOST_SHOWN = 3;
+
+interface PausedInterviewsProps {
+  readonly projectId: string;
+  readonly onResume: (interviewId: string) => void;
+}
+
+/** The newest paused interviews, one tap away: their respondent may still be standing there. */
+export function PausedInterviews({ projectId, onResume }: PausedInterviewsProps) {
+  const { colors } = useTheme();
+  const now = useNow();
+  const unsent = useAppSelector((state) => selectUnsentIn(state, projectId));
+  const paused = unsent.filter(({ state }) => state === "in_progress");
+  if (paused.length === 0) return null;
+
+  const more = paused.length - MOST_SHOWN;
+  return (
+    <Section title={wording.paused} aside={more > 0 ? wording.morePaused(more) : undefined}>
+      {paused.slice(0, MOST_SHOWN).map((interview) => (
+        <Card
+          key={interview.id}
+          aria-label={wording.carryOn(interviewName(interview, now))}
+          onPress={() => onResume(interview.id)}
+          style={styles.card}
+        >
+          <IconBadge {...STATE_LOOKS.in_progress} />
+          <View style={styles.words}>
+            <Text variant="strong" numberOfLines={2}>
+              {interviewName(interview, now)}
+            </Text>
+            <Text variant="support" muted>
+              {interviewDetails(interview, now)}
+            </Text>
+          </View>
+          <Icon name="chevron-forward" size={iconSize.small} color={colors.controlOutline} />
+        </Card>
+      ))}
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: "row", alignItems: "center", padding: space.md },
+  words: { flex: 1 },
+});
