@@ -2,11 +2,11 @@ import { useState } from "react";
 
 import { usePhrases } from "@/components/survey/survey-context";
 import { Button } from "@/components/ui";
+import { useServices } from "@/contexts/services-context";
 import { useHeldInterview } from "@/hooks/use-held-interview";
+import { useSignal } from "@/hooks/use-signal";
 import { mayBeOnServer } from "@/lib/db/interviews/interview-summary";
 import type { OpenedInterview } from "@/lib/services/interview/runner.types";
-import { useAppSelector } from "@/store/hooks";
-import { selectUnsent } from "@/store/interviews.slice";
 
 import { NoteSheet } from "./note-sheet";
 import { useLive } from "./use-live";
@@ -15,9 +15,8 @@ import { useLive } from "./use-live";
 export function ClosingNote({ interview: { id, live } }: { readonly interview: OpenedInterview }) {
   const phrases = usePhrases();
   const hasNote = useLive(live, ({ note }) => note.trim() !== "");
-  const canChange = useAppSelector((state) =>
-    selectUnsent(state).some((unsent) => unsent.id === id && !mayBeOnServer(unsent)),
-  );
+  const { unsent } = useSignal(useServices().account().interviews.overview);
+  const canChange = unsent.some((summary) => summary.id === id && !mayBeOnServer(summary));
   const [noting, setNoting] = useState(false);
   useHeldInterview(noting ? id : null);
 

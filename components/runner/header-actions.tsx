@@ -10,6 +10,8 @@ import type { OpenedInterview } from "@/lib/services/interview/runner.types";
 import { BreakOffDialog } from "./break-off-dialog";
 import { LanguageSheet } from "./language-sheet";
 import { NoteSheet } from "./note-sheet";
+import { isTaken } from "./page-state";
+import { useLive } from "./use-live";
 
 interface HeaderActionsProps {
   readonly interview: OpenedInterview;
@@ -21,6 +23,8 @@ export function HeaderActions({ interview, onPause }: HeaderActionsProps) {
   const { languages = [] } = project;
   const phrases = usePhrases();
   const [opened, setOpened] = useState<"language" | "note" | "break-off" | null>(null);
+  // A sheet over a stimulus that is shown only once would falsify it.
+  const taken = useLive(live, isTaken);
   const close = () => setOpened(null);
 
   function open(what: typeof opened) {
@@ -30,22 +34,30 @@ export function HeaderActions({ interview, onPause }: HeaderActionsProps) {
 
   return (
     <>
-      {languages.length > 1 && (
+      {languages.length > 1 && !taken && (
         <Action icon="language" label={phrases("language")} onPress={() => open("language")} />
       )}
       <Action icon="pause-circle-outline" label={phrases("pause")} onPress={onPause} />
-      <PopupMenu
-        label={phrases("interviewOptions")}
-        items={[
-          { label: phrases("interviewNote"), icon: "create-outline", onPress: () => open("note") },
-          {
-            label: phrases("breakOff"),
-            icon: "stop-circle-outline",
-            destructive: true,
-            onPress: () => open("break-off"),
-          },
-        ]}
-      />
+      {taken ? (
+        <IconButton disabled icon="ellipsis-vertical" label={phrases("interviewOptions")} />
+      ) : (
+        <PopupMenu
+          label={phrases("interviewOptions")}
+          items={[
+            {
+              label: phrases("interviewNote"),
+              icon: "create-outline",
+              onPress: () => open("note"),
+            },
+            {
+              label: phrases("breakOff"),
+              icon: "stop-circle-outline",
+              destructive: true,
+              onPress: () => open("break-off"),
+            },
+          ]}
+        />
+      )}
       <LanguageSheet
         live={live}
         languages={languages}

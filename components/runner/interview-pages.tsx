@@ -1,9 +1,11 @@
 import { useState } from "react";
+import { StyleSheet, View } from "react-native";
 import { KeyboardStickyView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { usePhrases } from "@/components/survey/survey-context";
-import { ProgressBar } from "@/components/ui";
+import { ProgressBar, Text } from "@/components/ui";
+import { space } from "@/constants/tokens";
 import { useForegroundChange } from "@/hooks/use-foreground-change";
 import type { OpenedInterview } from "@/lib/services/interview/runner.types";
 
@@ -32,7 +34,11 @@ export function InterviewPages({ interview, onPause }: InterviewPagesProps) {
         actions={<HeaderActions interview={interview} onPause={onPause} />}
         progress={<RouteProgress live={live} />}
       />
-      <PageScroller live={live} footerHeight={footerHeight - insets.bottom} />
+      <PageScroller
+        live={live}
+        pages={interview.project.pages}
+        footerHeight={footerHeight - insets.bottom}
+      />
       <KeyboardStickyView
         offset={{ opened: insets.bottom }}
         onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
@@ -47,5 +53,15 @@ export function InterviewPages({ interview, onPause }: InterviewPagesProps) {
 function RouteProgress({ live }: LiveProps) {
   const phrases = usePhrases();
   const percent = useLive(live, ({ page }) => Math.round(page.progress * 100));
-  return <ProgressBar value={percent / 100} label={phrases("interviewProgress")} />;
+  return (
+    <View style={styles.progress}>
+      <ProgressBar value={percent / 100} label={phrases("interviewProgress")} style={styles.bar} />
+      <Text aria-hidden variant="pill" muted tabular>{`${percent}%`}</Text>
+    </View>
+  );
 }
+
+const styles = StyleSheet.create({
+  progress: { flexDirection: "row", alignItems: "center", gap: space.md },
+  bar: { flex: 1 },
+});

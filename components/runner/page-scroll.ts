@@ -1,7 +1,6 @@
 import type { ScrollView, View } from "react-native";
 
 import { space } from "@/constants/tokens";
-import { createSignal } from "@/utils/signal";
 
 export type PageScroll = ReturnType<typeof createPageScroll>;
 
@@ -48,7 +47,6 @@ export function createPageScroll(animated: boolean) {
   }
 
   return {
-    locked: createSignal(false),
     setScroller: (view: typeof scroller) => void (scroller = view),
     setViewport: refInto(parts)("viewport"),
     setContent: refInto(parts)("content"),

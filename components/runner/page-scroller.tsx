@@ -10,7 +10,7 @@ import { ScrollViewContainer } from "react-native-reorderable-list";
 import { PageControlsContext, type PageControls } from "@/components/survey/page-controls";
 import { space } from "@/constants/tokens";
 import { useLayout } from "@/hooks/use-layout";
-import { useSignal } from "@/hooks/use-signal";
+import type { Page } from "@/lib/engine";
 
 import { PageContent } from "./page-content";
 import { createPageScroll } from "./page-scroll";
@@ -19,6 +19,7 @@ import { TapShield } from "./tap-shield";
 import { useLive, type LiveProps } from "./use-live";
 
 interface PageScrollerProps extends LiveProps {
+  readonly pages: readonly Page[];
   /** The footer rides on the keyboard, so a focused field has to stay above both. */
   readonly footerHeight: number;
 }
@@ -29,8 +30,10 @@ const USUAL_BARS_HEIGHT = 150;
 const RankingScrollView =
   ScrollViewContainer as KeyboardAwareScrollViewProps["ScrollViewComponent"];
 
+const hasRanking = ({ questions }: Page) => questions.some(({ type }) => type === "ranking");
+
 /** One scroll view serves every page, so that a page turn mounts only its questions. */
-export function PageScroller({ live, footerHeight }: PageScrollerProps) {
+export function PageScroller({ live, pages, footerHeight }: PageScrollerProps) {
   const still = useReducedMotion();
   const window = useLayout();
   const [height, setHeight] = useState(window.height - USUAL_BARS_HEIGHT);
@@ -39,11 +42,12 @@ export function PageScroller({ live, footerHeight }: PageScrollerProps) {
   const [controls] = useState<PageControls>(() => ({
     holdNext: live.holdNext,
     beforeLeaving: live.beforeLeaving,
-    lockScroll: scroll.locked.set,
     reveal: scroll.reveal,
     problemRef: scroll.problemRef,
   }));
-  const locked = useSignal(scroll.locked);
+  // A ranking takes over its scroll view's gesture and drops it on leaving, so it gets its own.
+  const rankingPages = new Set(pages.filter(hasRanking).map(({ id }) => id));
+  const scrollViewKey = useLive(live, ({ page }) => (rankingPages.has(page.id) ? page.key : ""));
 
   return (
     <View
@@ -52,10 +56,10 @@ export function PageScroller({ live, footerHeight }: PageScrollerProps) {
       style={styles.viewport}
     >
       <KeyboardAwareScrollView
+        key={scrollViewKey}
         ref={setScroller}
-        ScrollViewComponent={RankingScrollView}
+        ScrollViewComponent={scrollViewKey ? RankingScrollView : undefined}
         bottomOffset={footerHeight + space.xxl}
-        scrollEnabled={!locked}
         keyboardShouldPersistTaps="handled"
         tabIndex={0}
         testID="interview-page"

@@ -1,7 +1,7 @@
 import { takesPage } from "@/components/survey/question-table";
 import type { LiveState } from "@/lib/services/interview/live-interview.types";
 
-const isTaken = ({ page }: LiveState) => page.questions.some(takesPage);
+export const isTaken = ({ page }: LiveState) => page.questions.some(takesPage);
 
 export const mayGoBack = (state: LiveState) =>
   state.ending === null && state.page.canGoBack && !isTaken(state);

@@ -14,12 +14,14 @@ interface ProblemPointerProps extends LiveProps {
   readonly scroll: PageScroll;
 }
 
+const FLOATS_FOR_MS = 6000;
+
 const refusedQuestion = ({ page, refusal }: LiveState) =>
   page.questions.find(({ id }) => id === refusal?.questionId);
 
 /**
  * Scrolls to the first problem when Next is refused. A question taller than the screen has its
- * message out of sight, so that is repeated here, floating above the footer.
+ * message out of sight, so that is repeated here, floating for a while above the footer.
  */
 export function ProblemPointer({ live, scroll }: ProblemPointerProps) {
   const { danger } = useTheme().colors;
@@ -37,7 +39,13 @@ export function ProblemPointer({ live, scroll }: ProblemPointerProps) {
     void scroll.revealProblem(question.key).then((whole) => setOutOfSight(whole ? null : refusal));
   }, [live, scroll, refusal]);
 
-  if (!message || outOfSight !== refusal) return null;
+  useEffect(() => {
+    if (!outOfSight) return undefined;
+    const timer = setTimeout(() => setOutOfSight(null), FLOATS_FOR_MS);
+    return () => clearTimeout(timer);
+  }, [outOfSight]);
+
+  if (!message || !refusal || outOfSight !== refusal) return null;
   return (
     <View
       aria-hidden

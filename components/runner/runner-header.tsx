@@ -19,13 +19,13 @@ interface RunnerHeaderProps {
 export function RunnerHeader({ interview, actions, progress }: RunnerHeaderProps) {
   const { colors } = useTheme();
   const phrases = usePhrases();
-  const { side, bar, insets } = useRunnerMargins();
+  const { side, insets } = useRunnerMargins();
   return (
     <>
       <View
         style={[
           styles.header,
-          { paddingHorizontal: side, paddingTop: insets.top + space.xs, paddingBottom: bar },
+          { paddingHorizontal: side, paddingTop: insets.top + space.xs },
           { borderColor: colors.outline },
         ]}
       >
@@ -53,7 +53,7 @@ export function RunnerHeader({ interview, actions, progress }: RunnerHeaderProps
 }
 
 const styles = StyleSheet.create({
-  header: { gap: space.xs, borderBottomWidth: stroke.card },
+  header: { paddingBottom: 6, borderBottomWidth: stroke.card },
   bar: { flexDirection: "row", alignItems: "center", gap: space.sm, minHeight: target.min },
   // The last icon, not its touch target, lines up with the margin.
   actions: { flexDirection: "row", alignItems: "center", marginEnd: -space.lg },

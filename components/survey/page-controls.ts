@@ -6,7 +6,6 @@ export interface PageControls {
   /** Each of these two returns the way to undo it. */
   readonly holdNext: () => () => void;
   readonly beforeLeaving: (finish: () => Promise<void> | void) => () => void;
-  readonly lockScroll: (locked: boolean) => void;
   /** Scrolls just far enough to show the view. */
   readonly reveal: (view: View | null) => void;
   /** A ref for the part of a question that a refused Next should scroll to, such as a row. */
@@ -19,7 +18,6 @@ const nothing = () => undefined;
 export const PageControlsContext = createContext<PageControls>({
   holdNext: () => nothing,
   beforeLeaving: () => nothing,
-  lockScroll: nothing,
   reveal: nothing,
   problemRef: () => () => nothing,
 });

@@ -97,6 +97,8 @@ function ZoomablePicture({ uri, label }: Pick<PictureViewerProps, "uri" | "label
             accessible
             accessibilityLabel={label}
             allowDownscaling={false}
+            // A copy on disk would outlive the interview that a photo belongs to.
+            cachePolicy="memory"
             contentFit="contain"
             style={styles.picture}
           />

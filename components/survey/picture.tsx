@@ -40,6 +40,7 @@ export function Picture({ uri, label, zoom, maxWidth, maxHeight }: PictureProps)
       source={uri}
       accessible={!zoom}
       accessibilityLabel={label}
+      cachePolicy="memory"
       contentFit="contain"
       onLoad={({ source }) => setAspect(source.width / source.height || USUAL_ASPECT)}
       onError={() => setBrokenUri(uri)}

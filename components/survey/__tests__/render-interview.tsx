@@ -5,7 +5,7 @@ import { InterviewPages } from "@/components/runner/interview-pages";
 import { ProjectDress } from "@/components/runner/project-dress";
 import { DeviceContext } from "@/contexts/device-context";
 import { systemClock } from "@/lib/device/system-clock";
-import { checkProject, referencedFiles, startInterview } from "@/lib/engine";
+import { checkProject, referencedFiles, resumeInterview, startInterview } from "@/lib/engine";
 import { createLiveInterview } from "@/lib/services/interview/live-interview";
 
 const BASICS = {
@@ -28,12 +28,14 @@ function memoryKeeper() {
 }
 
 /** The runner's pages on the real engine, kept in memory. A stimulus is at `file:///stimuli/<ref>`. */
-export async function renderInterview({ questions, device, ...fields }) {
+export async function renderInterview({ questions, device, content, ...fields }) {
   const checked = checkProject({ ...BASICS, pages: [{ id: "page", questions }], ...fields });
   if (!checked.ok) throw new Error(checked.problems.map(({ message }) => message).join("\n"));
   const { project } = checked;
   const clock = device?.clock ?? systemClock;
-  const run = startInterview(project, { clock, rotationSeed: 1, today: "2027-03-28" });
+  const run = content
+    ? resumeInterview(project, content, { clock })
+    : startInterview(project, { clock, rotationSeed: 1, today: "2027-03-28" });
   const keeper = memoryKeeper();
   const live = createLiveInterview(run, keeper);
   const stimuli = Object.fromEntries(

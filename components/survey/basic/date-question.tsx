@@ -14,7 +14,7 @@ import { useLanguageCode, usePhrases } from "../survey-context";
 import { GivenAnswer } from "./given-answer";
 import { rangeText } from "./range-text";
 
-const IN_FULL = { day: "numeric", month: "long", year: "numeric" } as const;
+const IN_FULL = { day: "numeric", month: "long", year: "numeric", calendar: "gregory" } as const;
 
 function inWords(day: string, language: string): string {
   try {

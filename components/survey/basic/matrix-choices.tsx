@@ -40,6 +40,7 @@ export function MatrixChoices({ matrix, row, answer }: RowProps) {
         key={code}
         {...choice}
         rowName={name}
+        roomy={layout.roomy}
         gridWidth={layout.grid ? layout.widths[index] : undefined}
         onChoose={choose}
       />
@@ -60,6 +61,7 @@ export function MatrixChoices({ matrix, row, answer }: RowProps) {
 
 interface ChoiceCellProps extends OptionProps {
   readonly rowName: string;
+  readonly roomy: boolean;
   readonly gridWidth?: number;
 }
 
@@ -82,7 +84,11 @@ const ChoiceCell = memo(function ChoiceCell(props: ChoiceCellProps) {
     >
       <ChoiceMark chosen={chosen} multiple={multiple} />
       {gridWidth === undefined && (
-        <Text center variant="caption" color={chosen ? colors.onSelected : colors.text}>
+        <Text
+          center
+          variant={props.roomy ? "support" : "caption"}
+          color={chosen ? colors.onSelected : colors.text}
+        >
           {label}
         </Text>
       )}

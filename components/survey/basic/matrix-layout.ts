@@ -11,6 +11,8 @@ export interface MatrixLayout {
   readonly widths: readonly number[];
   /** How many choices stand side by side on a card. */
   readonly perRow: number;
+  /** The columns' names fit in the larger type. */
+  readonly roomy: boolean;
 }
 
 interface MatrixSpace {
@@ -20,9 +22,9 @@ interface MatrixSpace {
   readonly opposites: boolean;
 }
 
-/** Generous averages for a letter of a column's head, and of a tile. */
-const LETTER = { head: 6.8, tile: 8.5 };
-const LEAST = { rowLabel: 170, opposite: 120, number: 88, text: 160, oppositePoint: 40 };
+/** Generous averages for a letter of small and of large type. */
+const LETTER = { small: 6.8, large: 8.5 };
+const LEAST = { rowLabel: 170, opposite: 136, number: 88, text: 160, oppositePoint: 38 };
 const WIDEST_CELL = 180;
 const CELLS_SHARE = 0.64;
 const CARD_EDGES = 2 * space.xs + 2;
@@ -40,8 +42,8 @@ export const showsTiles = ({ options = [] }: ColumnView) =>
 
 function leastWidth(column: ColumnView, fontScale: number): number {
   const tiles = (count: number, letters: number) =>
-    count * (Math.max(target.min, letters * LETTER.tile * fontScale + space.md) + space.xs);
-  const head = longestWord(column) * LETTER.head * fontScale + space.xs;
+    count * (Math.max(target.min, letters * LETTER.large * fontScale + space.md) + space.xs);
+  const head = longestWord(column) * LETTER.small * fontScale + space.xs;
   const { type, options = [] } = column;
   if (type === undefined) return Math.max(target.min, head);
   if (type === "yes_no") return Math.max(head, tiles(2, 4));
@@ -59,13 +61,16 @@ export function matrixLayout(columns: readonly ColumnView[], room: MatrixSpace):
   const gaps = hasTypedColumns(columns) ? count * space.md : 0;
   const labels = (opposites ? 2 * LEAST.opposite : LEAST.rowLabel) * fontScale;
   const forCells = width - labels - gaps - 2 * space.lg;
+  const fitsLarge = (column: ColumnView, cellWidth: number) =>
+    longestWord(column) * LETTER.large * fontScale + space.sm <= cellWidth;
 
   if (room.isTablet && needed <= forCells) {
     const spare = Math.max(0, Math.min(forCells, width * CELLS_SHARE) - needed);
     const even = Math.min(WIDEST_CELL, (needed + spare) / count);
     // Steps of one scale should look equal, so they differ only where a long word demands it.
     const widths = least.map((one) => (even >= Math.max(...least) ? even : one + spare / count));
-    return { grid: true, widths: widths.map(Math.floor), perRow: count };
+    const roomy = columns.every((column, index) => fitsLarge(column, widths[index] ?? 0));
+    return { grid: true, widths: widths.map(Math.floor), perRow: count, roomy };
   }
 
   const inner = width - CARD_EDGES;
@@ -74,5 +79,6 @@ export function matrixLayout(columns: readonly ColumnView[], room: MatrixSpace):
   const cell = opposites && arePoints ? LEAST.oppositePoint : Math.max(...least);
   const perRow = balancedPerRow(count, inner, cell, 0);
   const mayWrap = arePoints && !opposites;
-  return { grid: false, widths: least, perRow: perRow === count || mayWrap ? perRow : 1 };
+  const roomy = columns.every((column) => fitsLarge(column, inner / perRow));
+  return { grid: false, widths: least, perRow: perRow === count || mayWrap ? perRow : 1, roomy };
 }

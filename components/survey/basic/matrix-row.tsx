@@ -41,9 +41,13 @@ export const MatrixRow = memo(function MatrixRow({
   );
   const labelType = layout.grid ? "body" : "strong";
   const label = (
-    <View style={[styles.label, layout.grid && styles.share]}>
+    <View style={[styles.label, layout.grid && [styles.share, opposites && styles.facing]]}>
       {row.imageRef !== undefined && <Thumbnail fileRef={row.imageRef} size={THUMBNAIL} />}
-      <Text variant={labelType} style={styles.words}>
+      <Text
+        variant={labelType}
+        color={flagged ? colors.danger.ink : undefined}
+        style={styles.words}
+      >
         {row.label}
       </Text>
       {flagged && <Icon name="alert-circle" size={iconSize.small} color={colors.danger.ink} />}
@@ -62,10 +66,7 @@ export const MatrixRow = memo(function MatrixRow({
       style={[
         layout.grid ? styles.line : styles.card,
         { backgroundColor: colors.card, borderColor: colors.outline },
-        flagged &&
-          (layout.grid
-            ? { backgroundColor: colors.danger.fill }
-            : { borderColor: colors.danger.ink }),
+        flagged && !layout.grid && { borderColor: colors.danger.ink },
       ]}
     >
       {hasEnds ? <ScaleEnds variant="strong" low={row.label} high={row.oppositeLabel} /> : label}
@@ -98,7 +99,7 @@ export const MatrixHead = memo(function MatrixHead({ matrix, heading }: MatrixHe
   const { colors } = useTheme();
   return (
     <View style={[styles.line, styles.head, { backgroundColor: colors.cardTint }]}>
-      <View style={styles.share}>
+      <View style={[styles.share, opposites && styles.facing]}>
         {heading ? (
           <Text role="heading" variant="label" color={colors.onSelected}>
             {heading}
@@ -107,7 +108,12 @@ export const MatrixHead = memo(function MatrixHead({ matrix, heading }: MatrixHe
       </View>
       <View aria-hidden style={[styles.names, hasTypedColumns(columns) && styles.fieldNames]}>
         {columns.map((column, index) => (
-          <Text center key={column.code} variant="pill" style={{ width: layout.widths[index] }}>
+          <Text
+            center
+            key={column.code}
+            variant={layout.roomy ? "label" : "pill"}
+            style={{ width: layout.widths[index] }}
+          >
             {columnName(column)}
           </Text>
         ))}
@@ -133,6 +139,7 @@ const styles = StyleSheet.create({
   label: { flexDirection: "row", alignItems: "center", gap: space.sm },
   words: { flexShrink: 1, marginEnd: space.xs },
   share: { flex: 1 },
+  facing: { justifyContent: "flex-end", marginEnd: space.lg },
   opposite: { marginStart: space.lg },
   other: { width: "100%", paddingVertical: space.xxs },
 });
