@@ -7,8 +7,9 @@ export function isScalar(value: unknown): value is Scalar {
 }
 
 /** Every single value within an answer: the codes of a multiple choice, the cells of a grid. */
-export function scalarsOf(value: unknown): Scalar[] {
+export function scalarsOf(value: unknown): readonly Scalar[] {
   if (isScalar(value)) return [value];
+  if (Array.isArray(value) && value.every(isScalar)) return value;
   return typeof value === "object" && value ? Object.values(value).flatMap(scalarsOf) : [];
 }
 

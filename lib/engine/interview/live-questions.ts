@@ -16,8 +16,9 @@ export function meansAllRounds(context: Context, id: string): boolean {
 /** The question if it is on the route; from outside its loop, each of its rounds that is. */
 export function liveQuestions(context: Context, id: string): readonly LiveQuestion[] {
   const { state } = context;
-  state.reads += 1;
-  const loop = state.questionnaire.questions.get(id)?.loop;
+  const placed = state.questionnaire.questions.get(id);
+  if (placed?.page === context.page) state.reads += 1;
+  const loop = placed?.loop;
   const round = loop && roundMeant(context, loop);
   if (loop && round === undefined) {
     const rounds = state.rounds.get(loop) ?? NONE;

@@ -21,7 +21,12 @@ export function createPageClock(clock: EngineClock, earlier: readonly PageVisit[
     since = now;
   }
 
-  const timestamp = () => new Date(clock.now()).toISOString();
+  let stamp = { ms: NaN, text: "" };
+  function timestamp(): string {
+    const ms = clock.now();
+    if (ms !== stamp.ms) stamp = { ms, text: new Date(ms).toISOString() };
+    return stamp.text;
+  }
 
   return {
     timestamp,

@@ -47,7 +47,7 @@ function inShownOrder({ id, rotate }: Page, slots: readonly Slot[], seed: number
 
 /** Puts a page on top of the route. */
 export function openPage(state: InterviewState, part: PagePart, cursor: Cursor): OpenPage {
-  const context = { state, round: cursor.round };
+  const context = { state, page: part, round: cursor.round };
   const round = cursor.round?.item.code;
   const resolver = resolverFor(context);
   const slots = part.page.questions.map((question) => {
@@ -60,6 +60,7 @@ export function openPage(state: InterviewState, part: PagePart, cursor: Cursor):
       error: null,
       refusal: null,
       view: null,
+      viewed: null,
       stale: true,
     };
     askAnew(context, slot, resolver);

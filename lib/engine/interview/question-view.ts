@@ -3,43 +3,73 @@ import { NONE, sameOr } from "../records";
 import type { Question } from "../schema/question.schema";
 import { plainTextOf } from "../text/template";
 import { sourceOf } from "./answers";
-import type { Context, LiveQuestion, Slot } from "./state.types";
+import type { AskedQuestion, Context, LiveQuestion, Slot } from "./state.types";
 import type { QuestionView } from "./view.types";
 import { richWording } from "./wording";
 
 const EMPTY = {};
+
+/** The parts of a view that the question's own answer cannot change. */
+type Setting = Pick<
+  QuestionView,
+  | "text"
+  | "instruction"
+  | "help"
+  | "options"
+  | "columns"
+  | "params"
+  | "mediaRefs"
+  | "seed"
+  | "missingChoices"
+>;
 
 function missingChoicesOf({ dontKnow, noAnswer }: Question): QuestionView["missingChoices"] {
   if (dontKnow) return noAnswer ? ["dont_know", "refused"] : ["dont_know"];
   return noAnswer ? ["refused"] : NONE;
 }
 
-function build(context: Context, slot: Slot, live: LiveQuestion): QuestionView {
-  const { state } = context;
-  const { question, key } = slot;
-  const { asked, given } = live;
-  const text = richWording(context, question.text);
-  const message = slot.refusal ?? slot.error;
+function settingOf(context: Context, { question, key }: Slot, asked: AskedQuestion): Setting {
   return {
-    id: question.id,
-    key,
-    type: question.type,
-    round: live.round,
-    text,
-    plainText: plainTextOf(text),
+    text: richWording(context, question.text),
     instruction: question.instruction ? richWording(context, question.instruction) : null,
     help: question.help ? richWording(context, question.help) : null,
-    required: asked.required,
     options: asked.options,
     columns: asked.columns,
-    // The question's own type resolved these params and checked this value.
+    // The question's own type resolved these params, as it checked the value.
     params: asked.params as QuestionView["params"],
-    value: live.draft as QuestionView["value"],
     mediaRefs: asked.mediaRefs,
-    illustrations: asked.type.needs?.media === undefined ? asked.mediaRefs : NONE,
-    zoom: question.zoom ?? false,
-    seed: seedFor(state.seed, key),
+    seed: seedFor(context.state.seed, key),
     missingChoices: missingChoicesOf(question),
+  };
+}
+
+function viewOf(
+  { state }: Context,
+  slot: Slot,
+  live: LiveQuestion,
+  setting: Setting,
+): QuestionView {
+  const { asked, given, key } = live;
+  const message = slot.refusal ?? slot.error;
+  return {
+    id: asked.id,
+    key,
+    type: slot.question.type,
+    round: live.round,
+    required: asked.required,
+    text: setting.text,
+    plainText: plainTextOf(setting.text),
+    instruction: setting.instruction,
+    help: setting.help,
+    options: setting.options,
+    columns: setting.columns,
+    params: setting.params,
+    mediaRefs: setting.mediaRefs,
+    illustrations: asked.type.needs?.media === undefined ? setting.mediaRefs : NONE,
+    zoom: slot.question.zoom ?? false,
+    seed: setting.seed,
+    missingChoices: setting.missingChoices,
+    value: live.draft as QuestionView["value"],
     other: given?.other ?? EMPTY,
     missing: given?.missing ?? null,
     source: sourceOf(live) ?? null,
@@ -64,9 +94,16 @@ function reuseParts<View extends object>(earlier: View | null, later: View): Vie
 
 export function questionView(context: Context, slot: Slot, live: LiveQuestion): QuestionView {
   if (slot.view && !slot.stale) return slot.view;
-  const { reads } = context.state;
-  slot.view = reuseParts(slot.view, build(context, slot, live));
-  slot.dependent ||= context.state.reads !== reads;
   slot.stale = false;
+  if (slot.view && slot.viewed === live.asked) {
+    slot.view = viewOf(context, slot, live, slot.view);
+    return slot.view;
+  }
+
+  const { reads } = context.state;
+  const setting = settingOf(context, slot, live.asked);
+  slot.dependent ||= context.state.reads !== reads;
+  slot.viewed = live.asked;
+  slot.view = reuseParts(slot.view, viewOf(context, slot, live, setting));
   return slot.view;
 }

@@ -25,8 +25,9 @@ function steeringChoices({ slots }: OpenPage): Item[] {
   return choices;
 }
 
-export const refusesConsent = (page: OpenPage) =>
-  steeringChoices(page).some((item) => item.end === "no_consent");
+const ends = (choices: readonly Item[], end: EndKind) => choices.some((item) => item.end === end);
+
+export const refusesConsent = (page: OpenPage) => ends(steeringChoices(page), "no_consent");
 
 /** Whether anything but the order of the pages may decide what follows this one. */
 export function mayLeaveTheOrder(open: OpenPage): boolean {
@@ -35,12 +36,13 @@ export function mayLeaveTheOrder(open: OpenPage): boolean {
 }
 
 function endAfter({ context, part: { page } }: OpenPage, choices: readonly Item[]): EndKind | null {
-  const isChosen = (end: EndKind) => choices.some((item) => item.end === end);
-  if (isChosen("no_consent")) return "no_consent";
-  if (isChosen("screened_out") || (page.screenOutIf && holds(context, page.screenOutIf))) {
+  if (ends(choices, "no_consent")) return "no_consent";
+  if (ends(choices, "screened_out") || (page.screenOutIf && holds(context, page.screenOutIf))) {
     return "screened_out";
   }
-  return isChosen("complete") || (page.endIf && holds(context, page.endIf)) ? "complete" : null;
+  return ends(choices, "complete") || (page.endIf && holds(context, page.endIf))
+    ? "complete"
+    : null;
 }
 
 function jumpAfter({ context, part }: OpenPage, choices: readonly Item[]): Part | undefined {

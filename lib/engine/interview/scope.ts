@@ -58,10 +58,18 @@ function isShown(context: Context, id: string, code: string | undefined): boolea
 export function scopeOf(context: Context): Scope {
   return {
     today: context.state.today,
-    read: (name, path) => read(context, name, path),
-    isShown: (name, path) => isShown(context, name, path[0]),
-    score: (names) => scoreOf(context, names),
-    inRound: (roundCode) => scopeOf({ ...context, roundCode }),
+    read(name, path) {
+      return read(context, name, path);
+    },
+    isShown(name, path) {
+      return isShown(context, name, path[0]);
+    },
+    score(names) {
+      return scoreOf(context, names);
+    },
+    inRound(roundCode) {
+      return scopeOf({ ...context, roundCode });
+    },
   };
 }
 

@@ -51,12 +51,14 @@ export interface Slot {
   readonly key: string;
   /** Null while it is hidden. */
   live: LiveQuestion | null;
-  /** It read other answers, so it is asked anew when one on its page changes. */
+  /** It read an answer that can change while its page is open, and is then asked anew. */
   dependent: boolean;
   error: Message | null;
   /** Why the last value given was not taken. */
   refusal: Message | null;
   view: QuestionView | null;
+  /** What the view's wording and lists were made from. */
+  viewed: AskedQuestion | null;
   stale: boolean;
 }
 
@@ -103,7 +105,7 @@ export interface InterviewState extends Chance {
   readonly calculated: Map<string, unknown>;
   /** About what the route takes in Firestore. */
   bytes: number;
-  /** Counts each look at an answer, which tells whether a piece of work depends on any. */
+  /** Counts each look at a variable, or at an answer on the reader's own page. */
   reads: number;
   /** Pages that were shown before are being opened again, and must come out as they were. */
   retracing: boolean;
@@ -112,6 +114,7 @@ export interface InterviewState extends Chance {
 /** Where an expression or a text stands. */
 export interface Context {
   readonly state: InterviewState;
+  readonly page?: PagePart;
   readonly round?: Round;
   /** Set by `inRound`: the round to read, of any loop. */
   readonly roundCode?: string;

@@ -1,7 +1,7 @@
 import type { PhraseKey } from "../phrases";
 import type { AnswerProblem } from "../question-types/question-type.types";
 import { isBlank } from "../question-types/toolkit";
-import { NONE, own } from "../records";
+import { NONE, own, sameJson } from "../records";
 import { formatDay, formatNumber } from "../text/formats";
 import { chosenItems } from "./live-questions";
 import { holds } from "./scope";
@@ -67,14 +67,18 @@ export function warningsOf({ context, shownOrder }: OpenPage): string[] {
   return warnings;
 }
 
+function setError(slot: Slot, error: Message | null): void {
+  slot.stale ||= !sameJson(slot.refusal ?? slot.error, error);
+  slot.refusal = null;
+  slot.error = error;
+}
+
 /** Puts the errors on the page's questions, and returns the first that has one. */
 export function showErrors({ context, shownOrder }: OpenPage): Slot | undefined {
   let first: Slot | undefined;
   for (const slot of shownOrder) {
     const error = (slot.live && slot.refusal) ?? errorOf(context, slot);
-    slot.refusal = null;
-    if (error || slot.error) slot.stale = true;
-    slot.error = error;
+    setError(slot, error);
     if (error) first ??= slot;
   }
   return first;
@@ -82,11 +86,7 @@ export function showErrors({ context, shownOrder }: OpenPage): Slot | undefined 
 
 /** Lets the errors that are showing follow the answers, and raises no new one before Next. */
 export function updateErrors({ context, slots }: OpenPage): void {
-  for (const slot of slots) {
-    if (!slot.error) continue;
-    slot.error = errorOf(context, slot);
-    slot.stale = true;
-  }
+  for (const slot of slots) if (slot.error && !slot.refusal) setError(slot, errorOf(context, slot));
 }
 
 /**

@@ -62,7 +62,7 @@ export const stimuliPhrases = {
     de: "Es kann nicht noch einmal gezeigt werden.",
     ar: "لا يمكن عرضه مرة أخرى.",
   },
-  stimulusSeconds: { en: "{whole}.{tenths} s", de: "{whole},{tenths} s", ar: "{whole}.{tenths} ث" },
+  stimulusSeconds: { en: "{seconds} s", de: "{seconds} s", ar: "{seconds} ث" },
   startFirst: {
     en: "Please tap Start",
     de: "Bitte tippen Sie auf Starten",

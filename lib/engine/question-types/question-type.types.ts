@@ -87,6 +87,8 @@ export interface ExportColumn<Value = unknown> extends ExportField {
   /** The option and the column that it tells of. It is "not asked" if either was not offered. */
   readonly option?: string;
   readonly column?: string;
+  /** False where the rest of the answer meant that this part was not asked. */
+  applies?(value: Value): boolean;
   read(value: Value, details: AnswerDetails): ExportCell;
 }
 

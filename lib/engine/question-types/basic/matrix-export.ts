@@ -1,7 +1,7 @@
 import { own } from "../../records";
 import type { ColumnView, ExportCell, ExportColumn, ExportField } from "../question-type.types";
 import { CHOSEN_LABELS, YES_NO_LABELS } from "../toolkit";
-import { hasTypedColumns } from "./matrix-cells";
+import { cellApplies, hasTypedColumns } from "./matrix-cells";
 import {
   chosenColumns,
   typedRowOf,
@@ -46,6 +46,7 @@ export function matrixColumns({
       ...cellFormat(column),
       option: row.code,
       column: column.code,
+      applies: (value: MatrixValue) => cellApplies(column, typedRowOf(own(value, row.code))),
       read: (value: MatrixValue) => readCell(own(value, row.code), column),
     })),
   );

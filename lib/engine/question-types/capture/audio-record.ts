@@ -11,7 +11,7 @@ export const audioRecord = defineQuestionType({
     maxSec: z
       .number()
       .min(1)
-      .max(1800)
+      .max(6000)
       .default(120)
       .describe("The recording stops by itself after this many seconds, pauses not counted."),
     minSec: z.number().min(0).default(0).describe("Next refuses a shorter recording."),

@@ -16,8 +16,7 @@ interface NewPhoto {
 }
 
 function marked(value: string[], earlierIds: readonly string[] = []) {
-  const takenEarlier = value.filter((id) => earlierIds.includes(id));
-  return { value, takenEarlier: takenEarlier.length > 0 ? takenEarlier : undefined };
+  return { value, takenEarlier: value.filter((id) => earlierIds.includes(id)) };
 }
 
 export function withPhoto({ value, takenEarlier = [] }: Photos, photo: NewPhoto) {

@@ -32,7 +32,6 @@ export const flipPage = defineQuestionType({
     return params.mustFinish && furthest < mediaRefs.length ? { phrase: "leafToEnd" } : null;
   },
   unanswered: ({ params }) => (params.mustFinish ? { phrase: "leafToEnd" } : null),
-  replaces: () => false,
   random: ({ params, mediaRefs }, random) =>
     mediaRefs
       .slice(0, params.mustFinish ? undefined : random.int(1, mediaRefs.length))

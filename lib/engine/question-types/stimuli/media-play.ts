@@ -28,7 +28,6 @@ export const mediaPlay = defineQuestionType({
     if (params.mustFinish) return { phrase: "playToEnd" };
     return required ? { phrase: "playFirst" } : null;
   },
-  replaces: () => false,
   random({ params: { maxPlays = 2 } }, random) {
     const plays = random.int(1, maxPlays);
     return { playedMs: plays * random.int(5_000, 30_000), plays, finished: true };

@@ -1,12 +1,7 @@
 import { z } from "zod";
+import { offScale, randomStop, resolveScale, scaleProblems } from "../number-scale";
 import { defineQuestionType } from "../toolkit";
-import {
-  checkRating,
-  checkRatingScale,
-  randomRating,
-  ratingParams,
-  resolveRating,
-} from "./rating-scale";
+import { ratingParams } from "./rating-scale";
 import { checkStimuli } from "./stimulus-files";
 
 /** Every frame stays decoded in memory, which is what keeps the turning free of flicker. */
@@ -15,21 +10,21 @@ const MOST_FRAMES = 72;
 export const rotate360 = defineQuestionType({
   description: "An object is turned through the pictures in mediaRefs, and then rated.",
   params: ratingParams,
-  resolve: resolveRating,
+  resolve: (params, resolver) => resolveScale(params, resolver),
   value: z.strictObject({ rating: z.number(), framesSeen: z.int().min(1) }),
   kind: { fields: ["rating", "framesSeen"] },
-  needs: { media: 2 },
+  needs: { media: 1 },
   checkDefinition: ({ mediaRefs, params }) => [
     ...checkStimuli(mediaRefs, ["picture"], MOST_FRAMES),
-    ...checkRatingScale(params),
+    ...scaleProblems(params),
   ],
   check: ({ rating, framesSeen }, { params, mediaRefs }) =>
-    framesSeen > mediaRefs.length ? { phrase: "invalidAnswer" } : checkRating(rating, params),
+    framesSeen > mediaRefs.length ? { phrase: "invalidAnswer" } : offScale(rating, params),
   unanswered: ({ required }) => (required ? { phrase: "turnAndRate" } : null),
   replaces: (before, after) => before.rating !== after.rating,
   random: ({ params, mediaRefs }, random) => ({
-    rating: randomRating(params, random),
-    framesSeen: random.int(2, mediaRefs.length),
+    rating: randomStop(params, random),
+    framesSeen: random.int(1, mediaRefs.length),
   }),
   exportColumns: () => [
     { name: "rating", label: "Rating", kind: "number", read: (value) => value.rating },

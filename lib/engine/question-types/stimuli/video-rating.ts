@@ -1,13 +1,8 @@
 import { z } from "zod";
+import { offScale, randomStop, resolveScale, scaleProblems } from "../number-scale";
 import type { ExportColumn } from "../question-type.types";
 import { defineQuestionType } from "../toolkit";
-import {
-  checkRating,
-  checkRatingScale,
-  randomRating,
-  ratingParams,
-  resolveRating,
-} from "./rating-scale";
+import { ratingParams } from "./rating-scale";
 import { checkStimuli } from "./stimulus-files";
 
 export const SAMPLE_INTERVAL_MS = 500;
@@ -56,28 +51,27 @@ function summaryColumn(
 export const videoRating = defineQuestionType({
   description: "The video in mediaRefs is rated with a slider while it plays.",
   params: ratingParams,
-  resolve: resolveRating,
+  resolve: (params, resolver) => resolveScale(params, resolver),
   value: z.array(sample),
   kind: "list",
   measured: true,
   needs: { media: 1 },
   checkDefinition: ({ mediaRefs, params }) => [
     ...checkStimuli(mediaRefs, ["video"]),
-    ...checkRatingScale(params),
+    ...scaleProblems(params),
   ],
   check(samples, { params, required }) {
     if (samples.some(({ t }, at) => t !== at * SAMPLE_INTERVAL_MS))
       return { phrase: "invalidAnswer" };
     const ratings = ratingsOf(samples);
     if (required && ratings.length === 0) return { phrase: "videoNotRated" };
-    return ratings.map((rating) => checkRating(rating, params)).find(Boolean) ?? null;
+    return ratings.map((rating) => offScale(rating, params)).find(Boolean) ?? null;
   },
   unanswered: ({ required }) => (required ? { phrase: "videoNotRated" } : null),
-  replaces: (before, after) => after.length < before.length,
   random: ({ params }, random) =>
     Array.from({ length: random.int(10, 40) }, (_, at) => ({
       t: at * SAMPLE_INTERVAL_MS,
-      value: randomRating(params, random),
+      value: randomStop(params, random),
     })),
   exportColumns: () => [
     summaryColumn("mean", "Mean rating", meanRating),

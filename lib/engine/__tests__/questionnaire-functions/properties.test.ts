@@ -1,0 +1,140 @@
+import fc from "fast-check";
+
+import { checkProject, createRandom, reviewInterview, simulateInterview } from "../..";
+import { answerAtRandom } from "../../replay/simulate";
+import { begin, keyOf, throughStorage, TODAY } from "../scenario";
+import { randomQuestionnaire } from "./random-questionnaire";
+
+const SETTINGS = { seed: 2027, numRuns: 80 };
+const seed = fc.noBias(fc.nat());
+
+const answerAll = (i, random) =>
+  i.page().questions.forEach((view) => answerAtRandom(view, i.run, random));
+const visible = (i) =>
+  throughStorage({
+    ...i.page(),
+    questions: i.page().questions.map((view) => ({ ...view, error: null, errorCodes: [] })),
+  });
+
+/** Answers only what Next complains of, so that old answers stay wherever they still fit. */
+function moveOn(i, random) {
+  while (i.run.next().status === "blocked") {
+    answerAtRandom(
+      i.page().questions.find((view) => view.error),
+      i.run,
+      random,
+    );
+  }
+}
+
+const STEPS = {
+  answer: answerAll,
+  next: (i, random) => i.page().id !== "last" && moveOn(i, random),
+  answerAndNext(i, random) {
+    answerAll(i, random);
+    STEPS.next(i, random);
+  },
+  back: (i) => i.run.back(),
+  backToStart(i) {
+    while (i.run.back());
+  },
+  language: (i, random) => i.run.setLanguage(random.pick(["en", "de"])),
+  pauseAndResume(i) {
+    const before = [visible(i), throughStorage(i.content())];
+    i.relaunch();
+    expect([visible(i), throughStorage(i.content())]).toEqual(before);
+  },
+};
+const steps = fc.array(fc.constantFrom(...Object.keys(STEPS), ...Array(8).fill("answerAndNext")), {
+  minLength: 15,
+  maxLength: 40,
+});
+
+function wander(questionnaireSeed, rotationSeed, names) {
+  const i = begin(randomQuestionnaire(questionnaireSeed), { rotationSeed });
+  const random = createRandom(rotationSeed);
+  for (const name of names) STEPS[name](i, random);
+  while (!i.run.ending()) moveOn(i, random);
+  return i;
+}
+
+/** Gives the final answers with no detour, and notes the questions that it was shown. */
+function straightThrough(project, { answers, rotationSeed }) {
+  const i = begin(project, { rotationSeed });
+  const entries = new Map(answers.map((entry) => [keyOf(entry), entry]));
+  const shown = new Map();
+  for (; !i.run.ending(); i.pass()) {
+    for (const { id } of project.pages.find((page) => page.id === i.page().id).questions) {
+      const entry = entries.get(i.view(id)?.key);
+      if (!entry || entry.source) continue;
+      if (entry.missing) i.run.setMissing(id, entry.missing);
+      else i.give({ [id]: entry.value });
+      for (const [code, text] of Object.entries(entry.other ?? {})) i.run.setOther(id, code, text);
+    }
+    for (const view of i.page().questions) shown.set(view.key, view);
+  }
+  return { content: i.content(), shown };
+}
+
+const substance = ({ answers, variables, cells, mediaIds, pageTimes, outcome }) => ({
+  answers: answers.map(({ changes: _changes, ...entry }) => entry),
+  variables,
+  cells,
+  mediaIds,
+  pageTimes,
+  outcome,
+});
+
+test("detours change nothing, and nothing hidden or no longer offered is sent", () => {
+  const property = fc.property(seed, seed, steps, (questionnaireSeed, rotationSeed, names) => {
+    const i = wander(questionnaireSeed, rotationSeed, names);
+    const content = i.content();
+    const straight = straightThrough(i.project, content);
+    expect(substance(content)).toEqual(substance(straight.content));
+
+    const entered = content.answers.filter((entry) => entry.source !== "auto");
+    expect(entered.map(keyOf)).toEqual([...straight.shown.keys()]);
+    for (const entry of entered.filter(({ value }) => value !== null)) {
+      const offered = straight.shown.get(keyOf(entry)).options.map(({ code }) => code);
+      const chosen =
+        typeof entry.value === "object" && !Array.isArray(entry.value)
+          ? Object.keys(entry.value)
+          : [entry.value].flat();
+      if (offered.length > 0) expect(offered).toEqual(expect.arrayContaining(chosen));
+    }
+    expect(content.working.setAside).toEqual([]);
+
+    const reviewed = reviewInterview(i.project, content).pages.flatMap((page) => page.questions);
+    expect(reviewed.map(({ key, value }) => [key, value])).toEqual(
+      content.answers.map((entry) => [keyOf(entry), entry.value]),
+    );
+  });
+  fc.assert(property, SETTINGS);
+});
+
+function placesIn(value) {
+  if (typeof value !== "object" || value === null) return [];
+  return Object.keys(value).flatMap((key) => [[value, key], ...placesIn(value[key])]);
+}
+
+test("a damaged questionnaire is refused with a cause, or else runs", () => {
+  const junk = fc.oneof(
+    fc.jsonValue({ maxDepth: 2 }),
+    fc.constantFrom("Q1", "Q3", "p2", "s1", "last", "", "{{Q1}}", "item", 0, 3),
+  );
+  const property = fc.property(seed, seed, junk, (questionnaireSeed, place, value) => {
+    const written = throughStorage(randomQuestionnaire(questionnaireSeed));
+    const [holder, key] = createRandom(place).pick(placesIn(written));
+    holder[key] = value;
+
+    const result = checkProject(written, { reportUnknownKeys: true });
+    if (result.ok)
+      expect(simulateInterview(result.project, { seed: place, today: TODAY }).errors).toEqual({});
+    else
+      expect(result.problems[0]).toMatchObject({
+        severity: "error",
+        cause: expect.not.stringMatching(/^Invalid/),
+      });
+  });
+  fc.assert(property, SETTINGS);
+});
