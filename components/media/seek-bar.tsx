@@ -50,6 +50,8 @@ export function SeekBar(props: SeekBarProps) {
     if (seekable) onSeek(clamp(positionMs + change, 0, durationMs));
   };
 
+  // A bar that cannot be moved is grey, so that nobody takes it for the slider beneath it.
+  const playedColor = seekable ? colors.accent : colors.controlOutline;
   const count = barsThatFit(width);
   return (
     <GestureDetector gesture={gesture} touchAction="pan-y">
@@ -82,7 +84,7 @@ export function SeekBar(props: SeekBarProps) {
         ) : (
           <View style={styles.drawing}>
             <View style={[styles.track, { backgroundColor: colors.track }]}>
-              <View style={{ flex: 1, width: played * width, backgroundColor: colors.accent }} />
+              <View style={{ flex: 1, width: played * width, backgroundColor: playedColor }} />
             </View>
             {seekable && (
               <View
@@ -104,6 +106,6 @@ const styles = StyleSheet.create({
   // Out of the flow, so that a drawing as wide as before does not keep the bar from narrowing.
   drawing: { position: "absolute", inset: 0, justifyContent: "center", pointerEvents: "none" },
   head: { position: "absolute", top: 0, bottom: 0, width: 2, marginLeft: -1, borderRadius: 1 },
-  track: { height: 6, borderRadius: radius.round, overflow: "hidden" },
+  track: { height: 4, borderRadius: radius.round, overflow: "hidden" },
   knob: { position: "absolute", width: KNOB, height: KNOB, borderRadius: radius.round },
 });

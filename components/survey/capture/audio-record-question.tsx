@@ -1,7 +1,8 @@
 import { StyleSheet, View } from "react-native";
 
 import { soundFocus } from "@/components/media/sound-focus";
-import { Card, Notice } from "@/components/ui";
+import { useReveal } from "@/components/media/use-reveal";
+import { Notice } from "@/components/ui";
 import { space } from "@/constants/tokens";
 import { useSignal } from "@/hooks/use-signal";
 
@@ -25,9 +26,10 @@ export function AudioRecordInput({ question, actions }: InputProps<"audio_record
   const microphoneTaken = useSignal(soundFocus.recording);
   const idle = state.phase === "idle";
   const canRecord = idle && !denied && !microphoneTaken;
+  const view = useReveal(state.phase === "recording");
 
   return (
-    <View style={styles.question}>
+    <View ref={view} collapsable={false} style={styles.question}>
       {denied && <PermissionNotice to="microphone" />}
       {!denied && idle && state.fault && (
         <Notice tone="danger" message={phrases(FAULTS[state.fault])} />
@@ -58,9 +60,9 @@ export function AudioRecordInput({ question, actions }: InputProps<"audio_record
 
 export function AudioRecordReview({ value }: ReviewProps<"audio_record">) {
   return (
-    <Card>
+    <View style={styles.question}>
       <RecordingParts parts={value} />
-    </Card>
+    </View>
   );
 }
 

@@ -1,6 +1,7 @@
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { clamp } from "@/components/gestures/geometry";
 import { clockTime } from "@/components/media/clock-time";
 import { barsThatFit, WaveformBars } from "@/components/media/waveform-bars";
 import { Pill, Text } from "@/components/ui";
@@ -12,9 +13,9 @@ import type { ParamsOf } from "@/lib/engine";
 import type { Meter, RecorderState } from "@/lib/services/recording/voice-recorder";
 import type { Signal } from "@/utils/signal";
 
-import { usePhrases } from "../survey-context";
+import { usePhrases, useRoom } from "../survey-context";
 
-const HEIGHT = 72;
+const WAVE_HEIGHT = { least: 48, most: 150, shareOfRoom: 0.15 };
 const LONGEST_WARNING_MS = 10_000;
 
 const STATUS = {
@@ -39,6 +40,8 @@ export function LiveMeter({ meter, phase, earlierMs, limits }: LiveMeterProps) {
   const { colors } = useTheme();
   const reading = useSignal(meter);
   const [width, setWidth] = useState(0);
+  const { least, most, shareOfRoom } = WAVE_HEIGHT;
+  const height = Math.round(clamp(useRoom().height * shareOfRoom, least, most));
 
   const idle = phase === "idle";
   const elapsedMs = idle ? 0 : earlierMs + reading.elapsedMs;
@@ -69,13 +72,13 @@ export function LiveMeter({ meter, phase, earlierMs, limits }: LiveMeterProps) {
       <View
         aria-hidden
         onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
-        style={styles.wave}
+        style={{ height }}
       >
         <View style={StyleSheet.absoluteFill}>
           <WaveformBars
             bars={Array.from({ length: count }, (_, at) => levels[at - unheard] ?? 0)}
             width={width}
-            height={HEIGHT}
+            height={height}
             splitAt={Math.max(0, unheard)}
             colors={[colors.track, phase === "recording" ? colors.accent : colors.controlOutline]}
           />
@@ -98,7 +101,6 @@ export function LiveMeter({ meter, phase, earlierMs, limits }: LiveMeterProps) {
 const styles = StyleSheet.create({
   meter: { gap: space.sm },
   row: { flexDirection: "row", flexWrap: "wrap", justifyContent: "space-between", gap: space.xs },
-  wave: { height: HEIGHT },
   // Keeps its line while empty, so that Stop never moves under a finger.
   advice: { minHeight: 20 },
 });

@@ -12,7 +12,7 @@ import type { ReviewProps } from "../question.types";
 import { useMediaFile, usePhrases, useRoom } from "../survey-context";
 
 const TWO_COLUMNS_FROM = 560;
-const PREVIEW_SHAPE = 3 / 2;
+const PREVIEW_SHAPE = 4 / 3;
 const LEAST_HEIGHT = 160;
 
 interface PhotoGridProps extends ReviewProps<"snapshot"> {

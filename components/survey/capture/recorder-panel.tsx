@@ -32,7 +32,7 @@ export function RecorderPanel({ recorder, canRecord, onRecord, ...meter }: Recor
   const beside = room.height < STACKED_HEIGHT && room.width > 2 * room.height;
 
   return (
-    <Card style={beside ? styles.beside : styles.stacked}>
+    <Card style={beside && styles.beside}>
       <View style={beside && styles.half}>
         <LiveMeter meter={recorder.meter} {...meter} />
       </View>
@@ -76,7 +76,6 @@ export function RecorderPanel({ recorder, canRecord, onRecord, ...meter }: Recor
 const centred = { alignItems: "center", justifyContent: "center" } as const;
 
 const styles = StyleSheet.create({
-  stacked: { gap: space.sm },
   beside: { flexDirection: "row", alignItems: "center" },
   half: { flex: 1 },
   controls: { flexDirection: "row", justifyContent: "center" },

@@ -2,6 +2,7 @@ import { useEffect, useEffectEvent, useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { fitInside } from "@/components/gestures/geometry";
+import { Card } from "@/components/ui";
 import { radius, space } from "@/constants/tokens";
 import { useDevice } from "@/contexts/device-context";
 import type { QuestionView } from "@/lib/engine";
@@ -47,7 +48,13 @@ function Puzzle({ question, actions, uri, onFail }: StimulusProps<"ad_puzzle">) 
     return () => clearTimeout(timer);
   }, [tilesShown, intervalMs, clock]);
 
-  if (phase === "over") return <PuzzleResult question={question} />;
+  if (phase === "over") {
+    return (
+      <Card>
+        <PuzzleResult question={question} />
+      </Card>
+    );
+  }
 
   const recognise = () => {
     const timingMs = Math.round(clock.monotonic() - startedAt.current);
@@ -64,7 +71,7 @@ function Puzzle({ question, actions, uri, onFail }: StimulusProps<"ad_puzzle">) 
     >
       {(size) => (
         <View style={[styles.board, size]}>
-          <View style={[StyleSheet.absoluteFill, tilesShown === 0 && styles.unseen]}>
+          <View style={[styles.advert, tilesShown === 0 && styles.unseen]}>
             <StimulusImage
               uri={uri}
               label={phrases("advert")}
@@ -100,7 +107,9 @@ export function AdPuzzleReview({ question, value }: ReviewProps<"ad_puzzle">) {
       <PuzzleResult question={question} />
       {uri && (
         <View style={[styles.board, size]}>
-          <StimulusImage uri={uri} label={phrases("advert")} onShape={setAspect} />
+          <View style={styles.advert}>
+            <StimulusImage uri={uri} label={phrases("advert")} onShape={setAspect} />
+          </View>
           <PuzzleTiles question={question} tilesShown={value.tilesShown} size={size} />
         </View>
       )}
@@ -110,6 +119,8 @@ export function AdPuzzleReview({ question, value }: ReviewProps<"ad_puzzle">) {
 
 const styles = StyleSheet.create({
   board: { borderRadius: radius.card, overflow: "hidden" },
+  // Set in a little, or its corners would show at the edge of the tiles.
+  advert: { position: "absolute", inset: 1, borderRadius: radius.card, overflow: "hidden" },
   unseen: { opacity: 0 },
   review: { gap: space.md },
 });

@@ -3,6 +3,7 @@ import { useEffect, useEffectEvent } from "react";
 import { usePlaybackEnd, usePlaybackFailure } from "@/components/media/use-playback-events";
 import { useVideoPlayback } from "@/components/media/use-video-playback";
 import { VideoSurface } from "@/components/media/video-surface";
+import { Card } from "@/components/ui";
 import { useInterval } from "@/hooks/use-interval";
 
 import type { InputProps, ReviewProps } from "../question.types";
@@ -20,7 +21,13 @@ export function AdRecognitionInput(props: InputProps<"ad_recognition">) {
 
 function Recognition({ question, actions, uri, onFail }: StimulusProps<"ad_recognition">) {
   const shot = useOneShot({ question, actions });
-  if (shot.phase === "over") return <AdRecognitionReview question={question} />;
+  if (shot.phase === "over") {
+    return (
+      <Card>
+        <AdRecognitionReview question={question} />
+      </Card>
+    );
+  }
   return <Screening {...shot} uri={uri} onFail={onFail} />;
 }
 

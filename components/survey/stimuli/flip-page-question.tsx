@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { Card, haptics, IconButton, ProgressBar, Text } from "@/components/ui";
+import { haptics, IconButton, ProgressBar, Text } from "@/components/ui";
 import { space, target } from "@/constants/tokens";
 import { addLeafTime } from "@/lib/engine/question-types/stimuli/flip-page";
 
@@ -10,7 +10,7 @@ import type { InputProps, ReviewProps } from "../question.types";
 import { usePhrases, useStimulusUris } from "../survey-context";
 import { Booklet } from "./parts/booklet";
 import { Playable, type StimulusProps } from "./parts/playable";
-import { inSeconds } from "./parts/seconds";
+import { useNumbers } from "./parts/use-numbers";
 import { Stage } from "./parts/stage";
 import { StimulusImage } from "./parts/stimulus-image";
 import { useLeafClock } from "./parts/use-leaf-clock";
@@ -80,9 +80,10 @@ function Leafing({ question, actions, uris, onFail }: StimulusProps<"flip_page">
 export function FlipPageReview({ question, value }: ReviewProps<"flip_page">) {
   const phrases = usePhrases();
   const uris = useStimulusUris(question.mediaRefs);
+  const { seconds } = useNumbers();
   const longestMs = Math.max(...value.map(({ ms }) => ms));
   return (
-    <Card>
+    <View style={styles.question}>
       {uris.map((uri, at) => {
         const name = phrases("leafName", { number: at + 1 });
         const ms = value.find(({ page }) => page === at + 1)?.ms;
@@ -93,7 +94,7 @@ export function FlipPageReview({ question, value }: ReviewProps<"flip_page">) {
               <View style={styles.words}>
                 <Text variant="label">{name}</Text>
                 <Text variant="support" muted tabular>
-                  {ms === undefined ? phrases("leafUnseen") : inSeconds(phrases, ms)}
+                  {ms === undefined ? phrases("leafUnseen") : seconds(ms)}
                 </Text>
               </View>
               <ProgressBar label={name} value={(ms ?? 0) / longestMs} />
@@ -101,7 +102,7 @@ export function FlipPageReview({ question, value }: ReviewProps<"flip_page">) {
           </View>
         );
       })}
-    </Card>
+    </View>
   );
 }
 

@@ -13,7 +13,7 @@ import { stimulusKind } from "@/lib/engine/question-types/stimuli/stimulus-files
 import type { InputProps, ReviewProps } from "../question.types";
 import { usePhrases } from "../survey-context";
 import { Playable, type StimulusProps } from "./parts/playable";
-import { ResultCard } from "./parts/result-card";
+import { Result } from "./parts/result";
 import { Stage } from "./parts/stage";
 import { useCountedPlayback } from "./parts/use-counted-playback";
 
@@ -43,6 +43,7 @@ function Video(props: StimulusProps<"media_play">) {
       <Stage
         aspect={video.aspectRatio}
         controlsHeight={target.min}
+        inUse={video.status === "playing"}
         controls={<PlayerBar playback={playback} seekable={seekable} disabled={usedUp} />}
       >
         {() => <VideoSurface playback={video} onPlay={usedUp ? undefined : playback.play} />}
@@ -79,7 +80,7 @@ function PlayFacts({ question }: { readonly question: QuestionView<"media_play">
 export function MediaPlayReview({ value }: ReviewProps<"media_play">) {
   const phrases = usePhrases();
   return (
-    <ResultCard
+    <Result
       icon={value.finished ? "checkmark-circle" : "play-circle-outline"}
       tone={value.finished ? "success" : "brand"}
       title={phrases(value.finished ? "playFinished" : "playUnfinished")}

@@ -9,7 +9,7 @@ import { StimulusPicture } from "../picture";
 import type { InputProps, ReviewProps } from "../question.types";
 import { usePhrases } from "../survey-context";
 import { Playable, type StimulusProps } from "./parts/playable";
-import { ResultCard } from "./parts/result-card";
+import { Result } from "./parts/result";
 import { Stage } from "./parts/stage";
 import { Turntable } from "./parts/turntable";
 
@@ -25,7 +25,7 @@ function TurnAndRate({ question, actions, uris, onFail }: StimulusProps<"rotate3
   const [aspect, setAspect] = useState(1);
   const seenBefore = String(question.progress.seen ?? 0).split(",");
   const [seen] = useState(() => new Set(seenBefore.map(Number)));
-  const turned = seenBefore.length > 1;
+  const turned = seenBefore.length > 1 || uris.length === 1;
 
   function keepSeen() {
     actions.setProgress({ seen: [...seen].join(",") });
@@ -65,7 +65,7 @@ export function Rotate360Review({ question, value }: ReviewProps<"rotate360">) {
   const phrases = usePhrases();
   const { mediaRefs, params } = question;
   return (
-    <ResultCard
+    <Result
       icon="sync-outline"
       title={phrases("turnSeen", { number: value.framesSeen, total: mediaRefs.length })}
     >
@@ -76,7 +76,7 @@ export function Rotate360Review({ question, value }: ReviewProps<"rotate360">) {
         maxHeight={REVIEW_SIZE}
       />
       <Slider {...params} label={phrases("yourRating")} value={value.rating} />
-    </ResultCard>
+    </Result>
   );
 }
 

@@ -2,14 +2,15 @@ import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import Animated from "react-native-reanimated";
 
-import { Button, Text } from "@/components/ui";
+import { Button, Card, Text } from "@/components/ui";
 import { space } from "@/constants/tokens";
 import { useTheme } from "@/contexts/theme-context";
 
 import type { InputProps, ReviewProps } from "../question.types";
-import { usePhrases, useRoom } from "../survey-context";
+import { usePhrases } from "../survey-context";
 import { Playable, type StimulusProps } from "./parts/playable";
-import { ResultCard } from "./parts/result-card";
+import { Result } from "./parts/result";
+import { useStageRoom } from "./parts/stage";
 import { StimulusImage } from "./parts/stimulus-image";
 import { useExposure } from "./parts/use-exposure";
 import { useOneShot } from "./parts/use-one-shot";
@@ -23,7 +24,7 @@ export function TachistoscopeInput(props: InputProps<"tachistoscope">) {
 function Flash({ question, actions, uri, onFail }: StimulusProps<"tachistoscope">) {
   const phrases = usePhrases();
   const { colors } = useTheme();
-  const room = useRoom();
+  const room = useStageRoom();
   const [loaded, setLoaded] = useState(false);
   const { phase, begin, finish } = useOneShot({ question, actions });
   const exposure = useExposure(phase === "running", question.params.durationMs, (shownMs) =>
@@ -32,11 +33,9 @@ function Flash({ question, actions, uri, onFail }: StimulusProps<"tachistoscope"
 
   if (phase === "over") {
     return (
-      <ResultCard
-        icon="eye-outline"
-        title={phrases("flashDone")}
-        detail={phrases("stimulusSpent")}
-      />
+      <Card>
+        <Result icon="eye-outline" title={phrases("flashDone")} detail={phrases("stimulusSpent")} />
+      </Card>
     );
   }
 
@@ -73,7 +72,7 @@ function Flash({ question, actions, uri, onFail }: StimulusProps<"tachistoscope"
 export function TachistoscopeReview({ value }: ReviewProps<"tachistoscope">) {
   const phrases = usePhrases();
   return (
-    <ResultCard
+    <Result
       icon="eye-outline"
       title={phrases("flashMeasured", { ms: value.shownMs })}
       detail={phrases("stimulusSpent")}

@@ -10,7 +10,7 @@ import {
 } from "@/components/media/use-playback-events";
 import { useVideoPlayback } from "@/components/media/use-video-playback";
 import { VideoSurface } from "@/components/media/video-surface";
-import { Notice } from "@/components/ui";
+import { Card, Notice } from "@/components/ui";
 import { space } from "@/constants/tokens";
 import { useInterval } from "@/hooks/use-interval";
 import {
@@ -26,8 +26,9 @@ import type { InputProps, ReviewProps } from "../question.types";
 import { usePhrases } from "../survey-context";
 import { Playable, type StimulusProps } from "./parts/playable";
 import { RatingCurve } from "./parts/rating-curve";
-import { ResultCard } from "./parts/result-card";
+import { Result } from "./parts/result";
 import { Stage } from "./parts/stage";
+import { useNumbers } from "./parts/use-numbers";
 
 const CONTROLS_HEIGHT = 170;
 
@@ -37,11 +38,15 @@ export function VideoRatingInput(props: InputProps<"video_rating">) {
   if (!question.progress.ended || !question.value)
     return <Playable {...props} Stimulus={Viewing} />;
   if (ratingsOf(question.value).length > 0) {
-    return <VideoRatingReview question={question} value={question.value} />;
+    return (
+      <Card>
+        <VideoRatingReview question={question} value={question.value} />
+      </Card>
+    );
   }
 
   const watchAgain = () => {
-    actions.answer(sampleUpTo([], 0, null));
+    actions.answer([]);
     actions.setProgress({ ended: false });
   };
   return (
@@ -92,7 +97,7 @@ function Viewing({ question, actions, uri, onFail }: StimulusProps<"video_rating
   usePlaybackFailure(playback, onFail);
 
   const playing = playback.status === "playing";
-  const mustGoOn = question.required && question.value !== null;
+  const mustGoOn = question.required && question.value !== null && question.missing === null;
   useHoldNext(playing || mustGoOn);
 
   const controls = (
@@ -115,7 +120,12 @@ function Viewing({ question, actions, uri, onFail }: StimulusProps<"video_rating
         text={phrases("videoRateHint")}
         status={mustGoOn && !playing ? phrases("playMustFinish") : undefined}
       />
-      <Stage aspect={playback.aspectRatio} controls={controls} controlsHeight={CONTROLS_HEIGHT}>
+      <Stage
+        aspect={playback.aspectRatio}
+        controls={controls}
+        controlsHeight={CONTROLS_HEIGHT}
+        inUse={playing}
+      >
         {() => <VideoSurface playback={playback} onPlay={playback.play} />}
       </Stage>
     </View>
@@ -124,18 +134,19 @@ function Viewing({ question, actions, uri, onFail }: StimulusProps<"video_rating
 
 export function VideoRatingReview({ question, value }: ReviewProps<"video_rating">) {
   const phrases = usePhrases();
+  const { number } = useNumbers();
   const ratings = ratingsOf(value);
   if (ratings.length === 0)
-    return <ResultCard icon="pulse" tone="neutral" title={phrases("videoUntouched")} />;
+    return <Result icon="pulse" tone="neutral" title={phrases("videoUntouched")} />;
   return (
-    <ResultCard
+    <Result
       icon="pulse"
       tone="success"
       title={phrases("videoRated")}
-      detail={phrases("videoMean", { mean: meanRating(ratings) })}
+      detail={phrases("videoMean", { mean: number(meanRating(ratings)) })}
     >
       <RatingCurve samples={value} scale={question.params} />
-    </ResultCard>
+    </Result>
   );
 }
 

@@ -10,8 +10,8 @@ import { useSignal } from "@/hooks/use-signal";
 
 import { Hint } from "../../hint";
 import { usePhrases } from "../../survey-context";
-import { ResultCard } from "./result-card";
-import { inSeconds } from "./seconds";
+import { Result } from "./result";
+import { useNumbers } from "./use-numbers";
 import { Stage } from "./stage";
 import type { OneShotPhase } from "./use-one-shot";
 
@@ -78,30 +78,22 @@ interface RecognitionResultProps {
   readonly recognized: boolean | undefined;
   readonly timingMs: number | undefined;
   readonly extent?: string;
-  readonly children?: ReactNode;
 }
 
-export function RecognitionResult({
-  recognized,
-  timingMs,
-  extent,
-  children,
-}: RecognitionResultProps) {
+export function RecognitionResult({ recognized, timingMs, extent }: RecognitionResultProps) {
   const phrases = usePhrases();
+  const { seconds } = useNumbers();
   if (recognized === undefined) {
-    return <ResultCard icon="eye-off-outline" tone="neutral" title={phrases("stimulusSpent")} />;
+    return <Result icon="eye-off-outline" tone="neutral" title={phrases("stimulusSpent")} />;
   }
-  const after =
-    timingMs !== undefined && phrases("recognisedAfter", { time: inSeconds(phrases, timingMs) });
+  const after = timingMs !== undefined && phrases("recognisedAfter", { time: seconds(timingMs) });
   return (
-    <ResultCard
+    <Result
       icon={recognized ? "checkmark-circle" : "help-circle-outline"}
       tone={recognized ? "success" : "brand"}
       title={phrases(recognized ? "recognised" : "notRecognised")}
       detail={[after, extent].filter(Boolean).join(" · ")}
-    >
-      {children}
-    </ResultCard>
+    />
   );
 }
 

@@ -10,7 +10,7 @@ import { useBeforeLeaving } from "../../page-controls";
 import type { InputProps } from "../../question.types";
 
 /** Time to fix the eyes on the cross, or to bring a hand to the button. */
-export const LEAD_IN_MS = 1000;
+const LEAD_IN_MS = 1000;
 /** The page's other questions wait this long, so that a second tap cannot answer one of them. */
 const LEAD_OUT_MS = 600;
 

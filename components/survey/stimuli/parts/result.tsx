@@ -1,11 +1,11 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { Card, IconBadge, Text, type IconName } from "@/components/ui";
+import { IconBadge, Text, type IconName } from "@/components/ui";
 import type { Tone } from "@/constants/palette.types";
 import { space } from "@/constants/tokens";
 
-interface ResultCardProps {
+interface ResultProps {
   readonly icon: IconName;
   readonly tone?: Tone;
   readonly title: string;
@@ -14,9 +14,9 @@ interface ResultCardProps {
 }
 
 /** What a finished measurement leaves behind, in the runner and in the review. */
-export function ResultCard({ icon, tone, title, detail, children }: ResultCardProps) {
+export function Result({ icon, tone, title, detail, children }: ResultProps) {
   return (
-    <Card>
+    <View style={styles.result}>
       <View style={styles.row}>
         <IconBadge icon={icon} tone={tone} />
         <View style={styles.words}>
@@ -29,11 +29,12 @@ export function ResultCard({ icon, tone, title, detail, children }: ResultCardPr
         </View>
       </View>
       {children}
-    </Card>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  result: { gap: space.md },
   row: { flexDirection: "row", alignItems: "center", gap: space.md },
   words: { flex: 1 },
 });
