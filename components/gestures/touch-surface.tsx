@@ -68,7 +68,13 @@ export function TouchSurface({ size, onTap, onDraw, pen }: TouchSurfaceProps) {
       gesture={onDraw ? Gesture.Race(pan, tap) : tap}
       touchAction={onDraw ? "none" : "pan-y"}
     >
-      <View collapsable={false} style={StyleSheet.absoluteFill} testID="surface">
+      <View
+        collapsable={false}
+        // A browser follows a tap with a click, which would hit the mark that the tap just made.
+        onTouchEnd={(event) => event.cancelable && event.preventDefault()}
+        style={StyleSheet.absoluteFill}
+        testID="surface"
+      >
         {pen && (
           <Animated.View
             style={[styles.draft, { borderColor: pen.solid, backgroundColor: pen.wash }, drafted]}

@@ -19,6 +19,7 @@ import { without } from "./parts/without";
 import { Tray } from "./placing/tray";
 
 const ROOMY_CARD = 230;
+const WIDEST_CARD = 420;
 
 function brandsOn(card: string, { columns, value }: QuestionView<"association">) {
   return (own(value, card) ?? []).flatMap((code) => columns.filter((brand) => brand.code === code));
@@ -28,7 +29,7 @@ function brandsOn(card: string, { columns, value }: QuestionView<"association">)
 function cardWidth(count: number, { width }: Room): number {
   const rows = Math.ceil(count / Math.max(2, Math.floor(width / ROOMY_CARD)));
   const abreast = Math.max(2, Math.ceil(count / rows));
-  return Math.floor((width + space.sm) / abreast) - space.sm;
+  return Math.min(WIDEST_CARD, Math.floor((width + space.sm) / abreast) - space.sm);
 }
 
 export function AssociationQuestion({ question, actions }: InputProps<"association">) {

@@ -13,7 +13,7 @@ import { useUndo } from "./parts/use-undo";
 export function FeatureMarkQuestion({ question, actions }: InputProps<"feature_mark">) {
   const { maxMarks } = question.params;
   const phrases = usePhrases();
-  const canvas = useCanvas(question, useBoardRoom().board);
+  const canvas = useCanvas(question, useBoardRoom());
   const pens = usePens(question);
   const { change, undo } = useUndo(question.value, actions.answer);
   const marks = question.value ?? [];

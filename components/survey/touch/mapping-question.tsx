@@ -31,7 +31,7 @@ function useMappingBoard(question: QuestionView<Mapping>, room: Size) {
 
 export function MappingQuestion({ question, actions }: InputProps<Mapping>) {
   const phrases = usePhrases();
-  const { board, failed } = useMappingBoard(question, useBoardRoom().board);
+  const { board, failed } = useMappingBoard(question, useBoardRoom());
   if (failed) return <CanvasFailure missing={question.missing} setMissing={actions.setMissing} />;
   const hint = phrases(question.type === "portfolio" ? "portfolioHint" : "mappingHint");
   return <BoardInput board={board} hint={hint} question={question} onChange={actions.answer} />;

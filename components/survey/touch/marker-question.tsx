@@ -31,7 +31,7 @@ export function MarkerQuestion({ question, actions }: InputProps<"marker">) {
   const { passage } = question.params;
   const phrases = usePhrases();
   const room = useRoom();
-  const canvas = useCanvas(question, useBoardRoom().board);
+  const canvas = useCanvas(question, useBoardRoom());
   const pens = usePens(question);
   const { change, undo } = useUndo(question.value, actions.answer);
   const { passages, areas } = question.value ?? UNMARKED;

@@ -32,7 +32,7 @@ function usePinLook() {
 export function PoiQuestion({ question, actions }: InputProps<"poi">) {
   const { maxMarks } = question.params;
   const phrases = usePhrases();
-  const canvas = useCanvas(question, useBoardRoom().board);
+  const canvas = useCanvas(question, useBoardRoom());
   const lookOf = usePinLook();
   const { change, undo } = useUndo(question.value, actions.answer);
   const pins = question.value ?? [];

@@ -9,8 +9,9 @@ type ProductScale = "product_compare" | "product_rank_scale";
 
 export function ProductScaleQuestion({ question, actions }: InputProps<ProductScale>) {
   const phrases = usePhrases();
-  const board = useScaleBoard(question, useBoardRoom().board);
-  const hint = phrases(question.type === "product_compare" ? "compareHint" : "rankScaleHint");
+  const level = question.type === "product_compare";
+  const board = useScaleBoard(question, useBoardRoom({ level }));
+  const hint = phrases(level ? "compareHint" : "rankScaleHint");
   return <BoardInput board={board} hint={hint} question={question} onChange={actions.answer} />;
 }
 

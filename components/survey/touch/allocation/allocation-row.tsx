@@ -2,14 +2,16 @@ import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { Slider } from "@/components/gestures/slider";
-import { Card, haptics, IconButton, Text } from "@/components/ui";
+import { Card, haptics, IconButton, Pill, Text } from "@/components/ui";
 import { space } from "@/constants/tokens";
 import { useTheme } from "@/contexts/theme-context";
 import type { OptionView, ParamsOf } from "@/lib/engine";
+import { tidy } from "@/lib/engine/numbers";
 
 import { usePhrases, useRoom } from "../../survey-context";
 import { useNumberText } from "../../use-number-text";
 import { ItemPicture } from "../parts/item-picture";
+import { remainderText } from "./remainder-text";
 
 const ONE_ROW_FROM = 600;
 
@@ -19,19 +21,15 @@ interface AllocationRowProps {
   readonly points: number | null;
   /** Not given to any item yet. */
   readonly left: number;
+  /** Repeats the remainder, for a row so far down that the one above may be out of sight. */
+  readonly showsLeft: boolean;
   readonly onChange: (code: string, points: number) => void;
   /** How many more points than it has the row would take if the finger lifted now. */
-  readonly onReach: (extra: number) => void;
+  readonly onReach: (code: string, extra: number) => void;
 }
 
-export function AllocationRow({
-  item,
-  params,
-  points,
-  left,
-  onChange,
-  onReach,
-}: AllocationRowProps) {
+export function AllocationRow(props: AllocationRowProps) {
+  const { item, params, points, left, showsLeft, onChange, onReach } = props;
   const { code, label } = item;
   const phrases = usePhrases();
   const numberText = useNumberText();
@@ -40,10 +38,11 @@ export function AllocationRow({
   const [sliding, setSliding] = useState<number | null>(null);
   const held = points ?? 0;
   const shown = sliding ?? held;
+  const leftNow = tidy(left + held - shown);
 
   const slide = (reached: number | null) => {
     setSliding(reached);
-    onReach(reached === null ? 0 : reached - held);
+    onReach(code, reached === null ? 0 : reached - held);
   };
   const stepBy = (steps: number) => {
     haptics.light();
@@ -100,6 +99,14 @@ export function AllocationRow({
         />
         {oneRow && figure}
       </View>
+      {showsLeft && (
+        <View aria-hidden style={styles.remainder}>
+          <Pill
+            tone={leftNow === 0 ? "success" : "brand"}
+            label={remainderText(phrases, leftNow, params)}
+          />
+        </View>
+      )}
     </Card>
   );
 }
@@ -111,6 +118,7 @@ const styles = StyleSheet.create({
   name: { paddingStart: space.xs },
   nameBeside: { width: "30%" },
   figure: { minWidth: 48, alignItems: "center" },
+  remainder: { position: "absolute", top: -space.lg, end: 64 },
   small: { width: 40, height: 40 },
   large: { width: 64, height: 64 },
 });

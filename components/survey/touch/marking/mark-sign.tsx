@@ -5,7 +5,7 @@ import { fromSpot, type Point, type Rect, type Size } from "@/components/gesture
 import { Text } from "@/components/ui";
 import type { MarkColor } from "@/constants/mark-colors";
 import { fixedColors } from "@/constants/palettes";
-import { radius, stroke, target } from "@/constants/tokens";
+import { radius, target } from "@/constants/tokens";
 
 import { boxStyle } from "../parts/box-style";
 import type { MarkLook, PictureMark } from "./mark.types";
@@ -101,7 +101,7 @@ const styles = StyleSheet.create({
   number: { position: "absolute", top: 0, width: SIDE, justifyContent: "center" },
   area: {
     borderRadius: radius.small,
-    borderWidth: stroke.chosen,
-    boxShadow: `0 0 0 1px ${fixedColors.white}`,
+    borderWidth: 3,
+    boxShadow: `0 0 0 2px ${fixedColors.white}, 0 0 0 3px ${fixedColors.scrim}`,
   },
 });

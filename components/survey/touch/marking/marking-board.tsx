@@ -135,7 +135,7 @@ export function MarkingBoard<Mark extends PictureMark>(props: MarkingBoardProps<
         return entry && <MarkSign look={entry.look} number={entry.number} carried />;
       }}
     >
-      <BoardLayout panel={panel}>
+      <BoardLayout board={canvas.size} panel={panel}>
         <MarkedPicture canvas={canvas} marks={marks} lookOf={lookOf}>
           <DropZone zone="picture" style={StyleSheet.absoluteFill}>
             <TouchSurface

@@ -8,48 +8,47 @@ import { useRoom } from "../../survey-context";
 
 /** Kept free for the question's wording and hint, and for the first row of a panel below. */
 const HEADING = 220;
-const PANEL_BELOW = 140;
-const PANEL_BESIDE = { least: 264, share: 0.28 };
+const PANEL_BELOW = 130;
+const PANEL_BESIDE = { least: 264, most: 520 };
 const BESIDE_FROM = 560;
 const LEAST_HEIGHT = 260;
-
-export interface BoardRoom {
-  readonly board: Size;
-  readonly panelWidth: number;
-  readonly beside: boolean;
-}
-
-/** Shares the screen so that a board and its panel are in view together. */
-export function useBoardRoom(): BoardRoom {
-  const { width, height } = useRoom();
-  const beside = width >= BESIDE_FROM && width > height;
-  const panelWidth = beside ? Math.max(PANEL_BESIDE.least, width * PANEL_BESIDE.share) : width;
-  const free = height - HEADING - (beside ? 0 : PANEL_BELOW);
-  const least = Math.min(LEAST_HEIGHT, height - space.lg);
-  return {
-    beside,
-    panelWidth,
-    board: { width: beside ? width - panelWidth - space.lg : width, height: Math.max(free, least) },
-  };
-}
-
 const REVIEW_HEIGHT = 440;
+
+/** The room for a board that leaves its panel in view. A `level` board wants width, not height. */
+export function useBoardRoom({ level = false } = {}): Size {
+  const { width, height } = useRoom();
+  const above = height - HEADING - PANEL_BELOW;
+  const beside = width >= BESIDE_FROM && (level ? above < LEAST_HEIGHT : width > height);
+  const least = Math.min(LEAST_HEIGHT, height - space.lg);
+  return beside
+    ? { width: width - PANEL_BESIDE.least - space.lg, height: Math.max(height - HEADING, least) }
+    : { width, height: Math.max(above, least) };
+}
 
 export function useReviewRoom(): Size {
   return { width: useRoom().width, height: REVIEW_HEIGHT };
 }
 
+/** The panel stands beside the board wherever the board leaves room for it. */
+export function usePanel(board: Size) {
+  const { width } = useRoom();
+  const spare = Math.round(width - board.width - space.lg);
+  const beside = spare >= PANEL_BESIDE.least;
+  return { beside, width: beside ? Math.min(spare, PANEL_BESIDE.most) : width };
+}
+
 interface BoardLayoutProps {
+  readonly board: Size;
   readonly panel: ReactNode;
   readonly children: ReactNode;
 }
 
-export function BoardLayout({ panel, children }: BoardLayoutProps) {
-  const { beside, panelWidth } = useBoardRoom();
+export function BoardLayout({ board, panel, children }: BoardLayoutProps) {
+  const { beside, width } = usePanel(board);
   return (
     <View style={beside ? styles.beside : styles.stacked}>
       {children}
-      <View style={[styles.panel, { width: panelWidth }]}>{panel}</View>
+      <View style={[styles.panel, { width }]}>{panel}</View>
     </View>
   );
 }

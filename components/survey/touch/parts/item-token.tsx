@@ -10,12 +10,13 @@ import { havePictures, ItemPicture } from "./item-picture";
 import { useTilePaint } from "./use-tile-paint";
 
 const ROOMY_BOARD = 520;
+const WIDE_TOKEN = 136;
 const CROWD = 10;
 
 export function tokenSize(items: readonly OptionView[], boardWidth: number): Size {
   const roomy = boardWidth >= ROOMY_BOARD && items.length <= CROWD;
   if (havePictures(items)) return roomy ? { width: 100, height: 100 } : { width: 72, height: 72 };
-  return { width: roomy ? 128 : 92, height: target.min };
+  return { width: roomy ? WIDE_TOKEN : 92, height: target.min };
 }
 
 interface ItemTokenProps {
@@ -32,7 +33,7 @@ export function ItemToken({ item, size, badge, chosen = false }: ItemTokenProps)
     <View style={[styles.token, { width: size.width, height: size.height }, tile]}>
       {item.imageRef ? <ItemPicture item={item} style={styles.picture} /> : null}
       <Text
-        variant="pill"
+        variant={size.width >= WIDE_TOKEN ? "label" : "pill"}
         center
         color={ink}
         numberOfLines={item.imageRef ? 1 : 2}

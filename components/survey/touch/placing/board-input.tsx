@@ -13,7 +13,7 @@ import { useAnnouncement } from "@/hooks/use-announcement";
 import { own, type QuestionView } from "@/lib/engine";
 
 import { usePhrases } from "../../survey-context";
-import { BoardLayout, useBoardRoom } from "../parts/board-layout";
+import { BoardLayout, usePanel } from "../parts/board-layout";
 import { boxStyle } from "../parts/box-style";
 import { ItemToken } from "../parts/item-token";
 import { NudgeBar } from "../parts/nudge-bar";
@@ -40,7 +40,7 @@ interface BoardInputProps<Place> {
 export function BoardInput<Place>({ board, hint, question, onChange }: BoardInputProps<Place>) {
   const { options, value, errorCodes } = question;
   const phrases = usePhrases();
-  const { panelWidth } = useBoardRoom();
+  const panelWidth = usePanel(board.size).width;
   const { change, undo } = useUndo(value, onChange);
   const [chosen, setChosen] = useState<string | null>(null);
 
@@ -122,7 +122,7 @@ export function BoardInput<Place>({ board, hint, question, onChange }: BoardInpu
       undo={undo}
     >
       <DragBoard onDrop={drop} renderCarried={renderCarried}>
-        <BoardLayout panel={panel}>
+        <BoardLayout board={board.size} panel={panel}>
           <BoardSurface board={board}>
             <DropZone zone="board" style={StyleSheet.absoluteFill}>
               {board.ready && (

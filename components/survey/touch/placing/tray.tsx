@@ -14,7 +14,9 @@ import { useTilePaint } from "../parts/use-tile-paint";
 
 export const TRAY = "tray";
 
-const TILE = { least: 72, most: 112 };
+const TILE = { narrow: 72, roomy: 104, most: 132 };
+const ROOMY_TRAY = 400;
+const CROWD = 12;
 
 interface TrayProps {
   readonly items: readonly OptionView[];
@@ -29,7 +31,8 @@ interface TrayProps {
 export function Tray({ items, width, chosen, onChoose, placed = [], flagged = [] }: TrayProps) {
   const { colors } = useTheme();
   const inner = width - space.sm;
-  const columns = clamp(Math.floor(inner / (TILE.least + space.sm)), 1, items.length);
+  const least = width >= ROOMY_TRAY && items.length <= CROWD ? TILE.roomy : TILE.narrow;
+  const columns = clamp(Math.floor(inner / (least + space.sm)), 1, items.length);
   const tileWidth = Math.min(TILE.most, Math.floor(inner / columns) - space.sm);
   return (
     <DropZone zone={TRAY} style={[styles.tray, { backgroundColor: colors.cardTint }]} testID="tray">
@@ -85,7 +88,7 @@ function TrayTile({ item, width, chosen, placed, flagged, onChoose }: TrayTilePr
     >
       {width ? (
         <View style={[styles.tile, styles.pictured, tile, spent && spentPaint]}>
-          <ItemPicture item={item} style={[{ height: width * 0.75 }, spent && styles.faded]} />
+          <ItemPicture item={item} style={[{ height: width * 0.7 }, spent && styles.faded]} />
           {name}
           {placed && <View style={[styles.corner, { backgroundColor: colors.card }]}>{tick}</View>}
         </View>

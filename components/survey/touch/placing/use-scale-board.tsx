@@ -15,6 +15,7 @@ import { ScaleDrawing, ScaleGuide } from "./scale-drawing";
 import { boxesBeside, nearestFree, pointOnLine, scaleLine, shareOnLine } from "./scale-layout";
 
 const CAPTION = 30;
+const WIDEST_UPRIGHT = 584;
 /** A level scale is as high as its line and numbers, and a few items on top of one another. */
 const LEVEL = { line: 72, fewestLanes: 3, mostLanes: 6 };
 
@@ -35,7 +36,7 @@ export function useScaleBoard(
   const height = ranked
     ? room.height - CAPTION
     : Math.min(room.height - CAPTION, LEVEL.line + lanes * token.height);
-  const size = { width: room.width, height };
+  const size = { width: ranked ? Math.min(room.width, WIDEST_UPRIGHT) : room.width, height };
   const line = scaleLine(size, ranked, mirrored);
 
   const placed = options.flatMap((item) => {

@@ -3,8 +3,8 @@ import Animated, { useReducedMotion } from "react-native-reanimated";
 
 import { Draggable } from "@/components/gestures/draggable";
 import type { Size } from "@/components/gestures/geometry";
-import { Icon, Text } from "@/components/ui";
-import { iconSize, radius, shadow, space, stroke } from "@/constants/tokens";
+import { IconBadge, Text } from "@/components/ui";
+import { radius, shadow, space, stroke } from "@/constants/tokens";
 import { useTheme } from "@/contexts/theme-context";
 import type { OptionView } from "@/lib/engine";
 
@@ -34,8 +34,15 @@ export function CardStack({ cards, size }: CardStackProps) {
   const place = [styles.stack, { width: size.width, minHeight: size.height }];
   if (!top) {
     return (
-      <View style={[place, styles.card, styles.empty, { borderColor: colors.controlOutline }]}>
-        <Icon name="checkmark-done" size={iconSize.hero} color={colors.success.ink} />
+      <View
+        style={[
+          place,
+          styles.card,
+          styles.empty,
+          { backgroundColor: colors.card, borderColor: colors.outline },
+        ]}
+      >
+        <IconBadge icon="checkmark-done" tone="success" large />
       </View>
     );
   }
@@ -67,6 +74,6 @@ const styles = StyleSheet.create({
   grow: { flexGrow: 1 },
   card: { borderRadius: radius.tile, borderWidth: stroke.card },
   face: { justifyContent: "center", gap: space.sm, padding: space.md, boxShadow: shadow.low },
-  empty: { alignItems: "center", justifyContent: "center", borderStyle: "dashed" },
+  empty: { alignItems: "center", justifyContent: "center" },
   picture: { flexGrow: 1, minHeight: 96 },
 });
