@@ -53,7 +53,7 @@ export async function openAccount({ device, session, backend, mediaStore }: Acco
     mediaStore,
     beforeSent: quotas.noteSent,
     afterSending: (projectIds) => quotas.refresh(projectIds, lifetime.signal),
-    afterDeleting: updates.cleanUp,
+    afterDeleting: (deleted) => Promise.all([deleted && runner.forget(deleted), updates.cleanUp()]),
   });
 
   return {

@@ -1,7 +1,6 @@
 import { lightFormat } from "date-fns/lightFormat";
 
 import type { AccountScope } from "@/lib/db/account-scope";
-import { createDeviceMemoryRepository } from "@/lib/db/device-memory.repository";
 import type { InterviewRepository } from "@/lib/db/interview.repository";
 import type { InterviewDraft } from "@/lib/db/interview.types";
 import type { ProjectSnapshot } from "@/lib/db/project.types";
@@ -17,6 +16,7 @@ import { shortHash } from "@/utils/short-hash";
 
 import type { ProjectService } from "../project.service";
 import { startBlock } from "../start-block";
+import { createDeviceMemory } from "./device-memory";
 import type { EarlierWork } from "./kept-run";
 import { createLiveInterview } from "./live-interview";
 import type { InterviewKeeper } from "./live-interview.types";
@@ -36,27 +36,16 @@ type Identity = Omit<InterviewDraft, "content" | "media">;
 export function createRunnerService(dependencies: RunnerDependencies) {
   const { device, scope, interviews, projects, fullCells } = dependencies;
   const { files } = scope;
-  const memories = createDeviceMemoryRepository(scope);
+  const memory = createDeviceMemory(scope, () => interviews.overview.get().unsent);
 
-  async function surroundings({ id, projectId }: Identity): Promise<Surroundings> {
-    const memory = await memories.read(projectId);
-    const pausedLabels = interviews.overview
-      .get()
-      .unsent.filter((other) => other.projectId === projectId && other.id !== id)
-      .flatMap(({ state, practice, label }) =>
-        state === "in_progress" && !practice && label ? [label] : [],
-      );
-    return {
-      clock: device.clock,
-      fullCells: fullCells(projectId),
-      memory: { ...memory, labels: [...memory.labels, ...pausedLabels] },
-    };
-  }
+  const surroundings = async ({ id, projectId }: Identity): Promise<Surroundings> => ({
+    clock: device.clock,
+    fullCells: fullCells(projectId),
+    memory: await memory.recall(projectId, id),
+  });
 
   function keeperOf(identity: Identity, run: InterviewRun): InterviewKeeper {
     const { id, projectId, practice } = identity;
-    const remember = async () =>
-      memories.save(projectId, run.remember(await memories.read(projectId)));
     let toRemember = !practice;
     return {
       adopt: (capture) => interviews.addMedia({ ...capture, interviewId: id }),
@@ -66,7 +55,7 @@ export function createRunnerService(dependencies: RunnerDependencies) {
         if (content.outcome === null || !toRemember) return;
         toRemember = false;
         // The interview is safe by now, and a balance count that is one short harms nothing.
-        await remember().catch(() => undefined);
+        await memory.remember(projectId, run).catch(() => undefined);
       },
     };
   }
@@ -87,6 +76,8 @@ export function createRunnerService(dependencies: RunnerDependencies) {
   }
 
   return {
+    forget: memory.forget,
+
     async start({ projectId, practice = false, language }: NewInterview): Promise<Opening> {
       const startedAt = device.clock.now();
       const card = projects.card(projectId);

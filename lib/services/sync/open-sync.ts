@@ -28,7 +28,7 @@ export interface SyncDependencies {
   /** The server has the whole interview, and the device is about to mark it sent. */
   beforeSent(interview: InterviewSummary): Promise<void>;
   afterSending(projectIds: string[]): Promise<unknown>;
-  afterDeleting(): Promise<unknown>;
+  afterDeleting(deleted?: InterviewSummary): Promise<unknown>;
 }
 
 export type SyncServices = Awaited<ReturnType<typeof openSync>>;

@@ -26,13 +26,13 @@ interface Dependencies {
   readonly scope: AccountScope;
   readonly interviews: InterviewRepository;
   readonly sending: Pick<SendService, "withdraw">;
-  afterDeleting(): Promise<unknown>;
+  afterDeleting(deleted?: InterviewSummary): Promise<unknown>;
 }
 
 export function createStorageService({ scope, interviews, sending, afterDeleting }: Dependencies) {
   const { store, files } = scope;
   /** What is left over now is cleared after the next deletion or update. */
-  const tidyUp = () => afterDeleting().catch(() => undefined);
+  const tidyUp = (deleted?: InterviewSummary) => afterDeleting(deleted).catch(() => undefined);
 
   function objectionTo(confirmed: InterviewSummary): DeleteResult | null {
     const now = interviews.summary(confirmed.id);
@@ -56,7 +56,7 @@ export function createStorageService({ scope, interviews, sending, afterDeleting
       const objection = objectionTo(confirmed);
       if (objection) return objection;
       await interviews.remove(confirmed.id);
-      await tidyUp();
+      await tidyUp(confirmed);
       return "deleted";
     },
 

@@ -1,0 +1,33 @@
+import type { AccountScope } from "@/lib/db/account-scope";
+import { createDeviceMemoryRepository } from "@/lib/db/device-memory.repository";
+import type { InterviewSummary } from "@/lib/db/interview.types";
+import { countsTowardQuota, type DeviceMemory, type InterviewRun } from "@/lib/engine";
+
+const holdsItsName = ({ practice, outcome }: InterviewSummary) =>
+  !practice && (outcome === null || outcome === "complete");
+
+export function createDeviceMemory(scope: AccountScope, unsent: () => readonly InterviewSummary[]) {
+  const { read, save } = createDeviceMemoryRepository(scope);
+  return {
+    /** With the names of paused interviews, which have not been remembered yet. */
+    async recall(projectId: string, interviewId: string): Promise<DeviceMemory> {
+      const memory = await read(projectId);
+      const unsentNames = unsent()
+        .filter((other) => other.projectId === projectId && other.id !== interviewId)
+        .filter(holdsItsName)
+        .flatMap(({ label }) => label ?? []);
+      return { ...memory, labels: [...memory.labels, ...unsentNames] };
+    },
+
+    remember: async (projectId: string, ended: InterviewRun) =>
+      save(projectId, ended.remember(await read(projectId))),
+
+    /** A deleted interview gives up its name, so that doing it again raises no warning. */
+    async forget(deleted: InterviewSummary) {
+      const { projectId, label } = deleted;
+      if (label === null || !countsTowardQuota(deleted)) return;
+      const memory = await read(projectId);
+      await save(projectId, { ...memory, labels: memory.labels.filter((name) => name !== label) });
+    },
+  };
+}
