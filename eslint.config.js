@@ -57,6 +57,11 @@ module.exports = defineConfig([
     languageOptions: { globals: { ...globals.node, ...globals.jest } },
   },
   {
+    // Playwright reads which fixtures are needed from this pattern, even when there are none.
+    files: ["e2e/**"],
+    rules: { "no-empty-pattern": ["error", { allowObjectPatternsAsParameters: true }] },
+  },
+  {
     files: ["**/*.ts", "**/*.tsx"],
     ignores: TESTS,
     languageOptions: {

@@ -38,26 +38,23 @@ export function HeaderActions({ interview, onPause }: HeaderActionsProps) {
         <Action icon="language" label={phrases("language")} onPress={() => open("language")} />
       )}
       <Action icon="pause-circle-outline" label={phrases("pause")} onPress={onPause} />
-      {taken ? (
-        <IconButton disabled icon="ellipsis-vertical" label={phrases("interviewOptions")} />
-      ) : (
-        <PopupMenu
-          label={phrases("interviewOptions")}
-          items={[
-            {
-              label: phrases("interviewNote"),
-              icon: "create-outline",
-              onPress: () => open("note"),
-            },
-            {
-              label: phrases("breakOff"),
-              icon: "stop-circle-outline",
-              destructive: true,
-              onPress: () => open("break-off"),
-            },
-          ]}
-        />
-      )}
+      <PopupMenu
+        disabled={taken}
+        label={phrases("interviewOptions")}
+        items={[
+          {
+            label: phrases("interviewNote"),
+            icon: "create-outline",
+            onPress: () => open("note"),
+          },
+          {
+            label: phrases("breakOff"),
+            icon: "stop-circle-outline",
+            destructive: true,
+            onPress: () => open("break-off"),
+          },
+        ]}
+      />
       <LanguageSheet
         live={live}
         languages={languages}

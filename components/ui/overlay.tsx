@@ -1,8 +1,8 @@
 import { use, useEffect, useId, useState, useSyncExternalStore, type ReactNode } from "react";
 import {
-  Pressable,
   StyleSheet,
   useWindowDimensions,
+  View,
   type StyleProp,
   type ViewStyle,
 } from "react-native";
@@ -89,9 +89,7 @@ function PresentedOverlay(props: OverlayProps) {
       deviceHeight={Math.max(height, frame.height)}
       statusBarTranslucent
       // The library's own backdrop logs a React 19 error under react-native-web.
-      customBackdrop={
-        <Pressable aria-hidden tabIndex={-1} onPress={() => onDismiss()} style={styles.backdrop} />
-      }
+      customBackdrop={<View style={styles.backdrop} />}
       onBackButtonPress={onDismiss}
       onModalHide={onHidden}
       style={styles.modal}
@@ -104,6 +102,12 @@ function PresentedOverlay(props: OverlayProps) {
             // A hasty second tap must not reach a button that is fading out.
             style={[visible ? styles.layer : styles.leaving, props.style]}
           >
+            {/* The layers around it cover the backdrop, so a tap outside is caught here. */}
+            <View
+              onStartShouldSetResponder={() => true}
+              onResponderRelease={() => onDismiss()}
+              style={StyleSheet.absoluteFill}
+            />
             <ModalQueueContext value={innerQueue}>{props.children}</ModalQueueContext>
           </DirectionView>
         </KeyboardAvoidingView>
@@ -114,7 +118,7 @@ function PresentedOverlay(props: OverlayProps) {
 
 const styles = StyleSheet.create({
   modal: { margin: 0 },
-  backdrop: { flex: 1, backgroundColor: fixedColors.black, outlineStyle: "solid", outlineWidth: 0 },
-  layer: { flex: 1, pointerEvents: "box-none" },
+  backdrop: { flex: 1, backgroundColor: fixedColors.black },
+  layer: { flex: 1 },
   leaving: { flex: 1, pointerEvents: "box-only" },
 });

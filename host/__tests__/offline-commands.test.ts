@@ -45,7 +45,7 @@ describe("check", () => {
       ),
       `${broken}: page "page-Q7", question Q7, showIf: Q33 does not exist (did you mean Q3?)`,
       "missing.json: there is no such file",
-      `${unfinished}: line 3, column 3: not valid JSON (comma expected)`,
+      `${unfinished}: line 3, column 3: not valid JSON (comma expected at "title": "b")`,
     ]);
   });
 

@@ -11,7 +11,8 @@ function describeSyntaxError(text: string, { error, offset }: ParseError): strin
   const cause = printParseErrorCode(error)
     .replace(/\B[A-Z]/g, " $&")
     .toLowerCase();
-  return `line ${linesBefore.length}, column ${column}: not valid JSON (${cause})`;
+  const found = text.slice(offset, offset + 20).split(/\p{Cc}/u)[0] || "the end of the file";
+  return `line ${linesBefore.length}, column ${column}: not valid JSON (${cause} at ${found})`;
 }
 
 async function readText(file: string): Promise<string> {
@@ -32,8 +33,12 @@ async function readText(file: string): Promise<string> {
 /** Reads JSON as editors save it: with a byte order mark, comments or trailing commas. */
 export async function readJsonFile(file: string): Promise<unknown> {
   const text = await readText(file);
-  const errors: ParseError[] = [];
-  const value: unknown = parse(text, errors, { allowTrailingComma: true });
-  if (errors[0]) throw new HostError(`${file}: ${describeSyntaxError(text, errors[0])}`);
-  return value;
+  try {
+    const errors: ParseError[] = [];
+    const value: unknown = parse(text, errors, { allowTrailingComma: true });
+    if (errors[0]) throw new HostError(`${file}: ${describeSyntaxError(text, errors[0])}`);
+    return value;
+  } catch (error) {
+    throw error instanceof RangeError ? new HostError(`${file}: is nested too deeply`) : error;
+  }
 }

@@ -51,5 +51,10 @@ export async function withDeadline<T>(
 
 /** A wait shorter than the deadline, which a cancel cuts short by throwing. */
 export function pause(ms: number, signal: AbortSignal): Promise<void> {
-  return withDeadline(() => new Promise((resolve) => setTimeout(resolve, ms)), { signal });
+  const wait = (attempt: Attempt) =>
+    new Promise<void>((resolve) => {
+      const timer = setTimeout(resolve, ms);
+      attempt.signal.addEventListener("abort", () => clearTimeout(timer));
+    });
+  return withDeadline(wait, { signal });
 }

@@ -1,12 +1,14 @@
 import {
   collection,
   documentId,
+  getCount,
   getDocs,
   limit,
   orderBy,
   query,
   startAfter,
   where,
+  type Query,
 } from "firebase/firestore/lite";
 
 import type { Clock } from "@/lib/device/device.types";
@@ -15,7 +17,7 @@ import { paths } from "@/lib/protocol/paths";
 
 import type { AccountBackend } from "./account-backend";
 import type { Login } from "./backend.types";
-import { toFailure } from "./failure";
+import { pause, type Attempt } from "./deadline";
 
 export interface ProjectDocument {
   readonly id: string;
@@ -25,10 +27,23 @@ export interface ProjectDocument {
 const MAX_PAGE_SIZE = 20;
 const MAX_GROWTH = 5;
 const SHARE_OF_DEADLINE = 0.2;
+const MAX_PINGS = 25;
 
 function nextPageSize(size: number, tookMs: number, deadlineMs: number): number {
   const growth = Math.min(MAX_GROWTH, (deadlineMs * SHARE_OF_DEADLINE) / tookMs);
   return Math.max(1, Math.min(MAX_PAGE_SIZE, Math.floor(size * growth)));
+}
+
+/**
+ * Firestore reports no progress, and one large project can outlast the deadline on a slow link.
+ * So a page gets more time, up to five minutes, for as long as a tiny request gets through.
+ */
+async function extendWhileReachable(assigned: Query, attempt: Attempt, deadlineMs: number) {
+  for (let ping = 0; ping < MAX_PINGS; ping++) {
+    await pause(deadlineMs / 3, attempt.signal);
+    await getCount(assigned);
+    attempt.keepAlive();
+  }
 }
 
 /**
@@ -48,20 +63,20 @@ export async function queryProjects(
   );
   const documents: ProjectDocument[] = [];
   let size = 1;
-  let overloaded = false;
 
   for (;;) {
     const last = documents.at(-1);
     const page = query(assigned, ...(last ? [startAfter(last.id)] : []), limit(size));
     const startedAt = clock.monotonic();
-    try {
-      const { docs } = await backend.request(() => getDocs(page), { signal });
-      documents.push(...docs.map((found) => ({ id: found.id, data: found.data() })));
-      if (docs.length < size) return documents;
-    } catch (error) {
-      if (size === 1 || toFailure(error).reason !== "timeout") throw error;
-      overloaded = true;
-    }
-    size = overloaded ? 1 : nextPageSize(size, clock.monotonic() - startedAt, backend.deadlineMs);
+    const { docs } = await backend.request(
+      (attempt) => {
+        extendWhileReachable(assigned, attempt, backend.deadlineMs).catch(() => undefined);
+        return getDocs(page);
+      },
+      { signal },
+    );
+    documents.push(...docs.map((found) => ({ id: found.id, data: found.data() })));
+    if (docs.length < size) return documents;
+    size = nextPageSize(size, clock.monotonic() - startedAt, backend.deadlineMs);
   }
 }

@@ -28,8 +28,6 @@ export interface CurrentSnapshot {
   readonly contentHash: string;
   readonly downloadedAt: number;
   readonly primaryColor: string | null;
-  /** For `files.uri()`. */
-  readonly logoPath: string | null;
 }
 
 /** All that Projects and Project detail show, so that a launch reads no questionnaire. */

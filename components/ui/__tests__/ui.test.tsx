@@ -5,7 +5,7 @@ import { AccessibilityInfo, Modal, Platform } from "react-native";
 import { projectPalette } from "@/constants/project-palette";
 import { ThemeProvider } from "@/contexts/theme-context";
 
-import { Button, ConfirmDialog, Notice, PopupMenu, Sheet, Text, TextField } from "..";
+import { Button, ConfirmDialog, Notice, PopupMenu, Sheet, TextField } from "..";
 
 jest.useFakeTimers();
 

@@ -13,7 +13,7 @@ export const accountSchema = z.object({
   role: z.enum(ROLES),
   /** Like the rules, takes anything but `false` as disabled: "true" typed as text must lock. */
   disabled: z.boolean().catch(true),
-  /** Raised with each new password. Tokens carry it, so older sign-ins end at once. */
+  /** When the password was set. Tokens carry it, so a new password ends older sign-ins at once. */
   passwordVersion: z.int(),
 });
 export type Account = z.infer<typeof accountSchema>;

@@ -100,6 +100,18 @@ test("a file that could not be checked is reported, but leaves no warning on a w
   expect(tablet.card(project)).toMatchObject({ problem: null, snapshot: { version: 1 } });
 });
 
+test("a version that was edited away before the server archived it never goes to the field", async () => {
+  const project = await publish("survey");
+  tablet.network.set({
+    async fault({ url }) {
+      if (url.includes("projectProgress")) await edit(project, { pages: [pageAsking("Q2")] });
+    },
+  });
+  await tablet.update();
+  expect(tablet.card(project)).toMatchObject({ snapshot: null, problem: { kind: "being-edited" } });
+  expect(changesIn(await tablet.update())).toEqual({ survey: "new" });
+});
+
 test("a font that fails is said to be missing, is fetched later, and is then kept", async () => {
   await publish("survey", { theme: { fontUrl: web.url("brand.ttf") } });
   const outcome = async () => (await tablet.update()).projects[0].outcome;
