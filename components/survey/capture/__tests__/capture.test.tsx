@@ -1,47 +1,9 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
-import { setAudioModeAsync } from "expo-audio";
+import { setAudioModeAsync, useAudioRecorder } from "expo-audio";
 import { activateKeepAwakeAsync, deactivateKeepAwake } from "expo-keep-awake";
 
 import { renderInterview } from "../../__tests__/render-interview";
 
-/** Behaves as the phones' recorders do in expo-audio's source. */
-function nativeRecorder() {
-  const listeners = new Set();
-  const recorder = {
-    uri: "file:///cache/take.m4a",
-    status: { isRecording: false, durationMillis: 0, metering: -20 },
-    stopFails: false,
-    prepareToRecordAsync: jest.fn(async () => undefined),
-    record: () => void (recorder.status.isRecording = true),
-    getStatus: () => recorder.status,
-    addListener: (_, listener) => (
-      listeners.add(listener),
-      { remove: () => listeners.delete(listener) }
-    ),
-    async stop() {
-      const { stopFails: hasError, uri } = recorder;
-      recorder.status = { isRecording: false, durationMillis: 0 };
-      listeners.forEach((listener) =>
-        listener({ isFinished: true, hasError, url: hasError ? null : uri }),
-      );
-    },
-  };
-  return recorder;
-}
-
-let mockRecorder;
-jest.mock("expo-audio", () => {
-  const player = { currentTime: 0, addListener: () => ({ remove() {} }) };
-  return {
-    AudioQuality: {},
-    IOSOutputFormat: {},
-    getRecordingPermissionsAsync: async () => ({ granted: true }),
-    setAudioModeAsync: jest.fn(async () => undefined),
-    useAudioRecorder: () => mockRecorder,
-    useAudioPlayer: () => player,
-    useAudioPlayerStatus: () => ({ isLoaded: true, duration: 0 }),
-  };
-});
 jest.mock("expo-keep-awake", () => ({
   activateKeepAwakeAsync: jest.fn(async () => undefined),
   deactivateKeepAwake: jest.fn(async () => undefined),
@@ -50,6 +12,7 @@ jest.mock("@/lib/device/photo-encoder", () => ({
   encodePhoto: async (uri) => ({ sourceUri: `${uri}.small`, contentType: "image/jpeg" }),
 }));
 
+const recorder = () => useAudioRecorder.mock.results.at(-1).value;
 const pass = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));
 const press = async (name) => {
   fireEvent.press(screen.getByRole("button", { name }));
@@ -72,20 +35,17 @@ function phone({ freeBytes = 1e9, ...camera } = {}) {
 const VOICE = [{ id: "Q", type: "audio_record", text: "Why?", required: true }];
 const PHOTO = [{ id: "Q", type: "snapshot", text: "The shelf", required: true }];
 
-beforeEach(() => {
-  jest.useFakeTimers();
-  mockRecorder = nativeRecorder();
-});
+beforeEach(() => jest.useFakeTimers());
 
 it("keeps the 20 s before a call, and does not claim to be recording", async () => {
   const { question, keeper } = await renderInterview({ questions: VOICE, device: phone() });
   await press("Record");
-  const [[preset]] = mockRecorder.prepareToRecordAsync.mock.calls;
+  const [[preset]] = recorder().prepareToRecordAsync.mock.calls;
   expect(preset.numberOfChannels).toBe(1);
   expect((preset.bitRate / 8) * 60).toBeLessThan(500_000);
   expect(activateKeepAwakeAsync).toHaveBeenCalled();
 
-  mockRecorder.status = { isRecording: false, durationMillis: 20_000 };
+  recorder().status = { isRecording: false, durationMillis: 20_000 };
   await pass(100);
 
   expect(question("Q").value).toEqual([{ mediaId: "media-1", durationMs: 20_000 }]);
@@ -103,7 +63,7 @@ it("keeps the 20 s before a call, and does not claim to be recording", async () 
 it("asks for a new recording when the recorder fails to finish its file", async () => {
   const { question, next } = await renderInterview({ questions: VOICE, device: phone() });
   await press("Record");
-  mockRecorder.stopFails = true;
+  recorder().stopFails = true;
   await next();
   expect(screen.getByText(/Please record again/)).toBeTruthy();
   expect(question("Q")).toMatchObject({ value: null, error: "Please answer this question" });
