@@ -8,6 +8,7 @@ import { commonWording } from "@/constants/wording/common";
 import { describeChanges, updateWording as wording } from "@/constants/wording/update";
 import { useTheme } from "@/contexts/theme-context";
 import { useAnnouncement } from "@/hooks/use-announcement";
+import { useStayAwake } from "@/hooks/use-stay-awake";
 import type { ProjectUpdate, UpdateState } from "@/lib/services/update/update.types";
 import { useAppDispatch, useAppSelector } from "@/store/hooks";
 import { selectUpdate } from "@/store/projects.slice";
@@ -55,6 +56,8 @@ export function UpdateSheet({ visible, onClose }: UpdateSheetProps) {
   const ready = projects.filter(({ outcome }) => outcome).length;
   const again = () => void dispatch(updateProjects());
 
+  // A locked screen suspends the app, and its downloads with it.
+  useStayAwake(visible && !verdict);
   useUpdateToast(verdict && update, visible);
   useAnnouncement(visible && verdict?.tone !== "danger" ? verdict?.title : null);
 

@@ -5,6 +5,7 @@ import { Button, haptics, Sheet, Text } from "@/components/ui";
 import { space } from "@/constants/tokens";
 import { syncWording as words } from "@/constants/wording/sync";
 import { useNow } from "@/hooks/use-now";
+import { useStayAwake } from "@/hooks/use-stay-awake";
 import { useAppDispatch, useAppSelector } from "@/store/hooks";
 import {
   retrySending,
@@ -38,6 +39,8 @@ function SendList() {
   const report = useAppSelector(selectSendReport);
   const now = useNow();
   const wasSending = useRef(false);
+  // A locked screen suspends the app, and its uploads with it.
+  useStayAwake(report.status === "sending");
 
   useEffect(() => {
     if (wasSending.current && report.status === "sent") haptics.success();
