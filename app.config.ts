@@ -30,6 +30,7 @@ const config: ExpoConfig = {
     },
   },
   plugins: [
+    "./plugins/with-android-network-timeouts",
     "./plugins/with-larger-android-store",
     "./plugins/with-no-icloud-backup",
     "@react-native-community/datetimepicker",

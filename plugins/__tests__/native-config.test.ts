@@ -1,0 +1,63 @@
+import { compileModsAsync, withPlugins } from "expo/config-plugins";
+import { execFileSync } from "node:child_process";
+import { mkdtempSync, readdirSync, readFileSync, rmSync } from "node:fs";
+import { tmpdir } from "node:os";
+import path from "node:path";
+
+import config from "@/app.config";
+import { OFFLINE_ENVIRONMENT, ROOT } from "@/dev/tools/environment";
+
+test("our plugins find their places in Expo's native template", async () => {
+  const projectRoot = mkdtempSync(path.join(tmpdir(), "fieldlark-native-"));
+  const template = path.join(ROOT, "node_modules", "expo", "template.tgz");
+  execFileSync("tar", ["-xzf", template, "--strip-components=1", "-C", projectRoot]);
+  const ours = config.plugins
+    .filter((plugin) => String(plugin).startsWith("./plugins/"))
+    .map((plugin) => jest.requireActual(path.join(ROOT, plugin)));
+
+  await compileModsAsync(withPlugins({ ...config }, ours), { projectRoot });
+
+  const files = readdirSync(projectRoot, { recursive: true });
+  const [gradle, application, delegate] = [
+    "gradle.properties",
+    "MainApplication.kt",
+    "AppDelegate.swift",
+  ]
+    .map((name) => files.find((file) => path.basename(file) === name))
+    .map((file) => readFileSync(path.join(projectRoot, file), "utf8"));
+  rmSync(projectRoot, { recursive: true });
+  expect(gradle).toContain("AsyncStorage_db_size_in_MB=1024");
+  expect(application).toMatch(/super\.onCreate\(\).*setOkHttpClientFactory.*loadReactNative/s);
+  expect(delegate).toMatch(/didFinishLaunching.*isExcludedFromBackup = true.*startReactNative/s);
+});
+
+test("the app asks only for what it uses, and stays out of backups", () => {
+  const printed = execFileSync("npx", ["expo", "config", "--type=introspect", "--json"], {
+    cwd: ROOT,
+    env: { ...process.env, ...OFFLINE_ENVIRONMENT },
+  });
+  const { android, ios } = JSON.parse(String(printed))._internal.modResults;
+  const { application, "uses-permission": permissions } = android.manifest.manifest;
+
+  const asked = permissions
+    .filter(({ $ }) => $["tools:node"] !== "remove")
+    .map(({ $ }) => $["android:name"].replace("android.permission.", ""));
+  // Before Android 10 the camera needs the two for storage.
+  expect(asked.sort()).toEqual([
+    "INTERNET",
+    "MODIFY_AUDIO_SETTINGS",
+    "READ_EXTERNAL_STORAGE",
+    "RECORD_AUDIO",
+    "VIBRATE",
+    "WRITE_EXTERNAL_STORAGE",
+  ]);
+  expect(application[0].$["android:allowBackup"]).toBe("false");
+  expect(application[0].service).toBeUndefined();
+
+  const purposes = Object.entries(ios.infoPlist).filter(([key]) => /Usage|Background/.test(key));
+  expect(Object.fromEntries(purposes)).toEqual({
+    NSCameraUsageDescription: expect.stringContaining("survey"),
+    NSMicrophoneUsageDescription: expect.stringContaining("survey"),
+    NSPhotoLibraryUsageDescription: expect.stringContaining("survey"),
+  });
+});
