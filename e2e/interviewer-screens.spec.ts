@@ -65,7 +65,7 @@ async function backToProjects(app) {
 }
 
 test(
-  "10. swiping an unsent interview away and confirming lowers the unsent count by 1",
+  "check 10: swiping an unsent interview away and confirming lowers the unsent count by 1",
   { tag: ["@acceptance", "@interview"] },
   async ({ app, agency, page }) => {
     const project = await agency.publish(STORE_VISITS);

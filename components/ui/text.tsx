@@ -28,6 +28,7 @@ export function Text(props: TextProps) {
     <NativeText
       {...rest}
       style={[
+        styles.text,
         variants[variant],
         fontFamily !== undefined && typography[variant].fontWeight === "700" && styles.loadedBold,
         center ? styles.center : Boolean(atEnd) === swapped ? styles.left : styles.right,
@@ -42,6 +43,8 @@ export function Text(props: TextProps) {
 const variants = StyleSheet.create(typography);
 
 const styles = StyleSheet.create({
+  // Without it a browser widens a row to fit a long word, where a phone breaks the word.
+  text: { minWidth: 0 },
   // From 700 up, Android swaps a font that was loaded at run time for the system's.
   loadedBold: Platform.select({ android: { fontWeight: "600" }, default: {} }),
   left: { textAlign: "left" },

@@ -1,5 +1,10 @@
 import type { Locator, Page } from "@playwright/test";
 
+const REST_MS = 120;
+
+/** Never detached, since that would also take the page out of airplane mode. */
+const sessions = new WeakMap();
+
 /** A point on screen, given as fractions of an element's width and height. */
 export async function pointIn(element: Locator, x = 0.5, y = 0.5) {
   const box = await element.boundingBox();
@@ -8,7 +13,8 @@ export async function pointIn(element: Locator, x = 0.5, y = 0.5) {
 
 /** Puts a finger down. Chromium treats it as a real touch, so it can also scroll the page. */
 export async function fingerDown(page: Page, start) {
-  const session = await page.context().newCDPSession(page);
+  if (!sessions.has(page)) sessions.set(page, await page.context().newCDPSession(page));
+  const session = sessions.get(page);
   const send = (type, touchPoints) =>
     session.send("Input.dispatchTouchEvent", { type, touchPoints });
   let at = start;
@@ -22,15 +28,14 @@ export async function fingerDown(page: Page, start) {
         await send("touchMove", [at]);
       }
     },
-    async lift() {
-      await send("touchEnd", []);
-      await session.detach();
-    },
+    lift: () => send("touchEnd", []),
   };
 }
 
 export async function drag(page: Page, from, to, steps = 8) {
   const finger = await fingerDown(page, from);
   await finger.moveTo(to, steps);
+  // A finger that lifts on the move flings, and Chromium spends the next tap on ending the fling.
+  await page.waitForTimeout(REST_MS);
   await finger.lift();
 }
