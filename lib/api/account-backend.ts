@@ -30,6 +30,8 @@ export interface AccountBackend {
    * `work` runs a second time if the server turned the token down.
    */
   request<T>(work: (attempt: SignedAttempt) => Promise<T>, options?: DeadlineOptions): Promise<T>;
+  /** The smallest signed call that there is. It has no deadline of its own. */
+  ping(): Promise<unknown>;
   signIn(customToken: string): Promise<void>;
   signOut(): void;
   /** Frees the Firebase app. The stored sign-in stays. */
@@ -61,10 +63,11 @@ export function openAccountBackend(settings: BackendSettings, userId: string): A
     return auth.currentUser.getIdToken(renew);
   }
 
+  const ping = () => httpsCallable(functions, FUNCTION_NAMES.projectProgress)({ projects: [] });
+
   /** The rules refuse a disabled account and a changed password alike. A function says which. */
   async function explain(denial: Failure): Promise<Failure> {
-    const ask = httpsCallable(functions, FUNCTION_NAMES.projectProgress);
-    const answer = await ask({ projects: [] }).then(() => denial, toFailure);
+    const answer = await ping().then(() => denial, toFailure);
     return answer.kind === "lapsed" || answer.kind === "refused" ? answer : denial;
   }
 
@@ -90,6 +93,7 @@ export function openAccountBackend(settings: BackendSettings, userId: string): A
     deadlineMs,
     lapsed,
     functions,
+    ping,
     functionUrl: (name) => functionUrl(settings, name),
 
     request: (work, options) =>

@@ -5,7 +5,7 @@ import { projectFileQuery } from "@/lib/protocol/project-file";
 import type { AccountBackend } from "./account-backend";
 import { withDeadline, type Attempt } from "./deadline";
 import { Failure } from "./failure";
-import { contentTypeOf, fetchOrFail, overNetwork } from "./http";
+import { contentTypeOf, fetchOrFail, isServerTrouble, overNetwork } from "./http";
 
 export interface FileFacts {
   /** The same text means the same bytes. Null when the server gives no way to tell. */
@@ -59,7 +59,7 @@ function partOf(response: Response, askedOffset: number, facts: FileFacts, attem
 
 function failureOfStatus(status: number): Failure {
   if (status === 511) return new Failure("connection", { reason: "web-page" });
-  if (status >= 500 || status === 429) return new Failure("server");
+  if (isServerTrouble(status)) return new Failure("server");
   if (status === 416) return new Failure("refused", { reason: "damaged" });
   const denied = status === 401 || status === 403;
   return new Failure("refused", { reason: denied ? "denied" : "not-found" });

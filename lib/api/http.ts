@@ -15,12 +15,17 @@ export function contentTypeOf(response: Response): string {
   return response.headers.get("content-type")?.split(";")[0]?.trim().toLowerCase() ?? "";
 }
 
+/** 511 is how a well-mannered Wi-Fi asks for its login. */
+export const isServerTrouble = (status: number) =>
+  status === 429 || (status >= 500 && status !== 511);
+
 /** A request to one of our HTTP functions. It gives a successful reply or throws a `Failure`. */
 export async function fetchOrFail(url: string, init: RequestInit): Promise<Response> {
   const response = await overNetwork(fetch(url, init));
-  if (contentTypeOf(response) === "text/html") {
-    throw new Failure("connection", { reason: "web-page" });
-  }
+  const type = contentTypeOf(response);
+  // Google answers with a page of its own for a function that has crashed or is too busy.
+  if (type !== "application/json" && isServerTrouble(response.status)) throw new Failure("server");
+  if (type === "text/html") throw new Failure("connection", { reason: "web-page" });
   if (response.ok) return response;
   const body: { error?: { details?: unknown } } | null = await overNetwork(response.json());
   throw failureOfReply(body?.error?.details);

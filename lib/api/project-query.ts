@@ -1,14 +1,12 @@
 import {
   collection,
   documentId,
-  getCount,
   getDocs,
   limit,
   orderBy,
   query,
   startAfter,
   where,
-  type Query,
 } from "firebase/firestore/lite";
 
 import type { Clock } from "@/lib/device/device.types";
@@ -17,7 +15,7 @@ import { paths } from "@/lib/protocol/paths";
 
 import type { AccountBackend } from "./account-backend";
 import type { Login } from "./backend.types";
-import { pause, type Attempt } from "./deadline";
+import { extendWhileReachable } from "./deadline";
 
 export interface ProjectDocument {
   readonly id: string;
@@ -27,23 +25,12 @@ export interface ProjectDocument {
 const MAX_PAGE_SIZE = 20;
 const MAX_GROWTH = 5;
 const SHARE_OF_DEADLINE = 0.2;
+/** A page gets up to five minutes. */
 const MAX_PINGS = 25;
 
 function nextPageSize(size: number, tookMs: number, deadlineMs: number): number {
   const growth = Math.min(MAX_GROWTH, (deadlineMs * SHARE_OF_DEADLINE) / tookMs);
   return Math.max(1, Math.min(MAX_PAGE_SIZE, Math.floor(size * growth)));
-}
-
-/**
- * Firestore reports no progress, and one large project can outlast the deadline on a slow link.
- * So a page gets more time, up to five minutes, for as long as a tiny request gets through.
- */
-async function extendWhileReachable(assigned: Query, attempt: Attempt, deadlineMs: number) {
-  for (let ping = 0; ping < MAX_PINGS; ping++) {
-    await pause(deadlineMs / 3, attempt.signal);
-    await getCount(assigned);
-    attempt.keepAlive();
-  }
 }
 
 /**
@@ -70,7 +57,7 @@ export async function queryProjects(
     const startedAt = clock.monotonic();
     const { docs } = await backend.request(
       (attempt) => {
-        extendWhileReachable(assigned, attempt, backend.deadlineMs).catch(() => undefined);
+        extendWhileReachable(backend, attempt, MAX_PINGS);
         return getDocs(page);
       },
       { signal },

@@ -122,7 +122,7 @@ export function createInterviewRepository(scope: AccountScope, device: DeviceFac
       inTurn(id, async () => {
         const before = await readUnsent(id);
         if (!before) {
-          index.markDamaged(id);
+          await index.markDamaged(id);
           throw new Error("The interview cannot be read");
         }
         const interview = { ...before, ...change(before) };

@@ -1,4 +1,4 @@
-import { getCount, getDocs } from "firebase/firestore/lite";
+import { getDocs } from "firebase/firestore/lite";
 
 import { withDeadline } from "../deadline";
 import { queryProjects } from "../project-query";
@@ -6,10 +6,7 @@ import { queryProjects } from "../project-query";
 // Minutes on a slow link pass here on a fake clock. The server tests run the real query.
 jest.mock("firebase/firestore/lite", () => ({
   ...Object.fromEntries(
-    ["collection", "documentId", "orderBy", "where", "getCount", "getDocs"].map((name) => [
-      name,
-      jest.fn(),
-    ]),
+    ["collection", "documentId", "orderBy", "where", "getDocs"].map((name) => [name, jest.fn()]),
   ),
   query: (...parts) => Object.assign({}, ...parts),
   limit: (size) => ({ size }),
@@ -25,7 +22,6 @@ const after = (ms, value) => new Promise((resolve) => setTimeout(resolve, ms, va
 async function list({ projects, msEach, pingMs = 500 }) {
   const ids = Array.from({ length: projects }, (_, index) => `p${index}`);
   const seen = { pages: [] };
-  getCount.mockImplementation(() => after(pingMs));
   getDocs.mockImplementation((page) => {
     const found = ids.slice(ids.indexOf(page.after) + 1).slice(0, page.size);
     seen.pages.push(found.length);
@@ -33,7 +29,7 @@ async function list({ projects, msEach, pingMs = 500 }) {
       docs: found.map((id) => ({ id, data: () => ({}) })),
     });
   });
-  const backend = { deadlineMs: 30_000, request: withDeadline };
+  const backend = { deadlineMs: 30_000, request: withDeadline, ping: () => after(pingMs) };
   queryProjects(backend, { licensee: 1, company: "a" }, { clock: { monotonic: Date.now } }).then(
     (documents) => (seen.listed = documents.length),
     ({ reason }) => Object.assign(seen, { reason, endedAt: Date.now() }),

@@ -72,8 +72,9 @@ export function createInterviewIndex(storage: InterviewStorage) {
     publish();
   }
 
-  function markDamaged(id: string) {
-    if (summaries.delete(id)) damaged.set(id, { id, hasCopy: false });
+  async function markDamaged(id: string) {
+    const record = await storage.describeDamaged(id);
+    if (summaries.delete(id)) damaged.set(id, record);
     publish();
   }
 

@@ -41,6 +41,10 @@ export function createInterviewStorage(scope: AccountScope) {
     }
   }
 
+  async function describeDamaged(id: string): Promise<DamagedInterview> {
+    return { id, hasCopy: (await copies.read(id)) !== null };
+  }
+
   /** Finishes cut-off deletions, then brings back what the store has lost. */
   async function takeInventory(): Promise<Inventory> {
     await Promise.all((await files.list(deletions)).map(erase));
@@ -50,7 +54,7 @@ export function createInterviewStorage(scope: AccountScope) {
     async function check(id: string) {
       const interview = await keys.read(id);
       if (interview) inventory.summaries.push(summarise(interview));
-      else inventory.damaged.push({ id, hasCopy: (await copies.read(id)) !== null });
+      else inventory.damaged.push(await describeDamaged(id));
     }
 
     async function restore(id: string) {
@@ -80,5 +84,5 @@ export function createInterviewStorage(scope: AccountScope) {
     };
   }
 
-  return { keys, copies, media, archive, erase, takeInventory, measure };
+  return { keys, copies, media, archive, erase, describeDamaged, takeInventory, measure };
 }

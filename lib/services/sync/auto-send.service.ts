@@ -12,8 +12,8 @@ const FIRST_WAIT_MS = 5000;
 const LONGEST_WAIT_MS = 120_000;
 
 interface Dependencies {
-  readonly interviews: Pick<InterviewRepository, "overview">;
-  readonly sending: Pick<SendService, "progress" | "send">;
+  readonly interviews: Pick<InterviewRepository, "overview" | "summary">;
+  readonly sending: Pick<SendService, "progress" | "send" | "withdraw">;
   readonly device: Pick<DeviceCore, "clock" | "connectivity">;
 }
 
@@ -74,6 +74,13 @@ export function createAutoSendService({ interviews, sending, device }: Dependenc
     plan();
   }
 
+  /** Only one that would be queued again by itself, so that no Send data or Retry is undone. */
+  function takeOutOfQueue(id: string) {
+    const interview = interviews.summary(id);
+    const queued = sending.progress.get().steps[id]?.part === "queued";
+    if (enabled && queued && interview && isReadyToSend(interview)) void sending.withdraw(id);
+  }
+
   function setEnabled(value: boolean) {
     enabled = value;
     plan();
@@ -92,6 +99,7 @@ export function createAutoSendService({ interviews, sending, device }: Dependenc
     hold(id: string) {
       const hold = { id };
       holds.add(hold);
+      takeOutOfQueue(id);
       return () => {
         holds.delete(hold);
         plan();

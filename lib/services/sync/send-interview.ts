@@ -55,7 +55,8 @@ export function createSendInterview(dependencies: Dependencies): SendInterview {
       if (delivery === "confirmed") return amend({});
       const interview = await amend({ delivery: "unconfirmed" });
       try {
-        await api.writeInterview(interviewDocument(interview, sender, device.clock.now()), signal);
+        const outgoing = interviewDocument(interview, sender, device.clock.now());
+        await api.writeInterview(outgoing, { signal, onReply });
       } catch (error) {
         const failure = toFailure(error);
         const turnedDown = failure.kind === "refused" || failure.kind === "lapsed";
@@ -82,7 +83,7 @@ export function createSendInterview(dependencies: Dependencies): SendInterview {
       onFileProgress(file.id, file.remoteUrl ? file.sizeBytes : 0);
       try {
         const remoteUrl = file.remoteUrl ?? (await storeBytes(file));
-        await api.writeMediaRecord(projectId, mediaDocument(file, remoteUrl, sender), signal);
+        await api.writeMediaRecord(projectId, mediaDocument(file, remoteUrl, sender), { signal });
       } catch (error) {
         const failure = toFailure(error);
         if (failure.kind === "refused") onReply();

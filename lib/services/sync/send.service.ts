@@ -10,6 +10,8 @@ import type { SendInterview } from "./send-interview";
 import { NOT_SENDING, type SendStep } from "./send.types";
 
 const INTERVIEWS_IN_FLIGHT = 10;
+/** While a respondent is answering, the thread is theirs for this long before each interview. */
+const QUIET_REST_MS = { beforeSending: 500, beforeGivingUp: 30 };
 
 interface Dependencies {
   readonly interviews: InterviewRepository;
@@ -37,6 +39,11 @@ const backToComplete = ({ media }: Interview): Partial<Interview> => ({
 const hasFailed = ({ state, media }: InterviewSummary) =>
   state === "error" || media.some(({ cause }) => cause);
 
+function rest({ controller }: Job) {
+  const ms = QUIET_REST_MS[controller.signal.aborted ? "beforeGivingUp" : "beforeSending"];
+  return new Promise((resolve) => setTimeout(resolve, ms));
+}
+
 /** Oldest first, but those that were tried before go last, in case they are what jams the line. */
 const inSendingOrder = (a: InterviewSummary, b: InterviewSummary) =>
   Number(mayBeOnServer(a)) - Number(mayBeOnServer(b)) || a.startedAt - b.startedAt;
@@ -51,6 +58,7 @@ export function createSendService(dependencies: Dependencies) {
   let allEnded: Promise<unknown> = Promise.resolve();
   let silence: ReturnType<typeof setTimeout> | undefined;
   let leftUnsent = false;
+  let quiet = false;
   let closed = false;
 
   /** A dead network ends the whole run after one deadline, however many interviews are queued. */
@@ -94,9 +102,17 @@ export function createSendService(dependencies: Dependencies) {
     const { id } = interview;
     // Only an unreadable record gets this far, and the repository reports that itself.
     const unreadable = () => null;
-    if (hasFailed(interview)) void interviews.amend(id, backToComplete).catch(unreadable);
+    let failed = hasFailed(interview);
+    function clearFailure() {
+      if (failed) void interviews.amend(id, backToComplete).catch(unreadable);
+      failed = false;
+    }
+    // Rewriting a whole backlog at once would stall the page, so then each waits for its turn.
+    if (!quiet) clearFailure();
     await inSlot(async () => {
+      if (quiet && !job.withdrawn) await rest(job);
       if (job.withdrawn) return;
+      clearFailure();
       const outcome = attempt(id, job).catch(unreadable);
       await (job.attempt = outcome.then((sent) => end(id, job, sent)));
     });
@@ -150,7 +166,8 @@ export function createSendService(dependencies: Dependencies) {
     retry: (id?: string) => send((interview) => id === undefined || interview.id === id),
 
     /** While a respondent is answering, interviews go one at a time. */
-    setQuiet(quiet: boolean) {
+    setQuiet(interviewing: boolean) {
+      quiet = interviewing;
       inSlot.concurrency = quiet ? 1 : INTERVIEWS_IN_FLIGHT;
     },
 

@@ -74,6 +74,7 @@ async function fetchRest({ source, facts }: Download, context: DownloadContext) 
     const flush = () =>
       onDisk(async () => {
         const bytes = concatBytes(...pending.splice(0));
+        if (bytes.length === 0) return;
         if (((await files.size(target)) ?? 0) === written) await files.append(target, bytes);
         written += bytes.length;
       });

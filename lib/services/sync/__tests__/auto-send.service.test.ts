@@ -1,7 +1,7 @@
 import { Failure } from "@/lib/api/failure";
 import { storeInterview } from "@/lib/db/__tests__/interview-fixtures";
 
-import { offlineRig, pass } from "./offline-rig";
+import { after, offlineRig, pass } from "./offline-rig";
 
 const MINUTE = 60_000;
 const rig = offlineRig();
@@ -28,6 +28,16 @@ it("leaves it alone while it is reviewed, and sends the others", async () => {
   expect([await stateAfter(10 * MINUTE), await rig.stateOf(other)]).toEqual(["complete", "sent"]);
   letGo();
   expect(await stateAfter(1)).toBe("sent");
+});
+
+it("takes one out of a long queue when its review opens, and sends it afterwards", async () => {
+  for (let count = 0; count < 10; count++) interview = await storeInterview(rig);
+  rig.reply.mockImplementation(() => after(1000));
+  await pass(2 * MINUTE);
+  const letGo = rig.autoSend.hold(interview.id);
+  expect(await stateAfter(MINUTE)).toBe("complete");
+  letGo();
+  expect(await stateAfter(MINUTE)).toBe("sent");
 });
 
 it("waits for a connection", async () => {

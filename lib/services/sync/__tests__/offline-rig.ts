@@ -33,7 +33,10 @@ export function offlineRig() {
       sender: { interviewerId: "anna", deviceId: "tablet" },
       beforeSent: async () => {},
       api: {
-        writeInterview: (document, signal) => withDeadline(() => reply(document), { signal }),
+        writeInterview: (document, { signal, onReply }) =>
+          withDeadline(({ keepAlive }) => reply(document, () => (keepAlive(), onReply())), {
+            signal,
+          }),
         writeMediaRecord: async () => {},
       },
     });

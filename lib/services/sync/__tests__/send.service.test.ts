@@ -88,6 +88,50 @@ describe("sending", () => {
     expect(unsent()[0].delivery).toBe("unsent");
   });
 
+  it("waits for large answers for as long as the server shows signs of life", async () => {
+    const interview = await storeInterview(rig);
+    rig.reply.mockImplementation(async (_, signOfLife) => {
+      for (let ping = 0; ping < 9; ping++) await after(10_000).then(signOfLife);
+    });
+    void rig.sending.sendData();
+    await pass(90_000);
+    expect(await rig.stateOf(interview)).toBe("sent");
+  });
+
+  it("never rewrites a failed backlog in one go while a respondent is answering", async () => {
+    await storeMany(100);
+    rig.reply.mockRejectedValue(new Failure("connection"));
+    await rig.sending.sendData();
+
+    const writesAt = {};
+    jest.spyOn(rig.device.store, "setItem").mockImplementation(async (key, value) => {
+      writesAt[Date.now()] = (writesAt[Date.now()] ?? 0) + 1;
+      rig.device.store.values.set(key, value);
+    });
+    rig.sending.setQuiet(true);
+    void rig.sending.sendData();
+    await pass(35_000);
+    expect(rig.sending.progress.get().running).toBe(false);
+    expect(unsent().filter(({ state }) => state === "error")).toHaveLength(100);
+    expect(Math.max(...Object.values(writesAt))).toBe(3);
+  });
+
+  it("reports a record that has become unreadable, and sends it once it is recovered", async () => {
+    const [{ id }, other] = await storeMany(2);
+    const { values } = rig.device.store;
+    values.set(
+      [...values.keys()].find((key) => key.endsWith(id)),
+      "{",
+    );
+    await rig.sending.sendData();
+    expect(rig.interviews.overview.get().damaged).toEqual([{ id, hasCopy: true }]);
+    expect(await rig.stateOf(other)).toBe("sent");
+
+    await rig.interviews.recover(id);
+    await rig.sending.sendData();
+    expect(await rig.stateOf({ id })).toBe("sent");
+  });
+
   it("sends from a device whose store is full", async () => {
     const interview = await threePhotos();
     jest.spyOn(rig.device.store, "setItem").mockRejectedValue(new Error("No space left"));

@@ -1,4 +1,4 @@
-import { Timestamp } from "firebase-admin/firestore";
+import { GeoPoint, Timestamp } from "firebase-admin/firestore";
 
 import { startFileServer } from "@/dev/file-server";
 import { createAgency } from "@/e2e/support/agency";
@@ -56,6 +56,19 @@ test("it pages through the projects and says what became of each", async () => {
   expect(tablet.card(future).problem).toEqual({ kind: "needs-newer-app" });
   await tablet.interview(future, { Q1: "the last good version still runs" });
   expect(tablet.state().interviews.unsent).toMatchObject([{ state: "complete" }]);
+});
+
+test("no kind of value that the console offers breaks more than its own project", async () => {
+  const [odd] = await Promise.all([publish("odd"), publish("plain")]);
+  await edit(odd, {
+    title: agency.projectDocument(odd),
+    theme: new GeoPoint(52, 13),
+    quotaTarget: NaN,
+    quotas: [Buffer.from("bytes"), null, { id: 7 }],
+    pages: Timestamp.now(),
+  });
+  expect(changesIn(await tablet.update())).toEqual({ [odd.id]: "failed", plain: "new" });
+  expect(tablet.card(odd).problem.kind).toBe("invalid");
 });
 
 test("an update that fails, however late in the list, leaves every project as it was", async () => {
