@@ -41,7 +41,6 @@ export function killableDevice<Device extends DeviceCore>(device: Device, writes
       getItem: read(store.getItem),
       setItem: write(store.setItem),
       removeItem: write(store.removeItem),
-      multiRemove: write(store.multiRemove),
     },
     files: {
       ...files,

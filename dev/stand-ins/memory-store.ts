@@ -11,7 +11,5 @@ export function memoryStore(values = new Map<string, string>()): MemoryStore {
     setItem: async (key, value) => void values.set(key, value),
     removeItem: async (key) => void values.delete(key),
     getAllKeys: async () => [...values.keys()],
-    multiGet: async (keys) => keys.map((key) => [key, values.get(key) ?? null]),
-    multiRemove: async (keys) => keys.forEach((key) => values.delete(key)),
   };
 }

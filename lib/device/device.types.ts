@@ -6,7 +6,7 @@ import type { FileStore } from "./file-store.types";
 
 export type KeyValueStore = Pick<
   AsyncStorageStatic,
-  "getItem" | "setItem" | "removeItem" | "getAllKeys" | "multiGet" | "multiRemove"
+  "getItem" | "setItem" | "removeItem" | "getAllKeys"
 >;
 
 /** A hint only: a login page counts as connected, so always try the request. */

@@ -4,7 +4,7 @@ import { getAndroidId, getIosIdForVendorAsync } from "expo-application";
 import Constants from "expo-constants";
 import { randomUUID } from "expo-crypto";
 import { openSettings } from "expo-linking";
-import { Platform } from "react-native";
+import { AppState, Platform } from "react-native";
 
 import type { Device } from "./device.types";
 import { expoCamera } from "./expo-camera";
@@ -14,6 +14,8 @@ import { SystemDatePicker } from "./system-date-picker";
 
 // NetInfo would otherwise poll a third party; our own requests are the real test.
 NetInfo.configure({ reachabilityShouldRun: () => false });
+// iOS reports no change that happened while the app was away, as when Wi-Fi is joined in Settings.
+AppState.addEventListener("change", (state) => state === "active" && void NetInfo.refresh());
 
 export const expoDevice: Device = {
   store: AsyncStorage,

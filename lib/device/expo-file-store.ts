@@ -1,4 +1,4 @@
-import { Directory, File, FileMode, Paths } from "expo-file-system";
+import { Directory, File, FileMode, Paths, type FileHandle } from "expo-file-system";
 
 import type { FileStore } from "./file-store.types";
 
@@ -14,26 +14,36 @@ function targetAt(path: string): File {
   return file;
 }
 
+function withHandle<T>(file: File, mode: FileMode, work: (handle: FileHandle) => T): T {
+  const handle = file.open(mode);
+  try {
+    return work(handle);
+  } finally {
+    handle.close();
+  }
+}
+
 export const expoFileStore: FileStore = {
   async size(path) {
     const file = fileAt(path);
     return file.exists ? file.size : null;
   },
-  async read(path, offset, length) {
-    const handle = fileAt(path).open(FileMode.ReadOnly);
-    try {
+  read: async (path, offset, length) =>
+    withHandle(fileAt(path), FileMode.ReadOnly, (handle) => {
       handle.offset = offset;
       return handle.readBytes(length);
-    } finally {
-      handle.close();
-    }
-  },
+    }),
   async md5(path) {
     const { md5 } = fileAt(path);
     if (md5 === null) throw new Error(`Cannot read ${path}`);
     return md5;
   },
-  append: async (path, bytes) => targetAt(path).write(bytes, { append: true }),
+  // Through a handle, because on iOS `write` with `append` crashes the app when the disk is full.
+  async append(path, bytes) {
+    const file = targetAt(path);
+    if (!file.exists) file.create();
+    withHandle(file, FileMode.Append, (handle) => handle.writeBytes(bytes));
+  },
   readText: async (path) => fileAt(path).text(),
   writeText: async (path, text) => targetAt(path).write(text),
   adopt: async (sourceUri, path) => new File(sourceUri).move(targetAt(path)),
