@@ -128,9 +128,9 @@ service cloud.firestore {
           }
 
           function passedTheUploadCap() {
-            return exists(
+            return get(
               /databases/$(database)/documents/users/$(request.auth.uid)/uploads/$(mediaId)
-            );
+            ).data.interviewId == interviewId;
           }
 
           allow create, update: if takesMyWork()

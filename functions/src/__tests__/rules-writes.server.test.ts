@@ -133,7 +133,7 @@ describe("the demonstration account", () => {
     expect(await send(["over"])).toBe(false);
   });
 
-  test("records only files that went through the capped upload", async () => {
+  test("records only files that went through the capped upload for that interview", async () => {
     const record = () =>
       isAllowed(
         setDoc(
@@ -142,7 +142,9 @@ describe("the demonstration account", () => {
         ),
       );
     expect(await record()).toBe(false);
-    await world.seed({ "users/demo/uploads/m2": { complete: true } });
+    await world.seed({ "users/demo/uploads/m2": { interviewId: "another" } });
+    expect(await record()).toBe(false);
+    await world.seed({ "users/demo/uploads/m2": { interviewId: "d1" } });
     expect(await record()).toBe(true);
   });
 });

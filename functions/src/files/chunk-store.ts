@@ -14,6 +14,8 @@ const storedFileSchema = z.object({
   /** Against damage on the way, not forgery. It is the one checksum that phones compute natively. */
   md5: z.string(),
   contentType: z.string(),
+  /** For a photo or recording. The rules read it. */
+  interviewId: z.string().optional(),
   receivedBytes: z.int(),
   /** True once every byte is stored and the checksum has matched. It never changes after that. */
   complete: z.boolean(),
@@ -23,7 +25,7 @@ const storedFileSchema = z.object({
 const chunkSchema = z.object({ end: z.int(), bytes: z.instanceof(Uint8Array) });
 
 export type StoredFile = z.infer<typeof storedFileSchema>;
-export type FileFacts = Pick<StoredFile, "sizeBytes" | "md5" | "contentType">;
+export type FileFacts = Pick<StoredFile, "sizeBytes" | "md5" | "contentType" | "interviewId">;
 
 export type AppendResult =
   /** Carry on from `receivedBytes`. A part sent for any other offset was ignored. */
@@ -82,7 +84,7 @@ export function createChunkStore(db: Firestore) {
   function storePart(path: string, facts: FileFacts, offset: number, bytes: Uint8Array) {
     return db.runTransaction(async (transaction) => {
       const found = fileOf(await transaction.get(db.doc(path)));
-      const { sizeBytes, md5, contentType } = facts;
+      const { sizeBytes, md5, contentType, interviewId } = facts;
       const file: StoredFile =
         found && (found.complete || isSameFile(found, facts))
           ? found
@@ -91,6 +93,7 @@ export function createChunkStore(db: Firestore) {
               sizeBytes,
               md5,
               contentType,
+              ...(interviewId && { interviewId }),
               receivedBytes: 0,
               complete: false,
               attempt: randomUUID(),

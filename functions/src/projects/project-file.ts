@@ -15,7 +15,8 @@ const store = createChunkStore(db);
 
 /** Serves one part of a picture, sound, video or font that the host published. */
 export const projectFile = onCallerRequest(
-  { memory: "512MiB", concurrency: 20, timeoutSeconds: 60 },
+  // Each request holds a few copies of its 4 MiB part.
+  { memory: "1GiB", concurrency: 20, maxInstances: 20, timeoutSeconds: 60 },
   async (caller, request, response) => {
     const { projectId, sha256 } = parseRequest(querySchema, request.query);
     const path = paths.publishedFile(projectId, sha256);

@@ -53,7 +53,13 @@ async function progressOf(
 
 /** Serves Update projects: archives what is about to go to the field, and counts its quotas. */
 export const projectProgress = onCall(
-  { region: FUNCTIONS_REGION, memory: "512MiB", concurrency: 20, timeoutSeconds: 60 },
+  {
+    region: FUNCTIONS_REGION,
+    memory: "512MiB",
+    concurrency: 20,
+    maxInstances: 20,
+    timeoutSeconds: 60,
+  },
   markingFaults(async ({ auth, data }: CallableRequest<unknown>): Promise<ProjectProgressReply> => {
     const caller = await activeCaller(auth?.token);
     if (caller.role === "demo") await renewInterviewAllowance(db, caller.userId, new Date());

@@ -20,8 +20,8 @@ const store = createChunkStore(db);
 async function takePart(caller: Caller, request: Request): Promise<UploadReply> {
   const part = parseRequest(uploadPartQuerySchema, request.query);
   const bytes = Buffer.isBuffer(request.body) ? request.body : Buffer.alloc(0);
-  const { md5, sizeBytes } = part;
-  const facts = { md5, sizeBytes, contentType: checkPart(part, bytes) };
+  const { md5, sizeBytes, interviewId } = part;
+  const facts = { md5, sizeBytes, interviewId, contentType: checkPart(part, bytes) };
 
   const path = paths.uploadedFile(caller.userId, part.mediaId);
   const begun = await store.stat(path);
@@ -45,7 +45,7 @@ async function serveFile(caller: Caller, request: Request, response: Response) {
 
 /** Files are stored under their sender's account, so no request can name another user's file. */
 export const uploadMedia = onCallerRequest(
-  { memory: "512MiB", concurrency: 20, timeoutSeconds: 120 },
+  { memory: "1GiB", concurrency: 20, maxInstances: 50, timeoutSeconds: 120 },
   async (caller, request, response) => {
     if (request.method === "POST") response.json(await takePart(caller, request));
     else if (request.method === "GET") await serveFile(caller, request, response);
