@@ -15,7 +15,8 @@ test("our plugins find their places in Expo's native template", async () => {
     .filter((plugin) => String(plugin).startsWith("./plugins/"))
     .map((plugin) => jest.requireActual(path.join(ROOT, plugin)));
 
-  await compileModsAsync(withPlugins({ ...config }, ours), { projectRoot });
+  const modified = withPlugins({ ...config, _internal: { projectRoot } }, ours);
+  await compileModsAsync(modified, { projectRoot });
 
   const files = readdirSync(projectRoot, { recursive: true });
   const [gradle, application, delegate] = [
