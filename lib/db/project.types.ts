@@ -28,6 +28,9 @@ export interface CurrentSnapshot {
   readonly contentHash: string;
   readonly downloadedAt: number;
   readonly primaryColor: string | null;
+  readonly backgroundColor: string | null;
+  /** For `files.uri()`. */
+  readonly logoPath: string | null;
 }
 
 /** All that Projects and Project detail show, so that a launch reads no questionnaire. */

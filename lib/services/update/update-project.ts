@@ -36,7 +36,7 @@ async function storeSnapshot(
     return { problem, outdated: !unreached || current?.contentHash !== hash };
   }
 
-  const { fontUrl, primaryColor } = project.theme ?? {};
+  const { fontUrl, logoUrl, primaryColor, backgroundColor } = project.theme ?? {};
   if (fontUrl && current && !paths.has(fontUrl)) {
     const earlierFont = own((await snapshots.readFiles(current.id)) ?? {}, fontUrl);
     if (earlierFont) paths.set(fontUrl, earlierFont);
@@ -51,6 +51,8 @@ async function storeSnapshot(
     contentHash: hash,
     downloadedAt: current?.id === id ? current.downloadedAt : clock.now(),
     primaryColor: primaryColor ?? null,
+    backgroundColor: backgroundColor ?? null,
+    logoPath: (logoUrl && paths.get(logoUrl)) || null,
   };
   return { snapshot, fontMissing: Boolean(fontUrl && !paths.has(fontUrl)) };
 }

@@ -125,6 +125,15 @@ test("a version that was edited away before the server archived it never goes to
   expect(changesIn(await tablet.update())).toEqual({ survey: "new" });
 });
 
+test("a card carries the client's colours and logo", async () => {
+  const colours = { primaryColor: "#003366", backgroundColor: "#ffffff" };
+  const project = await publish("a", { theme: { ...colours, logoUrl: web.put("a.jpg", "logo") } });
+  await tablet.update();
+  const { snapshot } = tablet.card(project);
+  expect(snapshot).toMatchObject(colours);
+  expect(await tablet.device.files.readText(snapshot.logoPath)).toBe("logo");
+});
+
 test("a font that fails is said to be missing, is fetched later, and is then kept", async () => {
   await publish("survey", { theme: { fontUrl: web.url("brand.ttf") } });
   const outcome = async () => (await tablet.update()).projects[0].outcome;
