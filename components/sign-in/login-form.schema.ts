@@ -1,12 +1,13 @@
 import { z } from "zod";
 
 import { signInWording as wording } from "@/constants/wording/sign-in";
+import { withLatinDigits } from "@/lib/engine/question-types/basic/typed-number";
 
 /** Turns what was typed into a login. The fields' own length limits keep it within the server's. */
 export const loginFormSchema = z.object({
   licensee: z
     .string()
-    .transform((typed) => typed.replace(/\s/g, ""))
+    .transform((typed) => withLatinDigits(typed).replace(/\s/g, ""))
     .pipe(z.string().min(1, wording.licenseeMissing).regex(/^\d+$/, wording.licenseeNotNumber))
     .transform(Number),
   company: z.string().trim().min(1, wording.companyMissing),
