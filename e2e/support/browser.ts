@@ -14,6 +14,8 @@ export function launchOptions(extraFlags: string[] = []) {
       "--disable-gpu",
       "--disable-quic",
       "--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost",
+      // A page that was relaunched offline counts as public, and could not reach the emulators.
+      "--ip-address-space-overrides=127.0.0.0/8=public",
       "--use-fake-device-for-media-stream",
       // A phone plays a stimulus without waiting for a tap.
       "--autoplay-policy=no-user-gesture-required",
