@@ -1,14 +1,10 @@
 import type { Login } from "@/lib/api/backend.types";
+import { DEMO_ACCOUNT } from "@/lib/protocol/demo-account";
+
+export const DEMO_LOGIN: Login = { ...DEMO_ACCOUNT, password: "fieldlark-demo" };
 
 export const INTERVIEWER_LOGIN: Login = {
-  licensee: 1000,
-  company: "demo",
+  ...DEMO_ACCOUNT,
   userName: "interviewer",
   password: "fieldlark-dev",
-};
-
-export const DEMO_LOGIN: Login = {
-  ...INTERVIEWER_LOGIN,
-  userName: "demo",
-  password: "fieldlark-demo",
 };
