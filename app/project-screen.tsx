@@ -3,12 +3,14 @@ import { ScrollView } from "react-native";
 import { PausedInterviews } from "@/components/projects/paused-interviews";
 import { ProjectAbout } from "@/components/projects/project-about";
 import { ProjectActions } from "@/components/projects/project-actions";
+import { ProjectCover } from "@/components/projects/project-cover";
 import { ProjectProblemNotice } from "@/components/projects/project-problem-notice";
 import { ProjectProgress } from "@/components/projects/project-progress";
 import { QuotaCells } from "@/components/projects/quota-cells";
 import { Screen } from "@/components/shared/screen";
 import { TwoPanes } from "@/components/shared/two-panes";
 import { Button, EmptyState } from "@/components/ui";
+import { space } from "@/constants/tokens";
 import { projectsWording, projectWording as wording } from "@/constants/wording/projects";
 import { usePageMargins } from "@/hooks/use-page-margins";
 import { useProjectStatus } from "@/hooks/use-project-status";
@@ -27,7 +29,8 @@ function ProjectDetail({ project, navigation }: ProjectDetailProps) {
   const status = useProjectStatus(project);
   const projectId = project.id;
   return (
-    <ScrollView contentContainerStyle={margins}>
+    <ScrollView contentContainerStyle={[margins, { gap: space.lg }]}>
+      {project.snapshot && <ProjectCover snapshot={project.snapshot} />}
       <TwoPanes
         first={
           <>
