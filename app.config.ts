@@ -21,7 +21,10 @@ const config: ExpoConfig = {
     versionCode: 1,
     // Respondents' answers must not reach the interviewer's own cloud account.
     allowBackup: false,
-    blockedPermissions: ["android.permission.SYSTEM_ALERT_WINDOW"],
+    blockedPermissions: [
+      "android.permission.READ_EXTERNAL_STORAGE",
+      "android.permission.SYSTEM_ALERT_WINDOW",
+    ],
     predictiveBackGestureEnabled: false,
     adaptiveIcon: {
       backgroundColor: BRAND_PINK,

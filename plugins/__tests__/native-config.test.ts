@@ -43,11 +43,10 @@ test("the app asks only for what it uses, and stays out of backups", () => {
   const asked = permissions
     .filter(({ $ }) => $["tools:node"] !== "remove")
     .map(({ $ }) => $["android:name"].replace("android.permission.", ""));
-  // Before Android 10 the camera needs the two for storage.
+  // Before Android 10 the camera needs the one for storage.
   expect(asked.sort()).toEqual([
     "INTERNET",
     "MODIFY_AUDIO_SETTINGS",
-    "READ_EXTERNAL_STORAGE",
     "RECORD_AUDIO",
     "VIBRATE",
     "WRITE_EXTERNAL_STORAGE",
