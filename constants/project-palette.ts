@@ -14,6 +14,7 @@ const CONTROL_CONTRAST = 3.1;
 const PAGE_CONTRAST = 10;
 const SURFACE_CONTRAST = 8;
 const LIGHTNESS_STEP = 1;
+const TINT_SATURATION = 45;
 
 const { black, white } = fixedColors;
 
@@ -61,15 +62,21 @@ export function projectPalette({ primaryColor, backgroundColor }: ProjectColors)
   const page = shade(background, !dark, [ink], PAGE_CONTRAST);
   // A brand colour close to the page would give tints that nobody can see.
   const dye = shade(primary, dark, [page], dark ? CONTROL_CONTRAST : 1.6);
-  const surface = (color: string, share: number) =>
-    shade(mix(page, color, share), !dark, [ink], SURFACE_CONTRAST);
+  const underInk = (color: string) => shade(color, !dark, [ink], SURFACE_CONTRAST);
+  const surface = (color: string, share: number) => underInk(mix(page, color, share));
+  // Only its lightness comes from the mix, since navy mixed into cream is a dead grey.
+  const tint = (share: number) => {
+    const { h, s } = colord(dye).toHsl();
+    const { l } = colord(mix(page, dye, share)).toHsl();
+    return underInk(colord({ h, s: Math.min(s, TINT_SATURATION), l }).toHex());
+  };
   const surfaces = {
     page,
-    pageTint: surface(dye, 0.05),
+    pageTint: tint(0.05),
     card: dark ? surface(white, 0.06) : surface(white, 0.7),
-    cardTint: surface(dye, dark ? 0.16 : 0.1),
+    cardTint: tint(dark ? 0.16 : 0.1),
     raised: dark ? surface(white, 0.08) : surface(white, 0.8),
-    selected: surface(dye, dark ? 0.24 : 0.14),
+    selected: tint(dark ? 0.24 : 0.14),
   };
 
   const grounds = Object.values(surfaces);

@@ -1,6 +1,7 @@
 import { languageName } from "@/components/runner/language-name";
 import { reviewWording as wording } from "@/constants/wording/review";
 import type { VariableValue } from "@/lib/engine";
+import { firstLanguage, translate } from "@/lib/engine/text/languages";
 import type { OpenedReview } from "@/lib/services/interview/runner.types";
 import { formatDuration, formatMoment, formatNumber } from "@/utils/format";
 
@@ -38,9 +39,13 @@ function inWords(value: VariableValue): string {
 }
 
 export function variableFacts({ interview, project }: OpenedReview): Fact[] {
-  const defined = [...(project.variables ?? []), ...(project.splits ?? [])];
-  return Object.entries(interview.content.variables).map(([id, value]) => ({
-    name: defined.find((variable) => variable.id === id)?.label ?? id,
-    value: inWords(value),
-  }));
+  const language = firstLanguage(project);
+  return Object.entries(interview.content.variables).map(([id, value]) => {
+    const split = project.splits?.find((one) => one.id === id);
+    const group = split?.groups.find(({ code }) => code === value)?.label;
+    return {
+      name: (split ?? project.variables?.find((one) => one.id === id))?.label ?? id,
+      value: group ? translate(group, language, language) : inWords(value),
+    };
+  });
 }

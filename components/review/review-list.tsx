@@ -6,7 +6,7 @@ import {
   RoomContext,
   StimuliContext,
 } from "@/components/survey/survey-context";
-import { DirectionView, EmptyState } from "@/components/ui";
+import { EmptyState } from "@/components/ui";
 import { maxWidth, space, stroke } from "@/constants/tokens";
 import { reviewWording } from "@/constants/wording/review";
 import { ThemeProvider } from "@/contexts/theme-context";
@@ -22,10 +22,14 @@ const CARD_EDGES = 2 * (space.lg + stroke.card);
 const SHARE_OF_SCREEN = 0.7;
 
 function questionsOf({ pages, interview }: OpenedReview): ReviewedQuestionProps[] {
+  const changed = interview.content.answers.filter(({ changes }) => changes);
   return pages.flatMap((page) =>
     page.questions.map((question) => ({
       question,
       roundLabel: page.round?.label,
+      changes: changed.find(
+        ({ questionId, round }) => questionId === question.id && round === question.round,
+      )?.changes,
       straightLined: interview.content.flags.includes(`straight_line:${question.key}`),
     })),
   );
@@ -51,9 +55,9 @@ export function ReviewList({ review }: { readonly review: OpenedReview }) {
                 keyExtractor={({ question }) => question.key}
                 renderItem={({ item }) => <ReviewedQuestion {...item} />}
                 ListHeaderComponent={
-                  <DirectionView direction="ltr">
+                  <ThemeProvider direction="ltr">
                     <ReviewSummary review={review} />
-                  </DirectionView>
+                  </ThemeProvider>
                 }
                 ListEmptyComponent={<EmptyState icon="document-outline" {...reviewWording.empty} />}
                 contentContainerStyle={[styles.list, margins]}

@@ -12,11 +12,12 @@ export interface ReviewedQuestionProps<T extends QuestionTypeName = QuestionType
   readonly question: QuestionView<T>;
   /** In a loop, the item that it was asked about. */
   readonly roundLabel: string | undefined;
+  readonly changes: number | undefined;
   readonly straightLined: boolean;
 }
 
 export function ReviewedQuestion<T extends QuestionTypeName>(props: ReviewedQuestionProps<T>) {
-  const { question, roundLabel, straightLined } = props;
+  const { question, roundLabel, changes, straightLined } = props;
   const { id, value, missing, source } = question;
   const { Review } = componentsOf(question.type);
   return (
@@ -26,6 +27,7 @@ export function ReviewedQuestion<T extends QuestionTypeName>(props: ReviewedQues
           <Pill tone="brand" label={id} />
           {roundLabel !== undefined && <Pill icon="layers-outline" label={roundLabel} />}
           {source !== null && <Pill label={sourceLabels[source]} />}
+          {changes !== undefined && <Pill icon="pencil" label={reviewWording.changes(changes)} />}
           {straightLined && <Pill icon="flag" label={interviewsWording.straightLine} />}
         </PillRow>
         <RichText muted role="heading" runs={question.text} />

@@ -33,7 +33,7 @@ export function ClosingPage({ interview, ending, onNextInterview, onLeave }: Clo
   const { live } = interview;
   const { colors } = useTheme();
   const phrases = usePhrases();
-  const { side, insets } = useRunnerMargins();
+  const { side, isShort, insets } = useRunnerMargins();
   const unsaved = useLive(live, (state) => state.saveFailed);
   useAnnouncement(phrases("thankYou"));
   useEffect(() => haptics.success(), []);
@@ -44,10 +44,11 @@ export function ClosingPage({ interview, ending, onNextInterview, onLeave }: Clo
       <ScrollView
         contentContainerStyle={[
           styles.page,
-          { paddingHorizontal: side, paddingBottom: insets.bottom + space.xxl },
+          isShort && styles.sideBySide,
+          { paddingHorizontal: side, paddingBottom: insets.bottom + space.xl },
         ]}
       >
-        <View style={styles.thanks}>
+        <View style={[styles.thanks, isShort && styles.half]}>
           <View style={[styles.halo, { backgroundColor: colors.selected }]}>
             <View
               style={[
@@ -71,7 +72,7 @@ export function ClosingPage({ interview, ending, onNextInterview, onLeave }: Clo
             )}
           </View>
         </View>
-        <View style={styles.actions}>
+        <View style={[styles.actions, isShort && styles.half]}>
           <SaveFailure live={live} />
           <Button
             trailingIcon="arrow-forward"
@@ -93,8 +94,10 @@ const styles = StyleSheet.create({
     alignItems: "center",
     justifyContent: "center",
     gap: 40,
-    paddingTop: space.xxl,
+    paddingTop: space.xl,
   },
+  sideBySide: { flexDirection: "row" },
+  half: { flex: 1 },
   thanks: { alignItems: "center", gap: space.md, width: "100%", maxWidth: maxWidth.sheet },
   halo: { padding: space.lg, marginBottom: space.sm, borderRadius: radius.round },
   seal: {

@@ -19,7 +19,7 @@ interface PageContentProps extends LiveProps {
 
 export function PageContent({ live, scroll, height }: PageContentProps) {
   const page = useLive(live, (state) => state.page);
-  const { contentWidth } = useRunnerMargins();
+  const { contentWidth, isShort } = useRunnerMargins();
   const readingWidth = Math.min(contentWidth, maxWidth.reading);
   const fullWidth = Math.min(contentWidth, maxWidth.page);
 
@@ -33,7 +33,13 @@ export function PageContent({ live, scroll, height }: PageContentProps) {
   const shown = taker ? [taker] : page.questions;
   const introduced = !taker && hasIntro(page);
   return (
-    <View style={[styles.page, { width: shown.some(isWide) ? fullWidth : readingWidth }]}>
+    <View
+      style={[
+        styles.page,
+        isShort && styles.short,
+        { width: shown.some(isWide) ? fullWidth : readingWidth },
+      ]}
+    >
       {introduced && (
         <RoomContext value={{ width: readingWidth, height }}>
           <PageIntro key={page.key} page={page} />
@@ -57,4 +63,5 @@ export function PageContent({ live, scroll, height }: PageContentProps) {
 
 const styles = StyleSheet.create({
   page: { alignSelf: "center", gap: 40, paddingTop: space.xl, paddingBottom: space.xxl },
+  short: { paddingTop: space.md },
 });

@@ -26,11 +26,9 @@ export function PageIntro({ page }: { readonly page: PageContentView }) {
       {round && (
         <Pill
           icon="layers-outline"
-          label={phrases("roundOf", {
-            label: round.label,
-            number: round.number,
-            total: round.count,
-          })}
+          label={
+            round.count > 1 ? phrases("roundOf", { ...round, total: round.count }) : round.label
+          }
         />
       )}
       {title ? (

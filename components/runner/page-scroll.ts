@@ -23,7 +23,7 @@ export function createPageScroll(animated: boolean) {
   const parts = new Map<string, View>();
   const questions = new Map<string, View>();
   const problems = new Map<string, View>();
-  let scroller: Pick<ScrollView, "scrollTo"> | null = null;
+  let scroller: Pick<ScrollView, "scrollTo" | "flashScrollIndicators"> | null = null;
 
   /** Where a view lies in the page, and which part of the page is in sight. */
   async function locate(view: View | null | undefined) {
@@ -53,6 +53,7 @@ export function createPageScroll(animated: boolean) {
     questionRef: refInto(questions),
     problemRef: refInto(problems),
     reveal: (view: View | null) => void reveal(view),
+    flashBar: () => scroller?.flashScrollIndicators(),
     toTop: () => scroller?.scrollTo({ y: 0, animated: false }),
 
     /** Whether the whole question, with the message at its foot, could be brought into sight. */

@@ -38,7 +38,7 @@ export function PageScroller({ live, pages, footerHeight }: PageScrollerProps) {
   const window = useLayout();
   const [height, setHeight] = useState(window.height - USUAL_BARS_HEIGHT);
   const [scroll] = useState(() => createPageScroll(!still));
-  const { setViewport, setScroller, setContent } = scroll;
+  const { setViewport, setScroller, setContent, flashBar } = scroll;
   const [controls] = useState<PageControls>(() => ({
     holdNext: live.holdNext,
     beforeLeaving: live.beforeLeaving,
@@ -60,7 +60,13 @@ export function PageScroller({ live, pages, footerHeight }: PageScrollerProps) {
         ref={setScroller}
         ScrollViewComponent={scrollViewKey ? RankingScrollView : undefined}
         bottomOffset={footerHeight + space.xxl}
+        // By default a closing keyboard scrolls back, away from a new page's top or a problem.
+        mode="layout"
+        disableScrollOnKeyboardHide
         keyboardShouldPersistTaps="handled"
+        // Next is always in sight, so only the bar tells that more questions follow below.
+        persistentScrollbar
+        onContentSizeChange={flashBar}
         tabIndex={0}
         testID="interview-page"
       >

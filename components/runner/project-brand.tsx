@@ -8,6 +8,8 @@ import { space } from "@/constants/tokens";
 import { useLayout } from "@/hooks/use-layout";
 import type { Project } from "@/lib/engine";
 
+import { useRunnerMargins } from "./use-runner-margins";
+
 const LOGO_HEIGHT = 36;
 const WIDEST_LOGO = 180;
 const WORDMARK_ASPECT = 1.6;
@@ -16,10 +18,11 @@ const WORDMARK_ASPECT = 1.6;
 export function ProjectBrand({ project }: { readonly project: Project }) {
   const uri = useStimulusUri(project.theme?.logoUrl);
   const { isTablet } = useLayout();
+  const { isShort } = useRunnerMargins();
   const [aspect, setAspect] = useState(WIDEST_LOGO / LOGO_HEIGHT);
   const [broken, setBroken] = useState(false);
   const hasLogo = uri !== null && !broken;
-  const hasTitle = !hasLogo || isTablet || aspect < WORDMARK_ASPECT;
+  const hasTitle = !hasLogo || (isTablet && !isShort) || aspect < WORDMARK_ASPECT;
   return (
     <View style={styles.brand}>
       {hasLogo && (

@@ -1,3 +1,4 @@
+import { useRef, type Ref } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { usePhrases } from "@/components/survey/survey-context";
@@ -6,7 +7,7 @@ import { maxWidth, space, stroke } from "@/constants/tokens";
 import { useTheme } from "@/contexts/theme-context";
 import { useLayout } from "@/hooks/use-layout";
 
-import { mayGoBack, mayGoOn } from "./page-state";
+import { isTaken, mayGoBack, mayGoOn } from "./page-state";
 import { SaveFailure } from "./save-failure";
 import { TapShield } from "./tap-shield";
 import { useLive, type LiveProps } from "./use-live";
@@ -19,19 +20,26 @@ export function RunnerFooter({ live }: LiveProps) {
   const { colors } = useTheme();
   const phrases = usePhrases();
   const { isNarrow } = useLayout();
-  const { bar, insets, contentWidth } = useRunnerMargins();
+  const { isShort, insets, contentWidth } = useRunnerMargins();
+  const bar = isShort ? space.xs : space.md;
+  const shield = useRef<View>(null);
   const isLast = useLive(live, ({ page }) => page.isLast);
   const pageError = useLive(live, ({ page }) => page.error);
   const canGoBack = useLive(live, mayGoBack);
   const canGoOn = useLive(live, mayGoOn);
   const { untilNext, untilTimeUp } = usePageClock(live);
   useAutoAdvance(live);
+  // On a phone on its side, two disabled buttons would cost a stimulus a quarter of its height.
+  const givesWay = useLive(live, (state) => isShort && isTaken(state) && !state.saveFailed);
 
   function next() {
+    // On a slow phone the second tap lands before the shield is drawn, and arrives after it.
+    if (shield.current) return;
     haptics.light();
     void live.next();
   }
 
+  if (givesWay) return <View style={{ height: insets.bottom }} />;
   return (
     <View
       style={[
@@ -73,18 +81,19 @@ export function RunnerFooter({ live }: LiveProps) {
               onPress={next}
               style={styles.nextButton}
             />
-            <NextShield live={live} />
+            <NextShield live={live} ref={shield} />
           </View>
         </View>
       </View>
+      {isShort && <TapShield />}
     </View>
   );
 }
 
 /** A double tap on Next must not skip the page that the first tap brought. */
-function NextShield({ live }: LiveProps) {
+function NextShield({ live, ref }: LiveProps & { readonly ref: Ref<View> }) {
   const freshPage = useLive(live, ({ turnedBy, page }) => turnedBy && page.key);
-  return freshPage ? <TapShield key={freshPage} /> : null;
+  return freshPage ? <TapShield key={freshPage} ref={ref} /> : null;
 }
 
 const styles = StyleSheet.create({

@@ -19,21 +19,21 @@ interface RunnerHeaderProps {
 export function RunnerHeader({ interview, actions, progress }: RunnerHeaderProps) {
   const { colors } = useTheme();
   const phrases = usePhrases();
-  const { side, insets } = useRunnerMargins();
+  const { side, isShort, insets } = useRunnerMargins();
   return (
     <>
       <View
         style={[
           styles.header,
-          { paddingHorizontal: side, paddingTop: insets.top + space.xs },
-          { borderColor: colors.outline },
+          { paddingHorizontal: side, paddingTop: insets.top, borderColor: colors.outline },
         ]}
       >
-        <View style={styles.bar}>
+        <View style={[styles.bar, !isShort && styles.roomy]}>
           <ProjectBrand project={interview.project} />
+          {isShort && <View style={styles.beside}>{progress}</View>}
           <View style={styles.actions}>{actions}</View>
         </View>
-        {progress}
+        {!isShort && <View style={styles.below}>{progress}</View>}
       </View>
       {interview.practice && (
         <View
@@ -53,8 +53,11 @@ export function RunnerHeader({ interview, actions, progress }: RunnerHeaderProps
 }
 
 const styles = StyleSheet.create({
-  header: { paddingBottom: 6, borderBottomWidth: stroke.card },
+  header: { borderBottomWidth: stroke.card },
   bar: { flexDirection: "row", alignItems: "center", gap: space.sm, minHeight: target.min },
+  roomy: { marginTop: space.xs },
+  beside: { flex: 1 },
+  below: { paddingBottom: 6 },
   // The last icon, not its touch target, lines up with the margin.
   actions: { flexDirection: "row", alignItems: "center", marginEnd: -space.lg },
   practice: {

@@ -27,9 +27,11 @@ export function usePageClock(live: LiveInterview) {
   });
 
   const saveFailed = useLive(live, (state) => state.saveFailed);
+  // A Next that is under way as the time runs out takes the turn, and may then be refused.
+  const refusal = useLive(live, (state) => state.refusal);
   useEffect(() => {
     if (untilTimeUp === 0 && !saveFailed) void live.timeUp();
-  }, [live, timedPage, untilTimeUp, saveFailed]);
+  }, [live, timedPage, untilTimeUp, saveFailed, refusal]);
 
   return { untilNext, untilTimeUp };
 }

@@ -10,6 +10,6 @@ export function useRunnerMargins() {
   const insets = useSafeAreaInsets();
   const side = Math.max(insets.left, insets.right) + (isTablet ? space.xxl : gutter);
   // A phone on its side needs its height for the question.
-  const bar = height < SHORT_SCREEN ? space.xs : space.md;
-  return { side, bar, insets, contentWidth: width - 2 * side };
+  const isShort = height < SHORT_SCREEN && width > height;
+  return { side, isShort, insets, contentWidth: width - 2 * side };
 }

@@ -1,9 +1,9 @@
 import type { Ref } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { Notice, Pill, PillRow } from "@/components/ui";
+import { Notice } from "@/components/ui";
 import { space } from "@/constants/tokens";
-import type { QuestionTypeName, QuestionView } from "@/lib/engine";
+import type { QuestionTypeName } from "@/lib/engine";
 
 import { Illustrations } from "./illustrations";
 import { Instruction } from "./instruction";
@@ -11,7 +11,7 @@ import { MissingChoices } from "./missing-choices";
 import { QuestionHeading } from "./question-heading";
 import { componentsOf } from "./question-table";
 import type { InputProps } from "./question.types";
-import { usePhrases, useRoom } from "./survey-context";
+import { useRoom } from "./survey-context";
 
 interface QuestionFrameProps<T extends QuestionTypeName> extends InputProps<T> {
   /** The control alone, while it takes the page. */
@@ -35,10 +35,13 @@ export function QuestionFrame<T extends QuestionTypeName>({
       {!bare && (
         <View style={styles.asking}>
           {instruction && <Instruction runs={instruction} />}
-          {(required || source !== null) && (
-            <Marks required={required} source={source} refused={error !== null} />
-          )}
-          <QuestionHeading text={question.text} help={question.help} />
+          <QuestionHeading
+            text={question.text}
+            help={question.help}
+            required={required}
+            source={source}
+            refused={error !== null}
+          />
         </View>
       )}
       {!bare && illustrations.length > 0 && (
@@ -55,19 +58,6 @@ export function QuestionFrame<T extends QuestionTypeName>({
       {/* Below the control, so that nothing moves under a finger when the error clears. */}
       {error !== null && <Notice tone="danger" message={error} />}
     </View>
-  );
-}
-
-type MarksProps = Pick<QuestionView, "required" | "source"> & { readonly refused: boolean };
-
-function Marks({ required, source, refused }: MarksProps) {
-  const phrases = usePhrases();
-  return (
-    <PillRow>
-      {required && <Pill tone={refused ? "danger" : "brand"} label={phrases("requiredMark")} />}
-      {source === "carried" && <Pill icon="repeat" label={phrases("answerCarried")} />}
-      {source === "preset" && <Pill icon="create-outline" label={phrases("answerPreset")} />}
-    </PillRow>
   );
 }
 

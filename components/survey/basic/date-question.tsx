@@ -1,5 +1,4 @@
 import { lightFormat } from "date-fns/lightFormat";
-import { parseISO } from "date-fns/parseISO";
 import { useState } from "react";
 import { Keyboard, StyleSheet, View } from "react-native";
 
@@ -7,23 +6,13 @@ import { Button, Icon, IconButton, Text, Touchable } from "@/components/ui";
 import { maxWidth, radius, space, stroke, target } from "@/constants/tokens";
 import { useDevice } from "@/contexts/device-context";
 import { useTheme } from "@/contexts/theme-context";
+import { formatDay } from "@/lib/engine/text/formats";
 
 import { choiceLook } from "../choice-mark";
 import type { InputProps, ReviewProps } from "../question.types";
 import { useLanguageCode, usePhrases } from "../survey-context";
 import { GivenAnswer } from "./given-answer";
 import { rangeText } from "./range-text";
-
-const IN_FULL = { day: "numeric", month: "long", year: "numeric", calendar: "gregory" } as const;
-
-function inWords(day: string, language: string): string {
-  try {
-    return new Intl.DateTimeFormat(language, IN_FULL).format(parseISO(day));
-  } catch {
-    // A host can write a language tag that the system refuses.
-    return day;
-  }
-}
 
 export function DateQuestion({ question, actions }: InputProps<"date">) {
   const { colors } = useTheme();
@@ -34,7 +23,7 @@ export function DateQuestion({ question, actions }: InputProps<"date">) {
   const [today] = useState(() => lightFormat(clock.now(), "yyyy-MM-dd"));
   const { value } = question;
   const { min, max } = question.params;
-  const range = rangeText(min && inWords(min, language), max && inWords(max, language), phrases);
+  const range = rangeText({ min, max }, (day) => formatDay(day, language), phrases);
   const edge = question.error === null ? colors.controlOutline : colors.danger.ink;
 
   function setDay(day: string | null) {
@@ -59,7 +48,7 @@ export function DateQuestion({ question, actions }: InputProps<"date">) {
             color={value ? colors.onSelected : colors.textMuted}
             style={styles.day}
           >
-            {value ? inWords(value, language) : phrases("chooseDate")}
+            {value ? formatDay(value, language) : phrases("chooseDate")}
           </Text>
         </Touchable>
         {value !== null && (
@@ -96,7 +85,7 @@ export function DateQuestion({ question, actions }: InputProps<"date">) {
 }
 
 export function DateReview({ value }: ReviewProps<"date">) {
-  return <GivenAnswer text={inWords(value, useLanguageCode())} />;
+  return <GivenAnswer text={formatDay(value, useLanguageCode())} />;
 }
 
 const styles = StyleSheet.create({

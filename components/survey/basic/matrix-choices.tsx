@@ -107,5 +107,11 @@ const styles = StyleSheet.create({
     minHeight: target.min,
     borderRadius: radius.field - space.xxs,
   },
-  onCard: { flexGrow: 1, justifyContent: "flex-start", gap: space.xs, paddingVertical: space.sm },
+  onCard: {
+    flexGrow: 1,
+    justifyContent: "flex-start",
+    gap: space.xs,
+    paddingHorizontal: space.xxs,
+    paddingVertical: space.sm,
+  },
 });

@@ -9,7 +9,7 @@ export interface MatrixLayout {
   readonly grid: boolean;
   /** Each column's width in a grid, and its least width on a card. */
   readonly widths: readonly number[];
-  /** How many choices stand side by side on a card. */
+  /** How many choices stand side by side on a card, or how many fields fit its first line. */
   readonly perRow: number;
   /** The columns' names fit in the larger type. */
   readonly roomy: boolean;
@@ -22,19 +22,25 @@ interface MatrixSpace {
   readonly opposites: boolean;
 }
 
-/** Generous averages for a letter of small and of large type. */
-const LETTER = { small: 6.8, large: 8.5 };
-const LEAST = { rowLabel: 170, opposite: 136, number: 88, text: 160, oppositePoint: 38 };
+/** A letter such as "n" in small and in large type, with room for a wide web font. */
+const LETTER = { small: 7.2, large: 8.8 };
+const LEAST = { rowLabel: 170, opposite: 136, number: 80, text: 160, oppositePoint: 38 };
 const WIDEST_CELL = 180;
 const CELLS_SHARE = 0.64;
 const CARD_EDGES = 2 * space.xs + 2;
+const FIELD_CARD_EDGES = 2 * space.md + 2;
 const MOST_TILES = 3;
 const LONGEST_TILE_LABEL = 10;
 /** Points such as 1 to 10 may wrap. Words in wrapped rows would lose their order. */
 const LONGEST_POINT_LABEL = 3;
 
-const longestWord = ({ label }: OptionView) =>
-  Math.max(...label.split(/\s+/).map((word) => word.length));
+/** In letters of the usual width. An estimate, so that the layout stands from the first frame. */
+function wordWidth(word: string): number {
+  const count = (letters: RegExp) => word.match(letters)?.length ?? 0;
+  return word.length - 0.5 * count(/[fijlrt]/g) + 0.4 * count(/[mw]/gi) + 0.2 * count(/\p{Lu}/gu);
+}
+
+const longestWord = ({ label }: OptionView) => Math.max(...label.split(/\s+/).map(wordWidth));
 
 /** Whether a column's choices are few and short enough to tap in place, with no list to open. */
 export const showsTiles = ({ options = [] }: ColumnView) =>
@@ -71,6 +77,12 @@ export function matrixLayout(columns: readonly ColumnView[], room: MatrixSpace):
     const widths = least.map((one) => (even >= Math.max(...least) ? even : one + spare / count));
     const roomy = columns.every((column, index) => fitsLarge(column, widths[index] ?? 0));
     return { grid: true, widths: widths.map(Math.floor), perRow: count, roomy };
+  }
+
+  if (hasTypedColumns(columns)) {
+    let used = FIELD_CARD_EDGES - space.sm;
+    const perRow = least.filter((one) => (used += one + space.sm) <= width).length;
+    return { grid: false, widths: least, perRow, roomy: false };
   }
 
   const inner = width - CARD_EDGES;

@@ -5,6 +5,7 @@ import { maxWidth, space, typography } from "@/constants/tokens";
 
 import type { InputProps, ReviewProps } from "../question.types";
 import { usePhrases } from "../survey-context";
+import { useNumberText } from "../use-number-text";
 import { GivenAnswer } from "./given-answer";
 import { numberKeypad } from "./number-keypad";
 import { rangeText } from "./range-text";
@@ -12,6 +13,7 @@ import { rangeText } from "./range-text";
 /** The text goes to the engine as it is typed, which reads it or refuses it by name. */
 export function NumericQuestion({ question, actions, alone }: InputProps<"numeric">) {
   const phrases = usePhrases();
+  const numberText = useNumberText();
   const { params, value } = question;
   return (
     <TextField
@@ -22,9 +24,9 @@ export function NumericQuestion({ question, actions, alone }: InputProps<"numeri
       autoComplete="off"
       autoCorrect={false}
       autoFocus={alone && value === null && question.missing === null}
-      hint={rangeText(params.min, params.max, phrases)}
+      hint={rangeText(params, numberText, phrases)}
       invalid={question.error !== null}
-      value={String(value ?? "")}
+      value={numberText(value ?? "")}
       onChangeText={(typed) => actions.answer(typed)}
       trailing={
         params.unit && (
@@ -40,7 +42,8 @@ export function NumericQuestion({ question, actions, alone }: InputProps<"numeri
 }
 
 export function NumericReview({ question, value }: ReviewProps<"numeric">) {
-  return <GivenAnswer text={`${value} ${question.params.unit ?? ""}`.trim()} />;
+  const numberText = useNumberText();
+  return <GivenAnswer text={`${numberText(value)} ${question.params.unit ?? ""}`.trim()} />;
 }
 
 const styles = StyleSheet.create({

@@ -29,6 +29,9 @@ const LEAST_ROW_WIDTH = 190;
 const LEAST_TILE_WIDTH = 130;
 const USUAL_TILE_WIDTH = 180;
 
+/** "Other" and "None of these", for those who find nothing in the list. */
+export const isWayOut = (option: OptionView) => Boolean(option.other || option.exclusive);
+
 function stretchesOf(options: readonly OptionView[], asPictures: boolean): Stretch[] {
   const stretches: Stretch[] = [];
   options.forEach((option, index) => {
@@ -54,10 +57,13 @@ export function OptionList(props: ChoicesProps & { readonly options: readonly Op
   const width = useRoom().width / useWindowDimensions().fontScale;
   const multiple = question.type === "multi";
 
-  function perRow({ pictured, options: { length } }: Stretch) {
-    if (!pictured) return Math.min(optionColumns ?? 1, Math.floor(width / LEAST_ROW_WIDTH));
-    const usual = balancedPerRow(length, width, USUAL_TILE_WIDTH, space.sm);
-    return Math.max(2, Math.min(optionColumns ?? usual, Math.floor(width / LEAST_TILE_WIDTH)));
+  function perRow(stretch: Stretch) {
+    if (!stretch.pictured) {
+      const wanted = stretch.options.every(isWayOut) ? 1 : (optionColumns ?? 1);
+      return Math.min(wanted, Math.floor(width / LEAST_ROW_WIDTH));
+    }
+    const usual = balancedPerRow(stretch.options.length, width, USUAL_TILE_WIDTH, space.sm);
+    return Math.min(Math.max(2, optionColumns ?? usual), Math.floor(width / LEAST_TILE_WIDTH));
   }
 
   return stretchesOf(options, display === "pictures").map((stretch, index) => {

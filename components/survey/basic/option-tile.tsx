@@ -20,7 +20,7 @@ export const OptionTile = memo(function OptionTile(props: OptionProps & { zoom: 
   const uri = useStimulusUri(imageRef);
   const [enlarged, setEnlarged] = useState(false);
   return (
-    <>
+    <View style={styles.cell}>
       <Touchable
         role={multiple ? "checkbox" : "radio"}
         aria-label={label}
@@ -57,11 +57,12 @@ export const OptionTile = memo(function OptionTile(props: OptionProps & { zoom: 
           />
         </>
       )}
-    </>
+    </View>
   );
 });
 
 const styles = StyleSheet.create({
+  cell: { flexGrow: 1 },
   tile: { flexGrow: 1, padding: 6, borderRadius: radius.card, borderWidth: stroke.control },
   picture: { width: "100%", aspectRatio: 4 / 3, borderRadius: radius.small },
   caption: {

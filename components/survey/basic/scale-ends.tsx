@@ -1,8 +1,7 @@
-import { Platform, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { Text, type TextProps } from "@/components/ui";
 import { space } from "@/constants/tokens";
-import { useTheme } from "@/contexts/theme-context";
 
 interface ScaleEndsProps extends Pick<TextProps, "variant" | "muted"> {
   readonly low?: string;
@@ -11,14 +10,12 @@ interface ScaleEndsProps extends Pick<TextProps, "variant" | "muted"> {
 
 /** What the two ends of a row of points mean. */
 export function ScaleEnds({ low, high, ...text }: ScaleEndsProps) {
-  // Phones mirror "right" in a right-to-left layout by themselves.
-  const textAlign = useTheme().direction === "rtl" && Platform.OS === "web" ? "left" : "right";
   return (
     <View style={styles.ends}>
       <Text {...text} style={styles.end}>
         {low}
       </Text>
-      <Text {...text} style={[styles.end, { textAlign }]}>
+      <Text {...text} atEnd style={styles.end}>
         {high}
       </Text>
     </View>

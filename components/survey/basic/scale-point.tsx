@@ -7,6 +7,7 @@ import { useTheme } from "@/contexts/theme-context";
 import type { ParamsOf } from "@/lib/engine";
 
 import { usePhrases } from "../survey-context";
+import { useNumberText } from "../use-number-text";
 import { AnswerTile } from "./answer-tile";
 import { Face } from "./face";
 
@@ -52,8 +53,9 @@ export const ScalePoint = memo(function ScalePoint({
 }: ScalePointProps) {
   const { point, scale } = symbol;
   const phrases = usePhrases();
+  const numberText = useNumberText();
   if (!isDrawn(scale)) {
-    return <AnswerTile text={String(point)} chosen={chosen} onPress={() => onChoose(point)} />;
+    return <AnswerTile text={numberText(point)} chosen={chosen} onPress={() => onChoose(point)} />;
   }
   return (
     <Touchable

@@ -6,15 +6,13 @@ import { space } from "@/constants/tokens";
 import type { OptionView } from "@/lib/engine";
 
 import { usePhrases } from "../survey-context";
-import { OptionList, type ChoicesProps } from "./option-list";
+import { isWayOut, OptionList, type ChoicesProps } from "./option-list";
 import { createOptionSearch } from "./option-search";
 
 const FIRST_MATCHES = 8;
 const MORE_MATCHES = 40;
 
-/** "Other" and "None of these" are for those who find nothing, so a search never hides them. */
-const isWayOut = (option: OptionView) => Boolean(option.other || option.exclusive);
-
+/** A search never hides "Other" and "None of these". */
 export function SearchableOptions(props: ChoicesProps) {
   const { options } = props.question;
   const listed = options.filter((option) => !isWayOut(option));

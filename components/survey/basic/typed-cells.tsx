@@ -29,24 +29,27 @@ export function TypedCells(props: RowProps) {
   const cells = typedRowOf(props.answer);
   return (
     <View style={layout.grid ? styles.inGrid : styles.onCard}>
-      {columns.map((column, place) => (
-        <View
-          key={column.code}
-          style={[!layout.grid && styles.cell, { width: layout.widths[place] }]}
-        >
-          {!layout.grid && (
-            <Text aria-hidden variant="pill" muted>
-              {columnName(column)}
-            </Text>
-          )}
-          {cellApplies(column, cells) ? (
-            <TypedCell {...props} column={column} place={place} />
-          ) : (
-            // Holds the field's place, so that a yes moves nothing.
-            <View style={[styles.notAsked, { borderColor: colors.outline }]} />
-          )}
-        </View>
-      ))}
+      {columns.map(
+        (column, place) =>
+          (place < layout.perRow || cellApplies(column, cells)) && (
+            <View
+              key={column.code}
+              style={[!layout.grid && styles.cell, { width: layout.widths[place] }]}
+            >
+              {!layout.grid && (
+                <Text aria-hidden variant="pill" muted>
+                  {columnName(column)}
+                </Text>
+              )}
+              {cellApplies(column, cells) ? (
+                <TypedCell {...props} column={column} place={place} />
+              ) : (
+                // Holds the field's place in the first line, so that a yes moves no button.
+                <View style={[styles.notAsked, { borderColor: colors.outline }]} />
+              )}
+            </View>
+          ),
+      )}
     </View>
   );
 }
