@@ -75,6 +75,13 @@ describe("what hosts write", () => {
   });
 });
 
+test("warns of an id that no condition could name", () => {
+  const problems = problemsOf(["Q1.1", "Q-2", "3", "Not", "Größe_2"].map((id) => open(id)));
+  expect(problems).toEqual(
+    Array(4).fill(expect.stringContaining("no condition or text can refer")),
+  );
+});
+
 test("lists every problem at once, with its place and a near miss", () => {
   const questions = [
     single("Q3"),
@@ -91,6 +98,13 @@ test("lists every problem at once, with its place and a near miss", () => {
 
 test.each(
   [
+    ["Q1 has no code B (did you mean b?)", after({ showIf: "Q1 = 'B'" })],
+    ["b alone is no condition", after({ showIf: "Q1 = 'a' or 'b'" })],
+    ["a list takes no range", [numeric("Q1"), open("Q2", { showIf: "Q1 in [1-3]" })]],
+    ["cannot be compared with a text", [numeric("Q1"), open("Q2", { showIf: "Q1 > '2,5'" })]],
+    ["today is a day; compare it with a day in quotes", after({ showIf: "today > 2027-03-28" })],
+    ["Q1 is a day", [question("date", "Q1"), open("Q2", { showIf: "'28.3.2027' < Q1" })]],
+    ["use a slidebar", [question("scale", "Q", { params: { min: 0, max: 1e9 } })]],
     ["Q1 has no code e", after({ showIf: "Q1 in ['a', 'e']" })],
     [
       "Q1 has no row, item or attribute with the code e",

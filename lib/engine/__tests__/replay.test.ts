@@ -25,7 +25,7 @@ const YES_NO = [
   { id: "p3", text: "Nearly done" },
 ];
 const replay = (script, pages = YES_NO, more = {}) =>
-  replayCase(checked(pages, more), checkCases([script]).cases[0], TODAY);
+  replayCase(checked(pages, more), checkCases([script], checked(pages, more)).cases[0], TODAY);
 
 test("gives exactly the documented result, and leaves out answers that were not asked for", () => {
   expect(replay({ seed: 1, answers: { Q1: "2", Q2: 3 } })).toStrictEqual({

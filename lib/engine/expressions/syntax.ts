@@ -12,6 +12,7 @@ const PRECEDENCE = [
 
 const WORD = String.raw`[\w.$\u00c0-\u1fff]`;
 const STARTS_WITH_NOT = new RegExp(`^not(?!${WORD})`);
+const NAME = /^(?!\d|(?:and|or|not|in|true|false)$)[\w$\u0080-\uffff]+$/i;
 const PIECES = new RegExp(
   [
     String.raw`"(?:[^"\\]|\\.)*"|'(?:[^'\\]|\\.)*'`,
@@ -56,6 +57,9 @@ function normalise(source: string): string {
     return piece === "\u00a0" ? " " : piece;
   });
 }
+
+/** Whether an expression would read this id as one name. */
+export const isReadableName = (id: string) => NAME.test(id);
 
 export function assertDepth(depth: number): void {
   if (depth > LIMITS.expressionDepth) {

@@ -3,6 +3,7 @@ import type { Scalar } from "../expressions/expression.types";
 import { LIMITS } from "../limits";
 import { tidy } from "../numbers";
 import { questionType } from "../question-types";
+import { keyOf } from "../questionnaire/questionnaire";
 import { NONE } from "../records";
 import { cleanText } from "../text/clean-text";
 import { toEntry } from "./answers";
@@ -15,6 +16,7 @@ import type {
 } from "./content.types";
 import { flagsOf } from "./flags";
 import { interviewLabel } from "./interview-label";
+import { isPageShown } from "./pages";
 import { cellsDecided } from "./quota-cells";
 import { read } from "./scope";
 import type { Session } from "./session.types";
@@ -54,7 +56,9 @@ function setAsideOf(state: InterviewState): StoredAnswer[] {
     const isSentAsGiven = given.value !== null && given.value === state.live.get(key)?.value;
     if (!isSentAsGiven || given.other) setAside.push(given);
   });
-  return setAside;
+  // `given` is in the order of answering, which a relaunch does not keep.
+  const keyOfEntry = (entry: StoredAnswer) => keyOf(entry.questionId, entry.round);
+  return setAside.sort((a, b) => (keyOfEntry(a) < keyOfEntry(b) ? -1 : 1));
 }
 
 function mediaIdsOf({ questionnaire }: InterviewState, answers: readonly StoredAnswer[]): string[] {
@@ -75,7 +79,7 @@ function timesOf({ state, clock }: Session) {
   const pageTimes: PageTime[] = [];
   for (const page of state.route) {
     const visit = byPage.get(page.key);
-    if (!visit) continue;
+    if (!visit || !isPageShown(page)) continue;
     const time = { pageId: visit.pageId, ms: Math.round(visit.ms) };
     pageTimes.push(visit.round ? { ...time, round: visit.round } : time);
   }

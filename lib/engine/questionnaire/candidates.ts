@@ -89,7 +89,9 @@ export function createCandidates(
     const followsChoices = choiceSources(rules(selection)).length > 0;
     return eachCodeOnce(listed ?? sources.flatMap(optionsOfSource)).flatMap((item) => {
       if (always?.includes(item.code)) return item.other ? item : carryForward(item);
-      return item.exclusive || (item.other && !followsChoices) ? [] : carryForward(item);
+      if (item.exclusive || (item.other && !followsChoices)) return [];
+      // Its own question has judged its condition, perhaps for a loop's item that is gone by now.
+      return carryForward(listed ? item : { ...item, showIf: undefined });
     });
   });
 

@@ -1,14 +1,17 @@
 import { z } from "zod";
+import type { Path } from "../check/place";
 import type { Problem } from "../check/problem.types";
-import { createReport } from "../check/report";
+import { createReport, type Report } from "../check/report";
 import { chosenBranches, inPlainWords, reportIssue } from "../check/schema-issues";
 import { MISSING_REASONS } from "../interview/content.types";
+import { openQuestionnaire } from "../questionnaire/questionnaire";
 import { day } from "../schema/fields.schema";
+import type { Project } from "../schema/project.schema";
 
 const byKey = <Value extends z.ZodType>(value: Value) => z.record(z.string(), value).nullish();
 
 /** A question in a loop is scripted as `Q5[acme]` for one round, or as `Q5` for all. */
-const caseSchema = z.object({
+const caseSchema = z.looseObject({
   seed: z.int().nullish(),
   answers: byKey(z.unknown()),
   other: byKey(z.record(z.string(), z.string())),
@@ -26,15 +29,37 @@ const caseSchema = z.object({
 export type ReplayCase = z.output<typeof caseSchema>;
 
 export type CasesResult =
-  | { readonly ok: true; readonly cases: readonly ReplayCase[] }
+  | {
+      readonly ok: true;
+      readonly cases: readonly ReplayCase[];
+      readonly problems: readonly Problem[];
+    }
   | { readonly ok: false; readonly problems: readonly Problem[] };
 
-export function checkCases(written: unknown): CasesResult {
+/** A slip in a name leaves its question unanswered, which may well pass for the route wanted. */
+function warnOfSlips(script: ReplayCase, path: Path, project: Project, report: Report): void {
+  const { questions } = openQuestionnaire(project);
+  for (const key of Object.keys(script).filter((key) => !Object.hasOwn(caseSchema.shape, key))) {
+    const suggestion = report.suggest(key, Object.keys(caseSchema.shape));
+    if (suggestion) report.add("warning", path, `unknown key "${key}"`, { suggestion });
+  }
+  for (const key of Object.keys({ ...script.answers, ...script.other, ...script.missing })) {
+    const id = key.replace(/\[.*\]$/, "");
+    if (questions.has(id) || questions.has(key)) continue;
+    const suggestion = report.suggest(id, questions.keys());
+    report.add("warning", path, `${id} does not exist`, { suggestion });
+  }
+}
+
+export function checkCases(written: unknown, project: Project): CasesResult {
   const file = { cases: written };
   const parsed = z.object({ cases: z.array(caseSchema) }).safeParse(file, { error: inPlainWords });
-  if (parsed.success) return { ok: true, cases: parsed.data.cases };
-
   const report = createReport(file);
+  if (parsed.success) {
+    const { cases } = parsed.data;
+    cases.forEach((script, index) => warnOfSlips(script, ["cases", index], project, report));
+    return { ok: true, cases, problems: report.problems() };
+  }
   for (const issue of parsed.error.issues.flatMap(chosenBranches)) reportIssue(issue, file, report);
   return { ok: false, problems: report.problems() };
 }

@@ -7,7 +7,7 @@ const PIPED = "\ufffc";
 
 // A star inside a word or beside a space is just a star: "4* hotel", "Kund*innen", "2 * 3".
 const EMPHASIS = /(?<![\p{L}\d*])\*(?=[^\s*])([^*\n]*[^\s*])\*(?![\p{L}\d*])/u;
-const STRONG = /\*\*(?=\S)((?:[^*]|\*(?!\*))+?\*?)\*\*/;
+const STRONG = /\*\*(?=\*?[^\s*])((?:[^*]|\*(?!\*))*?[^\s*]\*?)\*\*/;
 
 export const hasPipes = (template: string) => template.includes("{{");
 

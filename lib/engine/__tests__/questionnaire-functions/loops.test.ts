@@ -102,3 +102,17 @@ test("51. uses one round's answer, or all of them, after the loop", () => {
       .content().outcome,
   ).toBe("complete");
 });
+
+test("51. offers after the loop what an option's condition on the item let be chosen", () => {
+  const rivals = options("a", "b", "c").map((rival) => ({ ...rival, showIf: "option != item" }));
+  const i = interview(
+    [
+      multi("USED"),
+      single("RIVAL", { options: rivals }),
+      single("BEST", { options: [], optionsFrom: "RIVAL" }),
+    ],
+    { blocks: [{ id: "each", pages: ["RIVAL"], loop: { over: "USED" } }] },
+  );
+  expect(i.pass({ USED: ["a", "b"] }).codes()).toEqual(["b", "c"]);
+  expect(i.pass({ RIVAL: "c" }, { RIVAL: "a" }).codes()).toEqual(["a", "c"]);
+});

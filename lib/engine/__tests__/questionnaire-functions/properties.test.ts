@@ -2,10 +2,11 @@ import fc from "fast-check";
 
 import { checkProject, createRandom, reviewInterview, simulateInterview } from "../..";
 import { answerAtRandom } from "../../replay/simulate";
-import { begin, keyOf, throughStorage, TODAY } from "../scenario";
-import { randomQuestionnaire } from "./random-questionnaire";
+import { begin, keyOf, seeds, tally, throughStorage, TODAY } from "../scenario";
+import { FULL_CELLS, randomQuestionnaire } from "./random-questionnaire";
 
-const SETTINGS = { seed: 2027, numRuns: 80 };
+// PROPERTY_RUNS=5000 makes a longer search.
+const SETTINGS = { seed: 2027, numRuns: Number(process.env.PROPERTY_RUNS ?? 80) };
 const seed = fc.noBias(fc.nat());
 
 const answerAll = (i, random) =>
@@ -18,7 +19,7 @@ const visible = (i) =>
 
 /** Answers only what Next complains of, so that old answers stay wherever they still fit. */
 function moveOn(i, random) {
-  while (i.run.next().status === "blocked") {
+  while (i.run.next({ confirmed: true }).status === "blocked") {
     answerAtRandom(
       i.page().questions.find((view) => view.error),
       i.run,
@@ -51,19 +52,19 @@ const steps = fc.array(fc.constantFrom(...Object.keys(STEPS), ...Array(8).fill("
 });
 
 function wander(questionnaireSeed, rotationSeed, names) {
-  const i = begin(randomQuestionnaire(questionnaireSeed), { rotationSeed });
+  const i = begin(randomQuestionnaire(questionnaireSeed), { rotationSeed, fullCells: FULL_CELLS });
   const random = createRandom(rotationSeed);
-  for (const name of names) STEPS[name](i, random);
+  for (const name of names) if (!i.run.ending()) STEPS[name](i, random);
   while (!i.run.ending()) moveOn(i, random);
   return i;
 }
 
 /** Gives the final answers with no detour, and notes the questions that it was shown. */
 function straightThrough(project, { answers, rotationSeed }) {
-  const i = begin(project, { rotationSeed });
+  const i = begin(project, { rotationSeed, fullCells: FULL_CELLS });
   const entries = new Map(answers.map((entry) => [keyOf(entry), entry]));
   const shown = new Map();
-  for (; !i.run.ending(); i.pass()) {
+  while (!i.run.ending()) {
     for (const { id } of project.pages.find((page) => page.id === i.page().id).questions) {
       const entry = entries.get(i.view(id)?.key);
       if (!entry || entry.source) continue;
@@ -72,6 +73,7 @@ function straightThrough(project, { answers, rotationSeed }) {
       for (const [code, text] of Object.entries(entry.other ?? {})) i.run.setOther(id, code, text);
     }
     for (const view of i.page().questions) shown.set(view.key, view);
+    expect(i.run.next({ confirmed: true }).status).not.toBe("blocked");
   }
   return { content: i.content(), shown };
 }
@@ -83,6 +85,28 @@ const substance = ({ answers, variables, cells, mediaIds, pageTimes, outcome }) 
   mediaIds,
   pageTimes,
   outcome,
+});
+
+test("the random questionnaires lead to every outcome, and to all mechanisms at once", () => {
+  const played = seeds(80).map((seed) => {
+    const project = randomQuestionnaire(seed);
+    const playing = { seed, today: TODAY, fullCells: FULL_CELLS };
+    const { answers, cells, outcome } = simulateInterview(project, playing).content;
+    const selectedAndRotated = project.pages
+      .flatMap((page) => page.questions)
+      .filter(({ optionsFrom, rotate }) => optionsFrom && rotate !== "none");
+    const inALoop = answers.some(
+      ({ questionId, round }) => round && selectedAndRotated.some(({ id }) => id === questionId),
+    );
+    return { outcome, combines: inALoop && cells.includes("counts") };
+  });
+
+  expect(Object.keys(tally(played.map(({ outcome }) => outcome))).sort()).toEqual([
+    "complete",
+    "quota_full",
+    "screened_out",
+  ]);
+  expect(played.filter(({ combines }) => combines).length).toBeGreaterThan(20);
 });
 
 test("detours change nothing, and nothing hidden or no longer offered is sent", () => {

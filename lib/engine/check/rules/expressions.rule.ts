@@ -4,8 +4,9 @@ import { operandsOf } from "../../expressions/operands";
 import { dependenciesOf, hasPoints, isScoreCall } from "../../questionnaire/dependencies";
 import { questionsNamed } from "../../questionnaire/questionnaire";
 import type { Checker, Site } from "../checker";
+import { checkOperation } from "./comparisons.rule";
 import { checkIsEarlier } from "./order.rule";
-import { checkCodes, checkComparedCodes, checkReference, literalsIn } from "./references.rule";
+import { checkCodes, checkReference, literalsIn } from "./references.rule";
 
 function describeCount({ takes: [fewest, most] }: ExpressionFunction): string {
   if (most === Infinity) return `${fewest} or more values`;
@@ -70,10 +71,7 @@ function checkNode(checker: Checker, site: Site, node: Expression): void {
   if (node.kind === "call" && isScoreCall(node)) return checkScore(checker, site, node);
   if (node.kind === "call") checkCall(checker, site, node);
   if (node.kind === "reference") checkReference(checker, site, node);
-  if (node.kind === "operation" && node.operator === "=") {
-    checkComparedCodes(checker, site, node.left, node.right);
-    checkComparedCodes(checker, site, node.right, node.left);
-  }
+  if (node.kind === "operation") checkOperation(checker, site, node);
   for (const operand of operandsOf(node)) checkNode(checker, site, operand);
 }
 

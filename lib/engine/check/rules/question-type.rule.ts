@@ -36,13 +36,13 @@ function checkParams(checker: Checker, site: Site, { type, params }: Question): 
 function checkNeeds({ report }: Checker, site: Site, question: Question, asked: Asked): boolean {
   const { options = 0, columns = 0, media = 0 } = questionType(question.type).needs ?? {};
   const lacking = [
-    ["options", options, asked.options.length],
-    ["params.columns", columns, asked.columns.length],
-    ["mediaRefs", media, asked.mediaRefs.filter(Boolean).length],
+    ["options", options, asked.options.length, "option"],
+    ["params.columns", columns, asked.columns.length, "column"],
+    ["mediaRefs", media, asked.mediaRefs.filter(Boolean).length, "file"],
   ] as const;
   const short = lacking.filter(([, needed, found]) => found < needed);
-  for (const [key, needed] of short)
-    report.error([...site.path, key], `${question.type} needs at least ${needed}`);
+  for (const [key, needed, , noun] of short)
+    report.error([...site.path, key], `${question.type} needs at least ${needed} ${noun}`);
   return short.length === 0;
 }
 

@@ -3,10 +3,11 @@ import { matches } from "../../expressions/values";
 import { ANSWER_DETAILS } from "../../interview/read-answer";
 import { questionType } from "../../question-types";
 import type { Candidate } from "../../questionnaire/candidates";
+import type { Text } from "../../schema/fields.schema";
 import type { Question } from "../../schema/question.schema";
 import type { Checker, Site } from "../checker";
 
-type Coded = readonly { readonly code: string }[];
+type Coded = readonly { readonly code: string; readonly label?: Text }[];
 
 const codesOf = (items: Coded) => items.map((item) => item.code);
 const attributesOf = (items: readonly Candidate[]) =>
@@ -82,7 +83,11 @@ export function checkReference(checker: Checker, site: Site, reference: Referenc
 }
 
 /** The codes that a reference can come to, when it is a code at all. */
-function possibleCodes(checker: Checker, site: Site, reference: Reference): Coded | undefined {
+export function possibleCodes(
+  checker: Checker,
+  site: Site,
+  reference: Reference,
+): Coded | undefined {
   const { questions, splits, variables, candidates } = checker.questionnaire;
   const keys = keysOf(reference);
   const placed = questions.get(reference.name);
@@ -109,27 +114,14 @@ export function checkCodes(
   if (!items?.length) return;
   for (const value of values) {
     if (items.some((item) => matches(item.code, value))) continue;
-    report.unknown(
-      site.path,
-      `${owner} has no code ${String(value)}`,
-      String(value),
-      codesOf(items),
-    );
+    const written = String(value);
+    const suggestion =
+      items.find((item) => item.label === written)?.code ?? report.suggest(written, codesOf(items));
+    report.add("error", site.path, `${owner} has no code ${written}`, { suggestion });
   }
 }
 
 export function literalsIn(expression: Expression | undefined): unknown[] {
   if (expression?.kind === "list") return expression.items.flatMap(literalsIn);
   return expression?.kind === "literal" ? [expression.value] : [];
-}
-
-/** `Q1 = 7` can never hold when Q1 has no code 7. */
-export function checkComparedCodes(
-  checker: Checker,
-  site: Site,
-  answer: Expression | undefined,
-  codes: Expression | undefined,
-): void {
-  if (answer?.kind !== "reference") return;
-  checkCodes(checker, site, answer.name, possibleCodes(checker, site, answer), literalsIn(codes));
 }

@@ -1,6 +1,10 @@
+import { isReadableName } from "../../expressions/syntax";
 import type { Checker } from "../checker";
 import type { Path } from "../place";
 import type { Report } from "../report";
+
+const UNREADABLE =
+  "no condition or text can refer to this id; use a letter, then letters, digits and _";
 
 /** With `seen`, the names must also differ from those of other lists. */
 export function checkUnique<Key extends "id" | "code">(
@@ -23,11 +27,15 @@ export function checkUniqueNames({ questionnaire: { project }, report }: Checker
 
   // Expressions and the export know questions, variables and splits by the same kind of name.
   const names = new Set<string>();
-  project.pages.forEach((page, index) =>
-    checkUnique(report, ["pages", index, "questions"], page.questions, "id", names),
-  );
-  checkUnique(report, ["variables"], project.variables, "id", names);
-  checkUnique(report, ["splits"], project.splits, "id", names);
+  function checkNames(path: Path, items: readonly { readonly id: string }[] | undefined) {
+    checkUnique(report, path, items, "id", names);
+    items?.forEach(({ id }, index) => {
+      if (!isReadableName(id)) report.warning([...path, index, "id"], UNREADABLE);
+    });
+  }
+  project.pages.forEach((page, index) => checkNames(["pages", index, "questions"], page.questions));
+  checkNames(["variables"], project.variables);
+  checkNames(["splits"], project.splits);
 
   project.splits?.forEach((split, index) =>
     checkUnique(report, ["splits", index, "groups"], split.groups, "code"),

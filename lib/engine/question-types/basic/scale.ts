@@ -11,6 +11,9 @@ import {
 } from "../number-scale";
 import { defineQuestionType } from "../toolkit";
 
+/** Each is a button. */
+const MOST_POINTS = 101;
+
 /** The numbers that can be chosen, lowest first. */
 export function scalePoints(range: NumberScale): number[] {
   return Array.from({ length: stopCount(range) }, (_, index) => stopAt(index, range));
@@ -38,7 +41,12 @@ export const scale = defineQuestionType({
   }),
   value: z.union([z.number(), z.preprocess(toNumber, z.number())]),
   kind: "number",
-  checkDefinition: ({ params }) => scaleProblems(params),
+  checkDefinition({ params }) {
+    const points = stopCount(params);
+    if (points <= MOST_POINTS) return scaleProblems(params);
+    const cause = `${points} points are more than the ${MOST_POINTS} that a scale shows; use a slidebar`;
+    return [{ property: "params.max", cause }];
+  },
   check: (value, { params }) => offScale(value, params),
   replaces: () => true,
   random: ({ params }, random) => randomStop(params, random),

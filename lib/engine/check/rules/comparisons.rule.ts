@@ -1,0 +1,52 @@
+import { toDay } from "../../days";
+import type { Expression, Operation } from "../../expressions/expression.types";
+import { toNumber } from "../../numbers";
+import { questionType } from "../../question-types";
+import type { Checker, Site } from "../checker";
+import { checkCodes, literalsIn, possibleCodes } from "./references.rule";
+
+const COMPARISONS = new Set(["=", "<", "<=", ">", ">="]);
+
+/** `1-3` and `2027-03-28` look like a range and a day, but would be calculated. */
+function isDashedNumbers(expression: Expression): boolean {
+  if (expression.kind !== "operation" || expression.operator !== "-") return false;
+  const { left, right } = expression;
+  return right.kind === "literal" && (left.kind === "literal" || isDashedNumbers(left));
+}
+
+function kindOf({ questionnaire }: Checker, answer: Expression) {
+  if (answer.kind !== "reference" || answer.path.length > 0) return undefined;
+  const placed = questionnaire.questions.get(answer.name);
+  if (placed) return questionType(placed.question.type).kind;
+  return answer.name.toLowerCase() === "today" ? "day" : undefined;
+}
+
+function checkSide(checker: Checker, site: Site, node: Operation, answer: Expression): void {
+  if (answer.kind !== "reference") return;
+  const error = (cause: string) => checker.report.error(site.path, cause);
+  const other = answer === node.left ? node.right : node.left;
+  const written = literalsIn(other);
+  const kind = kindOf(checker, answer);
+
+  if (kind === "day" && (isDashedNumbers(other) || !written.every(toDay))) {
+    error(`${answer.name} is a day; compare it with a day in quotes, such as '2027-03-28'`);
+  } else if (other.kind === "list" && other.items.some(isDashedNumbers)) {
+    error("a list takes no range; write each value, as in [1,2,3]");
+  } else if (kind === "number" && written.some((value) => toNumber(value) === null)) {
+    error(`${answer.name} is a number, so it cannot be compared with a text`);
+  } else if (node.operator === "=") {
+    checkCodes(checker, site, answer.name, possibleCodes(checker, site, answer), written);
+  }
+}
+
+/** Conditions that are well formed, but would always hold or never. */
+export function checkOperation(checker: Checker, site: Site, node: Operation): void {
+  for (const side of [node.left, node.right]) {
+    if (COMPARISONS.has(node.operator)) checkSide(checker, site, node, side);
+    const isJoined = node.operator === "and" || node.operator === "or";
+    if (isJoined && side.kind === "literal" && typeof side.value !== "boolean") {
+      const cause = `${side.value} alone is no condition; for several codes write Q1 in [1,2]`;
+      checker.report.error(site.path, cause);
+    }
+  }
+}
