@@ -13,7 +13,7 @@ import { expect, test } from "./support/fixtures";
 import { capturedFiles } from "./support/media";
 import { respondent } from "./touch/respondent";
 
-test.use({ permissions: ["microphone"] });
+test.use({ permissions: ["camera", "microphone"] });
 
 const about = (value) => expect.closeTo(value, 1);
 const CONCEPTS = {
@@ -84,9 +84,9 @@ async function checkAStore(page, app, { lists }) {
     ...{
       AS_PLANNED: 2,
       DIFFERENCES_marks: 1,
-      DIFFERENCES_1: 0,
-      DIFFERENCES_2: 1,
-      DIFFERENCES_3: 0,
+      DIFFERENCES_1_marks: 0,
+      DIFFERENCES_2_marks: 1,
+      DIFFERENCES_3_marks: 0,
     },
     ...Object.fromEntries(
       handles.map((id, index) => [id.replace("handle-", "STANDOUT_"), index + 1]),

@@ -4,6 +4,7 @@ import { EXPORT_FORMATS } from "./export/export-format";
 
 // Each group loads when it is run, so that help and the offline commands never wait for Firebase.
 const questionnaire = () => import("./commands/questionnaire.command");
+const simulating = () => import("./commands/simulate.command");
 const publishing = () => import("./commands/publish.command");
 const fieldwork = () => import("./commands/fieldwork.command");
 const exporting = () => import("./commands/export.command");
@@ -48,7 +49,7 @@ function addQuestionnaireCommands(program: Command): void {
       wholeNumber(0, 2 ** 31 - 1),
       1,
     )
-    .action(async (file, options) => (await questionnaire()).simulate(file, options));
+    .action(async (file, options) => (await simulating()).simulate(file, options));
   program
     .command("schema")
     .description("print the JSON Schema that gives editors completion and help")
@@ -70,7 +71,10 @@ function addFieldworkCommands(program: Command): void {
     .argument("<file>", "the questionnaire")
     .addOption(firebase())
     .option("-y, --yes", "agree to changes that alter the meaning of collected answers")
-    .action(async (file, options) => (await publishing()).publish(file, options));
+    .action(async (file, options) => {
+      const sound = await (await questionnaire()).requireSound(file);
+      await (await publishing()).publish(sound, options);
+    });
   program
     .command("projects")
     .description("list the published projects")

@@ -201,6 +201,16 @@ describe("respondents' text stays text", () => {
   });
 });
 
+test("a day is a date in XLSX, so that it sorts and groups", async () => {
+  const hash = definition([question("Q1", "date")]);
+  const { folder } = await exported({ hash }, [{ answers: { Q1: "2027-03-01" } }], "xlsx");
+  const book = await new ExcelJS.Workbook().xlsx.readFile(path.join(folder, "interviews.xlsx"));
+  const row = book.worksheets[0].getRow(2);
+
+  expect(row.values.at(-1)).toEqual(new Date("2027-03-01T00:00:00Z"));
+  expect(row.getCell(row.cellCount).numFmt).toBe("yyyy-mm-dd");
+});
+
 test("every answer of every type in the samples reaches a column", async () => {
   const typesSeen = new Set();
   for (const name of readdirSync(path.join(ROOT, "samples")).filter(

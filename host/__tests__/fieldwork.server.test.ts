@@ -107,6 +107,14 @@ describe("publish", () => {
     expect(await project.document()).toBeUndefined();
   });
 
+  test("says why nobody could start the project", async () => {
+    const parts = { company: unique("Acne"), fieldEnd: "2020-12-31", client: "Morvena" };
+    const { err, exitCode } = await newProject().publish([choice("Yes")], parts);
+
+    expect(exitCode).toBe(0);
+    expect(err).toMatch(/unknown key "client"[^]*today: ended, 2020-01-01 to[^]*has no user yet/);
+  });
+
   test("asks once about a reused code, even versions later, but not about a draft", async () => {
     const project = newProject();
     await project.publish([choice("Cola", "Draft")]);
@@ -214,7 +222,9 @@ describe("after a day in the field", () => {
     const { err, exitCode } = await tool(["export", project.id, "--out", out]);
 
     expect(exitCode).toBe(0);
-    expect(err).toMatch(/Interview bb: it is malformed[^]*Interview b: 2 files not whole/);
+    expect(err).toMatch(
+      /Interview bb: it is malformed[^]*Not whole on the server.*: 2 media files/,
+    );
     expect(readCsv(out, "interviews.csv")).toMatchObject([
       { interview_id: "a", interviewer: "Anna", Q1: "1", OLD: "kept", PHOTO_1: "" },
       {

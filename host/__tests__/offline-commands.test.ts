@@ -1,14 +1,17 @@
 import { spawnSync } from "node:child_process";
-import { readFileSync } from "node:fs";
+import { readFileSync, truncateSync } from "node:fs";
 import path from "node:path";
 
 import { ROOT } from "@/dev/tools/environment";
 
 import { definition, options, question } from "./questionnaires";
-import { fileWith, run } from "./support";
+import { fileWith, folderWith, run } from "./support";
 
 jest.mock("firebase-admin/app", () => {
   throw new Error("An offline command loaded Firebase");
+});
+jest.mock("exceljs", () => {
+  throw new Error("An offline command loaded ExcelJS");
 });
 jest.mock("firebase-admin/firestore", () => {
   throw new Error("An offline command loaded Firebase");
@@ -62,6 +65,34 @@ describe("check", () => {
     );
   });
 
+  test("refuses a key that is given twice, since one of the two would be lost", async () => {
+    const twice = JSON.stringify(SURVEY).replace('"showIf"', '"showIf": "Q1 = 2",\n"showIf"');
+
+    expect(await run(["check", fileWith(twice)])).toMatchObject({
+      out: expect.stringContaining('line 2: "showIf" is given twice'),
+      exitCode: 1,
+    });
+  });
+
+  test("refuses a project or a stimulus past its limit, as does publish without Firebase", async () => {
+    const film = definition([question("Q1", "media_play", { mediaRefs: ["film.mp4"] })]);
+    const wordy = { ...SURVEY, description: "x".repeat(3e6) };
+    const folder = folderWith({ "film.json": film, "film.mp4": "", "wordy.json": wordy });
+    truncateSync(path.join(folder, "film.mp4"), 100_000_001);
+
+    for (const [name, limit] of [
+      ["film.json", "100 MB a stimulus"],
+      ["wordy.json", "1 MiB a published"],
+    ]) {
+      const file = path.join(folder, name);
+      expect(await run(["check", file])).toMatchObject({
+        out: expect.stringContaining(limit),
+        exitCode: 1,
+      });
+      expect((await run(["publish", file, "--firebase", "demo-none"])).error).toContain(limit);
+    }
+  });
+
   test("only warns of a picture that is not there yet", async () => {
     const file = fileWith(definition([question("Q1", "open", { mediaRefs: ["pack.jpg"] })]));
 
@@ -107,6 +138,17 @@ describe("replay", () => {
     expect(out).toMatch(/Case 2: blocked[^]*errors:\n {4}Q2: /);
   });
 
+  test("warns of a slip in a case, apart from the results", async () => {
+    const slips = fileWith([{ name: "Mine", answers: { q1: "2" } }, { anwsers: {} }]);
+    const { out, err, exitCode } = await run(["replay", fileWith(SURVEY), slips, "--json"]);
+
+    expect([JSON.parse(out).length, exitCode]).toEqual([2, 0]);
+    expect(err.trim().split("\n")).toEqual([
+      expect.stringContaining("warning: cases, entry 1: q1 does not exist (did you mean Q1?)"),
+      expect.stringContaining('entry 2: unknown key "anwsers" (did you mean answers?)'),
+    ]);
+  });
+
   test("names the cases file when that is at fault", async () => {
     const { error } = await run([
       "replay",
@@ -139,6 +181,18 @@ describe("simulate", () => {
     expect(out).toContain("Pages never reached: never\nQuestions never asked: Q4\nDead ends: none");
     expect(out).toMatch(/quota_full[^]*yes +5 +5 +after \d+ respondents/);
     expect((await run(["simulate", file, "-n", "60"])).out).toBe(out);
+  });
+
+  test("finds a way past a rule that few answers meet", async () => {
+    const number = (id, parts) => question(id, "numeric", { required: true, ...parts });
+    const checks = [{ rule: "HOME + WORK = CUPS", message: "That does not add up" }];
+    const pages = [
+      { id: "total", questions: [number("CUPS")] },
+      { id: "parts", questions: [number("HOME"), number("WORK", { checks })] },
+    ];
+
+    const { out } = await run(["simulate", fileWith(definition([], { pages })), "-n", "200"]);
+    expect(out).toContain("Dead ends: none");
   });
 
   test("fails on a page that nobody can leave", async () => {

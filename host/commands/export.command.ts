@@ -26,8 +26,10 @@ export async function exportData(projectId: string, options: ExportOptions) {
 
   for (const { id, cause } of summary.setAside)
     note(oneLine(`Interview ${id}: ${cause}. All of it is in ${SET_ASIDE_FILE}.`));
-  for (const { id, count } of summary.missingFiles)
-    note(oneLine(`Interview ${id}: ${countOf(count, "file")} not whole on the server.`));
+  if (summary.missingFiles > 0) {
+    const missing = countOf(summary.missingFiles, "media file");
+    note(`Not whole on the server, and marked [file_missing]: ${missing}. See "status".`);
+  }
 
   const files = summary.savedFiles > 0 ? ` and ${countOf(summary.savedFiles, "media file")}` : "";
   print(`Exported ${countOf(summary.interviews, "interview")}${files} to ${folder}`);

@@ -8,8 +8,9 @@ import {
 } from "../fieldwork/published-projects";
 import { statusReport } from "../fieldwork/status-report";
 import { HostError } from "../host-error";
-import { print, section } from "../terminal/output";
+import { print } from "../terminal/output";
 import { withProgressBar } from "../terminal/progress";
+import { section } from "../terminal/table";
 import { openHost, type FirebaseOption } from "./open-host";
 
 export async function projects(options: FirebaseOption) {

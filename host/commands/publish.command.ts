@@ -1,15 +1,16 @@
-import path from "node:path";
-
+import type { Project } from "@/lib/engine";
+import { DEMO_ACCOUNT } from "@/lib/protocol/demo-account";
 import { countOf } from "@/utils/format";
 
-import { DEMO_ACCOUNT, setUpDemo } from "../demo/set-up-demo";
+import type { Host } from "../connection";
+import { setUpDemo } from "../demo/set-up-demo";
+import { describeFieldState } from "../fieldwork/field-state";
 import { publishProject, type Published } from "../publish/publish-project";
-import { readJsonFile } from "../questionnaire/read-json-file";
-import { requireValid } from "../questionnaire/require-valid";
+import type { SoundFile } from "../questionnaire/check-file";
 import { note, oneLine, print } from "../terminal/output";
 import { withProgressBar } from "../terminal/progress";
 import { askNewPassword, askYesOrNo } from "../terminal/prompts";
-import { describeUser } from "../users/user-accounts";
+import { describeUser, listUsers } from "../users/user-accounts";
 import { openHost, type FirebaseOption } from "./open-host";
 
 const CONTENT = {
@@ -23,9 +24,21 @@ function describe({ projectId, version, content, uploadedFiles }: Published): st
   return `Published "${projectId}" as version ${version}: ${CONTENT[content]}${uploads}.`;
 }
 
-export async function publish(file: string, options: FirebaseOption & { readonly yes?: boolean }) {
-  const definition = await readJsonFile(file);
-  requireValid(definition, file);
+/** A slip in the company or the dates would otherwise show only on a device in the field. */
+async function noteWhyNobodyCanStart(host: Host, project: Project): Promise<void> {
+  const { licensee, company, fieldStart, fieldEnd } = project;
+  const state = describeFieldState(project);
+  if (state !== "open")
+    note(`No interview can start today: ${state}, ${fieldStart} to ${fieldEnd}.`);
+  const { users } = await listUsers(host, { licensee, company });
+  if (users.length === 0)
+    note(`Company "${company}" (licensee ${licensee}) has no user yet. Add one with "user add".`);
+}
+
+export async function publish(
+  { definition, project, folder }: SoundFile,
+  options: FirebaseOption & { readonly yes?: boolean },
+) {
   const host = await openHost(options);
 
   async function confirm(concerns: readonly string[]): Promise<boolean> {
@@ -34,7 +47,6 @@ export async function publish(file: string, options: FirebaseOption & { readonly
     return options.yes ?? (await askYesOrNo("Publish anyway?"));
   }
 
-  const folder = path.dirname(file);
   print(
     describe(
       await withProgressBar((report) =>
@@ -42,6 +54,7 @@ export async function publish(file: string, options: FirebaseOption & { readonly
       ),
     ),
   );
+  await noteWhyNobodyCanStart(host, project);
 }
 
 export async function demo(options: FirebaseOption) {

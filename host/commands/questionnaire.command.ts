@@ -2,25 +2,30 @@ import { checkCases, replayCase } from "@/lib/engine";
 
 import { today } from "../fieldwork/field-state";
 import { HostError } from "../host-error";
-import { checkFile } from "../questionnaire/check-file";
+import { checkFile, type SoundFile } from "../questionnaire/check-file";
 import { questionnaireJsonSchema } from "../questionnaire/json-schema";
 import { readJsonFile } from "../questionnaire/read-json-file";
 import { replayReport } from "../questionnaire/replay-report";
 import { requireValid } from "../questionnaire/require-valid";
-import { simulateFieldwork, type SimulationRequest } from "../simulate/simulate-fieldwork";
-import { simulationReport } from "../simulate/simulation-report";
 import { note, print } from "../terminal/output";
-import { withProgressBar } from "../terminal/progress";
 
 export async function check(files: readonly string[]) {
   let problems = 0;
   for (const file of files) {
-    const { ok, lines } = await checkFile(file);
+    const { sound, lines } = await checkFile(file);
     for (const line of lines) print(line);
     problems += lines.length;
-    if (!ok) process.exitCode = 1;
+    if (!sound) process.exitCode = 1;
   }
   if (problems === 0) note("No problems found.");
+}
+
+/** Ahead of `publish`, so that a refusal does not wait for Firebase to load. */
+export async function requireSound(file: string): Promise<SoundFile> {
+  const { sound, lines } = await checkFile(file);
+  if (!sound) throw new HostError(lines.join("\n"));
+  for (const line of lines) note(line);
+  return sound;
 }
 
 export async function replay(
@@ -29,27 +34,17 @@ export async function replay(
   { json }: { readonly json?: boolean },
 ) {
   const project = requireValid(await readJsonFile(file), file);
-  const checked = checkCases(await readJsonFile(casesFile));
+  const checked = checkCases(await readJsonFile(casesFile, "cases"), project);
   if (!checked.ok)
     throw new HostError(
       checked.problems.map(({ message }) => `${casesFile}: ${message}`).join("\n"),
     );
 
+  for (const { message } of checked.problems) note(`${casesFile}: warning: ${message}`);
+
   const day = today();
   const results = checked.cases.map((script) => replayCase(project, script, day));
   print(json ? JSON.stringify(results, null, 2) : replayReport(results));
-}
-
-export async function simulate(
-  file: string,
-  options: Pick<SimulationRequest, "respondents" | "seed">,
-) {
-  const project = requireValid(await readJsonFile(file), file);
-  const simulation = await withProgressBar((report) =>
-    simulateFieldwork(project, { ...options, today: today(), report }),
-  );
-  print(simulationReport(project, simulation));
-  if (simulation.deadEnds.size > 0) process.exitCode = 1;
 }
 
 export function schema() {

@@ -1,8 +1,9 @@
 import type { AccountName } from "@/functions/src/auth/account";
 import type { Role } from "@/lib/protocol/login";
 
-import { note, print, table } from "../terminal/output";
+import { note, print } from "../terminal/output";
 import { askNewPassword } from "../terminal/prompts";
+import { table } from "../terminal/table";
 import {
   addUser,
   describeUser,

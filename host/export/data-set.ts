@@ -56,7 +56,9 @@ export async function writeDataSet(
   }: { readonly layout: Layout; readonly format: ExportFormat; readonly folder: string },
   supply: (writer: DataSetWriter) => Promise<void>,
 ): Promise<string[]> {
-  await mkdir(folder, { recursive: true });
+  await mkdir(folder, { recursive: true }).catch((error: unknown) => {
+    throw new HostError(`Could not make the folder ${folder}. (${messageOf(error)})`);
+  });
   const scratch = await mkdtemp(path.join(folder, "unfinished-"));
   const finished = path.join(scratch, "finished");
   const spools = new Map<string, JsonLinesFile<Row>>();

@@ -30,7 +30,7 @@ export interface ExportSummary {
   interviews: number;
   practiceLeftOut: number;
   savedFiles: number;
-  readonly missingFiles: { readonly id: string; readonly count: number }[];
+  missingFiles: number;
   readonly setAside: { readonly id: string; readonly cause: string }[];
 }
 
@@ -59,7 +59,7 @@ export async function exportProject(
     interviews: 0,
     practiceLeftOut: 0,
     savedFiles: 0,
-    missingFiles: [],
+    missingFiles: 0,
     setAside: [],
   };
 
@@ -93,8 +93,7 @@ export async function exportProject(
       const unplaced = await writer.add(stored, files);
       if (unplaced.length > 0) await setAside(stored.id, unplaced.join("; "), stored);
 
-      const missing = files ? new Set(stored.mediaIds).size - files.size : 0;
-      if (missing > 0) summary.missingFiles.push({ id: stored.id, count: missing });
+      if (files) summary.missingFiles += new Set(stored.mediaIds).size - files.size;
       summary.savedFiles += files?.size ?? 0;
       summary.interviews++;
     }

@@ -3,7 +3,7 @@ import { formatDistanceStrict } from "date-fns/formatDistanceStrict";
 import type { Project } from "@/lib/engine";
 import { countOf } from "@/utils/format";
 
-import { section } from "../terminal/output";
+import { section } from "../terminal/table";
 import { describeFieldState } from "./field-state";
 import type { FieldStatus } from "./field-status";
 

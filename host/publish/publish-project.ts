@@ -39,7 +39,8 @@ async function prepare({ definition, folder }: PublishRequest) {
   const project = requireValid(definition);
   if (!documentIdSchema.safeParse(project.id).success) throw new HostError("id: is too long");
   const local = await findLocalFiles(project, folder);
-  if (local.problems.length > 0) throw new HostError(local.problems.join("\n"));
+  if (local.problems.length > 0)
+    throw new HostError(local.problems.map(({ message }) => message).join("\n"));
 
   const hashed = await hashFiles(local.files);
   const files = hashed.map(({ location: _location, ...file }) => file);

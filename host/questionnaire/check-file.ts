@@ -1,32 +1,32 @@
 import path from "node:path";
 
-import { checkProject } from "@/lib/engine";
+import { checkProject, type Project } from "@/lib/engine";
 
 import { HostError } from "../host-error";
 import { findLocalFiles } from "./local-files";
 import { readJsonFile } from "./read-json-file";
 
-/** One line for each problem, each naming the file. `ok` when none of them is an error. */
-export async function checkFile(file: string): Promise<{ ok: boolean; lines: string[] }> {
+export interface SoundFile {
+  readonly definition: unknown;
+  readonly project: Project;
+  readonly folder: string;
+}
+
+/** One line for each problem, each naming the file. `sound` is there if none is an error. */
+export async function checkFile(file: string): Promise<{ lines: string[]; sound?: SoundFile }> {
   try {
-    const checked = checkProject(await readJsonFile(file), { reportUnknownKeys: true });
-    // Only a warning here, because the artwork often arrives after the questionnaire is written.
-    const stimuli = checked.ok
-      ? (await findLocalFiles(checked.project, path.dirname(file))).problems
-      : [];
-    const problems = [
-      ...checked.problems,
-      ...stimuli.map((message) => ({ severity: "warning", message })),
-    ];
-    return {
-      ok: checked.ok,
-      lines: problems.map(
-        ({ severity, message }) =>
-          `${file}: ${severity === "warning" ? "warning: " : ""}${message}`,
-      ),
-    };
+    const definition = await readJsonFile(file);
+    const folder = path.dirname(file);
+    const checked = checkProject(definition, { reportUnknownKeys: true });
+    const stimuli = checked.ok ? (await findLocalFiles(checked.project, folder)).problems : [];
+
+    const lines = [...checked.problems, ...stimuli].map(
+      ({ severity, message }) => `${file}: ${severity === "warning" ? "warning: " : ""}${message}`,
+    );
+    const isSound = checked.ok && stimuli.every(({ severity }) => severity === "warning");
+    return isSound ? { lines, sound: { definition, project: checked.project, folder } } : { lines };
   } catch (error) {
-    if (error instanceof HostError) return { ok: false, lines: [error.message] };
+    if (error instanceof HostError) return { lines: [error.message] };
     throw error;
   }
 }

@@ -1,44 +1,79 @@
-import { parse, printParseErrorCode, type ParseError } from "jsonc-parser";
+import { parse, printParseErrorCode, visit } from "jsonc-parser";
 import { readFile, stat } from "node:fs/promises";
 
-import { HostError } from "../host-error";
+import { LIMITS } from "@/lib/engine";
 
-const MAX_FILE_MB = 16;
+import { HostError, messageOf } from "../host-error";
 
-function describeSyntaxError(text: string, { error, offset }: ParseError): string {
-  const linesBefore = text.slice(0, offset).split(/\r\n?|\n/);
-  const column = (linesBefore.at(-1)?.length ?? 0) + 1;
-  const cause = printParseErrorCode(error)
-    .replace(/\B[A-Z]/g, " $&")
-    .toLowerCase();
-  const found = text.slice(offset, offset + 20).split(/\p{Cc}/u)[0] || "the end of the file";
-  return `line ${linesBefore.length}, column ${column}: not valid JSON (${cause} at ${found})`;
-}
+const MAX_FILE_BYTES = 16e6;
+const DIALECT = { allowTrailingComma: true };
 
-async function readText(file: string): Promise<string> {
+/** How much text a file may hold. Up to twice a project's limit, `check` names every cause. */
+const SIZES = {
+  project: { characters: 2 * LIMITS.projectBytes, limit: "1 MiB a published project" },
+  cases: { characters: MAX_FILE_BYTES, limit: "16 MB a file of cases" },
+};
+type Kind = keyof typeof SIZES;
+
+const tooLarge = (kind: Kind) => new HostError(`is too large: the limit is ${SIZES[kind].limit}`);
+
+async function readText(file: string, kind: Kind): Promise<string> {
   const found = await stat(file).catch(() => null);
-  if (!found?.isFile()) throw new HostError(`${file}: there is no such file`);
-  if (found.size > MAX_FILE_MB * 1e6)
-    throw new HostError(
-      `${file}: larger than ${MAX_FILE_MB} MB; a published project holds at most 1 MiB`,
-    );
+  if (!found) throw new HostError("there is no such file");
+  if (!found.isFile()) throw new HostError("is not a file; name the JSON file itself");
+  if (found.size > MAX_FILE_BYTES) throw tooLarge(kind);
   const bytes = await readFile(file);
   try {
     return new TextDecoder("utf-8", { fatal: true }).decode(bytes);
   } catch {
-    throw new HostError(`${file}: not UTF-8 text; save it again with the encoding UTF-8`);
+    throw new HostError("not UTF-8 text; save it again with the encoding UTF-8");
   }
 }
 
+/** Stops at the first fault, before anything is built in memory. */
+function scan(text: string, kind: Kind): void {
+  const keysOfOpenObjects: Set<string>[] = [];
+  let characters = 0;
+  function count(value: unknown): void {
+    characters += String(value).length + 1;
+    if (characters > SIZES[kind].characters) throw tooLarge(kind);
+  }
+
+  visit(
+    text,
+    {
+      onObjectBegin: () => void keysOfOpenObjects.push(new Set()),
+      onObjectEnd: () => keysOfOpenObjects.pop(),
+      onLiteralValue: count,
+      onObjectProperty(key, _offset, _length, line) {
+        // JSON keeps only the last of two equal keys, so a second `showIf` would undo the first.
+        const keys = keysOfOpenObjects.at(-1);
+        if (keys?.has(key))
+          throw new HostError(`line ${line + 1}: ${JSON.stringify(key)} is given twice`);
+        keys?.add(key);
+        count(key);
+      },
+      onError(code, offset, _length, line, column) {
+        const cause = printParseErrorCode(code)
+          .replace(/\B[A-Z]/g, " $&")
+          .toLowerCase();
+        const found = text.slice(offset, offset + 20).split(/\p{Cc}/u)[0] || "the end of the file";
+        const place = `line ${line + 1}, column ${column + 1}`;
+        throw new HostError(`${place}: not valid JSON (${cause} at ${found})`);
+      },
+    },
+    DIALECT,
+  );
+}
+
 /** Reads JSON as editors save it: with a byte order mark, comments or trailing commas. */
-export async function readJsonFile(file: string): Promise<unknown> {
-  const text = await readText(file);
+export async function readJsonFile(file: string, kind: Kind = "project"): Promise<unknown> {
   try {
-    const errors: ParseError[] = [];
-    const value: unknown = parse(text, errors, { allowTrailingComma: true });
-    if (errors[0]) throw new HostError(`${file}: ${describeSyntaxError(text, errors[0])}`);
-    return value;
+    const text = await readText(file, kind);
+    scan(text, kind);
+    return parse(text, [], DIALECT) as unknown;
   } catch (error) {
-    throw error instanceof RangeError ? new HostError(`${file}: is nested too deeply`) : error;
+    const cause = error instanceof RangeError ? "is nested too deeply" : messageOf(error);
+    throw new HostError(`${file}: ${cause}`);
   }
 }

@@ -1,4 +1,10 @@
-import { createRandom, fullCells, simulateInterview, type Project } from "@/lib/engine";
+import {
+  createRandom,
+  EMPTY_MEMORY,
+  fullCells,
+  simulateInterview,
+  type Project,
+} from "@/lib/engine";
 
 import { countUp, entryOf, type Counts } from "../maps";
 import type { ReportProgress } from "../terminal/progress";
@@ -35,7 +41,10 @@ export interface Simulation {
 type Respondent = ReturnType<typeof simulateInterview>;
 
 function record(simulation: Simulation, { outcome, pages, errors, content }: Respondent): void {
-  countUp(simulation.outcomes, outcome);
+  countUp(
+    simulation.outcomes,
+    outcome === "screened_out" ? (content.endReason ?? outcome) : outcome,
+  );
   for (const { pageId } of content.pageTimes) simulation.pagesNeverReached.delete(pageId);
   for (const page of pages) simulation.pagesNeverReached.delete(page);
   for (const { questionId } of content.answers) simulation.questionsNeverAsked.delete(questionId);
@@ -82,13 +91,18 @@ export function simulateFieldwork(
   }
 
   noteFullQuotas(0);
+  let memory = EMPTY_MEMORY;
   for (let done = 1; done <= respondents; done++) {
     const surroundings = {
       seed: seeds.int(1, 2 ** 31 - 1),
       today,
+      memory,
       fullCells: [...simulation.cellFullAfter.keys()],
     };
-    record(simulation, simulateInterview(project, surroundings));
+    const respondent = simulateInterview(project, surroundings);
+    record(simulation, respondent);
+    // As on one device, so that even splits come out even.
+    memory = { ...EMPTY_MEMORY, balance: respondent.run.remember(memory).balance };
     noteFullQuotas(done);
     report?.("Simulating", done, respondents);
   }

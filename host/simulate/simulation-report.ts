@@ -1,7 +1,7 @@
 import type { Project } from "@/lib/engine";
 import { countOf } from "@/utils/format";
 
-import { section } from "../terminal/output";
+import { section } from "../terminal/table";
 import type { Simulation } from "./simulate-fieldwork";
 
 const listed = (ids: ReadonlySet<string>) => [...ids].join(", ") || "none";

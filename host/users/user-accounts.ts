@@ -20,7 +20,7 @@ export interface NewUser extends AccountName {
 }
 
 export function describeUser({ licensee, company, userName }: AccountName): string {
-  return `user "${userName}" of company "${company}" (licensee ${licensee})`;
+  return `user "${userName.trim()}" of company "${company.trim()}" (licensee ${licensee})`;
 }
 
 const accountDoc = (host: Host, name: AccountName) => host.db.doc(paths.user(userIdOf(name)));

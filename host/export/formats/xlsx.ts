@@ -2,27 +2,34 @@ import ExcelJS, { type Workbook, type Worksheet } from "exceljs";
 import path from "node:path";
 import { setImmediate } from "node:timers/promises";
 
+import { toDay } from "@/lib/engine/days";
+
 import { HostError } from "../../host-error";
 import { codebookOf } from "../codebook";
 import { plainCell } from "../gaps";
-import type { Cell, FilledTable, Table, WriteTables } from "../table.types";
+import type { Cell, Field, FilledTable, Table, WriteTables } from "../table.types";
 import { createNamer } from "../unique-names";
 
 const SHEET = { rows: 1_048_576, columns: 16_384, nameLength: 31 };
+/** Spreadsheets disagree on the days before it. */
+const FIRST_SHEET_DAY = "1900-03-01";
 
 /** The format writes a control character as `_x000D_`, so text of that form needs escaping too. */
 const NEEDS_ESCAPE = /_(?=x[0-9a-f]{4}_)|(?![\t\n])[\p{Cc}\ufffe\uffff]/giu;
 const escaped = (character: string) =>
   `_x${character.charCodeAt(0).toString(16).toUpperCase().padStart(4, "0")}_`;
 
-function sheetCell(cell: Cell) {
-  return typeof cell === "string" ? cell.replace(NEEDS_ESCAPE, escaped) : plainCell(cell);
+function sheetCell(cell: Cell, field: Field | undefined) {
+  if (typeof cell !== "string") return plainCell(cell);
+  const isDay = field?.kind === "day" && toDay(cell) && cell >= FIRST_SHEET_DAY;
+  return isDay ? new Date(cell) : cell.replace(NEEDS_ESCAPE, escaped);
 }
 
 function startSheet(workbook: Workbook, name: string, { fields }: Table): Worksheet {
   const sheet = workbook.addWorksheet(name, { views: [{ state: "frozen", xSplit: 1, ySplit: 1 }] });
   sheet.columns = fields.map((field) => ({
     width: Math.max(field.name.length + 3, field.kind === "text" ? 26 : 12),
+    style: field.kind === "day" ? { numFmt: "yyyy-mm-dd" } : {},
   }));
   const heading = sheet.addRow(fields.map((field) => field.name));
   heading.font = { bold: true };
@@ -44,7 +51,7 @@ async function addSheets(
       sheet = startSheet(workbook, nameOf(table.name), table);
       used = 1;
     }
-    sheet.addRow(row.map(sheetCell)).commit();
+    sheet.addRow(row.map((cell, column) => sheetCell(cell, table.fields[column]))).commit();
     used++;
     // The writer has no back pressure; without a turn for the zip stream, rows pile up in memory.
     await setImmediate();
