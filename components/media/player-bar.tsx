@@ -6,11 +6,11 @@ import { DirectionView, IconButton, Text } from "@/components/ui";
 import { space } from "@/constants/tokens";
 import { useInterval } from "@/hooks/use-interval";
 import { useSignal } from "@/hooks/use-signal";
+import { soundFocus } from "@/lib/services/recording/sound-focus";
 
 import { clockLength, clockTime } from "./clock-time";
 import type { Playback } from "./playback.types";
 import { SeekBar } from "./seek-bar";
-import { soundFocus } from "./sound-focus";
 
 const PLAYING_REFRESH_MS = 80;
 /** A resting player still moves, when it is rewound or resumed. */

@@ -5,6 +5,8 @@ import { usePhrases } from "@/components/survey/survey-context";
 import { Icon, Spinner, Touchable } from "@/components/ui";
 import { fixedColors } from "@/constants/palettes";
 import { iconSize, radius } from "@/constants/tokens";
+import { useSignal } from "@/hooks/use-signal";
+import { soundFocus } from "@/lib/services/recording/sound-focus";
 
 import type { VideoPlayback } from "./use-video-playback";
 
@@ -17,6 +19,7 @@ interface VideoSurfaceProps {
 /** The picture of a video, filling its parent, with none of the system's own controls. */
 export function VideoSurface({ playback, onPlay }: VideoSurfaceProps) {
   const phrases = usePhrases();
+  const recording = useSignal(soundFocus.recording);
   return (
     <View style={styles.surface}>
       <VideoView
@@ -34,7 +37,7 @@ export function VideoSurface({ playback, onPlay }: VideoSurfaceProps) {
           <Spinner label={phrases("stimulusLoading")} color={fixedColors.white} />
         </View>
       )}
-      {playback.status === "ready" && onPlay && (
+      {playback.status === "ready" && onPlay && !recording && (
         // A screen reader has the player's own button.
         <Touchable aria-hidden tabIndex={-1} onPress={() => onPlay()} style={styles.overlay}>
           <View style={styles.mark}>

@@ -8,21 +8,22 @@ const useOne = (create) => useState(create)[0];
 function recorder() {
   return Object.assign(new EventEmitter(), {
     uri: "file:///cache/take.m4a",
-    status: { isRecording: false, durationMillis: 0, metering: -20 },
+    isRecording: false,
+    status: { durationMillis: 0, metering: -20 },
     stopFails: false,
     prepareToRecordAsync: jest.fn(async () => undefined),
     record() {
-      this.status.isRecording = true;
+      this.isRecording = true;
     },
     pause() {
-      this.status.isRecording = false;
+      this.isRecording = false;
     },
     getStatus() {
       return this.status;
     },
     async stop() {
       const hasError = this.stopFails;
-      this.status = { isRecording: false, durationMillis: 0 };
+      Object.assign(this, { isRecording: false, status: { durationMillis: 0 } });
       const url = hasError ? null : this.uri;
       this.emit("recordingStatusUpdate", { isFinished: true, hasError, url });
     },
@@ -30,23 +31,27 @@ function recorder() {
 }
 
 function player(announce) {
-  const created = Object.assign(new EventEmitter(), { currentTime: 0, duration: 0 });
-  const setPlaying = (playing) => () => {
-    created.playing = playing;
-    announce(created);
-  };
+  const created = new EventEmitter();
+  const setPlaying = (playing) => () => announce(Object.assign(created, { playing }));
   return Object.assign(created, {
+    currentTime: 0,
+    duration: 8,
     playing: false,
     play: setPlaying(true),
     pause: setPlaying(false),
   });
 }
 
-const audioPlayer = () => player((self) => self.emit("playbackStatusUpdate", {}));
+// Both have loaded before anyone listens, as a local file may on a phone.
+const audioPlayer = () =>
+  Object.assign(
+    player((self) => self.emit("playbackStatusUpdate", { playing: self.playing })),
+    { isLoaded: true, seekTo: jest.fn(async () => undefined) },
+  );
 const videoPlayer = () =>
   Object.assign(
     player((self) => self.emit("playingChange", { isPlaying: self.playing })),
-    { status: "loading" },
+    { status: "readyToPlay", availableVideoTracks: [] },
   );
 
 const expoAudio = {
@@ -57,7 +62,6 @@ const expoAudio = {
   setAudioModeAsync: jest.fn(async () => undefined),
   useAudioRecorder: jest.fn(() => useOne(recorder)),
   useAudioPlayer: jest.fn(() => useOne(audioPlayer)),
-  useAudioPlayerStatus: ({ duration }) => ({ isLoaded: true, duration }),
 };
 
 const expoVideo = {

@@ -8,6 +8,9 @@ export interface Permission {
   request(): Promise<boolean>;
 }
 
+/** Before Android 10 the camera also needs storage, which is asked for only as it opens. */
+export class CameraRefused extends Error {}
+
 export interface Camera {
   readonly permission: Permission;
   /** The address of the new photo in the cache, or null when the user backed out. */

@@ -8,7 +8,7 @@ import {
   type ImagePickerResult,
 } from "expo-image-picker";
 
-import type { Camera } from "./camera.types";
+import { CameraRefused, type Camera } from "./camera.types";
 
 /** Full quality here, because every photo is encoded once more before it is kept. */
 const ONE_PHOTO: ImagePickerOptions = { mediaTypes: "images", quality: 1, exif: false };
@@ -22,7 +22,9 @@ export const expoCamera: Camera = {
   },
   async pick(source) {
     const launch = source === "camera" ? launchCameraAsync : launchImageLibraryAsync;
-    return photoUri(await launch(ONE_PHOTO));
+    return launch(ONE_PHOTO).then(photoUri, (error: Error & { code?: string }) => {
+      throw error.code === "ERR_USER_REJECTED_PERMISSIONS" ? new CameraRefused() : error;
+    });
   },
   async recoverPending() {
     const result = await getPendingResultAsync();

@@ -66,8 +66,10 @@ export function expoMicrophone(recorder: AudioRecorder): Microphone {
     pause: () => recorder.pause(),
     resume: () => recorder.record(),
     read() {
-      const { isRecording, durationMillis, metering } = recorder.getStatus();
-      return { capturing: isRecording && !ending, elapsedMs: durationMillis, decibels: metering };
+      const { durationMillis, metering } = recorder.getStatus();
+      // On iOS only this property asks the system. The status repeats what it was last told to do.
+      const capturing = recorder.isRecording && !ending;
+      return { capturing, elapsedMs: durationMillis, decibels: metering };
     },
     async close() {
       await recorder.stop();

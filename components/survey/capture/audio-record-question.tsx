@@ -1,10 +1,10 @@
 import { StyleSheet, View } from "react-native";
 
-import { soundFocus } from "@/components/media/sound-focus";
 import { useReveal } from "@/components/media/use-reveal";
 import { Notice } from "@/components/ui";
 import { space } from "@/constants/tokens";
 import { useSignal } from "@/hooks/use-signal";
+import { soundFocus } from "@/lib/services/recording/sound-focus";
 
 import type { InputProps, ReviewProps } from "../question.types";
 import { usePhrases } from "../survey-context";

@@ -7,26 +7,35 @@ import { useTheme } from "@/contexts/theme-context";
 import { usePhrases } from "../survey-context";
 
 interface CameraBlockProps {
+  readonly taken: number;
   readonly maxPhotos: number;
   readonly onPress: () => void;
 }
 
-/** The one large target of a question that has no photo yet. */
-export function CameraBlock({ maxPhotos, onPress }: CameraBlockProps) {
+/** Solid while the question has no photo, and an empty frame for each further one. */
+export function CameraBlock({ taken, maxPhotos, onPress }: CameraBlockProps) {
   const phrases = usePhrases();
   const { colors } = useTheme();
+  const first = taken === 0;
+  const label = phrases(first ? "photoTake" : "photoAdd");
+  const ink = first ? colors.onFill : colors.link;
+  const look = first
+    ? { backgroundColor: colors.fill, borderColor: colors.fillOutline }
+    : [styles.further, { backgroundColor: colors.card, borderColor: colors.accent }];
   return (
-    <Touchable
-      aria-label={phrases("photoTake")}
-      onPress={() => onPress()}
-      style={[styles.block, { backgroundColor: colors.fill, borderColor: colors.fillOutline }]}
-    >
-      <Icon name="camera" size={iconSize.hero} color={colors.onFill} />
-      <Text variant="heading" center color={colors.onFill}>
-        {phrases("photoTake")}
+    <Touchable aria-label={label} onPress={() => onPress()} style={[styles.block, look]}>
+      <Icon
+        name={first ? "camera" : "camera-outline"}
+        size={first ? iconSize.hero : iconSize.tile}
+        color={ink}
+      />
+      <Text variant={first ? "heading" : "strong"} center color={ink}>
+        {label}
       </Text>
-      <Text variant="support" center color={colors.onFill}>
-        {phrases("photoTakeHint", { count: maxPhotos })}
+      <Text variant="support" center color={ink}>
+        {first
+          ? phrases("photoTakeHint", { count: maxPhotos })
+          : phrases("photoCount", { number: taken, total: maxPhotos })}
       </Text>
     </Touchable>
   );
@@ -53,6 +62,7 @@ export function CameraBusy() {
 
 const styles = StyleSheet.create({
   block: {
+    flexGrow: 1,
     alignItems: "center",
     justifyContent: "center",
     gap: space.xs,
@@ -61,5 +71,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.dialog,
     borderWidth: stroke.control,
   },
+  further: { minHeight: 0, padding: space.lg, borderStyle: "dashed" },
   busy: { gap: space.md },
 });

@@ -1,12 +1,11 @@
 import { useState } from "react";
-import { StyleSheet, View } from "react-native";
 
 import { Button, Card, ConfirmDialog, Notice, Pill } from "@/components/ui";
-import { space } from "@/constants/tokens";
 import { recordedMs } from "@/lib/engine/question-types/capture/audio-record";
 
 import type { ReviewProps } from "../question.types";
 import { usePhrases } from "../survey-context";
+import { KeptActions } from "./kept-actions";
 import { RecordingParts } from "./recording-parts";
 
 const SHORTEST_PART_MS = 1000;
@@ -67,8 +66,10 @@ export function KeptRecording({
         )}
         <RecordingParts parts={value} warnOfSilence />
       </Card>
-      {ending === "limit" && <Notice icon="time-outline" message={phrases("recordingAtLimit")} />}
-      {canContinue && <Notice message={phrases("recordingInterrupted")} />}
+      {ending === "limit" && (
+        <Notice tone="brand" icon="time-outline" message={phrases("recordingAtLimit")} />
+      )}
+      {canContinue && <Notice tone="brand" message={phrases("recordingInterrupted")} />}
       {canContinue && (
         <Button
           icon="mic"
@@ -77,25 +78,15 @@ export function KeptRecording({
           onPress={() => onRecord("continue")}
         />
       )}
-      <View style={styles.actions}>
-        <Button
-          compact
-          variant="tonal"
-          icon="refresh"
-          label={phrases("recordAgain")}
-          disabled={!canRecord}
-          onPress={() => ask("again")}
-          style={styles.action}
-        />
-        <Button
-          compact
-          variant="dangerTonal"
-          icon="trash-outline"
-          label={phrases("recordDelete")}
-          onPress={() => ask("delete")}
-          style={styles.action}
-        />
-      </View>
+      <KeptActions
+        redo={{
+          icon: "refresh",
+          label: phrases("recordAgain"),
+          disabled: !canRecord,
+          onPress: () => ask("again"),
+        }}
+        remove={{ label: phrases("recordDelete"), onPress: () => ask("delete") }}
+      />
       <ConfirmDialog
         visible={reply === "awaited"}
         icon={dialog.icon}
@@ -112,8 +103,3 @@ export function KeptRecording({
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  actions: { flexDirection: "row", flexWrap: "wrap", gap: space.md },
-  action: { flexGrow: 1, minWidth: "40%" },
-});

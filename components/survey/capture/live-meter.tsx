@@ -1,9 +1,7 @@
-import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { clamp } from "@/components/gestures/geometry";
 import { clockTime } from "@/components/media/clock-time";
-import { barsThatFit, WaveformBars } from "@/components/media/waveform-bars";
 import { Pill, Text } from "@/components/ui";
 import { space } from "@/constants/tokens";
 import { useTheme } from "@/contexts/theme-context";
@@ -14,9 +12,13 @@ import type { Meter, RecorderState } from "@/lib/services/recording/voice-record
 import type { Signal } from "@/utils/signal";
 
 import { usePhrases, useRoom } from "../survey-context";
+import { LiveWave } from "./live-wave";
 
-const WAVE_HEIGHT = { least: 48, most: 150, shareOfRoom: 0.15 };
+const WAVE_HEIGHT = { least: 64, most: 200, shareOfRoom: 0.18 };
+const LARGE_CLOCK_FROM = 560;
 const LONGEST_WARNING_MS = 10_000;
+/** Longer than a pause for thought. Android hands over silence while a call has the microphone. */
+const DEAF_AFTER_MS = 4000;
 
 const STATUS = {
   idle: { phrase: "recordingReady", tone: "neutral", icon: "mic-outline" },
@@ -38,24 +40,25 @@ interface LiveMeterProps {
 export function LiveMeter({ meter, phase, earlierMs, limits }: LiveMeterProps) {
   const phrases = usePhrases();
   const { colors } = useTheme();
+  const room = useRoom();
   const reading = useSignal(meter);
-  const [width, setWidth] = useState(0);
-  const { least, most, shareOfRoom } = WAVE_HEIGHT;
-  const height = Math.round(clamp(useRoom().height * shareOfRoom, least, most));
 
   const idle = phase === "idle";
-  const elapsedMs = idle ? 0 : earlierMs + reading.elapsedMs;
+  const live = phase === "recording";
   const maxMs = limits.maxSec * 1000;
   const minMs = limits.minSec * 1000;
-  const endsSoon = !idle && maxMs - elapsedMs <= Math.min(LONGEST_WARNING_MS, maxMs / 3);
-  useAnnouncement(endsSoon ? phrases("recordingEndsSoon") : null);
-
-  const count = barsThatFit(width);
-  const levels = idle ? [] : reading.levels;
-  const unheard = count - levels.length;
-  const { phrase, ...look } = STATUS[phase];
+  const elapsedMs = idle ? 0 : Math.min(maxMs, earlierMs + reading.elapsedMs);
   const left = clockTime(Math.ceil((maxMs - elapsedMs) / 1000) * 1000);
 
+  const endsSoon = !idle && maxMs - elapsedMs <= Math.min(LONGEST_WARNING_MS, maxMs / 3);
+  const deaf = live && reading.elapsedMs - reading.heardAtMs >= DEAF_AFTER_MS;
+  const warning =
+    (live && endsSoon && phrases("recordingEndsSoon")) || (deaf && phrases("recordingDeaf"));
+  const advice = elapsedMs < minMs && phrases("recordingAtLeast", { time: clockTime(minMs) });
+  useAnnouncement(warning || null);
+
+  const { phrase, ...look } = STATUS[phase];
+  const { least, most, shareOfRoom } = WAVE_HEIGHT;
   return (
     <View style={styles.meter} testID="recording-meter">
       <View style={styles.row}>
@@ -66,41 +69,41 @@ export function LiveMeter({ meter, phase, earlierMs, limits }: LiveMeterProps) {
           label={phrases(idle ? "recordingUpTo" : "recordingLeft", { time: left })}
         />
       </View>
-      <Text role="timer" variant="display" center tabular muted={idle}>
-        {clockTime(elapsedMs)}
-      </Text>
-      <View
-        aria-hidden
-        onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
-        style={{ height }}
-      >
-        <View style={StyleSheet.absoluteFill}>
-          <WaveformBars
-            bars={Array.from({ length: count }, (_, at) => levels[at - unheard] ?? 0)}
-            width={width}
-            height={height}
-            splitAt={Math.max(0, unheard)}
-            colors={[colors.track, phase === "recording" ? colors.accent : colors.controlOutline]}
-          />
-        </View>
+      <LiveWave
+        levels={idle ? [] : reading.levels}
+        live={live}
+        height={Math.round(clamp(room.height * shareOfRoom, least, most))}
+        used={elapsedMs / maxMs}
+        usedColor={endsSoon ? colors.warning.ink : colors.accent}
+      />
+      <View>
+        <Text
+          role="timer"
+          variant="display"
+          center
+          tabular
+          muted={!live}
+          style={room.height >= LARGE_CLOCK_FROM && styles.largeClock}
+        >
+          {clockTime(elapsedMs)}
+        </Text>
+        <Text
+          variant="label"
+          center
+          color={warning ? colors.warning.ink : colors.textMuted}
+          style={styles.advice}
+        >
+          {warning || advice}
+        </Text>
       </View>
-      <Text
-        variant="label"
-        center
-        color={endsSoon ? colors.warning.ink : colors.textMuted}
-        style={styles.advice}
-      >
-        {endsSoon
-          ? phrases("recordingEndsSoon")
-          : elapsedMs < minMs && phrases("recordingAtLeast", { time: clockTime(minMs) })}
-      </Text>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  meter: { gap: space.sm },
+  meter: { gap: space.md },
   row: { flexDirection: "row", flexWrap: "wrap", justifyContent: "space-between", gap: space.xs },
+  largeClock: { fontSize: 48, lineHeight: 56 },
   // Keeps its line while empty, so that Stop never moves under a finger.
   advice: { minHeight: 20 },
 });

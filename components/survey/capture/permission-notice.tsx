@@ -1,4 +1,4 @@
-import { Notice } from "@/components/ui";
+import { Button, Card, EmptyState } from "@/components/ui";
 import { useDevice } from "@/contexts/device-context";
 import { useAnnouncement } from "@/hooks/use-announcement";
 
@@ -9,12 +9,19 @@ export function PermissionNotice({ to }: { readonly to: "camera" | "microphone" 
   const device = useDevice();
   useAnnouncement(phrases("permissionNeeded"));
   return (
-    <Notice
-      tone="warning"
-      icon={to === "camera" ? "camera-outline" : "mic-off-outline"}
-      title={phrases("permissionNeeded")}
-      message={phrases(to === "camera" ? "permissionCamera" : "permissionMicrophone")}
-      action={{ label: phrases("permissionSettings"), onPress: () => void device.openSettings() }}
-    />
+    <Card>
+      <EmptyState
+        tone="warning"
+        icon={to === "camera" ? "camera-outline" : "mic-off-outline"}
+        title={phrases("permissionNeeded")}
+        message={phrases(to === "camera" ? "permissionCamera" : "permissionMicrophone")}
+      >
+        <Button
+          icon="settings-outline"
+          label={phrases("permissionSettings")}
+          onPress={() => void device.openSettings()}
+        />
+      </EmptyState>
+    </Card>
   );
 }

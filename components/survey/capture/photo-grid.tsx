@@ -18,9 +18,11 @@ const LEAST_HEIGHT = 160;
 interface PhotoGridProps extends ReviewProps<"snapshot"> {
   /** Drawn under each photo. */
   readonly renderActions?: (mediaId: string, name: string) => ReactNode;
+  /** Takes the place of the next photo. */
+  readonly children?: ReactNode;
 }
 
-export function PhotoGrid({ question, value, renderActions }: PhotoGridProps) {
+export function PhotoGrid({ question, value, renderActions, children }: PhotoGridProps) {
   const phrases = usePhrases();
   const room = useRoom();
   const paired = question.params.maxPhotos > 1 && room.width >= TWO_COLUMNS_FROM;
@@ -39,6 +41,7 @@ export function PhotoGrid({ question, value, renderActions }: PhotoGridProps) {
           </View>
         );
       })}
+      {children && <View style={[styles.cell, styles.next, { width }]}>{children}</View>}
     </View>
   );
 }
@@ -98,6 +101,7 @@ function Photo({ mediaId, name, earlier, height }: PhotoProps) {
 const styles = StyleSheet.create({
   grid: { flexDirection: "row", flexWrap: "wrap", gap: space.lg },
   cell: { gap: space.sm, maxWidth: "100%" },
+  next: { flexGrow: 1 },
   frame: {
     alignItems: "flex-end",
     justifyContent: "space-between",

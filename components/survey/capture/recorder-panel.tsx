@@ -1,15 +1,16 @@
 import { StyleSheet, View } from "react-native";
 
-import { Card, Icon, IconButton, Text, Touchable } from "@/components/ui";
-import { radius, space, target } from "@/constants/tokens";
+import { Card, Icon, Text, Touchable } from "@/components/ui";
+import { iconSize, radius, space, target } from "@/constants/tokens";
 import { useTheme } from "@/contexts/theme-context";
+import { useLayout } from "@/hooks/use-layout";
 import type { ParamsOf } from "@/lib/engine";
 import type { RecorderState, VoiceRecorder } from "@/lib/services/recording/voice-recorder";
 
 import { usePhrases, useRoom } from "../survey-context";
 import { LiveMeter } from "./live-meter";
 
-const RING = 92;
+const RING = 84;
 /** With less height than this, as on a phone held sideways, the buttons stand beside the meter. */
 const STACKED_HEIGHT = 340;
 
@@ -25,10 +26,10 @@ interface RecorderPanelProps {
 export function RecorderPanel({ recorder, canRecord, onRecord, ...meter }: RecorderPanelProps) {
   const phrases = usePhrases();
   const { colors } = useTheme();
+  const { hasLargeText } = useLayout();
   const room = useRoom();
   const paused = meter.phase === "paused";
   const open = paused || meter.phase === "recording";
-  const label = phrases(open ? "recordStop" : "record");
   const beside = room.height < STACKED_HEIGHT && room.width > 2 * room.height;
 
   return (
@@ -37,12 +38,12 @@ export function RecorderPanel({ recorder, canRecord, onRecord, ...meter }: Recor
         <LiveMeter meter={recorder.meter} {...meter} />
       </View>
       <View style={[styles.controls, beside && styles.half]}>
-        <View style={styles.side} />
+        {!hasLargeText && <View style={styles.slot} />}
         <Touchable
-          aria-label={label}
+          aria-label={phrases(open ? "recordStop" : "record")}
           disabled={!open && !canRecord}
           onPress={() => (open ? void recorder.stop("stopped") : onRecord())}
-          style={styles.main}
+          style={[styles.slot, styles.control]}
         >
           <View style={[styles.ring, { borderColor: open ? colors.danger.ink : colors.accent }]}>
             {open ? (
@@ -54,18 +55,32 @@ export function RecorderPanel({ recorder, canRecord, onRecord, ...meter }: Recor
             )}
           </View>
           <Text variant="label" center>
-            {label}
+            {phrases(open ? "recordStopShort" : "record")}
           </Text>
         </Touchable>
-        <View style={styles.side}>
+        <View style={styles.slot}>
           {open && (
-            <IconButton
-              variant={paused ? "filled" : "tonal"}
-              icon={paused ? "mic" : "pause"}
-              label={phrases(paused ? "recordResume" : "recordPause")}
+            <Touchable
+              aria-label={phrases(paused ? "recordResume" : "recordPause")}
               onPress={() => (paused ? recorder.resume() : recorder.pause())}
-              style={styles.pause}
-            />
+              style={styles.control}
+            >
+              <View
+                style={[
+                  styles.pause,
+                  { backgroundColor: paused ? colors.fill : colors.brand.fill },
+                ]}
+              >
+                <Icon
+                  name={paused ? "mic" : "pause"}
+                  size={iconSize.bar}
+                  color={paused ? colors.onFill : colors.brand.ink}
+                />
+              </View>
+              <Text variant="label" center>
+                {phrases(paused ? "recordResumeShort" : "recordPauseShort")}
+              </Text>
+            </Touchable>
           )}
         </View>
       </View>
@@ -79,10 +94,16 @@ const styles = StyleSheet.create({
   beside: { flexDirection: "row", alignItems: "center" },
   half: { flex: 1 },
   controls: { flexDirection: "row", justifyContent: "center" },
-  side: { ...centred, width: target.option, height: RING },
-  main: { alignItems: "center", gap: space.sm, width: 140, flexShrink: 1 },
+  slot: { flex: 1, maxWidth: 140 },
+  control: { alignItems: "center", gap: space.xs },
   ring: { ...centred, width: RING, height: RING, borderRadius: radius.round, borderWidth: 3 },
   disc: { ...centred, width: RING - 14, height: RING - 14, borderRadius: radius.round },
   square: { width: 36, height: 36, borderRadius: radius.small },
-  pause: { width: target.option, height: target.option },
+  pause: {
+    ...centred,
+    width: target.option,
+    height: target.option,
+    marginVertical: (RING - target.option) / 2,
+    borderRadius: radius.round,
+  },
 });

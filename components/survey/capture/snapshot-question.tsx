@@ -1,13 +1,14 @@
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { Button, ConfirmDialog, haptics, Notice, Text } from "@/components/ui";
+import { Button, ConfirmDialog, haptics, Notice } from "@/components/ui";
 import { space } from "@/constants/tokens";
 import { withoutPhoto } from "@/lib/engine/question-types/capture/snapshot";
 
 import type { InputProps } from "../question.types";
 import { usePhrases } from "../survey-context";
 import { CameraBlock, CameraBusy } from "./camera-block";
+import { KeptActions } from "./kept-actions";
 import { PermissionNotice } from "./permission-notice";
 import { PhotoGrid } from "./photo-grid";
 import { usePhotoCapture } from "./use-photo-capture";
@@ -18,7 +19,8 @@ export function SnapshotInput({ question, actions }: InputProps<"snapshot">) {
   const [unwanted, setUnwanted] = useState<string | null>(null);
   const { maxPhotos, allowEarlier } = question.params;
   const photos = question.value ?? [];
-  const canAdd = photos.length < maxPhotos && !busy;
+  const refused = denied || fault === "permissionNeeded";
+  const hasNextPlace = busy || (photos.length < maxPhotos && (!denied || allowEarlier));
 
   function remove() {
     if (unwanted === null) return;
@@ -28,59 +30,54 @@ export function SnapshotInput({ question, actions }: InputProps<"snapshot">) {
     setUnwanted(null);
   }
 
-  const renderActions = (mediaId: string, name: string) => (
-    <View style={styles.actions}>
-      <Button
-        compact
-        variant="tonal"
-        icon="camera-outline"
-        label={phrases("photoRetake")}
-        aria-label={`${phrases("photoRetake")}: ${name}`}
-        disabled={busy || denied}
-        onPress={() => take("camera", mediaId)}
-        style={styles.action}
+  function renderActions(mediaId: string, name: string) {
+    const named = (label: string) => ({ label, "aria-label": `${label}: ${name}` });
+    return (
+      <KeptActions
+        redo={{
+          ...named(phrases("photoRetake")),
+          icon: "camera-outline",
+          disabled: busy || denied,
+          onPress: () => take("camera", mediaId),
+        }}
+        remove={{
+          ...named(phrases("photoRemove")),
+          disabled: busy,
+          onPress: () => setUnwanted(mediaId),
+        }}
       />
-      <Button
-        compact
-        variant="dangerTonal"
-        icon="trash-outline"
-        label={phrases("photoRemove")}
-        aria-label={`${phrases("photoRemove")}: ${name}`}
-        disabled={busy}
-        onPress={() => setUnwanted(mediaId)}
-        style={styles.action}
-      />
-    </View>
-  );
+    );
+  }
 
   return (
     <View style={styles.question}>
-      {photos.length > 0 && maxPhotos > 1 && (
-        <Text variant="support" muted>
-          {phrases("photoCount", { number: photos.length, total: maxPhotos })}
-        </Text>
+      {refused && <PermissionNotice to="camera" />}
+      {(photos.length > 0 || hasNextPlace) && (
+        <PhotoGrid question={question} value={photos} renderActions={renderActions}>
+          {hasNextPlace && (
+            <>
+              {busy && <CameraBusy />}
+              {!busy && !denied && (
+                <CameraBlock
+                  taken={photos.length}
+                  maxPhotos={maxPhotos}
+                  onPress={() => take("camera")}
+                />
+              )}
+              {!busy && allowEarlier && (
+                <Button
+                  compact
+                  variant="tonal"
+                  icon="images-outline"
+                  label={phrases("photoChoose")}
+                  onPress={() => take("library")}
+                />
+              )}
+            </>
+          )}
+        </PhotoGrid>
       )}
-      {photos.length > 0 && (
-        <PhotoGrid question={question} value={photos} renderActions={renderActions} />
-      )}
-      {denied && <PermissionNotice to="camera" />}
-      {fault && <Notice tone="danger" message={phrases(fault)} />}
-      {busy && <CameraBusy />}
-      {canAdd &&
-        !denied &&
-        (photos.length === 0 ? (
-          <CameraBlock maxPhotos={maxPhotos} onPress={() => take("camera")} />
-        ) : (
-          <Button icon="camera" label={phrases("photoAdd")} onPress={() => take("camera")} />
-        ))}
-      {canAdd && allowEarlier && (
-        <Button
-          variant="tonal"
-          icon="images-outline"
-          label={phrases("photoChoose")}
-          onPress={() => take("library")}
-        />
-      )}
+      {fault && fault !== "permissionNeeded" && <Notice tone="danger" message={phrases(fault)} />}
       <ConfirmDialog
         visible={unwanted !== null}
         icon="trash-outline"
@@ -96,8 +93,4 @@ export function SnapshotInput({ question, actions }: InputProps<"snapshot">) {
   );
 }
 
-const styles = StyleSheet.create({
-  question: { gap: space.md },
-  actions: { flexDirection: "row", flexWrap: "wrap", gap: space.sm },
-  action: { flexGrow: 1, minWidth: "40%" },
-});
+const styles = StyleSheet.create({ question: { gap: space.md } });

@@ -1,7 +1,6 @@
 import { useAudioRecorder } from "expo-audio";
 import { useEffect, useState } from "react";
 
-import { soundFocus } from "@/components/media/sound-focus";
 import { haptics } from "@/components/ui";
 import { useDevice } from "@/contexts/device-context";
 import { useForegroundChange } from "@/hooks/use-foreground-change";
@@ -9,7 +8,12 @@ import { useSignal } from "@/hooks/use-signal";
 import { useStayAwake } from "@/hooks/use-stay-awake";
 import { expoMicrophone, microphonePermission, SPEECH_PRESET } from "@/lib/device/expo-microphone";
 import { recordedMs } from "@/lib/engine/question-types/capture/audio-record";
-import { createVoiceRecorder, type Take } from "@/lib/services/recording/voice-recorder";
+import { discardCached } from "@/lib/services/recording/discard-cached";
+import {
+  createVoiceRecorder,
+  SHORTEST_TAKE_MS,
+  type Take,
+} from "@/lib/services/recording/voice-recorder";
 
 import { useBeforeLeaving } from "../page-controls";
 import type { InputProps } from "../question.types";
@@ -26,29 +30,38 @@ export function useRecording({ question, actions }: InputProps<"audio_record">) 
   const [recorder] = useState(() => createVoiceRecorder(expoMicrophone(audioRecorder)));
   const state = useSignal(recorder.state);
   const [earlierMs, setEarlierMs] = useState(0);
-  const active = state.phase !== "idle";
 
-  useStayAwake(active);
-  useEffect(() => (active ? soundFocus.beginRecording() : undefined), [active]);
+  useStayAwake(state.phase !== "idle");
   useBeforeLeaving(() => recorder.stop("interrupted"));
   useForegroundChange((inFront) => !inFront && void recorder.stop("interrupted"));
   useEffect(() => () => void recorder.stop("interrupted"), [recorder]);
+  // Otherwise Next would put the take in place of "Don't know", with nobody seeing it happen.
+  useEffect(() => {
+    if (question.missing) void recorder.stop("interrupted");
+  }, [question.missing, recorder]);
 
   /** What was recorded before stays the answer until the new take is safe. */
   async function start(mode: "anew" | "continue") {
-    const earlier = mode === "continue" ? (question.value ?? []) : [];
-    const limitMs = Math.floor(question.params.maxSec * 1000) - recordedMs(earlier);
+    const partsBefore = ({ value }: typeof question) => (mode === "continue" && value) || [];
+    const usedMs = recordedMs(partsBefore(question));
+    const limitMs = Math.floor(question.params.maxSec * 1000) - usedMs;
     const takeBytes = (limitMs / 1000) * (SPEECH_PRESET.bitRate / 8);
 
     async function keep({ durationMs, ending, ...file }: Take) {
-      await actions.attach(file, (mediaId) => ({
-        value: [...earlier, { mediaId, durationMs }],
+      if (durationMs < SHORTEST_TAKE_MS) {
+        await discardCached(files, file.sourceUri);
+        throw new Error("The take ended before a word could be said");
+      }
+      await actions.attach(file, (mediaId, newest) => ({
+        value: [...partsBefore(newest), { mediaId, durationMs }],
       }));
       actions.setProgress({ ending });
       haptics.success();
     }
 
-    setEarlierMs(recordedMs(earlier));
+    if (question.missing) actions.setMissing(null);
+    haptics.medium();
+    setEarlierMs(usedMs);
     const hasRoom = async () => (await files.freeBytes()) >= takeBytes + SPARE_BYTES;
     await recorder.start({ limitMs, hasRoom, keep });
     if (recorder.state.get().phase === "idle") await permission.recheck();

@@ -22,6 +22,9 @@ export const capturePhrases = {
   record: { en: "Record", de: "Aufnehmen", ar: "تسجيل" },
   recordPause: { en: "Pause recording", de: "Aufnahme anhalten", ar: "إيقاف التسجيل مؤقتًا" },
   recordResume: { en: "Resume recording", de: "Aufnahme fortsetzen", ar: "استئناف التسجيل" },
+  recordPauseShort: { en: "Pause", de: "Anhalten", ar: "إيقاف مؤقت" },
+  recordResumeShort: { en: "Resume", de: "Fortsetzen", ar: "استئناف" },
+  recordStopShort: { en: "Stop", de: "Beenden", ar: "إنهاء" },
   recordStop: { en: "Stop recording", de: "Aufnahme beenden", ar: "إنهاء التسجيل" },
   recordContinue: { en: "Continue recording", de: "Weiter aufnehmen", ar: "متابعة التسجيل" },
   recordAgain: { en: "Record again", de: "Neu aufnehmen", ar: "إعادة التسجيل" },
@@ -56,6 +59,7 @@ export const capturePhrases = {
     de: "Die Aufnahme endet gleich",
     ar: "سيتوقف التسجيل بعد لحظات",
   },
+  recordingDeaf: { en: "No sound is coming in", de: "Es kommt kein Ton an", ar: "لا يصل أي صوت" },
   recordingAtLimit: {
     en: "The time was up, so the recording stopped by itself.",
     de: "Die Zeit war um, daher wurde die Aufnahme beendet.",

@@ -1,16 +1,17 @@
 import type { CachedFile, Microphone } from "@/lib/device/microphone.types";
 import { createSignal, type Signal } from "@/utils/signal";
 
+import { soundFocus } from "./sound-focus";
 import { levelFromDecibels, storedWaveform } from "./waveform";
 
-export const METER_INTERVAL_MS = 60;
+const METER_INTERVAL_MS = 60;
 /** Enough to fill the widest meter, so that a tick costs the same however long the take is. */
 const METER_LEVELS = 160;
 /** Stop takes the place of Record, so the second half of a double tap lands on it. */
-const DOUBLE_TAP_MS = 400;
+export const SHORTEST_TAKE_MS = 400;
 
 /** An interrupted take may be continued; the other two are the respondent's whole answer. */
-export type TakeEnding = "stopped" | "limit" | "interrupted";
+type TakeEnding = "stopped" | "limit" | "interrupted";
 
 export interface Take extends CachedFile {
   readonly durationMs: number;
@@ -18,7 +19,7 @@ export interface Take extends CachedFile {
   readonly ending: TakeEnding;
 }
 
-export type RecorderFault = "no-room" | "unavailable" | "lost";
+type RecorderFault = "no-room" | "unavailable" | "lost";
 
 export type RecorderState =
   | { readonly phase: "idle"; readonly fault?: RecorderFault }
@@ -28,9 +29,13 @@ export interface Meter {
   readonly elapsedMs: number;
   /** The latest input levels from 0 to 1, oldest first. */
   readonly levels: readonly number[];
+  /** The recorded time at which anything was last heard. */
+  readonly heardAtMs: number;
 }
 
-export interface TakePlan {
+const UNSTARTED: Meter = { elapsedMs: 0, levels: [], heardAtMs: 0 };
+
+interface TakePlan {
   readonly limitMs: number;
   hasRoom(): Promise<boolean>;
   /** Stores the take, and rejects when its file is of no use. */
@@ -50,20 +55,24 @@ export interface VoiceRecorder {
 
 export function createVoiceRecorder(microphone: Microphone): VoiceRecorder {
   const state = createSignal<RecorderState>({ phase: "idle" });
-  const meter = createSignal<Meter>({ elapsedMs: 0, levels: [] });
+  const meter = createSignal(UNSTARTED);
   let take: { plan: TakePlan; levels: number[]; timer: ReturnType<typeof setInterval> } | undefined;
   let opening = Promise.resolve();
   let saving = Promise.resolve();
 
   /** A recorder that the system has ended reads zero, so time is never taken back. */
   function measure(levels: number[]) {
-    const { capturing, elapsedMs, decibels } = microphone.read();
-    if (decibels !== undefined) levels.push(levelFromDecibels(decibels));
-    meter.set({
-      elapsedMs: Math.max(meter.get().elapsedMs, Math.round(elapsedMs)),
-      levels: levels.slice(-METER_LEVELS),
-    });
-    return capturing;
+    const reading = microphone.read();
+    if (reading.decibels !== undefined) levels.push(levelFromDecibels(reading.decibels));
+    const elapsedMs = Math.max(meter.get().elapsedMs, Math.round(reading.elapsedMs));
+    const heardAtMs = levels.at(-1) ? elapsedMs : meter.get().heardAtMs;
+    meter.set({ elapsedMs, levels: levels.slice(-METER_LEVELS), heardAtMs });
+    return reading.capturing;
+  }
+
+  function rest(fault?: RecorderFault) {
+    soundFocus.leaveMicrophone();
+    state.set({ phase: "idle", fault });
   }
 
   function tick() {
@@ -77,14 +86,15 @@ export function createVoiceRecorder(microphone: Microphone): VoiceRecorder {
 
   async function open(plan: TakePlan) {
     state.set({ phase: "starting" });
-    meter.set({ elapsedMs: 0, levels: [] });
+    meter.set(UNSTARTED);
     try {
-      if (!(await plan.hasRoom())) return state.set({ phase: "idle", fault: "no-room" });
+      await soundFocus.takeMicrophone();
+      if (!(await plan.hasRoom())) return rest("no-room");
       await microphone.open();
       take = { plan, levels: [], timer: setInterval(tick, METER_INTERVAL_MS) };
       state.set({ phase: "recording" });
     } catch {
-      state.set({ phase: "idle", fault: "unavailable" });
+      rest("unavailable");
     }
   }
 
@@ -97,15 +107,15 @@ export function createVoiceRecorder(microphone: Microphone): VoiceRecorder {
       const durationMs = Math.min(meter.get().elapsedMs, plan.limitMs);
       const file = await microphone.close();
       await plan.keep({ ...file, durationMs, waveform: storedWaveform(levels), ending });
-      state.set({ phase: "idle" });
+      rest();
     } catch {
-      state.set({ phase: "idle", fault: "lost" });
+      rest("lost");
     }
   }
 
   async function stop(ending: TakeEnding) {
     if (state.get().phase === "starting") await opening;
-    const justBegun = state.get().phase === "recording" && meter.get().elapsedMs < DOUBLE_TAP_MS;
+    const justBegun = state.get().phase === "recording" && meter.get().elapsedMs < SHORTEST_TAKE_MS;
     if (ending === "stopped" && justBegun) return;
     if (take) saving = save(take, ending);
     await saving;

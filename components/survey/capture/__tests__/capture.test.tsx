@@ -1,6 +1,9 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { setAudioModeAsync, useAudioRecorder } from "expo-audio";
 import { activateKeepAwakeAsync, deactivateKeepAwake } from "expo-keep-awake";
+import { randomUUID } from "node:crypto";
+
+import { CameraRefused } from "@/lib/device/camera.types";
 
 import { renderInterview } from "../../__tests__/render-interview";
 
@@ -19,17 +22,36 @@ const press = async (name) => {
   await pass(1);
 };
 
-function phone({ freeBytes = 1e9, ...camera } = {}) {
+function phone({ freeBytes = 1e9, texts = new Map(), ...camera } = {}) {
   const files = {
     freeBytes: async () => freeBytes,
     adopt: jest.fn(async () => undefined),
     remove: jest.fn(),
+    readText: async (path) => texts.get(path),
+    writeText: async (path, text) => texts.set(path, text),
   };
   return {
     files,
+    randomId: randomUUID,
     camera: { permission: { isGranted: async () => true }, ...camera },
     openSettings: jest.fn(),
   };
+}
+
+async function speak(durationMillis, metering = -20) {
+  recorder().status = { durationMillis, metering };
+  await pass(100);
+}
+
+/** What is on the disk when Android kills the app behind the camera. */
+async function killedBehindCamera(questions, texts) {
+  let content;
+  const pick = () => new Promise(() => ([content] = killed.keeper.save.mock.lastCall));
+  const killed = await renderInterview({ questions, device: phone({ texts, pick }) });
+  await act(async () => killed.live.answer("store", "North"));
+  await press("Take photo");
+  screen.unmount();
+  return content;
 }
 
 const VOICE = [{ id: "Q", type: "audio_record", text: "Why?", required: true }];
@@ -45,8 +67,8 @@ it("keeps the 20 s before a call, and does not claim to be recording", async () 
   expect((preset.bitRate / 8) * 60).toBeLessThan(500_000);
   expect(activateKeepAwakeAsync).toHaveBeenCalled();
 
-  recorder().status = { isRecording: false, durationMillis: 20_000 };
-  await pass(100);
+  recorder().isRecording = false;
+  await speak(20_000);
 
   expect(question("Q").value).toEqual([{ mediaId: "media-1", durationMs: 20_000 }]);
   expect(keeper.adopt).toHaveBeenCalledWith(expect.objectContaining({ contentType: "audio/mp4" }));
@@ -63,23 +85,58 @@ it("keeps the 20 s before a call, and does not claim to be recording", async () 
 it("asks for a new recording when the recorder fails to finish its file", async () => {
   const { question, next } = await renderInterview({ questions: VOICE, device: phone() });
   await press("Record");
+  await speak(5000);
   recorder().stopFails = true;
   await next();
   expect(screen.getByText(/Please record again/)).toBeTruthy();
   expect(question("Q")).toMatchObject({ value: null, error: "Please answer this question" });
 });
 
+it("takes no answer from a recording that ended as it began", async () => {
+  const device = phone();
+  const { question, next } = await renderInterview({ questions: VOICE, device });
+  await press("Record");
+  await speak(100);
+  await next();
+  expect(question("Q")).toMatchObject({ value: null, error: "Please answer this question" });
+  expect(device.files.remove).toHaveBeenCalled();
+});
+
+it("says while recording that no sound is coming in", async () => {
+  await renderInterview({ questions: VOICE, device: phone() });
+  await press("Record");
+  await speak(3000);
+  await speak(6000, -160);
+  expect(screen.queryByText("No sound is coming in")).toBeNull();
+  await speak(7000, -160);
+  expect(screen.getByText("No sound is coming in")).toBeTruthy();
+  await speak(7100);
+  expect(screen.queryByText("No sound is coming in")).toBeNull();
+});
+
+it("stops and keeps a take when Don't know is tapped in the middle of it", async () => {
+  const questions = [{ ...VOICE[0], dontKnow: true }];
+  const { question, live } = await renderInterview({ questions, device: phone() });
+  await press("Record");
+  await speak(9000);
+  await act(async () => live.setMissing("Q", "dont_know"));
+  expect(recorder().isRecording).toBe(false);
+  expect(question("Q")).toMatchObject({ value: [{ durationMs: 9000 }], missing: null });
+});
+
 it("brings a photo to its question after Android killed the app behind the camera", async () => {
   const questions = [{ id: "store", type: "open", text: "Store" }, ...PHOTO];
-  let onDisk;
-  const pick = () => new Promise(() => ([onDisk] = first.keeper.save.mock.lastCall));
-  const first = await renderInterview({ questions, device: phone({ pick }) });
-  await act(async () => first.live.answer("store", "North"));
-  await press("Take photo");
+  const texts = new Map();
+  const longAgo = await killedBehindCamera(questions, texts);
+  const justNow = await killedBehindCamera(questions, texts);
+  const device = phone({ texts, recoverPending: async () => "file:///cache/shot.jpg" });
+
+  const other = await renderInterview({ questions, device, content: longAgo });
+  await pass(1);
+  expect(other.question("Q").value).toBeNull();
   screen.unmount();
 
-  const device = phone({ recoverPending: async () => "file:///cache/shot.jpg" });
-  const { question, keeper } = await renderInterview({ questions, device, content: onDisk });
+  const { question, keeper } = await renderInterview({ questions, device, content: justNow });
   await pass(1);
   expect(question("store").value).toBe("North");
   expect(question("Q").value).toEqual(["media-1"]);
@@ -97,6 +154,13 @@ it("does not open the camera on a full device", async () => {
   await press("Take photo");
   expect(screen.getByText(/nearly full/)).toBeTruthy();
   expect(pick).not.toHaveBeenCalled();
+});
+
+it("names the storage permission that an old Android refuses as the camera opens", async () => {
+  const pick = () => Promise.reject(new CameraRefused());
+  await renderInterview({ questions: PHOTO, device: phone({ pick }) });
+  await press("Take photo");
+  expect(screen.getByText("Permission needed")).toBeTruthy();
 });
 
 it("links a denied permission to the system settings", async () => {

@@ -8,6 +8,9 @@ import { createAgency } from "@/e2e/support/agency";
 import { openTablet } from "@/lib/services/__tests__/tablet";
 import { bytesOnServer } from "@/soak/simulated-tablet";
 
+const JPEG_START = "ffd8ffe0";
+const M4A_START = "0000001c66747970";
+
 const questions = [
   { id: "photo", type: "snapshot", text: "The shelf" },
   { id: "voice", type: "audio_record", text: "Why?" },
@@ -27,7 +30,9 @@ it("opens and sends photos and recordings after the documents folder has moved",
   const project = await agency.publish({ pages: [{ id: "p1", questions }] });
   await tablet.signIn(await agency.hire());
   await tablet.update();
-  const captured = [randomBytes(3000), randomBytes(5000)];
+  const captured = [JPEG_START, M4A_START].map((start) =>
+    Buffer.concat([Buffer.from(start, "hex"), randomBytes(3000)]),
+  );
 
   const { id, live } = await tablet.account().runner.start({ projectId: project.id });
   const photo = { sourceUri: inCache("a.jpg", captured[0]), contentType: "image/jpeg" };
