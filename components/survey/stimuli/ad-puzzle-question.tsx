@@ -2,18 +2,19 @@ import { useEffect, useEffectEvent, useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { fitInside } from "@/components/gestures/geometry";
-import { Card } from "@/components/ui";
 import { radius, space } from "@/constants/tokens";
 import { useDevice } from "@/contexts/device-context";
-import type { QuestionView } from "@/lib/engine";
 
 import type { InputProps, ReviewProps } from "../question.types";
 import { usePhrases, useRoom, useStimulusUri } from "../survey-context";
+import { Outcome } from "./parts/outcome";
 import { Playable, type StimulusProps } from "./parts/playable";
 import { PuzzleTiles } from "./parts/puzzle-tiles";
-import { RecognitionResult, RecognitionTrial } from "./parts/recognition-trial";
+import { RecognitionTrial } from "./parts/recognition-trial";
+import { Result } from "./parts/result";
 import { StimulusImage } from "./parts/stimulus-image";
 import { useOneShot } from "./parts/use-one-shot";
+import { useRecognitionResult } from "./parts/use-recognition-result";
 
 const USUAL_ASPECT = 4 / 3;
 const REVIEW_HEIGHT = 280;
@@ -22,10 +23,11 @@ export function AdPuzzleInput(props: InputProps<"ad_puzzle">) {
   return <Playable {...props} Stimulus={Puzzle} />;
 }
 
-function Puzzle({ question, actions, uri, onFail }: StimulusProps<"ad_puzzle">) {
+function Puzzle({ question, actions, alone, uri, onFail }: StimulusProps<"ad_puzzle">) {
   const phrases = usePhrases();
   const { clock } = useDevice();
   const { phase, begin, finish } = useOneShot({ question, actions });
+  const result = useRecognitionResult(question);
   const [aspect, setAspect] = useState(USUAL_ASPECT);
   const [loaded, setLoaded] = useState(false);
   const [uncovered, setUncovered] = useState(1);
@@ -48,13 +50,7 @@ function Puzzle({ question, actions, uri, onFail }: StimulusProps<"ad_puzzle">) 
     return () => clearTimeout(timer);
   }, [tilesShown, intervalMs, clock]);
 
-  if (phase === "over") {
-    return (
-      <Card>
-        <PuzzleResult question={question} />
-      </Card>
-    );
-  }
+  if (phase === "over") return <Outcome {...result} alone={alone} />;
 
   const recognise = () => {
     const timingMs = Math.round(clock.monotonic() - startedAt.current);
@@ -87,30 +83,22 @@ function Puzzle({ question, actions, uri, onFail }: StimulusProps<"ad_puzzle">) 
   );
 }
 
-function PuzzleResult({ question }: { readonly question: QuestionView<"ad_puzzle"> }) {
-  const phrases = usePhrases();
-  const { value, timingMs } = question;
-  const extent = value
-    ? phrases("puzzleTiles", { number: value.tilesShown, total: value.tilesTotal })
-    : undefined;
-  return <RecognitionResult recognized={value?.recognized} timingMs={timingMs} extent={extent} />;
-}
-
 /** Shows as much of the advert as the respondent saw. */
 export function AdPuzzleReview({ question, value }: ReviewProps<"ad_puzzle">) {
   const phrases = usePhrases();
+  const result = useRecognitionResult(question);
   const uri = useStimulusUri(question.mediaRefs[0]);
   const [aspect, setAspect] = useState(USUAL_ASPECT);
   const size = fitInside(aspect, { width: useRoom().width, height: REVIEW_HEIGHT });
   return (
     <View style={styles.review}>
-      <PuzzleResult question={question} />
+      <Result {...result} />
       {uri && (
         <View style={[styles.board, size]}>
           <View style={styles.advert}>
             <StimulusImage uri={uri} label={phrases("advert")} onShape={setAspect} />
           </View>
-          <PuzzleTiles question={question} tilesShown={value.tilesShown} size={size} />
+          <PuzzleTiles faint question={question} tilesShown={value.tilesShown} size={size} />
         </View>
       )}
     </View>

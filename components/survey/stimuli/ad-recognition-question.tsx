@@ -3,15 +3,17 @@ import { useEffect, useEffectEvent } from "react";
 import { usePlaybackEnd, usePlaybackFailure } from "@/components/media/use-playback-events";
 import { useVideoPlayback } from "@/components/media/use-video-playback";
 import { VideoSurface } from "@/components/media/video-surface";
-import { Card } from "@/components/ui";
 import { useInterval } from "@/hooks/use-interval";
 
 import type { InputProps, ReviewProps } from "../question.types";
 import { usePhrases } from "../survey-context";
+import { Outcome } from "./parts/outcome";
 import { Playable, type StimulusProps } from "./parts/playable";
-import { RecognitionResult, RecognitionTrial } from "./parts/recognition-trial";
+import { RecognitionTrial } from "./parts/recognition-trial";
+import { Result } from "./parts/result";
 import { StageCover } from "./parts/stage-cover";
 import { useOneShot } from "./parts/use-one-shot";
+import { useRecognitionResult } from "./parts/use-recognition-result";
 
 const RESUME_EVERY_MS = 500;
 
@@ -19,15 +21,10 @@ export function AdRecognitionInput(props: InputProps<"ad_recognition">) {
   return <Playable {...props} Stimulus={Recognition} />;
 }
 
-function Recognition({ question, actions, uri, onFail }: StimulusProps<"ad_recognition">) {
+function Recognition({ question, actions, alone, uri, onFail }: StimulusProps<"ad_recognition">) {
   const shot = useOneShot({ question, actions });
-  if (shot.phase === "over") {
-    return (
-      <Card>
-        <AdRecognitionReview question={question} />
-      </Card>
-    );
-  }
+  const result = useRecognitionResult(question);
+  if (shot.phase === "over") return <Outcome {...result} alone={alone} />;
   return <Screening {...shot} uri={uri} onFail={onFail} />;
 }
 
@@ -70,7 +67,10 @@ function Screening({ phase, begin, finish, uri, onFail }: ScreeningProps) {
         <>
           <VideoSurface playback={playback} />
           {!playing && (
-            <StageCover icon={loaded ? "film-outline" : undefined} text={phrases("stimulusOnce")} />
+            <StageCover
+              icon={loaded ? "film-outline" : undefined}
+              text={phrases(phase === "ready" ? "stimulusOnce" : "stimulusGetReady")}
+            />
           )}
         </>
       )}
@@ -78,6 +78,6 @@ function Screening({ phase, begin, finish, uri, onFail }: ScreeningProps) {
   );
 }
 
-export function AdRecognitionReview({ question }: Pick<ReviewProps<"ad_recognition">, "question">) {
-  return <RecognitionResult recognized={question.value?.recognized} timingMs={question.timingMs} />;
+export function AdRecognitionReview({ question }: ReviewProps<"ad_recognition">) {
+  return <Result {...useRecognitionResult(question)} />;
 }

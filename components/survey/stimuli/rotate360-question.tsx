@@ -1,7 +1,6 @@
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { Slider } from "@/components/gestures/slider";
 import { space } from "@/constants/tokens";
 
 import { Hint } from "../hint";
@@ -9,6 +8,7 @@ import { StimulusPicture } from "../picture";
 import type { InputProps, ReviewProps } from "../question.types";
 import { usePhrases } from "../survey-context";
 import { Playable, type StimulusProps } from "./parts/playable";
+import { RatingSlider } from "./parts/rating-slider";
 import { Result } from "./parts/result";
 import { Stage } from "./parts/stage";
 import { Turntable } from "./parts/turntable";
@@ -33,10 +33,8 @@ function TurnAndRate({ question, actions, uris, onFail }: StimulusProps<"rotate3
   }
 
   const slider = (
-    <Slider
-      {...question.params}
-      label={phrases("yourRating")}
-      untouchedText={phrases("notRatedYet")}
+    <RatingSlider
+      scale={question.params}
       disabled={!turned}
       value={question.value?.rating ?? null}
       onChange={(rating) => actions.answer({ rating, framesSeen: seen.size })}
@@ -45,7 +43,12 @@ function TurnAndRate({ question, actions, uris, onFail }: StimulusProps<"rotate3
   return (
     <View style={styles.question}>
       <Hint icon="sync-outline" text={phrases("turnHint")} />
-      <Stage aspect={aspect} controls={slider} controlsHeight={SLIDER_HEIGHT}>
+      <Stage
+        aspect={aspect}
+        controls={slider}
+        controlsHeight={SLIDER_HEIGHT}
+        inUse={turned && !question.value}
+      >
         {({ width }) => (
           <Turntable
             uris={uris}
@@ -75,7 +78,7 @@ export function Rotate360Review({ question, value }: ReviewProps<"rotate360">) {
         maxWidth={REVIEW_SIZE}
         maxHeight={REVIEW_SIZE}
       />
-      <Slider {...params} label={phrases("yourRating")} value={value.rating} />
+      <RatingSlider scale={params} value={value.rating} />
     </Result>
   );
 }

@@ -2,12 +2,13 @@ import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import Animated from "react-native-reanimated";
 
-import { Button, Card, Text } from "@/components/ui";
+import { Button, Text } from "@/components/ui";
 import { space } from "@/constants/tokens";
 import { useTheme } from "@/contexts/theme-context";
 
 import type { InputProps, ReviewProps } from "../question.types";
 import { usePhrases } from "../survey-context";
+import { Outcome } from "./parts/outcome";
 import { Playable, type StimulusProps } from "./parts/playable";
 import { Result } from "./parts/result";
 import { useStageRoom } from "./parts/stage";
@@ -21,7 +22,7 @@ export function TachistoscopeInput(props: InputProps<"tachistoscope">) {
   return <Playable {...props} Stimulus={Flash} />;
 }
 
-function Flash({ question, actions, uri, onFail }: StimulusProps<"tachistoscope">) {
+function Flash({ question, actions, alone, uri, onFail }: StimulusProps<"tachistoscope">) {
   const phrases = usePhrases();
   const { colors } = useTheme();
   const room = useStageRoom();
@@ -33,9 +34,12 @@ function Flash({ question, actions, uri, onFail }: StimulusProps<"tachistoscope"
 
   if (phase === "over") {
     return (
-      <Card>
-        <Result icon="eye-outline" title={phrases("flashDone")} detail={phrases("stimulusSpent")} />
-      </Card>
+      <Outcome
+        alone={alone}
+        icon="eye-outline"
+        title={phrases("flashDone")}
+        detail={phrases("stimulusSpent")}
+      />
     );
   }
 

@@ -1,7 +1,6 @@
 import { useRef } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { Slider } from "@/components/gestures/slider";
 import { PlayerBar } from "@/components/media/player-bar";
 import {
   usePlaybackEnd,
@@ -26,6 +25,7 @@ import type { InputProps, ReviewProps } from "../question.types";
 import { usePhrases } from "../survey-context";
 import { Playable, type StimulusProps } from "./parts/playable";
 import { RatingCurve } from "./parts/rating-curve";
+import { RatingSlider } from "./parts/rating-slider";
 import { Result } from "./parts/result";
 import { Stage } from "./parts/stage";
 import { useNumbers } from "./parts/use-numbers";
@@ -103,14 +103,7 @@ function Viewing({ question, actions, uri, onFail }: StimulusProps<"video_rating
   const controls = (
     <>
       <PlayerBar playback={playback} />
-      <Slider
-        {...question.params}
-        label={phrases("yourRating")}
-        untouchedText={phrases("notRatedYet")}
-        value={released}
-        onSlide={slideTo}
-        onChange={release}
-      />
+      <RatingSlider scale={question.params} value={released} onSlide={slideTo} onChange={release} />
     </>
   );
   return (

@@ -57,6 +57,7 @@ export const stimuliPhrases = {
     de: "Es wird nur einmal gezeigt",
     ar: "يُعرض مرة واحدة فقط",
   },
+  stimulusGetReady: { en: "Get ready", de: "Gleich geht es los", ar: "استعد" },
   stimulusSpent: {
     en: "It cannot be shown again.",
     de: "Es kann nicht noch einmal gezeigt werden.",

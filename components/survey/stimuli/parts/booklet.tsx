@@ -111,7 +111,7 @@ function Leaf({ page, count, isOpen, position, forward, width, children }: LeafP
     };
   });
   const shade = useAnimatedStyle(() => ({
-    opacity: Math.min(1, Math.abs(position.get() - page)) * 0.45,
+    opacity: Math.min(1, Math.abs(position.get() - page)) * 0.25,
   }));
   const binding = { zIndex: count - page, transformOrigin: forward < 0 ? "left" : "right" };
 

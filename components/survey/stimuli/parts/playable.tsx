@@ -1,10 +1,11 @@
 import { useEffect, type ComponentType } from "react";
 
-import { Notice } from "@/components/ui";
+import { Button } from "@/components/ui";
 import type { QuestionTypeName } from "@/lib/engine";
 
 import type { InputProps } from "../../question.types";
 import { usePhrases, useStimulusUris } from "../../survey-context";
+import { Outcome } from "./outcome";
 
 export interface StimulusProps<T extends QuestionTypeName> extends InputProps<T> {
   /** The local addresses of the question's files, and of the first one. */
@@ -18,11 +19,8 @@ interface PlayableProps<T extends QuestionTypeName> extends InputProps<T> {
 }
 
 /** Shows a stimulus, or records that it could not be shown, which lets the respondent go on. */
-export function Playable<T extends QuestionTypeName>({
-  question,
-  actions,
-  Stimulus,
-}: PlayableProps<T>) {
+export function Playable<T extends QuestionTypeName>({ Stimulus, ...input }: PlayableProps<T>) {
+  const { question, actions, alone } = input;
   const phrases = usePhrases();
   const uris = useStimulusUris(question.mediaRefs).filter((found) => found !== null);
   const uri = uris.length === question.mediaRefs.length ? uris[0] : undefined;
@@ -37,7 +35,7 @@ export function Playable<T extends QuestionTypeName>({
       actions.setProgress({ failed: true });
       actions.setMissing("unplayable");
     };
-    return <Stimulus question={question} actions={actions} uris={uris} uri={uri} onFail={onFail} />;
+    return <Stimulus {...input} uris={uris} uri={uri} onFail={onFail} />;
   }
 
   const { spent, failed } = question.progress;
@@ -46,11 +44,22 @@ export function Playable<T extends QuestionTypeName>({
     actions.setMissing(null);
   };
   return (
-    <Notice
+    <Outcome
+      alone={alone}
       tone="warning"
+      icon="warning-outline"
       title={phrases(spent && !failed ? "cutOffTitle" : "unplayableTitle")}
-      message={phrases("unplayableMessage")}
-      action={uri && !spent ? { label: phrases("unplayableRetry"), onPress: retry } : undefined}
-    />
+      detail={phrases("unplayableMessage")}
+    >
+      {uri !== undefined && !spent && (
+        <Button
+          compact
+          variant="tonal"
+          icon="refresh"
+          label={phrases("unplayableRetry")}
+          onPress={retry}
+        />
+      )}
+    </Outcome>
   );
 }

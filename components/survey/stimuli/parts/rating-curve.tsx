@@ -8,6 +8,7 @@ import { DirectionView, Text } from "@/components/ui";
 import { space } from "@/constants/tokens";
 import { useTheme } from "@/contexts/theme-context";
 import type { ParamsOf } from "@/lib/engine";
+import { withSliderStep } from "@/lib/engine/question-types/stimuli/rating-scale";
 import {
   SAMPLE_INTERVAL_MS,
   type RatingSample,
@@ -33,7 +34,7 @@ export function RatingCurve({ samples, scale }: RatingCurveProps) {
 
   const yOf = (share: number) => HEIGHT - INSET - share * (HEIGHT - 2 * INSET);
   const points = samples.flatMap(({ t, value }) =>
-    value === null ? [] : { x: (t / endMs) * width, y: yOf(shareOf(value, scale)) },
+    value === null ? [] : { x: (t / endMs) * width, y: yOf(shareOf(value, withSliderStep(scale))) },
   );
   const line = `M${points.map(({ x, y }) => `${x.toFixed(1)} ${y.toFixed(1)}`).join("L")}`;
   const rules = [0, 0.5, 1].map((share) => `M0 ${yOf(share)}H${width}`).join("");
@@ -61,8 +62,8 @@ export function RatingCurve({ samples, scale }: RatingCurveProps) {
               <>
                 <Path
                   d={`${line}V${yOf(0)}H${points[0].x}z`}
-                  fill={colors.accent}
-                  fillOpacity={0.14}
+                  fill={colors.selected}
+                  fillOpacity={0.7}
                 />
                 <Path
                   d={line}

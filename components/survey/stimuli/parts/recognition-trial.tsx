@@ -2,16 +2,14 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import type { Size } from "@/components/gestures/geometry";
-import { soundFocus } from "@/components/media/sound-focus";
 import { Button, Icon, Text, Touchable } from "@/components/ui";
 import { iconSize, radius, space, stroke, target } from "@/constants/tokens";
 import { useTheme } from "@/contexts/theme-context";
 import { useSignal } from "@/hooks/use-signal";
+import { soundFocus } from "@/lib/services/recording/sound-focus";
 
 import { Hint } from "../../hint";
 import { usePhrases } from "../../survey-context";
-import { Result } from "./result";
-import { useNumbers } from "./use-numbers";
 import { Stage } from "./stage";
 import type { OneShotPhase } from "./use-one-shot";
 
@@ -70,30 +68,6 @@ export function RecognitionTrial(props: RecognitionTrialProps) {
         {props.children}
       </Stage>
     </View>
-  );
-}
-
-interface RecognitionResultProps {
-  /** Undefined when "Don't know" has taken the place of a result. */
-  readonly recognized: boolean | undefined;
-  readonly timingMs: number | undefined;
-  readonly extent?: string;
-}
-
-export function RecognitionResult({ recognized, timingMs, extent }: RecognitionResultProps) {
-  const phrases = usePhrases();
-  const { seconds } = useNumbers();
-  if (recognized === undefined) {
-    return <Result icon="eye-off-outline" tone="neutral" title={phrases("stimulusSpent")} />;
-  }
-  const after = timingMs !== undefined && phrases("recognisedAfter", { time: seconds(timingMs) });
-  return (
-    <Result
-      icon={recognized ? "checkmark-circle" : "help-circle-outline"}
-      tone={recognized ? "success" : "brand"}
-      title={phrases(recognized ? "recognised" : "notRecognised")}
-      detail={[after, extent].filter(Boolean).join(" · ")}
-    />
   );
 }
 

@@ -5,7 +5,7 @@ import { IconBadge, Text, type IconName } from "@/components/ui";
 import type { Tone } from "@/constants/palette.types";
 import { space } from "@/constants/tokens";
 
-interface ResultProps {
+export interface ResultProps {
   readonly icon: IconName;
   readonly tone?: Tone;
   readonly title: string;

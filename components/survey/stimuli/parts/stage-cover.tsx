@@ -1,10 +1,14 @@
 import { StyleSheet, View } from "react-native";
+import Svg, { Circle } from "react-native-svg";
 
-import { IconBadge, Spinner, Text, type IconName } from "@/components/ui";
-import { iconSize, radius, space, stroke } from "@/constants/tokens";
+import { Icon, Spinner, Text, type IconName } from "@/components/ui";
+import { iconSize, radius, space } from "@/constants/tokens";
 import { useTheme } from "@/contexts/theme-context";
 
 import { usePhrases } from "../../survey-context";
+
+/** The radii of a film leader's rings, on a square of 100. */
+const RINGS = [24, 35, 46];
 
 interface StageCoverProps {
   /** Without one, it shows that the stimulus is still loading. */
@@ -17,14 +21,21 @@ export function StageCover({ icon, text }: StageCoverProps) {
   const phrases = usePhrases();
   const { colors } = useTheme();
   return (
-    <View style={[styles.cover, { backgroundColor: colors.card, borderColor: colors.outline }]}>
+    <View style={[styles.cover, { backgroundColor: colors.selected }]}>
+      <View aria-hidden style={StyleSheet.absoluteFill}>
+        <Svg width="100%" height="100%" viewBox="0 0 100 100" preserveAspectRatio="xMidYMid slice">
+          {RINGS.map((ring) => (
+            <Circle key={ring} cx={50} cy={50} r={ring} fill={colors.card} fillOpacity={0.35} />
+          ))}
+        </Svg>
+      </View>
       {icon ? (
-        <IconBadge large icon={icon} />
+        <Icon name={icon} size={iconSize.hero} color={colors.onSelected} />
       ) : (
-        <Spinner size={iconSize.tile} label={phrases("stimulusLoading")} color={colors.accent} />
+        <Spinner size={iconSize.hero} label={phrases("stimulusLoading")} color={colors.accent} />
       )}
       {text && (
-        <Text variant="label" muted center>
+        <Text variant="strong" center color={colors.onSelected}>
           {text}
         </Text>
       )}
@@ -39,9 +50,9 @@ const styles = StyleSheet.create({
     inset: -1,
     alignItems: "center",
     justifyContent: "center",
-    gap: space.md,
+    gap: space.sm,
     padding: space.lg,
     borderRadius: radius.card,
-    borderWidth: stroke.card,
+    overflow: "hidden",
   },
 });

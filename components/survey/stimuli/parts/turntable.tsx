@@ -45,7 +45,6 @@ export function Turntable({ uris, width, onShape, onFrame, onTurned, onFail }: T
   const [loaded, setLoaded] = useState(false);
 
   const drag = sidewaysPan()
-    .enabled(loaded)
     .onStart(() => {
       "worklet";
       grabbed.set(shown.get());

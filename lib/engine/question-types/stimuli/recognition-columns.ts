@@ -15,6 +15,7 @@ export const recognitionColumns = <
     name: "timingMs",
     label: "Time to recognition in ms",
     kind: "number",
+    applies: (value) => value.recognized,
     read: (_, details) => details.timingMs ?? null,
   },
 ];

@@ -1,7 +1,7 @@
 import { z } from "zod";
 import { offScale, randomStop, resolveScale, scaleProblems } from "../number-scale";
 import { defineQuestionType } from "../toolkit";
-import { ratingParams } from "./rating-scale";
+import { ratingParams, withSliderStep } from "./rating-scale";
 import { checkStimuli } from "./stimulus-files";
 
 /** Every frame stays decoded in memory, which is what keeps the turning free of flicker. */
@@ -23,7 +23,7 @@ export const rotate360 = defineQuestionType({
   unanswered: ({ required }) => (required ? { phrase: "turnAndRate" } : null),
   replaces: (before, after) => before.rating !== after.rating,
   random: ({ params, mediaRefs }, random) => ({
-    rating: randomStop(params, random),
+    rating: randomStop(withSliderStep(params), random),
     framesSeen: random.int(1, mediaRefs.length),
   }),
   exportColumns: () => [

@@ -2,7 +2,7 @@ import { z } from "zod";
 import { offScale, randomStop, resolveScale, scaleProblems } from "../number-scale";
 import type { ExportColumn } from "../question-type.types";
 import { defineQuestionType } from "../toolkit";
-import { ratingParams } from "./rating-scale";
+import { ratingParams, withSliderStep } from "./rating-scale";
 import { checkStimuli } from "./stimulus-files";
 
 export const SAMPLE_INTERVAL_MS = 500;
@@ -71,7 +71,7 @@ export const videoRating = defineQuestionType({
   random: ({ params }, random) =>
     Array.from({ length: random.int(10, 40) }, (_, at) => ({
       t: at * SAMPLE_INTERVAL_MS,
-      value: randomStop(params, random),
+      value: randomStop(withSliderStep(params), random),
     })),
   exportColumns: () => [
     summaryColumn("mean", "Mean rating", meanRating),

@@ -1,0 +1,46 @@
+import { act, fireEvent, screen } from "@testing-library/react-native";
+import { useAudioPlayer } from "expo-audio";
+import { useVideoPlayer } from "expo-video";
+
+import { renderInterview } from "../../__tests__/render-interview";
+
+const latest = (hook) => hook.mock.results.at(-1).value;
+const button = (name) => screen.getByRole("button", { name });
+const pass = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));
+
+beforeEach(() => jest.useFakeTimers());
+
+it("goes back once to where a sound was left, though Android unloads for each seek", async () => {
+  const questions = [{ id: "Q", type: "media_play", text: "Listen", mediaRefs: ["tune.mp3"] }];
+  const { run } = await renderInterview({ questions });
+  fireEvent.press(button("Play"));
+  latest(useAudioPlayer).currentTime = 3;
+  await pass(1000);
+  screen.unmount();
+
+  const { question } = await renderInterview({ questions, content: run.content() });
+  const player = latest(useAudioPlayer);
+  for (const isLoaded of [false, true]) {
+    act(() => player.emit("playbackStatusUpdate", { isLoaded, duration: 8 }));
+    expect(button("Play")).toBeEnabled();
+  }
+  expect(player.seekTo.mock.calls).toEqual([[3, 0, 0]]);
+  expect(question("Q").value).toEqual({ plays: 1, playedMs: 3000, finished: false });
+});
+
+it("plays an advert on after the system paused it, and times the tap by its position", async () => {
+  const questions = [{ id: "Q", type: "ad_recognition", text: "Known?", mediaRefs: ["spot.mp4"] }];
+  const { question } = await renderInterview({ questions });
+  const player = latest(useVideoPlayer);
+  fireEvent.press(button("Start"));
+  await pass(1000);
+  act(() => player.pause());
+  await pass(500);
+  expect(player.playing).toBe(true);
+
+  player.currentTime = 4.321;
+  fireEvent(button("I recognise it"), "touchStart");
+  await pass(1000);
+  expect(player.playing).toBe(false);
+  expect(question("Q")).toMatchObject({ value: { recognized: true }, timingMs: 4321 });
+});

@@ -1,0 +1,23 @@
+import { Card, EmptyState } from "@/components/ui";
+import { useAnnouncement } from "@/hooks/use-announcement";
+
+import { useRoom } from "../../survey-context";
+import { Result, type ResultProps } from "./result";
+
+const ROOMY_HEIGHT = 400;
+
+interface OutcomeProps extends ResultProps {
+  /** The page holds nothing else. */
+  readonly alone?: boolean;
+}
+
+/** Stands where the stimulus was. It keeps small when there are questions to go on with. */
+export function Outcome({ alone, ...result }: OutcomeProps) {
+  const large = useRoom().height >= ROOMY_HEIGHT && alone;
+  useAnnouncement(result.title);
+  return (
+    <Card>
+      {large ? <EmptyState {...result} message={result.detail} /> : <Result {...result} />}
+    </Card>
+  );
+}

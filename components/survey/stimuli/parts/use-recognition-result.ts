@@ -1,0 +1,24 @@
+import type { QuestionView } from "@/lib/engine";
+
+import { usePhrases } from "../../survey-context";
+import type { ResultProps } from "./result";
+import { useNumbers } from "./use-numbers";
+
+export function useRecognitionResult({
+  value,
+  timingMs,
+}: QuestionView<"ad_puzzle"> | QuestionView<"ad_recognition">): ResultProps {
+  const phrases = usePhrases();
+  const { seconds } = useNumbers();
+  // "Don't know" may have taken the place of a result.
+  if (!value) return { icon: "eye-off-outline", tone: "neutral", title: phrases("stimulusSpent") };
+
+  const after = timingMs !== undefined && phrases("recognisedAfter", { time: seconds(timingMs) });
+  const tiles =
+    "tilesShown" in value &&
+    phrases("puzzleTiles", { number: value.tilesShown, total: value.tilesTotal });
+  const detail = [after, tiles].filter(Boolean).join(" · ");
+  return value.recognized
+    ? { icon: "checkmark-circle", tone: "success", title: phrases("recognised"), detail }
+    : { icon: "help-circle-outline", title: phrases("notRecognised"), detail };
+}
