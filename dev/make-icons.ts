@@ -1,4 +1,4 @@
-// Draws the app's icons in assets/ from the mark: npx tsx dev/make-icons.ts
+// Draws the app's icons in assets/ from the mark.
 import { chromium } from "@playwright/test";
 
 import { larkMark } from "@/constants/lark-mark";
