@@ -8,10 +8,16 @@ if (process.env.npm_lifecycle_event === "host" && process.env.INIT_CWD)
 // A reader such as `head` may close the pipe before we have finished.
 process.stdout.on("error", () => process.exit());
 
+function failureLine(error: unknown): string {
+  if (error instanceof HostError) return error.message;
+  const leftPrompt = error instanceof Error && error.name === "ExitPromptError";
+  return leftPrompt
+    ? "Cancelled. Nothing was changed."
+    : `Failed: ${messageOf(error).split("\n")[0]}`;
+}
+
 createProgram()
   .parseAsync()
   .catch((error: unknown) => {
-    const message =
-      error instanceof HostError ? error.message : `Failed: ${messageOf(error).split("\n")[0]}`;
-    process.stderr.write(`${message}\n`, () => process.exit(1));
+    process.stderr.write(`${failureLine(error)}\n`, () => process.exit(1));
   });

@@ -64,7 +64,7 @@ export async function exportProject(
   };
 
   async function* wanted() {
-    for await (const stored of storedInterviews(host, projectId, report)) {
+    for await (const stored of storedInterviews(host, projectId, { report })) {
       const isPractice = "cause" in stored ? stored.document.practice === true : stored.practice;
       if (isPractice && !practice) summary.practiceLeftOut++;
       else yield stored;

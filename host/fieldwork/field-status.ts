@@ -91,7 +91,8 @@ export async function fieldStatus(
     return { stored, missing: files.filter((file) => !file?.complete).length };
   }
 
-  const interviews = pMapIterable(storedInterviews(host, projectId, report), withMissingFiles, {
+  const headers = storedInterviews(host, projectId, { report, headersOnly: true });
+  const interviews = pMapIterable(headers, withMissingFiles, {
     concurrency: 16,
   });
   for await (const { stored, missing } of interviews) {

@@ -19,6 +19,10 @@ const documentSchema = interviewDocumentSchema.extend({
   utcOffsetMin: z.int().min(-MINUTES_A_DAY).max(MINUTES_A_DAY),
 });
 
+/** These make up most of a document, so counting is several times as fast without them. */
+const NO_ANSWERS = { answers: [], pageTimes: [], variables: {} };
+const HEADER_FIELDS = Object.keys(documentSchema.shape).filter((field) => !(field in NO_ANSWERS));
+
 export interface MalformedInterview {
   readonly id: string;
   readonly cause: string;
@@ -34,11 +38,12 @@ async function userNames(host: Host): Promise<Map<string, string>> {
 export async function* storedInterviews(
   host: Host,
   projectId: string,
-  report?: ReportProgress,
+  { report, headersOnly }: { readonly report?: ReportProgress; readonly headersOnly?: boolean },
 ): AsyncGenerator<NamedInterview | MalformedInterview> {
   const all = host.db.collection(paths.interviews(projectId));
   const [names, counted] = await Promise.all([userNames(host), all.count().get()]);
-  const firstPage = all.orderBy(FieldPath.documentId()).limit(PAGE_SIZE);
+  const wanted = headersOnly ? all.select(...HEADER_FIELDS) : all;
+  const firstPage = wanted.orderBy(FieldPath.documentId()).limit(PAGE_SIZE);
   let lastId: string | undefined;
   let read = 0;
 
@@ -48,7 +53,7 @@ export async function* storedInterviews(
       lastId = doc.id;
       read++;
       report?.("Reading interviews", read, counted.data().count);
-      const document = doc.data();
+      const document = headersOnly ? { ...doc.data(), ...NO_ANSWERS } : doc.data();
       const { data, error } = documentSchema.safeParse(document);
       if (data) {
         yield {

@@ -104,6 +104,11 @@ test.each(
     ["cannot be compared with a text", [numeric("Q1"), open("Q2", { showIf: "Q1 > '2,5'" })]],
     ["today is a day; compare it with a day in quotes", after({ showIf: "today > 2027-03-28" })],
     ["Q1 is a day", [question("date", "Q1"), open("Q2", { showIf: "'28.3.2027' < Q1" })]],
+    [
+      "can run 500 times: the limit is 100 rounds",
+      [numeric("Q1", { params: { max: 500 } }), open("Q2")],
+      loop({ times: "Q1" }),
+    ],
     ["use a slidebar", [question("scale", "Q", { params: { min: 0, max: 1e9 } })]],
     ["Q1 has no code e", after({ showIf: "Q1 in ['a', 'e']" })],
     [

@@ -58,9 +58,11 @@ export function readAnswer(
 ): unknown {
   const key = path[0];
   if (key === undefined) return live.value;
-  const { type, options } = live.asked;
+  const { type, options, question } = live.asked;
   if (type.kind === "byOption" && options.some((item) => item.code === key)) {
-    const row = isRecord(live.value) ? (own(live.value, key) ?? null) : null;
+    // An item that got no points shows 0 and is exported as 0.
+    const untouched = question.type === "point_allocation" ? 0 : null;
+    const row = isRecord(live.value) ? (own(live.value, key) ?? untouched) : null;
     return path.slice(1).reduce(readField, row);
   }
   const isChoice = type.kind === "code" || type.kind === "codes";

@@ -106,6 +106,14 @@ test.each([
   expect(valueOf(expression, QUESTIONS, ANSWERS)).toEqual(expected);
 });
 
+test("84. reads an item that got no points as 0, once any were given", () => {
+  const share = [question("point_allocation", "SHARE", { options: options("a", "b") })];
+  expect([valueOf("SHARE.b", share), valueOf("SHARE.b", share, { SHARE: { a: 100 } })]).toEqual([
+    null,
+    0,
+  ]);
+});
+
 test("93. keeps today as the day on which the interview began", () => {
   const i = interview([open("Q"), open("LATER", { showIf: "today > '2027-03-28'" }), open("END")]);
   expect(

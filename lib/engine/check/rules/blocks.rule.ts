@@ -23,8 +23,11 @@ function checkMembers(
   }
 }
 
-function mostRounds({ questionnaire: { candidates } }: Checker, loop: Loop): number {
-  if (!loop.over) return Math.min(toNumber(loop.times) ?? loop.max ?? 0, loop.max ?? Infinity);
+function mostRounds({ questionnaire: { candidates, questions } }: Checker, loop: Loop): number {
+  if (!loop.over) {
+    const counted = questions.get(String(loop.times))?.question.params.max;
+    return Math.min(toNumber(counted ?? loop.times) ?? loop.max ?? 0, loop.max ?? Infinity);
+  }
   const { pick = Infinity, topOf, top = 1, always = [] } = candidates.rules(loop.over);
   const drawn = Math.min(pick, topOf ? top : Infinity) + always.length;
   return Math.min(candidates.rounds(loop).length, drawn, loop.max ?? Infinity);
