@@ -11,11 +11,15 @@ import { DirectionView, haptics } from "@/components/ui";
 import { DragContext, useDrag, type Drag } from "./drag-context";
 import { findDropTarget, type DropTarget, type ZoneFrame } from "./drop-target";
 import type { Point } from "./geometry";
+import { OWN_LAYER } from "./own-layer";
+import { ZoneRevealer } from "./zone-revealer";
 
 interface DragBoardProps {
   readonly onDrop: (item: string, target: DropTarget) => void;
   /** What follows the finger, centred on the point where it would land. */
   readonly renderCarried: (item: string) => ReactNode;
+  /** For zones that may run off the screen: resting on one scrolls it into sight. */
+  readonly revealsZones?: boolean;
   readonly style?: StyleProp<ViewStyle>;
   readonly children: ReactNode;
 }
@@ -30,7 +34,8 @@ function frameWithin(view: View, parent: View) {
  * Carries any `Draggable` inside it to any `DropZone` inside it. A copy travels above everything
  * else, so no parent clips or covers it. All is measured anew at each lift, after any scrolling.
  */
-export function DragBoard({ onDrop, renderCarried, style, children }: DragBoardProps) {
+export function DragBoard(props: DragBoardProps) {
+  const { onDrop, renderCarried, revealsZones, style, children } = props;
   const board = useRef<View>(null);
   const zones = useRef(new Map<string, View>());
   const [carried, setCarried] = useState<{ item: string; origin: Point } | null>(null);
@@ -72,6 +77,7 @@ export function DragBoard({ onDrop, renderCarried, style, children }: DragBoardP
       <View ref={board} collapsable={false} style={style}>
         {children}
         {carried && <Carried origin={carried.origin}>{renderCarried(carried.item)}</Carried>}
+        {carried && revealsZones && <ZoneRevealer zones={zones} />}
       </View>
     </DragContext>
   );
@@ -93,6 +99,6 @@ function Carried({ origin, children }: { readonly origin: Point; readonly childr
 
 const styles = StyleSheet.create({
   layer: { pointerEvents: "none" },
-  point: { position: "absolute", start: 0, top: 0 },
+  point: { ...OWN_LAYER, position: "absolute", start: 0, top: 0 },
   centered: { transform: [{ translateX: "-50%" }, { translateY: "-50%" }, { scale: 1.08 }] },
 });

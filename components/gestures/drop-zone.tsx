@@ -1,3 +1,4 @@
+import { colord } from "colord";
 import { StyleSheet, View, type ViewProps } from "react-native";
 import Animated, { useAnimatedStyle, useDerivedValue } from "react-native-reanimated";
 
@@ -6,18 +7,26 @@ import { useTheme } from "@/contexts/theme-context";
 
 import { useDrag } from "./drag-context";
 
-/** A place to drop things. Its edge lights up while something would land on it. */
-export function DropZone({ zone, children, ...rest }: ViewProps & { readonly zone: string }) {
+interface DropZoneProps extends ViewProps {
+  readonly zone: string;
+  /** For one of several small zones: its whole face lights up, not only its edge. */
+  readonly tinted?: boolean;
+}
+
+/** A place to drop things. It lights up while something would land on it. */
+export function DropZone({ zone, tinted, children, ...rest }: DropZoneProps) {
   const { colors } = useTheme();
   const { over, addZone } = useDrag();
   const aimedAt = useDerivedValue(() => over.get()?.zone === zone);
   const lit = useAnimatedStyle(() => ({ opacity: aimedAt.get() ? 1 : 0 }));
+  const paint = {
+    borderColor: colors.accent,
+    backgroundColor: tinted ? colord(colors.accent).alpha(0.14).toRgbString() : undefined,
+  };
   return (
     <View {...rest} collapsable={false} ref={(view) => (view ? addZone(zone, view) : undefined)}>
       {children}
-      <Animated.View
-        style={[StyleSheet.absoluteFill, styles.edge, { borderColor: colors.accent }, lit]}
-      />
+      <Animated.View style={[StyleSheet.absoluteFill, styles.edge, paint, lit]} />
     </View>
   );
 }

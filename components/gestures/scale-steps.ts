@@ -30,3 +30,24 @@ const MOST_STRIDES = 100;
 export function strideOf({ min, max, step }: Scale): number {
   return step * Math.max(1, Math.round((max - min) / step / MOST_STRIDES));
 }
+
+/** Both ends, and at most about `most` round numbers between them. */
+function tickValues({ min, max, step }: Scale, most: number): number[] {
+  const rough = Math.max(step, (max - min) / most);
+  const magnitude = 10 ** Math.floor(Math.log10(rough));
+  const interval = ([1, 2, 5].find((factor) => factor * magnitude >= rough) ?? 10) * magnitude;
+  const between = Array.from({ length: most + 1 }, (_, index) =>
+    Number(((Math.ceil(min / interval) + index) * interval).toFixed(9)),
+  ).filter((value) => value - min > interval * 0.6 && max - value > interval * 0.6);
+  return [min, ...between, max];
+}
+
+const MOST_TICKS = 10;
+const DIGIT = { width: 8, gap: 10 };
+
+/** The numbers that fit along a line of that length. */
+export function ticksAlong(length: number, scale: Scale): number[] {
+  const digits = Math.max(...tickValues(scale, MOST_TICKS).map((value) => String(value).length));
+  const fitting = Math.floor(length / (digits * DIGIT.width + DIGIT.gap));
+  return tickValues(scale, clamp(fitting, 1, MOST_TICKS));
+}

@@ -1,16 +1,21 @@
 import { StyleSheet, View } from "react-native";
 import Animated, { useAnimatedStyle, type SharedValue } from "react-native-reanimated";
 
+import { useNumberText } from "@/components/survey/use-number-text";
 import { Icon, Text } from "@/components/ui";
 import { iconSize, radius, shadow, space, stroke, target } from "@/constants/tokens";
 import { useTheme } from "@/contexts/theme-context";
+import { useSignal } from "@/hooks/use-signal";
+import type { Signal } from "@/utils/signal";
 
 import { clamp } from "./geometry";
+import { OWN_LAYER } from "./own-layer";
 
 export const THUMB = 32;
-const TRACK = 8;
+const TRACK = 12;
 const TICK = 4;
-const BUBBLE = 72;
+const BUBBLE = 120;
+const DIGIT = 10;
 
 interface PartProps {
   readonly position: SharedValue<number>;
@@ -22,10 +27,13 @@ const useForward = () => (useTheme().direction === "rtl" ? -1 : 1);
 
 interface SliderTrackProps extends PartProps {
   readonly touched: boolean;
+  readonly held: boolean;
   readonly ticks: number;
+  /** How far the thumb can go, from 0 to 1, where that may be short of the end. */
+  readonly reach: number | undefined;
 }
 
-export function SliderTrack({ position, width, touched, ticks }: SliderTrackProps) {
+export function SliderTrack({ position, width, touched, held, ticks, reach }: SliderTrackProps) {
   const { colors } = useTheme();
   const forward = useForward();
   const filled = useAnimatedStyle(() => ({
@@ -33,12 +41,25 @@ export function SliderTrack({ position, width, touched, ticks }: SliderTrackProp
   }));
   return (
     <View style={[styles.track, { backgroundColor: colors.track }]}>
+      {reach !== undefined && width > 0 && (
+        <View
+          style={[
+            styles.reach,
+            { width: THUMB + reach * (width - THUMB), backgroundColor: colors.accent },
+          ]}
+        />
+      )}
       {Array.from({ length: ticks }, (_, index) => (
         <View key={index} style={[styles.tick, { backgroundColor: colors.controlOutline }]} />
       ))}
       {touched && width > 0 && (
         <Animated.View
-          style={[StyleSheet.absoluteFill, { backgroundColor: colors.accent }, filled]}
+          style={[
+            StyleSheet.absoluteFill,
+            { backgroundColor: colors.accent },
+            held && OWN_LAYER,
+            filled,
+          ]}
         />
       )}
     </View>
@@ -48,10 +69,11 @@ export function SliderTrack({ position, width, touched, ticks }: SliderTrackProp
 interface SliderThumbProps extends PartProps {
   readonly touched: boolean;
   readonly held: boolean;
+  readonly movable: boolean;
 }
 
 /** Hollow until it is touched, so that nobody takes its resting place for an answer. */
-export function SliderThumb({ position, width, touched, held }: SliderThumbProps) {
+export function SliderThumb({ position, width, touched, held, movable }: SliderThumbProps) {
   const { colors } = useTheme();
   const forward = useForward();
   const placed = useAnimatedStyle(() => ({
@@ -63,22 +85,34 @@ export function SliderThumb({ position, width, touched, held }: SliderThumbProps
     boxShadow: held ? `0 0 0 ${space.sm}px ${colors.selected}` : shadow.low,
   };
   return (
-    <Animated.View style={[styles.thumb, paint, placed]}>
-      <Icon
-        name="code-outline"
-        size={iconSize.small}
-        color={touched ? colors.onAccent : colors.textMuted}
-      />
+    <Animated.View style={[styles.thumb, paint, held && OWN_LAYER, placed]}>
+      {movable && (
+        <Icon
+          name="code-outline"
+          size={iconSize.small}
+          color={touched ? colors.onAccent : colors.textMuted}
+        />
+      )}
     </Animated.View>
   );
 }
 
-export function SliderBubble({ position, width, text }: PartProps & { text: string | null }) {
+interface SliderBubbleProps extends PartProps {
+  readonly value: number | null;
+  /** The value under the finger. A signal, so that each frame redraws the bubble alone. */
+  readonly sliding: Signal<number | null>;
+}
+
+export function SliderBubble({ position, width, value, sliding }: SliderBubbleProps) {
+  const numberText = useNumberText();
+  const shown = useSignal(sliding) ?? value;
+  const text = shown === null ? null : numberText(shown);
   const { colors } = useTheme();
   const forward = useForward();
+  const overhang = (BUBBLE - (text?.length ?? 0) * DIGIT) / 2;
   const placed = useAnimatedStyle(() => {
     const start = position.get() * (width - THUMB) + (THUMB - BUBBLE) / 2;
-    const within = clamp(start, -space.lg, width - BUBBLE + space.lg);
+    const within = clamp(start, -overhang, width - BUBBLE + overhang);
     return { transform: [{ translateX: forward * within }] };
   });
   return (
@@ -104,6 +138,13 @@ const styles = StyleSheet.create({
     borderRadius: radius.round,
     overflow: "hidden",
   },
+  reach: {
+    position: "absolute",
+    start: 0,
+    height: TRACK,
+    borderRadius: radius.round,
+    opacity: 0.25,
+  },
   tick: { width: TICK, height: TICK, borderRadius: radius.round },
   thumb: {
     position: "absolute",
@@ -116,7 +157,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.round,
     borderWidth: stroke.chosen,
   },
-  bubble: { width: BUBBLE, alignItems: "center" },
+  bubble: { ...OWN_LAYER, width: BUBBLE, alignItems: "center" },
   unseen: { opacity: 0 },
   pill: {
     minWidth: 40,

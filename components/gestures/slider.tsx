@@ -4,15 +4,18 @@ import { GestureDetector } from "react-native-gesture-handler";
 import { useSharedValue } from "react-native-reanimated";
 
 import { useNumberText } from "@/components/survey/use-number-text";
-import { haptics, Text } from "@/components/ui";
-import { opacity, space, target } from "@/constants/tokens";
+import { haptics } from "@/components/ui";
+import { opacity, target } from "@/constants/tokens";
 import { useTheme } from "@/contexts/theme-context";
+import { createSignal } from "@/utils/signal";
 
+import { ScaleEnds, ScaleNumbers } from "./scale-captions";
 import { shareOf, snapToStep, strideOf, valueAt } from "./scale-steps";
 import { SliderBubble, SliderThumb, SliderTrack, THUMB } from "./slider-parts";
 import { useSliderGesture } from "./use-slider-gesture";
 
-const MOST_TICKS = 21;
+const CLOSEST_TICKS = 20;
+const HELD = { held: true };
 const ADJUSTMENTS = [{ name: "increment" }, { name: "decrement" }];
 
 export interface SliderProps {
@@ -37,6 +40,8 @@ export interface SliderProps {
   readonly untouchedText?: string;
   /** The track alone, with no value above it and no labels below. */
   readonly bare?: boolean;
+  /** Adds round numbers under the track. */
+  readonly numbered?: boolean;
   readonly disabled?: boolean;
 }
 
@@ -49,17 +54,18 @@ export function Slider(props: SliderProps) {
   const mirrored = useTheme().direction === "rtl";
   const [width, setWidth] = useState(0);
   // A new object for each release, so that the thumb settles even if the value stays the same.
-  const [drag, setDrag] = useState<{ value: number | null }>({ value: null });
-  const shown = drag.value ?? value;
+  const [drag, setDrag] = useState({ held: false });
+  const [sliding] = useState(() => createSignal<number | null>(null));
 
   const rest = value === null ? restsAt : shareOf(value, scale);
   const position = useSharedValue(rest);
   useEffect(() => {
-    if (drag.value === null) position.set(rest);
+    if (!drag.held) position.set(rest);
   }, [drag, position, rest]);
 
   const slide = (next: number | null) => {
-    setDrag({ value: next });
+    setDrag(next === null ? { held: false } : HELD);
+    sliding.set(next);
     onSlide?.(next);
   };
   const release = (next: number) => {
@@ -86,11 +92,13 @@ export function Slider(props: SliderProps) {
   });
 
   const stops = (max - min) / step + 1;
-  const ticks = Number.isInteger(stops) && stops <= MOST_TICKS ? stops : 0;
-  const parts = { position, width, touched: shown !== null };
+  const ticks = Number.isInteger(stops) && stops * CLOSEST_TICKS <= width ? stops : 0;
+  const reach = props.ceiling === undefined ? undefined : shareOf(ceiling, scale);
+  const endText = (end: number) => (props.numbered ? undefined : numberText(end));
+  const parts = { position, width, held: drag.held, touched: drag.held || value !== null };
   return (
     <View style={disabled && styles.disabled}>
-      {!bare && <SliderBubble {...parts} text={shown === null ? null : numberText(shown)} />}
+      {!bare && <SliderBubble {...parts} value={value} sliding={sliding} />}
       <GestureDetector gesture={gesture} touchAction="pan-y">
         <View
           accessible
@@ -108,34 +116,15 @@ export function Slider(props: SliderProps) {
           onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
         >
           <View style={styles.rail}>
-            <SliderTrack {...parts} ticks={ticks} />
-            {width > 0 && <SliderThumb {...parts} held={drag.value !== null} />}
+            <SliderTrack {...parts} ticks={ticks} reach={reach} />
+            {width > 0 && <SliderThumb {...parts} movable={onChange !== undefined} />}
           </View>
         </View>
       </GestureDetector>
+      {props.numbered && <ScaleNumbers scale={scale} width={width} />}
       {!bare && (
-        <ScaleEnds
-          low={props.minLabel || numberText(min)}
-          high={props.maxLabel || numberText(max)}
-        />
+        <ScaleEnds low={props.minLabel || endText(min)} high={props.maxLabel || endText(max)} />
       )}
-    </View>
-  );
-}
-
-export function ScaleEnds({ low, high }: { readonly low: string; readonly high: string }) {
-  return (
-    <View style={styles.ends}>
-      <View style={styles.low}>
-        <Text variant="label" muted>
-          {low}
-        </Text>
-      </View>
-      <View style={styles.high}>
-        <Text variant="label" muted>
-          {high}
-        </Text>
-      </View>
     </View>
   );
 }
@@ -143,7 +132,4 @@ export function ScaleEnds({ low, high }: { readonly low: string; readonly high: 
 const styles = StyleSheet.create({
   rail: { height: target.min, justifyContent: "center", pointerEvents: "none" },
   disabled: { opacity: opacity.disabled },
-  ends: { flexDirection: "row", gap: space.lg },
-  low: { flex: 1, alignItems: "flex-start" },
-  high: { flex: 1, alignItems: "flex-end" },
 });

@@ -1,35 +1,46 @@
 import { useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { DragBoard } from "@/components/gestures/drag-board";
 import type { DropTarget } from "@/components/gestures/drop-target";
+import { clamp } from "@/components/gestures/geometry";
 import { haptics, Pill, PillRow } from "@/components/ui";
-import { space } from "@/constants/tokens";
+import { space, typography } from "@/constants/tokens";
 import { own, type QuestionView } from "@/lib/engine";
 import { itemsWithout } from "@/lib/engine/question-types/touch/by-item";
 
 import type { InputProps, ReviewProps } from "../question.types";
-import { usePhrases, useRoom, type Room } from "../survey-context";
+import { usePhrases, useRoom } from "../survey-context";
 import { AssociationCard, zoneOf } from "./association/association-card";
 import { ItemRow } from "./parts/item-row";
-import { ItemToken, tokenSize } from "./parts/item-token";
+import { ItemToken } from "./parts/item-token";
+import { widthFor } from "./parts/text-width";
+import { tokenSizes } from "./parts/token-size";
 import { TouchFrame } from "./parts/touch-frame";
 import { useUndo } from "./parts/use-undo";
 import { without } from "./parts/without";
 import { Tray } from "./placing/tray";
 
-const ROOMY_CARD = 230;
-const WIDEST_CARD = 420;
+const CARD = { least: 136, roomy: 230, widest: 420, edges: 56 };
+/** Of the screen's height, so that a row of cards is always in sight with the brands. */
+const SHARE = { tray: 0.42, cardWidth: 0.55 };
 
 function brandsOn(card: string, { columns, value }: QuestionView<"association">) {
   return (own(value, card) ?? []).flatMap((code) => columns.filter((brand) => brand.code === code));
 }
 
-/** At least two abreast, in rows that are as even as they can be. */
-function cardWidth(count: number, { width }: Room): number {
-  const rows = Math.ceil(count / Math.max(2, Math.floor(width / ROOMY_CARD)));
-  const abreast = Math.max(2, Math.ceil(count / rows));
-  return Math.min(WIDEST_CARD, Math.floor((width + space.sm) / abreast) - space.sm);
+/** Rows as even as they can be, and at least two abreast unless that would break a word. */
+function useCardWidth({ options, columns }: QuestionView<"association">): number {
+  const { width, height } = useRoom();
+  const { fontScale } = useWindowDimensions();
+  const written = columns.filter((brand) => !brand.imageRef);
+  const words = widthFor(written, typography.label.fontSize * fontScale) + CARD.edges;
+  const fitting = (card: number) => Math.max(1, Math.floor((width + space.sm) / (card + space.sm)));
+  const fewest = Math.min(2, fitting(words));
+  const wanted = Math.max(words, clamp(height * SHARE.cardWidth, CARD.least, CARD.roomy));
+  const rows = Math.ceil(options.length / Math.max(fewest, fitting(wanted)));
+  const abreast = Math.max(fewest, Math.ceil(options.length / rows));
+  return Math.min(CARD.widest, height, Math.floor((width + space.sm) / abreast) - space.sm);
 }
 
 export function AssociationQuestion({ question, actions }: InputProps<"association">) {
@@ -39,12 +50,11 @@ export function AssociationQuestion({ question, actions }: InputProps<"associati
   const { change, undo } = useUndo(value, actions.answer);
   const [chosen, setChosen] = useState<string | null>(null);
   const [used, setUsed] = useState(false);
+  // A card may be tapped first, and its brand second.
+  const [openCard, setOpenCard] = useState<string | null>(null);
+  const cardWidth = useCardWidth(question);
   const left = itemsWithout(value, options).length;
 
-  const choose = (brand: string) => {
-    setChosen((before) => (before === brand ? null : brand));
-    setUsed(false);
-  };
   const toggle = (card: string, brand: string) => {
     const before = own(value, card) ?? [];
     const brands = before.includes(brand)
@@ -54,36 +64,50 @@ export function AssociationQuestion({ question, actions }: InputProps<"associati
     setUsed(true);
     change(brands.length > 0 ? { ...value, [card]: brands } : without(value, card));
   };
-  const drop = (brand: string, { zone }: DropTarget) => {
-    const card = options.find((option) => zoneOf(option) === zone);
+  const put = (card: string | undefined, brand: string) => {
     setChosen(null);
-    if (card && !own(value, card.code)?.includes(brand)) toggle(card.code, brand);
+    setOpenCard(null);
+    if (card !== undefined && !own(value, card)?.includes(brand)) toggle(card, brand);
+  };
+  const drop = (brand: string, { zone }: DropTarget) =>
+    put(options.find((option) => zoneOf(option) === zone)?.code, brand);
+  const choose = (brand: string) => {
+    if (openCard !== null) return put(openCard, brand);
+    setChosen(chosen === brand ? null : brand);
+    setUsed(false);
   };
   const renderCarried = (code: string) => {
     const brand = columns.find((column) => column.code === code);
-    return brand && <ItemToken item={brand} size={tokenSize([brand], room.width)} chosen />;
+    return brand && <ItemToken item={brand} size={tokenSizes([brand], room)(brand)} chosen />;
   };
 
-  const prompts = chosen !== null && !used;
+  const prompts = openCard !== null || (chosen !== null && !used);
   const progress = phrases(left > 0 ? "leftToMatch" : "allMatched", { count: left });
   return (
     <TouchFrame
       hint={phrases("associationHint")}
-      status={prompts ? phrases("tapCardsHint") : progress}
+      status={prompts ? phrases(openCard === null ? "tapCardsHint" : "tapBrandHint") : progress}
       done={left === 0 && !prompts}
       undo={undo}
     >
-      <DragBoard onDrop={drop} renderCarried={renderCarried} style={styles.rows}>
-        <Tray items={columns} width={room.width} chosen={chosen} onChoose={choose} />
+      <DragBoard revealsZones onDrop={drop} renderCarried={renderCarried} style={styles.rows}>
+        <Tray
+          items={columns}
+          room={{ width: room.width, height: room.height * SHARE.tray, beside: false }}
+          chosen={chosen}
+          onChoose={choose}
+        />
         <View style={styles.cards}>
           {options.map((card) => (
             <AssociationCard
               key={card.code}
               card={card}
-              width={cardWidth(options.length, room)}
+              width={cardWidth}
               brands={brandsOn(card.code, question)}
               inHand={columns.find(({ code }) => code === chosen)}
               flagged={errorCodes.includes(card.code)}
+              open={card.code === openCard}
+              onOpen={() => setOpenCard(card.code === openCard ? null : card.code)}
               onToggle={(brand) => toggle(card.code, brand)}
             />
           ))}

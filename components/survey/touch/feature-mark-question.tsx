@@ -27,12 +27,12 @@ export function FeatureMarkQuestion({ question, actions }: InputProps<"feature_m
       done={marks.length > 0}
       undo={undo}
     >
-      <PenPicker pens={pens} icon="checkmark" />
       <MarkingBoard
         canvas={canvas}
         marks={marks}
         lookOf={pens.lookOf}
         most={maxMarks}
+        supplies={pens.all.length > 0 && <PenPicker pens={pens} icon="checkmark" />}
         onChange={change}
         markAt={(spot) => ({ ...spot, ...pens.held.stamp })}
       />

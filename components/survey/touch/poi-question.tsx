@@ -14,16 +14,19 @@ import { useProjectInk } from "./marking/pens";
 import { useBoardRoom, useReviewRoom } from "./parts/board-layout";
 import { CanvasFailure } from "./parts/canvas-failure";
 import { TouchFrame } from "./parts/touch-frame";
-import { useCanvas } from "./parts/use-canvas";
+import { useCanvas, type Canvas } from "./parts/use-canvas";
 import { useUndo } from "./parts/use-undo";
+
+const PIN_HEIGHT = 36;
 
 type Pin = ValueOf<"poi">[number];
 
-function usePinLook() {
+/** Near the top a pin hangs from its spot, so that it covers nothing above the picture. */
+function usePinLook({ size }: Canvas) {
   const phrases = usePhrases();
   const color = useProjectInk();
-  return ({ comment }: Pin): MarkLook => ({
-    shape: "pin",
+  return ({ y, comment }: Pin): MarkLook => ({
+    shape: y * size.height < PIN_HEIGHT ? "hangingPin" : "pin",
     color,
     caption: comment.trim() || phrases("noPinComment"),
   });
@@ -33,7 +36,7 @@ export function PoiQuestion({ question, actions }: InputProps<"poi">) {
   const { maxMarks } = question.params;
   const phrases = usePhrases();
   const canvas = useCanvas(question, useBoardRoom());
-  const lookOf = usePinLook();
+  const lookOf = usePinLook(canvas);
   const { change, undo } = useUndo(question.value, actions.answer);
   const pins = question.value ?? [];
   if (canvas.state === "failed") {
@@ -74,7 +77,7 @@ export function PoiQuestion({ question, actions }: InputProps<"poi">) {
 
 export function PoiReview({ question, value }: ReviewProps<"poi">) {
   const canvas = useCanvas(question, useReviewRoom());
-  return <MarksReview canvas={canvas} marks={value} lookOf={usePinLook()} />;
+  return <MarksReview canvas={canvas} marks={value} lookOf={usePinLook(canvas)} />;
 }
 
 const styles = StyleSheet.create({ comment: { minHeight: 76 } });

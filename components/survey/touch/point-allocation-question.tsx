@@ -3,97 +3,87 @@ import { StyleSheet, View } from "react-native";
 
 import { ProgressBar, Text } from "@/components/ui";
 import { space } from "@/constants/tokens";
-import { own, type QuestionView } from "@/lib/engine";
+import { own } from "@/lib/engine";
 import { tidy } from "@/lib/engine/numbers";
 import { forEveryItem } from "@/lib/engine/question-types/touch/by-item";
 import { pointsLeft } from "@/lib/engine/question-types/touch/point-allocation";
+import { createSignal } from "@/utils/signal";
 
 import type { InputProps, ReviewProps } from "../question.types";
-import { usePhrases } from "../survey-context";
+import { usePhrases, useRoom } from "../survey-context";
+import { useNumberText } from "../use-number-text";
 import { AllocationRow } from "./allocation/allocation-row";
-import { remainderText } from "./allocation/remainder-text";
+import { remainderOf } from "./allocation/remainder";
+import { HEADING } from "./parts/board-layout";
 import { ItemRow } from "./parts/item-row";
+import type { Status } from "./parts/status-pill";
 import { TouchFrame } from "./parts/touch-frame";
 import { useUndo } from "./parts/use-undo";
-
-const ROWS_IN_SIGHT = 3;
+import { without } from "./parts/without";
 
 export function PointAllocationQuestion({ question, actions }: InputProps<"point_allocation">) {
   const { options, params, value } = question;
   const phrases = usePhrases();
   const { change, undo } = useUndo(value, actions.answer);
-  const [reaching, setReaching] = useState(0);
+  const room = useRoom();
+  const [height, setHeight] = useState(0);
+  const [during] = useState(() => createSignal<Status | null>(null));
   const [lastTouched, setLastTouched] = useState<string | null>(null);
-  const left = pointsLeft(value, params.totalPoints - reaching);
+  const left = pointsLeft(value, params.totalPoints);
+  const remainder = { ...remainderOf(phrases, left, params.totalPoints), during };
+  const scrolls = height + HEADING / 2 > room.height;
 
-  const reach = (code: string, extra: number) => {
+  const reach = (code: string, extra: number | null) => {
     setLastTouched(code);
-    setReaching(extra);
+    during.set(
+      extra === null ? null : remainderOf(phrases, tidy(left - extra), params.totalPoints),
+    );
   };
   const give = (code: string, points: number) => {
     setLastTouched(code);
-    const next = { ...forEveryItem(options, () => 0), ...value, [code]: tidy(points) };
-    change(Object.values(next).some((given) => given > 0) ? next : null);
+    // Two fingers on two sliders may each have reached for the same points.
+    const free = Math.max(0, pointsLeft(without(value, code), params.totalPoints));
+    const given = tidy(Math.min(points, Math.max(free, own(value, code) ?? 0)));
+    const next = { ...forEveryItem(options, () => 0), ...value, [code]: given };
+    change(Object.values(next).some((held) => held > 0) ? next : null);
   };
 
   return (
     <TouchFrame
       hint={phrases("allocationHint", { total: params.totalPoints })}
-      status={remainderText(phrases, left, params)}
-      done={left === 0}
+      {...remainder}
       undo={undo}
     >
-      <AllocationRows
-        question={question}
-        onChange={give}
-        onReach={reach}
-        lastTouched={lastTouched}
-      />
+      <View
+        style={styles.rows}
+        onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+      >
+        {options.map((item, index) => (
+          <AllocationRow
+            key={item.code}
+            item={item}
+            params={params}
+            points={value && (own(value, item.code) ?? 0)}
+            left={left}
+            remainder={scrolls && index > 0 && item.code === lastTouched ? remainder : null}
+            onChange={give}
+            onReach={reach}
+          />
+        ))}
+      </View>
     </TouchFrame>
   );
 }
 
-interface AllocationRowsProps {
-  readonly question: QuestionView<"point_allocation">;
-  readonly onChange: (code: string, points: number) => void;
-  readonly onReach: (code: string, extra: number) => void;
-  readonly lastTouched: string | null;
-}
-
-/** Apart from the live remainder, so that a drag redraws only its own row. */
-function AllocationRows({
-  question: { options, params, value },
-  onChange,
-  onReach,
-  lastTouched,
-}: AllocationRowsProps) {
-  const left = pointsLeft(value, params.totalPoints);
-  return (
-    <View style={styles.rows}>
-      {options.map((item, index) => (
-        <AllocationRow
-          key={item.code}
-          item={item}
-          params={params}
-          points={value && (own(value, item.code) ?? 0)}
-          left={left}
-          showsLeft={index >= ROWS_IN_SIGHT && item.code === lastTouched}
-          onChange={onChange}
-          onReach={onReach}
-        />
-      ))}
-    </View>
-  );
-}
-
 export function PointAllocationReview({ question, value }: ReviewProps<"point_allocation">) {
+  const numberText = useNumberText();
   return (
     <View style={styles.rows}>
       {question.options.map((item) => {
         const points = own(value, item.code) ?? 0;
         const figure = (
           <Text variant="figure" tabular center style={styles.figure}>
-            {points}
+            {numberText(points)}
           </Text>
         );
         return (

@@ -2,12 +2,14 @@ import { AccessibilityInfo, StyleSheet, View } from "react-native";
 import { reorderItems } from "react-native-reorderable-list";
 
 import { Button, haptics } from "@/components/ui";
-import { space } from "@/constants/tokens";
+import { space, target } from "@/constants/tokens";
 import type { OptionView, QuestionView } from "@/lib/engine";
 
+import { usePageControls } from "../page-controls";
 import type { InputProps, ReviewProps } from "../question.types";
-import { usePhrases } from "../survey-context";
+import { usePhrases, useRoom } from "../survey-context";
 import { Badge } from "./parts/badge";
+import { HEADING } from "./parts/board-layout";
 import { ItemRow } from "./parts/item-row";
 import { TouchFrame } from "./parts/touch-frame";
 import { useUndo } from "./parts/use-undo";
@@ -22,9 +24,12 @@ function orderOf({ options, value }: QuestionView<"ranking">): OptionView[] {
   ];
 }
 
-export function RankingQuestion({ question, actions }: InputProps<"ranking">) {
+export function RankingQuestion({ question, actions, alone }: InputProps<"ranking">) {
   const phrases = usePhrases();
   const { change, undo } = useUndo(question.value, actions.answer);
+  const { problemRef } = usePageControls();
+  const room = useRoom();
+  const freeHeight = alone ? room.height - HEADING - target.option : 0;
   const order = orderOf(question);
   const codes = order.map(({ code }) => code);
   const ranked = question.value?.length === order.length;
@@ -43,14 +48,16 @@ export function RankingQuestion({ question, actions }: InputProps<"ranking">) {
       done={ranked}
       undo={undo}
     >
-      <RankingList order={order} ranked={ranked} onMove={move} />
+      <RankingList order={order} ranked={ranked} freeHeight={freeHeight} onMove={move} />
       {!ranked && (
-        <Button
-          variant="tonal"
-          icon="checkmark"
-          label={phrases("keepOrder")}
-          onPress={() => change(codes)}
-        />
+        <View ref={problemRef(question.key)} collapsable={false}>
+          <Button
+            variant="tonal"
+            icon="checkmark"
+            label={phrases("keepOrder")}
+            onPress={() => change(codes)}
+          />
+        </View>
       )}
     </TouchFrame>
   );

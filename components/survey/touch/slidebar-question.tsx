@@ -1,4 +1,5 @@
 import { Slider } from "@/components/gestures/slider";
+import { Card } from "@/components/ui";
 
 import type { InputProps, ReviewProps } from "../question.types";
 import { usePhrases } from "../survey-context";
@@ -19,17 +20,20 @@ export function SlidebarQuestion({ question, actions }: InputProps<"slidebar">) 
       done={value !== null}
       undo={undo}
     >
-      <Slider
-        {...params}
-        label={plainText}
-        value={value}
-        onChange={change}
-        untouchedText={untouched}
-      />
+      <Card>
+        <Slider
+          numbered
+          {...params}
+          label={plainText}
+          value={value}
+          onChange={change}
+          untouchedText={untouched}
+        />
+      </Card>
     </TouchFrame>
   );
 }
 
 export function SlidebarReview({ question, value }: ReviewProps<"slidebar">) {
-  return <Slider {...question.params} label={question.plainText} value={value} />;
+  return <Slider numbered {...question.params} label={question.plainText} value={value} />;
 }

@@ -3,59 +3,55 @@ import { StyleSheet, View } from "react-native";
 
 import { DragBoard } from "@/components/gestures/drag-board";
 import { clamp } from "@/components/gestures/geometry";
-import { Card, haptics, Icon, Pill, Text } from "@/components/ui";
+import { haptics, Pill } from "@/components/ui";
 import { space, target } from "@/constants/tokens";
-import { useTheme } from "@/contexts/theme-context";
 import { useAnnouncement } from "@/hooks/use-announcement";
-import { own, type QuestionView } from "@/lib/engine";
+import type { QuestionView } from "@/lib/engine";
 import { itemsWithout } from "@/lib/engine/question-types/touch/by-item";
 
 import type { InputProps, ReviewProps } from "../question.types";
 import { usePhrases, useRoom } from "../survey-context";
-import { havePictures } from "./parts/item-picture";
+import { HEADING } from "./parts/board-layout";
 import { ItemRow } from "./parts/item-row";
-import { ItemToken, tokenSize } from "./parts/item-token";
+import { ItemToken } from "./parts/item-token";
+import { tokenSizes } from "./parts/token-size";
 import { TouchFrame } from "./parts/touch-frame";
 import { useUndo } from "./parts/use-undo";
 import { without } from "./parts/without";
 import { CardStack, DEAL_MS } from "./stack/card-stack";
+import { RatedCards, ratedCards } from "./stack/rated-cards";
 import { RatingPiles, usePilesInRow } from "./stack/rating-piles";
 
-const HEADING = 230;
 const CARD_HEIGHT = { least: 150, most: 380, wordsOnly: 130 };
+const WIDEST_WORDS = 400;
+/** A screen lower than this has the stack beside its ratings, in this share of the width. */
+const LOW_SCREEN = { height: 420, stack: 0.32 };
 
-function ratedCards({ options, columns, value }: QuestionView<"stack_matrix">) {
-  return options.flatMap((item) => {
-    const rating = columns.find(({ code }) => code === own(value, item.code));
-    return rating ? { item, rating: rating.label } : [];
-  });
-}
-
-/** As large as leaves the ratings in view. */
-function useCardSize({ options, columns }: QuestionView<"stack_matrix">) {
+/** The card is as large as leaves the ratings in view. */
+function useStackLayout({ options, columns }: QuestionView<"stack_matrix">) {
   const room = useRoom();
-  const piles = (usePilesInRow(columns) ? 2 : columns.length) * target.option;
-  const widest = room.width - space.xxxl;
-  if (!havePictures(options))
-    return { width: Math.min(widest, 400), height: CARD_HEIGHT.wordsOnly };
-  const height = clamp(
-    room.height - HEADING - piles,
-    CARD_HEIGHT.least,
-    Math.min(widest, CARD_HEIGHT.most),
-  );
-  return { width: Math.min(widest, height * 1.2), height };
+  const beside = room.height < LOW_SCREEN.height && room.width > room.height;
+  const widest = beside ? room.width * LOW_SCREEN.stack : room.width - space.xl;
+  const pilesWidth = beside ? room.width - widest - space.xl : room.width;
+  const inRow = usePilesInRow(columns, pilesWidth);
+  const piles = (inRow ? 3 : columns.length) * target.option;
+  const free = beside ? room.height - space.xxxl : room.height - HEADING - space.xxl - piles;
+  const height = clamp(free, CARD_HEIGHT.least, Math.min(widest, CARD_HEIGHT.most));
+  const card = options.some((item) => item.imageRef)
+    ? { width: Math.min(widest, height * 1.2), height }
+    : { width: Math.min(widest, WIDEST_WORDS), height: CARD_HEIGHT.wordsOnly };
+  const pileWidth = inRow ? (pilesWidth + space.sm) / columns.length - space.sm : null;
+  return { beside, card, pileWidth };
 }
 
 export function StackMatrixQuestion({ question, actions }: InputProps<"stack_matrix">) {
   const { options, columns, value } = question;
   const phrases = usePhrases();
-  const { colors } = useTheme();
   const room = useRoom();
-  const size = useCardSize(question);
+  const layout = useStackLayout(question);
   const { change, undo } = useUndo(value, actions.answer);
   const cards = itemsWithout(value, options);
   const [top] = cards;
-  const rated = ratedCards(question);
   useAnnouncement(top?.label);
 
   // A double tap must not rate a card that nobody has seen.
@@ -80,39 +76,35 @@ export function StackMatrixQuestion({ question, actions }: InputProps<"stack_mat
       undo={undo}
     >
       <DragBoard
+        revealsZones
         onDrop={(card, { zone }) => rate(card, zone)}
         renderCarried={() =>
-          top && <ItemToken item={top} size={tokenSize([top], room.width)} chosen />
+          top && (
+            <View style={styles.aboveFinger}>
+              <ItemToken item={top} size={tokenSizes([top], room)(top)} chosen />
+            </View>
+          )
         }
-        style={styles.board}
+        style={layout.beside ? styles.beside : styles.board}
       >
-        <CardStack cards={cards} size={size} />
-        <RatingPiles
-          ratings={columns}
-          given={Object.values(value ?? {})}
-          disabled={dealing || !top}
-          onRate={(rating) => top && rate(top.code, rating)}
-        />
+        <View>
+          <CardStack cards={cards} size={layout.card} />
+        </View>
+        <View style={[styles.piles, layout.beside && styles.grow]}>
+          <RatingPiles
+            ratings={columns}
+            given={Object.values(value ?? {})}
+            inRow={layout.pileWidth !== null}
+            disabled={dealing || !top}
+            onRate={(rating) => top && rate(top.code, rating)}
+          />
+          <RatedCards
+            question={question}
+            pileWidth={layout.pileWidth}
+            onTakeBack={(code) => change(without(value, code))}
+          />
+        </View>
       </DragBoard>
-      {rated.length > 0 && (
-        <Text variant="support" muted style={styles.heading}>
-          {phrases("ratedCards")}
-        </Text>
-      )}
-      <View style={styles.rated}>
-        {rated.map(({ item, rating }) => (
-          <Card
-            key={item.code}
-            aria-label={phrases("rateAgain", { label: item.label, rating })}
-            onPress={() => change(without(value, item.code))}
-            style={styles.ratedCard}
-          >
-            <ItemRow item={item} trailing={<Icon name="refresh-outline" color={colors.link} />}>
-              <Pill tone="brand" label={rating} />
-            </ItemRow>
-          </Card>
-        ))}
-      </View>
     </TouchFrame>
   );
 }
@@ -122,7 +114,7 @@ export function StackMatrixReview({ question }: ReviewProps<"stack_matrix">) {
     <View style={styles.board}>
       {ratedCards(question).map(({ item, rating }) => (
         <ItemRow key={item.code} item={item}>
-          <Pill tone="brand" label={rating} />
+          <Pill tone="brand" label={rating.label} />
         </ItemRow>
       ))}
     </View>
@@ -131,13 +123,9 @@ export function StackMatrixReview({ question }: ReviewProps<"stack_matrix">) {
 
 const styles = StyleSheet.create({
   board: { gap: space.lg },
-  heading: { marginTop: space.md },
-  rated: { flexDirection: "row", flexWrap: "wrap", gap: space.sm },
-  ratedCard: {
-    flexGrow: 1,
-    flexShrink: 1,
-    flexBasis: 240,
-    paddingHorizontal: space.md,
-    paddingVertical: space.sm,
-  },
+  beside: { flexDirection: "row", gap: space.xl },
+  piles: { gap: space.sm },
+  grow: { flex: 1, paddingTop: space.sm },
+  // Leaves the rating under the finger readable.
+  aboveFinger: { transform: [{ translateY: "-85%" }, { rotate: "-4deg" }] },
 });

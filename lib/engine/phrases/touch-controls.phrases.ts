@@ -27,6 +27,11 @@ export const touchControlsPhrases = {
     de: "{label} von {card} entfernen",
     ar: "إزالة {label} من {card}",
   },
+  moreItems: {
+    en: "More items, page {page} of {pages}",
+    de: "Weitere Einträge, Seite {page} von {pages}",
+    ar: "عناصر أخرى، الصفحة {page} من {pages}",
+  },
   placeInMiddle: { en: "Place in the middle", de: "In die Mitte setzen", ar: "ضعه في المنتصف" },
   placedItem: { en: "{label}, placed", de: "{label}, platziert", ar: "{label}، تم وضعه" },
   itemAtValue: {

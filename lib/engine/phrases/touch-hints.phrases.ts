@@ -27,9 +27,9 @@ export const touchHintsPhrases = {
     ar: "اسحب كل عنصر إلى المقياس",
   },
   rankScaleHint: {
-    en: "Drag each one to its own height",
-    de: "Jedes auf eine eigene Höhe ziehen",
-    ar: "اسحب كل عنصر إلى ارتفاع خاص به",
+    en: "Drag each one onto the scale, best on top",
+    de: "Auf die Skala ziehen, Bestes oben",
+    ar: "اسحب كل عنصر إلى المقياس، والأفضل في الأعلى",
   },
   portfolioHint: {
     en: "Drag each one to its place on the grid",
@@ -42,9 +42,9 @@ export const touchHintsPhrases = {
     ar: "اسحب كل عنصر إلى المكان المناسب له",
   },
   associationHint: {
-    en: "Drag each name onto the cards it fits",
-    de: "Namen auf die passenden Karten ziehen",
-    ar: "اسحب كل اسم إلى البطاقات التي تناسبه",
+    en: "Drag each one onto every card it fits",
+    de: "Jedes auf die passenden Karten ziehen",
+    ar: "اسحب كل عنصر إلى البطاقات التي تناسبه",
   },
   poiHint: {
     en: "Tap the picture to pin a comment",
@@ -70,6 +70,16 @@ export const touchHintsPhrases = {
     en: "Tap words, or draw on the picture",
     de: "Wörter antippen oder Rahmen aufziehen",
     ar: "انقر على الكلمات أو ارسم على الصورة",
+  },
+  tapItemHint: {
+    en: "Pick an item first",
+    de: "Zuerst etwas wählen",
+    ar: "اختر عنصرًا أولًا",
+  },
+  tapBrandHint: {
+    en: "Now tap what fits it",
+    de: "Jetzt Passendes antippen",
+    ar: "انقر الآن على ما يناسبها",
   },
   tapPlaceHint: {
     en: "Now tap where it belongs",

@@ -58,9 +58,15 @@ export const touchStatusPhrases = {
   allMatched: { en: "All matched", de: "Alles zugeordnet", ar: "تمت مطابقة الكل" },
   noMarks: { en: "Nothing marked yet", de: "Noch nichts markiert", ar: "لم يُحدَّد شيء بعد" },
   marksMade: { en: "{count} marked", de: "{count} markiert", ar: "عدد العلامات: {count}" },
+  marksAllowed: {
+    en: "Mark up to {count}",
+    de: "Bis zu {count} möglich",
+    ar: "حدّد حتى {count}",
+  },
+  marksAllowedOne: { en: "Mark one spot", de: "Eine Stelle markieren", ar: "حدّد موضعًا واحدًا" },
   marksUsed: {
     en: "{count} of up to {max} marked",
-    de: "{count} von bis zu {max} markiert",
+    de: "{count} von bis zu {max}",
     ar: "تم تحديد {count} من {max} كحد أقصى",
   },
   marksFull: {

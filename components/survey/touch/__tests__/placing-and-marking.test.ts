@@ -1,18 +1,20 @@
 import fc from "fast-check";
 
 import { areaBetween } from "@/components/gestures/geometry";
+import { ticksAlong } from "@/components/gestures/scale-steps";
 import { touchTypes } from "@/lib/engine/question-types/touch";
 
 import { applyStroke, readsRightToLeft } from "../marking/passage-marks";
 import { movedTo, scaledArea } from "../marking/picture-marks";
 import {
+  boxesAbove,
   boxesBeside,
   nearestFree,
   pointOnLine,
   scaleLine,
   shareOnLine,
-  tickValues,
 } from "../placing/scale-layout";
+import { trayLayout } from "../placing/tray-layout";
 
 const SEEDED = { seed: 7, numRuns: 100 };
 const share = fc.integer({ min: 0, max: 10_000 }).map((part) => part / 10_000);
@@ -22,21 +24,32 @@ describe("a scale", () => {
   const board = { width: 342, height: 300 };
   const token = { width: 72, height: 72 };
 
-  test("keeps every item on the board and none wholly under another, even 20 tied ones", () => {
-    const places = fc.array(fc.constantFrom(0, 0.1, 0.5, 1), { maxLength: 20, size: "max" });
+  const places = fc.array(fc.constantFrom(0, 0.1, 0.5, 1), { maxLength: 20, size: "max" });
+  const isOutside = ({ x, y, width, height }) =>
+    x < 0 || y < 0 || x + width > board.width || y + height > board.height;
+
+  test("lying level, keeps every item on the board and none wholly under another", () => {
     fc.assert(
-      fc.property(places, fc.boolean(), fc.boolean(), (shares, upright, mirrored) => {
-        const line = scaleLine(board, upright, mirrored);
-        const boxes = boxesBeside(
-          shares.map((at) => pointOnLine(at, line)),
-          line,
-          token,
-          board,
-        );
+      fc.property(places, fc.boolean(), (shares, mirrored) => {
+        const line = scaleLine(board, false, mirrored);
+        const tokens = shares.map((at) => ({ ...token, foot: pointOnLine(at, line) }));
+        const boxes = boxesAbove(tokens, line, board);
         expect(new Set(boxes.map(({ x, y }) => `${x} ${y}`)).size).toBe(shares.length);
-        const outside = ({ x, y }) =>
-          x < 0 || y < 0 || x + token.width > board.width || y + token.height > board.height;
-        expect(boxes.filter(outside)).toEqual([]);
+        expect(boxes.filter(isOutside)).toEqual([]);
+      }),
+      SEEDED,
+    );
+  });
+
+  test("standing upright, keeps every item on the board and clear of all others", () => {
+    const overlap = (a, b) => Math.abs(a.x - b.x) < a.width && Math.abs(a.y - b.y) < a.height;
+    fc.assert(
+      fc.property(places, fc.boolean(), (shares, mirrored) => {
+        const line = scaleLine(board, true, mirrored);
+        const feet = shares.map((at) => pointOnLine(at, line));
+        const boxes = boxesBeside(feet, line, token.height, board);
+        expect(boxes.filter((a) => boxes.some((b) => a !== b && overlap(a, b)))).toEqual([]);
+        expect(boxes.filter(isOutside)).toEqual([]);
       }),
       SEEDED,
     );
@@ -68,9 +81,43 @@ describe("a scale", () => {
   });
 
   test("is numbered with round values and both ends", () => {
-    expect(tickValues({ min: 0, max: 100, step: 1 }, 6)).toEqual([0, 20, 40, 60, 80, 100]);
-    expect(tickValues({ min: 1, max: 4, step: 1 }, 10)).toEqual([1, 2, 3, 4]);
-    expect(tickValues({ min: -1, max: 1, step: 0.1 }, 5)).toEqual([-1, -0.5, 0, 0.5, 1]);
+    expect(ticksAlong(280, { min: 0, max: 100, step: 1 })).toEqual([0, 20, 40, 60, 80, 100]);
+    expect(ticksAlong(900, { min: 1, max: 4, step: 1 })).toEqual([1, 2, 3, 4]);
+    expect(ticksAlong(280, { min: -1, max: 1, step: 0.1 })).toEqual([-1, -0.5, 0, 0.5, 1]);
+  });
+});
+
+describe("a tray", () => {
+  const packs = (count) =>
+    Array.from({ length: count }, (_, at) => ({ label: `Pack ${at}`, imageRef: "pack.jpg" }));
+
+  test("shows a few items at once, and 20 on a tablet", () => {
+    expect(trayLayout(packs(4), { width: 288, height: 180, beside: false }, 1).perPage).toBe(4);
+    expect(trayLayout(packs(20), { width: 772, height: 320, beside: false }, 1).perPage).toBe(20);
+  });
+
+  test("always offers a tile that a finger can hit and the screen can hold", () => {
+    const items = fc.array(
+      fc.record({
+        label: fc.lorem({ maxCount: 8 }),
+        imageRef: fc.constantFrom("a.jpg", undefined),
+      }),
+      { minLength: 1, maxLength: 30, size: "max" },
+    );
+    const rooms = fc.record({
+      width: fc.integer({ min: 264, max: 1120 }),
+      height: fc.integer({ min: 0, max: 900 }),
+      beside: fc.boolean(),
+    });
+    fc.assert(
+      fc.property(items, rooms, fc.constantFrom(1, 2), (offered, room, fontScale) => {
+        const { tileWidth, perPage } = trayLayout(offered, room, fontScale);
+        expect(perPage).toBeGreaterThanOrEqual(1);
+        expect(tileWidth).toBeGreaterThanOrEqual(48);
+        expect(tileWidth).toBeLessThan(room.width - (perPage < offered.length ? 48 : 0));
+      }),
+      SEEDED,
+    );
   });
 });
 

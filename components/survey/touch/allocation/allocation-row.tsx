@@ -2,16 +2,17 @@ import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { Slider } from "@/components/gestures/slider";
-import { Card, haptics, IconButton, Pill, Text } from "@/components/ui";
+import { Card, haptics, IconButton, Text } from "@/components/ui";
 import { space } from "@/constants/tokens";
 import { useTheme } from "@/contexts/theme-context";
+import { useSignal } from "@/hooks/use-signal";
 import type { OptionView, ParamsOf } from "@/lib/engine";
-import { tidy } from "@/lib/engine/numbers";
+import { createSignal, type Signal } from "@/utils/signal";
 
 import { usePhrases, useRoom } from "../../survey-context";
 import { useNumberText } from "../../use-number-text";
 import { ItemPicture } from "../parts/item-picture";
-import { remainderText } from "./remainder-text";
+import { StatusPill, type LiveStatus } from "../parts/status-pill";
 
 const ONE_ROW_FROM = 600;
 
@@ -21,41 +22,31 @@ interface AllocationRowProps {
   readonly points: number | null;
   /** Not given to any item yet. */
   readonly left: number;
-  /** Repeats the remainder, for a row so far down that the one above may be out of sight. */
-  readonly showsLeft: boolean;
+  /** Repeats the remainder, since the one above the rows may have scrolled out of sight. */
+  readonly remainder: LiveStatus | null;
   readonly onChange: (code: string, points: number) => void;
-  /** How many more points than it has the row would take if the finger lifted now. */
-  readonly onReach: (code: string, extra: number) => void;
+  /** How many more points than it has the row would take if the finger lifted now; then null. */
+  readonly onReach: (code: string, extra: number | null) => void;
 }
 
 export function AllocationRow(props: AllocationRowProps) {
-  const { item, params, points, left, showsLeft, onChange, onReach } = props;
+  const { item, params, points, left, remainder, onChange, onReach } = props;
   const { code, label } = item;
   const phrases = usePhrases();
-  const numberText = useNumberText();
-  const { colors } = useTheme();
   const oneRow = useRoom().width >= ONE_ROW_FROM;
-  const [sliding, setSliding] = useState<number | null>(null);
+  const [sliding] = useState(() => createSignal<number | null>(null));
   const held = points ?? 0;
-  const shown = sliding ?? held;
-  const leftNow = tidy(left + held - shown);
 
   const slide = (reached: number | null) => {
-    setSliding(reached);
-    onReach(code, reached === null ? 0 : reached - held);
+    sliding.set(reached);
+    onReach(code, reached === null ? null : reached - held);
   };
   const stepBy = (steps: number) => {
     haptics.light();
     onChange(code, held + steps * params.step);
   };
 
-  const figure = (
-    <View aria-hidden style={styles.figure}>
-      <Text variant="figure" tabular color={shown > 0 ? colors.link : colors.textMuted}>
-        {numberText(shown)}
-      </Text>
-    </View>
-  );
+  const figure = <Points held={held} sliding={sliding} />;
   return (
     <Card style={[styles.card, oneRow && styles.row]}>
       <View style={[styles.row, styles.name, oneRow && styles.nameBeside]}>
@@ -99,15 +90,31 @@ export function AllocationRow(props: AllocationRowProps) {
         />
         {oneRow && figure}
       </View>
-      {showsLeft && (
+      {remainder && (
         <View aria-hidden style={styles.remainder}>
-          <Pill
-            tone={leftNow === 0 ? "success" : "brand"}
-            label={remainderText(phrases, leftNow, params)}
-          />
+          <StatusPill {...remainder} />
         </View>
       )}
     </Card>
+  );
+}
+
+function Points({
+  held,
+  sliding,
+}: {
+  readonly held: number;
+  readonly sliding: Signal<number | null>;
+}) {
+  const numberText = useNumberText();
+  const { colors } = useTheme();
+  const shown = useSignal(sliding) ?? held;
+  return (
+    <View aria-hidden style={styles.figure}>
+      <Text variant="figure" tabular color={shown > 0 ? colors.link : colors.textMuted}>
+        {numberText(shown)}
+      </Text>
+    </View>
   );
 }
 
@@ -118,7 +125,7 @@ const styles = StyleSheet.create({
   name: { paddingStart: space.xs },
   nameBeside: { width: "30%" },
   figure: { minWidth: 48, alignItems: "center" },
-  remainder: { position: "absolute", top: -space.lg, end: 64 },
+  remainder: { position: "absolute", top: -20, end: space.md, pointerEvents: "none" },
   small: { width: 40, height: 40 },
   large: { width: 64, height: 64 },
 });

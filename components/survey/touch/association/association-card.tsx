@@ -9,6 +9,8 @@ import type { OptionView } from "@/lib/engine";
 import { usePhrases } from "../../survey-context";
 import { ItemPicture } from "../parts/item-picture";
 
+const WIDEST_STICKER = 84;
+
 /** A card's zone can never be taken for the tray, whatever its code. */
 export const zoneOf = (card: OptionView) => `card:${card.code}`;
 
@@ -19,91 +21,132 @@ interface AssociationCardProps {
   /** The brand that a tap would put on or take off. */
   readonly inHand: OptionView | undefined;
   readonly flagged: boolean;
+  /** Waits for a brand to be tapped. */
+  readonly open: boolean;
+  readonly onOpen: () => void;
   readonly onToggle: (brand: string) => void;
 }
 
-export function AssociationCard({
-  card,
-  width,
-  brands,
-  inHand,
-  flagged,
-  onToggle,
-}: AssociationCardProps) {
+export function AssociationCard(props: AssociationCardProps) {
+  const { card, width, brands, inHand, flagged, open, onOpen, onToggle } = props;
   const phrases = usePhrases();
   const { colors } = useTheme();
-  const calmEdge = brands.length > 0 ? colors.accent : colors.outline;
+  const inviting = open || inHand !== undefined;
+  const calmEdge = open ? colors.accent : colors.outline;
   const paint = {
-    backgroundColor: colors.card,
+    backgroundColor: open ? colors.selected : colors.card,
     borderColor: flagged ? colors.danger.ink : calmEdge,
   };
+  const tap = inHand
+    ? ({
+        role: "checkbox",
+        "aria-label": `${card.label}: ${inHand.label}`,
+        "aria-checked": brands.includes(inHand),
+        onPress: () => onToggle(inHand.code),
+      } as const)
+    : { "aria-label": card.label, "aria-expanded": open, onPress: onOpen };
   return (
     <DropZone
+      tinted
       zone={zoneOf(card)}
       style={[styles.card, paint, { width }]}
       testID={`card-${card.code}`}
     >
-      <View>
+      <Touchable {...tap}>
         {card.imageRef ? <ItemPicture item={card} style={styles.picture} /> : null}
-        <Text variant="label" center style={styles.name}>
+        <Text
+          variant={card.imageRef ? "label" : "strong"}
+          center
+          style={card.imageRef ? styles.name : styles.nameAlone}
+        >
           {card.label}
         </Text>
         {brands.length === 0 && (
           <View
-            style={[styles.slot, { borderColor: inHand ? colors.accent : colors.controlOutline }]}
+            style={[styles.slot, { borderColor: inviting ? colors.accent : colors.controlOutline }]}
           >
-            <Icon name="add" color={inHand ? colors.accent : colors.textMuted} />
+            <Icon name="add" color={inviting ? colors.accent : colors.textMuted} />
           </View>
         )}
-        {inHand && (
-          <Touchable
-            role="checkbox"
-            aria-label={`${card.label}: ${inHand.label}`}
-            aria-checked={brands.includes(inHand)}
-            onPress={() => onToggle(inHand.code)}
-            style={StyleSheet.absoluteFill}
+      </Touchable>
+      <View style={styles.brands}>
+        {brands.map((brand) => (
+          <BrandSticker
+            key={brand.code}
+            brand={brand}
+            cardWidth={width}
+            label={phrases("takeOffCard", { label: brand.label, card: card.label })}
+            onPress={() => onToggle(brand.code)}
           />
-        )}
+        ))}
       </View>
-      {brands.map((brand) => (
-        <Touchable
-          key={brand.code}
-          aria-label={phrases("takeOffCard", { label: brand.label, card: card.label })}
-          onPress={() => onToggle(brand.code)}
-          style={[styles.brand, { backgroundColor: colors.selected }]}
-        >
-          {brand.imageRef ? <ItemPicture item={brand} style={styles.logo} /> : null}
-          <Text variant="label" color={colors.onSelected} style={styles.brandName}>
-            {brand.label}
-          </Text>
-          <Icon name="close" size={iconSize.small} color={colors.onSelected} />
-        </Touchable>
-      ))}
     </DropZone>
   );
 }
 
+interface BrandStickerProps {
+  readonly brand: OptionView;
+  readonly cardWidth: number;
+  readonly label: string;
+  readonly onPress: () => void;
+}
+
+/** A picture stands for its name, so that several brands fit before the card has to grow. */
+function BrandSticker({ brand, cardWidth, label, onPress }: BrandStickerProps) {
+  const { colors } = useTheme();
+  const width = Math.min(WIDEST_STICKER, Math.floor(cardWidth / 2) - 10);
+  return (
+    <Touchable
+      aria-label={label}
+      onPress={onPress}
+      style={[styles.sticker, !brand.imageRef && styles.grow, { backgroundColor: colors.selected }]}
+    >
+      {brand.imageRef ? (
+        <>
+          <ItemPicture item={brand} style={{ width, height: Math.max(target.min, width * 0.66) }} />
+          <View style={[styles.corner, { backgroundColor: colors.fill }]}>
+            <Icon name="close" size={iconSize.pill} color={colors.onFill} />
+          </View>
+        </>
+      ) : (
+        <View style={styles.written}>
+          <Text variant="label" color={colors.onSelected} style={styles.brandName}>
+            {brand.label}
+          </Text>
+          <Icon name="close" size={iconSize.small} color={colors.onSelected} />
+        </View>
+      )}
+    </Touchable>
+  );
+}
+
 const styles = StyleSheet.create({
-  card: { gap: space.xs, padding: 6, borderRadius: radius.card, borderWidth: stroke.control },
+  card: { padding: 6, borderRadius: radius.card, borderWidth: stroke.control },
   picture: { aspectRatio: 4 / 3 },
   name: { paddingVertical: 6 },
+  nameAlone: { paddingVertical: 13 },
   slot: {
     height: target.min,
-    marginTop: space.xs,
     alignItems: "center",
     justifyContent: "center",
     borderRadius: radius.small,
     borderWidth: stroke.card,
     borderStyle: "dashed",
   },
-  brand: {
+  brands: { flexDirection: "row", flexWrap: "wrap", justifyContent: "center", gap: space.xs },
+  sticker: {
+    maxWidth: "100%",
+    minHeight: target.min,
+    justifyContent: "center",
+    borderRadius: radius.small,
+  },
+  written: {
     flexDirection: "row",
     alignItems: "center",
     gap: space.xs,
-    minHeight: target.min,
     paddingHorizontal: space.sm,
-    borderRadius: radius.small,
   },
-  logo: { width: 28, height: 28 },
-  brandName: { flex: 1 },
+  grow: { flexGrow: 1 },
+  brandName: { flexGrow: 1, flexShrink: 1 },
+  corner: { position: "absolute", top: 0, end: 0, padding: 1, borderRadius: radius.round },
 });

@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { Children, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { Icon, Text, Touchable, type IconName } from "@/components/ui";
@@ -10,7 +10,7 @@ import { Badge } from "../parts/badge";
 
 /** Says in words what the colours say, and reaches a mark that lies under another. */
 export function MarkList({ children }: { readonly children: ReactNode }) {
-  return <View style={styles.list}>{children}</View>;
+  return Children.count(children) > 0 && <View style={styles.list}>{children}</View>;
 }
 
 interface MarkEntryProps {
@@ -53,11 +53,12 @@ const styles = StyleSheet.create({
   entry: { flexDirection: "row", alignItems: "center", gap: space.sm, maxWidth: "100%" },
   still: { paddingEnd: space.sm },
   button: {
+    flexGrow: 1,
     minHeight: target.min,
     paddingHorizontal: space.md,
     paddingVertical: space.xs,
     borderRadius: radius.card,
     borderWidth: stroke.card,
   },
-  text: { flexShrink: 1 },
+  text: { flexGrow: 1, flexShrink: 1 },
 });

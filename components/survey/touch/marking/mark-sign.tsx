@@ -11,6 +11,7 @@ import { boxStyle } from "../parts/box-style";
 import type { MarkLook, PictureMark } from "./mark.types";
 
 const SIDE = target.min;
+const NUMBER = 28;
 
 /** Each outline in a box as large as a finger, with the point that marks the spot. */
 const SHAPES = {
@@ -18,6 +19,11 @@ const SHAPES = {
     outline: "M24 45C20 38 10 29 10 19a14 14 0 0 1 28 0C38 29 28 38 24 45Z",
     anchor: { x: 24, y: 45 },
     numberY: 19,
+  },
+  hangingPin: {
+    outline: "M24 3C20 10 10 19 10 29a14 14 0 0 0 28 0C38 19 28 10 24 3Z",
+    anchor: { x: 24, y: 3 },
+    numberY: 29,
   },
   disc: {
     outline: "M10 24a14 14 0 0 1 28 0a14 14 0 0 1-28 0Z",
@@ -47,7 +53,7 @@ export function MarkSign({ look, number, chosen, carried }: MarkSignProps) {
   const { outline, anchor, numberY } = SHAPES[look.shape];
   const { solid, ink } = look.color;
   return (
-    <View style={{ width: SIDE, height: carried ? 2 * anchor.y : SIDE }}>
+    <View style={{ width: SIDE, height: SIDE, top: carried ? SIDE / 2 - anchor.y : 0 }}>
       <Svg width={SIDE} height={SIDE}>
         {chosen && (
           <Circle
@@ -63,7 +69,7 @@ export function MarkSign({ look, number, chosen, carried }: MarkSignProps) {
         <Path
           d={outline}
           stroke={fixedColors.black}
-          strokeOpacity={0.25}
+          strokeOpacity={0.45}
           strokeWidth={5}
           strokeLinejoin="round"
         />
@@ -75,7 +81,7 @@ export function MarkSign({ look, number, chosen, carried }: MarkSignProps) {
           strokeLinejoin="round"
         />
       </Svg>
-      <View style={[styles.number, { height: 2 * numberY }]}>
+      <View style={[styles.number, { top: numberY - NUMBER / 2 }]}>
         <Text variant="label" center color={ink} maxFontSizeMultiplier={1.2}>
           {number}
         </Text>
@@ -98,7 +104,7 @@ export function MarkArea({ mark, color, picture }: MarkAreaProps) {
 }
 
 const styles = StyleSheet.create({
-  number: { position: "absolute", top: 0, width: SIDE, justifyContent: "center" },
+  number: { position: "absolute", width: SIDE, height: NUMBER, justifyContent: "center" },
   area: {
     borderRadius: radius.small,
     borderWidth: 3,

@@ -8,7 +8,7 @@ export interface PictureMark extends Point {
 }
 
 export interface MarkLook {
-  readonly shape: "pin" | "disc";
+  readonly shape: "pin" | "hangingPin" | "disc";
   readonly color: MarkColor;
   /** What the mark says: its kind, or its comment. */
   readonly caption: string | undefined;

@@ -2,7 +2,8 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { DirectionView } from "@/components/ui";
-import { space } from "@/constants/tokens";
+import { radius, space, stroke } from "@/constants/tokens";
+import { useTheme } from "@/contexts/theme-context";
 
 import { usePhrases } from "../../survey-context";
 import { boxStyle } from "../parts/box-style";
@@ -41,9 +42,11 @@ export function MarkedPicture<Mark extends PictureMark>({
   lookOf,
   children,
 }: MarkedPictureProps<Mark> & { readonly children: ReactNode }) {
+  const { colors } = useTheme();
   return (
     <DirectionView direction="ltr" style={canvas.size}>
       {canvas.picture ?? <BlankBoard />}
+      <View style={[StyleSheet.absoluteFill, styles.edge, { borderColor: colors.outline }]} />
       {canvas.state !== "loading" && (
         <>
           {marks.map((mark, index) => (
@@ -85,6 +88,7 @@ export function MarksReview<Mark extends PictureMark>(props: MarkedPictureProps<
 }
 
 const styles = StyleSheet.create({
+  edge: { borderRadius: radius.card, borderWidth: stroke.card, pointerEvents: "none" },
   review: { gap: space.md },
   centered: { alignItems: "center" },
 });

@@ -27,6 +27,8 @@ type Replace<Mark> = (mark: Mark, run?: string) => void;
 
 interface MarkingBoardProps<Mark> extends MarkedPictureProps<Mark> {
   readonly most?: number;
+  /** The pens, which stay in sight with the picture. */
+  readonly supplies?: ReactNode;
   readonly onChange: (marks: Mark[], run?: string) => void;
   readonly markAt: (spot: Point) => Mark;
   /** Lets a finger draw areas. */
@@ -111,16 +113,16 @@ export function MarkingBoard<Mark extends PictureMark>(props: MarkingBoardProps<
               }}
             />
           ))}
-        {!full && (
-          <Button
-            compact
-            variant="plain"
-            icon="add"
-            label={phrases("addMark")}
-            onPress={() => add(markAt(MIDDLE), { choose: true })}
-          />
-        )}
       </MarkList>
+      {!full && (
+        <Button
+          compact
+          variant="tonal"
+          icon="add"
+          label={phrases("addMark")}
+          onPress={() => add(markAt(MIDDLE), { choose: true })}
+        />
+      )}
     </>
   );
 
@@ -135,7 +137,7 @@ export function MarkingBoard<Mark extends PictureMark>(props: MarkingBoardProps<
         return entry && <MarkSign look={entry.look} number={entry.number} carried />;
       }}
     >
-      <BoardLayout board={canvas.size} panel={panel}>
+      <BoardLayout board={canvas.size} supplies={props.supplies} details={panel}>
         <MarkedPicture canvas={canvas} marks={marks} lookOf={lookOf}>
           <DropZone zone="picture" style={StyleSheet.absoluteFill}>
             <TouchSurface

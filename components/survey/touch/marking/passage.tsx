@@ -10,9 +10,10 @@ import { useDragEcho } from "@/components/gestures/use-drag-echo";
 import { Card, DirectionView, Text, Touchable } from "@/components/ui";
 import type { MarkColor } from "@/constants/mark-colors";
 import { fixedColors } from "@/constants/palettes";
-import { space } from "@/constants/tokens";
+import { space, target, typography } from "@/constants/tokens";
 import { passageWords, type PassageWord } from "@/lib/engine/question-types/touch/passage-words";
 
+import { useRoom } from "../../survey-context";
 import {
   covers,
   liesIn,
@@ -22,6 +23,8 @@ import {
   type Stroke,
 } from "./passage-marks";
 import type { Pens } from "./pens";
+
+const LARGE_TYPE_FROM = 600;
 
 interface PassageProps {
   readonly passage: string;
@@ -118,6 +121,7 @@ interface WordProps {
 }
 
 function Word({ word, index, color, penName, onFrame, onTap }: WordProps) {
+  const large = useRoom().width >= LARGE_TYPE_FROM;
   const ink = color && { backgroundColor: color.wash, borderColor: color.solid };
   return (
     <Touchable
@@ -128,8 +132,10 @@ function Word({ word, index, color, penName, onFrame, onTap }: WordProps) {
       onPress={() => onTap(index)}
       style={styles.word}
     >
-      <View style={[styles.ink, word.spaceAfter && styles.spaced, ink]}>
-        <Text variant="input">{word.text}</Text>
+      <View style={[styles.ink, word.spaced && styles.spaced, ink]}>
+        <Text variant="input" style={large && styles.large}>
+          {word.text}
+        </Text>
       </View>
     </Touchable>
   );
@@ -140,12 +146,13 @@ const styles = StyleSheet.create({
   words: { flexDirection: "row", flexWrap: "wrap" },
   break: { width: "100%" },
   paragraph: { height: space.md },
-  word: { maxWidth: "100%", paddingVertical: 6 },
+  word: { maxWidth: "100%", minHeight: target.min, justifyContent: "center" },
   ink: {
     paddingTop: space.xs,
     paddingBottom: space.xxs,
     borderBottomWidth: 2,
     borderColor: fixedColors.clear,
   },
+  large: { fontSize: typography.question.fontSize },
   spaced: { paddingHorizontal: 3 },
 });

@@ -6,23 +6,27 @@ import { space } from "@/constants/tokens";
 
 import { useRoom } from "../../survey-context";
 
-/** Kept free for the question's wording and hint, and for the first row of a panel below. */
-const HEADING = 220;
-const PANEL_BELOW = 130;
+/** Kept free for the question's wording and hint. */
+export const HEADING = 220;
+/** Kept free for one row of a panel above the board. */
+const PANEL_ROW = 110;
 const PANEL_BESIDE = { least: 264, most: 520 };
 const BESIDE_FROM = 560;
-const LEAST_HEIGHT = 260;
+const LEAST_HEIGHT = 290;
 const REVIEW_HEIGHT = 440;
 
-/** The room for a board that leaves its panel in view. A `level` board wants width, not height. */
-export function useBoardRoom({ level = false } = {}): Size {
+/**
+ * The room for a board that leaves its panel in view. A `level` board wants width, not height.
+ * A `crowded` one needs height more than it needs the heading in sight.
+ */
+export function useBoardRoom({ level = false, crowded = false } = {}): Size {
   const { width, height } = useRoom();
-  const above = height - HEADING - PANEL_BELOW;
-  const beside = width >= BESIDE_FROM && (level ? above < LEAST_HEIGHT : width > height);
+  const below = height - PANEL_ROW - (crowded ? PANEL_ROW : HEADING);
+  const beside = width >= BESIDE_FROM && (level ? below < LEAST_HEIGHT : width > height);
   const least = Math.min(LEAST_HEIGHT, height - space.lg);
   return beside
     ? { width: width - PANEL_BESIDE.least - space.lg, height: Math.max(height - HEADING, least) }
-    : { width, height: Math.max(above, least) };
+    : { width, height: Math.max(below, least) };
 }
 
 export function useReviewRoom(): Size {
@@ -31,24 +35,32 @@ export function useReviewRoom(): Size {
 
 /** The panel stands beside the board wherever the board leaves room for it. */
 export function usePanel(board: Size) {
-  const { width } = useRoom();
+  const { width, height } = useRoom();
   const spare = Math.round(width - board.width - space.lg);
-  const beside = spare >= PANEL_BESIDE.least;
-  return { beside, width: beside ? Math.min(spare, PANEL_BESIDE.most) : width };
+  return spare >= PANEL_BESIDE.least
+    ? { beside: true, width: Math.min(spare, PANEL_BESIDE.most), height: board.height }
+    : { beside: false, width, height: height - board.height - space.lg };
 }
 
 interface BoardLayoutProps {
   readonly board: Size;
-  readonly panel: ReactNode;
+  /** What is used on the board. It comes first, so that it is seen before any scrolling. */
+  readonly supplies?: ReactNode;
+  /** About what lies on the board. It comes last, so that it moves nothing when it grows. */
+  readonly details: ReactNode;
   readonly children: ReactNode;
 }
 
-export function BoardLayout({ board, panel, children }: BoardLayoutProps) {
+export function BoardLayout({ board, supplies, details, children }: BoardLayoutProps) {
   const { beside, width } = usePanel(board);
   return (
     <View style={beside ? styles.beside : styles.stacked}>
+      {!beside && supplies ? <View style={{ width }}>{supplies}</View> : null}
       {children}
-      <View style={[styles.panel, { width }]}>{panel}</View>
+      <View style={[styles.panel, { width }]}>
+        {beside && supplies}
+        {details}
+      </View>
     </View>
   );
 }
@@ -60,6 +72,6 @@ const styles = StyleSheet.create({
     justifyContent: "center",
     gap: space.lg,
   },
-  stacked: { alignItems: "center", gap: space.md },
+  stacked: { alignItems: "center", gap: space.sm },
   panel: { gap: space.sm },
 });

@@ -8,8 +8,6 @@ import type { OptionView } from "@/lib/engine";
 
 import { useStimulusUri } from "../../survey-context";
 
-export const havePictures = (items: readonly OptionView[]) => items.some((item) => item.imageRef);
-
 interface ItemPictureProps {
   readonly item: OptionView;
   readonly style: StyleProp<ImageStyle>;

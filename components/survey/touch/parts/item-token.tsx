@@ -2,22 +2,18 @@ import { StyleSheet, View } from "react-native";
 
 import type { Size } from "@/components/gestures/geometry";
 import { Text } from "@/components/ui";
-import { radius, shadow, space, stroke, target } from "@/constants/tokens";
+import { radius, shadow, space, stroke } from "@/constants/tokens";
 import type { OptionView } from "@/lib/engine";
 
 import { Badge } from "./badge";
-import { havePictures, ItemPicture } from "./item-picture";
+import { ItemPicture } from "./item-picture";
+import { tokenText } from "./token-size";
 import { useTilePaint } from "./use-tile-paint";
 
-const ROOMY_BOARD = 520;
-const WIDE_TOKEN = 136;
-const CROWD = 10;
-
-export function tokenSize(items: readonly OptionView[], boardWidth: number): Size {
-  const roomy = boardWidth >= ROOMY_BOARD && items.length <= CROWD;
-  if (havePictures(items)) return roomy ? { width: 100, height: 100 } : { width: 72, height: 72 };
-  return { width: roomy ? WIDE_TOKEN : 92, height: target.min };
-}
+const NAME_BELOW_FROM = 64;
+/** Width over height. */
+const NAME_BESIDE_FROM = 2.6;
+const BADGE_BESIDE_FROM = 190;
 
 interface ItemTokenProps {
   readonly item: OptionView;
@@ -28,20 +24,32 @@ interface ItemTokenProps {
 
 /** An item as it lies on a board. Its size is fixed, so the tray is where a long name is read. */
 export function ItemToken({ item, size, badge, chosen = false }: ItemTokenProps) {
+  const { width, height } = size;
   const { ink, tile } = useTilePaint(chosen);
+  const beside = item.imageRef
+    ? width >= height * NAME_BESIDE_FROM
+    : badge !== undefined && width >= BADGE_BESIDE_FROM;
+  const below = item.imageRef !== undefined && !beside;
   return (
-    <View style={[styles.token, { width: size.width, height: size.height }, tile]}>
-      {item.imageRef ? <ItemPicture item={item} style={styles.picture} /> : null}
-      <Text
-        variant={size.width >= WIDE_TOKEN ? "label" : "pill"}
-        center
-        color={ink}
-        numberOfLines={item.imageRef ? 1 : 2}
-        maxFontSizeMultiplier={1.2}
-      >
-        {item.label}
-      </Text>
-      {badge !== undefined && <Badge text={badge} style={styles.badge} />}
+    <View style={[styles.token, beside && styles.row, { width, height }, tile]}>
+      {item.imageRef ? (
+        <ItemPicture item={item} style={beside ? styles.pictureBeside : styles.grow} />
+      ) : null}
+      {(!below || height >= NAME_BELOW_FROM) && (
+        <Text
+          variant={tokenText(size)}
+          center={!beside}
+          color={ink}
+          numberOfLines={below ? 1 : 2}
+          maxFontSizeMultiplier={1.2}
+          style={beside && styles.nameBeside}
+        >
+          {item.label}
+        </Text>
+      )}
+      {badge !== undefined && (
+        <Badge text={badge} style={beside ? styles.badgeInline : styles.badge} />
+      )}
     </View>
   );
 }
@@ -54,6 +62,10 @@ const styles = StyleSheet.create({
     borderWidth: stroke.card,
     boxShadow: shadow.low,
   },
-  picture: { flex: 1 },
-  badge: { position: "absolute", top: -space.sm, end: -space.xs },
+  row: { flexDirection: "row", alignItems: "center" },
+  nameBeside: { flex: 1, paddingHorizontal: space.sm },
+  grow: { flex: 1 },
+  pictureBeside: { height: "100%", aspectRatio: 1.3, maxWidth: "40%" },
+  badge: { position: "absolute", top: -space.md, end: -space.xs },
+  badgeInline: { marginEnd: space.xs },
 });

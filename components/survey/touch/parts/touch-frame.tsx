@@ -1,31 +1,31 @@
-import type { ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { Button, Icon, Text } from "@/components/ui";
-import { iconSize, radius, space, target } from "@/constants/tokens";
-import { useTheme } from "@/contexts/theme-context";
+import { Button } from "@/components/ui";
+import { space, target } from "@/constants/tokens";
+import { useAnnouncement } from "@/hooks/use-announcement";
 
 import { Hint } from "../../hint";
 import { usePhrases, useRoom } from "../../survey-context";
+import { StatusPill, type LiveStatus } from "./status-pill";
 import type { Undo } from "./use-undo";
 
 const ONE_ROW_FROM = 700;
 
-interface TouchFrameProps {
+interface TouchFrameProps extends LiveStatus {
   readonly hint: string;
-  /** What is left to do. */
-  readonly status: string;
-  readonly done: boolean;
   readonly undo: Undo;
   readonly children: ReactNode;
 }
 
 /** How to answer, what is left and the way back, above every touch question. */
-export function TouchFrame({ hint, status, done, undo, children }: TouchFrameProps) {
+export function TouchFrame({ hint, status, done, during, undo, children }: TouchFrameProps) {
   const phrases = usePhrases();
   const oneRow = useRoom().width >= ONE_ROW_FROM;
-  const { ink, fill } = useTheme().colors[done ? "success" : "brand"];
   const startsOver = undo.offer === "startOver";
+  // On arrival a screen reader is busy with the question itself.
+  const [firstStatus] = useState(status);
+  useAnnouncement(status === firstStatus ? null : status);
   return (
     <View style={styles.frame}>
       <View style={oneRow && styles.row}>
@@ -33,12 +33,7 @@ export function TouchFrame({ hint, status, done, undo, children }: TouchFramePro
           <Hint icon="hand-left-outline" text={hint} />
         </View>
         <View style={styles.row}>
-          <View aria-live="polite" style={[styles.status, { backgroundColor: fill }]}>
-            {done && <Icon name="checkmark-circle" size={iconSize.small} color={ink} />}
-            <Text variant="label" tabular color={ink} style={styles.shrink} testID="status">
-              {status}
-            </Text>
-          </View>
+          <StatusPill status={status} done={done} during={during} testID="status" />
           <Button
             compact
             variant="plain"
@@ -65,15 +60,5 @@ const styles = StyleSheet.create({
     minHeight: target.min,
   },
   grow: { flex: 1 },
-  shrink: { flexShrink: 1 },
-  status: {
-    flexShrink: 1,
-    flexDirection: "row",
-    alignItems: "center",
-    gap: space.xs,
-    paddingHorizontal: space.md,
-    paddingVertical: space.xs,
-    borderRadius: radius.card,
-  },
   undo: { maxWidth: "50%", marginEnd: -space.md },
 });

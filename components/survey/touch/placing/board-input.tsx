@@ -20,12 +20,10 @@ import { NudgeBar } from "../parts/nudge-bar";
 import { TouchFrame } from "../parts/touch-frame";
 import { useUndo } from "../parts/use-undo";
 import { without } from "../parts/without";
+import { AimLine, BOARD } from "./aim-line";
 import { BoardSurface } from "./board-surface";
 import type { Board } from "./board.types";
 import { Tray, TRAY } from "./tray";
-
-/** With more items than this, those still waiting move up, to stay within reach of the board. */
-const STILL_TRAY = 4;
 
 interface BoardInputProps<Place> {
   readonly board: Board<Place>;
@@ -40,16 +38,21 @@ interface BoardInputProps<Place> {
 export function BoardInput<Place>({ board, hint, question, onChange }: BoardInputProps<Place>) {
   const { options, value, errorCodes } = question;
   const phrases = usePhrases();
-  const panelWidth = usePanel(board.size).width;
+  const trayRoom = usePanel(board.outerSize);
   const { change, undo } = useUndo(value, onChange);
   const [chosen, setChosen] = useState<string | null>(null);
+  const [emptyHanded, setEmptyHanded] = useState(false);
 
   const placed = board.stands.map(({ item }) => item.code);
   const waiting = options.filter(({ code }) => !placed.includes(code));
   const chosenStand = board.stands.find(({ item }) => item.code === chosen);
   useAnnouncement(chosenStand?.description);
 
-  const choose = (code: string) => setChosen((before) => (before === code ? null : code));
+  const hold = (code: string | null) => {
+    setChosen(code);
+    setEmptyHanded(false);
+  };
+  const choose = (code: string) => hold(chosen === code ? null : code);
   const set = (code: string, place: Place | undefined) => {
     if (place === undefined || !board.ready) return;
     haptics.light();
@@ -57,11 +60,11 @@ export function BoardInput<Place>({ board, hint, question, onChange }: BoardInpu
   };
   const put = (code: string, spot: Point) => {
     set(code, board.placeAt(code, spot));
-    setChosen(null);
+    hold(null);
   };
   const remove = (code: string) => {
     change(without(value, code));
-    setChosen(null);
+    hold(null);
   };
   const nudge = (code: string, direction: Point) => {
     const place = own(value, code);
@@ -71,66 +74,66 @@ export function BoardInput<Place>({ board, hint, question, onChange }: BoardInpu
     zone === TRAY ? remove(code) : put(code, spot);
   const renderCarried = (code: string) => {
     const item = options.find((option) => option.code === code);
-    return item && <ItemToken item={item} size={board.token} chosen />;
+    return item && <ItemToken item={item} size={board.tokenOf(item)} chosen />;
   };
 
-  const panel = (
-    <>
-      {chosenStand && (
-        <Card style={styles.chosen}>
-          <Text variant="label" style={styles.chosenName}>
-            {chosenStand.item.label}
-          </Text>
-          <NudgeBar
-            label={chosenStand.item.label}
-            axis={board.axis}
-            onNudge={(direction) => nudge(chosenStand.item.code, direction)}
-            onRemove={() => remove(chosenStand.item.code)}
-          />
-        </Card>
-      )}
-      <Tray
-        items={
-          options.length > STILL_TRAY
-            ? [...waiting, ...board.stands.map(({ item }) => item)]
-            : options
-        }
-        width={panelWidth}
-        chosen={chosen}
-        onChoose={choose}
-        placed={placed}
-        flagged={errorCodes}
+  const tray = (
+    <Tray
+      items={options}
+      room={trayRoom}
+      chosen={chosen}
+      onChoose={choose}
+      placed={placed}
+      flagged={errorCodes}
+    />
+  );
+  const tools = chosenStand ? (
+    <Card style={styles.chosen}>
+      <Text variant="label" style={styles.chosenName}>
+        {chosenStand.item.label}
+      </Text>
+      <NudgeBar
+        label={chosenStand.item.label}
+        axis={board.axis}
+        onNudge={(direction) => nudge(chosenStand.item.code, direction)}
+        onRemove={() => remove(chosenStand.item.code)}
       />
-      {chosen !== null && !chosenStand && (
-        <Button
-          compact
-          variant="tonal"
-          icon="locate-outline"
-          label={phrases("placeInMiddle")}
-          onPress={() => set(chosen, board.placeAt(chosen, MIDDLE))}
-        />
-      )}
-    </>
+    </Card>
+  ) : (
+    chosen !== null && (
+      <Button
+        compact
+        variant="tonal"
+        icon="locate-outline"
+        label={phrases("placeInMiddle")}
+        onPress={() => set(chosen, board.placeAt(chosen, MIDDLE))}
+      />
+    )
   );
 
   const left = phrases(waiting.length > 0 ? "leftToPlace" : "allPlaced", { count: waiting.length });
+  const idle = emptyHanded && waiting.length > 0 ? phrases("tapItemHint") : left;
+  // An item from the tray may belong just where another one lies.
+  const tapsReachBoard = chosen !== null && !chosenStand;
   return (
     <TouchFrame
       hint={hint}
-      status={chosen === null ? left : phrases("tapPlaceHint")}
+      status={chosen === null ? idle : phrases("tapPlaceHint")}
       done={chosen === null && waiting.length === 0}
       undo={undo}
     >
       <DragBoard onDrop={drop} renderCarried={renderCarried}>
-        <BoardLayout board={board.size} panel={panel}>
+        <BoardLayout board={board.outerSize} supplies={tray} details={tools}>
           <BoardSurface board={board}>
-            <DropZone zone="board" style={StyleSheet.absoluteFill}>
+            <DropZone zone={BOARD} style={StyleSheet.absoluteFill}>
               {board.ready && (
                 <TouchSurface
                   size={board.size}
-                  onTap={(spot) => chosen !== null && put(chosen, spot)}
+                  onTap={(spot) => (chosen === null ? setEmptyHanded(true) : put(chosen, spot))}
                 />
               )}
+              {board.axis !== "y" && <AimLine size={board.size} axis="x" />}
+              {board.axis !== "x" && <AimLine size={board.size} axis="y" />}
               {board.stands.map(({ item, box, point, badge, description }) => (
                 <Draggable
                   key={item.code}
@@ -139,7 +142,11 @@ export function BoardInput<Place>({ board, hint, question, onChange }: BoardInpu
                   anchor={{ x: point.x - box.x, y: point.y - box.y }}
                   selected={item.code === chosen}
                   onPress={() => choose(item.code)}
-                  style={[boxStyle(box), item.code === chosen && styles.raised]}
+                  style={[
+                    boxStyle(box),
+                    item.code === chosen && styles.raised,
+                    tapsReachBoard && styles.inert,
+                  ]}
                 >
                   <ItemToken item={item} size={box} badge={badge} chosen={item.code === chosen} />
                 </Draggable>
@@ -157,4 +164,5 @@ const styles = StyleSheet.create({
   chosen: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: 0, padding: 0 },
   chosenName: { flexShrink: 1, paddingHorizontal: space.md, paddingVertical: space.sm },
   raised: { zIndex: 1 },
+  inert: { pointerEvents: "none" },
 });

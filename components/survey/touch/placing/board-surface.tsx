@@ -18,9 +18,9 @@ export function BoardSurface<Place>({
   children,
 }: BoardProps<Place> & { children: ReactNode }) {
   return (
-    <View style={[styles.captioned, { width: board.size.width }]}>
+    <View style={[styles.captioned, { width: board.outerSize.width }]}>
       {board.above}
-      <DirectionView direction="ltr" style={board.size}>
+      <DirectionView direction="ltr" style={[board.size, styles.board]}>
         {board.backdrop}
         {children}
         {board.overlay}
@@ -52,5 +52,6 @@ export function BoardReview<Place>({ board }: BoardProps<Place>) {
 
 const styles = StyleSheet.create({
   captioned: { gap: space.xs },
+  board: { alignSelf: "center" },
   centered: { alignItems: "center" },
 });

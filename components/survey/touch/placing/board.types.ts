@@ -7,7 +7,7 @@ import type { OptionView } from "@/lib/engine";
 export interface Stand {
   readonly item: OptionView;
   readonly box: Rect;
-  /** The point that a drag carries. It is off the box's centre near an edge. */
+  /** The point that a drag carries. It is off the box's centre near an edge, or in a crowd. */
   readonly point: Point;
   /** The item and its place, for a screen reader. */
   readonly description: string;
@@ -17,7 +17,9 @@ export interface Stand {
 /** What differs between the types that place items: a `Place` is a number or a spot. */
 export interface Board<Place> {
   readonly size: Size;
-  readonly token: Size;
+  /** With its captions. */
+  readonly outerSize: Size;
+  readonly tokenOf: (item: OptionView) => Size;
   readonly stands: readonly Stand[];
   /** False while the board's shape is not known yet. */
   readonly ready: boolean;

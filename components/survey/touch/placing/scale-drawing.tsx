@@ -9,8 +9,9 @@ import Svg, { Circle, Path } from "react-native-svg";
 import { scheduleOnRN } from "react-native-worklets";
 
 import { useDrag } from "@/components/gestures/drag-context";
-import { fromSpot, type Size } from "@/components/gestures/geometry";
-import { shareOf, valueAt, type Scale } from "@/components/gestures/scale-steps";
+import { centerOf, fromSpot, type Size } from "@/components/gestures/geometry";
+import { OWN_LAYER } from "@/components/gestures/own-layer";
+import { shareOf, ticksAlong, valueAt, type Scale } from "@/components/gestures/scale-steps";
 import { Text } from "@/components/ui";
 import { stroke } from "@/constants/tokens";
 import { useTheme } from "@/contexts/theme-context";
@@ -18,15 +19,13 @@ import { useTheme } from "@/contexts/theme-context";
 import { useNumberText } from "../../use-number-text";
 import { Badge } from "../parts/badge";
 import { boxStyle } from "../parts/box-style";
+import { BOARD } from "./aim-line";
 import { BlankBoard } from "./area-backdrops";
 import type { Stand } from "./board.types";
-import { pointOnLine, shareOnLine, tickValues, type ScaleLine } from "./scale-layout";
-import { TRAY } from "./tray";
+import { pointOnLine, shareOnLine, type ScaleLine } from "./scale-layout";
 
 const NUMBER = { width: 48, height: 20 };
 const GUIDE = { width: 72, height: 30 };
-const TICK_ROOM = { level: 44, upright: 30 };
-const MOST_TICKS = 10;
 /** Half the thickness of the line at its ends: it widens toward "more". */
 const WEDGE = { low: 1.5, high: 6 };
 
@@ -58,18 +57,20 @@ export function ScaleDrawing({
   const numberText = useNumberText();
   const { low, high, upright } = line;
   const length = Math.hypot(high.x - low.x, high.y - low.y);
-  const fitting = Math.max(1, Math.floor(length / TICK_ROOM[upright ? "upright" : "level"]));
-  const ticks = tickValues(scale, Math.min(MOST_TICKS, fitting)).map((value) => ({
+  const ticks = ticksAlong(length, scale).map((value) => ({
     value,
     ...pointOnLine(shareOf(value, scale), line),
   }));
   const onLeft = low.x < size.width / 2;
-  const rules = ticks.map(
-    ({ x, y }) => `M${x} ${y}${upright ? `H${onLeft ? size.width : 0}` : "V0"}`,
-  );
-  const feet = stands.map(({ item, point }) => ({
+  const bands = ticks.flatMap(({ x, y }, index) => {
+    const next = ticks[index + 1];
+    if (!next || index % 2 === 1) return [];
+    const far = upright ? `H${onLeft ? size.width : 0}V${next.y}` : `V0H${next.x}`;
+    return `M${x} ${y}${far}L${next.x} ${next.y}Z`;
+  });
+  const feet = stands.map(({ item, point, box }) => ({
     code: item.code,
-    top: point,
+    top: upright ? { x: onLeft ? box.x + 2 : box.x + box.width - 2, y: centerOf(box).y } : point,
     ...pointOnLine(shareOnLine(point, line), line),
   }));
   const numberAt = ({ x, y }: (typeof ticks)[number]) =>
@@ -81,12 +82,7 @@ export function ScaleDrawing({
     <>
       <BlankBoard />
       <Svg {...size} style={StyleSheet.absoluteFill}>
-        <Path
-          d={rules.join("")}
-          stroke={colors.controlOutline}
-          strokeOpacity={0.3}
-          strokeDasharray="2 5"
-        />
+        <Path d={bands.join("")} fill={colors.accent} fillOpacity={0.06} />
         <Path
           d={wedgePath(line)}
           fill={colors.accent}
@@ -136,7 +132,7 @@ export function ScaleGuide({ size, line, scale }: ScaleProps) {
   const [value, setValue] = useState<number | null>(null);
   const share = useDerivedValue(() => {
     const target = over.get();
-    return target && target.zone !== TRAY ? shareOnLine(fromSpot(target.spot, size), line) : null;
+    return target?.zone === BOARD ? shareOnLine(fromSpot(target.spot, size), line) : null;
   });
   useAnimatedReaction(
     () => {
@@ -164,6 +160,7 @@ export function ScaleGuide({ size, line, scale }: ScaleProps) {
 const styles = StyleSheet.create({
   centered: { alignItems: "center", justifyContent: "center" },
   guide: {
+    ...OWN_LAYER,
     ...boxStyle({ x: -GUIDE.width / 2, y: -GUIDE.height / 2, ...GUIDE }),
     pointerEvents: "none",
   },

@@ -1,11 +1,15 @@
 import { clamp, type Point, type Rect, type Size } from "@/components/gestures/geometry";
 import { snapToStep, type Scale } from "@/components/gestures/scale-steps";
+import { target } from "@/constants/tokens";
 
 /** From the board's edge to the ends of the line, and to the line itself past its numbers. */
 const END_INSET = 28;
 const LINE_INSET = { level: 40, upright: 56 };
-const STEM = 18;
+const STEM = { level: 18, upright: 28 };
 const GAP = 6;
+/** A badge stands out over the top of an item. */
+const HEADROOM = 14;
+const RUNG = { lowest: target.min, widest: 300 };
 
 export interface ScaleLine {
   readonly low: Point;
@@ -35,56 +39,74 @@ export function shareOnLine(point: Point, { low, high, upright }: ScaleLine): nu
   return clamp((point[axis] - low[axis]) / (high[axis] - low[axis]), 0, 1);
 }
 
-/** For each start, the first lane in which something of that length covers nothing else. */
-function assignLanes(starts: readonly number[], length: number): number[] {
+/** For each stretch, the first lane in which it covers nothing else. */
+function assignLanes(stretches: readonly Pick<Rect, "x" | "width">[]): number[] {
   const laneEnds: number[] = [];
-  const lanes = starts.map(() => 0);
-  for (const [index, start] of [...starts.entries()].sort((a, b) => a[1] - b[1])) {
-    const free = laneEnds.findIndex((end) => end <= start);
+  const lanes = stretches.map(() => 0);
+  for (const [index, { x, width }] of [...stretches.entries()].sort((a, b) => a[1].x - b[1].x)) {
+    const free = laneEnds.findIndex((end) => end <= x);
     const lane = free < 0 ? laneEnds.length : free;
-    laneEnds[lane] = start + length;
+    laneEnds[lane] = x + width + GAP;
     lanes[index] = lane;
   }
   return lanes;
 }
 
-/** A box beside each point of the line. When the lanes run out they fan, so each keeps an edge. */
-export function boxesBeside(
-  points: readonly Point[],
+/** A box above each foot on a level line. When the lanes run out they fan, so each keeps an edge. */
+export function boxesAbove(
+  tokens: readonly (Size & { readonly foot: Point })[],
   line: ScaleLine,
-  token: Size,
   board: Size,
 ): Rect[] {
-  const { upright } = line;
-  const [along, length] = upright ? (["y", "height"] as const) : (["x", "width"] as const);
-  const [across, depth] = upright ? (["x", "width"] as const) : (["y", "height"] as const);
+  const boxes = tokens.map(({ foot, width, height }) => ({
+    x: clamp(foot.x - width / 2, GAP, board.width - width - GAP),
+    width,
+    height,
+  }));
+  const lanes = assignLanes(boxes);
+  const highest = Math.max(...boxes.map(({ height }) => height));
+  const floor = line.low.y - STEM.level;
+  const pitch = Math.min(highest + HEADROOM, (floor - highest - HEADROOM) / Math.max(1, ...lanes));
+  return boxes.map((box, at) => ({ ...box, y: floor - box.height - (lanes[at] ?? 0) * pitch }));
+}
 
-  const starts = points.map((point) =>
-    clamp(point[along] - token[length] / 2, GAP, board[length] - token[length] - GAP),
-  );
-  const lanes = assignLanes(starts, token[length] + GAP);
-
-  const lineAt = line.low[across];
-  const outward = lineAt < board[depth] / 2 ? 1 : -1;
-  const first = outward > 0 ? lineAt + STEM : lineAt - STEM - token[depth];
-  const last = outward > 0 ? board[depth] - GAP - token[depth] : GAP;
-  const pitch = Math.min(token[depth] + GAP, Math.abs(last - first) / Math.max(1, ...lanes));
-
-  return starts.map((start, index) => {
-    const offset = first + outward * (lanes[index] ?? 0) * pitch;
-    return { x: upright ? offset : start, y: upright ? start : offset, ...token };
+/** Moves rising numbers apart until they are a pitch from one another, within their limits. */
+function spreadOut(wanted: readonly number[], pitch: number, least: number, most: number) {
+  // With each one's share of the pitch taken off, all that is left to ask is that none falls.
+  const slack = wanted.map((value, at) => value - at * pitch);
+  return slack.map((_, at) => {
+    const even = (Math.max(...slack.slice(0, at + 1)) + Math.min(...slack.slice(at))) / 2;
+    return clamp(even, least, most - (wanted.length - 1) * pitch) + at * pitch;
   });
 }
 
-/** Both ends, and at most about `most` round numbers between them. */
-export function tickValues({ min, max, step }: Scale, most: number): number[] {
-  const rough = Math.max(step, (max - min) / most);
-  const magnitude = 10 ** Math.floor(Math.log10(rough));
-  const interval = ([1, 2, 5].find((factor) => factor * magnitude >= rough) ?? 10) * magnitude;
-  const between = Array.from({ length: most + 1 }, (_, index) =>
-    Number(((Math.ceil(min / interval) + index) * interval).toFixed(9)),
-  ).filter((value) => value - min > interval * 0.6 && max - value > interval * 0.6);
-  return [min, ...between, max];
+/** A rung beside each foot on an upright line, in their order. A crowd takes several columns. */
+export function boxesBeside(
+  feet: readonly Point[],
+  line: ScaleLine,
+  highest: number,
+  board: Size,
+): Rect[] {
+  const length = board.height - GAP;
+  const columns = Math.ceil(feet.length / Math.max(1, Math.floor(length / (RUNG.lowest + GAP))));
+  const height = Math.min(highest, length / Math.ceil(feet.length / columns) - GAP);
+  const start = LINE_INSET.upright + STEM.upright;
+  const span = board.width - start - GAP;
+  const width = clamp((span + GAP) / columns - GAP, target.min, RUNG.widest);
+  const stride = Math.min(width + GAP, (span - width) / Math.max(1, columns - 1));
+
+  const falling = [...feet].sort((a, b) => a.y - b.y);
+  const tops = Array.from({ length: columns }, (_, column) => {
+    const own = falling.filter((_foot, rank) => rank % columns === column);
+    const wanted = own.map(({ y }) => y - height / 2);
+    return spreadOut(wanted, height + GAP, GAP, length - height);
+  });
+  return feet.map((foot) => {
+    const rank = falling.indexOf(foot);
+    const out = start + (rank % columns) * stride;
+    const x = line.low.x < board.width / 2 ? out : board.width - out - width;
+    return { x, y: tops[rank % columns]?.[Math.floor(rank / columns)] ?? 0, width, height };
+  });
 }
 
 /** The nearest step that nobody has. It looks one way only when `heading` is 1 or -1. */

@@ -1,4 +1,3 @@
-import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import {
@@ -15,32 +14,32 @@ import { own, type QuestionView } from "@/lib/engine";
 import { usePhrases } from "../../survey-context";
 import { boxStyle } from "../parts/box-style";
 import { describeSpot } from "../parts/describe-spot";
-import { tokenSize } from "../parts/item-token";
 import { NUDGE } from "../parts/nudge-bar";
+import { tokenSizes } from "../parts/token-size";
 import type { Canvas } from "../parts/use-canvas";
 import type { Board, Stand } from "./board.types";
 
 const DOT = 12;
+/** Of an item's size. Nearer to its middle, a dot would only lie on its name. */
+const DOT_FROM = 0.33;
 
 export function useAreaBoard(
   { options, value }: QuestionView<"mapping" | "portfolio">,
   { size, state }: Canvas,
-  backdrop: ReactNode,
-): Board<Point> {
+): Omit<Board<Point>, "backdrop" | "outerSize"> {
   const phrases = usePhrases();
-  const token = tokenSize(options, size.width);
+  const tokenOf = tokenSizes(options, size);
   const stands = options.flatMap((item) => {
     const spot = own(value, item.code);
     if (!spot) return [];
     const point = fromSpot(spot, size);
     const description = describeSpot(phrases, item.label, spot);
-    return { item, point, box: boxAround(point, token, size), description };
+    return { item, point, box: boxAround(point, tokenOf(item), size), description };
   });
   return {
     size,
-    token,
+    tokenOf,
     stands,
-    backdrop,
     ready: state === "ready",
     overlay: stands.map((stand) => <EdgeDot key={stand.item.code} stand={stand} />),
     placeAt: (_code, spot) => spot,
@@ -52,7 +51,11 @@ export function useAreaBoard(
 function EdgeDot({ stand: { box, point } }: { readonly stand: Stand }) {
   const { colors } = useTheme();
   const center = centerOf(box);
-  if (Math.hypot(point.x - center.x, point.y - center.y) < DOT) return null;
+  const offCenter = Math.max(
+    Math.abs(point.x - center.x) / box.width,
+    Math.abs(point.y - center.y) / box.height,
+  );
+  if (offCenter < DOT_FROM) return null;
   const dot = { x: point.x - DOT / 2, y: point.y - DOT / 2, width: DOT, height: DOT };
   const paint = { backgroundColor: colors.accent, borderColor: colors.raised };
   return <View style={[boxStyle(dot), styles.dot, paint]} />;

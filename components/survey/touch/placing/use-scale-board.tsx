@@ -1,23 +1,31 @@
-import { fromSpot, type Size } from "@/components/gestures/geometry";
+import { clamp, fromSpot, type Size } from "@/components/gestures/geometry";
+import { ScaleEnds } from "@/components/gestures/scale-captions";
 import { shareOf, strideOf, valueAt } from "@/components/gestures/scale-steps";
-import { ScaleEnds } from "@/components/gestures/slider";
+import { target } from "@/constants/tokens";
 import { useTheme } from "@/contexts/theme-context";
 import { own, type QuestionView } from "@/lib/engine";
 import { stepOf } from "@/lib/engine/question-types/number-scale";
 
-import { Hint } from "../../hint";
 import { usePhrases } from "../../survey-context";
 import { useNumberText } from "../../use-number-text";
-import { tokenSize } from "../parts/item-token";
+import { tokenSizes } from "../parts/token-size";
 import { without } from "../parts/without";
+import { AXIS_MARGIN, AxisLabel } from "./axes";
 import type { Board } from "./board.types";
 import { ScaleDrawing, ScaleGuide } from "./scale-drawing";
-import { boxesBeside, nearestFree, pointOnLine, scaleLine, shareOnLine } from "./scale-layout";
+import {
+  boxesAbove,
+  boxesBeside,
+  nearestFree,
+  pointOnLine,
+  scaleLine,
+  shareOnLine,
+} from "./scale-layout";
 
-const CAPTION = 30;
-const WIDEST_UPRIGHT = 584;
+/** An upright scale leaves some of its length free, so that the gaps between items show. */
+const UPRIGHT = { widest: 490, filled: 0.75 };
 /** A level scale is as high as its line and numbers, and a few items on top of one another. */
-const LEVEL = { line: 72, fewestLanes: 3, mostLanes: 6 };
+const LEVEL = { line: 90, fewestLanes: 3, mostLanes: 6 };
 
 /** `product_compare` lies level and allows ties. `product_rank_scale` stands upright and has none. */
 export function useScaleBoard(
@@ -31,12 +39,14 @@ export function useScaleBoard(
   const { min, max, minLabel = "", maxLabel = "" } = params;
   const scale = { min, max, step: stepOf(params) };
 
-  const token = tokenSize(options, room.width);
-  const lanes = Math.min(Math.max(options.length, LEVEL.fewestLanes), LEVEL.mostLanes);
-  const height = ranked
-    ? room.height - CAPTION
-    : Math.min(room.height - CAPTION, LEVEL.line + lanes * token.height);
-  const size = { width: ranked ? Math.min(room.width, WIDEST_UPRIGHT) : room.width, height };
+  const tokenOf = tokenSizes(options, room);
+  const highest = Math.max(target.min, ...options.map((item) => tokenOf(item).height));
+  const lanes = clamp(options.length, LEVEL.fewestLanes, LEVEL.mostLanes);
+  const captions = (ranked ? [minLabel, maxLabel] : [minLabel + maxLabel]).filter(Boolean).length;
+  const free = room.height - captions * AXIS_MARGIN;
+  const size = ranked
+    ? { width: Math.min(room.width, UPRIGHT.widest), height: free }
+    : { width: room.width, height: Math.min(free, LEVEL.line + lanes * highest) };
   const line = scaleLine(size, ranked, mirrored);
 
   const placed = options.flatMap((item) => {
@@ -45,12 +55,10 @@ export function useScaleBoard(
       ? []
       : { item, place, foot: pointOnLine(shareOf(place, scale), line) };
   });
-  const boxes = boxesBeside(
-    placed.map(({ foot }) => foot),
-    line,
-    token,
-    size,
-  );
+  const rung = clamp((UPRIGHT.filled * free) / options.length, target.min, highest);
+  const tokens = placed.map(({ item, foot }) => ({ ...tokenOf(item), foot }));
+  const feet = placed.map(({ foot }) => foot);
+  const boxes = ranked ? boxesBeside(feet, line, rung, size) : boxesAbove(tokens, line, size);
   const stands = placed.flatMap(({ item, place, foot }, index) => {
     const box = boxes[index];
     if (!box) return [];
@@ -72,16 +80,19 @@ export function useScaleBoard(
   const drawn = { size, line, scale };
   return {
     size,
-    token,
+    outerSize: { ...size, height: size.height + captions * AXIS_MARGIN },
+    tokenOf,
     stands,
     ready: true,
     axis: ranked ? "y" : "x",
     backdrop: <ScaleDrawing {...drawn} stands={stands} />,
     guide: <ScaleGuide {...drawn} />,
-    above: ranked && maxLabel !== "" && <Hint icon="arrow-up" text={maxLabel} />,
-    below: ranked
-      ? minLabel !== "" && <Hint icon="arrow-down" text={minLabel} />
-      : minLabel + maxLabel !== "" && <ScaleEnds low={minLabel} high={maxLabel} />,
+    above: ranked && <AxisLabel text={maxLabel} board={size} />,
+    below: ranked ? (
+      <AxisLabel text={minLabel} board={size} />
+    ) : (
+      <ScaleEnds low={minLabel} high={maxLabel} />
+    ),
     placeAt: (code, spot) =>
       nearestFree(valueAt(shareOnLine(fromSpot(spot, size), line), scale), takenBy(code), scale),
     nudged: (code, place, { x, y }) => {

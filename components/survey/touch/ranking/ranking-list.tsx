@@ -3,25 +3,33 @@ import { StyleSheet } from "react-native";
 import { NestedReorderableList } from "react-native-reorderable-list";
 import { scheduleOnRN } from "react-native-worklets";
 
+import { OWN_LAYER } from "@/components/gestures/own-layer";
+import { useDragEcho } from "@/components/gestures/use-drag-echo";
 import { duration, space } from "@/constants/tokens";
 import type { OptionView } from "@/lib/engine";
 
 import { RankingRow } from "./ranking-row";
 import { useListGrip } from "./row-handle";
 
-const LIFTED = { opacity: 1 };
+/** A row shows by itself that it is lifted. */
+const LIFTED = { ...OWN_LAYER, opacity: 1, transform: [] };
 /** The list reports no reorder for a row that is let go exactly on its new place. */
 const LATEST_LANDING_MS = 4 * duration.fade;
 
 interface RankingListProps {
   readonly order: OptionView[];
   readonly ranked: boolean;
+  /** A list up to this high leaves the page nothing to scroll. */
+  readonly freeHeight: number;
   readonly onMove: (from: number, to: number) => void;
 }
 
-export function RankingList({ order, ranked, onMove }: RankingListProps) {
+export function RankingList({ order, ranked, freeHeight, onMove }: RankingListProps) {
   const [chosen, setChosen] = useState<string | null>(null);
   const grip = useListGrip();
+  const { move } = grip;
+  const { noteDragEnd, isEcho } = useDragEcho();
+  const [height, setHeight] = useState(Infinity);
   // The answer is stored on release, but the list needs its old order until the row has landed.
   const [landingFrom, setLandingFrom] = useState<OptionView[] | null>(null);
   const [redraws, setRedraws] = useState(0);
@@ -40,7 +48,8 @@ export function RankingList({ order, ranked, onMove }: RankingListProps) {
     setChosen(null);
     onMove(from, to);
   };
-  const choose = (code: string) => setChosen((before) => (before === code ? null : code));
+  const choose = (code: string) =>
+    isEcho() || move.get() !== null || setChosen((before) => (before === code ? null : code));
 
   return (
     <NestedReorderableList
@@ -54,16 +63,29 @@ export function RankingList({ order, ranked, onMove }: RankingListProps) {
           ranked={ranked}
           chosen={item.code === chosen}
           grip={grip}
+          liftsByName={height <= freeHeight}
           onChoose={choose}
           onMove={onMove}
         />
       )}
       panGesture={grip.listPan}
+      onDragStart={({ index }) => {
+        "worklet";
+        move.set({ from: index, to: index });
+      }}
+      onIndexChange={({ index }) => {
+        "worklet";
+        const from = move.get()?.from;
+        if (from !== undefined) move.set({ from, to: index });
+      }}
       onDragEnd={({ from, to }) => {
         "worklet";
+        move.set(null);
+        noteDragEnd();
         if (from !== to) scheduleOnRN(release, from, to);
       }}
       onReorder={() => setLandingFrom(null)}
+      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
       animationDuration={duration.fade}
       cellAnimations={LIFTED}
       initialNumToRender={order.length}
@@ -73,5 +95,5 @@ export function RankingList({ order, ranked, onMove }: RankingListProps) {
   );
 }
 
-// The list clips its rows, so it reaches into the gutter to leave room for a lifted one.
+// The list clips its rows, so it reaches into the gutter to leave room for a shadow.
 const styles = StyleSheet.create({ list: { marginHorizontal: -space.sm } });

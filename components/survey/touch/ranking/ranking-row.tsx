@@ -1,7 +1,7 @@
 import { StyleSheet, View } from "react-native";
 
 import { Icon, IconButton, Text, Touchable } from "@/components/ui";
-import { iconSize, radius, space, stroke, target } from "@/constants/tokens";
+import { iconSize, radius, shadow, space, stroke, target } from "@/constants/tokens";
 import { useTheme } from "@/contexts/theme-context";
 import type { OptionView } from "@/lib/engine";
 
@@ -10,9 +10,11 @@ import { Badge } from "../parts/badge";
 import { ItemPicture } from "../parts/item-picture";
 import { useTilePaint } from "../parts/use-tile-paint";
 import { RowHandle, type ListGrip } from "./row-handle";
+import { useLiveRank } from "./use-live-rank";
 
 /** In less room, only the row that was tapped has arrows. */
 const ARROWS_FROM = 520;
+const LARGE_PICTURES_FROM = 600;
 
 interface RankingRowProps {
   readonly item: OptionView;
@@ -21,6 +23,8 @@ interface RankingRowProps {
   readonly ranked: boolean;
   readonly chosen: boolean;
   readonly grip: ListGrip;
+  /** The name is a handle too, because the page has nowhere to scroll. */
+  readonly liftsByName: boolean;
   readonly onChoose: (code: string) => void;
   readonly onMove: (from: number, to: number) => void;
 }
@@ -30,27 +34,43 @@ export function RankingRow(props: RankingRowProps) {
   const { label } = item;
   const phrases = usePhrases();
   const { colors } = useTheme();
-  const { ink, tile } = useTilePaint(chosen);
-  const roomy = useRoom().width >= ARROWS_FROM;
+  const live = useLiveRank(index, grip.move);
+  const { ink, tile } = useTilePaint(chosen || live.lifted);
+  const { width, height } = useRoom();
+  const roomy = width >= ARROWS_FROM;
+  const large = Math.min(width, height) >= LARGE_PICTURES_FROM;
   const unranked = { solid: colors.neutral.fill, ink: colors.neutral.ink };
+  const name = (
+    <Touchable
+      aria-label={phrases("rankedItem", { label, rank: index + 1, count })}
+      aria-expanded={chosen || roomy}
+      onPress={() => onChoose(item.code)}
+      style={styles.name}
+    >
+      <Text variant="strong" color={ink}>
+        {label}
+      </Text>
+    </Touchable>
+  );
   return (
-    <View style={[styles.row, tile]}>
-      <RowHandle grip={grip}>
-        <Badge large text={String(index + 1)} color={ranked ? undefined : unranked} />
+    <View style={[styles.row, tile, live.lifted && styles.lifted]} testID={`row-${item.code}`}>
+      <RowHandle aria-hidden grip={grip} style={styles.handle}>
+        <Badge
+          large
+          text={String(live.index + 1)}
+          color={ranked || live.lifted ? undefined : unranked}
+        />
         {item.imageRef ? (
-          <ItemPicture item={item} style={roomy ? styles.large : styles.small} />
+          <ItemPicture item={item} style={large ? styles.large : styles.small} />
         ) : null}
       </RowHandle>
-      <Touchable
-        aria-label={phrases("rankedItem", { label, rank: index + 1, count })}
-        aria-expanded={chosen || roomy}
-        onPress={() => onChoose(item.code)}
-        style={styles.name}
-      >
-        <Text variant="strong" color={ink}>
-          {label}
-        </Text>
-      </Touchable>
+      {props.liftsByName ? (
+        <RowHandle grip={grip} style={styles.grow}>
+          {name}
+        </RowHandle>
+      ) : (
+        <View style={styles.grow}>{name}</View>
+      )}
       {(chosen || roomy) && (
         <View style={styles.arrows}>
           <IconButton
@@ -70,7 +90,7 @@ export function RankingRow(props: RankingRowProps) {
         </View>
       )}
       {(!chosen || roomy) && (
-        <RowHandle grip={grip} testID={`handle-${item.code}`}>
+        <RowHandle aria-hidden grip={grip} style={styles.handle} testID={`handle-${item.code}`}>
           <Icon name="reorder-three" size={iconSize.tile} color={colors.accent} />
         </RowHandle>
       )}
@@ -87,7 +107,18 @@ const styles = StyleSheet.create({
     borderRadius: radius.card,
     borderWidth: stroke.card,
   },
-  name: { flex: 1, justifyContent: "center", paddingVertical: space.xs },
+  lifted: { boxShadow: shadow.low },
+  handle: {
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "center",
+    gap: space.sm,
+    minWidth: target.min,
+    paddingHorizontal: 10,
+    paddingVertical: space.xs,
+  },
+  grow: { flex: 1 },
+  name: { flexGrow: 1, justifyContent: "center", paddingVertical: space.xs },
   arrows: { flexDirection: "row", alignItems: "center" },
   small: { width: 60, height: 60 },
   large: { width: 112, height: 84 },

@@ -1,5 +1,5 @@
-import { useState, type ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { useState } from "react";
+import { View, type ViewProps } from "react-native";
 import { Gesture, GestureDetector, State, type PanGesture } from "react-native-gesture-handler";
 import { useSharedValue, type SharedValue } from "react-native-reanimated";
 import { useReorderableDrag } from "react-native-reorderable-list";
@@ -7,16 +7,20 @@ import { scheduleOnRN } from "react-native-worklets";
 
 import { freePan } from "@/components/gestures/touch-slop";
 import { haptics } from "@/components/ui";
-import { space, target } from "@/constants/tokens";
+
+import type { Move } from "./use-live-rank";
 
 export interface ListGrip {
   readonly listPan: PanGesture;
   readonly holding: SharedValue<boolean>;
+  /** The drag that is under way. */
+  readonly move: SharedValue<Move | null>;
 }
 
 /** The list's own pan waits for a handle. Left to itself it would take every swipe from the page. */
 export function useListGrip(): ListGrip {
   const holding = useSharedValue(false);
+  const move = useSharedValue<Move | null>(null);
   const [listPan] = useState(() =>
     Gesture.Pan()
       .manualActivation(true)
@@ -25,17 +29,12 @@ export function useListGrip(): ListGrip {
         if (holding.get() && state !== State.ACTIVE) manager.activate();
       }),
   );
-  return { listPan, holding };
-}
-
-interface RowHandleProps {
-  readonly grip: ListGrip;
-  readonly testID?: string;
-  readonly children: ReactNode;
+  return { listPan, holding, move };
 }
 
 /** Lifts its row at once, with no long press. A swipe anywhere else on the row scrolls the page. */
-export function RowHandle({ grip: { listPan, holding }, testID, children }: RowHandleProps) {
+export function RowHandle({ grip, ...view }: ViewProps & { readonly grip: ListGrip }) {
+  const { listPan, holding } = grip;
   const startDrag = useReorderableDrag();
   // A row lifted after the finger has gone would stay in the air, with the page locked.
   const lift = () => {
@@ -56,21 +55,7 @@ export function RowHandle({ grip: { listPan, holding }, testID, children }: RowH
     });
   return (
     <GestureDetector gesture={pan}>
-      <View aria-hidden collapsable={false} style={styles.handle} testID={testID}>
-        {children}
-      </View>
+      <View {...view} collapsable={false} />
     </GestureDetector>
   );
 }
-
-const styles = StyleSheet.create({
-  handle: {
-    flexDirection: "row",
-    alignItems: "center",
-    justifyContent: "center",
-    gap: space.sm,
-    minWidth: target.option,
-    paddingHorizontal: space.md,
-    paddingVertical: space.xs,
-  },
-});

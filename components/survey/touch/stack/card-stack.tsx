@@ -8,12 +8,13 @@ import { radius, shadow, space, stroke } from "@/constants/tokens";
 import { useTheme } from "@/contexts/theme-context";
 import type { OptionView } from "@/lib/engine";
 
+import { usePhrases } from "../../survey-context";
 import { ItemPicture } from "../parts/item-picture";
 
 /** How long a new card takes to come up. No rating is taken meanwhile. */
 export const DEAL_MS = 280;
 
-const TILTS = ["4deg", "-5deg"];
+const TILTS = ["2.5deg", "-3deg"];
 const DEAL = {
   animationName: { from: { opacity: 0, transform: [{ scale: 0.9 }] } },
   animationDuration: DEAL_MS,
@@ -26,6 +27,7 @@ interface CardStackProps {
 
 /** Shows the top card only: the edges of the next two just say that more are coming. */
 export function CardStack({ cards, size }: CardStackProps) {
+  const phrases = usePhrases();
   const { colors } = useTheme();
   const still = useReducedMotion();
   const [top] = cards;
@@ -43,6 +45,9 @@ export function CardStack({ cards, size }: CardStackProps) {
         ]}
       >
         <IconBadge icon="checkmark-done" tone="success" large />
+        <Text variant="support" muted center>
+          {phrases("ratedCards")}
+        </Text>
       </View>
     );
   }
@@ -74,6 +79,6 @@ const styles = StyleSheet.create({
   grow: { flexGrow: 1 },
   card: { borderRadius: radius.tile, borderWidth: stroke.card },
   face: { justifyContent: "center", gap: space.sm, padding: space.md, boxShadow: shadow.low },
-  empty: { alignItems: "center", justifyContent: "center" },
+  empty: { alignItems: "center", justifyContent: "center", gap: space.sm, padding: space.sm },
   picture: { flexGrow: 1, minHeight: 96 },
 });

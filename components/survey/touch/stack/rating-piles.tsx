@@ -2,43 +2,47 @@ import { Pressable, StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { DropZone } from "@/components/gestures/drop-zone";
 import { Text } from "@/components/ui";
-import { opacity, radius, space, stroke, target } from "@/constants/tokens";
+import { opacity, radius, space, stroke, target, typography } from "@/constants/tokens";
 import { useTheme } from "@/contexts/theme-context";
 import type { OptionView } from "@/lib/engine";
 
-import { useRoom } from "../../survey-context";
 import { Badge } from "../parts/badge";
 import { ItemPicture } from "../parts/item-picture";
-
-const LETTER_WIDTH = 9;
+import { widthFor } from "../parts/text-width";
 
 /** Side by side, as a scale reads, whenever no word would have to break. */
-export function usePilesInRow(ratings: readonly OptionView[]): boolean {
+export function usePilesInRow(ratings: readonly OptionView[], width: number): boolean {
   const { fontScale } = useWindowDimensions();
-  const words = ratings.flatMap(({ label }) => label.split(/\s+/));
-  const letters = Math.max(...words.map((word) => word.length));
-  const needed = Math.max(target.min, letters * LETTER_WIDTH * fontScale + space.lg);
-  return ratings.length * (needed + space.sm) - space.sm <= useRoom().width;
+  const words = widthFor(ratings, typography.label.fontSize * fontScale);
+  const needed = Math.max(target.min, words + space.md);
+  return ratings.length * (needed + space.sm) - space.sm <= width;
 }
 
 interface RatingPilesProps {
   readonly ratings: readonly OptionView[];
   /** The rating of each card so far. */
   readonly given: readonly string[];
+  readonly inRow: boolean;
   readonly disabled: boolean;
   readonly onRate: (rating: string) => void;
 }
 
-export function RatingPiles({ ratings, given, disabled, onRate }: RatingPilesProps) {
+export function RatingPiles({ ratings, given, inRow, disabled, onRate }: RatingPilesProps) {
   const { colors } = useTheme();
-  const inRow = usePilesInRow(ratings);
-  const paint = { backgroundColor: colors.card, borderColor: colors.controlOutline };
+  // A long scale of mere numbers wraps, where ratings in words become a list.
+  const tiled = inRow || ratings.every(({ label }) => label.length <= 2);
+  const paint = { backgroundColor: colors.brand.fill, borderColor: colors.accent };
   return (
-    <View style={[styles.piles, inRow && styles.row]}>
+    <View style={[styles.piles, tiled && styles.row, !inRow && tiled && styles.wrapped]}>
       {ratings.map((rating) => {
         const count = given.filter((code) => code === rating.code).length;
         return (
-          <DropZone key={rating.code} zone={rating.code} style={inRow && styles.grow}>
+          <DropZone
+            tinted
+            key={rating.code}
+            zone={rating.code}
+            style={inRow ? styles.grow : tiled && styles.tile}
+          >
             {/* Not a Touchable: dimming while each card comes up would flicker. */}
             <Pressable
               role="button"
@@ -47,7 +51,8 @@ export function RatingPiles({ ratings, given, disabled, onRate }: RatingPilesPro
               onPress={() => onRate(rating.code)}
               style={({ pressed }) => [
                 styles.pile,
-                inRow ? styles.upright : styles.row,
+                inRow && styles.upright,
+                !tiled && styles.row,
                 paint,
                 pressed && styles.pressed,
               ]}
@@ -55,12 +60,13 @@ export function RatingPiles({ ratings, given, disabled, onRate }: RatingPilesPro
               {rating.imageRef ? <ItemPicture item={rating} style={styles.picture} /> : null}
               <Text
                 variant={inRow ? "label" : "strong"}
-                center={inRow}
-                style={!inRow && styles.label}
+                center={tiled}
+                color={colors.brand.ink}
+                style={!tiled && styles.label}
               >
                 {rating.label}
               </Text>
-              {count > 0 && <Badge text={String(count)} style={inRow && styles.corner} />}
+              {count > 0 && <Badge text={String(count)} style={tiled && styles.corner} />}
             </Pressable>
           </DropZone>
         );
@@ -72,17 +78,20 @@ export function RatingPiles({ ratings, given, disabled, onRate }: RatingPilesPro
 const styles = StyleSheet.create({
   piles: { gap: space.sm },
   row: { flexDirection: "row" },
+  wrapped: { flexWrap: "wrap", justifyContent: "center" },
   grow: { flex: 1 },
+  tile: { minWidth: target.min, width: "17%" },
   pile: {
     flexGrow: 1,
     alignItems: "center",
+    justifyContent: "center",
     gap: space.xs,
     minHeight: target.min,
     padding: space.sm,
     borderRadius: radius.card,
     borderWidth: stroke.control,
   },
-  upright: { minHeight: 88, justifyContent: "center", paddingHorizontal: space.xs },
+  upright: { minHeight: 80, paddingHorizontal: space.xs },
   pressed: { opacity: opacity.pressed },
   label: { flex: 1, paddingHorizontal: space.sm },
   picture: { width: 40, height: 40 },

@@ -10,7 +10,8 @@ export interface PassageWord {
   /** Offsets into the passage as for `slice`, without that punctuation. */
   readonly start: number;
   readonly end: number;
-  readonly spaceAfter: boolean;
+  /** Set off from a neighbour by a space. */
+  readonly spaced: boolean;
   readonly breaksBefore: number;
 }
 
@@ -21,7 +22,7 @@ export function passageWords(passage: string): PassageWord[] {
     reached = index + text.length;
     const core = text.replace(LEADING_PUNCTUATION, "").replace(TRAILING_PUNCTUATION, "") || text;
     const start = index + text.indexOf(core);
-    const spaceAfter = /\s/.test(passage.charAt(reached));
-    return { text, start, end: start + core.length, spaceAfter, breaksBefore };
+    const spaced = /\s/.test(passage.charAt(index - 1) + passage.charAt(reached));
+    return { text, start, end: start + core.length, spaced, breaksBefore };
   });
 }

@@ -1,0 +1,46 @@
+import { StyleSheet, View } from "react-native";
+
+import { Icon, Text } from "@/components/ui";
+import { iconSize, radius, space } from "@/constants/tokens";
+import { useTheme } from "@/contexts/theme-context";
+import { useSignal } from "@/hooks/use-signal";
+import { createSignal, type Signal } from "@/utils/signal";
+
+export interface Status {
+  /** What is left to do. */
+  readonly status: string;
+  readonly done: boolean;
+}
+
+export interface LiveStatus extends Status {
+  /** The status under a moving finger. A signal, so that each frame redraws the pill alone. */
+  readonly during?: Signal<Status | null>;
+}
+
+const NEVER = createSignal(null);
+
+export function StatusPill(props: LiveStatus & { readonly testID?: string }) {
+  const { status, done } = useSignal(props.during ?? NEVER) ?? props;
+  const { ink, fill } = useTheme().colors[done ? "success" : "brand"];
+  return (
+    <View style={[styles.pill, { backgroundColor: fill }]}>
+      {done && <Icon name="checkmark-circle" size={iconSize.small} color={ink} />}
+      <Text variant="label" tabular color={ink} style={styles.text} testID={props.testID}>
+        {status}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  pill: {
+    flexShrink: 1,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: space.xs,
+    paddingHorizontal: space.md,
+    paddingVertical: space.xs,
+    borderRadius: radius.card,
+  },
+  text: { flexShrink: 1 },
+});
