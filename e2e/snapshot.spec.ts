@@ -101,7 +101,7 @@ test("photos are stored upright, small and untagged, and an earlier one is marke
   await expectSoundOnBothSizes(page, "the review of photos");
 });
 
-test("8: with the camera denied, a required snapshot says so and blocks Next @acceptance @capture", async ({
+test("check 8: with the camera denied, a required snapshot says so and blocks Next @acceptance @capture", async ({
   page,
   context,
   app,

@@ -1,4 +1,4 @@
-import { expect, type Page } from "@playwright/test";
+import { expect, type Locator, type Page } from "@playwright/test";
 import { renameSync, writeFileSync } from "node:fs";
 import { tmpdir } from "node:os";
 import path from "node:path";
@@ -94,6 +94,18 @@ export async function expectSoundOnBothSizes(page: Page, screen: string) {
   for (const size of [TABLET, PHONE]) {
     await page.setViewportSize(size);
     await expectSoundLayout(page, `${screen} at ${size.width}`);
+  }
+}
+
+/** Wholly in view, and over more than half of the screen's width or height, either way up. */
+export async function expectFillsTablet(stimulus: Locator) {
+  for (const screen of [{ width: TABLET.height, height: TABLET.width }, TABLET]) {
+    await stimulus.page().setViewportSize(screen);
+    await expect(async () => {
+      const { width, height, y } = await stimulus.boundingBox();
+      expect(Math.max(width / screen.width, height / screen.height)).toBeGreaterThan(0.55);
+      expect(y + height).toBeLessThan(screen.height);
+    }).toPass({ intervals: [50], timeout: 20_000 });
   }
 }
 

@@ -82,6 +82,39 @@ it("keeps the 20 s before a call, and does not claim to be recording", async () 
   expect(screen.getByText("1:40 left")).toBeTruthy();
 });
 
+it("holds a continued answer to minSec and maxSec, with a warning before the end", async () => {
+  const questions = [{ ...VOICE[0], params: { minSec: 30 } }];
+  const { question, next } = await renderInterview({ questions, device: phone() });
+  await press("Record");
+  await speak(20_000);
+  await next();
+  expect(question("Q").error).toBe("Record at least 30 seconds");
+
+  await press("Continue recording");
+  await speak(89_000);
+  expect(screen.queryByText(/stops in a moment/)).toBeNull();
+  await speak(90_000);
+  expect(screen.getByText(/stops in a moment/)).toBeTruthy();
+  await speak(100_040);
+  expect(question("Q").value).toMatchObject([{ durationMs: 20_000 }, { durationMs: 100_000 }]);
+  expect(screen.queryByText("Continue recording")).toBeNull();
+});
+
+it.each(["back", "pause"])("saves a running take before %s leaves the page", async (leave) => {
+  const pages = [
+    { id: "first", text: "Welcome" },
+    { id: "second", questions: VOICE },
+  ];
+  const { live, keeper, next } = await renderInterview({ pages, device: phone() });
+  await next();
+  await press("Record");
+  await speak(5000);
+  const microphone = recorder();
+  await act(() => live[leave]());
+  expect(microphone.isRecording).toBe(false);
+  expect(keeper.save.mock.lastCall[0].mediaIds).toEqual(["media-1"]);
+});
+
 it("asks for a new recording when the recorder fails to finish its file", async () => {
   const { question, next } = await renderInterview({ questions: VOICE, device: phone() });
   await press("Record");
