@@ -1,6 +1,6 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from "@react-navigation/native";
-import { useEffect, useState } from "react";
-import { BackHandler, Keyboard, Platform } from "react-native";
+import { useState } from "react";
+import { Keyboard } from "react-native";
 
 import { usePhrases } from "@/components/survey/survey-context";
 import { Button, ConfirmDialog } from "@/components/ui";
@@ -19,21 +19,13 @@ export function LeaveGuard({ live }: LiveProps) {
   const [step, setStep] = useState<"staying" | "asking" | "saving" | "leaving">("staying");
 
   usePreventRemove(!ended || unsaved, ({ data }) => {
+    // Android's back button steps through the pages before it asks to leave.
+    if (data.action.type === "GO_BACK" && mayGoBack(live.state.get())) return void live.back();
     Keyboard.dismiss();
     void live.finishQuestions();
     setExit(data.action);
     if (step === "staying") setStep("asking");
   });
-
-  useEffect(() => {
-    if (Platform.OS !== "android") return undefined;
-    const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
-      const stepsBack = mayGoBack(live.state.get());
-      if (stepsBack) void live.back();
-      return stepsBack;
-    });
-    return () => subscription.remove();
-  }, [live]);
 
   async function pause() {
     setStep("saving");

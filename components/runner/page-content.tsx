@@ -1,4 +1,4 @@
-import { useLayoutEffect } from "react";
+import { useDeferredValue, useLayoutEffect } from "react";
 import { Keyboard, StyleSheet, View } from "react-native";
 
 import { isWide, takesPage } from "@/components/survey/question-table";
@@ -6,6 +6,7 @@ import { RoomContext } from "@/components/survey/survey-context";
 import { maxWidth, space } from "@/constants/tokens";
 import { useAnnouncement } from "@/hooks/use-announcement";
 
+import { firstScreenful } from "./first-screenful";
 import { LiveQuestion } from "./live-question";
 import { hasIntro, PageIntro } from "./page-intro";
 import type { PageScroll } from "./page-scroll";
@@ -31,6 +32,9 @@ export function PageContent({ live, scroll, height }: PageContentProps) {
 
   const taker = page.questions.find(takesPage);
   const shown = taker ? [taker] : page.questions;
+  // What lies below the fold follows once the page is showing.
+  const settled = useDeferredValue(page.key) === page.key;
+  const drawn = settled ? shown : firstScreenful(shown, height);
   const introduced = !taker && hasIntro(page);
   return (
     <View
@@ -45,7 +49,7 @@ export function PageContent({ live, scroll, height }: PageContentProps) {
           <PageIntro key={page.key} page={page} />
         </RoomContext>
       )}
-      {shown.map((question) => (
+      {drawn.map((question) => (
         <LiveQuestion
           key={question.key}
           live={live}

@@ -7,7 +7,15 @@ export const options = (...labels) =>
 
 export const pageOf = (...questions) => ({ id: questions[0].id.toLowerCase(), questions });
 
-const brand = (label) => ({
+export const yesOrNo = (id, parts = {}) => ({
+  id,
+  type: "single",
+  text: `Question ${id}`,
+  options: options("Yes", "No"),
+  ...parts,
+});
+
+export const brand = (label) => ({
   label,
   imageRef: `brand-tracker/media/brand-${label.toLowerCase()}.png`,
 });
@@ -15,10 +23,7 @@ const points = (count) =>
   options(...Array.from({ length: count }, (_, index) => String(index + 1)));
 
 const TOWNS = ["Köln", "München", "Gießen", "Aachen", "Bremen", "Lübeck", "Mainz", "Ulm"];
-const stores = Array.from(
-  { length: 2000 },
-  (_, index) => `${TOWNS[index % 8]}, store ${index + 1}`,
-);
+const stores = Array.from({ length: 200 }, (_, index) => `${TOWNS[index % 8]}, store ${index + 1}`);
 
 /** Every way in which the seven basic types can be drawn, a few to a page. */
 export const DISPLAY_PAGES = [

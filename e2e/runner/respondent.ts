@@ -13,6 +13,17 @@ export const row = named("radiogroup");
 
 export const next = (page: Page) => button(page, /^(Next|Finish)$/).tap();
 
+export const labelsOf = (controls: Locator) =>
+  controls.evaluateAll((all) => all.map((control) => control.ariaLabel));
+
+/** From a fresh install to the first page of an interview, in airplane mode. */
+export async function begin({ app, agency }, project) {
+  await app.arriveAt(project, await agency.hire());
+  await app.goOffline();
+  await app.button("New interview").tap();
+  return project;
+}
+
 export async function pause(page: Page) {
   await button(page, "Pause").tap();
   await button(page, "Pause and leave").tap();
@@ -24,10 +35,18 @@ export async function chooseFromOptions(page: Page, item) {
   await page.getByRole("menuitem", { name: item }).tap();
 }
 
-/** From the closing screen to the project's interviews in Firestore. */
-export async function sendFromClosing({ page, app, agency }, project, count = 1) {
-  await button(page, "Back to project").tap();
-  await button(page, "Go back").tap();
+export async function reviewFromClosing(page: Page, leave = "Back to project") {
+  await button(page, leave).tap();
+  await button(page, "Interviews").tap();
+  await button(page, /^Review/)
+    .first()
+    .tap();
+}
+
+/** From a screen that is `depth` steps below Projects, to the project's interviews in Firestore. */
+export async function send({ app, agency }, project, { depth = 1, count = 1 } = {}) {
+  for (let step = 0; step < depth; step++) await app.button("Go back").tap();
+  await app.goOnline();
   await app.menu("Send data");
   await expect.poll(() => agency.interviews(project)).toHaveLength(count);
   return agency.interviews(project);

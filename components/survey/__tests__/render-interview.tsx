@@ -27,12 +27,11 @@ function memoryKeeper() {
   };
 }
 
-/** The runner's pages on the real engine, kept in memory. A stimulus is at `file:///stimuli/<ref>`. */
-export async function renderInterview({ questions, device, content, ...fields }) {
+/** An interview on the real engine, kept in memory. A stimulus is at `file:///stimuli/<ref>`. */
+export function openInterview({ questions, clock = systemClock, content, ...fields }) {
   const checked = checkProject({ ...BASICS, pages: [{ id: "page", questions }], ...fields });
   if (!checked.ok) throw new Error(checked.problems.map(({ message }) => message).join("\n"));
   const { project } = checked;
-  const clock = device?.clock ?? systemClock;
   const run = content
     ? resumeInterview(project, content, { clock })
     : startInterview(project, { clock, rotationSeed: 1, today: "2027-03-28" });
@@ -41,7 +40,14 @@ export async function renderInterview({ questions, device, content, ...fields })
   const stimuli = Object.fromEntries(
     referencedFiles(project).map(({ ref }) => [ref, `file:///stimuli/${ref}`]),
   );
-  const interview = { id: "interview", practice: false, project, stimuli, live };
+  return { run, keeper, interview: { id: "interview", practice: false, project, stimuli, live } };
+}
+
+/** The runner's pages, without the navigator around them. */
+export async function renderInterview({ device, ...survey }) {
+  const clock = device?.clock ?? systemClock;
+  const { run, keeper, interview } = openInterview({ ...survey, clock });
+  const { live } = interview;
 
   render(
     <GestureHandlerRootView>

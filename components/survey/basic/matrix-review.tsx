@@ -1,41 +1,49 @@
+import { use } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { Text } from "@/components/ui";
 import { space, stroke } from "@/constants/tokens";
 import { useTheme } from "@/contexts/theme-context";
-import { own, type ColumnView, type Phrases } from "@/lib/engine";
+import { own, type ColumnView, type LanguageView } from "@/lib/engine";
 import { cellApplies, type Cell } from "@/lib/engine/question-types/basic/matrix-cells";
 import {
   chosenColumns,
   typedRowOf,
   type MatrixRow,
 } from "@/lib/engine/question-types/basic/matrix-rows";
+import { formatNumber } from "@/lib/engine/text/formats";
 
 import type { ReviewProps } from "../question.types";
-import { usePhrases } from "../survey-context";
+import { LanguageContext } from "../survey-context";
 import { labelWithOther } from "./given-answer";
 import { rowName } from "./matrix-names";
 
 const labelOf = (code: Cell, options: ColumnView["options"]) =>
   options?.find((option) => option.code === code)?.label ?? String(code);
 
-function cellText(cell: Cell, { label, options, unit }: ColumnView, phrases: Phrases): string {
-  const text = typeof cell === "boolean" ? phrases(cell ? "yes" : "no") : labelOf(cell, options);
+function cellText(cell: Cell, { label, options, unit }: ColumnView, language: LanguageView) {
+  if (typeof cell === "boolean") return `${label}: ${language.phrases(cell ? "yes" : "no")}`;
+  const text =
+    typeof cell === "number" ? formatNumber(cell, language.code) : labelOf(cell, options);
   return `${label}: ${text} ${unit ?? ""}`.trim();
 }
 
-function rowText(answer: MatrixRow | undefined, columns: readonly ColumnView[], phrases: Phrases) {
+function rowText(
+  answer: MatrixRow | undefined,
+  columns: readonly ColumnView[],
+  language: LanguageView,
+) {
   const cells = typedRowOf(answer);
   if (!cells) {
     return chosenColumns(answer)
       .map((code) => labelOf(code, columns))
-      .join(phrases("listComma"));
+      .join(language.phrases("listComma"));
   }
   return columns
     .flatMap((column) => {
       const cell = own(cells, column.code);
       return cell !== undefined && cellApplies(column, cells)
-        ? cellText(cell, column, phrases)
+        ? cellText(cell, column, language)
         : [];
     })
     .join(" · ");
@@ -43,7 +51,7 @@ function rowText(answer: MatrixRow | undefined, columns: readonly ColumnView[], 
 
 export function MatrixReview({ question, value }: ReviewProps<"matrix">) {
   const { colors } = useTheme();
-  const phrases = usePhrases();
+  const language = use(LanguageContext);
   return (
     <View>
       {question.options.map((row) => (
@@ -52,7 +60,7 @@ export function MatrixReview({ question, value }: ReviewProps<"matrix">) {
             {labelWithOther({ code: row.code, label: rowName(row) }, question.other)}
           </Text>
           <Text variant="label" style={styles.text}>
-            {rowText(own(value, row.code), question.columns, phrases) || "–"}
+            {rowText(own(value, row.code), question.columns, language) || "–"}
           </Text>
         </View>
       ))}

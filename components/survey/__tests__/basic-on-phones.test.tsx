@@ -1,0 +1,55 @@
+import DateTimePicker from "@react-native-community/datetimepicker";
+import { act, fireEvent, screen } from "@testing-library/react-native";
+import { AccessibilityInfo, Keyboard, Platform } from "react-native";
+
+import { SystemDatePicker } from "@/lib/device/system-date-picker";
+
+import { renderInterview } from "./render-interview";
+
+jest.mock("@react-native-community/datetimepicker", () => jest.fn(() => null));
+
+const number = (text, params = {}) => ({ id: text, type: "numeric", text, params });
+
+test("each number gets a keypad that has its characters", async () => {
+  const questions = [
+    number("Count", { min: 0, decimals: 0 }),
+    number("Price", { min: 0 }),
+    number("Balance"),
+  ];
+  await renderInterview({ questions });
+  expect(questions.map(({ text }) => screen.getByLabelText(text).props.keyboardType)).toEqual([
+    "number-pad",
+    "decimal-pad",
+    Platform.OS === "ios" ? "numbers-and-punctuation" : "numeric",
+  ]);
+});
+
+test("a refused Next closes the keyboard and has the problem read out", async () => {
+  const { next } = await renderInterview({ questions: [number("Price")] });
+  const dismiss = jest.spyOn(Keyboard, "dismiss");
+  await act(async () => fireEvent.changeText(screen.getByLabelText("Price"), "1,2,3"));
+  await next();
+  expect(dismiss).toHaveBeenCalled();
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+    "“1,2,3” is not a number",
+  );
+});
+
+test("the system's picker keeps to the limits, and a late hour does not change the day", async () => {
+  const params = { min: "2027-03-01", max: "2027-03-31" };
+  const { question } = await renderInterview({
+    questions: [{ id: "DAY", type: "date", text: "When?", params }],
+    device: { DatePicker: SystemDatePicker },
+  });
+  await act(async () => fireEvent.press(screen.getByText("Choose a date")));
+  const [picker] = jest.mocked(DateTimePicker).mock.lastCall;
+  expect(picker).toMatchObject({
+    minimumDate: new Date(2027, 2, 1),
+    maximumDate: new Date(2027, 2, 31),
+  });
+  expect(question("DAY").value).toBeNull();
+
+  await act(async () => picker.onValueChange({}, new Date(2027, 2, 28, 23, 30)));
+  expect(question("DAY").value).toBe("2027-03-28");
+  expect(screen.getByText("March 28, 2027")).toBeOnTheScreen();
+});
