@@ -12,7 +12,7 @@ import { downloadFile, downloadKey, refuseOversize, type Download } from "./down
 import { createDownloadMeter, type DownloadMeter } from "./download-meter";
 import { createRetrying } from "./retries";
 
-const DOWNLOADS_AT_ONCE = 6;
+const DOWNLOADS_AT_ONCE = 8;
 const CHECKS_AT_ONCE = 16;
 /** An update never takes the room that the day's interviews need. */
 const KEEP_FREE_BYTES = 50_000_000;

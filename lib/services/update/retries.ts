@@ -36,9 +36,12 @@ export function createRetrying(signal: AbortSignal, deadlineMs: number) {
       } catch (error) {
         const failure = toFailure(error);
         if (!mayPass(failure)) throw failure;
+        const timedOut = failure.reason === "timeout";
+        const heardFrom = server.signsOfLife > signsAtStart;
+        // A phone opens only a few connections to a server, so this one may just have been queued.
+        if (timedOut && heardFrom) failures = 0;
         const share = PAUSES[failures++];
-        const waitedLong = share === undefined || failure.reason === "timeout";
-        if (waitedLong && server.signsOfLife === signsAtStart) server.silence = failure;
+        if ((timedOut || share === undefined) && !heardFrom) server.silence = failure;
         if (share === undefined || server.silence) throw failure;
         signsAtStart = server.signsOfLife;
         await pause(deadlineMs * share, signal);
