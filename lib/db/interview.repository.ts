@@ -160,12 +160,12 @@ export function createInterviewRepository(scope: AccountScope, device: DeviceFac
     purgeSent: () =>
       inArchiveTurn(async () => {
         for (const { id } of index.sentInStore()) await erase(id);
-        for (const id of await archive.ids()) {
+        const archived = new Set(await archive.ids());
+        for (const id of await media.interviewIds()) {
           // One that was restored from its copy is unsent again, and needs its files.
-          if (!summaries.has(id) && !damaged.has(id)) await media.remove(id);
-          await archive.removeRecord(id);
+          if (archived.has(id) && !summaries.has(id) && !damaged.has(id)) await media.remove(id);
         }
-        await archive.clearLists();
+        await archive.clear();
         index.publish();
       }),
 

@@ -51,7 +51,6 @@ export function createSentArchive({ store, files, key, path }: AccountScope) {
     snapshotIds: () => Object.values(ledger.shelves).flatMap((shelf) => shelf.snapshotIds),
     sizeBytes: () => files.folderSize(root),
     get: (id: string) => read<Interview>(recordPath(id)),
-    removeRecord: (id: string) => files.remove(recordPath(id)),
 
     async load() {
       ledger = decodeRecord<Ledger>(await store.getItem(ledgerKey)) ?? ledger;
@@ -95,8 +94,9 @@ export function createSentArchive({ store, files, key, path }: AccountScope) {
       return (await Promise.all(pages)).flat().slice(0, limit);
     },
 
-    /** Empties every list, and keeps when each project last sent. */
-    async clearLists() {
+    /** Keeps only when each project last sent. The records go first, to make room for the ledger. */
+    async clear() {
+      await files.remove(`${root}/records`);
       const emptied = Object.entries(ledger.shelves).map(
         ([projectId, shelf]) => [projectId, { ...shelf, count: 0, snapshotIds: [] }] as const,
       );
