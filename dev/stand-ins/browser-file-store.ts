@@ -5,12 +5,15 @@ import { type DBSchema, openDB } from "idb";
 import type { FileStore } from "@/lib/device/file-store.types";
 
 interface FilesSchema extends DBSchema {
-  files: { key: string; value: Blob };
+  files: { key: string; value: Blob | string };
 }
 
 const inside = (folder: string) => IDBKeyRange.bound(`${folder}/`, `${folder}/\uffff`);
 
-/** Files as blobs in IndexedDB, keyed by path. */
+const asBlob = (content: Blob | string) =>
+  content instanceof Blob ? content : new Blob([content]);
+
+/** Files in IndexedDB, keyed by path. Text stays text, since each blob costs a trip to the browser. */
 export function browserFileStore(): FileStore {
   const database = openDB<FilesSchema>("fieldlark-files", 1, {
     upgrade: (opened) => void opened.createObjectStore("files"),
@@ -19,11 +22,13 @@ export function browserFileStore(): FileStore {
 
   const find = async (path: string) => (await database).get("files", path);
 
-  async function open(path: string): Promise<Blob> {
-    const blob = await find(path);
-    if (!blob) throw new Error(`No such file: ${path}`);
-    return blob;
+  async function contentOf(path: string): Promise<Blob | string> {
+    const content = await find(path);
+    if (content === undefined) throw new Error(`No such file: ${path}`);
+    return content;
   }
+
+  const open = (path: string) => contentOf(path).then(asBlob);
 
   function forgetAddresses(path: string): void {
     for (const [known, address] of addresses) {
@@ -33,8 +38,8 @@ export function browserFileStore(): FileStore {
     }
   }
 
-  async function put(path: string, blob: Blob): Promise<void> {
-    await (await database).put("files", blob, path);
+  async function put(path: string, content: Blob | string): Promise<void> {
+    await (await database).put("files", content, path);
     forgetAddresses(path);
   }
 
@@ -45,13 +50,20 @@ export function browserFileStore(): FileStore {
   }
 
   return {
-    size: async (path) => (await find(path))?.size ?? null,
+    size: (path) =>
+      open(path).then(
+        ({ size }) => size,
+        () => null,
+      ),
     read: async (path, offset, length) =>
       new Uint8Array(await (await open(path)).slice(offset, offset + length).arrayBuffer()),
     md5: async (path) => bytesToHex(md5(new Uint8Array(await (await open(path)).arrayBuffer()))),
     append: async (path, bytes) => put(path, new Blob([(await find(path)) ?? "", bytes])),
-    readText: async (path) => (await open(path)).text(),
-    writeText: (path, text) => put(path, new Blob([text])),
+    async readText(path) {
+      const content = await contentOf(path);
+      return content instanceof Blob ? content.text() : content;
+    },
+    writeText: put,
     adopt: async (sourceUri, path) => put(path, await (await fetch(sourceUri)).blob()),
     async move(from, to) {
       await put(to, await open(from));
@@ -63,8 +75,7 @@ export function browserFileStore(): FileStore {
       return [...new Set(paths.map((path) => path.slice(folder.length + 1).replace(/\/.*/, "")))];
     },
     async folderSize(folder) {
-      const blobs = await (await database).getAll("files", inside(folder));
-      return blobs.reduce((total, blob) => total + blob.size, 0);
+      return new Blob(await (await database).getAll("files", inside(folder))).size;
     },
     async freeBytes() {
       const { quota = 0, usage = 0 } = await navigator.storage.estimate();
