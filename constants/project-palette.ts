@@ -14,7 +14,7 @@ const CONTROL_CONTRAST = 3.1;
 const PAGE_CONTRAST = 10;
 const SURFACE_CONTRAST = 8;
 const LIGHTNESS_STEP = 1;
-const TINT_SATURATION = 45;
+const LEAST_TINT_SATURATION = 40;
 
 const { black, white } = fixedColors;
 
@@ -64,11 +64,12 @@ export function projectPalette({ primaryColor, backgroundColor }: ProjectColors)
   const dye = shade(primary, dark, [page], dark ? CONTROL_CONTRAST : 1.6);
   const underInk = (color: string) => shade(color, !dark, [ink], SURFACE_CONTRAST);
   const surface = (color: string, share: number) => underInk(mix(page, color, share));
-  // Only its lightness comes from the mix, since navy mixed into cream is a dead grey.
+  // It keeps the brand's hue, since navy mixed into cream is a dead grey.
   const tint = (share: number) => {
     const { h, s } = colord(dye).toHsl();
-    const { l } = colord(mix(page, dye, share)).toHsl();
-    return underInk(colord({ h, s: Math.min(s, TINT_SATURATION), l }).toHex());
+    const mixed = colord(mix(page, dye, share)).toHsl();
+    const saturation = Math.min(s, Math.max(mixed.s, LEAST_TINT_SATURATION));
+    return underInk(colord({ h, s: saturation, l: mixed.l }).toHex());
   };
   const surfaces = {
     page,

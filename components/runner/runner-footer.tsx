@@ -2,7 +2,7 @@ import { useRef, type Ref } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { usePhrases } from "@/components/survey/survey-context";
-import { Button, haptics, Notice, Pill } from "@/components/ui";
+import { Button, haptics, IconButton, Notice, Pill } from "@/components/ui";
 import { maxWidth, space, stroke } from "@/constants/tokens";
 import { useTheme } from "@/contexts/theme-context";
 import { useLayout } from "@/hooks/use-layout";
@@ -19,7 +19,9 @@ const LAST_SECONDS = 5;
 export function RunnerFooter({ live }: LiveProps) {
   const { colors } = useTheme();
   const phrases = usePhrases();
-  const { isNarrow } = useLayout();
+  const { isNarrow, hasLargeText } = useLayout();
+  // Large text on a phone leaves room for one word only.
+  const cramped = isNarrow && hasLargeText;
   const { isShort, insets, contentWidth } = useRunnerMargins();
   const bar = isShort ? space.xs : space.md;
   const shield = useRef<View>(null);
@@ -65,17 +67,28 @@ export function RunnerFooter({ live }: LiveProps) {
           </View>
         )}
         <View style={styles.buttons}>
-          <Button
-            variant="outlined"
-            icon={isNarrow ? undefined : "arrow-back"}
-            label={phrases("back")}
-            disabled={!canGoBack}
-            onPress={live.back}
-            style={styles.back}
-          />
+          {cramped ? (
+            <IconButton
+              variant="tonal"
+              icon="arrow-back"
+              label={phrases("back")}
+              disabled={!canGoBack}
+              onPress={live.back}
+              style={styles.arrow}
+            />
+          ) : (
+            <Button
+              variant="outlined"
+              icon={isNarrow ? undefined : "arrow-back"}
+              label={phrases("back")}
+              disabled={!canGoBack}
+              onPress={live.back}
+              style={styles.back}
+            />
+          )}
           <View style={styles.next}>
             <Button
-              trailingIcon={isLast ? "checkmark" : "arrow-forward"}
+              trailingIcon={cramped ? undefined : isLast ? "checkmark" : "arrow-forward"}
               label={phrases(isLast ? "finish" : "next")}
               disabled={!canGoOn || untilNext > 0}
               onPress={next}
@@ -102,6 +115,7 @@ const styles = StyleSheet.create({
   clock: { alignSelf: "center" },
   buttons: { flexDirection: "row", gap: space.md },
   back: { minWidth: "32%", maxWidth: "50%" },
+  arrow: { alignSelf: "center" },
   next: { flex: 1 },
   nextButton: { flexGrow: 1 },
 });

@@ -13,7 +13,7 @@ interface ChoiceMarkProps {
 /** A radio or a checkbox, drawn with one view because a grid has hundreds. */
 export function ChoiceMark({ chosen, multiple }: ChoiceMarkProps) {
   const { colors } = useTheme();
-  const inside = multiple ? colors.accent : colors.onAccent;
+  const inside = multiple ? colors.accent : colors.card;
   return (
     <View
       style={[
