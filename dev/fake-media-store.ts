@@ -42,7 +42,7 @@ export function fakeMediaStore(files: FileStore): FakeMediaStore {
     async upload(_interviewId, mediaId, localPath, { signal, onProgress } = {}) {
       attempts.push(mediaId);
       const size = await files.size(localPath);
-      if (size === null) throw new Failure("device");
+      if (!size) throw new Failure("device");
       await actOut(exceptions.get(mediaId) ?? usual, signal);
       const target = path.join(folder, mediaId);
       writeFileSync(target, await files.read(localPath, 0, size));

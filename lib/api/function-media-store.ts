@@ -45,7 +45,7 @@ export function createFunctionMediaStore(
     { signal, onProgress }: UploadOptions = {},
   ) {
     const sizeBytes = await files.size(localPath);
-    if (sizeBytes === null) throw new Error(`No such file: ${localPath}`);
+    if (!sizeBytes) throw new Error(`${localPath} is missing or empty`);
     const md5 = await files.md5(localPath);
     const contentType = formatOfPath(localPath)?.contentType ?? "application/octet-stream";
     const file = { interviewId, mediaId, contentType, md5, sizeBytes: String(sizeBytes) };

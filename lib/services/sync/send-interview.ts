@@ -34,6 +34,9 @@ export type SendInterview = (id: string, attempt: SendAttempt) => Promise<Interv
 const failedWith = (cause: SendCause) =>
   ({ state: "error", cause, lastError: SEND_PROBLEMS[cause].advice }) as const;
 
+const lacksAFile = ({ content, media }: Interview) =>
+  content.mediaIds.some((mediaId) => !media.some(({ id }) => id === mediaId));
+
 /** Answers first, then each file and its record. Every confirmed part is stored before the next. */
 export function createSendInterview(dependencies: Dependencies): SendInterview {
   const { interviews, api, mediaStore, device, sender, beforeSent } = dependencies;
@@ -100,7 +103,7 @@ export function createSendInterview(dependencies: Dependencies): SendInterview {
     const interview = signal.aborted ? await fail("timeout") : await sendAnswers();
     if (!interview) return null;
 
-    const causes: SendCause[] = [];
+    const causes: SendCause[] = lacksAFile(interview) ? ["file-missing"] : [];
     for (const file of interview.media.filter(({ uploaded }) => !uploaded)) {
       const cause = signal.aborted ? "timeout" : await sendFile(interview.projectId, file);
       if (cause) causes.push(cause);

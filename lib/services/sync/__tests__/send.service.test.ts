@@ -55,6 +55,12 @@ describe("sending", () => {
     expect(unsent()[0].media.map((file) => file.uploaded)).toEqual([false, true, true]);
   });
 
+  it("does not call an interview sent when an answer names a file that it never held", async () => {
+    await storeInterview(rig, { content: { mediaIds: ["photo"] } });
+    await rig.sending.sendData();
+    expect(unsent()).toMatchObject([{ cause: "file-missing", delivery: "confirmed" }]);
+  });
+
   it("has several interviews in flight, and sends each once however often it is asked", async () => {
     await storeMany(30);
     rig.reply.mockImplementation(() => after(1000));

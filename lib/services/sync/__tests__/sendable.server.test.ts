@@ -20,7 +20,8 @@ afterAll(() => Promise.all([tablet.close(), agency.host.db.terminate()]));
 
 async function expectToArrive(id, contents) {
   const project = await agency.publish({ id, pages: [pageAsking("Q1")] });
-  for (const content of contents) {
+  // A simulated respondent's photos and recordings are only ids.
+  for (const content of contents.map((each) => ({ ...each, mediaIds: [] }))) {
     await storeInterview(tablet.account, { projectId: project.id, content });
   }
   await tablet.account.sync.sending.sendData();

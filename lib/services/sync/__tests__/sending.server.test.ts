@@ -141,6 +141,13 @@ it.each([":commit", "uploadMedia"])(
   },
 );
 
+it("calls a photo that a power cut has emptied missing, not refused", async () => {
+  const draft = await store({ photos: [photoBytes(900)] });
+  await tablet.disk.files.writeText(draft.media[0].localPath, "");
+  await sendData();
+  expect(await onDevice(draft)).toMatchObject({ cause: "file-missing", delivery: "confirmed" });
+});
+
 it("names a refusal by the rules, and sends the other interviews", async () => {
   const [foreign, own] = [await store({ projectId: "not-ours" }), await store()];
   await sendData();
