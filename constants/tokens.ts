@@ -28,6 +28,7 @@ export const shadow = {
 export const WORDMARK_FONT = "Pacifico";
 
 export const typography = {
+  clock: { fontSize: 48, lineHeight: 56, fontWeight: "700" },
   display: { fontSize: 32, lineHeight: 40, fontWeight: "700" },
   title: { fontSize: 24, lineHeight: 32, fontWeight: "700" },
   question: { fontSize: 22, lineHeight: 30, fontWeight: "700" },
