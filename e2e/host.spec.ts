@@ -150,9 +150,7 @@ function chosen(id, offered, taken) {
 /** The one row of an export. `answers` has every cell after the header that is not empty. */
 async function exportRow(project, folder) {
   const command = [
-    "--import",
-    "tsx",
-    "host/cli.ts",
+    "host/start.js",
     "export",
     project.id,
     "--firebase",

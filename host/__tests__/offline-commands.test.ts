@@ -225,11 +225,11 @@ test.each([
   ],
 ])("the tool guesses no Firebase project and takes no password: %j", (args, line) => {
   const env = { ...process.env, GCLOUD_PROJECT: "demo-tempting", FIELDLARK_FIREBASE: undefined };
-  const { status, stderr } = spawnSync(
-    process.execPath,
-    ["--import", "tsx", "host/cli.ts", ...args],
-    { cwd: ROOT, env, encoding: "utf8" },
-  );
+  const { status, stderr } = spawnSync(process.execPath, ["host/start.js", ...args], {
+    cwd: ROOT,
+    env,
+    encoding: "utf8",
+  });
 
   expect([status, stderr]).toEqual([1, expect.stringMatching(line)]);
 });
