@@ -11,7 +11,6 @@ import { DirectionView, haptics } from "@/components/ui";
 import { DragContext, useDrag, type Drag } from "./drag-context";
 import { findDropTarget, type DropTarget, type ZoneFrame } from "./drop-target";
 import type { Point } from "./geometry";
-import { OWN_LAYER } from "./own-layer";
 import { ZoneRevealer } from "./zone-revealer";
 
 interface DragBoardProps {
@@ -99,6 +98,6 @@ function Carried({ origin, children }: { readonly origin: Point; readonly childr
 
 const styles = StyleSheet.create({
   layer: { pointerEvents: "none" },
-  point: { ...OWN_LAYER, position: "absolute", start: 0, top: 0 },
+  point: { position: "absolute", start: 0, top: 0 },
   centered: { transform: [{ translateX: "-50%" }, { translateY: "-50%" }, { scale: 1.08 }] },
 });

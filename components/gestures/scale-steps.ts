@@ -43,7 +43,7 @@ function tickValues({ min, max, step }: Scale, most: number): number[] {
 }
 
 const MOST_TICKS = 10;
-const DIGIT = { width: 8, gap: 10 };
+const DIGIT = { width: 7, gap: 8 };
 
 /** The numbers that fit along a line of that length. */
 export function ticksAlong(length: number, scale: Scale): number[] {

@@ -1,3 +1,4 @@
+import { colord } from "colord";
 import { StyleSheet, View } from "react-native";
 import Animated, { useAnimatedStyle, type SharedValue } from "react-native-reanimated";
 
@@ -9,7 +10,6 @@ import { useSignal } from "@/hooks/use-signal";
 import type { Signal } from "@/utils/signal";
 
 import { clamp } from "./geometry";
-import { OWN_LAYER } from "./own-layer";
 
 export const THUMB = 32;
 const TRACK = 12;
@@ -28,40 +28,49 @@ const useForward = () => (useTheme().direction === "rtl" ? -1 : 1);
 interface SliderTrackProps extends PartProps {
   readonly touched: boolean;
   readonly held: boolean;
+  /** The value at rest, from 0 to 1. */
+  readonly rest: number;
   readonly ticks: number;
   /** How far the thumb can go, from 0 to 1, where that may be short of the end. */
   readonly reach: number | undefined;
 }
 
-export function SliderTrack({ position, width, touched, held, ticks, reach }: SliderTrackProps) {
+const lengthAt = (share: number, width: number) => {
+  "worklet";
+  return THUMB / 2 + share * (width - THUMB);
+};
+
+/** It stretches from the round start of the track to under the thumb, and so needs no clipping. */
+function MovingFill({ position, width }: PartProps) {
   const { colors } = useTheme();
   const forward = useForward();
-  const filled = useAnimatedStyle(() => ({
-    transform: [{ translateX: forward * (THUMB / 2 + position.get() * (width - THUMB) - width) }],
-  }));
+  const stretched = useAnimatedStyle(() => {
+    const length = lengthAt(position.get(), width) - TRACK / 2;
+    const shift = (forward * (length - width)) / 2;
+    return { transform: [{ translateX: shift }, { scaleX: length / width }] };
+  });
+  return (
+    <Animated.View style={[styles.bar, { width, backgroundColor: colors.accent }, stretched]} />
+  );
+}
+
+export function SliderTrack(props: SliderTrackProps) {
+  const { position, width, touched, held, rest, ticks, reach } = props;
+  const { colors } = useTheme();
+  const fill = { width: held ? TRACK : lengthAt(rest, width), backgroundColor: colors.accent };
+  const faint = colord(colors.accent).alpha(0.2).toRgbString();
   return (
     <View style={[styles.track, { backgroundColor: colors.track }]}>
       {reach !== undefined && width > 0 && (
         <View
-          style={[
-            styles.reach,
-            { width: THUMB + reach * (width - THUMB), backgroundColor: colors.accent },
-          ]}
+          style={[styles.part, { width: THUMB + reach * (width - THUMB), backgroundColor: faint }]}
         />
       )}
       {Array.from({ length: ticks }, (_, index) => (
         <View key={index} style={[styles.tick, { backgroundColor: colors.controlOutline }]} />
       ))}
-      {touched && width > 0 && (
-        <Animated.View
-          style={[
-            StyleSheet.absoluteFill,
-            { backgroundColor: colors.accent },
-            held && OWN_LAYER,
-            filled,
-          ]}
-        />
-      )}
+      {touched && width > 0 && <View style={[styles.part, fill]} />}
+      {held && <MovingFill position={position} width={width} />}
     </View>
   );
 }
@@ -85,7 +94,7 @@ export function SliderThumb({ position, width, touched, held, movable }: SliderT
     boxShadow: held ? `0 0 0 ${space.sm}px ${colors.selected}` : shadow.low,
   };
   return (
-    <Animated.View style={[styles.thumb, paint, held && OWN_LAYER, placed]}>
+    <Animated.View style={[styles.thumb, paint, placed]}>
       {movable && (
         <Icon
           name="code-outline"
@@ -136,15 +145,9 @@ const styles = StyleSheet.create({
     justifyContent: "space-between",
     paddingHorizontal: (THUMB - TICK) / 2,
     borderRadius: radius.round,
-    overflow: "hidden",
   },
-  reach: {
-    position: "absolute",
-    start: 0,
-    height: TRACK,
-    borderRadius: radius.round,
-    opacity: 0.25,
-  },
+  part: { position: "absolute", start: 0, height: TRACK, borderRadius: radius.round },
+  bar: { position: "absolute", start: TRACK / 2, height: TRACK },
   tick: { width: TICK, height: TICK, borderRadius: radius.round },
   thumb: {
     position: "absolute",
@@ -157,7 +160,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.round,
     borderWidth: stroke.chosen,
   },
-  bubble: { ...OWN_LAYER, width: BUBBLE, alignItems: "center" },
+  bubble: { width: BUBBLE, alignItems: "center" },
   unseen: { opacity: 0 },
   pill: {
     minWidth: 40,

@@ -116,7 +116,7 @@ export function Slider(props: SliderProps) {
           onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
         >
           <View style={styles.rail}>
-            <SliderTrack {...parts} ticks={ticks} reach={reach} />
+            <SliderTrack {...parts} rest={rest} ticks={ticks} reach={reach} />
             {width > 0 && <SliderThumb {...parts} movable={onChange !== undefined} />}
           </View>
         </View>

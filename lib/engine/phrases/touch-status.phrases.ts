@@ -38,7 +38,7 @@ export const touchStatusPhrases = {
     ar: "البطاقات المتبقية: {count}",
   },
   cardsLeftOne: { en: "1 card left", de: "Noch 1 Karte", ar: "بقيت بطاقة واحدة" },
-  cardsDone: { en: "All cards rated", de: "Alle Karten bewertet", ar: "تم تقييم كل البطاقات" },
+  cardsDone: { en: "All cards rated", de: "Alle bewertet", ar: "تم تقييم كل البطاقات" },
   leftToPlace: {
     en: "{count} left to place",
     de: "Noch {count} zu platzieren",

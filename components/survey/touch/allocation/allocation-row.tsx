@@ -2,7 +2,7 @@ import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { Slider } from "@/components/gestures/slider";
-import { Card, haptics, IconButton, Text } from "@/components/ui";
+import { Card, haptics, Text } from "@/components/ui";
 import { space } from "@/constants/tokens";
 import { useTheme } from "@/contexts/theme-context";
 import { useSignal } from "@/hooks/use-signal";
@@ -13,6 +13,8 @@ import { usePhrases, useRoom } from "../../survey-context";
 import { useNumberText } from "../../use-number-text";
 import { ItemPicture } from "../parts/item-picture";
 import { StatusPill, type LiveStatus } from "../parts/status-pill";
+import { StepButton } from "../parts/step-button";
+import { useReadablePace } from "../parts/use-readable-pace";
 
 const ONE_ROW_FROM = 600;
 
@@ -37,10 +39,10 @@ export function AllocationRow(props: AllocationRowProps) {
   const [sliding] = useState(() => createSignal<number | null>(null));
   const held = points ?? 0;
 
-  const slide = (reached: number | null) => {
+  const slide = useReadablePace((reached) => {
     sliding.set(reached);
     onReach(code, reached === null ? null : reached - held);
-  };
+  });
   const stepBy = (steps: number) => {
     haptics.light();
     onChange(code, held + steps * params.step);
@@ -59,9 +61,9 @@ export function AllocationRow(props: AllocationRowProps) {
         {!oneRow && figure}
       </View>
       <View style={[styles.row, oneRow && styles.grow]}>
-        <IconButton
+        <StepButton
           icon="remove"
-          variant="tonal"
+          tonal
           label={phrases("fewerPoints", { label })}
           disabled={held < params.step}
           onPress={() => stepBy(-1)}
@@ -81,9 +83,9 @@ export function AllocationRow(props: AllocationRowProps) {
             onChange={(given) => onChange(code, given)}
           />
         </View>
-        <IconButton
+        <StepButton
           icon="add"
-          variant="tonal"
+          tonal
           label={phrases("morePoints", { label })}
           disabled={left < params.step}
           onPress={() => stepBy(1)}

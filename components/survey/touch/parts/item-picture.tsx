@@ -26,7 +26,7 @@ export function ItemPicture({ item, style }: ItemPictureProps) {
           source={uri}
           accessibilityLabel=""
           contentFit="contain"
-          style={StyleSheet.absoluteFill}
+          style={[StyleSheet.absoluteFill, styles.picture]}
         />
       )}
     </View>
@@ -34,11 +34,6 @@ export function ItemPicture({ item, style }: ItemPictureProps) {
 }
 
 const styles = StyleSheet.create({
-  frame: {
-    alignItems: "center",
-    justifyContent: "center",
-    borderRadius: radius.small,
-    overflow: "hidden",
-    pointerEvents: "none",
-  },
+  frame: { alignItems: "center", justifyContent: "center", pointerEvents: "none" },
+  picture: { borderRadius: radius.small },
 });

@@ -3,7 +3,6 @@ import Animated, { useAnimatedStyle } from "react-native-reanimated";
 
 import { useDrag } from "@/components/gestures/drag-context";
 import { fromSpot, MIDDLE, type Size } from "@/components/gestures/geometry";
-import { OWN_LAYER } from "@/components/gestures/own-layer";
 import { useTheme } from "@/contexts/theme-context";
 
 export const BOARD = "board";
@@ -27,5 +26,5 @@ export function AimLine({ size, axis }: { readonly size: Size; readonly axis: "x
 }
 
 const styles = StyleSheet.create({
-  line: { ...OWN_LAYER, position: "absolute", start: 0, top: 0, pointerEvents: "none" },
+  line: { position: "absolute", start: 0, top: 0, pointerEvents: "none" },
 });

@@ -10,7 +10,6 @@ import { scheduleOnRN } from "react-native-worklets";
 
 import { useDrag } from "@/components/gestures/drag-context";
 import { centerOf, fromSpot, type Size } from "@/components/gestures/geometry";
-import { OWN_LAYER } from "@/components/gestures/own-layer";
 import { shareOf, ticksAlong, valueAt, type Scale } from "@/components/gestures/scale-steps";
 import { Text } from "@/components/ui";
 import { stroke } from "@/constants/tokens";
@@ -19,6 +18,7 @@ import { useTheme } from "@/contexts/theme-context";
 import { useNumberText } from "../../use-number-text";
 import { Badge } from "../parts/badge";
 import { boxStyle } from "../parts/box-style";
+import { useReadablePace } from "../parts/use-readable-pace";
 import { BOARD } from "./aim-line";
 import { BlankBoard } from "./area-backdrops";
 import type { Stand } from "./board.types";
@@ -130,6 +130,7 @@ export function ScaleGuide({ size, line, scale }: ScaleProps) {
   const { over } = useDrag();
   const numberText = useNumberText();
   const [value, setValue] = useState<number | null>(null);
+  const show = useReadablePace(setValue);
   const share = useDerivedValue(() => {
     const target = over.get();
     return target?.zone === BOARD ? shareOnLine(fromSpot(target.spot, size), line) : null;
@@ -140,7 +141,7 @@ export function ScaleGuide({ size, line, scale }: ScaleProps) {
       return reached === null ? null : valueAt(reached, scale);
     },
     (now, before) => {
-      if (now !== before) scheduleOnRN(setValue, now);
+      if (now !== before) scheduleOnRN(show, now);
     },
   );
   const following = useAnimatedStyle(() => {
@@ -160,7 +161,6 @@ export function ScaleGuide({ size, line, scale }: ScaleProps) {
 const styles = StyleSheet.create({
   centered: { alignItems: "center", justifyContent: "center" },
   guide: {
-    ...OWN_LAYER,
     ...boxStyle({ x: -GUIDE.width / 2, y: -GUIDE.height / 2, ...GUIDE }),
     pointerEvents: "none",
   },

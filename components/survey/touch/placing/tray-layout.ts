@@ -6,6 +6,11 @@ import { widthFor } from "../parts/text-width";
 
 const GAP = space.sm;
 const ROOMY_TRAY = 520;
+const PAGER = target.min + GAP;
+/** Under a picture. */
+const WIDEST_NAME = 124;
+/** What a tile without a picture has around its name. */
+const WORDED_EDGES = 44;
 const PICTURE = { shape: 0.7, lowest: 36, inRows: 52 };
 
 export interface TrayRoom extends Size {
@@ -20,14 +25,19 @@ export interface TrayLayout {
   readonly perPage: number;
 }
 
-function tileLimits(items: readonly OptionView[], fontScale: number) {
+function tileLimits(items: readonly OptionView[], room: Size, fontScale: number) {
   const pictured = items.some((item) => item.imageRef);
   const { fontSize, lineHeight } = typography[pictured ? "pill" : "label"];
   const name = widthFor(items, fontSize * fontScale, 2);
-  const nameHeight = 2 * lineHeight * fontScale + space.sm;
-  return pictured
-    ? { pictured, nameHeight, least: clamp(name + space.sm, 56, 132), most: 168, rows: 2 }
-    : { pictured, nameHeight, least: name + 44, most: Math.max(name + 44, 200), rows: 3 };
+  const widestName = pictured ? WIDEST_NAME : room.width - PAGER - 2 * GAP - WORDED_EDGES;
+  const lines = Math.max(2, Math.ceil(widthFor(items, fontSize * fontScale, 1) / widestName));
+  const nameHeight = lines * lineHeight * fontScale + space.sm;
+  if (pictured) {
+    const least = clamp(name, target.min, WIDEST_NAME) + space.sm;
+    return { pictured, nameHeight, least, most: 168, rows: 2 };
+  }
+  const least = name + WORDED_EDGES;
+  return { pictured, nameHeight, least, most: Math.max(least, 200), rows: 3 };
 }
 
 /** Even rows of equal tiles. What would push the board out of sight goes onto further pages. */
@@ -36,7 +46,7 @@ export function trayLayout(
   room: TrayRoom,
   fontScale: number,
 ): TrayLayout {
-  const tile = tileLimits(items, fontScale);
+  const tile = tileLimits(items, room, fontScale);
   const share = (length: number, parts: number) => Math.floor((length - GAP) / parts) - GAP;
   const count = (length: number, part: number) =>
     Math.max(1, Math.floor((length - GAP) / (part + GAP)));
@@ -60,6 +70,6 @@ export function trayLayout(
   }).flat();
   if (room.beside) whole.sort((a, b) => b.pictureHeight - a.pictureHeight);
 
-  const pageWidth = room.width - target.min - GAP;
+  const pageWidth = room.width - PAGER;
   return whole[0] ?? grid(pageWidth, count(pageWidth, tile.least), mostRows);
 }

@@ -44,8 +44,9 @@ export function useScaleBoard(
   const lanes = clamp(options.length, LEVEL.fewestLanes, LEVEL.mostLanes);
   const captions = (ranked ? [minLabel, maxLabel] : [minLabel + maxLabel]).filter(Boolean).length;
   const free = room.height - captions * AXIS_MARGIN;
+  const rungs = Math.min(options.length * target.option, room.height);
   const size = ranked
-    ? { width: Math.min(room.width, UPRIGHT.widest), height: free }
+    ? { width: Math.min(room.width, UPRIGHT.widest), height: Math.max(free, rungs) }
     : { width: room.width, height: Math.min(free, LEVEL.line + lanes * highest) };
   const line = scaleLine(size, ranked, mirrored);
 

@@ -3,7 +3,6 @@ import { StyleSheet } from "react-native";
 import { NestedReorderableList } from "react-native-reorderable-list";
 import { scheduleOnRN } from "react-native-worklets";
 
-import { OWN_LAYER } from "@/components/gestures/own-layer";
 import { useDragEcho } from "@/components/gestures/use-drag-echo";
 import { duration, space } from "@/constants/tokens";
 import type { OptionView } from "@/lib/engine";
@@ -12,7 +11,7 @@ import { RankingRow } from "./ranking-row";
 import { useListGrip } from "./row-handle";
 
 /** A row shows by itself that it is lifted. */
-const LIFTED = { ...OWN_LAYER, opacity: 1, transform: [] };
+const LIFTED = { opacity: 1, transform: [] };
 /** The list reports no reorder for a row that is let go exactly on its new place. */
 const LATEST_LANDING_MS = 4 * duration.fade;
 

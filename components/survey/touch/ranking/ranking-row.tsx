@@ -1,6 +1,6 @@
 import { StyleSheet, View } from "react-native";
 
-import { Icon, IconButton, Text, Touchable } from "@/components/ui";
+import { Icon, Text, Touchable } from "@/components/ui";
 import { iconSize, radius, shadow, space, stroke, target } from "@/constants/tokens";
 import { useTheme } from "@/contexts/theme-context";
 import type { OptionView } from "@/lib/engine";
@@ -8,6 +8,7 @@ import type { OptionView } from "@/lib/engine";
 import { usePhrases, useRoom } from "../../survey-context";
 import { Badge } from "../parts/badge";
 import { ItemPicture } from "../parts/item-picture";
+import { StepButton } from "../parts/step-button";
 import { useTilePaint } from "../parts/use-tile-paint";
 import { RowHandle, type ListGrip } from "./row-handle";
 import { useLiveRank } from "./use-live-rank";
@@ -73,16 +74,14 @@ export function RankingRow(props: RankingRowProps) {
       )}
       {(chosen || roomy) && (
         <View style={styles.arrows}>
-          <IconButton
+          <StepButton
             icon="chevron-up"
-            color={colors.link}
             label={phrases("moveUp", { label })}
             disabled={index === 0}
             onPress={() => onMove(index, index - 1)}
           />
-          <IconButton
+          <StepButton
             icon="chevron-down"
-            color={colors.link}
             label={phrases("moveDown", { label })}
             disabled={index === count - 1}
             onPress={() => onMove(index, index + 1)}
