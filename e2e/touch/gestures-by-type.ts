@@ -1,6 +1,6 @@
 import { expect } from "@playwright/test";
 
-import { near, stroke } from "./respondent";
+import { near } from "./respondent";
 import { PASSAGE } from "./touch-survey";
 
 const quoted = (text, code) => {
@@ -22,7 +22,7 @@ export const GESTURES_BY_TYPE = {
   slidebar: {
     async answer(hand) {
       await expect(hand.status).toHaveText("Not set yet");
-      await hand.slide(hand.question.getByRole("slider"), 0.5, 0.8);
+      await hand.slide(hand.slider(), 0.5, 0.8);
     },
     status: "Set to 8",
     review: /slider/,
@@ -30,13 +30,12 @@ export const GESTURES_BY_TYPE = {
   },
   point_allocation: {
     async answer(hand) {
-      const slider = (name) => hand.question.getByRole("slider", { name });
-      await hand.slide(slider("Grovana"), 0, 0.6);
+      await hand.slide(hand.slider("Grovana"), 0, 0.6);
       await expect(hand.status).toHaveText("40 points left");
-      await hand.slide(slider("Orchelle"), 0, 1);
-      await hand.button("Less for Orchelle").tap();
+      await hand.slide(hand.slider("Orchelle"), 0, 1);
+      await hand.tap("Less for Orchelle");
       await expect(hand.status).toHaveText("1 point left");
-      await hand.button("More for Pulpino").tap();
+      await hand.tap("More for Pulpino");
       await expect(hand.button("More for Pulpino")).toBeDisabled();
     },
     status: "All 100 points given",
@@ -45,9 +44,8 @@ export const GESTURES_BY_TYPE = {
   },
   ranking: {
     async answer(hand) {
-      const handle = (code) => hand.question.getByTestId(`handle-${code}`);
       await expect(hand.status).toHaveText("Not ranked yet");
-      await hand.carryOnto(handle("pulpino"), handle("grovana"));
+      await hand.carryToRank("pulpino", 1);
     },
     status: "Ranked",
     review: /1.*Pulpino.*2.*Grovana.*3.*Orchelle/s,
@@ -60,7 +58,7 @@ export const GESTURES_BY_TYPE = {
       await hand.carryOnto(card, hand.button("Surely"));
       await expect(card).toHaveText("Orchelle");
       await hand.carryOnto(card, hand.button("Never"));
-      await hand.button("Maybe").tap();
+      await hand.tap("Maybe");
     },
     status: "All cards rated",
     review: /Grovana.*Surely.*Orchelle.*Never.*Pulpino.*Maybe/s,
@@ -124,7 +122,7 @@ export const GESTURES_BY_TYPE = {
   feature_mark: {
     async answer(hand) {
       await hand.tapSpot(0.5, 0.5);
-      await hand.question.getByRole("radio", { name: "Dislike" }).tap();
+      await hand.takePen("Dislike");
       await hand.tapSpot(0.8, 0.7);
       await hand.carryToSpot(hand.button(/^Mark 1, /), 0.2, 0.6);
     },
@@ -133,11 +131,11 @@ export const GESTURES_BY_TYPE = {
     value: [near(0.2, 0.6, { code: "like" }), near(0.8, 0.7, { code: "dislike" })],
   },
   marker: {
-    async answer(hand, page) {
+    async answer(hand) {
       await hand.carryOnto(hand.word("Pressed"), hand.word("your"));
-      await hand.question.getByRole("radio", { name: "Dislike" }).tap();
-      await hand.word("added,").tap();
-      await stroke(page, await hand.spot(0.6, 0.2), await hand.spot(0.3, 0.7));
+      await hand.takePen("Dislike");
+      await hand.press(hand.word("added,"));
+      await hand.stroke(await hand.spot(0.6, 0.2), await hand.spot(0.3, 0.7));
     },
     status: "3 marked",
     review: /Like: Pressed today, in your.*Dislike: added.*Mark 1, 30% from the left/s,
@@ -153,3 +151,7 @@ export const GESTURES_BY_TYPE = {
     },
   },
 };
+
+export const VALUES_BY_TYPE = Object.fromEntries(
+  Object.entries(GESTURES_BY_TYPE).map(([type, { value }]) => [type, value]),
+);

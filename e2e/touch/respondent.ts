@@ -1,9 +1,10 @@
 import { expect } from "@playwright/test";
 
+import { begin, send } from "../runner/respondent";
 import { valuesOf } from "../support/agency";
 import { fingerDown, pointIn } from "../support/touch";
 
-/** Within 0.01 of the picture on both axes, with room to spare. */
+/** Within 0.005 of the picture on both axes, so any two such answers agree within 0.01. */
 export const near = (x, y, rest = {}) => ({
   x: expect.closeTo(x, 2),
   y: expect.closeTo(y, 2),
@@ -11,30 +12,45 @@ export const near = (x, y, rest = {}) => ({
 });
 
 const FIRST_MOVE = 20;
+/** Chromium takes a finger that lifts on the move for a fling, and spends the next tap on it. */
+const REST_MS = 120;
 
-/** Starts gently, as a finger does, and then covers the distance in a few strides. */
-export async function stroke(page, from, to) {
-  const part = Math.min(1, FIRST_MOVE / Math.hypot(to.x - from.x, to.y - from.y));
-  const finger = await fingerDown(page, from);
-  await finger.moveTo(
-    { x: from.x + (to.x - from.x) * part, y: from.y + (to.y - from.y) * part },
-    2,
-  );
-  await finger.moveTo(to, 4);
-  await finger.lift();
-}
+const finger = (page) => ({
+  press: (element) => element.tap(),
+  pressAt: ({ x, y }) => page.touchscreen.tap(x, y),
+  async down(point) {
+    const { moveTo, lift } = await fingerDown(page, point);
+    return { moveTo, lift: () => page.waitForTimeout(REST_MS).then(lift) };
+  },
+});
 
-/** A finger on one question. */
-export function respondent(page, id) {
+export const mouse = (page) => ({
+  press: (element) => element.click(),
+  pressAt: ({ x, y }) => page.mouse.click(x, y),
+  async down({ x, y }) {
+    await page.mouse.move(x, y);
+    await page.mouse.down();
+    return {
+      moveTo: (to, steps) => page.mouse.move(to.x, to.y, { steps }),
+      lift: () => page.mouse.up(),
+    };
+  },
+});
+
+/** A finger, or a mouse, on one question. */
+export function respondent(page, id, pointer = finger(page)) {
   const question = page.getByTestId(`question-${id}`);
   const button = (name) => question.getByRole("button", { name, exact: true });
   const surface = question.getByTestId("surface");
 
-  /** Waits until the element is in view, still, and not covered. */
+  /** Waits until the element is in view, still, and rid of the shield against double taps. */
   async function reach(element, x, y) {
     await element.evaluate((node) => node.scrollIntoView({ block: "nearest" }));
-    await element.hover({ trial: true, position: { x: 8, y: 8 } });
-    return pointIn(element, x, y);
+    await (await element.elementHandle()).waitForElementState("stable");
+    const point = await pointIn(element, x, y);
+    const isHit = (node, at) => node.contains(document.elementFromPoint(at.x, at.y));
+    await expect.poll(() => question.evaluate(isHit, point), { intervals: [50] }).toBe(true);
+    return point;
   }
 
   /** Spots are measured on the picture itself wherever there is one. */
@@ -44,47 +60,73 @@ export function respondent(page, id) {
     return pointIn((await picture.count()) ? picture : surface, x, y);
   }
 
+  /** Starts gently, as a hand does, and then covers the distance in a few strides. */
+  async function hold(from, to) {
+    const part = Math.min(1, FIRST_MOVE / Math.hypot(to.x - from.x, to.y - from.y));
+    const held = await pointer.down(from);
+    await held.moveTo(
+      { x: from.x + (to.x - from.x) * part, y: from.y + (to.y - from.y) * part },
+      2,
+    );
+    // In a browser, gesture-handler passes over the one move with which a hand leaves its view.
+    await held.moveTo({ ...to, y: to.y + 1 }, 2);
+    await held.moveTo(to, 1);
+    return held;
+  }
+  const stroke = async (from, to) => (await hold(from, to)).lift();
+
   return {
     question,
     button,
     reach,
     spot,
+    stroke,
+    press: pointer.press,
     status: question.getByTestId("status"),
     word: (text) => question.getByRole("checkbox", { name: text }),
-    async tapSpot(x, y) {
-      const point = await spot(x, y);
-      await page.touchscreen.tap(point.x, point.y);
-    },
+    slider: (name) => question.getByRole("slider", { name }),
+    tap: (name) => pointer.press(button(name)),
+    takePen: (name) => pointer.press(question.getByRole("radio", { name, exact: true })),
+    tapSpot: async (x, y) => pointer.pressAt(await spot(x, y)),
     async carryToSpot(element, x, y) {
-      await reach(element);
       const target = await spot(x, y);
-      await stroke(page, await pointIn(element), target);
+      await stroke(await pointIn(element), target);
     },
     async carryOnto(element, target) {
       await reach(target);
-      await stroke(page, await reach(element), await pointIn(target));
+      await stroke(await reach(element), await pointIn(target));
     },
     /** The thumb's centre stops half a thumb short of each end of the track. */
     async slide(slider, from, to) {
+      await expect(slider, "it is measured, and listens").toHaveCSS("touch-action", "pan-y");
       await reach(slider);
       const { x, y, width, height } = await slider.boundingBox();
       const at = (share) => ({ x: x + 16 + share * (width - 32), y: y + height / 2 });
-      await stroke(page, at(from), at(to));
+      await stroke(at(from), at(to));
+    },
+    /** The list moves a row one place for each move of the hand, which trembles until it is there. */
+    async carryToRank(code, rank) {
+      const target = await reach(question.getByTestId(/^handle-/).nth(rank - 1));
+      const held = await hold(await pointIn(question.getByTestId(`handle-${code}`)), target);
+      const shownRank = async () => {
+        await held.moveTo({ ...target, y: target.y - 2 }, 1);
+        await held.moveTo({ ...target, y: target.y + 2 }, 1);
+        return parseInt(await question.getByTestId(`row-${code}`).textContent());
+      };
+      await expect.poll(shownRank).toBe(rank);
+      await held.lift();
     },
   };
 }
 
 export async function startInterview({ app, agency }, definition) {
-  const project = await agency.publish(definition);
-  await app.arriveAt(project, await agency.hire());
-  await app.button("New interview").tap();
-  return project;
+  return begin({ app, agency }, await agency.publish(definition));
 }
 
-/** From Project detail to the answers as Firestore has them. */
-export async function sentValues({ app, agency }, project) {
-  await app.button("Go back").tap();
-  await app.menu("Send data");
-  await expect.poll(async () => (await agency.interviews(project)).length).toBe(1);
-  return valuesOf((await agency.interviews(project))[0]);
+/** From the last page to the answers as Firestore has them. */
+export async function finishAndRead(session, project) {
+  await session.app.button("Finish").tap();
+  await session.app.button("Back to project").tap();
+  const [interview] = await send(session, project);
+  return valuesOf(interview);
 }

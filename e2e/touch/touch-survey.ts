@@ -1,7 +1,7 @@
 const titled = (code) => code[0].toUpperCase() + code.slice(1);
 const pictured = (codes, fileOf) =>
   codes.map((code) => ({ code, label: titled(code), imageRef: fileOf(code) }));
-const worded = (codes) => codes.map((code) => ({ code, label: titled(code) }));
+export const worded = (codes) => codes.map((code) => ({ code, label: titled(code) }));
 
 const JUICES = ["grovana", "orchelle", "pulpino"];
 const PACKS = pictured(JUICES, (code) => `store-check/media/pack-${code}.jpg`);
@@ -14,7 +14,7 @@ const ENDS = { minLabel: "Poor", maxLabel: "Excellent" };
 const AXES = { x: { low: "Cheap", high: "Dear" }, y: { low: "Plain", high: "Special" } };
 
 /** One question of each touch type, named after it. The files are the samples'. */
-export const QUESTIONS = {
+const QUESTIONS = {
   slidebar: { params: { min: 0, max: 10, ...ENDS } },
   point_allocation: { options: PACKS, params: { totalPoints: 100 } },
   ranking: { options: PACKS },
