@@ -1,15 +1,16 @@
-import { target } from "@/constants/tokens";
+import { space, target } from "@/constants/tokens";
 import type { QuestionView } from "@/lib/engine";
 
-/** A heading of one line, and the gaps around it. */
-const LEAST_FRAME_HEIGHT = 86;
+/** With the gaps around them, and a heading of one line. */
+const HEIGHT = { frame: 86, requiredMark: 38, option: target.option + space.sm };
 
-/** The questions that can reach into a screen of this height, with each as low as a list can be. */
+/** The questions that should reach into a screen of this height. One that is missed comes a frame late. */
 export function firstScreenful(questions: readonly QuestionView[], height: number) {
-  let top = 0;
-  return questions.filter(({ options }) => {
-    const inSight = top < height;
-    top += LEAST_FRAME_HEIGHT + Math.max(1, options.length) * target.option;
+  let top: number = space.xl;
+  return questions.filter(({ options, required }, index) => {
+    const inSight = index === 0 || top < height;
+    top += HEIGHT.frame + (required ? HEIGHT.requiredMark : 0);
+    top += Math.max(1, options.length) * HEIGHT.option;
     return inSight;
   });
 }

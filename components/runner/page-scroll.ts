@@ -56,7 +56,7 @@ export function createPageScroll(animated: boolean) {
     flashBar: () => scroller?.flashScrollIndicators(),
     toTop: () => scroller?.scrollTo({ y: 0, animated: false }),
 
-    /** Whether the whole question, with the message at its foot, could be brought into sight. */
+    /** Whether the message at the question's foot ends up in sight. */
     async revealProblem(questionKey: string): Promise<boolean> {
       const question = questions.get(questionKey);
       const [whole, row] = await Promise.all([locate(question), locate(problems.get(questionKey))]);
@@ -65,8 +65,11 @@ export function createPageScroll(animated: boolean) {
         return true;
       }
       const farDown = row && row.bottom - whole.top > whole.inSight - ROW_LEAD;
-      scrollTo(farDown ? row.top - ROW_LEAD : whole.top);
-      return false;
+      const top = farDown ? row.top - ROW_LEAD : whole.top;
+      const showingFoot = whole.bottom - whole.inSight;
+      const footIsNear = showingFoot <= top + ROW_LEAD;
+      scrollTo(footIsNear ? showingFoot : top);
+      return footIsNear;
     },
   };
 }

@@ -36,7 +36,7 @@ export function ProblemPointer({ live, scroll }: ProblemPointerProps) {
     Keyboard.dismiss();
     const question = refusedQuestion(live.state.get());
     if (!question) return;
-    void scroll.revealProblem(question.key).then((whole) => setOutOfSight(whole ? null : refusal));
+    void scroll.revealProblem(question.key).then((seen) => setOutOfSight(seen ? null : refusal));
   }, [live, scroll, refusal]);
 
   useEffect(() => {

@@ -23,30 +23,41 @@ export function QuestionHeading({ text, help, required, source, refused }: Quest
   // A phone on its side has no line to spare for the marks.
   const isLow = room.height < LOW_ROOM && room.width > room.height;
 
-  const marks = (required || source !== null) && (
-    <PillRow>
-      {required && <Pill tone={refused ? "danger" : "brand"} label={phrases("requiredMark")} />}
-      {source === "carried" && <Pill icon="repeat" label={phrases("answerCarried")} />}
-      {source === "preset" && <Pill icon="create-outline" label={phrases("answerPreset")} />}
-    </PillRow>
+  const heading = <RichText role="heading" variant="question" runs={text} style={styles.text} />;
+  const mark = required && (
+    <Pill tone={refused ? "danger" : "brand"} label={phrases("requiredMark")} />
   );
+  const marks =
+    source === null ? (
+      mark
+    ) : (
+      <PillRow>
+        {mark}
+        {source === "carried" && <Pill icon="repeat" label={phrases("answerCarried")} />}
+        {source === "preset" && <Pill icon="create-outline" label={phrases("answerPreset")} />}
+      </PillRow>
+    );
   return (
     <>
       {!isLow && marks}
-      <View style={styles.row}>
-        <RichText role="heading" variant="question" runs={text} style={styles.text} />
-        {isLow && marks}
-        {help && (
-          <IconButton
-            icon={helping ? "help-circle" : "help-circle-outline"}
-            label={phrases("questionHelp")}
-            color={colors.link}
-            aria-expanded={helping}
-            onPress={() => setHelping(!helping)}
-            style={styles.button}
-          />
-        )}
-      </View>
+      {!isLow && !help ? (
+        heading
+      ) : (
+        <View style={styles.row}>
+          {heading}
+          {isLow && marks}
+          {help && (
+            <IconButton
+              icon={helping ? "help-circle" : "help-circle-outline"}
+              label={phrases("questionHelp")}
+              color={colors.link}
+              aria-expanded={helping}
+              onPress={() => setHelping(!helping)}
+              style={styles.button}
+            />
+          )}
+        </View>
+      )}
       {help && helping && (
         <View style={[styles.help, { backgroundColor: colors.cardTint }]}>
           <RichText runs={help} />
