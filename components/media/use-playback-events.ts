@@ -17,6 +17,12 @@ export function usePlaybackFailure({ status }: Playback, listener: () => void): 
   }, [status]);
 }
 
+export function usePauseWhen({ pause }: Playback, unwanted: boolean): void {
+  useEffect(() => {
+    if (unwanted) pause();
+  }, [unwanted, pause]);
+}
+
 /** Goes to where an earlier visit left off, as soon as the file is loaded. */
 export function useResumeAt({ status, durationMs, seek }: Playback, positionMs: number): void {
   const loaded = status === "ready" || status === "playing";

@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 
 import { PlayerBar } from "@/components/media/player-bar";
 import {
+  usePauseWhen,
   usePlaybackEnd,
   usePlaybackFailure,
   useResumeAt,
@@ -68,7 +69,7 @@ function Viewing({ question, actions, uri, onFail }: StimulusProps<"video_rating
 
   function sampleTo(positionMs: number) {
     const longer = sampleUpTo(samples.current, positionMs, rating.current);
-    if (positionMs === 0 || longer === samples.current) return;
+    if (question.missing || positionMs === 0 || longer === samples.current) return;
     samples.current = longer;
     actions.answer(longer);
   }
@@ -84,6 +85,12 @@ function Viewing({ question, actions, uri, onFail }: StimulusProps<"video_rating
     actions.setProgress({ rating: value });
   }
 
+  function play() {
+    if (question.missing) actions.setMissing(null);
+    playback.play();
+  }
+
+  usePauseWhen(playback, question.missing !== null);
   useResumeAt(playback, question.value?.at(-1)?.t ?? 0);
   useInterval(() => sampleTo(playback.positionMs()), SAMPLE_INTERVAL_MS);
   useBeforeLeaving(() => {
@@ -102,7 +109,7 @@ function Viewing({ question, actions, uri, onFail }: StimulusProps<"video_rating
 
   const controls = (
     <>
-      <PlayerBar playback={playback} />
+      <PlayerBar playback={{ ...playback, play }} />
       <RatingSlider scale={question.params} value={released} onSlide={slideTo} onChange={release} />
     </>
   );
@@ -119,7 +126,7 @@ function Viewing({ question, actions, uri, onFail }: StimulusProps<"video_rating
         controlsHeight={CONTROLS_HEIGHT}
         inUse={playing}
       >
-        {() => <VideoSurface playback={playback} onPlay={playback.play} />}
+        {() => <VideoSurface playback={playback} onPlay={play} />}
       </Stage>
     </View>
   );

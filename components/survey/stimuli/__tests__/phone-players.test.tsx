@@ -44,3 +44,26 @@ it("plays an advert on after the system paused it, and times the tap by its posi
   expect(player.playing).toBe(false);
   expect(question("Q")).toMatchObject({ value: { recognized: true }, timingMs: 4321 });
 });
+
+it.each([
+  ["media_play", { plays: 1, playedMs: 8000, finished: true }],
+  ["video_rating", Array.from({ length: 17 }, (_, at) => ({ t: at * 500, value: null }))],
+])("%s stops for Don't know, and is answered in full after all", async (type, value) => {
+  const questions = [{ id: "Q", type, text: "Watch", dontKnow: true, mediaRefs: ["spot.mp4"] }];
+  const { question, live } = await renderInterview({ questions });
+  const player = latest(useVideoPlayer);
+  fireEvent.press(button("Play"));
+  player.currentTime = 3;
+  await pass(1000);
+
+  player.currentTime = 3.7;
+  act(() => live.setMissing("Q", "dont_know"));
+  await pass(2000);
+  expect([player.playing, question("Q").missing]).toEqual([false, "dont_know"]);
+
+  fireEvent.press(button("Play"));
+  await pass(1);
+  player.currentTime = 8;
+  await act(async () => player.emit("playToEnd"));
+  expect(question("Q")).toMatchObject({ value, missing: null });
+});

@@ -2,6 +2,7 @@ import { useRef } from "react";
 
 import type { Playback } from "@/components/media/playback.types";
 import {
+  usePauseWhen,
   usePlaybackEnd,
   usePlaybackFailure,
   useResumeAt,
@@ -37,7 +38,7 @@ export function useCountedPlayback(
 
   function countTo(positionMs: number) {
     const heardMs = positionMs - countedToMs.current;
-    if (!underWay || heardMs <= 0) return;
+    if (!underWay || question.missing || heardMs <= 0) return;
     actions.update((value) => value && { ...value, playedMs: value.playedMs + heardMs });
     moveTo(positionMs);
   }
@@ -48,10 +49,12 @@ export function useCountedPlayback(
       actions.update((value) => ({ ...(value ?? UNPLAYED), plays: plays + 1 }));
       actions.setProgress({ underWay: true });
     }
+    if (question.missing) actions.setMissing(null);
     if (await actions.saved()) source.play();
   }
 
   useResumeAt(source, leftAtMs);
+  usePauseWhen(source, question.missing !== null);
   usePlaybackFailure(source, () => !finished && onFail());
   useInterval(() => countTo(source.positionMs()), underWay ? SAVE_EVERY_MS : null);
   useBeforeLeaving(() => countTo(source.positionMs()));

@@ -10,7 +10,7 @@ export function useRecognitionResult({
 }: QuestionView<"ad_puzzle"> | QuestionView<"ad_recognition">): ResultProps {
   const phrases = usePhrases();
   const { seconds } = useNumbers();
-  // "Don't know" may have taken the place of a result.
+  // "Don't know" was chosen after a showing that was cut short.
   if (!value) return { icon: "eye-off-outline", tone: "neutral", title: phrases("stimulusSpent") };
 
   const after = timingMs !== undefined && phrases("recognisedAfter", { time: seconds(timingMs) });

@@ -6,7 +6,7 @@ import { checkStimuli } from "./stimulus-files";
 const MOST_PAGES = 200;
 
 const leafTime = z.strictObject({ page: z.int().min(1), ms: z.number().min(0) });
-export type LeafTime = z.output<typeof leafTime>;
+type LeafTime = z.output<typeof leafTime>;
 
 /** Each page that was seen has one entry, in page order. A second look adds to its time. */
 export function addLeafTime(times: readonly LeafTime[], page: number, ms: number): LeafTime[] {
