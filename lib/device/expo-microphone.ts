@@ -13,7 +13,6 @@ import { setAudioMode } from "./audio-mode";
 import type { Permission } from "./camera.types";
 import type { Microphone } from "./microphone.types";
 
-const BITS_PER_SECOND = 56_000;
 const CONTENT_TYPE = Platform.OS === "web" ? "audio/webm" : "audio/mp4";
 
 /** Mono AAC on both phones, about 0.42 MB a minute. */
@@ -21,11 +20,12 @@ export const SPEECH_PRESET: RecordingOptions = {
   extension: ".m4a",
   sampleRate: 44_100,
   numberOfChannels: 1,
-  bitRate: BITS_PER_SECOND,
+  bitRate: 56_000,
   isMeteringEnabled: true,
   android: { outputFormat: "mpeg4", audioEncoder: "aac" },
   ios: { outputFormat: IOSOutputFormat.MPEG4AAC, audioQuality: AudioQuality.HIGH },
-  web: { mimeType: CONTENT_TYPE, bitsPerSecond: BITS_PER_SECOND },
+  // Without `bitsPerSecond`, of which a browser sets nine tenths aside for a picture.
+  web: { mimeType: CONTENT_TYPE },
 };
 
 export const microphonePermission: Permission = {

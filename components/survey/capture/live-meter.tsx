@@ -6,6 +6,7 @@ import { Pill, Text } from "@/components/ui";
 import { space } from "@/constants/tokens";
 import { useTheme } from "@/contexts/theme-context";
 import { useAnnouncement } from "@/hooks/use-announcement";
+import { useLayout } from "@/hooks/use-layout";
 import { useSignal } from "@/hooks/use-signal";
 import type { ParamsOf } from "@/lib/engine";
 import type { Meter, RecorderState } from "@/lib/services/recording/voice-recorder";
@@ -41,6 +42,7 @@ export function LiveMeter({ meter, phase, earlierMs, limits }: LiveMeterProps) {
   const phrases = usePhrases();
   const { colors } = useTheme();
   const room = useRoom();
+  const { hasLargeText } = useLayout();
   const reading = useSignal(meter);
 
   const idle = phase === "idle";
@@ -79,11 +81,10 @@ export function LiveMeter({ meter, phase, earlierMs, limits }: LiveMeterProps) {
       <View>
         <Text
           role="timer"
-          variant="display"
+          variant={room.height >= LARGE_CLOCK_FROM && !hasLargeText ? "clock" : "display"}
           center
           tabular
           muted={!live}
-          style={room.height >= LARGE_CLOCK_FROM && styles.largeClock}
         >
           {clockTime(elapsedMs)}
         </Text>
@@ -103,7 +104,6 @@ export function LiveMeter({ meter, phase, earlierMs, limits }: LiveMeterProps) {
 const styles = StyleSheet.create({
   meter: { gap: space.md },
   row: { flexDirection: "row", flexWrap: "wrap", justifyContent: "space-between", gap: space.xs },
-  largeClock: { fontSize: 48, lineHeight: 56 },
   // Keeps its line while empty, so that Stop never moves under a finger.
   advice: { minHeight: 20 },
 });

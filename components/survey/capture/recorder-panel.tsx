@@ -31,19 +31,20 @@ export function RecorderPanel({ recorder, canRecord, onRecord, ...meter }: Recor
   const paused = meter.phase === "paused";
   const open = paused || meter.phase === "recording";
   const beside = room.height < STACKED_HEIGHT && room.width > 2 * room.height;
+  const slot = !hasLargeText && styles.slot;
 
   return (
     <Card style={beside && styles.beside}>
       <View style={beside && styles.half}>
         <LiveMeter meter={recorder.meter} {...meter} />
       </View>
-      <View style={[styles.controls, beside && styles.half]}>
-        {!hasLargeText && <View style={styles.slot} />}
+      <View style={[styles.controls, hasLargeText && styles.wrapping, beside && styles.half]}>
+        <View style={slot} />
         <Touchable
           aria-label={phrases(open ? "recordStop" : "record")}
           disabled={!open && !canRecord}
           onPress={() => (open ? void recorder.stop("stopped") : onRecord())}
-          style={[styles.slot, styles.control]}
+          style={[slot, styles.control]}
         >
           <View style={[styles.ring, { borderColor: open ? colors.danger.ink : colors.accent }]}>
             {open ? (
@@ -58,7 +59,7 @@ export function RecorderPanel({ recorder, canRecord, onRecord, ...meter }: Recor
             {phrases(open ? "recordStopShort" : "record")}
           </Text>
         </Touchable>
-        <View style={styles.slot}>
+        <View style={slot}>
           {open && (
             <Touchable
               aria-label={phrases(paused ? "recordResume" : "recordPause")}
@@ -68,13 +69,13 @@ export function RecorderPanel({ recorder, canRecord, onRecord, ...meter }: Recor
               <View
                 style={[
                   styles.pause,
-                  { backgroundColor: paused ? colors.fill : colors.brand.fill },
+                  { backgroundColor: paused ? colors.accent : colors.brand.fill },
                 ]}
               >
                 <Icon
                   name={paused ? "mic" : "pause"}
                   size={iconSize.bar}
-                  color={paused ? colors.onFill : colors.brand.ink}
+                  color={paused ? colors.onAccent : colors.brand.ink}
                 />
               </View>
               <Text variant="label" center>
@@ -94,6 +95,7 @@ const styles = StyleSheet.create({
   beside: { flexDirection: "row", alignItems: "center" },
   half: { flex: 1 },
   controls: { flexDirection: "row", justifyContent: "center" },
+  wrapping: { flexWrap: "wrap", gap: space.md },
   slot: { flex: 1, maxWidth: 140 },
   control: { alignItems: "center", gap: space.xs },
   ring: { ...centred, width: RING, height: RING, borderRadius: radius.round, borderWidth: 3 },
