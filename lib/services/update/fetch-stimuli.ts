@@ -13,7 +13,7 @@ import { createDownloadMeter, type DownloadMeter } from "./download-meter";
 import { createRetrying } from "./retries";
 
 const DOWNLOADS_AT_ONCE = 8;
-const CHECKS_AT_ONCE = 16;
+const CHECKS_AT_ONCE = 32;
 /** An update never takes the room that the day's interviews need. */
 const KEEP_FREE_BYTES = 50_000_000;
 
