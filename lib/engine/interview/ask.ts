@@ -51,6 +51,8 @@ export function ask(
   const { id, requiredIf, imageFrom, mediaRefs } = question;
   const { candidates } = context.state.questionnaire;
   const type = questionType(question.type);
+  const params = type.resolve(question.params, resolver);
+  if (type.allowsNoAnswer?.(params)) return null;
 
   let options: readonly Item[] = NONE;
   if (question.optionsFrom || question.options.length > 0) {
@@ -76,7 +78,7 @@ export function ask(
     options,
     columns,
     mediaRefs: imageFrom ? [...picturesFrom(context, imageFrom), ...mediaRefs] : mediaRefs,
-    params: type.resolve(question.params, resolver),
+    params,
     standing: standingAnswer(context, question, type, options),
   };
 }

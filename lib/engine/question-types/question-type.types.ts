@@ -128,6 +128,8 @@ export interface QuestionType<Written, Params, Value> {
   };
   /** Limits that nothing can meet. It sees all options, and no limit that an answer sets. */
   checkDefinition?(question: Asked<Params>): readonly DefinitionProblem[];
+  /** Earlier answers have set limits that nothing can meet, so the question is skipped. */
+  allowsNoAnswer?(params: Params): boolean;
 
   /** The shape of a value, unfinished ones included, since every answer is saved as given. */
   readonly value: z.ZodType<Value>;

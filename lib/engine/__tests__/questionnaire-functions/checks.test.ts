@@ -67,6 +67,34 @@ test.each([
   expect(outcomeOf(numeric("Q", { params: { decimals } }), typed)).toEqual(expected);
 });
 
+test.each([
+  ["number", numeric("Q", { params: { min: 1, max: "N" } })],
+  ["whole number", numeric("Q", { params: { min: 0.2, max: "N + 0.5", decimals: 0 } })],
+  ["day", question("date", "Q", { params: { min: "today + 1", max: "today + N" } })],
+  ["choice", multi("Q", { params: { maxChoices: "N" } })],
+  ["text", open("Q", { params: { maxLength: "N" } })],
+])("67. skips a question whose limits leave no %s to give", (_name, asked) => {
+  const pagesAfter = (N) =>
+    interview([numeric("N"), asked])
+      .pass({ N })
+      .remainingPages();
+  expect([pagesAfter(0), pagesAfter(1)]).toEqual([[], ["Q"]]);
+});
+
+test("67. asks for no more than the limits allow", () => {
+  const columns = options(
+    { code: "listed", type: "yes_no" },
+    { code: "facings", type: "numeric", min: 2, max: "N" },
+  );
+  const i = interview([
+    numeric("N"),
+    multi("TOP", { params: { minChoices: 2, maxChoices: "N" } }),
+    matrix("SHELF", { required: true, options: options("a"), params: { columns } }),
+  ]);
+  i.pass({ N: 1 }, { TOP: ["a"] }, { SHELF: { a: { listed: true } } });
+  expect(i.content().outcome).toBe("complete");
+});
+
 test("68. keeps what was typed through Back and a relaunch, and sends the number", () => {
   const i = interview([numeric("Q"), open("END")]);
   expect(i.give({ Q: "1,2,3" }).relaunch().view().value).toBe("1,2,3");
@@ -144,6 +172,15 @@ test("77. allows each column only once", () => {
   const asked = matrix("Q", { params: { eachColumnOnce: true } });
   expect(outcomeOf(asked, { a: 1, b: 1 })).toBe("refused: Choose “1” only once");
   expect(outcomeOf(asked, { a: 1, b: 2 })).toEqual({ a: "1", b: "2" });
+});
+
+test("77. lets rows stay open once every column is taken", () => {
+  const params = { eachColumnOnce: true };
+  const i = interview([matrix("Q", { required: true, options: [], optionsFrom: "all", params })], {
+    lists: { all: ABCD },
+  });
+  expect(i.refusal({ Q: { a: "1", b: "2" } })).toBe("2 rows still need an answer");
+  expect(i.pass({ Q: { a: "1", b: "2", d: "3" } }).content().outcome).toBe("complete");
 });
 
 test("78. checks a rule across questions, with its own message", () => {

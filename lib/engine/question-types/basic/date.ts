@@ -25,6 +25,7 @@ export const date = defineQuestionType({
       .filter(([, day]) => day && !toDay(day))
       .map(([key, day]) => ({ property: `params.${key}`, cause: `${day} is not a calendar day` })),
   ],
+  allowsNoAnswer: (params) => crossedLimits(params, "min", "max").length > 0,
   settle: (value) => toDay(value),
   check(value, { params: { min, max } }) {
     if (!toDay(value)) return { phrase: "notADay", slots: { typed: value.slice(0, 40) } };

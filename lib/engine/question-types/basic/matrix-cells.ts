@@ -3,7 +3,7 @@ import { own } from "../../records";
 import { cleanText } from "../../text/clean-text";
 import type { AnswerProblem, ColumnView } from "../question-type.types";
 import { isOffered, keepEntries } from "../toolkit";
-import { randomNumber, readNumber } from "./typed-number";
+import { allowsNoNumber, randomNumber, readNumber } from "./typed-number";
 
 /** A yes or no, a code, text, or a number (as typed until it is sent). */
 export type Cell = boolean | number | string;
@@ -15,6 +15,7 @@ export const hasTypedColumns = (columns: readonly ColumnView[]) => columns[0]?.t
 
 /** A column with `onlyIf` is asked only in the rows that say yes in that other column. */
 export function cellApplies(column: ColumnView, row: TypedRow | undefined): boolean {
+  if (allowsNoNumber(column)) return false;
   return !column.onlyIf || own(row, column.onlyIf) === true;
 }
 

@@ -71,10 +71,17 @@ export function openRows(value: MatrixValue, question: AskedMatrix): AnswerProbl
   return codes.length > 0 ? { phrase: "rowsLeft", slots: { count: codes.length }, codes } : null;
 }
 
+/** A selection may bring more rows than columns, and those left over cannot be answered. */
+function hasColumnLeft(value: MatrixValue, { columns }: AskedMatrix): boolean {
+  const taken = Object.values(value).flatMap(chosenColumns);
+  return columns.some(({ code, exclusive }) => exclusive || !taken.includes(code));
+}
+
 export function checkMatrix(value: MatrixValue, question: AskedMatrix): AnswerProblem | null {
+  const refused = refusedRow(value, question);
+  if (refused || !question.params.eachColumnOnce) return refused ?? openRows(value, question);
   return (
-    refusedRow(value, question) ??
-    (question.params.eachColumnOnce ? repeatedColumn(value, question) : null) ??
-    openRows(value, question)
+    repeatedColumn(value, question) ??
+    (hasColumnLeft(value, question) ? openRows(value, question) : null)
   );
 }

@@ -9,6 +9,9 @@ const isExclusive = (chosen: string | undefined, options: readonly OptionView[])
 
 const ordinary = (options: readonly OptionView[]) => options.filter((option) => !option.exclusive);
 
+const mostChoices = (maxChoices: number, options: readonly OptionView[]) =>
+  Math.min(Math.floor(maxChoices), ordinary(options).length);
+
 /** As if tapped in this order: an exclusive code clears the others, and any other clears it. */
 export function applyExclusive(codes: readonly string[], options: readonly OptionView[]): string[] {
   let chosen: string[] = [];
@@ -47,14 +50,15 @@ export const multi = defineQuestionType({
     }
     return problems;
   },
+  allowsNoAnswer: ({ maxChoices = Infinity }) => maxChoices < 1,
   accept: (value, { options }) => applyExclusive(value, options),
   prune: (value, { options }) => keepOffered(value, options),
   check(value, { params: { minChoices = 0, maxChoices = Infinity }, options }) {
     if (isExclusive(value[0], options)) return null;
     if (value.length > maxChoices)
       return { phrase: "tooManyChoices", slots: { count: maxChoices } };
-    // A filter may leave fewer options than the minimum, which must not trap the respondent.
-    const count = minChoices && Math.min(minChoices, ordinary(options).length);
+    // Earlier answers may allow fewer choices than the minimum, which must not trap the respondent.
+    const count = minChoices && Math.min(minChoices, mostChoices(maxChoices, options));
     return value.length < count ? { phrase: "tooFewChoices", slots: { count } } : null;
   },
   replaces: (before, after) => before.some((chosen) => !after.includes(chosen)),
@@ -62,7 +66,8 @@ export const multi = defineQuestionType({
     const first = random.pick(options);
     if (first.exclusive) return [first.code];
     const codes = random.shuffle(ordinary(options)).map((option) => option.code);
-    return codes.slice(0, random.int(Math.max(1, minChoices), Math.min(maxChoices, codes.length)));
+    const most = mostChoices(maxChoices, options);
+    return codes.slice(0, Math.min(most, random.int(Math.max(1, Math.ceil(minChoices)), most)));
   },
   exportColumns: ({ options }) =>
     options.map((option) => ({

@@ -1,7 +1,13 @@
 import { z } from "zod";
 import { numberLimit, wording } from "../../schema/fields.schema";
 import { defineQuestionType } from "../toolkit";
-import { DEFAULT_DECIMALS, numberRuleProblems, randomNumber, readNumber } from "./typed-number";
+import {
+  allowsNoNumber,
+  DEFAULT_DECIMALS,
+  numberRuleProblems,
+  randomNumber,
+  readNumber,
+} from "./typed-number";
 
 export const numeric = defineQuestionType({
   description: "A typed number.",
@@ -20,6 +26,7 @@ export const numeric = defineQuestionType({
   value: z.union([z.number(), z.string()]),
   kind: "number",
   checkDefinition: ({ params }) => numberRuleProblems(params),
+  allowsNoAnswer: (params) => allowsNoNumber(params),
   settle(value, { params }) {
     const read = readNumber(value, params);
     return typeof read === "number" ? read : null;

@@ -38,6 +38,7 @@ export const open = defineQuestionType({
     }
     return crossedLimits(params, "minLength", "maxLength");
   },
+  allowsNoAnswer: ({ minLength = 0, maxLength = Infinity }) => maxLength < Math.max(1, minLength),
   settle(value, { params: { mask, format } }) {
     const typed = cleanText(value);
     if (mask && typed) return applyMask(typed, mask) ?? typed;

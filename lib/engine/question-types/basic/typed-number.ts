@@ -56,13 +56,18 @@ function unitRange(min: number, max: number, decimals: number) {
   return { least: Math.ceil(units(min)), most: Math.floor(units(max)) };
 }
 
-export function numberRuleProblems(rules: NumberRules): DefinitionProblem[] {
-  const { min, max, decimals = DEFAULT_DECIMALS } = rules;
-  if (min === undefined || max === undefined || min > max)
-    return crossedLimits(rules, "min", "max");
+export function allowsNoNumber({ min, max, decimals = DEFAULT_DECIMALS }: NumberRules): boolean {
+  if (min === undefined || max === undefined) return false;
   const { least, most } = unitRange(min, max, decimals);
+  return least > most;
+}
+
+export function numberRuleProblems(rules: NumberRules): DefinitionProblem[] {
+  const crossed = crossedLimits(rules, "min", "max");
+  if (crossed.length > 0 || !allowsNoNumber(rules)) return crossed;
+  const { min, max, decimals = DEFAULT_DECIMALS } = rules;
   const cause = `no number with ${decimals} decimals lies from min ${min} to max ${max}`;
-  return least > most ? [{ property: "params.decimals", cause }] : [];
+  return [{ property: "params.decimals", cause }];
 }
 
 export function randomNumber(rules: NumberRules, random: Random): number {
