@@ -7,6 +7,9 @@ export function toNumber(value: unknown): number | null {
   return typeof value === "string" && NUMBER_PATTERN.test(value) ? Number(value) : null;
 }
 
+export const sum = (numbers: readonly number[]) =>
+  numbers.reduce((total, number) => total + number, 0);
+
 /** Equal but for the error of binary fractions, so that 0.1 + 0.2 is 0.3. */
 export function nearlyEqual(a: number, b: number): boolean {
   if (Number.isInteger(a) && Number.isInteger(b)) return a === b;

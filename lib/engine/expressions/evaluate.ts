@@ -1,7 +1,8 @@
 import { NONE } from "../records";
 import type { Call, Expression, Operation, Reference, Scope } from "./expression.types";
 import { findFunction } from "./functions";
-import { calculate, holdsForAny, isTrue } from "./values";
+import { namesByRound } from "./rounds";
+import { doArithmetic, holdsForAny, isTrue } from "./values";
 
 export function pathOf({ path }: Reference, scope: Scope): readonly string[] {
   return path.length === 0 ? NONE : path.map((key) => String(evaluate(key, scope)));
@@ -18,20 +19,25 @@ function operate({ operator, left, right }: Operation, scope: Scope): unknown {
     case "-":
     case "*":
     case "/":
-      return calculate(operator, first, evaluate(right, scope));
+      return doArithmetic(operator, first, evaluate(right, scope));
     default:
       return holdsForAny(operator, first, evaluate(right, scope));
   }
 }
 
+const inEachRound = (expression: Expression, scope: Scope) =>
+  scope.eachRound(namesByRound(expression)).map((round) => evaluate(expression, round));
+
 function call({ name, args }: Call, scope: Scope): unknown {
-  return findFunction(name)?.call({
+  const called = findFunction(name);
+  return called?.call({
     scope,
     value(index, within = scope) {
       const arg = args[index];
       return arg ? evaluate(arg, within) : null;
     },
-    values: () => args.map((arg) => evaluate(arg, scope)),
+    values: () =>
+      args.flatMap((arg) => (called.gathers ? inEachRound(arg, scope) : [evaluate(arg, scope)])),
     references: () =>
       args
         .filter((arg) => arg.kind === "reference")

@@ -45,5 +45,7 @@ export interface Scope {
   isShown(name: string, path: readonly string[]): boolean;
   /** Over these questions, pages and blocks, or over all. Null when no question applied. */
   score(names: readonly string[]): Score | null;
-  inRound(code: string): Scope;
+  inRound(code: unknown): Scope;
+  /** One scope for each round in which these were asked, or this one if none is in a finished loop. */
+  eachRound(names: readonly string[]): readonly Scope[];
 }

@@ -1,6 +1,6 @@
 import { daysBetween, toDay, yearsBetween } from "../days";
-import { roundTo, toNumber } from "../numbers";
-import { isRecord, own } from "../records";
+import { roundTo, sum, toNumber } from "../numbers";
+import { isRecord } from "../records";
 import type { Scope } from "./expression.types";
 import { finite, holdsForAny, isScalar, isTrue, matches, numbersOf } from "./values";
 
@@ -16,13 +16,14 @@ export interface Arguments {
 export interface ExpressionFunction {
   /** The fewest and the most arguments. */
   readonly takes: readonly [number, number];
+  /** Sums up many values. After a loop, each argument is worked out once for every round. */
+  readonly gathers?: true;
   call(args: Arguments): unknown;
 }
 
-const sum = (numbers: number[]) => numbers.reduce((total, number) => total + number, 0);
-
 const overNumbers = (reduce: (numbers: number[]) => number): ExpressionFunction => ({
   takes: [1, Infinity],
+  gathers: true,
   call(args) {
     const numbers = numbersOf(args.values());
     return numbers.length > 0 ? finite(reduce(numbers)) : null;
@@ -49,7 +50,8 @@ function countOf(value: unknown): number {
 /** The place in a ranking, or by size among numbers, where ties share the better place. */
 export function rankOf(answer: unknown, code: unknown): number | null {
   if (Array.isArray(answer)) return answer.findIndex((item) => matches(item, code)) + 1 || null;
-  const amount = isRecord(answer) ? toNumber(own(answer, String(code))) : null;
+  const rows = isRecord(answer) ? Object.entries(answer) : [];
+  const amount = toNumber(rows.find(([item]) => matches(item, code))?.[1]);
   return amount === null ? null : numbersOf(answer).filter((other) => other > amount).length + 1;
 }
 
@@ -75,7 +77,7 @@ export const FUNCTIONS = {
     takes: [1, 1],
     call: (args) => args.references().some(({ name, path }) => args.scope.isShown(name, path)),
   },
-  count: { takes: [1, Infinity], call: (args) => sum(args.values().map(countOf)) },
+  count: { takes: [1, Infinity], gathers: true, call: (args) => sum(args.values().map(countOf)) },
   sum: overNumbers(sum),
   mean: overNumbers((numbers) => sum(numbers) / numbers.length),
   min: overNumbers((numbers) => numbers.reduce((a, b) => Math.min(a, b))),
@@ -105,11 +107,11 @@ export const FUNCTIONS = {
     const bounds = numbersOf(args.values().slice(1));
     return bounds.filter((bound) => holdsForAny(">=", number, bound)).length + 1;
   }),
-  score: { takes: [0, Infinity], call: (args) => scoreOf(args)?.points ?? null },
-  maxScore: { takes: [0, Infinity], call: (args) => scoreOf(args)?.most ?? null },
+  score: { takes: [0, Infinity], gathers: true, call: (args) => scoreOf(args)?.points ?? null },
+  maxScore: { takes: [0, Infinity], gathers: true, call: (args) => scoreOf(args)?.most ?? null },
   inRound: {
     takes: [2, 2],
-    call: (args) => args.value(0, args.scope.inRound(String(args.value(1)))),
+    call: (args) => args.value(0, args.scope.inRound(args.value(1))),
   },
 } satisfies Record<string, ExpressionFunction>;
 

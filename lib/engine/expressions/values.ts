@@ -48,8 +48,10 @@ export function holdsForAny(operator: keyof typeof COMPARISONS, left: unknown, r
 
 export const matches = (left: unknown, right: unknown) => holdsForAny("=", left, right);
 
-/** 0 is an answer like any other, so only unanswered and false do not hold. */
-export const isTrue = (value: unknown) => value !== null && value !== false;
+/** 0 is an answer like any other, so only unanswered and false do not hold, nor a list of those. */
+export function isTrue(value: unknown): boolean {
+  return Array.isArray(value) ? value.some(isTrue) : value !== null && value !== false;
+}
 
 const ARITHMETIC = {
   "+": (x: number, y: number) => x + y,
@@ -58,7 +60,7 @@ const ARITHMETIC = {
   "/": (x: number, y: number) => (nearlyEqual(y, 0) ? NaN : x / y),
 };
 
-export function calculate(operator: keyof typeof ARITHMETIC, left: unknown, right: unknown) {
+export function doArithmetic(operator: keyof typeof ARITHMETIC, left: unknown, right: unknown) {
   const x = toNumber(left);
   const y = toNumber(right);
   if (x !== null && y !== null) return finite(ARITHMETIC[operator](x, y));

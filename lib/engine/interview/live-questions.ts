@@ -1,11 +1,17 @@
+import { matches } from "../expressions/values";
 import type { Item } from "../questionnaire/item";
+import type { BlockPart } from "../questionnaire/outline";
 import { keyOf } from "../questionnaire/questionnaire";
 import { isRecord, NONE } from "../records";
 import type { Context, LiveQuestion } from "./state.types";
 
 /** The round in which a loop's question is meant here, or undefined for all of its rounds. */
-function roundMeant({ round, roundCode }: Context, loop: unknown): string | undefined {
-  return roundCode ?? (round && round.loop === loop ? round.item.code : undefined);
+function roundMeant(context: Context, loop: BlockPart): string | undefined {
+  const { state, round, roundCode, gatheredRound } = context;
+  if (roundCode === undefined) return round?.loop === loop ? round.item.code : gatheredRound;
+  // As in a condition, the number 1 also finds the code "01".
+  const named = state.rounds.get(loop)?.find(({ item }) => matches(item.code, roundCode));
+  return named?.item.code ?? String(roundCode);
 }
 
 export function meansAllRounds(context: Context, id: string): boolean {

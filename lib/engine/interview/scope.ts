@@ -55,6 +55,13 @@ function isShown(context: Context, id: string, code: string | undefined): boolea
   );
 }
 
+function eachRound(context: Context, names: readonly string[]): Context[] {
+  const looped = names.filter((name) => meansAllRounds(context, name));
+  if (looped.length === 0) return [context];
+  const codes = looped.flatMap((id) => liveQuestions(context, id).map((live) => live.round));
+  return [...new Set(codes)].map((gatheredRound) => ({ ...context, gatheredRound }));
+}
+
 export function scopeOf(context: Context): Scope {
   return {
     today: context.state.today,
@@ -67,8 +74,11 @@ export function scopeOf(context: Context): Scope {
     score(names) {
       return scoreOf(context, names);
     },
-    inRound(roundCode) {
-      return scopeOf({ ...context, roundCode });
+    inRound(code) {
+      return scopeOf({ ...context, roundCode: typeof code === "number" ? code : String(code) });
+    },
+    eachRound(names) {
+      return eachRound({ ...context, gatheredRound: undefined }, names).map(scopeOf);
     },
   };
 }

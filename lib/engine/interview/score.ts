@@ -1,12 +1,12 @@
 import type { Score } from "../expressions/expression.types";
 import { scalarsOf } from "../expressions/values";
+import { sum } from "../numbers";
 import type { Item } from "../questionnaire/item";
 import { questionsNamed } from "../questionnaire/questionnaire";
 import { isRecord } from "../records";
 import { liveQuestions } from "./live-questions";
 import type { Context, LiveQuestion } from "./state.types";
 
-const sum = (numbers: readonly number[]) => numbers.reduce((total, number) => total + number, 0);
 const pointsOf = (item: Item) => item.points ?? 0;
 
 /** One question, or one row of a grid. Nothing if it has no points or did not apply. */

@@ -117,7 +117,9 @@ export interface Context {
   readonly page?: PagePart;
   readonly round?: Round;
   /** Set by `inRound`: the round to read, of any loop. */
-  readonly roundCode?: string;
+  readonly roundCode?: string | number;
+  /** Set by `sum` and its like: the round that they have come to, of loops other than the current. */
+  readonly gatheredRound?: string;
   /** The item that a selection's `where`, or an option's `showIf`, is deciding on. */
   readonly option?: Candidate;
 }

@@ -116,3 +116,42 @@ test("51. offers after the loop what an option's condition on the item let be ch
   expect(i.pass({ USED: ["a", "b"] }).codes()).toEqual(["b", "c"]);
   expect(i.pass({ RIVAL: "c" }, { RIVAL: "a" }).codes()).toEqual(["a", "c"]);
 });
+
+test.each([
+  ["count(AGE >= 18)", 2],
+  ["count(AGE >= 18 and USES = 'b')", 1],
+  ["count(USES != 'a')", 1],
+  ["count(USES)", 3],
+  ["count(answered(USES))", 2],
+  ["count(AGE > mean(AGE))", 2],
+  ["sum(AGE * TRIPS)", 180],
+  ["mean(band(AGE, 18, 45))", 2],
+  ["max(sum(TRIPS), 1)", 4],
+  ["sum(inRound(AGE, 1), inRound(AGE, '02'))", 90],
+  ["inRound(count(USES), 2)", 2],
+  ["if(USES.b, 1, 0)", 1],
+  ["if(USES.c, 1, 0)", 0],
+])("51. works out %s over the rounds", (value, expected) => {
+  const person = { id: "person", questions: [numeric("AGE"), multi("USES"), numeric("TRIPS")] };
+  const i = interview([person], {
+    lists: { people: options("01", "02", "03") },
+    variables: [{ id: "result", value }],
+    ...looped({ over: "people" }, ["person"]),
+  });
+  i.pass({ AGE: 40, USES: ["a"], TRIPS: 2 }, { AGE: 50, USES: ["a", "b"], TRIPS: 2 }, { AGE: 6 });
+  expect(i.content().variables.result).toBe(expected);
+});
+
+test("51. sums up one loop in each round of another", () => {
+  const i = interview(
+    [multi("USES"), open("WHY", { text: "{{count(USES = item)}} use {{item}}" })],
+    {
+      blocks: [
+        { id: "people", pages: ["USES"], loop: { times: 2 } },
+        { id: "brands", pages: ["WHY"], loop: { over: "USES" } },
+      ],
+    },
+  );
+  expect(i.pass({ USES: ["a"] }, { USES: ["a", "b"] }).view().plainText).toBe("2 use A");
+  expect(i.pass().view().plainText).toBe("1 use B");
+});
