@@ -3,6 +3,7 @@ import type { Scalar } from "../expressions/expression.types";
 import { LIMITS } from "../limits";
 import { tidy } from "../numbers";
 import { questionType } from "../question-types";
+import { decidingPage } from "../questionnaire/deciding-page";
 import { keyOf } from "../questionnaire/questionnaire";
 import { NONE } from "../records";
 import { cleanText } from "../text/clean-text";
@@ -29,9 +30,12 @@ function storable(value: Scalar): Scalar {
   return typeof value === "number" ? tidy(value) : value;
 }
 
-function variablesOf(state: InterviewState): Record<string, VariableValue> {
+/** An interview that ended ahead of Q1 has no `count(Q1)`: 0 would pass for an answer. */
+function variablesOf(state: InterviewState, reached: number): Record<string, VariableValue> {
   const { variables, splits } = state.questionnaire;
   const values = [...splits.keys(), ...variables.keys()].map((id) => {
+    const source = variables.get(id)?.value;
+    if (source && decidingPage(state.questionnaire, source) >= reached) return [id, null];
     const value = read({ state }, id, NONE);
     if (value === null) return [id, null];
     return [id, isScalar(value) ? storable(value) : scalarsOf(value).map(storable)];
@@ -53,7 +57,9 @@ function answersOf({ state, clock }: Session): StoredAnswer[] {
 function setAsideOf(state: InterviewState): StoredAnswer[] {
   const setAside: StoredAnswer[] = [];
   state.given.forEach((given, key) => {
-    const isSentAsGiven = given.value !== null && given.value === state.live.get(key)?.value;
+    const live = state.live.get(key);
+    const isSentAsGiven =
+      live?.given === given && given.value !== null && given.value === live.value;
     if (!isSentAsGiven || given.other) setAside.push(given);
   });
   // `given` is in the order of answering, which a relaunch does not keep.
@@ -104,7 +110,7 @@ export function buildContent(session: Session): InterviewContent {
     outcome,
     endReason: ending?.reason ?? null,
     answers,
-    variables: isKept ? variablesOf(state) : {},
+    variables: isKept ? variablesOf(state, ending ? reached : Infinity) : {},
     cells: cells.map((cell) => cell.id),
     mediaIds: mediaIdsOf(state, setAside.length > 0 ? [...answers, ...setAside] : answers),
     durationMs,

@@ -3,7 +3,7 @@ import { cleanText } from "../text/clean-text";
 import { buildContent, NO_CONSENT } from "./content";
 import { ROUTE_BYTES } from "./editing";
 import { repeatedLabel } from "./interview-label";
-import { closePagesAbove, isPageShown, refreshFrom } from "./pages";
+import { closePagesAbove, hideQuestions, isPageShown, refreshFrom } from "./pages";
 import { cellsDecided } from "./quota-cells";
 import { goOn, refusesConsent, retrace, type Destination } from "./routing";
 import type { NextResult } from "./run.types";
@@ -69,11 +69,15 @@ function leave(session: Session, page: OpenPage, confirmed: boolean): NextResult
   }
   const mustAsk = warnings.length > 0 && !confirmed;
   const isFull = destination.page !== undefined && state.bytes > ROUTE_BYTES;
-  if (!mustAsk && !closed && !isFull) return arrive(session, destination);
+  if (!mustAsk && closed) {
+    // Questions that answered themselves on the way stay, since they may have decided the cell.
+    if (destination.page) closePagesAbove(state, state.route.length - 1);
+    return end(session, { outcome: "quota_full", reason: closed.id, reached });
+  }
+  if (!mustAsk && !isFull) return arrive(session, destination);
 
   closePagesAbove(state, length);
   if (mustAsk) return { status: "warned", warnings };
-  if (closed) return end(session, { outcome: "quota_full", reason: closed.id, reached });
   session.pageError = "interviewFull";
   return { status: "blocked", questionId: null };
 }
@@ -122,18 +126,33 @@ export function timeUp(session: Session): NextResult {
   return leave(session, page, true);
 }
 
+/**
+ * After Back, pages that were answered lie ahead, perhaps beyond one that a changed answer has
+ * brought up. Puts them on the route, and returns the last page before any such gap.
+ */
+function reopenPagesAhead({ state, clock }: Session, now: string): OpenPage | undefined {
+  const hasRoom = (page: OpenPage) => {
+    dropUnsendable(page, now);
+    return state.bytes <= ROUTE_BYTES;
+  };
+  const last = retrace(state, (page) => clock.wasShown(page) && hasRoom(page));
+  let { length } = state.route;
+  retrace(state, (page) => {
+    if (!clock.wasShown(page)) hideQuestions(page);
+    else if (hasRoom(page)) length = state.route.length;
+    return true;
+  });
+  closePagesAbove(state, length);
+  return last;
+}
+
 export function breakOff(session: Session, reason: string): void {
   const { state, clock, page } = session;
   if (!page || session.ending) return;
   session.viewIsStale = true;
   const now = clock.timestamp();
   dropUnsendable(page, now);
-
-  // After Back, pages that were answered lie ahead. Those still on the route are sent too.
-  const last = retrace(state, (ahead) => {
-    dropUnsendable(ahead, now);
-    return clock.wasShown(ahead) && state.bytes <= ROUTE_BYTES;
-  });
+  const last = reopenPagesAhead(session, now);
   if (state.route.some(refusesConsent)) end(session, WITHOUT_CONSENT);
   else {
     const stated = cleanText(reason, LIMITS.noteLength) || null;

@@ -80,10 +80,14 @@ export function openPage(state: InterviewState, part: PagePart, cursor: Cursor):
   return page;
 }
 
+export function hideQuestions({ slots, context }: OpenPage): void {
+  for (const slot of slots) place(context, slot, null);
+}
+
 /** Takes pages off the route until it has this many. Their answers stay in `given`. */
 export function closePagesAbove(state: InterviewState, length: number): void {
   for (const page of state.route.splice(length)) {
-    for (const slot of page.slots) place(page.context, slot, null);
+    hideQuestions(page);
     state.bytes -= pageBytes(page.key);
   }
 }

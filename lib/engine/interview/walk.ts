@@ -2,11 +2,12 @@ import { LIMITS } from "../limits";
 import { arrange } from "../ordering/arrange";
 import { drawSome } from "../ordering/draws";
 import { seedFor } from "../ordering/random";
+import { dependenciesOf } from "../questionnaire/dependencies";
 import { isWithin, totalWeight, type BlockPart, type Part } from "../questionnaire/outline";
 import type { Loop } from "../schema/block.schema";
 import { orderingFor } from "./item-order";
 import { resolverFor, toItems } from "./items";
-import { closePagesAbove, isPageShown, openPage } from "./pages";
+import { closePagesAbove, openPage } from "./pages";
 import { holds } from "./scope";
 import { select } from "./selections";
 import type { Context, Cursor, InterviewState, OpenPage, Round } from "./state.types";
@@ -34,16 +35,24 @@ function roundsOf(context: Context, part: BlockPart, loop: Loop): Round[] {
   return rounds;
 }
 
-function partsOf(state: InterviewState, { block, parts }: BlockPart): readonly Part[] {
+const conditionOf = (part: Part) => (part.kind === "page" ? part.page : part.block).showIf;
+
+/** A hidden part would use up a pick. A condition on the block's own answers must wait for them. */
+function canBeDrawn(context: Context, part: Part, from: BlockPart): boolean {
+  if (part.anchor) return false;
+  const showIf = conditionOf(part);
+  if (!showIf || holds(context, showIf)) return true;
+  const { questionnaire } = context.state;
+  const { questions } = dependenciesOf(questionnaire, questionnaire.parse(showIf));
+  return [...questions].some(({ page }) => isWithin(page, from));
+}
+
+function partsOf(context: Context, from: BlockPart): readonly Part[] {
+  const { state } = context;
+  const { block, parts } = from;
   const owner = `block:${block.id}` as const;
-  const drawn =
-    block.pick &&
-    drawSome(
-      parts.filter((part) => !part.anchor),
-      block,
-      owner,
-      state,
-    );
+  const drawable = block.pick && parts.filter((part) => canBeDrawn(context, part, from));
+  const drawn = drawable && drawSome(drawable, block, owner, state);
   const asked = drawn ? parts.filter((part) => part.anchor || drawn.has(part)) : parts;
   return arrange(asked, { rotation: block.rotate, seed: seedFor(state.seed, owner) });
 }
@@ -66,7 +75,7 @@ function firstCursor({ questionnaire: { outline } }: InterviewState): Cursor {
 }
 
 /**
- * Opens the next page that has anything on it, and returns it, or null at the end. A jump passes over
+ * Opens the next page that is not hidden, and returns it, or null at the end. A jump passes over
  * everything ahead of its target, and goes on from there if the target is hidden.
  */
 export function openNextPage(state: InterviewState, jumpTo?: Part): OpenPage | null {
@@ -87,21 +96,21 @@ export function openNextPage(state: InterviewState, jumpTo?: Part): OpenPage | n
       continue;
     }
     if (isRound(step)) {
-      cursor = enter(cursor, partsOf(state, step.loop), step);
+      cursor = enter(cursor, partsOf({ state, round: step }, step.loop), step);
       continue;
     }
 
     const context = { state, round: cursor.round };
-    const isShown = holds(context, step.kind === "page" ? step.page.showIf : step.block.showIf);
+    const isShown = holds(context, conditionOf(step));
     if (step === target || !isShown) target = undefined;
     if (isShown && step.kind === "block") {
       const { loop } = step.block;
-      cursor = enter(cursor, loop ? roundsOf(context, step, loop) : partsOf(state, step));
+      cursor = enter(cursor, loop ? roundsOf(context, step, loop) : partsOf(context, step));
       continue;
     }
     if (isShown && step.kind === "page") {
       const page = openPage(state, step, cursor);
-      if (page.slots.some((slot) => slot.live) || isPageShown(page)) return page;
+      if (page.slots.length === 0 || page.slots.some((slot) => slot.live)) return page;
       closePagesAbove(state, state.route.length - 1);
     }
     cursor = stepOver(cursor);

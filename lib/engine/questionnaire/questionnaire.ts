@@ -59,6 +59,14 @@ function isAlwaysAsked(question: Question): boolean {
 const isCertain = ({ page, parent }: PagePart) =>
   !parent && !page.showIf && page.questions.some(isAlwaysAsked);
 
+const maySteerUnseen = ({ page }: PagePart) =>
+  (page.endIf || page.jumps) && !page.questions.some(isAlwaysAsked);
+
+function findLastCertainPage(pages: readonly PagePart[]): number {
+  const until = pages.find(maySteerUnseen)?.first ?? pages.length;
+  return pages.findLastIndex((page) => page.first < until && isCertain(page));
+}
+
 export function openQuestionnaire(project: Project): Questionnaire {
   const known = opened.get(project);
   if (known) return known;
@@ -72,7 +80,7 @@ export function openQuestionnaire(project: Project): Questionnaire {
     variables: new Map(project.variables?.map((variable) => [variable.id, variable])),
     splits: new Map(project.splits?.map((split) => [split.id, split])),
     candidates: createCandidates(project, questions),
-    lastCertainPage: outline.pages.findLastIndex(isCertain),
+    lastCertainPage: findLastCertainPage(outline.pages),
     parse: memoize(parseExpression),
   };
   opened.set(project, questionnaire);

@@ -51,11 +51,11 @@ const steps = fc.array(fc.constantFrom(...Object.keys(STEPS), ...Array(8).fill("
   maxLength: 40,
 });
 
-function wander(questionnaireSeed, rotationSeed, names) {
+function wander(questionnaireSeed, rotationSeed, names, finish = moveOn) {
   const i = begin(randomQuestionnaire(questionnaireSeed), { rotationSeed, fullCells: FULL_CELLS });
   const random = createRandom(rotationSeed);
   for (const name of names) if (!i.run.ending()) STEPS[name](i, random);
-  while (!i.run.ending()) moveOn(i, random);
+  while (!i.run.ending()) finish(i, random);
   return i;
 }
 
@@ -131,6 +131,24 @@ test("detours change nothing, and nothing hidden or no longer offered is sent", 
     const reviewed = reviewInterview(i.project, content).pages.flatMap((page) => page.questions);
     expect(reviewed.map(({ key, value }) => [key, value])).toEqual(
       content.answers.map((entry) => [keyOf(entry), entry.value]),
+    );
+  });
+  fc.assert(property, SETTINGS);
+});
+
+test("breaking off sends nothing from a page that was not shown, and the review has all of it", () => {
+  const property = fc.property(seed, seed, steps, (questionnaireSeed, rotationSeed, names) => {
+    const i = wander(questionnaireSeed, rotationSeed, names, ({ run }) => run.breakOff(""));
+    const content = i.content();
+    const visited = content.working.visits.map(({ pageId, round }) =>
+      keyOf({ questionId: pageId, round }),
+    );
+    const { pages } = reviewInterview(i.project, content);
+    const entered = pages.filter((page) => page.questions.some(({ source }) => source !== "auto"));
+
+    expect(visited).toEqual(expect.arrayContaining(entered.map(({ key }) => key)));
+    expect(pages.flatMap((page) => page.questions.map(({ key }) => key))).toEqual(
+      content.answers.map(keyOf),
     );
   });
   fc.assert(property, SETTINGS);

@@ -1,4 +1,4 @@
-import { countsTowardQuota, EMPTY_MEMORY, fullCells } from "../..";
+import { countsTowardQuota, EMPTY_MEMORY, fullCells, reviewInterview } from "../..";
 import {
   begin,
   interview,
@@ -63,6 +63,17 @@ test("99. lets an interview finish whose cell filled while it was paused", () =>
     .pass({ SEX: "f" }, { AGE: 20 })
     .relaunch({ fullCells: ["young_women"] });
   expect(i.pass().content().outcome).toBe("complete");
+});
+
+test("99. keeps the automatic answer that decided the cell", () => {
+  const main = single("MAIN", { options: [], optionsFrom: "USED", autoAnswer: true });
+  const quotas = [{ id: "ours", when: "MAIN = 'a'" }];
+  const i = interview([multi("USED"), main, open("WHY")], { quotas }, { fullCells: ["ours"] });
+  expect(i.pass({ USED: ["a"] }).content()).toMatchObject({
+    outcome: "quota_full",
+    cells: ["ours"],
+  });
+  expect(i.sent()).toEqual({ USED: ["a"], MAIN: "a" });
 });
 
 test("100. only warns when its cell is full", () => {
@@ -160,6 +171,15 @@ test("109. breaks off with a reason, and sends what is on the route, ahead of Ba
   expect(i.content()).toMatchObject({ outcome: "broken_off", endReason: "No time" });
   expect(i.sent()).toEqual({ Q1: "b", N: null, GRID: { a: "1" }, Q3: "kept" });
   expect(i.run.answer("Q1", "c")).toBe(false);
+});
+
+test("109. sends the answers beyond a page that a changed answer has brought up", () => {
+  const unseen = open("NEW", { showIf: "Q1 = 'b'", preset: "Never seen" });
+  const i = interview([single("Q1"), unseen, open("Q2"), open("Q3"), open("Q4", { preset: "No" })]);
+  i.pass({ Q1: "a" }, { Q2: "Kept" }).back(2).give({ Q1: "b" }).run.breakOff("");
+  expect(i.sent()).toEqual({ Q1: "b", Q2: "Kept", Q3: null });
+  const { pages } = reviewInterview(i.project, i.content());
+  expect(pages.map(({ id }) => id)).toEqual(["Q1", "Q2", "Q3"]);
 });
 
 test("110. marks a photo that was taken earlier", () => {

@@ -187,6 +187,19 @@ test("43. asks some of several blocks, at random or evenly", () => {
 
 const groups = [{ code: "test", weight: 3 }, { code: "control" }];
 
+test("43. draws only among the blocks that the respondent may see", () => {
+  const drawn = (pages, answer) => {
+    const blocks = [{ id: "concepts", pages, pick: 1 }];
+    const adults = { id: "wine", showIf: "ADULT = 'a'", text: "Wine" };
+    const all = [{ id: "age", anchor: true, questions: [single("ADULT")] }, adults, open("tea")];
+    const seen = overSeeds(30, all, { blocks }, (i) => i.pass({ ADULT: answer }).remainingPages());
+    return Object.keys(tally(seen)).sort();
+  };
+  expect(drawn(["wine", "tea"], "b")).toEqual(["tea"]);
+  expect(drawn(["wine", "tea"], "a")).toEqual(["tea", "wine"]);
+  expect(drawn(["age", "wine", "tea"], "a")).toEqual(["tea", "wine"]);
+});
+
 test("44. splits into random groups by weight", () => {
   const pages = [open("AD", { showIf: "CELL = 'test'" }), open("END")];
   const seen = tally(

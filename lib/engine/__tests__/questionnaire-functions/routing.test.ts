@@ -1,4 +1,4 @@
-import { interview, matrix, numeric, open, options, question, single } from "../scenario";
+import { interview, matrix, multi, numeric, open, options, question, single } from "../scenario";
 
 test("1. shows a page on a condition", () => {
   const pages = [
@@ -75,6 +75,11 @@ test("7. ends early as complete", () => {
   expect(i.sent()).toEqual({ Q1: "b" });
 });
 
+test("7. offers Finish ahead of a page that has nothing but the rule", () => {
+  const i = interview([numeric("CUPS"), { id: "gate", endIf: "CUPS = 0" }, open("Q")]);
+  expect([1, 0].map((CUPS) => i.give({ CUPS }).page().isLast)).toEqual([false, true]);
+});
+
 test("8. screens out with its own closing text, and keeps the answers", () => {
   const screener = {
     id: "p",
@@ -87,6 +92,13 @@ test("8. screens out with its own closing text, and keeps the answers", () => {
   expect(i.pass().content().outcome).toBe("screened_out");
   expect(i.closingText()).toBe("Sorry, 16 is too young.");
   expect(i.sent()).toEqual({ AGE: 16 });
+});
+
+test("8. screens out on a page that has nothing but the rule", () => {
+  const start = () =>
+    interview([numeric("AGE"), { id: "gate", screenOutIf: "AGE < 18" }, open("Q")]);
+  expect(start().pass({ AGE: 17 }).content().outcome).toBe("screened_out");
+  expect(start().pass({ AGE: 18 }).relaunch().back().remainingPages()).toEqual(["AGE", "Q"]);
 });
 
 test.each([
@@ -176,6 +188,19 @@ test("14. goes on after the most time, without what Next would refuse", () => {
   expect(i.run.timeUp().status).toBe("moved");
   expect(i.page().canGoBack).toBe(false);
   expect(i.sent()).toEqual({ Q1: null, Q2: null, Q3: "Half a th", Q4: null });
+});
+
+test("14. keeps the choices and pins that were made in time", () => {
+  const pins = [{ x: 0.5, y: 0.5, comment: "" }];
+  const questions = [
+    multi("SEEN", { params: { minChoices: 3 } }),
+    question("poi", "PINS", { mediaRefs: ["pack.png"], params: { commentRequired: true } }),
+  ];
+  const i = interview([{ id: "p", maxSec: 5, questions }]);
+  i.give({ SEEN: ["b", "a"], PINS: pins })
+    .wait(5)
+    .run.timeUp();
+  expect(i.sent()).toEqual({ SEEN: ["b", "a"], PINS: pins });
 });
 
 test("15. shows a page of text or pictures with no question", () => {

@@ -162,3 +162,13 @@ test("29. answers a question by itself when one option is left", () => {
     .pass({ Q1: ["c", "d"] });
   expect(i.view()).toMatchObject({ id: "BEST", value: null });
 });
+
+test("29. keeps a choice beneath the automatic answer, through a relaunch", () => {
+  const main = single("MAIN", { options: [], optionsFrom: "USED", autoAnswer: true });
+  const i = interview([multi("USED"), main, single("END")]);
+  i.pass({ USED: ["a", "b"] }, { MAIN: "a" }).back(2);
+  i.pass({ USED: ["a"] })
+    .relaunch()
+    .back();
+  expect(i.pass({ USED: ["a", "b"] }).view().value).toBe("a");
+});

@@ -23,6 +23,20 @@ test("81. stores calculated variables, which follow changed answers", () => {
   expect(i.back().pass({ Q: 0.1 }, {}).content().variables).toEqual({ big: false, yearly: 1.2 });
 });
 
+test("81. leaves a variable empty when the interview ended ahead of what it reads", () => {
+  const variables = [
+    { id: "minor", value: "AGE < 18" },
+    { id: "brands", value: "count(KNOWN)" },
+  ];
+  const pages = [{ id: "p", screenOutIf: "minor", questions: [numeric("AGE")] }, multi("KNOWN")];
+  const after = (...answers) =>
+    interview(pages, { variables })
+      .pass(...answers)
+      .content().variables;
+  expect(after({ AGE: 17 })).toEqual({ minor: true, brands: null });
+  expect(after({ AGE: 18 }, {})).toEqual({ minor: false, brands: 0 });
+});
+
 test("82. presets an answer until somebody gives one", () => {
   const questions = [
     single("Q1", { preset: "b" }),
