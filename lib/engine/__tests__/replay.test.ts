@@ -86,6 +86,14 @@ test("names what is wrong with a cases file", () => {
   expect(checkCases({}).problems[0].message).toBe("cases: must be a list");
 });
 
+test('warns of a scripted "Don\'t know" that no respondent could give', () => {
+  const asked = checked([numeric("Q", { noAnswer: true })]);
+  const cases = [{ missing: { Q: "refused" } }, { missing: { Q: "dont_know" } }];
+  expect(checkCases(cases, asked).problems.map(({ message }) => message)).toEqual([
+    "cases, entry 2: Q does not offer dont_know",
+  ]);
+});
+
 const SAMPLES = path.join(__dirname, "../../../samples");
 const sampleNames = readdirSync(SAMPLES, { withFileTypes: true }).flatMap((entry) =>
   entry.isDirectory() ? entry.name : [],

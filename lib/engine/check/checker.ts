@@ -17,6 +17,8 @@ export interface Site {
   readonly before: number;
   readonly part?: Part;
   readonly loop?: BlockPart;
+  /** Inside `sum`, `inRound` and their like, where another loop's question means one round of it. */
+  readonly byRound?: boolean;
   /** What `option` may stand for. */
   readonly options?: readonly Candidate[];
 }

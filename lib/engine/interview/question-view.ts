@@ -23,7 +23,7 @@ type Setting = Pick<
   | "missingChoices"
 >;
 
-function missingChoicesOf({ dontKnow, noAnswer }: Question): QuestionView["missingChoices"] {
+export function missingChoicesOf({ dontKnow, noAnswer }: Question): QuestionView["missingChoices"] {
   if (dontKnow) return noAnswer ? ["dont_know", "refused"] : ["dont_know"];
   return noAnswer ? ["refused"] : NONE;
 }

@@ -1,5 +1,6 @@
 import { LIMITS } from "../limits";
 import { memoize } from "../memoize";
+import { toNumber } from "../numbers";
 import { NONE, own } from "../records";
 import type { Loop } from "../schema/block.schema";
 import type { Text } from "../schema/fields.schema";
@@ -23,10 +24,12 @@ export interface Candidates {
   options(question: Question): readonly Candidate[];
   columns(question: Question): readonly Candidate[];
   rounds(loop: Loop): readonly Candidate[];
+  /** How often a loop with `times` may run. Where nothing says, it stops at the limit. */
+  mostTimes(loop: Loop): number;
 }
 
 /** The questions from whose answers a selection takes its items. */
-export function choiceSources(rules: SelectionRules): string[] {
+function choiceSources(rules: SelectionRules): string[] {
   return [rules.chosenIn, rules.chosenInAll, rules.ratedIn, rules.topOf].flatMap(
     (ids) => ids ?? [],
   );
@@ -36,7 +39,7 @@ export function selectionSources(rules: SelectionRules): string[] {
   return [...choiceSources(rules), ...(rules.notChosenIn ?? []), ...(rules.shownIn ?? [])];
 }
 
-export function numberedRounds(count: number): Candidate[] {
+function numberedRounds(count: number): Candidate[] {
   const length = Math.min(count, LIMITS.loopRounds);
   return Array.from({ length }, (_, at) => ({ code: String(at + 1), label: String(at + 1) }));
 }
@@ -105,14 +108,16 @@ export function createCandidates(
     question.optionsFrom ? combined(question) : withHeadings(question.options, question);
 
   function mostTimes({ times, max = Infinity }: Loop): number {
-    const limit = typeof times === "string" ? questions.get(times)?.question.params.max : times;
-    return Math.min(max, typeof limit === "number" ? limit : Infinity);
+    const counted = questions.get(String(times))?.question.params.max;
+    const most = Math.min(max, toNumber(counted ?? times) ?? Infinity);
+    return most === Infinity ? LIMITS.loopRounds : most;
   }
 
   return {
     rules,
     selected,
     options,
+    mostTimes,
     columns: (question) => withSelected(question.columnsFrom, question.params.columns ?? NONE),
     rounds: (loop) =>
       loop.over

@@ -4,7 +4,9 @@ import type { Problem } from "../check/problem.types";
 import { createReport, type Report } from "../check/report";
 import { chosenBranches, inPlainWords, reportIssue } from "../check/schema-issues";
 import { MISSING_REASONS } from "../interview/content.types";
+import { missingChoicesOf } from "../interview/question-view";
 import { openQuestionnaire } from "../questionnaire/questionnaire";
+import { own } from "../records";
 import { day } from "../schema/fields.schema";
 import type { Project } from "../schema/project.schema";
 
@@ -45,9 +47,14 @@ function warnOfSlips(script: ReplayCase, path: Path, project: Project, report: R
   }
   for (const key of Object.keys({ ...script.answers, ...script.other, ...script.missing })) {
     const id = key.replace(/\[.*\]$/, "");
-    if (questions.has(id) || questions.has(key)) continue;
-    const suggestion = report.suggest(id, questions.keys());
-    report.add("warning", path, `${id} does not exist`, { suggestion });
+    const asked = (questions.get(key) ?? questions.get(id))?.question;
+    const missing = own(script.missing, key);
+    if (!asked) {
+      const suggestion = report.suggest(id, questions.keys());
+      report.add("warning", path, `${id} does not exist`, { suggestion });
+    } else if (missing && missing !== "unplayable" && !missingChoicesOf(asked).includes(missing)) {
+      report.warning(path, `${id} does not offer ${missing}`);
+    }
   }
 }
 

@@ -1,5 +1,4 @@
 import { LIMITS } from "../../limits";
-import { toNumber } from "../../numbers";
 import { loopAround, type BlockPart, type Part } from "../../questionnaire/outline";
 import type { Loop } from "../../schema/block.schema";
 import { at, type Checker, type Site } from "../checker";
@@ -23,11 +22,8 @@ function checkMembers(
   }
 }
 
-function mostRounds({ questionnaire: { candidates, questions } }: Checker, loop: Loop): number {
-  if (!loop.over) {
-    const counted = questions.get(String(loop.times))?.question.params.max;
-    return Math.min(toNumber(counted ?? loop.times) ?? loop.max ?? 0, loop.max ?? Infinity);
-  }
+function mostRounds({ questionnaire: { candidates } }: Checker, loop: Loop): number {
+  if (!loop.over) return candidates.mostTimes(loop);
   const { pick = Infinity, topOf, top = 1, always = [] } = candidates.rules(loop.over);
   const drawn = Math.min(pick, topOf ? top : Infinity) + always.length;
   return Math.min(candidates.rounds(loop).length, drawn, loop.max ?? Infinity);
@@ -38,13 +34,17 @@ function checkLoop(checker: Checker, site: Site, part: BlockPart, loop: Loop): v
   if ((loop.over === undefined) === (loop.times === undefined))
     report.error(site.path, "needs either over or times");
   checkSelection(checker, at(site, "over"), loop.over);
-  if (typeof loop.times === "string") checkExpression(checker, at(site, "times"), loop.times);
+  if (typeof loop.times === "string")
+    checkExpression(checker, at(site, "times"), loop.times, "number");
 
   const outer = loopAround(part);
   if (outer) report.error(site.path, `cannot repeat inside the loop "${outer.code}"`);
   const rounds = mostRounds(checker, loop);
   if (rounds > LIMITS.loopRounds)
-    report.error(site.path, `can run ${rounds} times: the limit is 100 rounds a loop`);
+    report.error(
+      site.path,
+      `can run ${rounds} times: the limit is 100 rounds a loop, so give it a max`,
+    );
 }
 
 function checkBlock(checker: Checker, site: Site, part: BlockPart): void {

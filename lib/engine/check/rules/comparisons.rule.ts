@@ -7,6 +7,8 @@ import { checkCodes, literalsIn, possibleCodes } from "./references.rule";
 
 const COMPARISONS = new Set(["=", "<", "<=", ">", ">="]);
 
+export const isComparison = ({ operator }: Operation) => COMPARISONS.has(operator);
+
 /** `1-3` and `2027-03-28` look like a range and a day, but would be calculated. */
 function isDashedNumbers(expression: Expression): boolean {
   if (expression.kind !== "operation" || expression.operator !== "-") return false;
@@ -42,7 +44,7 @@ function checkSide(checker: Checker, site: Site, node: Operation, answer: Expres
 /** Conditions that are well formed, but would always hold or never. */
 export function checkOperation(checker: Checker, site: Site, node: Operation): void {
   for (const side of [node.left, node.right]) {
-    if (COMPARISONS.has(node.operator)) checkSide(checker, site, node, side);
+    if (isComparison(node)) checkSide(checker, site, node, side);
     const isJoined = node.operator === "and" || node.operator === "or";
     if (isJoined && side.kind === "literal" && typeof side.value !== "boolean") {
       const cause = `${side.value} alone is no condition; for several codes write Q1 in [1,2]`;

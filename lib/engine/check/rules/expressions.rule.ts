@@ -1,10 +1,12 @@
 import type { Call, Expression } from "../../expressions/expression.types";
 import { findFunction, FUNCTIONS, type ExpressionFunction } from "../../expressions/functions";
 import { operandsOf } from "../../expressions/operands";
+import { choosesRounds, namesByRound } from "../../expressions/rounds";
 import { dependenciesOf, hasPoints, isScoreCall } from "../../questionnaire/dependencies";
 import { questionsNamed } from "../../questionnaire/questionnaire";
 import type { Checker, Site } from "../checker";
 import { checkOperation } from "./comparisons.rule";
+import { checkArguments, checkOperand, type Wanted } from "./operands.rule";
 import { checkIsEarlier } from "./order.rule";
 import { checkCodes, checkReference, literalsIn } from "./references.rule";
 
@@ -31,7 +33,8 @@ function checkScore({ questionnaire, report }: Checker, site: Site, { name, args
   }
 }
 
-function checkCall(checker: Checker, site: Site, { name, args }: Call): void {
+function checkCall(checker: Checker, site: Site, call: Call): void {
+  const { name, args } = call;
   const { report, questionnaire } = checker;
   const called = findFunction(name);
   if (!called)
@@ -44,6 +47,8 @@ function checkCall(checker: Checker, site: Site, { name, args }: Call): void {
   if (args.length < called.takes[0] || args.length > called.takes[1]) {
     return report.error(site.path, `${name}() takes ${describeCount(called)}, not ${args.length}`);
   }
+
+  checkArguments(checker, site, call);
 
   const [first, second] = args;
   const placed = first?.kind === "reference" ? questionnaire.questions.get(first.name) : undefined;
@@ -72,7 +77,13 @@ function checkNode(checker: Checker, site: Site, node: Expression): void {
   if (node.kind === "call") checkCall(checker, site, node);
   if (node.kind === "reference") checkReference(checker, site, node);
   if (node.kind === "operation") checkOperation(checker, site, node);
-  for (const operand of operandsOf(node)) checkNode(checker, site, operand);
+
+  const isArithmetic = node.kind === "operation" && "+-*/".includes(node.operator);
+  const inside = choosesRounds(node) ? { ...site, byRound: true } : site;
+  for (const operand of operandsOf(node)) {
+    if (isArithmetic) checkOperand(checker, site, operand, "value");
+    checkNode(checker, inside, operand);
+  }
 }
 
 function parse(
@@ -94,16 +105,34 @@ function parse(
   }
 }
 
-export function checkExpression(checker: Checker, site: Site, source: string): void {
+/** A variable has one value for the whole interview, though in a loop it looks like the round's. */
+function checkVariableInLoop(checker: Checker, site: Site, id: string): void {
+  const { questions, variables } = checker.questionnaire;
+  const value = checker.tryParse(variables.get(id)?.value ?? "");
+  const name = value && namesByRound(value).find((read) => questions.get(read)?.loop === site.loop);
+  if (name)
+    checker.report.warning(
+      site.path,
+      `${id} reads ${name} of all rounds so far, not only this one`,
+    );
+}
+
+export function checkExpression(
+  checker: Checker,
+  site: Site,
+  source: string,
+  wanted?: Wanted,
+): void {
   if (source === "") return checker.report.error(site.path, "the expression is empty");
   const expression = parse(checker, site, source);
   if (!expression) return;
   checkNode(checker, site, expression);
+  if (wanted) checkOperand(checker, site, expression, wanted);
   if (site.before === Infinity) return;
-  for (const placed of dependenciesOf(checker.questionnaire, expression, checker.tryParse)
-    .questions) {
-    checkIsEarlier(checker, site, placed);
-  }
+
+  const read = dependenciesOf(checker.questionnaire, expression, checker.tryParse);
+  for (const placed of read.questions) checkIsEarlier(checker, site, placed);
+  if (site.loop) for (const id of read.variables) checkVariableInLoop(checker, site, id);
 }
 
 /** An empty condition is no condition. */

@@ -26,9 +26,9 @@ export function checkJump(
     entered.find(({ block }) => block.loop) ??
     [...entered, shared].find((part) => part && (rotates(part.block.rotate) || part.block.pick));
   if (unsteady) {
-    report.error(
-      path,
-      `"${id}" has no fixed place, since block "${unsteady.code}" rotates, picks or repeats`,
-    );
+    const cause = `"${id}" has no fixed place, since block "${unsteady.code}" rotates, picks or repeats`;
+    report.add("error", path, cause, {
+      suggestion: unsteady === shared ? undefined : unsteady.code,
+    });
   }
 }

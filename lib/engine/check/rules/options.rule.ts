@@ -3,7 +3,7 @@ import type { PlacedQuestion } from "../../questionnaire/questionnaire";
 import { questionType } from "../../question-types";
 import type { Selection } from "../../schema/selection.schema";
 import { at, type Checker, type Site } from "../checker";
-import { checkCondition } from "./expressions.rule";
+import { checkCondition, checkExpression } from "./expressions.rule";
 import { checkJump } from "./jumps.rule";
 import { checkEarlierQuestion } from "./order.rule";
 import { checkCodes } from "./references.rule";
@@ -27,7 +27,9 @@ function checkItems(
       if (item[key]) checkText(checker, at(site, index, key), item[key]);
     }
     for (const key of ["min", "max"] as const) {
-      if (typeof item[key] === "string") checkCondition(checker, at(site, index, key), item[key]);
+      const limit = item[key];
+      if (limit && typeof limit === "string")
+        checkExpression(checker, at(site, index, key), limit, "number");
     }
     if (!item.options) return;
     checkItems(checker, at(site, index, "options"), item.options, undefined);
@@ -47,6 +49,11 @@ export function checkOptions(
   checkItems(checker, at(site, "groups"), groups ?? [], undefined);
   if (orderLike) checkEarlierQuestion(checker, at(site, "orderLike"), orderLike);
 
+  for (const { goTo } of optionsFrom
+    ? checker.questionnaire.candidates.selected(optionsFrom)
+    : []) {
+    if (goTo) checkJump(checker, at(site, "optionsFrom"), page, goTo);
+  }
   options.forEach(({ goTo, group, other }, index) => {
     if (goTo) checkJump(checker, at(site, "options", index, "goTo"), page, goTo);
     if (group) checkCodes(checker, at(site, "options", index, "group"), "groups", groups, [group]);

@@ -27,7 +27,7 @@ function checkParams(checker: Checker, site: Site, { type, params }: Question): 
       // "2027-3-28" would pass for a subtraction.
       if (wanted === "day" && /^\d/.test(source)) {
         checker.report.error(siteOf(source).path, `"${source}" must be a day such as "2027-03-28"`);
-      } else checkExpression(checker, siteOf(source), source);
+      } else checkExpression(checker, siteOf(source), source, wanted);
     },
   });
   questionType(type).resolve(params, resolver);

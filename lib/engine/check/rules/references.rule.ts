@@ -1,7 +1,9 @@
 import type { Expression, Reference } from "../../expressions/expression.types";
 import { matches } from "../../expressions/values";
+import { MISSING_REASONS } from "../../interview/content.types";
 import { ANSWER_DETAILS } from "../../interview/read-answer";
 import { questionType } from "../../question-types";
+import { YES_NO_LABELS } from "../../question-types/toolkit";
 import type { Candidate } from "../../questionnaire/candidates";
 import type { Text } from "../../schema/fields.schema";
 import type { Question } from "../../schema/question.schema";
@@ -9,12 +11,18 @@ import type { Checker, Site } from "../checker";
 
 type Coded = readonly { readonly code: string; readonly label?: Text }[];
 
+/** The label is what hosts write by mistake, after the question's `noAnswer`. */
+const MISSING_CODES: Coded = [
+  { code: "refused", label: "no_answer" },
+  ...MISSING_REASONS.map((code) => ({ code })),
+];
+
 const codesOf = (items: Coded) => items.map((item) => item.code);
 const attributesOf = (items: readonly Candidate[]) =>
   items.flatMap((item) => Object.keys(item.attributes ?? {}));
 
 /** Null stands for a key that is calculated, as in `Q9[item]`. */
-const keysOf = ({ path }: Reference) =>
+export const keysOf = ({ path }: Reference) =>
   path.map((key) => (key.kind === "literal" ? String(key.value) : null));
 
 /** What `item` or `option` may stand for here. */
@@ -95,13 +103,19 @@ export function possibleCodes(
     if (keys.length > 0 || variables.has(reference.name)) return undefined;
     return splits.get(reference.name)?.groups ?? itemsNamed(checker, site, reference.name);
   }
-  if (checker.isPatched(placed) || Object.hasOwn(ANSWER_DETAILS, keys[0] ?? "")) return undefined;
+  if (checker.isPatched(placed)) return undefined;
 
+  const options = candidates.options(placed.question);
+  const [key] = keys;
+  if (key && Object.hasOwn(ANSWER_DETAILS, key) && !codesOf(options).includes(key)) {
+    return key === "missing" ? MISSING_CODES : undefined;
+  }
   const { kind } = questionType(placed.question.type);
-  if (kind === "code" || kind === "codes")
-    return keys.length === 0 ? candidates.options(placed.question) : undefined;
+  if (kind === "code" || kind === "codes") return keys.length === 0 ? options : undefined;
   const columns = candidates.columns(placed.question);
-  return columns[0]?.type ? columns.find(({ code }) => code === keys.at(-1))?.options : columns;
+  if (!columns[0]?.type) return columns;
+  const column = columns.find(({ code }) => code === keys.at(-1));
+  return column?.type === "yes_no" ? YES_NO_LABELS : column?.options;
 }
 
 export function checkCodes(
@@ -115,8 +129,9 @@ export function checkCodes(
   for (const value of values) {
     if (items.some((item) => matches(item.code, value))) continue;
     const written = String(value);
-    const suggestion =
-      items.find((item) => item.label === written)?.code ?? report.suggest(written, codesOf(items));
+    const isMeant = ({ label }: Coded[number]) =>
+      typeof label === "string" && label.toLowerCase() === written.toLowerCase();
+    const suggestion = items.find(isMeant)?.code ?? report.suggest(written, codesOf(items));
     report.add("error", site.path, `${owner} has no code ${written}`, { suggestion });
   }
 }

@@ -25,7 +25,7 @@ export function checkTranslations(checker: Checker, path: Path, text: Text | und
   }
 }
 
-export const templatesOf = (text: Text | undefined) =>
+const templatesOf = (text: Text | undefined) =>
   typeof text === "object" ? Object.values(text) : [text ?? ""];
 
 export function checkPipes(checker: Checker, site: Site, text: Text | undefined): void {

@@ -1,0 +1,84 @@
+import type { Call, Expression, Reference } from "../../expressions/expression.types";
+import { findFunction, FUNCTIONS } from "../../expressions/functions";
+import { ANSWER_DETAILS } from "../../interview/read-answer";
+import { questionType } from "../../question-types";
+import type { PlacedQuestion } from "../../questionnaire/questionnaire";
+import type { Checker, Site } from "../checker";
+import { isComparison } from "./comparisons.rule";
+import { keysOf } from "./references.rule";
+
+/** What a calculation can work with. A `value` is any one; an `answer` may also have many parts. */
+export type Wanted = "number" | "day" | "value" | "answer";
+
+const WANTED_BY = new Map<unknown, Wanted>([
+  [FUNCTIONS.round, "number"],
+  [FUNCTIONS.abs, "number"],
+  [FUNCTIONS.band, "number"],
+  [FUNCTIONS.age, "day"],
+  [FUNCTIONS.daysBetween, "day"],
+  [FUNCTIONS.length, "value"],
+  [FUNCTIONS.contains, "answer"],
+  [FUNCTIONS.rank, "answer"],
+]);
+
+const meansAllRounds = (site: Site, { loop }: PlacedQuestion) =>
+  loop && loop !== site.loop && !site.byRound;
+
+function hasManyParts(checker: Checker, placed: PlacedQuestion, reference: Reference): boolean {
+  const { kind } = questionType(placed.question.type);
+  if (kind !== "codes" && kind !== "byOption" && kind !== "list") return false;
+  const [key] = keysOf(reference);
+  if (key === undefined) return true;
+  if (key === null || Object.hasOwn(ANSWER_DETAILS, key)) return false;
+  const options = checker.questionnaire.candidates.options(placed.question);
+  return !options.some(({ code }) => code === key);
+}
+
+function questionOf(checker: Checker, operand: Expression | undefined) {
+  if (operand?.kind !== "reference") return undefined;
+  const placed = checker.questionnaire.questions.get(operand.name);
+  if (!placed || checker.isPatched(placed)) return undefined;
+  const kind = operand.path.length === 0 ? questionType(placed.question.type).kind : undefined;
+  return { id: operand.name, placed, kind, isMany: hasManyParts(checker, placed, operand) };
+}
+
+/** A calculation with an answer of the wrong kind would be unanswered for everybody. */
+export function checkOperand(checker: Checker, site: Site, operand: Expression, wanted: Wanted) {
+  const found = questionOf(checker, operand);
+  if (!found) return;
+  const { id, placed, kind, isMany } = found;
+  const error = (cause: string) => checker.report.error(site.path, `${id} ${cause}`);
+
+  if (meansAllRounds(site, placed)) {
+    error("has an answer in each round; put the calculation in sum(), count() or inRound()");
+  } else if (isMany && wanted !== "answer") {
+    error("has several values; name one of them, or use count(), sum() or mean()");
+  } else if ((kind === "day" && wanted === "number") || (kind === "number" && wanted === "day")) {
+    error(`is a ${kind}, but a ${wanted} is needed`);
+  }
+}
+
+/** `count(Q9 = 3)` looks like the number of rows with a 3. */
+function checkLoneCondition(checker: Checker, site: Site, counted: Expression): void {
+  if (counted.kind === "not") return checkLoneCondition(checker, site, counted.operand);
+  if (counted.kind !== "operation" || !isComparison(counted)) return;
+  const found = questionOf(checker, counted.left);
+  if (!found?.isMany || meansAllRounds({ ...site, byRound: false }, found.placed)) return;
+  if (found.kind === "codes" && counted.right.kind !== "list") return;
+  const cause = `count() of one condition is at most 1; write a condition for each part of ${found.id}`;
+  checker.report.error(site.path, cause);
+}
+
+export function checkArguments(checker: Checker, site: Site, { name, args }: Call): void {
+  const called = findFunction(name);
+  const wanted = WANTED_BY.get(called);
+  for (const arg of args) {
+    if (wanted) checkOperand(checker, site, arg, wanted);
+    if (called !== FUNCTIONS.count) continue;
+    if (args.length === 1) checkLoneCondition(checker, site, arg);
+    const { id, kind, placed } = questionOf(checker, arg) ?? {};
+    if (kind && placed?.question.type === "marker") {
+      checker.report.error(site.path, `to count marks, write count(${id}.passages, ${id}.areas)`);
+    }
+  }
+}
