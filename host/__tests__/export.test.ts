@@ -211,6 +211,22 @@ test("a day is a date in XLSX, so that it sorts and groups", async () => {
   expect(row.getCell(row.cellCount).numFmt).toBe("yyyy-mm-dd");
 });
 
+test("a code is a number in XLSX exactly when it reads back as written", async () => {
+  const codes = ["1", "1.5", "-0.5", "1.50", "01", "1e3"];
+  const hash = definition([
+    question("Q1", "single", { options: codes.map((code) => ({ code, label: code })) }),
+  ]);
+  const { folder } = await exported(
+    { hash },
+    codes.map((Q1) => ({ answers: { Q1 } })),
+    "xlsx",
+  );
+  const book = await new ExcelJS.Workbook().xlsx.readFile(path.join(folder, "interviews.xlsx"));
+  const cells = book.worksheets[0].getRows(2, codes.length).map((row) => row.values.at(-1));
+
+  expect(cells).toEqual([1, 1.5, -0.5, "1.50", "01", "1e3"]);
+});
+
 test("every answer of every type in the samples reaches a column", async () => {
   const typesSeen = new Set();
   for (const name of readdirSync(path.join(ROOT, "samples")).filter(

@@ -8,6 +8,8 @@ const changes = (before, after) =>
     requireValid(definition([after].flat())),
   );
 const choice = (...labels) => question("Q1", "single", { options: options(...labels) });
+const withOption = (facts) =>
+  question("Q1", "single", { options: [{ code: 1, label: "Yes", ...facts }] });
 const withParams = (type, params) => question("Q1", type, { params });
 
 test.each([
@@ -34,8 +36,28 @@ test.each([
     withParams("numeric", { unit: "miles" }),
     'question Q1, unit: "km" becomes "miles"',
   ],
+  [
+    withOption({ points: 2 }),
+    withOption({ points: 5 }),
+    'question Q1, points of code 1: "2" becomes "5"',
+  ],
+  [
+    withOption({ attributes: { region: "north" } }),
+    withOption({ attributes: { region: "east" } }),
+    'question Q1, region of code 1: "north" becomes "east"',
+  ],
 ])("a new meaning is found (%#)", (before, after, change) => {
   expect(changes(before, after)).toEqual([change]);
+});
+
+test("a split's group that stands for something else is found", () => {
+  const priced = (label) => {
+    const groups = [{ code: "low", label }, { code: "high" }];
+    return requireValid(definition([choice("Cola")], { splits: [{ id: "PRICE", groups }] }));
+  };
+  expect(meaningChanges(priced("€4.99"), priced("€5.49"))).toEqual([
+    'split PRICE, group low: "€4.99" becomes "€5.49"',
+  ]);
 });
 
 test.each([

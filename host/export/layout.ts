@@ -9,8 +9,8 @@ import {
   PAGE_TIME_COLUMNS,
   type FixedColumn,
 } from "./header-columns";
+import { codeCell } from "./numerals";
 import {
-  codeCell,
   createAnswerReader,
   type AnswerReader,
   type FileCell,

@@ -10,6 +10,7 @@ import { questionType } from "@/lib/engine/question-types";
 import { sameJson } from "@/lib/engine/records";
 import type { AnswerEntry } from "@/lib/protocol/interview-document";
 
+import { codeCell } from "./numerals";
 import type { Slot, TableBuilder } from "./table-builder";
 import type { Cell } from "./table.types";
 
@@ -42,11 +43,6 @@ const joined = (separator: string, ...parts: (string | undefined)[]) =>
 
 const wasOffered = (code: string | undefined, shown: readonly string[] | undefined) =>
   code === undefined || !shown || shown.includes(code);
-
-/** `"2"` becomes a number, and `"02"` stays the text that it is. */
-export function codeCell(code: string): string | number {
-  return /^(0|-?[1-9]\d{0,14})$/.test(code) ? Number(code) : code;
-}
 
 function cellOf(value: ExportCell, kind: ExportField["kind"], fileCell: FileCell): Cell {
   if (typeof value !== "string") return value;

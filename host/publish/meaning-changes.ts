@@ -57,9 +57,29 @@ function meaningsOf(project: Project): Map<string, string> {
     }
   }
 
-  for (const question of describeProject(project).questions) {
+  /** Scores and variables are worked out from these. */
+  function addFacts({ id, options, columns }: DescribedQuestion) {
+    for (const [kind, items] of [
+      ["code", options],
+      ["column", columns],
+    ] as const) {
+      for (const { code, points, attributes } of items) {
+        for (const [name, value] of Object.entries({ points, ...attributes })) {
+          if (value !== undefined)
+            meanings.set(`question ${id}, ${name} of ${kind} ${code}`, inWords(value));
+        }
+      }
+    }
+  }
+
+  const { questions, variables } = describeProject(project);
+  for (const question of questions) {
     addSettings(question);
     addWording(question);
+    addFacts(question);
+  }
+  for (const { id, valueLabels = [] } of variables) {
+    for (const { code, label } of valueLabels) meanings.set(`split ${id}, group ${code}`, label);
   }
   for (const { id, value } of project.variables ?? []) meanings.set(`variable ${id}`, value);
   for (const { id, when } of project.quotas ?? []) meanings.set(`quota cell ${id}`, when);

@@ -1,4 +1,5 @@
 import { GAP_LABELS, NOT_ASKED_LABEL } from "../gaps";
+import { isNumeral } from "../numerals";
 import type { Cell, Field, FilledTable, GapReason } from "../table.types";
 import { FORMULA_START } from "./csv";
 
@@ -32,7 +33,6 @@ export interface SpssVariable {
 }
 
 const needsGuard = (text: string) => FORMULA_START.test(text) || text.startsWith("'");
-const isNumeral = (code: string) => String(Number(code)) === code && Number.isFinite(Number(code));
 
 /** Watches a column's cells, since SPSS has to be told their type and width ahead of them. */
 function createProfile(field: Field) {
@@ -52,7 +52,7 @@ function createProfile(field: Field) {
     } else {
       const text = String(cell);
       width = Math.max(width, Buffer.byteLength(text) + 1);
-      if (isNumeral(text)) lowest = Math.min(lowest, Number(cell));
+      if (typeof cell === "number" || isNumeral(text)) lowest = Math.min(lowest, Number(cell));
       if (typeof cell === "number") decimals = Math.max(decimals, text.split(".")[1]?.length ?? 0);
       else isString ||= field.kind !== "day" || Number.isNaN(Date.parse(cell));
       guarded ||= typeof cell === "string" && needsGuard(cell);

@@ -11,14 +11,15 @@ import type { Project } from "../schema/project.schema";
 import type { Question } from "../schema/question.schema";
 import { firstLanguage, translate } from "../text/languages";
 import { fillPipes, plainTextOf, toRichText } from "../text/template";
-import { toItem } from "./item";
+import { toItem, type Item } from "./item";
 import { createParamResolver } from "./param-resolver";
 import { openQuestionnaire, type Questionnaire } from "./questionnaire";
 
 /** A question with all that it may offer anyone, in the project's first language. */
 export interface DescribedQuestion extends Asked {
   readonly type: QuestionTypeName;
-  readonly pageId: string;
+  readonly options: readonly Item[];
+  readonly columns: readonly Item[];
   /** Without markup. A piped value reads `[Q1]`. */
   readonly text: string;
   /** The rounds that its loop may have, or null outside a loop. */
@@ -42,7 +43,7 @@ function fixedResolver(project: Project): ParamResolver {
 }
 
 /** With no filter, no rotation, and no limit that an answer sets. */
-export function askInFull({ project, candidates }: Questionnaire, question: Question): Asked {
+export function askInFull({ project, candidates }: Questionnaire, question: Question) {
   const { id, required, imageFrom, mediaRefs } = question;
   const resolver = fixedResolver(project);
   return {
@@ -64,14 +65,13 @@ export function describeProject(project: Project): {
   const resolver = fixedResolver(project);
 
   const questions = [...questionnaire.questions.values()].map(
-    ({ question, page, loop }): DescribedQuestion => {
+    ({ question, loop }): DescribedQuestion => {
       const asked = askInFull(questionnaire, question);
       const type = questionType(question.type);
       const rounds = loop?.block.loop && questionnaire.candidates.rounds(loop.block.loop);
       return {
         ...asked,
         type: question.type,
-        pageId: page.code,
         text: plainTextOf(toRichText(resolver.text(question.text), inBrackets)),
         rounds: rounds?.map((item) => toItem(item, resolver)) ?? null,
         exportColumns: type.exportColumns(asked),
