@@ -29,10 +29,11 @@ export const pointAllocation = defineQuestionType({
   }),
   resolve({ totalPoints, step }, resolver) {
     if (typeof totalPoints === "number") return { totalPoints, step };
-    // A total from an answer becomes whole steps, at least one, so that it can always be met.
+    // A total from an answer becomes whole steps, so that it can always be met.
     const steps = Math.round((resolver.number(totalPoints) ?? USUAL_TOTAL) / step);
-    return { totalPoints: tidy(Math.max(1, steps) * step), step };
+    return { totalPoints: tidy(Math.max(0, steps) * step), step };
   },
+  allowsNoAnswer: ({ totalPoints }) => totalPoints === 0,
   value: z.record(z.string(), z.number().min(0)),
   kind: "byOption",
   needs: { options: 1 },

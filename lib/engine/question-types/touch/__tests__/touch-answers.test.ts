@@ -83,6 +83,14 @@ test("an allocation can share out an earlier answer", () => {
   expect(give({ a: 10 })).toEqual({ refused: "2 points left" });
 });
 
+test("an allocation is skipped when the earlier answer leaves nothing to share", () => {
+  const visits = { id: "Visits", type: "numeric", text: "How many visits?" };
+  const { run, next } = ask("point_allocation", { params: { totalPoints: "Visits" } }, [visits]);
+  run.answer("Visits", 0);
+  expect(run.page().questions.map(({ id }) => id)).toEqual(["Visits"]);
+  expect(next()).toEqual({ sent: 0 });
+});
+
 test("an exclusive brand stands alone on its picture", () => {
   const columns = [...items("x"), { code: "none", label: "None", exclusive: true }];
   const given = { a: ["x", "none"], b: ["none", "x"], c: ["x", "x"] };
