@@ -1,4 +1,4 @@
-import { useId, useState, type ReactNode } from "react";
+import { useEffect, useEffectEvent, useId, useState, type ReactNode } from "react";
 import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 import Animated, { useAnimatedStyle, useSharedValue } from "react-native-reanimated";
@@ -33,6 +33,14 @@ export function Draggable(props: DraggableProps) {
   const id = useId();
   const [view, setView] = useState<View | null>(null);
   const grip = useSharedValue<Point>({ x: 0, y: 0 });
+
+  // A second finger can take this view away in the middle of its drag, as with Undo.
+  const letGo = useEffectEvent(() => {
+    if (holder.get() !== id) return;
+    holder.set(null);
+    drop(item, null);
+  });
+  useEffect(() => () => letGo(), []);
 
   const liftThis = () => view && lift(item, view);
   const follow = ({ x, y }: Point) => {

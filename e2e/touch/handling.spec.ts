@@ -2,6 +2,7 @@ import { next } from "../runner/respondent";
 import { PHONE, SMALL_PHONE } from "../support/browser";
 import { expect, test } from "../support/fixtures";
 import { expectSoundLayout } from "../support/layout";
+import { pointIn } from "../support/touch";
 import { finishAndRead, near, respondent, startInterview } from "./respondent";
 import { pagesOf, questionOf, worded } from "./touch-survey";
 
@@ -97,9 +98,10 @@ test(
       questionOf("marker", { mediaRefs: [] }),
       questionOf("mapping", { options: crowd }),
       questionOf("feature_mark", { options: [] }),
+      questionOf("association", { options: crowd }),
     ].map((question) => ({ ...question, required: false }));
     const project = await startInterview({ app, agency }, { pages: [{ id: "long", questions }] });
-    const [slidebar, ranking, marker, mapping, marking] = questions.map(({ id }) =>
+    const [slidebar, ranking, marker, mapping, marking, matching] = questions.map(({ id }) =>
       respondent(page, id),
     );
 
@@ -127,12 +129,23 @@ test(
     await mapping.tap(/^More items, page 1 /);
     await expect(mapping.button("Item4")).toHaveCount(0);
 
+    const card = matching.question.getByTestId("card-item5");
+    await card.evaluate((view) => view.scrollIntoView({ block: "end" }));
+    await page.getByTestId("interview-page").evaluate((view) => (view.scrollTop -= 60));
+    const held = await matching.hold(
+      await pointIn(matching.button("Pulpino")),
+      await pointIn(card, 0.5, 0.2),
+    );
+    await expect(card, "resting on a half-hidden card shows it").toBeInViewport({ ratio: 1 });
+    await held.lift();
+
     expect(await finishAndRead({ app, agency, page }, project)).toEqual({
       slidebar: null,
       ranking: null,
       marker: null,
       mapping: { item1: near(0.62, 0.41), item2: near(0.62, 0.41), item3: near(0.62, 0.41) },
       feature_mark: [near(0.2, 0.35), near(0.5, 0.35), near(0.8, 0.35)],
+      association: { item5: ["pulpino"] },
     });
   },
 );

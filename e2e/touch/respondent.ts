@@ -80,6 +80,7 @@ export function respondent(page, id, pointer = finger(page)) {
     button,
     reach,
     spot,
+    hold,
     stroke,
     press: pointer.press,
     status: question.getByTestId("status"),

@@ -10,7 +10,7 @@ import { ItemPicture } from "./item-picture";
 import { tokenText } from "./token-size";
 import { useTilePaint } from "./use-tile-paint";
 
-const NAME_BELOW_FROM = 64;
+export const NAME_BELOW_FROM = 64;
 /** Width over height. */
 const NAME_BESIDE_FROM = 2.6;
 const BADGE_BESIDE_FROM = 190;

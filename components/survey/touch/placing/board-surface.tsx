@@ -1,11 +1,12 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { DirectionView } from "@/components/ui";
+import { DirectionView, Text } from "@/components/ui";
 import { space } from "@/constants/tokens";
 
 import { boxStyle } from "../parts/box-style";
-import { ItemToken } from "../parts/item-token";
+import { ItemPicture } from "../parts/item-picture";
+import { ItemToken, NAME_BELOW_FROM } from "../parts/item-token";
 import type { Board } from "./board.types";
 
 interface BoardProps<Place> {
@@ -31,6 +32,9 @@ export function BoardSurface<Place>({
 }
 
 export function BoardReview<Place>({ board }: BoardProps<Place>) {
+  const nameless = board.stands.filter(
+    ({ item, box }) => item.imageRef && box.height < NAME_BELOW_FROM,
+  );
   return (
     <View style={styles.centered}>
       <BoardSurface board={board}>
@@ -46,6 +50,18 @@ export function BoardReview<Place>({ board }: BoardProps<Place>) {
           </View>
         ))}
       </BoardSurface>
+      {nameless.length > 0 && (
+        <View aria-hidden style={styles.legend}>
+          {nameless.map(({ item }) => (
+            <View key={item.code} style={styles.entry}>
+              <ItemPicture item={item} style={styles.picture} />
+              <Text variant="support" style={styles.name}>
+                {item.label}
+              </Text>
+            </View>
+          ))}
+        </View>
+      )}
     </View>
   );
 }
@@ -53,5 +69,15 @@ export function BoardReview<Place>({ board }: BoardProps<Place>) {
 const styles = StyleSheet.create({
   captioned: { gap: space.xs },
   board: { alignSelf: "center" },
-  centered: { alignItems: "center" },
+  centered: { alignItems: "center", gap: space.md },
+  legend: {
+    alignSelf: "stretch",
+    flexDirection: "row",
+    flexWrap: "wrap",
+    columnGap: space.lg,
+    rowGap: space.xs,
+  },
+  entry: { flexDirection: "row", alignItems: "center", gap: space.sm, maxWidth: "100%" },
+  picture: { width: 36, height: 28 },
+  name: { flexShrink: 1 },
 });

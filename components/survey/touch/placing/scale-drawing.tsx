@@ -1,35 +1,23 @@
-import { useState } from "react";
 import { StyleSheet, View } from "react-native";
-import Animated, {
-  useAnimatedReaction,
-  useAnimatedStyle,
-  useDerivedValue,
-} from "react-native-reanimated";
 import Svg, { Circle, Path } from "react-native-svg";
-import { scheduleOnRN } from "react-native-worklets";
 
-import { useDrag } from "@/components/gestures/drag-context";
-import { centerOf, fromSpot, type Size } from "@/components/gestures/geometry";
-import { shareOf, ticksAlong, valueAt, type Scale } from "@/components/gestures/scale-steps";
+import { centerOf, type Size } from "@/components/gestures/geometry";
+import { shareOf, ticksAlong, type Scale } from "@/components/gestures/scale-steps";
 import { Text } from "@/components/ui";
 import { stroke } from "@/constants/tokens";
 import { useTheme } from "@/contexts/theme-context";
 
 import { useNumberText } from "../../use-number-text";
-import { Badge } from "../parts/badge";
 import { boxStyle } from "../parts/box-style";
-import { useReadablePace } from "../parts/use-readable-pace";
-import { BOARD } from "./aim-line";
 import { BlankBoard } from "./area-backdrops";
 import type { Stand } from "./board.types";
 import { pointOnLine, shareOnLine, type ScaleLine } from "./scale-layout";
 
 const NUMBER = { width: 48, height: 20 };
-const GUIDE = { width: 72, height: 30 };
 /** Half the thickness of the line at its ends: it widens toward "more". */
 const WEDGE = { low: 1.5, high: 6 };
 
-interface ScaleProps {
+export interface ScaleProps {
   readonly size: Size;
   readonly line: ScaleLine;
   readonly scale: Scale;
@@ -125,43 +113,4 @@ export function ScaleDrawing({
   );
 }
 
-/** Runs along the line during a drag, with the value that a drop would give. */
-export function ScaleGuide({ size, line, scale }: ScaleProps) {
-  const { over } = useDrag();
-  const numberText = useNumberText();
-  const [value, setValue] = useState<number | null>(null);
-  const show = useReadablePace(setValue);
-  const share = useDerivedValue(() => {
-    const target = over.get();
-    return target?.zone === BOARD ? shareOnLine(fromSpot(target.spot, size), line) : null;
-  });
-  useAnimatedReaction(
-    () => {
-      const reached = share.get();
-      return reached === null ? null : valueAt(reached, scale);
-    },
-    (now, before) => {
-      if (now !== before) scheduleOnRN(show, now);
-    },
-  );
-  const following = useAnimatedStyle(() => {
-    const { x, y } = pointOnLine(share.get() ?? 0, line);
-    return {
-      opacity: share.get() === null ? 0 : 1,
-      transform: [{ translateX: x }, { translateY: y }],
-    };
-  });
-  return (
-    <Animated.View aria-hidden style={[styles.guide, styles.centered, following]}>
-      {value !== null && <Badge large text={numberText(value)} />}
-    </Animated.View>
-  );
-}
-
-const styles = StyleSheet.create({
-  centered: { alignItems: "center", justifyContent: "center" },
-  guide: {
-    ...boxStyle({ x: -GUIDE.width / 2, y: -GUIDE.height / 2, ...GUIDE }),
-    pointerEvents: "none",
-  },
-});
+const styles = StyleSheet.create({ centered: { alignItems: "center", justifyContent: "center" } });

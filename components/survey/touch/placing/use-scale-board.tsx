@@ -12,7 +12,8 @@ import { tokenSizes } from "../parts/token-size";
 import { without } from "../parts/without";
 import { AXIS_MARGIN, AxisLabel } from "./axes";
 import type { Board } from "./board.types";
-import { ScaleDrawing, ScaleGuide } from "./scale-drawing";
+import { ScaleDrawing } from "./scale-drawing";
+import { ScaleGuide } from "./scale-guide";
 import {
   boxesAbove,
   boxesBeside,

@@ -6,12 +6,11 @@ import { useTheme } from "@/contexts/theme-context";
 import type { OptionView } from "@/lib/engine";
 
 import { usePhrases, useRoom } from "../../survey-context";
-import { Badge } from "../parts/badge";
 import { ItemPicture } from "../parts/item-picture";
 import { StepButton } from "../parts/step-button";
 import { useTilePaint } from "../parts/use-tile-paint";
-import { RowHandle, type ListGrip } from "./row-handle";
-import { useLiveRank } from "./use-live-rank";
+import { RankBadge } from "./rank-badge";
+import { RowHandle, useIsLifted, type ListGrip } from "./row-handle";
 
 /** In less room, only the row that was tapped has arrows. */
 const ARROWS_FROM = 520;
@@ -35,12 +34,11 @@ export function RankingRow(props: RankingRowProps) {
   const { label } = item;
   const phrases = usePhrases();
   const { colors } = useTheme();
-  const live = useLiveRank(index, grip.move);
-  const { ink, tile } = useTilePaint(chosen || live.lifted);
+  const lifted = useIsLifted(index, grip);
+  const { ink, tile } = useTilePaint(chosen || lifted);
   const { width, height } = useRoom();
   const roomy = width >= ARROWS_FROM;
   const large = Math.min(width, height) >= LARGE_PICTURES_FROM;
-  const unranked = { solid: colors.neutral.fill, ink: colors.neutral.ink };
   const name = (
     <Touchable
       aria-label={phrases("rankedItem", { label, rank: index + 1, count })}
@@ -54,13 +52,9 @@ export function RankingRow(props: RankingRowProps) {
     </Touchable>
   );
   return (
-    <View style={[styles.row, tile, live.lifted && styles.lifted]} testID={`row-${item.code}`}>
+    <View style={[styles.row, tile, lifted && styles.lifted]} testID={`row-${item.code}`}>
       <RowHandle aria-hidden grip={grip} style={styles.handle}>
-        <Badge
-          large
-          text={String(live.index + 1)}
-          color={ranked || live.lifted ? undefined : unranked}
-        />
+        <RankBadge index={index} move={grip.move} counts={ranked} />
         {item.imageRef ? (
           <ItemPicture item={item} style={large ? styles.large : styles.small} />
         ) : null}

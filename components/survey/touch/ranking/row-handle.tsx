@@ -1,14 +1,17 @@
 import { useState } from "react";
 import { View, type ViewProps } from "react-native";
 import { Gesture, GestureDetector, State, type PanGesture } from "react-native-gesture-handler";
-import { useSharedValue, type SharedValue } from "react-native-reanimated";
+import { useAnimatedReaction, useSharedValue, type SharedValue } from "react-native-reanimated";
 import { useReorderableDrag } from "react-native-reorderable-list";
 import { scheduleOnRN } from "react-native-worklets";
 
 import { freePan } from "@/components/gestures/touch-slop";
 import { haptics } from "@/components/ui";
 
-import type { Move } from "./use-live-rank";
+interface Move {
+  readonly from: number;
+  readonly to: number;
+}
 
 export interface ListGrip {
   readonly listPan: PanGesture;
@@ -30,6 +33,17 @@ export function useListGrip(): ListGrip {
       }),
   );
   return { listPan, holding, move };
+}
+
+export function useIsLifted(index: number, { move }: ListGrip): boolean {
+  const [lifted, setLifted] = useState(false);
+  useAnimatedReaction(
+    () => move.get()?.from === index,
+    (now, before) => {
+      if (now !== Boolean(before)) scheduleOnRN(setLifted, now);
+    },
+  );
+  return lifted;
 }
 
 /** Lifts its row at once, with no long press. A swipe anywhere else on the row scrolls the page. */

@@ -1,0 +1,73 @@
+import { useState } from "react";
+import { StyleSheet } from "react-native";
+import Animated, {
+  useAnimatedReaction,
+  useAnimatedStyle,
+  useDerivedValue,
+} from "react-native-reanimated";
+import { scheduleOnRN } from "react-native-worklets";
+
+import { useDrag } from "@/components/gestures/drag-context";
+import { fromSpot, type Point, type Size } from "@/components/gestures/geometry";
+import { valueAt } from "@/components/gestures/scale-steps";
+
+import { useNumberText } from "../../use-number-text";
+import { Badge } from "../parts/badge";
+import { boxStyle } from "../parts/box-style";
+import { useReadablePace } from "../parts/use-readable-pace";
+import { BOARD } from "./aim-line";
+import type { ScaleProps } from "./scale-drawing";
+import { pointOnLine, shareOnLine, type ScaleLine } from "./scale-layout";
+
+const GUIDE = { width: 72, height: 30 };
+const CLEAR_OF_ITEM = { x: 110, y: 80 };
+
+/** On the line, unless the carried item covers it there. Then on that item's other side. */
+function guideFor(finger: Point, line: ScaleLine, size: Size): Point {
+  "worklet";
+  const foot = pointOnLine(shareOnLine(finger, line), line);
+  const across = line.upright ? "x" : "y";
+  if (Math.abs(finger[across] - foot[across]) >= CLEAR_OF_ITEM[across]) return foot;
+  return line.upright
+    ? { x: finger.x + Math.sign(size.width / 2 - foot.x) * CLEAR_OF_ITEM.x, y: foot.y }
+    : { x: foot.x, y: finger.y - CLEAR_OF_ITEM.y };
+}
+
+/** Runs along the line during a drag, with the value that a drop would give. */
+export function ScaleGuide({ size, line, scale }: ScaleProps) {
+  const { over } = useDrag();
+  const numberText = useNumberText();
+  const [value, setValue] = useState<number | null>(null);
+  const show = useReadablePace(setValue);
+  const finger = useDerivedValue(() => {
+    const target = over.get();
+    return target?.zone === BOARD ? fromSpot(target.spot, size) : null;
+  });
+  useAnimatedReaction(
+    () => {
+      const point = finger.get();
+      return point && valueAt(shareOnLine(point, line), scale);
+    },
+    (now, before) => {
+      if (now !== before) scheduleOnRN(show, now);
+    },
+  );
+  const following = useAnimatedStyle(() => {
+    const { x, y } = guideFor(finger.get() ?? line.low, line, size);
+    return { opacity: finger.get() ? 1 : 0, transform: [{ translateX: x }, { translateY: y }] };
+  });
+  return (
+    <Animated.View aria-hidden style={[styles.guide, following]}>
+      {value !== null && <Badge large text={numberText(value)} />}
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  guide: {
+    ...boxStyle({ x: -GUIDE.width / 2, y: -GUIDE.height / 2, ...GUIDE }),
+    alignItems: "center",
+    justifyContent: "center",
+    pointerEvents: "none",
+  },
+});
