@@ -103,6 +103,21 @@ test("68. keeps what was typed through Back and a relaunch, and sends the number
   expect(i.pass({}, {}).sent().Q).toBe(2.5);
 });
 
+test.each([
+  ["12,5 €", "€", 12.5],
+  ["€12.50", "€", 12.5],
+  ["3KG", "kg", 3],
+  ["12 $", "€", "refused: “12 $” is not a number"],
+  ["5000 €", "000 €", "refused: “5000 €” is not a number"],
+  ...["1.234,50", "1,234.50 €", "1 234"].map((typed) => [
+    typed,
+    "€",
+    "refused: Use at most 2 decimals, and no thousands separator",
+  ]),
+])("68. reads %s beside the unit %s", (typed, unit, outcome) => {
+  expect(outcomeOf(numeric("Q", { params: { unit } }), typed)).toBe(outcome);
+});
+
 test("69. counts choices, and asks for no more than are offered", () => {
   const params = { minChoices: 2, maxChoices: 3 };
   const asked = multi("Q", { options: [...ABCD, NONE_OF_THESE], params });

@@ -8,12 +8,14 @@ export const DEFAULT_DECIMALS = 2;
 /** Beyond this a number would not be stored as it was typed. */
 const MOST_DIGITS = 15;
 const TYPED_NUMBER = /^([+-]?)(\d*)[.,]?(\d*)$/;
+const WITH_THOUSANDS = /^[+-]?\d{1,3}([\s.,'’]\d{3})+([.,]\d*)?$/;
 const LONGEST_TYPED = 40;
 
 export interface NumberRules {
   readonly min?: number;
   readonly max?: number;
   readonly decimals?: number;
+  readonly unit?: string;
 }
 
 /** Arabic, Persian and full-width keypads type digits and signs of their own. */
@@ -24,19 +26,29 @@ export function withLatinDigits(typed: string): string {
   });
 }
 
+/** A unit such as "000 €" could be part of the number, and stays. */
+function withoutUnit(typed: string, unit = ""): string {
+  const [text, sign] = [typed.toLowerCase(), unit.trim().toLowerCase()];
+  if (!sign || /[\d+-]/.test(sign)) return typed;
+  if (text.endsWith(sign)) return text.slice(0, -sign.length).trim();
+  return text.startsWith(sign) ? text.slice(sign.length).trim() : typed;
+}
+
 /** The number that was typed, with a comma or a point, or why it is refused. */
 export function readNumber(given: number | string, rules: NumberRules): number | AnswerProblem {
   const { min, max, decimals = DEFAULT_DECIMALS } = rules;
   const typed = String(given).trim();
-  const parts = typed.length > LONGEST_TYPED ? null : TYPED_NUMBER.exec(withLatinDigits(typed));
+  const digits =
+    typed.length > LONGEST_TYPED ? "" : withoutUnit(withLatinDigits(typed), rules.unit);
+  const parts = TYPED_NUMBER.exec(digits);
   const whole = parts?.[2] ?? "";
   const fraction = parts?.[3] ?? "";
 
+  if (parts ? fraction.length > decimals : WITH_THOUSANDS.test(digits)) {
+    return { phrase: decimals ? "tooManyDecimals" : "wholeNumber", slots: { count: decimals } };
+  }
   if (!parts || whole + fraction === "") {
     return { phrase: "notANumber", slots: { typed: typed.slice(0, LONGEST_TYPED) } };
-  }
-  if (fraction.length > decimals) {
-    return { phrase: decimals ? "tooManyDecimals" : "wholeNumber", slots: { count: decimals } };
   }
   const number = Number(`${parts[1]}0${whole}.${fraction}0`) || 0;
   if (min !== undefined && max !== undefined && (number < min || number > max)) {
