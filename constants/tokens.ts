@@ -17,7 +17,13 @@ export const maxWidth = { form: 440, sheet: 560, reading: 760, page: 1120 } as c
 export const opacity = { pressed: 0.7, disabled: 0.5 } as const;
 
 /** Milliseconds. */
-export const duration = { press: 120, fade: 160, sheet: 240, progress: 300 } as const;
+export const duration = {
+  press: 120,
+  fade: 160,
+  sheet: 240,
+  progress: 300,
+  doubleTap: 350,
+} as const;
 
 /** Values for `boxShadow`. Only things that float have one. */
 export const shadow = {

@@ -2,7 +2,7 @@ import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { usePhrases } from "@/components/survey/survey-context";
-import { DirectionView, IconButton, Text } from "@/components/ui";
+import { DirectionView, IconButton, ignoreSecondTap, Text } from "@/components/ui";
 import { space } from "@/constants/tokens";
 import { useInterval } from "@/hooks/use-interval";
 import { useSignal } from "@/hooks/use-signal";
@@ -43,6 +43,11 @@ export function PlayerBar({
     playing ? PLAYING_REFRESH_MS : RESTING_REFRESH_MS,
   );
 
+  const toggle = () => {
+    if (playing) playback.pause();
+    else playback.play();
+    ignoreSecondTap();
+  };
   const seek = (toMs: number) => {
     playback.seek(toMs);
     setPositionMs(toMs);
@@ -60,7 +65,7 @@ export function PlayerBar({
         icon={playing ? "pause" : "play"}
         label={named(phrases(playing ? "playPause" : "play"))}
         disabled={disabled || recording || playback.status === "loading"}
-        onPress={() => (playing ? playback.pause() : playback.play())}
+        onPress={toggle}
       />
       <View style={styles.timeline}>
         <SeekBar

@@ -1,6 +1,8 @@
 import { useRef } from "react";
 
-export const DOUBLE_TAP_MS = 350;
+import { duration } from "@/constants/tokens";
+
+export const DOUBLE_TAP_MS = duration.doubleTap;
 
 /**
  * For one choice among several: what a tap leaves chosen. A tap on the chosen one takes it back

@@ -1,4 +1,12 @@
-import { use, useEffect, useId, useState, useSyncExternalStore, type ReactNode } from "react";
+import {
+  use,
+  useEffect,
+  useId,
+  useLayoutEffect,
+  useState,
+  useSyncExternalStore,
+  type ReactNode,
+} from "react";
 import {
   StyleSheet,
   useWindowDimensions,
@@ -17,6 +25,7 @@ import { duration } from "@/constants/tokens";
 import { useTheme } from "@/contexts/theme-context";
 
 import { DirectionView } from "./direction-view";
+import { DoubleTapGuard, ignoreSecondTap } from "./double-tap-guard";
 import { createModalQueue, ModalQueueContext } from "./modal-queue";
 
 interface OverlayProps {
@@ -72,6 +81,8 @@ function PresentedOverlay(props: OverlayProps) {
   const rises = motion === "rise";
   const inMs = still ? INSTANT_MS : rises ? duration.sheet : duration.fade;
   const outMs = still ? INSTANT_MS : rises ? duration.fade : duration.press;
+  // A double tap must neither answer the dialog that it opens, nor the page under one that it closes.
+  useLayoutEffect(ignoreSecondTap, [visible]);
 
   return (
     <Modal
@@ -95,22 +106,24 @@ function PresentedOverlay(props: OverlayProps) {
       style={styles.modal}
     >
       <GestureHandlerRootView style={styles.layer}>
-        <KeyboardAvoidingView behavior="padding" style={styles.layer}>
-          <DirectionView
-            direction={direction}
-            onAccessibilityEscape={onDismiss}
-            // A hasty second tap must not reach a button that is fading out.
-            style={[visible ? styles.layer : styles.leaving, props.style]}
-          >
-            {/* The layers around it cover the backdrop, so a tap outside is caught here. */}
-            <View
-              onStartShouldSetResponder={() => true}
-              onResponderRelease={() => onDismiss()}
-              style={StyleSheet.absoluteFill}
-            />
-            <ModalQueueContext value={innerQueue}>{props.children}</ModalQueueContext>
-          </DirectionView>
-        </KeyboardAvoidingView>
+        <DoubleTapGuard>
+          <KeyboardAvoidingView behavior="padding" style={styles.layer}>
+            <DirectionView
+              direction={direction}
+              onAccessibilityEscape={onDismiss}
+              // A hasty second tap must not reach a button that is fading out.
+              style={[visible ? styles.layer : styles.leaving, props.style]}
+            >
+              {/* The layers around it cover the backdrop, so a tap outside is caught here. */}
+              <View
+                onStartShouldSetResponder={() => true}
+                onResponderRelease={() => onDismiss()}
+                style={StyleSheet.absoluteFill}
+              />
+              <ModalQueueContext value={innerQueue}>{props.children}</ModalQueueContext>
+            </DirectionView>
+          </KeyboardAvoidingView>
+        </DoubleTapGuard>
       </GestureHandlerRootView>
     </Modal>
   );
