@@ -30,6 +30,7 @@ export const interviewsSlice = createSlice({
     selectUnsentIn: unsentIn,
     /** Finished and not yet sent. */
     selectWaiting: createSelector([unsentOf], (unsent) => unsent.filter(isWaiting)),
+    selectPausedCount: (overview) => unsentOf(overview).filter((each) => !isWaiting(each)).length,
     selectDamaged: (overview) => overview.damaged,
     selectLastSentAt: (overview, projectId: string) =>
       sentIn(overview, projectId)?.lastSentAt ?? null,
@@ -52,6 +53,7 @@ export const {
   selectUnsent,
   selectUnsentIn,
   selectWaiting,
+  selectPausedCount,
   selectDamaged,
   selectLastSentAt,
   selectInterviewCounts,

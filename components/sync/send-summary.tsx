@@ -7,7 +7,8 @@ import { SEND_PROBLEMS, syncWording } from "@/constants/wording/sync";
 import { useTheme } from "@/contexts/theme-context";
 import { useAnnouncement } from "@/hooks/use-announcement";
 import type { SendReport } from "@/lib/services/sync/send-report";
-import { useAppDispatch } from "@/store/hooks";
+import { useAppDispatch, useAppSelector } from "@/store/hooks";
+import { selectPausedCount } from "@/store/interviews.slice";
 import { sendData } from "@/store/sync.slice";
 
 import { ProgressRing } from "./progress-ring";
@@ -20,6 +21,7 @@ export function SendSummary({ report }: { readonly report: SendReport }) {
   const dispatch = useAppDispatch();
   const { tone, icon, title, detail } = useSendHeadline(report);
   const { ink } = useTheme().colors[tone];
+  const paused = useAppSelector(selectPausedCount);
   const percent = Math.floor(report.fraction * 100);
   useAnnouncement(title);
 
@@ -53,6 +55,13 @@ export function SendSummary({ report }: { readonly report: SendReport }) {
           </Text>
         </View>
       </View>
+      {tone === "success" && paused > 0 && (
+        <Notice
+          icon="pause"
+          title={syncWording.paused(paused)}
+          message={syncWording.pausedAdvice}
+        />
+      )}
       <LapsedSignIn onRenewed={() => dispatch(sendData())} />
       {report.causes
         .filter((cause) => cause !== "lapsed")

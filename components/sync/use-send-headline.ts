@@ -4,6 +4,7 @@ import { syncWording as words } from "@/constants/wording/sync";
 import type { SendReport } from "@/lib/services/sync/send-report";
 import { selectOnline } from "@/store/connection.slice";
 import { useAppSelector } from "@/store/hooks";
+import { selectPausedCount } from "@/store/interviews.slice";
 import { selectSettings } from "@/store/settings.slice";
 
 interface Headline {
@@ -21,6 +22,7 @@ function outlook(online: boolean, automatic: boolean): string {
 /** The state of sending in two lines, for the banner and the top of the sheet. */
 export function useSendHeadline({ status, counts, interviews }: SendReport): Headline {
   const online = useAppSelector(selectOnline);
+  const paused = useAppSelector(selectPausedCount);
   const { autoSend } = useAppSelector(selectSettings);
 
   switch (status) {
@@ -35,7 +37,7 @@ export function useSendHeadline({ status, counts, interviews }: SendReport): Hea
       return {
         tone: "danger",
         icon: "alert",
-        title: words.notSent(counts.failed),
+        title: words.notSent(counts.failed + counts.waiting),
         detail: words.safeHere,
       };
     case "waiting":
@@ -49,7 +51,7 @@ export function useSendHeadline({ status, counts, interviews }: SendReport): Hea
       return {
         tone: "success",
         icon: "checkmark",
-        title: words.allSent,
+        title: paused > 0 ? words.finishedSent : words.allSent,
         detail: words.confirmed(counts.sent, interviews.flatMap(({ files }) => files).length),
       };
     case "empty":

@@ -80,6 +80,9 @@ export const syncWording = {
   onlineAutomatic: "Sending starts by itself shortly.",
   onlineManual: "Automatic sending is off.",
   allSent: "Everything is sent",
+  finishedSent: "All finished work is sent",
+  paused: (count: number) => `${interviews(count)} still in progress`,
+  pausedAdvice: "A paused interview is only on this device. Finish it or break it off to send it.",
   confirmed: (count: number, files: number) =>
     `The server has confirmed ${interviews(count)}${files ? ` and ${countOf(files, "file")}` : ""}.`,
   nothingToSend: "Nothing to send",

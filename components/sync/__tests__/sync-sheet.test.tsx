@@ -51,11 +51,21 @@ it("follows an interview from waiting, through progress and a refusal, to sent",
   expect(screen.getByLabelText("Photo · Q7: Sending, 100 kB of 400 kB")).toBeOnTheScreen();
 
   const cause = "file-refused";
-  await show([{ ...begun, state: "error", cause, media: [{ ...photo, cause }] }]);
+  await show([
+    { ...begun, state: "error", cause, media: [{ ...photo, cause }] },
+    { ...interview, id: "two" },
+  ]);
+  expect(screen.getByRole("status")).toHaveTextContent("2 interviews not sent");
   expect(screen.getByText(/^The server refused a file/)).toBeOnTheScreen();
   fireEvent.press(screen.getByRole("button", { name: "Retry" }));
   expect(sending.retry).toHaveBeenCalledWith(undefined);
 
-  await show([], { sent: [{ ...begun, state: "sent", media: [{ ...photo, uploaded: true }] }] });
+  const sent = [{ ...begun, state: "sent", media: [{ ...photo, uploaded: true }] }];
+  await show([{ ...interview, id: "two", state: "in_progress" }], { sent });
+  expect(screen.getByRole("status")).toHaveTextContent("All finished work is sent");
+  expect(screen.getByText("1 interview still in progress")).toBeOnTheScreen();
+
+  await show([], { sent });
+  expect(screen.getByRole("status")).toHaveTextContent("Everything is sent");
   expect(screen.getByText("The server has confirmed 1 interview and 1 file.")).toBeOnTheScreen();
 });
