@@ -30,7 +30,7 @@ const OUTCOME_PHRASES = {
 } as const;
 
 export function ClosingPage({ interview, ending, onNextInterview, onLeave }: ClosingPageProps) {
-  const { live } = interview;
+  const { live, practice } = interview;
   const { colors } = useTheme();
   const phrases = usePhrases();
   const { side, isShort, insets } = useRunnerMargins();
@@ -74,13 +74,19 @@ export function ClosingPage({ interview, ending, onNextInterview, onLeave }: Clo
         </View>
         <View style={[styles.actions, isShort && styles.half]}>
           <SaveFailure live={live} />
+          {/* What follows a practice is practice too, which no real respondent should get by habit. */}
           <Button
-            trailingIcon="arrow-forward"
-            label={phrases("nextInterview")}
+            variant={practice ? "outlined" : "filled"}
+            trailingIcon={practice ? undefined : "arrow-forward"}
+            label={phrases(practice ? "practiseAgain" : "nextInterview")}
             disabled={unsaved}
             onPress={onNextInterview}
           />
-          <Button variant="outlined" label={phrases("backToProject")} onPress={onLeave} />
+          <Button
+            variant={practice ? "filled" : "outlined"}
+            label={phrases("backToProject")}
+            onPress={onLeave}
+          />
           <ClosingNote interview={interview} />
         </View>
       </ScrollView>

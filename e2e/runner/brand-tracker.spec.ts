@@ -81,9 +81,8 @@ test("the brand tracker runs offline in English, German and Arabic, in its own f
 
   const rated = {};
   async function rateBrand(round, agreement, point) {
-    const [brand] = (await page.getByText(round).filter({ hasText: "·" }).textContent()).split(
-      " · ",
-    );
+    const pill = await page.getByText(round).filter({ hasText: "·" }).textContent();
+    const brand = pill.split(" · ").find((part) => part !== round);
     await expect(app.question("IMAGE").getByRole("heading")).toContainText(brand);
     for (const cell of await radio(page, agreement).all()) await cell.tap();
     await radio(page, point).tap();

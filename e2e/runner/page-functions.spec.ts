@@ -182,6 +182,7 @@ test("an interviewer practises, keeps the store, is warned, takes notes and brea
   await radio(page, "Canal Quay").tap();
   await next(page);
   await button(page, "Finish").tap();
+  await expect(button(page, "Practise again")).toBeVisible();
   await button(page, "Back to project").tap();
 
   expect(await send({ app, agency }, project, { count: 3 })).toMatchObject([

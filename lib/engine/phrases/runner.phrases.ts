@@ -16,7 +16,8 @@ export const runnerPhrases = {
   roundOf: {
     en: "{label} · {number} of {total}",
     de: "{label} · {number} von {total}",
-    ar: "{label} · {number} من {total}",
+    // A Latin label in front would pull the first number into its own direction.
+    ar: "{number} من {total} · {label}",
   },
   secondsUntilNext: {
     en: "You can go on in {seconds} s",
@@ -30,5 +31,6 @@ export const runnerPhrases = {
   },
   thankYou: { en: "Thank you", de: "Vielen Dank", ar: "شكرًا لك" },
   nextInterview: { en: "Next interview", de: "Nächstes Interview", ar: "المقابلة التالية" },
+  practiseAgain: { en: "Practise again", de: "Noch einmal üben", ar: "تدرّب مرة أخرى" },
   backToProject: { en: "Back to project", de: "Zurück zum Projekt", ar: "العودة إلى المشروع" },
 } satisfies PhraseTable;
