@@ -11,21 +11,20 @@ import {
   typedRowOf,
   type MatrixRow,
 } from "@/lib/engine/question-types/basic/matrix-rows";
-import { formatNumber } from "@/lib/engine/text/formats";
 
 import type { ReviewProps } from "../question.types";
 import { LanguageContext } from "../survey-context";
+import { amountText } from "./amount-text";
 import { labelWithOther } from "./given-answer";
 import { rowName } from "./matrix-names";
 
 const labelOf = (code: Cell, options: ColumnView["options"]) =>
   options?.find((option) => option.code === code)?.label ?? String(code);
 
-function cellText(cell: Cell, { label, options, unit }: ColumnView, language: LanguageView) {
-  if (typeof cell === "boolean") return `${label}: ${language.phrases(cell ? "yes" : "no")}`;
-  const text =
-    typeof cell === "number" ? formatNumber(cell, language.code) : labelOf(cell, options);
-  return `${label}: ${text} ${unit ?? ""}`.trim();
+function cellText(cell: Cell, column: ColumnView, language: LanguageView) {
+  if (typeof cell === "boolean") return language.phrases(cell ? "yes" : "no");
+  if (typeof cell === "number") return amountText(cell, column, language.code);
+  return labelOf(cell, column.options);
 }
 
 function rowText(
@@ -43,7 +42,7 @@ function rowText(
     .flatMap((column) => {
       const cell = own(cells, column.code);
       return cell !== undefined && cellApplies(column, cells)
-        ? cellText(cell, column, language)
+        ? `${column.label}: ${cellText(cell, column, language)}`
         : [];
     })
     .join(" · ");

@@ -4,8 +4,9 @@ import { Text, TextField } from "@/components/ui";
 import { maxWidth, space, typography } from "@/constants/tokens";
 
 import type { InputProps, ReviewProps } from "../question.types";
-import { usePhrases } from "../survey-context";
+import { useLanguageCode, usePhrases } from "../survey-context";
 import { useNumberText } from "../use-number-text";
+import { amountText } from "./amount-text";
 import { GivenAnswer } from "./given-answer";
 import { numberKeypad } from "./number-keypad";
 import { rangeText } from "./range-text";
@@ -42,8 +43,12 @@ export function NumericQuestion({ question, actions, alone }: InputProps<"numeri
 }
 
 export function NumericReview({ question, value }: ReviewProps<"numeric">) {
-  const numberText = useNumberText();
-  return <GivenAnswer text={`${numberText(value)} ${question.params.unit ?? ""}`.trim()} />;
+  const language = useLanguageCode();
+  return (
+    <GivenAnswer
+      text={typeof value === "number" ? amountText(value, question.params, language) : value}
+    />
+  );
 }
 
 const styles = StyleSheet.create({
