@@ -66,7 +66,7 @@ test("check 4: an interview completed offline is unsent, can be reviewed, and ar
   await next(page);
   await radio(page, "I plan to order afterwards").tap();
   await button(page, "Choose a date").tap();
-  await page.getByLabel("By when do you expect to order?").fill("2027-03-28");
+  await page.getByLabel("By when do you expect to order?").fill("2035-03-28");
   await next(page);
   for (const [aspect, rating] of Object.entries(RATINGS))
     await radio(row(page, aspect), rating).tap();
@@ -85,7 +85,7 @@ test("check 4: an interview completed offline is unsent, can be reviewed, and ar
   await radio(page, "Complete, 1").tap();
   await button(page, /^Review/).tap();
   await expect(app.question("Q4")).toContainText(/Lighting.*Plants and seeds/);
-  await expect(app.question("Q7")).toContainText("March 28, 2027");
+  await expect(app.question("Q7")).toContainText("March 28, 2035");
   await expect(app.question("Q9")).toContainText("Finding your wayPoor");
   await expect(page.getByRole("radio").or(page.getByRole("textbox"))).toHaveCount(0);
 
@@ -98,7 +98,7 @@ test("check 4: an interview completed offline is unsent, can be reviewed, and ar
     Q4: ["6", "1"],
     Q5: 12,
     Q6: "2",
-    Q7: "2027-03-28",
+    Q7: "2035-03-28",
     Q9: { 1: "5", 2: "1", 3: "4", 4: "2", 5: "3" },
     Q10: 0,
     Q11: "More signs",
