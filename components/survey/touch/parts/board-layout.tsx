@@ -9,7 +9,7 @@ import { useRoom } from "../../survey-context";
 /** Kept free for the question's wording and hint. */
 export const HEADING = 220;
 /** Kept free for one row of a panel above the board. */
-const PANEL_ROW = 110;
+const PANEL_ROW = { narrow: 110, wide: 175 };
 const PANEL_BESIDE = { least: 264, most: 520 };
 const BESIDE_FROM = 560;
 const LEAST_HEIGHT = 290;
@@ -21,7 +21,8 @@ const REVIEW_HEIGHT = 440;
  */
 export function useBoardRoom({ level = false, crowded = false } = {}): Size {
   const { width, height } = useRoom();
-  const below = height - PANEL_ROW - (crowded ? PANEL_ROW : HEADING);
+  const row = width >= BESIDE_FROM ? PANEL_ROW.wide : PANEL_ROW.narrow;
+  const below = height - row - (crowded ? row : HEADING);
   const beside = width >= BESIDE_FROM && (level ? below < LEAST_HEIGHT : width > height);
   const least = Math.min(LEAST_HEIGHT, height - space.lg);
   return beside
