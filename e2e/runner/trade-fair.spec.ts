@@ -85,7 +85,7 @@ test("check 4: an interview completed offline is unsent, can be reviewed, and ar
   await radio(page, "Complete, 1").tap();
   await button(page, /^Review/).tap();
   await expect(app.question("Q4")).toContainText(/Lighting.*Plants and seeds/);
-  await expect(app.question("Q7")).toContainText("March 28, 2035");
+  await expect(app.question("Q7")).toContainText("28 March 2035");
   await expect(app.question("Q9")).toContainText("Finding your wayPoor");
   await expect(page.getByRole("radio").or(page.getByRole("textbox"))).toHaveCount(0);
 

@@ -51,5 +51,5 @@ test("the system's picker keeps to the limits, and a late hour does not change t
 
   await act(async () => picker.onValueChange({}, new Date(2027, 2, 28, 23, 30)));
   expect(question("DAY").value).toBe("2027-03-28");
-  expect(screen.getByText("March 28, 2027")).toBeOnTheScreen();
+  expect(screen.getByText("28 March 2027")).toBeOnTheScreen();
 });

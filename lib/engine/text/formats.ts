@@ -4,9 +4,11 @@ import { tidy } from "../numbers";
 import type { Phrases } from "../phrases";
 
 const numberFormat = memoize((language: string) => new Intl.NumberFormat(language));
+/** Plain "en" means American dates to Intl, but the app's English is British. */
+const dayLocale = (language: string) => (language === "en" ? "en-GB" : language);
 const dayFormat = memoize(
   (language: string) =>
-    new Intl.DateTimeFormat(`${language}-u-ca-gregory-nu-latn`, {
+    new Intl.DateTimeFormat(`${dayLocale(language)}-u-ca-gregory-nu-latn`, {
       day: "numeric",
       month: "long",
       year: "numeric",

@@ -169,7 +169,7 @@ test("74. fits text to a mask, however it is spaced", () => {
 test("75. keeps a date within its limits", () => {
   const asked = question("date", "Q", { params: { min: "today - 7", max: "2027-03-28" } });
   expect(outcomeOf(asked, "2027-03-21")).toBe("2027-03-21");
-  expect(outcomeOf(asked, "2027-03-20")).toBe("refused: Choose March 21, 2027 or later");
+  expect(outcomeOf(asked, "2027-03-20")).toBe("refused: Choose 21 March 2027 or later");
   expect(outcomeOf(asked, "2027-03-29")).toMatch(/or earlier/);
   expect(outcomeOf(asked, "2027-02-30")).toMatch(/not a date/);
 });
