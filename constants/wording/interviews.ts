@@ -24,7 +24,7 @@ export const outcomeLabels: Record<Outcome, string> = {
 
 export const emptyInterviews: Record<InterviewFilter, { title: string; message: string }> = {
   all: {
-    title: "No interviews yet",
+    title: "No interviews on this device",
     message: "Go back and tap New interview. Each one appears here from its first answer.",
   },
   in_progress: {

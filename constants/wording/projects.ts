@@ -47,8 +47,7 @@ export const projectWording = {
   newInterviewHint: "Works offline",
   newInterviewOff: "Not available",
   interviews: "Interviews",
-  interviewsHint: (count: number) =>
-    count === 0 ? "None yet" : `${formatNumber(count)} on this device`,
+  interviewsHint: (count: number) => `${formatNumber(count)} on this device`,
   practice: "Practice interview",
   paused: "Paused",
   morePaused: (count: number) => `${formatNumber(count)} more under Interviews`,

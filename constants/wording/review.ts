@@ -11,7 +11,7 @@ export const reviewWording = {
   noConsent: "Consent was refused",
   quotaCells: "Quota cells",
   note: "Interviewer's note",
-  skipped: "Skipped",
+  skipped: "Left unanswered",
   yes: "Yes",
   no: "No",
   changes: (count: number) => (count === 1 ? "Changed once" : `Changed ${count} times`),

@@ -45,9 +45,9 @@ export const touchControlsPhrases = {
     ar: "{label}، {x}٪ من اليسار و{y}٪ من الأعلى",
   },
   ratedCards: {
-    en: "Tap a card to rate it again",
-    de: "Karte antippen, um sie neu zu bewerten",
-    ar: "انقر على بطاقة لإعادة تقييمها",
+    en: "Tap a card below to rate it again",
+    de: "Unten eine Karte antippen, um sie neu zu bewerten",
+    ar: "انقر على بطاقة أدناه لإعادة تقييمها",
   },
   rateAgain: {
     en: "{label}: {rating}. Rate again",
