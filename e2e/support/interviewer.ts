@@ -1,5 +1,7 @@
 import { expect, type Page } from "@playwright/test";
 
+import { setOffline } from "./devtools";
+
 /** Chromium's own line about a request that failed, which offline tests cause on purpose. */
 const FAILED_REQUEST = /Failed to load resource|net::ERR_|blocked by CORS/;
 
@@ -14,6 +16,7 @@ export async function openApp(page: Page) {
     }
   });
   await page.goto(address, { timeout: 0 });
+  await setOffline(page, false);
 
   const button = (name) => page.getByRole("button", { name, exact: true });
   let appStaysReachable = false;
@@ -75,9 +78,9 @@ export async function openApp(page: Page) {
           await route.fulfill({ status: reply.status, contentType, body });
         });
       }
-      await page.context().setOffline(true);
+      await setOffline(page, true);
     },
-    goOnline: () => page.context().setOffline(false),
+    goOnline: () => setOffline(page, false),
     /** Kills the app without warning and starts it again. */
     relaunch: () => page.reload({ timeout: 0 }),
   };

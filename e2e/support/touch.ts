@@ -1,9 +1,8 @@
 import type { Locator, Page } from "@playwright/test";
 
-const REST_MS = 120;
+import { devtoolsOf } from "./devtools";
 
-/** Never detached, since that would also take the page out of airplane mode. */
-const sessions = new WeakMap();
+const REST_MS = 120;
 
 /** A point on screen, given as fractions of an element's width and height. */
 export async function pointIn(element: Locator, x = 0.5, y = 0.5) {
@@ -13,8 +12,7 @@ export async function pointIn(element: Locator, x = 0.5, y = 0.5) {
 
 /** Puts a finger down. Chromium treats it as a real touch, so it can also scroll the page. */
 export async function fingerDown(page: Page, start) {
-  if (!sessions.has(page)) sessions.set(page, await page.context().newCDPSession(page));
-  const session = sessions.get(page);
+  const session = await devtoolsOf(page);
   const send = (type, touchPoints) =>
     session.send("Input.dispatchTouchEvent", { type, touchPoints });
   let at = start;
