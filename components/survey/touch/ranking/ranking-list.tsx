@@ -10,8 +10,8 @@ import type { OptionView } from "@/lib/engine";
 import { RankingRow } from "./ranking-row";
 import { useListGrip } from "./row-handle";
 
-/** A row shows by itself that it is lifted. */
-const LIFTED = { opacity: 1, transform: [] };
+/** A row shows by itself that it is lifted. Hiding its back gives it a layer of its own to move on. */
+const LIFTED = { opacity: 1, transform: [], backfaceVisibility: "hidden" as const };
 /** The list reports no reorder for a row that is let go exactly on its new place. */
 const LATEST_LANDING_MS = 4 * duration.fade;
 

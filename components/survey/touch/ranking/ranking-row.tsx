@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { Icon, Text, Touchable } from "@/components/ui";
@@ -29,7 +30,7 @@ interface RankingRowProps {
   readonly onMove: (from: number, to: number) => void;
 }
 
-export function RankingRow(props: RankingRowProps) {
+export const RankingRow = memo(function RankingRow(props: RankingRowProps) {
   const { item, index, count, ranked, chosen, grip, onChoose, onMove } = props;
   const { label } = item;
   const phrases = usePhrases();
@@ -89,7 +90,7 @@ export function RankingRow(props: RankingRowProps) {
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: {
