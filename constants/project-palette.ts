@@ -18,7 +18,7 @@ const LEAST_TINT_SATURATION = 40;
 
 const { black, white } = fixedColors;
 
-export interface ProjectColors {
+interface ProjectColors {
   readonly primaryColor: string;
   readonly backgroundColor: string;
 }

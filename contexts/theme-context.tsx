@@ -6,7 +6,7 @@ import { DirectionView, type Direction } from "@/components/ui/direction-view";
 import type { Palette } from "@/constants/palette.types";
 import { lightPalette } from "@/constants/palettes";
 
-export interface Theme {
+interface Theme {
   readonly colors: Palette;
   /** A loaded font, or undefined for the system's. */
   readonly fontFamily: string | undefined;

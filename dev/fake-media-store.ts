@@ -9,9 +9,9 @@ import type { MediaStore } from "@/lib/api/media-store.types";
 import type { FileStore } from "@/lib/device/file-store.types";
 
 /** `fail` is a broken connection, and `refuse` is the server saying no. */
-export type Behaviour = "work" | "fail" | "refuse" | { readonly slowMs: number };
+type Behaviour = "work" | "fail" | "refuse" | { readonly slowMs: number };
 
-export interface FakeMediaStore extends MediaStore {
+interface FakeMediaStore extends MediaStore {
   /** The media id of every call to `upload`, in order. */
   readonly attempts: string[];
   /** For one file, or else for all. */

@@ -7,7 +7,7 @@ import { setTimeout as sleep } from "node:timers/promises";
 
 import type { EmulatorAddress } from "@/lib/api/backend.types";
 
-export type Fault =
+type Fault =
   /** The connection breaks before the server hears anything. */
   | "drop"
   /** The server gets half of the request's body. */
@@ -23,13 +23,13 @@ export type Fault =
   /** A Wi-Fi login page answers 200 with HTML. */
   | "login_page";
 
-export interface ProxiedRequest {
+interface ProxiedRequest {
   readonly method: string;
   readonly url: string;
   readonly bodyBytes: number;
 }
 
-export interface Conditions {
+interface Conditions {
   readonly roundTripMs?: number;
   /** Shared by all requests in flight, in each direction. */
   readonly bitsPerSecond?: number;
@@ -37,13 +37,13 @@ export interface Conditions {
   readonly fault?: (request: ProxiedRequest) => Fault | undefined | Promise<Fault | undefined>;
 }
 
-export interface Traffic {
+interface Traffic {
   requests: number;
   bytesUp: number;
   bytesDown: number;
 }
 
-export interface FaultyProxy {
+interface FaultyProxy {
   /** Hand this to the app in place of the emulators' own address. */
   readonly emulators: EmulatorAddress;
   /** Replaces the conditions, and counts traffic from zero again. */

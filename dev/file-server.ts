@@ -4,13 +4,13 @@ import { createServer, type IncomingHttpHeaders, type ServerResponse } from "nod
 import type { AddressInfo } from "node:net";
 import { setTimeout as sleep } from "node:timers/promises";
 
-export interface FileRequest {
+interface FileRequest {
   readonly method: string;
   readonly name: string;
   readonly headers: IncomingHttpHeaders;
 }
 
-export type FileFault =
+type FileFault =
   | "drop"
   | "hang"
   | "login_page"
@@ -19,7 +19,7 @@ export type FileFault =
   | { readonly after: number; readonly end: "drop" | "hang" };
 
 /** The ways in which real web servers differ. */
-export interface Manners {
+interface Manners {
   readonly contentType?: string;
   readonly validator?: "etag" | "date" | "none";
   readonly ranges?: boolean;
@@ -33,8 +33,6 @@ interface HostedFile extends Manners {
   readonly tag: string;
   readonly modified: string;
 }
-
-export type FileServer = Awaited<ReturnType<typeof startFileServer>>;
 
 function writeHead(response: ServerResponse, file: HostedFile, range: string | undefined): Buffer {
   const { bytes, validator = "etag", ranges = true, length = bytes.length } = file;

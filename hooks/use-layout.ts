@@ -4,7 +4,7 @@ import { breakpoint, space } from "@/constants/tokens";
 
 const LARGE_TEXT_SCALE = 1.3;
 
-export interface Layout {
+interface Layout {
   readonly width: number;
   readonly height: number;
   readonly isTablet: boolean;

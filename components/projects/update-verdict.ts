@@ -3,7 +3,7 @@ import { updateStopWording } from "@/constants/wording/causes";
 import { describeChanges, updateWording as wording } from "@/constants/wording/update";
 import type { UpdateState } from "@/lib/services/update/update.types";
 
-export interface UpdateVerdict {
+interface UpdateVerdict {
   readonly tone: Tone;
   readonly title: string;
   readonly message: string;

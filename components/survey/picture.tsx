@@ -23,7 +23,7 @@ const SHARE_OF_SCREEN = 0.5;
 const LEAST_HEIGHT = 200;
 
 /** A whole picture in its own proportions, as large as its limits allow. */
-export function Picture({ uri, label, zoom, maxWidth, maxHeight }: PictureProps) {
+function Picture({ uri, label, zoom, maxWidth, maxHeight }: PictureProps) {
   const phrases = usePhrases();
   const room = useRoom();
   const [aspect, setAspect] = useState(USUAL_ASPECT);

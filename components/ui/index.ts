@@ -5,7 +5,6 @@ export { ConfirmDialog } from "./confirm-dialog";
 export { DirectionView } from "./direction-view";
 export { DoubleTapGuard, ignoreSecondTap } from "./double-tap-guard";
 export { EmptyState } from "./empty-state";
-export { FieldError } from "./field-error";
 export { haptics } from "./haptics";
 export { Icon, type IconName } from "./icon";
 export { IconBadge } from "./icon-badge";

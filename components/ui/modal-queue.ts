@@ -1,7 +1,7 @@
 import { createContext } from "react";
 
 /** iOS cannot present two sibling modals at once, so they take turns. */
-export interface ModalQueue {
+interface ModalQueue {
   join(id: string): void;
   leave(id: string): void;
   first(): string | undefined;

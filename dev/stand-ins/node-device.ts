@@ -10,7 +10,7 @@ import manifest from "@/package.json";
 import { type MemoryStore, memoryStore } from "./memory-store";
 import { nodeFileStore } from "./node-file-store";
 
-export interface NodeDevice extends DeviceCore {
+interface NodeDevice extends DeviceCore {
   readonly store: MemoryStore;
   /** The temp folder behind `files`. */
   readonly folder: string;

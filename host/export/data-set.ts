@@ -21,7 +21,7 @@ const WRITERS: Record<Exclude<ExportFormat, "jsonl">, WriteTables> = {
   xlsx: async (tables, folder) => (await import("./formats/xlsx")).writeXlsx(tables, folder),
 };
 
-export interface DataSetWriter {
+interface DataSetWriter {
   /** `files` has the saved files by media id, or is null when none were fetched. Returns what found no column. */
   add(
     interview: NamedInterview,

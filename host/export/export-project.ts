@@ -15,7 +15,7 @@ import { saveMediaFiles } from "./media-files";
 
 const INTERVIEWS_AT_ONCE = 8;
 
-export interface ExportRequest {
+interface ExportRequest {
   readonly projectId: string;
   readonly format: ExportFormat;
   readonly folder: string;
@@ -26,7 +26,7 @@ export interface ExportRequest {
   readonly report?: ReportProgress;
 }
 
-export interface ExportSummary {
+interface ExportSummary {
   interviews: number;
   practiceLeftOut: number;
   savedFiles: number;

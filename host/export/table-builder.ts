@@ -6,7 +6,7 @@ import { createNamer } from "./unique-names";
 
 const NAME_BYTES = 64;
 
-export interface FieldRequest extends ExportField, Pick<Field, "question"> {
+interface FieldRequest extends ExportField, Pick<Field, "question"> {
   /** Fields of one group stand together. */
   readonly group: string;
   /** Tells apart fields of one name, such as row `1_2` of round `1` and row `2` of round `1_1`. */

@@ -17,7 +17,7 @@ import { hashFiles, uploadFiles } from "./upload-files";
 /** Room for the document's path and for what its archived copy adds. */
 const OVERHEAD_BYTES = 1024;
 
-export interface PublishRequest {
+interface PublishRequest {
   /** The questionnaire file, parsed. */
   readonly definition: unknown;
   /** Where the files lie that it refers to. */

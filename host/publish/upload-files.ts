@@ -13,7 +13,7 @@ import type { ReportProgress } from "../terminal/progress";
 
 const FILES_AT_ONCE = 6;
 
-export interface HashedFile extends LocalFile {
+interface HashedFile extends LocalFile {
   readonly sha256: string;
 
   readonly md5: string;

@@ -14,7 +14,7 @@ import { paths } from "@/lib/protocol/paths";
 import type { Host } from "../connection";
 import { HostError } from "../host-error";
 
-export interface NewUser extends AccountName {
+interface NewUser extends AccountName {
   readonly password: string;
   readonly role?: Role;
 }
@@ -89,7 +89,7 @@ export async function setPassword(host: Host, name: AccountName, password: strin
   await endSignIns(host, name);
 }
 
-export interface UserList {
+interface UserList {
   readonly users: readonly Account[];
   /** Documents that were edited into something that is no account. */
   readonly damagedIds: readonly string[];

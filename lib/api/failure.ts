@@ -3,7 +3,7 @@ import { FunctionsError } from "firebase/functions";
 
 import { readRefusal, type Refusal } from "@/lib/protocol/refusal";
 
-export type FailureKind =
+type FailureKind =
   /** No network, no reply in time, or a reply from something else, such as a Wi-Fi login page. */
   | "connection"
   /** The server was reached and has a fault of its own. */

@@ -23,7 +23,7 @@ export type SendCause =
   | "device";
 
 /** `unconfirmed`: the answers went out and no reply came, so the server may or may not have them. */
-export type Delivery = "unsent" | "unconfirmed" | "confirmed";
+type Delivery = "unsent" | "unconfirmed" | "confirmed";
 
 export interface MediaFile {
   readonly id: string;

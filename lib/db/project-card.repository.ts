@@ -2,8 +2,6 @@ import type { AccountScope } from "./account-scope";
 import type { ProjectCard } from "./project.types";
 import { decodeRecord, encodeRecord } from "./record";
 
-export type ProjectCardRepository = ReturnType<typeof createProjectCardRepository>;
-
 /** All cards share one small value, so a launch needs one read and no walk over the keys. */
 export function createProjectCardRepository({ store, key }: AccountScope) {
   const cardsKey = key("projects");

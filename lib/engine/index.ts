@@ -6,7 +6,7 @@ export type * from "./interview/run.types";
 export { resumeInterview, startInterview } from "./interview/start";
 export type * from "./interview/view.types";
 export { LIMITS } from "./limits";
-export { createRandom, type Random } from "./ordering/random";
+export { createRandom } from "./ordering/random";
 export { createPhrases, type PhraseKey, type Phrases } from "./phrases";
 export {
   QUESTION_TYPE_NAMES,
@@ -20,10 +20,9 @@ export { describeProject, type DescribedQuestion } from "./questionnaire/describ
 export { referencedFiles, type ReferencedFile } from "./questionnaire/referenced-files";
 export { countsTowardQuota, fieldState, fullCells } from "./quotas";
 export { own } from "./records";
-export { checkCases, type ReplayCase } from "./replay/cases";
+export { checkCases } from "./replay/cases";
 export { replayCase, type ReplayResult } from "./replay/replay-case";
 export { simulateInterview } from "./replay/simulate";
-export type { Option } from "./schema/option.schema";
 export type { Page } from "./schema/page.schema";
 export {
   projectSchema,
@@ -32,5 +31,4 @@ export {
   type Quota,
   type Theme,
 } from "./schema/project.schema";
-export type { Question } from "./schema/question.schema";
 export { storedSize } from "./stored-size";

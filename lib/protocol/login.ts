@@ -12,7 +12,6 @@ export const issueTokenRequestSchema = z.object({
   userName: z.string().trim().min(1).max(MAX_NAME_LENGTH),
   password: z.string().min(1).max(MAX_PASSWORD_LENGTH),
 });
-export type IssueTokenRequest = z.infer<typeof issueTokenRequestSchema>;
 
 /** `company` and `userName` come back as the host spelled them. */
 export const issueTokenReplySchema = z.object({

@@ -11,7 +11,7 @@ export const MAX_UPLOAD_PART_BYTES = 128 * 1024;
 /** Anyone can sign in to the demonstration account, so all its users share this much a UTC day. */
 export const DEMO_DAILY_UPLOADS = { bytes: 200_000_000, files: 1000 } as const;
 
-export interface MediaFormat {
+interface MediaFormat {
   readonly kind: MediaKind;
   readonly contentType: string;
   readonly extension: string;

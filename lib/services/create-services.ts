@@ -8,7 +8,7 @@ import type { DeviceCore } from "@/lib/device/device.types";
 
 import { openAccount, type AccountServices } from "./open-account";
 
-export interface ServiceSettings {
+interface ServiceSettings {
   readonly device: DeviceCore;
   readonly backend: BackendSettings;
   /** The one that posts to `uploadMedia`, when left out. */

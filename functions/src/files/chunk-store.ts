@@ -25,9 +25,9 @@ const storedFileSchema = z.object({
 const chunkSchema = z.object({ end: z.int(), bytes: z.instanceof(Uint8Array) });
 
 export type StoredFile = z.infer<typeof storedFileSchema>;
-export type FileFacts = Pick<StoredFile, "sizeBytes" | "md5" | "contentType" | "interviewId">;
+type FileFacts = Pick<StoredFile, "sizeBytes" | "md5" | "contentType" | "interviewId">;
 
-export type AppendResult =
+type AppendResult =
   /** Carry on from `receivedBytes`. A part sent for any other offset was ignored. */
   | { readonly status: "partial"; readonly receivedBytes: number }
   | { readonly status: "complete" }

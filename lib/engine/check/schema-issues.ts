@@ -3,7 +3,7 @@ import { QUESTION_TYPE_NAMES } from "../question-types";
 import { childAt } from "./place";
 import type { Report } from "./report";
 
-export type Issue = z.core.$ZodIssue;
+type Issue = z.core.$ZodIssue;
 
 const KINDS = new Map([
   ["string", "text"],

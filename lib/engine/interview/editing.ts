@@ -18,7 +18,7 @@ const LONG_ANSWERS_BYTES = ROUTE_BYTES - 96 * 1024;
 const LONG_ANSWER_BYTES = 1024;
 
 /** A question that is shown on the current page. */
-export interface Target {
+interface Target {
   readonly session: Session;
   readonly page: OpenPage;
   readonly slot: Slot;

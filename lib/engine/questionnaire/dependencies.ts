@@ -13,7 +13,7 @@ export function hasPoints({ candidates }: Questionnaire, { question }: PlacedQue
   return items.some((item) => item.points !== undefined);
 }
 
-export interface Dependencies {
+interface Dependencies {
   readonly questions: ReadonlySet<PlacedQuestion>;
   readonly variables: ReadonlySet<string>;
 }

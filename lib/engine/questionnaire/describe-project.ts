@@ -29,7 +29,7 @@ export interface DescribedQuestion extends Asked {
 }
 
 /** A split has `valueLabels`; a calculated variable has none. */
-export interface DescribedVariable extends Pick<ExportField, "label" | "valueLabels"> {
+interface DescribedVariable extends Pick<ExportField, "label" | "valueLabels"> {
   readonly id: string;
 }
 

@@ -30,7 +30,7 @@ const caseSchema = z.looseObject({
 });
 export type ReplayCase = z.output<typeof caseSchema>;
 
-export type CasesResult =
+type CasesResult =
   | {
       readonly ok: true;
       readonly cases: readonly ReplayCase[];

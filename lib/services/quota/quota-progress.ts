@@ -18,7 +18,7 @@ export interface CellProgress {
   readonly full: boolean;
 }
 
-export interface QuotaProgress extends Pick<QuotaCounts, "asOf" | "newer"> {
+interface QuotaProgress extends Pick<QuotaCounts, "asOf" | "newer"> {
   readonly team: QuotaFigure;
   readonly own: QuotaFigure;
   readonly cells: readonly CellProgress[];

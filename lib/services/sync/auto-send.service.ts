@@ -6,7 +6,7 @@ import { isReadyToSend } from "./send-cause";
 import type { SendService } from "./send.service";
 
 /** Time for the interviewer to review or delete an interview that has just ended. */
-export const GRACE_MS = 120_000;
+const GRACE_MS = 120_000;
 const AFTER_RECONNECTING_MS = 1000;
 const FIRST_WAIT_MS = 5000;
 const LONGEST_WAIT_MS = 120_000;
@@ -16,8 +16,6 @@ interface Dependencies {
   readonly sending: Pick<SendService, "progress" | "send" | "withdraw">;
   readonly device: Pick<DeviceCore, "clock" | "connectivity">;
 }
-
-export type AutoSendService = ReturnType<typeof createAutoSendService>;
 
 /** Starts sending whenever there is a connection and something is due. It is off until enabled. */
 export function createAutoSendService({ interviews, sending, device }: Dependencies) {

@@ -17,7 +17,7 @@ import { createSendInterview } from "./send-interview";
 import { createSendService } from "./send.service";
 import { createStorageService } from "./storage.service";
 
-export interface SyncDependencies {
+interface SyncDependencies {
   readonly device: DeviceCore;
   readonly scope: AccountScope;
   readonly backend: AccountBackend;
@@ -30,8 +30,6 @@ export interface SyncDependencies {
   afterSending(projectIds: string[]): Promise<unknown>;
   afterDeleting(deleted?: InterviewSummary): Promise<unknown>;
 }
-
-export type SyncServices = Awaited<ReturnType<typeof openSync>>;
 
 /** One account's sending and keeping of interviews. Opening it needs no network. */
 export async function openSync(dependencies: SyncDependencies) {

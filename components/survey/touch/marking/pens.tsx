@@ -12,7 +12,7 @@ import { MARK_COLORS } from "@/lib/engine/question-types/touch/marks";
 import { usePhrases } from "../../survey-context";
 import type { MarkLook } from "./mark.types";
 
-export interface Pen {
+interface Pen {
   /** What a mark stores of its pen. A question without options has one pen, with no code. */
   readonly stamp: { readonly code?: string };
   readonly label: string | undefined;

@@ -16,7 +16,6 @@ const MOST_MARKS = 100;
 const MOST_RANDOM_MARKS = 3;
 
 export const MARK_COLORS = ["green", "red", "blue", "yellow", "purple", "orange"] as const;
-export type MarkColorName = (typeof MARK_COLORS)[number];
 
 interface Coded {
   readonly code?: string;
