@@ -191,6 +191,17 @@ test("no take is lost or kept unnoticed, be it silent, empty, interrupted or too
     await expect.poll(trackStates).toEqual(["ended"]);
   });
 
+  await test.step("a take that a kill cut off is asked for again, and the earlier ones stay", async () => {
+    await app.button("Back").tap();
+    await app.button("Continue recording").tap();
+    await expect(app.button("Stop recording")).toBeVisible();
+    await app.relaunch();
+    await app.projectCard(project).tap();
+    await app.button(/^Carry on/).tap();
+    await expect(page.getByText("Please record again")).toBeVisible();
+    await app.button("Next").tap();
+  });
+
   await app.button("Record").tap();
   await expect(page.getByText("The time was up")).toBeVisible();
   await app.button("Finish").tap();

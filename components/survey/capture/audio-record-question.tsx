@@ -25,15 +25,14 @@ export function AudioRecordInput({ question, actions }: InputProps<"audio_record
   const { recorder, state, earlierMs, start, denied } = useRecording({ question, actions });
   const microphoneTaken = useSignal(soundFocus.recording);
   const idle = state.phase === "idle";
+  const fault = idle && (state.fault ?? (question.progress.takeOpen ? "lost" : null));
   const canRecord = idle && !denied && !microphoneTaken;
   const view = useReveal(state.phase === "recording");
 
   return (
     <View ref={view} collapsable={false} style={styles.question}>
       {denied && <PermissionNotice to="microphone" />}
-      {!denied && idle && state.fault && (
-        <Notice tone="danger" message={phrases(FAULTS[state.fault])} />
-      )}
+      {!denied && fault && <Notice tone="danger" message={phrases(FAULTS[fault])} />}
       {idle && question.value?.length ? (
         <KeptRecording
           question={question}

@@ -40,6 +40,15 @@ export function useRecording({ question, actions }: InputProps<"audio_record">) 
     if (question.missing) void recorder.stop("interrupted");
   }, [question.missing, recorder]);
 
+  // A kill leaves no playable file. This note outlasts it, so that the loss is shown.
+  useEffect(
+    () =>
+      recorder.state.subscribe(() =>
+        actions.setProgress({ takeOpen: recorder.state.get().phase !== "idle" }),
+      ),
+    [actions, recorder],
+  );
+
   /** What was recorded before stays the answer until the new take is safe. */
   async function start(mode: "anew" | "continue") {
     const partsBefore = ({ value }: typeof question) => (mode === "continue" && value) || [];
