@@ -100,7 +100,7 @@ const styles = StyleSheet.create({
   line: { flexDirection: "row" },
   stack: { gap: 6 },
   // Reaches into the card's padding, which leaves room for one more column.
-  strip: { marginHorizontal: -space.sm, marginBottom: -space.sm },
+  strip: { marginHorizontal: space.xxs - space.md, marginBottom: -space.sm },
   cell: {
     alignItems: "center",
     justifyContent: "center",

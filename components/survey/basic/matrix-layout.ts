@@ -24,10 +24,10 @@ interface MatrixSpace {
 
 /** A letter such as "n" in small and in large type, with room for a wide web font. */
 const LETTER = { small: 7.2, large: 8.8 };
-const LEAST = { rowLabel: 170, opposite: 136, number: 80, text: 160, oppositePoint: 38 };
+const LEAST = { rowLabel: 170, opposite: 136, number: 80, text: 160 };
 const WIDEST_CELL = 180;
 const CELLS_SHARE = 0.64;
-const CARD_EDGES = 2 * space.xs + 2;
+const CARD_EDGES = 2 * space.xxs + 2;
 const FIELD_CARD_EDGES = 2 * space.md + 2;
 const MOST_TILES = 3;
 const LONGEST_TILE_LABEL = 10;
@@ -87,9 +87,8 @@ export function matrixLayout(columns: readonly ColumnView[], room: MatrixSpace):
 
   const inner = width - CARD_EDGES;
   const arePoints = columns.every(({ label }) => label.length <= LONGEST_POINT_LABEL);
-  // A scale between two words loses its meaning when it wraps, so its points may be a little slim.
-  const cell = opposites && arePoints ? LEAST.oppositePoint : Math.max(...least);
-  const perRow = balancedPerRow(count, inner, cell, 0);
+  const perRow = balancedPerRow(count, inner, Math.max(...least), 0);
+  // A scale between two words loses its meaning when it wraps, so it stands upright instead.
   const mayWrap = arePoints && !opposites;
   const roomy = columns.every((column) => fitsLarge(column, inner / perRow));
   return { grid: false, widths: least, perRow: perRow === count || mayWrap ? perRow : 1, roomy };
