@@ -1,5 +1,5 @@
 import { own, sameJson } from "../../records";
-import type { AnswerProblem, Asked, OptionView } from "../question-type.types";
+import type { AnswerProblem, Asked, ExportColumn, OptionView } from "../question-type.types";
 
 export function forEveryItem<Entry>(
   items: readonly OptionView[],
@@ -23,6 +23,19 @@ export function checkEveryItem(
 ): AnswerProblem | null {
   const codes = required ? itemsWithout(value, options).map((item) => item.code) : [];
   return codes.length > 0 ? { phrase, slots: { count: codes.length }, codes } : null;
+}
+
+export function numberForEachItem(
+  items: readonly OptionView[],
+  whenAbsent: number | null,
+): ExportColumn<Readonly<Record<string, number>>>[] {
+  return items.map(({ code, label }) => ({
+    name: code,
+    label,
+    kind: "number",
+    option: code,
+    read: (value) => own(value, code) ?? whenAbsent,
+  }));
 }
 
 /** Dealing with one more item is no change of mind. */

@@ -4,7 +4,7 @@ import { own } from "../../records";
 import { countLimit } from "../../schema/fields.schema";
 import type { AnswerProblem } from "../question-type.types";
 import { defineQuestionType, keepOfferedKeys } from "../toolkit";
-import { forEveryItem } from "./by-item";
+import { forEveryItem, numberForEachItem } from "./by-item";
 
 const USUAL_TOTAL = 100;
 
@@ -61,12 +61,5 @@ export const pointAllocation = defineQuestionType({
       tidy(((cuts[index] ?? steps) - (cuts[index - 1] ?? 0)) * step),
     );
   },
-  exportColumns: ({ options }) =>
-    options.map(({ code, label }) => ({
-      name: code,
-      label,
-      kind: "number",
-      option: code,
-      read: (value) => own(value, code) ?? 0,
-    })),
+  exportColumns: ({ options }) => numberForEachItem(options, 0),
 });

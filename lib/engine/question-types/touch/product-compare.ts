@@ -1,7 +1,7 @@
 import { z } from "zod";
 import { own } from "../../records";
 import { defineQuestionType, keepOfferedKeys } from "../toolkit";
-import { changesAnItem, checkEveryItem, forEveryItem } from "./by-item";
+import { changesAnItem, checkEveryItem, forEveryItem, numberForEachItem } from "./by-item";
 import { offScale, randomStop, resolveScale, scaleEnds, scaleProblems } from "../number-scale";
 
 export const productCompare = defineQuestionType({
@@ -26,12 +26,5 @@ export const productCompare = defineQuestionType({
   },
   replaces: changesAnItem,
   random: ({ options, params }, random) => forEveryItem(options, () => randomStop(params, random)),
-  exportColumns: ({ options }) =>
-    options.map(({ code, label }) => ({
-      name: code,
-      label,
-      kind: "number",
-      option: code,
-      read: (value) => own(value, code) ?? null,
-    })),
+  exportColumns: ({ options }) => numberForEachItem(options, null),
 });
