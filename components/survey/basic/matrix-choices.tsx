@@ -9,7 +9,6 @@ import { chosenColumns } from "@/lib/engine/question-types/basic/matrix-rows";
 import { ChoiceMark } from "../choice-mark";
 import { OptionRow, type OptionProps } from "../option-row";
 import { useSecondTap } from "../use-second-tap";
-import { EvenRows } from "./even-rows";
 import { rowName } from "./matrix-names";
 import type { RowProps } from "./matrix.types";
 import { toggled } from "./multi-question";
@@ -21,6 +20,7 @@ export function MatrixChoices({ matrix, row, answer }: RowProps) {
   const chosen = chosenColumns(answer);
   const name = rowName(row);
   const stacked = !layout.grid && layout.perRow === 1;
+  const Cell = layout.perRow < columns.length ? PointTile : ChoiceCell;
 
   function choose(code: string) {
     haptics.light();
@@ -36,12 +36,13 @@ export function MatrixChoices({ matrix, row, answer }: RowProps) {
     return stacked ? (
       <OptionRow compact key={code} {...choice} onChoose={choose} />
     ) : (
-      <ChoiceCell
+      <Cell
         key={code}
         {...choice}
         rowName={name}
         roomy={layout.roomy}
-        gridWidth={layout.grid ? layout.widths[index] : undefined}
+        named={!layout.grid}
+        width={layout.widths[index]}
         onChoose={choose}
       />
     );
@@ -52,9 +53,7 @@ export function MatrixChoices({ matrix, row, answer }: RowProps) {
       aria-label={name}
       style={layout.grid ? styles.line : stacked ? styles.stack : styles.strip}
     >
-      <EvenRows perRow={layout.grid ? 1 : layout.perRow} gap={0}>
-        {cells}
-      </EvenRows>
+      {cells}
     </View>
   );
 }
@@ -62,28 +61,35 @@ export function MatrixChoices({ matrix, row, answer }: RowProps) {
 interface ChoiceCellProps extends OptionProps {
   readonly rowName: string;
   readonly roomy: boolean;
-  readonly gridWidth?: number;
+  readonly named: boolean;
+  readonly width: number | undefined;
 }
+
+const asChoice = ({ code, label, chosen, multiple, rowName, onChoose }: ChoiceCellProps) =>
+  ({
+    role: multiple ? "checkbox" : "radio",
+    "aria-label": label,
+    accessibilityHint: rowName,
+    "aria-checked": chosen,
+    onPress: () => onChoose(code),
+  }) as const;
 
 /** In a grid the column's head names it. On a card it carries the name itself. */
 const ChoiceCell = memo(function ChoiceCell(props: ChoiceCellProps) {
-  const { code, label, chosen, multiple, gridWidth, onChoose } = props;
+  const { label, chosen, multiple, named, width } = props;
   const { colors } = useTheme();
   return (
     <Touchable
-      role={multiple ? "checkbox" : "radio"}
-      aria-label={label}
-      accessibilityHint={props.rowName}
-      aria-checked={chosen}
-      onPress={() => onChoose(code)}
+      {...asChoice(props)}
       style={[
         styles.cell,
-        gridWidth === undefined ? styles.onCard : { width: gridWidth },
+        named && styles.onCard,
+        { width },
         chosen && { backgroundColor: colors.selected },
       ]}
     >
       <ChoiceMark chosen={chosen} multiple={multiple} />
-      {gridWidth === undefined && (
+      {named && (
         <Text
           center
           variant={props.roomy ? "support" : "caption"}
@@ -96,19 +102,42 @@ const ChoiceCell = memo(function ChoiceCell(props: ChoiceCellProps) {
   );
 });
 
+/** On a scale that wraps, a mark would stand as near to the number above as to its own. */
+const PointTile = memo(function PointTile(props: ChoiceCellProps) {
+  const { label, chosen, width } = props;
+  const { colors } = useTheme();
+  const backgroundColor = chosen ? colors.accent : colors.neutral.fill;
+  return (
+    <Touchable
+      {...asChoice(props)}
+      style={[styles.cell, styles.tile, { width, backgroundColor, borderColor: colors.card }]}
+    >
+      <Text variant="strong" color={chosen ? colors.onAccent : colors.text}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+});
+
 const styles = StyleSheet.create({
   line: { flexDirection: "row" },
   stack: { gap: 6 },
   // Reaches into the card's padding, which leaves room for one more column.
-  strip: { marginHorizontal: space.xxs - space.md, marginBottom: -space.sm },
+  strip: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    marginHorizontal: space.xxs - space.md,
+    marginBottom: -space.sm,
+  },
   cell: {
     alignItems: "center",
     justifyContent: "center",
     minHeight: target.min,
     borderRadius: radius.field - space.xxs,
   },
+  // Its border, in the card's colour, is the gap, so that the whole cell takes a tap.
+  tile: { minHeight: target.option, borderWidth: space.xs, borderRadius: radius.card },
   onCard: {
-    flexGrow: 1,
     justifyContent: "flex-start",
     gap: space.xs,
     paddingHorizontal: space.xxs,

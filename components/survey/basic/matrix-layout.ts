@@ -7,7 +7,7 @@ import { balancedPerRow } from "./even-rows";
 export interface MatrixLayout {
   /** A true grid, or else a card for each row. */
   readonly grid: boolean;
-  /** Each column's width in a grid, and its least width on a card. */
+  /** Each column's width. For the fields on a card, it is their least width. */
   readonly widths: readonly number[];
   /** How many choices stand side by side on a card, or how many fields fit its first line. */
   readonly perRow: number;
@@ -91,5 +91,6 @@ export function matrixLayout(columns: readonly ColumnView[], room: MatrixSpace):
   // A scale between two words loses its meaning when it wraps, so it stands upright instead.
   const mayWrap = arePoints && !opposites;
   const roomy = columns.every((column) => fitsLarge(column, inner / perRow));
-  return { grid: false, widths: least, perRow: perRow === count || mayWrap ? perRow : 1, roomy };
+  const widths = columns.map(() => Math.floor(inner / perRow));
+  return { grid: false, widths, perRow: perRow === count || mayWrap ? perRow : 1, roomy };
 }
