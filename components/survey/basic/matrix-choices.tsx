@@ -20,7 +20,8 @@ export function MatrixChoices({ matrix, row, answer }: RowProps) {
   const chosen = chosenColumns(answer);
   const name = rowName(row);
   const stacked = !layout.grid && layout.perRow === 1;
-  const Cell = layout.perRow < columns.length ? PointTile : ChoiceCell;
+  const wraps = !stacked && layout.perRow < columns.length;
+  const Cell = wraps ? PointTile : ChoiceCell;
 
   function choose(code: string) {
     haptics.light();
@@ -51,7 +52,10 @@ export function MatrixChoices({ matrix, row, answer }: RowProps) {
     <View
       role={multiple ? "group" : "radiogroup"}
       aria-label={name}
-      style={layout.grid ? styles.line : stacked ? styles.stack : styles.strip}
+      style={[
+        layout.grid ? styles.line : stacked ? styles.stack : styles.strip,
+        wraps && styles.wrapping,
+      ]}
     >
       {cells}
     </View>
@@ -125,10 +129,10 @@ const styles = StyleSheet.create({
   // Reaches into the card's padding, which leaves room for one more column.
   strip: {
     flexDirection: "row",
-    flexWrap: "wrap",
     marginHorizontal: space.xxs - space.md,
     marginBottom: -space.sm,
   },
+  wrapping: { flexWrap: "wrap" },
   cell: {
     alignItems: "center",
     justifyContent: "center",

@@ -91,6 +91,7 @@ export function matrixLayout(columns: readonly ColumnView[], room: MatrixSpace):
   // A scale between two words loses its meaning when it wraps, so it stands upright instead.
   const mayWrap = arePoints && !opposites;
   const roomy = columns.every((column) => fitsLarge(column, inner / perRow));
-  const widths = columns.map(() => Math.floor(inner / perRow));
+  // A dp to spare, or a phone's rounding of the border could push a wrapping point down a line.
+  const widths = columns.map(() => (perRow < count ? inner - 1 : inner) / perRow);
   return { grid: false, widths, perRow: perRow === count || mayWrap ? perRow : 1, roomy };
 }
