@@ -1,15 +1,22 @@
-import { useSharedValue } from "react-native-reanimated";
+import { useState } from "react";
+import { scheduleOnRN } from "react-native-worklets";
 
-const ECHO_MS = 50;
+function createDragEcho() {
+  let justEnded = false;
+  // The click comes in the same task as the release, however long the drop takes to draw.
+  const noteForThisTask = () => {
+    justEnded = true;
+    setTimeout(() => (justEnded = false));
+  };
+  const noteDragEnd = () => {
+    "worklet";
+    scheduleOnRN(noteForThisTask);
+  };
+  return { noteDragEnd, isEcho: () => justEnded };
+}
 
 /** A drag with a mouse ends in a click on whatever it began on. This tells it from a real press. */
 export function useDragEcho() {
-  const endedAt = useSharedValue(0);
-  const noteDragEnd = () => {
-    "worklet";
-    endedAt.set(performance.now());
-  };
-  // A phone's two threads need not share a clock, and there a drag cancels the press anyway.
-  const isEcho = () => Math.abs(performance.now() - endedAt.get()) < ECHO_MS;
-  return { noteDragEnd, isEcho };
+  const [echo] = useState(createDragEcho);
+  return echo;
 }
