@@ -9,7 +9,11 @@ const phoneProject = (platform) => ({
   resolver: "react-native-worklets/jest/resolver.js",
   setupFiles: ["react-native-gesture-handler/jestSetup"],
   setupFilesAfterEnv: ["<rootDir>/dev/jest/phone-setup.js"],
-  transform: { "\\.mjs$": "babel-jest" },
+  // Only Expo's own packages have the platform compiled into them.
+  transform: {
+    "/node_modules/(?!@?expo|jest-expo).*\\.m?[jt]sx?$":
+      "<rootDir>/dev/jest/library-transformer.js",
+  },
   transformIgnorePatterns: [
     `/node_modules/(?!${REACT_NATIVE}|${ES_MODULES})`,
     "/node_modules/(react-native-(reanimated|worklets)/plugin|@react-native/babel-preset)/",

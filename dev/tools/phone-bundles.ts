@@ -7,7 +7,6 @@ import { launch } from "./child-process";
 type PhonePlatform = "android" | "ios";
 
 interface PhoneBundle {
-  readonly platform: PhonePlatform;
   readonly bytes: number;
   /** Every file that went into it, from its source map. */
   readonly sources: readonly string[];
@@ -19,26 +18,23 @@ function readBundle(output: string, platform: PhonePlatform): PhoneBundle {
   if (!name) throw new Error(`The export has no ${platform} bundle.`);
   const bundle = path.join(folder, name);
   const { sources } = JSON.parse(readFileSync(`${bundle}.map`, "utf8")) as { sources: string[] };
-  return { platform, bytes: statSync(bundle).size, sources };
+  return { bytes: statSync(bundle).size, sources };
 }
 
 /** Exports the production entry, as a release build would. It needs no phone SDK. */
-export async function exportPhoneBundles(
-  platforms: readonly PhonePlatform[],
+export async function exportPhoneBundle(
+  platform: PhonePlatform,
   { bytecode }: { readonly bytecode: boolean },
-): Promise<PhoneBundle[]> {
+): Promise<PhoneBundle> {
   const output = mkdtempSync(path.join(tmpdir(), "fieldlark-export-"));
-  const flags = [
-    ...platforms.map((platform) => `--platform=${platform}`),
-    ...(bytecode ? [] : ["--no-bytecode"]),
-  ];
+  const flags = [`--platform=${platform}`, ...(bytecode ? [] : ["--no-bytecode", "--no-minify"])];
   try {
     await launch({
       name: "The phone export",
       argv: ["npx", "expo", "export", ...flags, `--output-dir=${output}`, "--source-maps"],
       env: { EXPO_PUBLIC_FIREBASE_API_KEY: "unused", EXPO_PUBLIC_FIREBASE_PROJECT_ID: "unused" },
     });
-    return platforms.map((platform) => readBundle(output, platform));
+    return readBundle(output, platform);
   } finally {
     rmSync(output, { recursive: true, force: true });
   }

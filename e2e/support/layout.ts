@@ -1,5 +1,5 @@
-import AxeBuilder from "@axe-core/playwright";
 import { expect, type Page } from "@playwright/test";
+import axe from "axe-core";
 
 /** Runs in the page: text and controls that stick out of the screen, with no way to scroll there. */
 function findSidewaysOverflow() {
@@ -24,11 +24,10 @@ export async function expectSoundLayout(page: Page, screen: string) {
 }
 
 async function seriousFindings(page: Page) {
-  // Legacy mode runs in the page itself; the default opens a second tab for frames that we lack.
-  const { violations } = await new AxeBuilder({ page })
-    .setLegacyMode()
-    .options({ resultTypes: ["violations"] })
-    .analyze();
+  if (!(await page.evaluate(() => "axe" in window))) await page.evaluate(axe.source);
+  const violations = await page.evaluate(
+    async () => (await window.axe.run({ resultTypes: ["violations"], preload: false })).violations,
+  );
   return violations
     .filter(({ impact }) => impact === "serious" || impact === "critical")
     .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.failureSummary} ${node.html}`));
