@@ -5,8 +5,9 @@ import Animated, {
   useDerivedValue,
   useSharedValue,
 } from "react-native-reanimated";
+import useLatestCallback from "use-latest-callback";
 
-import { DirectionView, haptics } from "@/components/ui";
+import { DirectionView, floating, haptics } from "@/components/ui";
 
 import { DragContext, useDrag, type Drag } from "./drag-context";
 import { findDropTarget, type DropTarget, type ZoneFrame } from "./drop-target";
@@ -34,7 +35,9 @@ function frameWithin(view: View, parent: View) {
  * else, so no parent clips or covers it. All is measured anew at each lift, after any scrolling.
  */
 export function DragBoard(props: DragBoardProps) {
-  const { onDrop, renderCarried, revealsZones, style, children } = props;
+  const { renderCarried, revealsZones, style, children } = props;
+  // A new function would give every draggable a new gesture after each drop.
+  const onDrop = useLatestCallback(props.onDrop);
   const board = useRef<View>(null);
   const zones = useRef(new Map<string, View>());
   const [carried, setCarried] = useState<{ item: string; origin: Point } | null>(null);
@@ -44,11 +47,13 @@ export function DragBoard(props: DragBoardProps) {
   const measured = useRef<readonly ZoneFrame[]>([]);
   const frames = useSharedValue<readonly ZoneFrame[]>([]);
   const over = useDerivedValue(() => findDropTarget(frames.get(), reach.get()));
+  const zone = useDerivedValue(() => over.get()?.zone ?? null);
 
   const drag: Drag = {
     holder,
     reach,
     over,
+    zone,
     addZone: (id, view) => {
       zones.current.set(id, view);
       return () => void zones.current.delete(id);
@@ -98,6 +103,6 @@ function Carried({ origin, children }: { readonly origin: Point; readonly childr
 
 const styles = StyleSheet.create({
   layer: { pointerEvents: "none" },
-  point: { position: "absolute", start: 0, top: 0 },
+  point: { ...floating, position: "absolute", start: 0, top: 0 },
   centered: { transform: [{ translateX: "-50%" }, { translateY: "-50%" }, { scale: 1.08 }] },
 });

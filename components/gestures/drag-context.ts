@@ -12,6 +12,8 @@ export interface Drag {
   readonly reach: SharedValue<Point>;
   /** Where it would land now. */
   readonly over: DerivedValue<DropTarget | null>;
+  /** The zone of `over`, for those that need not follow each move. */
+  readonly zone: DerivedValue<string | null>;
   readonly addZone: (id: string, view: View) => () => void;
   readonly lift: (item: string, source: View) => void;
   /** Null when the system took the touch away. */

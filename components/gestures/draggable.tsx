@@ -4,7 +4,7 @@ import { GestureDetector } from "react-native-gesture-handler";
 import Animated, { useAnimatedStyle, useSharedValue } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
 
-import { Touchable } from "@/components/ui";
+import { flat, Touchable } from "@/components/ui";
 
 import { useDrag } from "./drag-context";
 import type { Point } from "./geometry";
@@ -27,7 +27,9 @@ interface DraggableProps {
 }
 
 export function Draggable(props: DraggableProps) {
-  const { item, anchor, onPress, selected = false } = props;
+  const { item, onPress, selected = false } = props;
+  // As numbers, so that an equal point keeps the gesture.
+  const { x: anchorX, y: anchorY } = props.anchor ?? {};
   const { holder, reach, lift, drop } = useDrag();
   const { noteDragEnd, isEcho } = useDragEcho();
   const id = useId();
@@ -51,7 +53,7 @@ export function Draggable(props: DraggableProps) {
   const pan = freePan()
     .onBegin(({ x, y }) => {
       "worklet";
-      if (anchor) grip.set({ x: anchor.x - x, y: anchor.y - y });
+      grip.set({ x: (anchorX ?? x) - x, y: (anchorY ?? y) - y });
     })
     .onStart((event) => {
       "worklet";
@@ -97,6 +99,6 @@ export function Draggable(props: DraggableProps) {
 }
 
 const styles = StyleSheet.create({
-  fill: { flexGrow: 1 },
+  fill: { ...flat, flexGrow: 1 },
   inert: { pointerEvents: "none" },
 });

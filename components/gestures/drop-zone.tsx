@@ -1,6 +1,6 @@
 import { colord } from "colord";
 import { StyleSheet, View, type ViewProps } from "react-native";
-import Animated, { useAnimatedStyle, useDerivedValue } from "react-native-reanimated";
+import Animated, { useAnimatedStyle } from "react-native-reanimated";
 
 import { radius, stroke } from "@/constants/tokens";
 import { useTheme } from "@/contexts/theme-context";
@@ -16,9 +16,8 @@ interface DropZoneProps extends ViewProps {
 /** A place to drop things. It lights up while something would land on it. */
 export function DropZone({ zone, tinted, children, ...rest }: DropZoneProps) {
   const { colors } = useTheme();
-  const { over, addZone } = useDrag();
-  const aimedAt = useDerivedValue(() => over.get()?.zone === zone);
-  const lit = useAnimatedStyle(() => ({ opacity: aimedAt.get() ? 1 : 0 }));
+  const { zone: aimedAt, addZone } = useDrag();
+  const lit = useAnimatedStyle(() => ({ opacity: aimedAt.get() === zone ? 1 : 0 }));
   const paint = {
     borderColor: colors.accent,
     backgroundColor: tinted ? colord(colors.accent).alpha(0.14).toRgbString() : undefined,

@@ -66,6 +66,19 @@ export function areaBetween(a: Point, b: Point): Rect {
   };
 }
 
+/** The least rectangle that holds them all. */
+export function boundsOf(rects: readonly Rect[]): Rect {
+  "worklet";
+  const x = Math.min(...rects.map((rect) => rect.x));
+  const y = Math.min(...rects.map((rect) => rect.y));
+  return {
+    x,
+    y,
+    width: Math.max(...rects.map((rect) => rect.x + rect.width)) - x,
+    height: Math.max(...rects.map((rect) => rect.y + rect.height)) - y,
+  };
+}
+
 export function centerOf(rect: Rect): Point {
   return { x: rect.x + rect.width / 2, y: rect.y + rect.height / 2 };
 }

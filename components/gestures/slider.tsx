@@ -4,18 +4,19 @@ import { GestureDetector } from "react-native-gesture-handler";
 import { useSharedValue } from "react-native-reanimated";
 
 import { useNumberText } from "@/components/survey/use-number-text";
-import { haptics } from "@/components/ui";
-import { opacity, target } from "@/constants/tokens";
+import { flat, haptics } from "@/components/ui";
+import { opacity } from "@/constants/tokens";
 import { useTheme } from "@/contexts/theme-context";
 import { createSignal } from "@/utils/signal";
 
 import { ScaleEnds, ScaleNumbers } from "./scale-captions";
 import { shareOf, snapToStep, strideOf, valueAt } from "./scale-steps";
-import { SliderBubble, SliderThumb, SliderTrack, THUMB } from "./slider-parts";
+import { SliderBubble } from "./slider-bubble";
+import { SliderRail, THUMB } from "./slider-parts";
+import { useReadablePace } from "./use-readable-pace";
 import { useSliderGesture } from "./use-slider-gesture";
 
 const CLOSEST_TICKS = 20;
-const HELD = { held: true };
 const ADJUSTMENTS = [{ name: "increment" }, { name: "decrement" }];
 
 export interface SliderProps {
@@ -53,19 +54,17 @@ export function Slider(props: SliderProps) {
   const numberText = useNumberText();
   const mirrored = useTheme().direction === "rtl";
   const [width, setWidth] = useState(0);
-  // A new object for each release, so that the thumb settles even if the value stays the same.
-  const [drag, setDrag] = useState({ held: false });
+  // Counted, so that the thumb settles even if the value stays the same.
+  const [releases, setReleases] = useState(0);
   const [sliding] = useState(() => createSignal<number | null>(null));
+  const show = useReadablePace(sliding.set);
 
   const rest = value === null ? restsAt : shareOf(value, scale);
   const position = useSharedValue(rest);
-  useEffect(() => {
-    if (!drag.held) position.set(rest);
-  }, [drag, position, rest]);
 
   const slide = (next: number | null) => {
-    setDrag(next === null ? { held: false } : HELD);
-    sliding.set(next);
+    if (next === null) setReleases((count) => count + 1);
+    show(next);
     onSlide?.(next);
   };
   const release = (next: number) => {
@@ -79,7 +78,7 @@ export function Slider(props: SliderProps) {
     if (enabled) release(Math.min(snapToStep(from + stride, scale), ceiling));
   };
 
-  const gesture = useSliderGesture({
+  const { gesture, held } = useSliderGesture({
     scale,
     ceiling,
     minX: mirrored ? width - THUMB / 2 : THUMB / 2,
@@ -90,15 +89,18 @@ export function Slider(props: SliderProps) {
     onRelease: release,
     onCancel: () => slide(null),
   });
+  useEffect(() => {
+    if (!held.get()) position.set(rest);
+  }, [held, position, releases, rest]);
 
   const stops = (max - min) / step + 1;
   const ticks = Number.isInteger(stops) && stops * CLOSEST_TICKS <= width ? stops : 0;
   const reach = props.ceiling === undefined ? undefined : shareOf(ceiling, scale);
   const endText = (end: number) => (props.numbered ? undefined : numberText(end));
-  const parts = { position, width, held: drag.held, touched: drag.held || value !== null };
+  const parts = { position, width, value, sliding };
   return (
-    <View style={disabled && styles.disabled}>
-      {!bare && <SliderBubble {...parts} value={value} sliding={sliding} />}
+    <View style={[flat, disabled && styles.disabled]}>
+      {!bare && <SliderBubble {...parts} />}
       <GestureDetector gesture={gesture} touchAction="pan-y">
         <View
           accessible
@@ -114,11 +116,15 @@ export function Slider(props: SliderProps) {
           aria-valuenow={value === null ? undefined : Math.round(value)}
           aria-valuetext={value === null ? (props.untouchedText ?? "–") : numberText(value)}
           onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+          style={flat}
         >
-          <View style={styles.rail}>
-            <SliderTrack {...parts} rest={rest} ticks={ticks} reach={reach} />
-            {width > 0 && <SliderThumb {...parts} movable={onChange !== undefined} />}
-          </View>
+          <SliderRail
+            {...parts}
+            held={held}
+            ticks={ticks}
+            reach={reach}
+            movable={onChange !== undefined}
+          />
         </View>
       </GestureDetector>
       {props.numbered && <ScaleNumbers scale={scale} width={width} />}
@@ -130,6 +136,5 @@ export function Slider(props: SliderProps) {
 }
 
 const styles = StyleSheet.create({
-  rail: { height: target.min, justifyContent: "center", pointerEvents: "none" },
   disabled: { opacity: opacity.disabled },
 });

@@ -1,12 +1,21 @@
 import { StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
-import Animated, { useAnimatedStyle, useSharedValue } from "react-native-reanimated";
+import { useDerivedValue, useSharedValue } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
 
 import type { MarkColor } from "@/constants/mark-colors";
 import { radius, stroke } from "@/constants/tokens";
 
-import { areaBetween, MIDDLE, toSpot, type Point, type Rect, type Size } from "./geometry";
+import { DraftBoxes } from "./draft-boxes";
+import {
+  areaBetween,
+  fromSpot,
+  MIDDLE,
+  toSpot,
+  type Point,
+  type Rect,
+  type Size,
+} from "./geometry";
 import { freePan, patientTap } from "./touch-slop";
 
 /** A stroke shorter than this both ways is a tap by an unsteady finger. */
@@ -53,19 +62,17 @@ export function TouchSurface({ size, onTap, onDraw, pen }: TouchSurfaceProps) {
       else scheduleOnRN(onTap, corner.get());
     });
 
-  const drafted = useAnimatedStyle(() => {
-    const area = draft.get() ?? { x: 0, y: 0, width: 0, height: 0 };
-    return {
-      opacity: draft.get() ? 1 : 0,
-      width: area.width * width,
-      height: area.height * height,
-      transform: [{ translateX: area.x * width }, { translateY: area.y * height }],
-    };
+  const drafted = useDerivedValue(() => {
+    const area = draft.get();
+    if (!area) return [];
+    return [
+      { ...fromSpot(area, surface), width: area.width * width, height: area.height * height },
+    ];
   });
 
   return (
     <GestureDetector
-      gesture={onDraw ? Gesture.Race(pan, tap) : tap}
+      gesture={onDraw ? Gesture.Race(tap, pan) : tap}
       touchAction={onDraw ? "none" : "pan-y"}
     >
       <View
@@ -76,8 +83,10 @@ export function TouchSurface({ size, onTap, onDraw, pen }: TouchSurfaceProps) {
         testID="surface"
       >
         {pen && (
-          <Animated.View
-            style={[styles.draft, { borderColor: pen.solid, backgroundColor: pen.wash }, drafted]}
+          <DraftBoxes
+            most={1}
+            boxes={drafted}
+            style={[styles.draft, { borderColor: pen.solid, backgroundColor: pen.wash }]}
           />
         )}
       </View>
@@ -86,5 +95,5 @@ export function TouchSurface({ size, onTap, onDraw, pen }: TouchSurfaceProps) {
 }
 
 const styles = StyleSheet.create({
-  draft: { borderRadius: radius.small, borderWidth: stroke.chosen, pointerEvents: "none" },
+  draft: { borderRadius: radius.small, borderWidth: stroke.chosen },
 });

@@ -23,6 +23,7 @@ interface SliderGestureOptions {
 export function useSliderGesture(options: SliderGestureOptions) {
   const { scale, ceiling, minX, maxX, enabled, position, onSlide, onRelease, onCancel } = options;
   const reached = useSharedValue<number | null>(null);
+  const held = useSharedValue(false);
 
   const moveTo = (x: number) => {
     "worklet";
@@ -41,12 +42,17 @@ export function useSliderGesture(options: SliderGestureOptions) {
 
   const pan = sidewaysPan()
     .enabled(enabled)
-    .onStart(follow)
+    .onStart((event) => {
+      "worklet";
+      held.set(true);
+      follow(event);
+    })
     .onUpdate(follow)
     .onEnd((_event, released) => {
       "worklet";
       const value = reached.get();
       reached.set(null);
+      held.set(false);
       if (released && value !== null) scheduleOnRN(onRelease, value);
       else scheduleOnRN(onCancel);
     });
@@ -58,5 +64,6 @@ export function useSliderGesture(options: SliderGestureOptions) {
       if (released) scheduleOnRN(onRelease, moveTo(x));
     });
 
-  return Gesture.Race(pan, tap);
+  // In a browser each gesture measures the view, which is cheap only before the thumb moves.
+  return { gesture: Gesture.Race(tap, pan), held };
 }

@@ -11,11 +11,11 @@ const REST_MS = 500;
 
 /** Scrolls the zone on which a carried item rests into sight, and so brings the next one near. */
 export function ZoneRevealer({ zones }: { readonly zones: RefObject<Map<string, View>> }) {
-  const { over } = useDrag();
+  const { zone: aimedAt } = useDrag();
   const { reveal } = usePageControls();
   const [zone, setZone] = useState<string | null>(null);
   useAnimatedReaction(
-    () => over.get()?.zone ?? null,
+    () => aimedAt.get(),
     (now, before) => {
       if (now !== before) scheduleOnRN(setZone, now);
     },

@@ -34,7 +34,7 @@ export function SeekBar(props: SeekBarProps) {
   const [width, setWidth] = useState(0);
   const played = durationMs > 0 ? clamp(positionMs / durationMs, 0, 1) : 0;
 
-  const gesture = useSliderGesture({
+  const { gesture } = useSliderGesture({
     scale: { min: 0, max: durationMs, step: 10 },
     ceiling: durationMs,
     minX: 0,

@@ -9,6 +9,7 @@ import { ScrollViewContainer } from "react-native-reorderable-list";
 
 import { PageControlsContext, type PageControls } from "@/components/survey/page-controls";
 import { space } from "@/constants/tokens";
+import { useTheme } from "@/contexts/theme-context";
 import { useLayout } from "@/hooks/use-layout";
 import type { Page } from "@/lib/engine";
 
@@ -35,6 +36,7 @@ const hasRanking = ({ questions }: Page) => questions.some(({ type }) => type ==
 /** One scroll view serves every page, so that a page turn mounts only its questions. */
 export function PageScroller({ live, pages, footerHeight }: PageScrollerProps) {
   const still = useReducedMotion();
+  const { colors } = useTheme();
   const window = useLayout();
   const [height, setHeight] = useState(window.height - USUAL_BARS_HEIGHT);
   const [scroll] = useState(() => createPageScroll(!still));
@@ -67,6 +69,8 @@ export function PageScroller({ live, pages, footerHeight }: PageScrollerProps) {
         // Next is always in sight, so only the bar tells that more questions follow below.
         persistentScrollbar
         onContentSizeChange={flashBar}
+        // A browser draws an opaque page as one layer, and splits a clear one around its text.
+        style={{ backgroundColor: colors.page }}
         tabIndex={0}
         testID="interview-page"
       >

@@ -1,5 +1,5 @@
 import Ionicons from "@expo/vector-icons/Ionicons";
-import { StyleSheet } from "react-native";
+import { StyleSheet, type StyleProp, type TextStyle } from "react-native";
 
 import { iconSize } from "@/constants/tokens";
 import { useTheme } from "@/contexts/theme-context";
@@ -10,12 +10,13 @@ interface IconProps {
   readonly name: IconName;
   readonly size?: number;
   readonly color?: string;
+  readonly style?: StyleProp<TextStyle>;
 }
 
 const FOLLOWS_READING = /^(arrow|chevron)-(back|forward)/;
 
 /** Decoration only: the control around it carries the name. Arrows follow the text direction. */
-export function Icon({ name, size = iconSize.medium, color }: IconProps) {
+export function Icon({ name, size = iconSize.medium, color, style }: IconProps) {
   const { colors, direction } = useTheme();
   return (
     <Ionicons
@@ -23,7 +24,7 @@ export function Icon({ name, size = iconSize.medium, color }: IconProps) {
       name={name}
       size={size}
       color={color ?? colors.text}
-      style={direction === "rtl" && FOLLOWS_READING.test(name) ? styles.mirrored : undefined}
+      style={[direction === "rtl" && FOLLOWS_READING.test(name) && styles.mirrored, style]}
     />
   );
 }

@@ -28,19 +28,20 @@ export function PointAllocationQuestion({ question, actions }: InputProps<"point
   const room = useRoom();
   const [height, setHeight] = useState(0);
   const [during] = useState(() => createSignal<Status | null>(null));
-  const [lastTouched, setLastTouched] = useState<string | null>(null);
+  const [lastTouched] = useState(() => createSignal<string | null>(null));
   const left = pointsLeft(value, params.totalPoints);
-  const remainder = { ...remainderOf(phrases, left, params.totalPoints), during };
+  const digits = String(params.totalPoints).length;
+  const remainder = { ...remainderOf(phrases, left, params.totalPoints), during, digits };
   const scrolls = height + HEADING / 2 > room.height;
 
   const reach = (code: string, extra: number | null) => {
-    setLastTouched(code);
+    lastTouched.set(code);
     during.set(
       extra === null ? null : remainderOf(phrases, tidy(left - extra), params.totalPoints),
     );
   };
   const give = (code: string, points: number) => {
-    setLastTouched(code);
+    lastTouched.set(code);
     // Two fingers on two sliders may each have reached for the same points.
     const free = Math.max(0, pointsLeft(without(value, code), params.totalPoints));
     const given = tidy(Math.min(points, Math.max(free, own(value, code) ?? 0)));
@@ -65,7 +66,8 @@ export function PointAllocationQuestion({ question, actions }: InputProps<"point
             params={params}
             points={value && (own(value, item.code) ?? 0)}
             left={left}
-            remainder={scrolls && index > 0 && item.code === lastTouched ? remainder : null}
+            remainder={scrolls && index > 0 ? remainder : null}
+            lastTouched={lastTouched}
             onChange={give}
             onReach={reach}
           />

@@ -1,5 +1,6 @@
 import { AccessibilityInfo, StyleSheet, View } from "react-native";
 import { reorderItems } from "react-native-reorderable-list";
+import useLatestCallback from "use-latest-callback";
 
 import { Button, haptics } from "@/components/ui";
 import { space, target } from "@/constants/tokens";
@@ -34,12 +35,12 @@ export function RankingQuestion({ question, actions, alone }: InputProps<"rankin
   const codes = order.map(({ code }) => code);
   const ranked = question.value?.length === order.length;
 
-  const move = (from: number, to: number) => {
+  const move = useLatestCallback((from: number, to: number) => {
     haptics.light();
     change(reorderItems(codes, from, to));
     const moved = { label: order[from]?.label ?? "", rank: to + 1, count: order.length };
     AccessibilityInfo.announceForAccessibility(phrases("rankedItem", moved));
-  };
+  });
 
   return (
     <TouchFrame

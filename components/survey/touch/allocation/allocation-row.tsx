@@ -2,19 +2,17 @@ import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { Slider } from "@/components/gestures/slider";
-import { Card, haptics, Text } from "@/components/ui";
+import { useReadablePace } from "@/components/gestures/use-readable-pace";
+import { Card, flat, haptics, Text } from "@/components/ui";
 import { space } from "@/constants/tokens";
-import { useTheme } from "@/contexts/theme-context";
-import { useSignal } from "@/hooks/use-signal";
 import type { OptionView, ParamsOf } from "@/lib/engine";
 import { createSignal, type Signal } from "@/utils/signal";
 
 import { usePhrases, useRoom } from "../../survey-context";
-import { useNumberText } from "../../use-number-text";
 import { ItemPicture } from "../parts/item-picture";
-import { StatusPill, type LiveStatus } from "../parts/status-pill";
+import type { LiveStatus } from "../parts/status-pill";
 import { StepButton } from "../parts/step-button";
-import { useReadablePace } from "../parts/use-readable-pace";
+import { Points, RowRemainder } from "./row-figures";
 
 const ONE_ROW_FROM = 600;
 
@@ -26,6 +24,7 @@ interface AllocationRowProps {
   readonly left: number;
   /** Repeats the remainder, since the one above the rows may have scrolled out of sight. */
   readonly remainder: LiveStatus | null;
+  readonly lastTouched: Signal<string | null>;
   readonly onChange: (code: string, points: number) => void;
   /** How many more points than it has the row would take if the finger lifted now; then null. */
   readonly onReach: (code: string, extra: number | null) => void;
@@ -48,9 +47,9 @@ export function AllocationRow(props: AllocationRowProps) {
     onChange(code, held + steps * params.step);
   };
 
-  const figure = <Points held={held} sliding={sliding} />;
+  const figure = <Points held={held} total={params.totalPoints} sliding={sliding} />;
   return (
-    <Card style={[styles.card, oneRow && styles.row]}>
+    <Card style={[styles.card, oneRow && styles.wideCard]}>
       <View style={[styles.row, styles.name, oneRow && styles.nameBeside]}>
         {item.imageRef ? (
           <ItemPicture item={item} style={oneRow ? styles.large : styles.small} />
@@ -93,41 +92,19 @@ export function AllocationRow(props: AllocationRowProps) {
         {oneRow && figure}
       </View>
       {remainder && (
-        <View aria-hidden style={styles.remainder}>
-          <StatusPill {...remainder} />
-        </View>
+        <RowRemainder code={code} lastTouched={props.lastTouched} remainder={remainder} />
       )}
     </Card>
   );
 }
 
-function Points({
-  held,
-  sliding,
-}: {
-  readonly held: number;
-  readonly sliding: Signal<number | null>;
-}) {
-  const numberText = useNumberText();
-  const { colors } = useTheme();
-  const shown = useSignal(sliding) ?? held;
-  return (
-    <View aria-hidden style={styles.figure}>
-      <Text variant="figure" tabular color={shown > 0 ? colors.link : colors.textMuted}>
-        {numberText(shown)}
-      </Text>
-    </View>
-  );
-}
-
 const styles = StyleSheet.create({
   card: { gap: space.xs, padding: space.sm },
-  row: { flexDirection: "row", alignItems: "center", gap: space.sm },
-  grow: { flex: 1 },
+  wideCard: { flexDirection: "row", alignItems: "center", gap: space.sm },
+  row: { ...flat, flexDirection: "row", alignItems: "center", gap: space.sm },
+  grow: { ...flat, flex: 1 },
   name: { paddingStart: space.xs },
   nameBeside: { width: "30%" },
-  figure: { minWidth: 48, alignItems: "center" },
-  remainder: { position: "absolute", top: -20, end: space.md, pointerEvents: "none" },
   small: { width: 40, height: 40 },
   large: { width: 64, height: 64 },
 });

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from "react-native";
 
 import { DropZone } from "@/components/gestures/drop-zone";
-import { Icon, Text, Touchable } from "@/components/ui";
+import { flat, Icon, Text, Touchable } from "@/components/ui";
 import { iconSize, radius, space, stroke, target } from "@/constants/tokens";
 import { useTheme } from "@/contexts/theme-context";
 import type { OptionView } from "@/lib/engine";
@@ -52,7 +52,7 @@ export function AssociationCard(props: AssociationCardProps) {
       style={[styles.card, paint, { width }]}
       testID={`card-${card.code}`}
     >
-      <Touchable {...tap}>
+      <Touchable {...tap} style={flat}>
         {card.imageRef ? <ItemPicture item={card} style={styles.picture} /> : null}
         <Text
           variant={card.imageRef ? "label" : "strong"}
@@ -65,7 +65,7 @@ export function AssociationCard(props: AssociationCardProps) {
           <View
             style={[styles.slot, { borderColor: inviting ? colors.accent : colors.controlOutline }]}
           >
-            <Icon name="add" color={inviting ? colors.accent : colors.textMuted} />
+            <Icon name="add" color={inviting ? colors.accent : colors.textMuted} style={flat} />
           </View>
         )}
       </Touchable>
@@ -123,9 +123,10 @@ function BrandSticker({ brand, cardWidth, label, onPress }: BrandStickerProps) {
 const styles = StyleSheet.create({
   card: { padding: 6, borderRadius: radius.card, borderWidth: stroke.control },
   picture: { aspectRatio: 4 / 3 },
-  name: { paddingVertical: 6 },
-  nameAlone: { paddingVertical: 13 },
+  name: { ...flat, paddingVertical: 6 },
+  nameAlone: { ...flat, paddingVertical: 13 },
   slot: {
+    ...flat,
     height: target.min,
     alignItems: "center",
     justifyContent: "center",
@@ -133,7 +134,13 @@ const styles = StyleSheet.create({
     borderWidth: stroke.card,
     borderStyle: "dashed",
   },
-  brands: { flexDirection: "row", flexWrap: "wrap", justifyContent: "center", gap: space.xs },
+  brands: {
+    ...flat,
+    flexDirection: "row",
+    flexWrap: "wrap",
+    justifyContent: "center",
+    gap: space.xs,
+  },
   sticker: {
     maxWidth: "100%",
     minHeight: target.min,

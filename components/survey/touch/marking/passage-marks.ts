@@ -18,7 +18,7 @@ export function markOn(word: PassageWord, marks: readonly PassageMark[]) {
   return marks.find(({ start, end }) => start < word.end && word.start < end);
 }
 
-export function covers({ from, to }: Stroke, index: number): boolean {
+function covers({ from, to }: Stroke, index: number): boolean {
   return index >= Math.min(from, to) && index <= Math.max(from, to);
 }
 

@@ -1,6 +1,7 @@
 import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 
-import { Text } from "@/components/ui";
+import { LiveText } from "@/components/gestures/live-text";
+import { flat, Text } from "@/components/ui";
 import { radius, space } from "@/constants/tokens";
 import { useTheme } from "@/contexts/theme-context";
 
@@ -9,30 +10,36 @@ interface BadgeProps {
   /** The project's own colour, unless given. */
   readonly color?: { readonly solid: string; readonly ink: string };
   readonly large?: boolean;
+  /** The number changes during a drag. */
+  readonly live?: boolean;
   readonly style?: StyleProp<ViewStyle>;
 }
 
 /** A number on a disc: a rank, a value or a count. */
-export function Badge({ text, color, large, style }: BadgeProps) {
+export function Badge({ text, color, large, live, style }: BadgeProps) {
   const { colors } = useTheme();
   const { solid, ink } = color ?? { solid: colors.fill, ink: colors.onFill };
+  const type = {
+    variant: large ? "label" : "pill",
+    color: ink,
+    maxFontSizeMultiplier: 1.3,
+  } as const;
   return (
     <View style={[styles.badge, large && styles.large, { backgroundColor: solid }, style]}>
-      <Text
-        variant={large ? "label" : "pill"}
-        tabular
-        center
-        color={ink}
-        maxFontSizeMultiplier={1.3}
-      >
-        {text}
-      </Text>
+      {live ? (
+        <LiveText {...type}>{text}</LiveText>
+      ) : (
+        <Text {...type} tabular center style={flat}>
+          {text}
+        </Text>
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   badge: {
+    ...flat,
     minWidth: 22,
     minHeight: 22,
     justifyContent: "center",

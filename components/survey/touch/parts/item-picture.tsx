@@ -17,23 +17,21 @@ interface ItemPictureProps {
 export function ItemPicture({ item, style }: ItemPictureProps) {
   const { colors } = useTheme();
   const uri = useStimulusUri(item.imageRef);
-  return (
-    <View aria-hidden style={[styles.frame, style]}>
-      {uri === null ? (
-        <Icon name="pricetag-outline" color={colors.textMuted} />
-      ) : (
-        <Image
-          source={uri}
-          accessibilityLabel=""
-          contentFit="contain"
-          style={[StyleSheet.absoluteFill, styles.picture]}
-        />
-      )}
+  return uri === null ? (
+    <View aria-hidden style={[styles.blank, style]}>
+      <Icon name="pricetag-outline" color={colors.textMuted} />
     </View>
+  ) : (
+    <Image
+      source={uri}
+      accessibilityLabel=""
+      contentFit="contain"
+      style={[styles.picture, style]}
+    />
   );
 }
 
 const styles = StyleSheet.create({
-  frame: { alignItems: "center", justifyContent: "center", pointerEvents: "none" },
-  picture: { borderRadius: radius.small },
+  blank: { alignItems: "center", justifyContent: "center", pointerEvents: "none" },
+  picture: { borderRadius: radius.small, pointerEvents: "none" },
 });

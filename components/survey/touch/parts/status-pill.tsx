@@ -1,5 +1,6 @@
 import { StyleSheet, View } from "react-native";
 
+import { LiveText } from "@/components/gestures/live-text";
 import { Icon, Text } from "@/components/ui";
 import { iconSize, radius, space } from "@/constants/tokens";
 import { useTheme } from "@/contexts/theme-context";
@@ -15,6 +16,8 @@ export interface Status {
 export interface LiveStatus extends Status {
   /** The status under a moving finger. A signal, so that each frame redraws the pill alone. */
   readonly during?: Signal<Status | null>;
+  /** Of the longest number in it. */
+  readonly digits?: number;
 }
 
 const NEVER = createSignal(null);
@@ -22,12 +25,15 @@ const NEVER = createSignal(null);
 export function StatusPill(props: LiveStatus & { readonly testID?: string }) {
   const { status, done } = useSignal(props.during ?? NEVER) ?? props;
   const { ink, fill } = useTheme().colors[done ? "success" : "brand"];
+  const words = { variant: "label", color: ink, testID: props.testID, children: status } as const;
   return (
     <View style={[styles.pill, { backgroundColor: fill }]}>
       {done && <Icon name="checkmark-circle" size={iconSize.small} color={ink} />}
-      <Text variant="label" tabular color={ink} style={styles.text} testID={props.testID}>
-        {status}
-      </Text>
+      {props.during ? (
+        <LiveText {...words} digits={props.digits} />
+      ) : (
+        <Text {...words} tabular style={styles.text} />
+      )}
     </View>
   );
 }

@@ -19,7 +19,8 @@ interface TouchFrameProps extends LiveStatus {
 }
 
 /** How to answer, what is left and the way back, above every touch question. */
-export function TouchFrame({ hint, status, done, during, undo, children }: TouchFrameProps) {
+export function TouchFrame({ hint, undo, children, ...live }: TouchFrameProps) {
+  const { status } = live;
   const phrases = usePhrases();
   const oneRow = useRoom().width >= ONE_ROW_FROM;
   const startsOver = undo.offer === "startOver";
@@ -33,7 +34,7 @@ export function TouchFrame({ hint, status, done, during, undo, children }: Touch
           <Hint icon="hand-left-outline" text={hint} />
         </View>
         <View style={styles.row}>
-          <StatusPill status={status} done={done} during={during} testID="status" />
+          <StatusPill {...live} testID="status" />
           <Button
             compact
             variant="plain"

@@ -3,6 +3,7 @@ import Animated, { useAnimatedStyle } from "react-native-reanimated";
 
 import { useDrag } from "@/components/gestures/drag-context";
 import { fromSpot, MIDDLE, type Size } from "@/components/gestures/geometry";
+import { floating } from "@/components/ui";
 import { useTheme } from "@/contexts/theme-context";
 
 export const BOARD = "board";
@@ -26,5 +27,5 @@ export function AimLine({ size, axis }: { readonly size: Size; readonly axis: "x
 }
 
 const styles = StyleSheet.create({
-  line: { position: "absolute", start: 0, top: 0, pointerEvents: "none" },
+  line: { ...floating, position: "absolute", start: 0, top: 0, pointerEvents: "none" },
 });

@@ -132,8 +132,6 @@ export function BoardInput<Place>({ board, hint, question, onChange }: BoardInpu
                   onTap={(spot) => (chosen === null ? setEmptyHanded(true) : put(chosen, spot))}
                 />
               )}
-              {board.axis !== "y" && <AimLine size={board.size} axis="x" />}
-              {board.axis !== "x" && <AimLine size={board.size} axis="y" />}
               {board.stands.map(({ item, box, point, badge, description }) => (
                 <Draggable
                   key={item.code}
@@ -151,6 +149,8 @@ export function BoardInput<Place>({ board, hint, question, onChange }: BoardInpu
                   <ItemToken item={item} size={box} badge={badge} chosen={item.code === chosen} />
                 </Draggable>
               ))}
+              {board.axis !== "y" && <AimLine size={board.size} axis="x" />}
+              {board.axis !== "x" && <AimLine size={board.size} axis="y" />}
               {board.guide}
             </DropZone>
           </BoardSurface>

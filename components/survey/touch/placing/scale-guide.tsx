@@ -10,11 +10,12 @@ import { scheduleOnRN } from "react-native-worklets";
 import { useDrag } from "@/components/gestures/drag-context";
 import { fromSpot, type Point, type Size } from "@/components/gestures/geometry";
 import { valueAt } from "@/components/gestures/scale-steps";
+import { useReadablePace } from "@/components/gestures/use-readable-pace";
+import { floating } from "@/components/ui";
 
 import { useNumberText } from "../../use-number-text";
 import { Badge } from "../parts/badge";
 import { boxStyle } from "../parts/box-style";
-import { useReadablePace } from "../parts/use-readable-pace";
 import { BOARD } from "./aim-line";
 import type { ScaleProps } from "./scale-drawing";
 import { pointOnLine, shareOnLine, type ScaleLine } from "./scale-layout";
@@ -58,13 +59,14 @@ export function ScaleGuide({ size, line, scale }: ScaleProps) {
   });
   return (
     <Animated.View aria-hidden style={[styles.guide, following]}>
-      {value !== null && <Badge large text={numberText(value)} />}
+      {value !== null && <Badge large live text={numberText(value)} />}
     </Animated.View>
   );
 }
 
 const styles = StyleSheet.create({
   guide: {
+    ...floating,
     ...boxStyle({ x: -GUIDE.width / 2, y: -GUIDE.height / 2, ...GUIDE }),
     alignItems: "center",
     justifyContent: "center",

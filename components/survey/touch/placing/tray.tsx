@@ -3,7 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { Draggable } from "@/components/gestures/draggable";
 import { DropZone } from "@/components/gestures/drop-zone";
-import { Icon, Text, Touchable } from "@/components/ui";
+import { flat, Icon, Text, Touchable, unseen } from "@/components/ui";
 import { radius, space, target } from "@/constants/tokens";
 import { useTheme } from "@/contexts/theme-context";
 import type { OptionView } from "@/lib/engine";
@@ -49,7 +49,7 @@ export function Tray({ items, room, chosen, onChoose, placed = [], flagged = [] 
             <View key={item?.code ?? `empty ${slot}`} style={styles.slot}>
               {/* Every page is as high as the highest, so the board below never moves. */}
               {pages > 1 && wordiest && (
-                <View aria-hidden style={[styles.unseen, item && { marginEnd: -layout.tileWidth }]}>
+                <View aria-hidden style={[unseen, item && { marginEnd: -layout.tileWidth }]}>
                   <TrayTile item={{ ...wordiest, imageRef: undefined }} layout={layout} />
                 </View>
               )}
@@ -59,6 +59,7 @@ export function Tray({ items, room, chosen, onChoose, placed = [], flagged = [] 
                   label={isPlaced(item) ? phrases("placedItem", { label: item.label }) : item.label}
                   selected={item.code === chosen}
                   onPress={() => onChoose(item.code)}
+                  style={flat}
                 >
                   <TrayTile
                     item={item}
@@ -98,8 +99,7 @@ const styles = StyleSheet.create({
     justifyContent: "center",
     gap: space.sm,
   },
-  slot: { flexDirection: "row" },
-  unseen: { opacity: 0, pointerEvents: "none" },
+  slot: { ...flat, flexDirection: "row" },
   pager: {
     width: target.min,
     alignItems: "center",

@@ -30,5 +30,5 @@ export function RankBadge({ index, move, counts }: RankBadgeProps) {
     },
   );
   const color = counts ? undefined : { solid: neutral.fill, ink: neutral.ink };
-  return <Badge large text={String((live ?? index) + 1)} color={color} />;
+  return <Badge large live text={String((live ?? index) + 1)} color={color} />;
 }

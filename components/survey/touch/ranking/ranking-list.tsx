@@ -1,17 +1,18 @@
 import { useEffect, useState } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { NestedReorderableList } from "react-native-reorderable-list";
 import { scheduleOnRN } from "react-native-worklets";
 
 import { useDragEcho } from "@/components/gestures/use-drag-echo";
+import { floating } from "@/components/ui";
 import { duration, space } from "@/constants/tokens";
 import type { OptionView } from "@/lib/engine";
 
 import { RankingRow } from "./ranking-row";
 import { useListGrip } from "./row-handle";
 
-/** A row shows by itself that it is lifted. Hiding its back gives it a layer of its own to move on. */
-const LIFTED = { opacity: 1, transform: [], backfaceVisibility: "hidden" as const };
+/** A row shows by itself that it is lifted. */
+const LIFTED = { opacity: 1, transform: [], ...floating };
 /** The list reports no reorder for a row that is let go exactly on its new place. */
 const LATEST_LANDING_MS = 4 * duration.fade;
 
@@ -50,47 +51,49 @@ export function RankingList({ order, ranked, freeHeight, onMove }: RankingListPr
   const choose = (code: string) =>
     isEcho() || move.get() !== null || setChosen((before) => (before === code ? null : code));
 
+  // With a style of its own, the list would render every row again when one is lifted.
   return (
-    <NestedReorderableList
-      data={landingFrom ?? order}
-      keyExtractor={({ code }) => `${redraws}:${code}`}
-      renderItem={({ item }) => (
-        <RankingRow
-          item={item}
-          index={order.findIndex(({ code }) => code === item.code)}
-          count={order.length}
-          ranked={ranked}
-          chosen={item.code === chosen}
-          grip={grip}
-          liftsByName={height <= freeHeight}
-          onChoose={choose}
-          onMove={onMove}
-        />
-      )}
-      panGesture={grip.listPan}
-      onDragStart={({ index }) => {
-        "worklet";
-        move.set({ from: index, to: index });
-      }}
-      onIndexChange={({ index }) => {
-        "worklet";
-        const from = move.get()?.from;
-        if (from !== undefined) move.set({ from, to: index });
-      }}
-      onDragEnd={({ from, to }) => {
-        "worklet";
-        move.set(null);
-        noteDragEnd();
-        if (from !== to) scheduleOnRN(release, from, to);
-      }}
-      onReorder={() => setLandingFrom(null)}
-      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
-      animationDuration={duration.fade}
-      cellAnimations={LIFTED}
-      initialNumToRender={order.length}
-      scrollEnabled={false}
-      style={styles.list}
-    />
+    <View style={styles.list}>
+      <NestedReorderableList
+        data={landingFrom ?? order}
+        keyExtractor={({ code }) => `${redraws}:${code}`}
+        renderItem={({ item }) => (
+          <RankingRow
+            item={item}
+            index={order.findIndex(({ code }) => code === item.code)}
+            count={order.length}
+            ranked={ranked}
+            chosen={item.code === chosen}
+            grip={grip}
+            liftsByName={height <= freeHeight}
+            onChoose={choose}
+            onMove={onMove}
+          />
+        )}
+        panGesture={grip.listPan}
+        onDragStart={({ index }) => {
+          "worklet";
+          move.set({ from: index, to: index });
+        }}
+        onIndexChange={({ index }) => {
+          "worklet";
+          const from = move.get()?.from;
+          if (from !== undefined) move.set({ from, to: index });
+        }}
+        onDragEnd={({ from, to }) => {
+          "worklet";
+          move.set(null);
+          noteDragEnd();
+          if (from !== to) scheduleOnRN(release, from, to);
+        }}
+        onReorder={() => setLandingFrom(null)}
+        onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+        animationDuration={duration.fade}
+        cellAnimations={LIFTED}
+        initialNumToRender={order.length}
+        scrollEnabled={false}
+      />
+    </View>
   );
 }
 

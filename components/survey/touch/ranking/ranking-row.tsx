@@ -1,7 +1,7 @@
 import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { Icon, Text, Touchable } from "@/components/ui";
+import { flat, Icon, Text, Touchable } from "@/components/ui";
 import { iconSize, radius, shadow, space, stroke, target } from "@/constants/tokens";
 import { useTheme } from "@/contexts/theme-context";
 import type { OptionView } from "@/lib/engine";
@@ -47,7 +47,7 @@ export const RankingRow = memo(function RankingRow(props: RankingRowProps) {
       onPress={() => onChoose(item.code)}
       style={styles.name}
     >
-      <Text variant="strong" color={ink}>
+      <Text variant="strong" color={ink} style={flat}>
         {label}
       </Text>
     </Touchable>
@@ -85,7 +85,7 @@ export const RankingRow = memo(function RankingRow(props: RankingRowProps) {
       )}
       {(!chosen || roomy) && (
         <RowHandle aria-hidden grip={grip} style={styles.handle} testID={`handle-${item.code}`}>
-          <Icon name="reorder-three" size={iconSize.tile} color={colors.accent} />
+          <Icon name="reorder-three" size={iconSize.tile} color={colors.accent} style={flat} />
         </RowHandle>
       )}
     </View>
@@ -94,6 +94,7 @@ export const RankingRow = memo(function RankingRow(props: RankingRowProps) {
 
 const styles = StyleSheet.create({
   row: {
+    ...flat,
     flexDirection: "row",
     minHeight: target.option,
     marginHorizontal: space.sm,
@@ -103,6 +104,7 @@ const styles = StyleSheet.create({
   },
   lifted: { boxShadow: shadow.low },
   handle: {
+    ...flat,
     flexDirection: "row",
     alignItems: "center",
     justifyContent: "center",
@@ -111,9 +113,9 @@ const styles = StyleSheet.create({
     paddingHorizontal: 10,
     paddingVertical: space.xs,
   },
-  grow: { flex: 1 },
-  name: { flexGrow: 1, justifyContent: "center", paddingVertical: space.xs },
-  arrows: { flexDirection: "row", alignItems: "center" },
+  grow: { ...flat, flex: 1 },
+  name: { ...flat, flexGrow: 1, justifyContent: "center", paddingVertical: space.xs },
+  arrows: { ...flat, flexDirection: "row", alignItems: "center" },
   small: { width: 60, height: 60 },
   large: { width: 112, height: 84 },
 });

@@ -1,0 +1,65 @@
+import { useSyncExternalStore } from "react";
+import { StyleSheet, View } from "react-native";
+import Animated, { useAnimatedStyle } from "react-native-reanimated";
+
+import { useNumberText } from "@/components/survey/use-number-text";
+import { floating } from "@/components/ui";
+import { radius, space, stroke } from "@/constants/tokens";
+import { useTheme } from "@/contexts/theme-context";
+import { useSignal } from "@/hooks/use-signal";
+import type { Signal } from "@/utils/signal";
+
+import { clamp } from "./geometry";
+import { LiveText } from "./live-text";
+import { THUMB, useForward, type PartProps } from "./slider-parts";
+
+const BUBBLE = 120;
+const DIGIT = 10;
+
+export function SliderBubble({ position, width, value, sliding }: PartProps) {
+  const numberText = useNumberText();
+  const text: Signal<string> = {
+    subscribe: sliding.subscribe,
+    get: () => numberText(sliding.get() ?? value ?? ""),
+  };
+  const length = useSyncExternalStore(text.subscribe, () => text.get().length);
+  const { colors } = useTheme();
+  const forward = useForward();
+  const overhang = (BUBBLE - length * DIGIT) / 2;
+  const placed = useAnimatedStyle(() => {
+    const start = position.get() * (width - THUMB) + (THUMB - BUBBLE) / 2;
+    const within = clamp(start, -overhang, width - BUBBLE + overhang);
+    return { transform: [{ translateX: forward * within }] };
+  });
+  return (
+    <Animated.View aria-hidden style={[styles.bubble, length === 0 && styles.unseen, placed]}>
+      <View
+        style={[styles.pill, { backgroundColor: colors.fill, borderColor: colors.fillOutline }]}
+      >
+        <BubbleFigure text={text} />
+      </View>
+    </Animated.View>
+  );
+}
+
+function BubbleFigure({ text }: { readonly text: Signal<string> }) {
+  const { colors } = useTheme();
+  const shown = useSignal(text);
+  return (
+    <LiveText variant="strong" color={colors.onFill} maxFontSizeMultiplier={1.3}>
+      {shown || "\u00A0"}
+    </LiveText>
+  );
+}
+
+const styles = StyleSheet.create({
+  bubble: { ...floating, width: BUBBLE, alignItems: "center" },
+  unseen: { opacity: 0 },
+  pill: {
+    minWidth: 40,
+    paddingHorizontal: space.sm,
+    paddingVertical: space.xxs,
+    borderRadius: radius.round,
+    borderWidth: stroke.card,
+  },
+});
