@@ -7,7 +7,9 @@ import { useDragEcho } from "@/components/gestures/use-drag-echo";
 import { floating } from "@/components/ui";
 import { duration, space } from "@/constants/tokens";
 import type { OptionView } from "@/lib/engine";
+import { createSignal } from "@/utils/signal";
 
+import { RankColumn, type RowHeights } from "./rank-column";
 import { RankingRow } from "./ranking-row";
 import { useListGrip } from "./row-handle";
 
@@ -27,9 +29,10 @@ interface RankingListProps {
 export function RankingList({ order, ranked, freeHeight, onMove }: RankingListProps) {
   const [chosen, setChosen] = useState<string | null>(null);
   const grip = useListGrip();
-  const { move } = grip;
+  const { liftedIndex } = grip;
   const { noteDragEnd, isEcho } = useDragEcho();
   const [height, setHeight] = useState(Infinity);
+  const [rowHeights] = useState(() => createSignal<RowHeights>(new Map()));
   // The answer is stored on release, but the list needs its old order until the row has landed.
   const [landingFrom, setLandingFrom] = useState<OptionView[] | null>(null);
   const [redraws, setRedraws] = useState(0);
@@ -48,54 +51,62 @@ export function RankingList({ order, ranked, freeHeight, onMove }: RankingListPr
     setChosen(null);
     onMove(from, to);
   };
+  const noteHeight = (code: string, rowHeight: number) => {
+    const before = rowHeights.get();
+    if (before.get(code) !== rowHeight) rowHeights.set(new Map(before).set(code, rowHeight));
+  };
   const choose = (code: string) =>
-    isEcho() || move.get() !== null || setChosen((before) => (before === code ? null : code));
+    isEcho() ||
+    liftedIndex.get() !== null ||
+    setChosen((before) => (before === code ? null : code));
 
-  // With a style of its own, the list would render every row again when one is lifted.
+  const list = (
+    <NestedReorderableList
+      data={landingFrom ?? order}
+      keyExtractor={({ code }) => `${redraws}:${code}`}
+      renderItem={({ item }) => (
+        <RankingRow
+          item={item}
+          index={order.findIndex(({ code }) => code === item.code)}
+          count={order.length}
+          chosen={item.code === chosen}
+          grip={grip}
+          liftsByName={height <= freeHeight}
+          onHeight={noteHeight}
+          onChoose={choose}
+          onMove={onMove}
+        />
+      )}
+      panGesture={grip.listPan}
+      onDragStart={({ index }) => {
+        "worklet";
+        liftedIndex.set(index);
+      }}
+      onDragEnd={({ from, to }) => {
+        "worklet";
+        liftedIndex.set(null);
+        noteDragEnd();
+        if (from !== to) scheduleOnRN(release, from, to);
+      }}
+      onReorder={() => setLandingFrom(null)}
+      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+      animationDuration={duration.fade}
+      cellAnimations={LIFTED}
+      initialNumToRender={order.length}
+      scrollEnabled={false}
+    />
+  );
   return (
-    <View style={styles.list}>
-      <NestedReorderableList
-        data={landingFrom ?? order}
-        keyExtractor={({ code }) => `${redraws}:${code}`}
-        renderItem={({ item }) => (
-          <RankingRow
-            item={item}
-            index={order.findIndex(({ code }) => code === item.code)}
-            count={order.length}
-            ranked={ranked}
-            chosen={item.code === chosen}
-            grip={grip}
-            liftsByName={height <= freeHeight}
-            onChoose={choose}
-            onMove={onMove}
-          />
-        )}
-        panGesture={grip.listPan}
-        onDragStart={({ index }) => {
-          "worklet";
-          move.set({ from: index, to: index });
-        }}
-        onIndexChange={({ index }) => {
-          "worklet";
-          const from = move.get()?.from;
-          if (from !== undefined) move.set({ from, to: index });
-        }}
-        onDragEnd={({ from, to }) => {
-          "worklet";
-          move.set(null);
-          noteDragEnd();
-          if (from !== to) scheduleOnRN(release, from, to);
-        }}
-        onReorder={() => setLandingFrom(null)}
-        onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
-        animationDuration={duration.fade}
-        cellAnimations={LIFTED}
-        initialNumToRender={order.length}
-        scrollEnabled={false}
-      />
+    <View style={styles.columns}>
+      <RankColumn order={order} heights={rowHeights} counts={ranked} />
+      {/* With a style of its own, the list would render every row again when one is lifted. */}
+      <View style={styles.list}>{list}</View>
     </View>
   );
 }
 
 // The list clips its rows, so it reaches into the gutter to leave room for a shadow.
-const styles = StyleSheet.create({ list: { marginHorizontal: -space.sm } });
+const styles = StyleSheet.create({
+  columns: { flexDirection: "row" },
+  list: { flex: 1, marginEnd: -space.sm },
+});

@@ -10,28 +10,28 @@ import { usePhrases, useRoom } from "../../survey-context";
 import { ItemPicture } from "../parts/item-picture";
 import { StepButton } from "../parts/step-button";
 import { useTilePaint } from "../parts/use-tile-paint";
-import { RankBadge } from "./rank-badge";
 import { RowHandle, useIsLifted, type ListGrip } from "./row-handle";
 
 /** In less room, only the row that was tapped has arrows. */
 const ARROWS_FROM = 520;
 const LARGE_PICTURES_FROM = 600;
+const GAP = space.xs;
 
 interface RankingRowProps {
   readonly item: OptionView;
   readonly index: number;
   readonly count: number;
-  readonly ranked: boolean;
   readonly chosen: boolean;
   readonly grip: ListGrip;
   /** The name is a handle too, because the page has nowhere to scroll. */
   readonly liftsByName: boolean;
+  readonly onHeight: (code: string, height: number) => void;
   readonly onChoose: (code: string) => void;
   readonly onMove: (from: number, to: number) => void;
 }
 
 export const RankingRow = memo(function RankingRow(props: RankingRowProps) {
-  const { item, index, count, ranked, chosen, grip, onChoose, onMove } = props;
+  const { item, index, count, chosen, grip, onHeight, onChoose, onMove } = props;
   const { label } = item;
   const phrases = usePhrases();
   const { colors } = useTheme();
@@ -45,7 +45,7 @@ export const RankingRow = memo(function RankingRow(props: RankingRowProps) {
       aria-label={phrases("rankedItem", { label, rank: index + 1, count })}
       aria-expanded={chosen || roomy}
       onPress={() => onChoose(item.code)}
-      style={styles.name}
+      style={[styles.name, !item.imageRef && styles.indented]}
     >
       <Text variant="strong" color={ink} style={flat}>
         {label}
@@ -53,13 +53,16 @@ export const RankingRow = memo(function RankingRow(props: RankingRowProps) {
     </Touchable>
   );
   return (
-    <View style={[styles.row, tile, lifted && styles.lifted]} testID={`row-${item.code}`}>
-      <RowHandle aria-hidden grip={grip} style={styles.handle}>
-        <RankBadge index={index} move={grip.move} counts={ranked} />
-        {item.imageRef ? (
+    <View
+      style={[styles.row, tile, lifted && styles.lifted]}
+      onLayout={({ nativeEvent }) => onHeight(item.code, nativeEvent.layout.height + 2 * GAP)}
+      testID={`row-${item.code}`}
+    >
+      {item.imageRef ? (
+        <RowHandle aria-hidden grip={grip} style={styles.handle}>
           <ItemPicture item={item} style={large ? styles.large : styles.small} />
-        ) : null}
-      </RowHandle>
+        </RowHandle>
+      ) : null}
       {props.liftsByName ? (
         <RowHandle grip={grip} style={styles.grow}>
           {name}
@@ -98,23 +101,22 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     minHeight: target.option,
     marginHorizontal: space.sm,
-    marginVertical: space.xs,
+    marginVertical: GAP,
     borderRadius: radius.card,
     borderWidth: stroke.card,
   },
   lifted: { boxShadow: shadow.low },
   handle: {
     ...flat,
-    flexDirection: "row",
     alignItems: "center",
     justifyContent: "center",
-    gap: space.sm,
     minWidth: target.min,
     paddingHorizontal: 10,
     paddingVertical: space.xs,
   },
   grow: { ...flat, flex: 1 },
   name: { ...flat, flexGrow: 1, justifyContent: "center", paddingVertical: space.xs },
+  indented: { paddingStart: space.md },
   arrows: { ...flat, flexDirection: "row", alignItems: "center" },
   small: { width: 60, height: 60 },
   large: { width: 112, height: 84 },

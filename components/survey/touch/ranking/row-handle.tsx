@@ -8,22 +8,16 @@ import { scheduleOnRN } from "react-native-worklets";
 import { freePan } from "@/components/gestures/touch-slop";
 import { haptics } from "@/components/ui";
 
-interface Move {
-  readonly from: number;
-  readonly to: number;
-}
-
 export interface ListGrip {
   readonly listPan: PanGesture;
   readonly holding: SharedValue<boolean>;
-  /** The drag that is under way. */
-  readonly move: SharedValue<Move | null>;
+  readonly liftedIndex: SharedValue<number | null>;
 }
 
 /** The list's own pan waits for a handle. Left to itself it would take every swipe from the page. */
 export function useListGrip(): ListGrip {
   const holding = useSharedValue(false);
-  const move = useSharedValue<Move | null>(null);
+  const liftedIndex = useSharedValue<number | null>(null);
   const [listPan] = useState(() =>
     Gesture.Pan()
       .manualActivation(true)
@@ -32,13 +26,13 @@ export function useListGrip(): ListGrip {
         if (holding.get() && state !== State.ACTIVE) manager.activate();
       }),
   );
-  return { listPan, holding, move };
+  return { listPan, holding, liftedIndex };
 }
 
-export function useIsLifted(index: number, { move }: ListGrip): boolean {
+export function useIsLifted(index: number, { liftedIndex }: ListGrip): boolean {
   const [lifted, setLifted] = useState(false);
   useAnimatedReaction(
-    () => move.get()?.from === index,
+    () => liftedIndex.get() === index,
     (now, before) => {
       if (now !== Boolean(before)) scheduleOnRN(setLifted, now);
     },
