@@ -19,3 +19,11 @@ export function createSignal<T>(initial: T): Signal<T> & { readonly set: (next: 
     },
   };
 }
+
+/** A plain value read from a signal. Those who show it redraw only when it changes. */
+export function mapSignal<T, Read extends string | number | boolean>(
+  source: Signal<T>,
+  read: (value: T) => Read,
+): Signal<Read> {
+  return { subscribe: source.subscribe, get: () => read(source.get()) };
+}

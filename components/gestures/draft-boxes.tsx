@@ -1,16 +1,18 @@
-import { StyleSheet, type StyleProp, type ViewStyle } from "react-native";
+import { StyleSheet } from "react-native";
 import Animated, { useAnimatedStyle, type DerivedValue } from "react-native-reanimated";
 
 import { DirectionView, floating } from "@/components/ui";
 
 import type { Rect } from "./geometry";
 
+/** A box is stretched from this size, since a new width or height would need a layout. */
+const SIDE = 100;
 const NO_BOX: Rect = { x: 0, y: 0, width: 0, height: 0 };
 
 interface DraftProps {
   /** From the top left of the parent, in every language. */
   readonly boxes: DerivedValue<Rect[]>;
-  readonly style: StyleProp<ViewStyle>;
+  readonly color: string;
 }
 
 /** Shows what a finger would mark if it lifted now, without a render. */
@@ -24,21 +26,24 @@ export function DraftBoxes({ most, ...draft }: DraftProps & { readonly most: num
   );
 }
 
-function DraftBox({ boxes, style, index }: DraftProps & { readonly index: number }) {
+function DraftBox({ boxes, color, index }: DraftProps & { readonly index: number }) {
   const placed = useAnimatedStyle(() => {
     const box = boxes.get()[index];
     const { x, y, width, height } = box ?? NO_BOX;
     return {
       opacity: box ? 1 : 0,
-      width,
-      height,
-      transform: [{ translateX: x }, { translateY: y }],
+      transform: [
+        { translateX: x + (width - SIDE) / 2 },
+        { translateY: y + (height - SIDE) / 2 },
+        { scaleX: Math.max(1, width) / SIDE },
+        { scaleY: Math.max(1, height) / SIDE },
+      ],
     };
   });
-  return <Animated.View style={[styles.box, style, placed]} testID="draft" />;
+  return <Animated.View style={[styles.box, { backgroundColor: color }, placed]} testID="draft" />;
 }
 
 const styles = StyleSheet.create({
-  layer: { ...floating, pointerEvents: "none" },
-  box: { position: "absolute", start: 0, top: 0 },
+  layer: { pointerEvents: "none" },
+  box: { ...floating, position: "absolute", start: 0, top: 0, width: SIDE, height: SIDE },
 });

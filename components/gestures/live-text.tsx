@@ -2,31 +2,38 @@ import { StyleSheet, View } from "react-native";
 
 import { Text, unseen, type TextProps } from "@/components/ui";
 import { space } from "@/constants/tokens";
+import { useSignal } from "@/hooks/use-signal";
+import { mapSignal, type Signal } from "@/utils/signal";
 
 const NUMBER = /\d[\d.,]*/g;
 
-interface LiveTextProps extends Pick<
-  TextProps,
-  "variant" | "color" | "maxFontSizeMultiplier" | "testID"
-> {
-  readonly children: string;
+type Look = Pick<TextProps, "variant" | "color" | "maxFontSizeMultiplier" | "testID">;
+
+interface LiveTextProps extends Look {
+  readonly text: Signal<string>;
   /** A shorter number takes the room of this many digits all the same. */
   readonly digits?: number;
 }
 
 /** For digits that change under a finger. Unseen zeros hold their place, which spares a layout. */
-export function LiveText(props: LiveTextProps) {
-  const { children, digits = 2, variant, color, maxFontSizeMultiplier, testID } = props;
-  const type = { variant, maxFontSizeMultiplier, tabular: true };
+export function LiveText({ text, digits = 2, testID, ...look }: LiveTextProps) {
+  const zeros = (number: string) => number.replace(/\d/g, "0").padStart(digits, "0");
+  const shape = useSignal(mapSignal(text, (shown) => shown.replace(NUMBER, zeros) || zeros("")));
   return (
     <View style={styles.place}>
-      <Text {...type} aria-hidden style={unseen}>
-        {children.replace(NUMBER, (number) => number.replace(/\d/g, "0").padStart(digits, "0"))}
+      <Text {...look} aria-hidden tabular style={unseen}>
+        {shape}
       </Text>
-      <Text {...type} center color={color} style={styles.shown} testID={testID}>
-        {children}
-      </Text>
+      <Shown {...look} text={text} testID={testID} />
     </View>
+  );
+}
+
+function Shown({ text, ...look }: Look & { readonly text: Signal<string> }) {
+  return (
+    <Text {...look} tabular center style={styles.shown}>
+      {useSignal(text)}
+    </Text>
   );
 }
 

@@ -1,4 +1,3 @@
-import { useSyncExternalStore } from "react";
 import { StyleSheet, View } from "react-native";
 import Animated, { useAnimatedStyle } from "react-native-reanimated";
 
@@ -7,7 +6,7 @@ import { floating } from "@/components/ui";
 import { radius, space, stroke } from "@/constants/tokens";
 import { useTheme } from "@/contexts/theme-context";
 import { useSignal } from "@/hooks/use-signal";
-import type { Signal } from "@/utils/signal";
+import { mapSignal } from "@/utils/signal";
 
 import { clamp } from "./geometry";
 import { LiveText } from "./live-text";
@@ -18,11 +17,8 @@ const DIGIT = 10;
 
 export function SliderBubble({ position, width, value, sliding }: PartProps) {
   const numberText = useNumberText();
-  const text: Signal<string> = {
-    subscribe: sliding.subscribe,
-    get: () => numberText(sliding.get() ?? value ?? ""),
-  };
-  const length = useSyncExternalStore(text.subscribe, () => text.get().length);
+  const text = mapSignal(sliding, (reached) => numberText(reached ?? value ?? ""));
+  const length = useSignal(mapSignal(text, (shown) => shown.length && Math.max(2, shown.length)));
   const { colors } = useTheme();
   const forward = useForward();
   const overhang = (BUBBLE - length * DIGIT) / 2;
@@ -36,19 +32,9 @@ export function SliderBubble({ position, width, value, sliding }: PartProps) {
       <View
         style={[styles.pill, { backgroundColor: colors.fill, borderColor: colors.fillOutline }]}
       >
-        <BubbleFigure text={text} />
+        <LiveText variant="strong" text={text} color={colors.onFill} maxFontSizeMultiplier={1.3} />
       </View>
     </Animated.View>
-  );
-}
-
-function BubbleFigure({ text }: { readonly text: Signal<string> }) {
-  const { colors } = useTheme();
-  const shown = useSignal(text);
-  return (
-    <LiveText variant="strong" color={colors.onFill} maxFontSizeMultiplier={1.3}>
-      {shown || "\u00A0"}
-    </LiveText>
   );
 }
 

@@ -1,12 +1,12 @@
 import { colord } from "colord";
-import { useSyncExternalStore } from "react";
 import { StyleSheet, View } from "react-native";
 import Animated, { useAnimatedStyle, type SharedValue } from "react-native-reanimated";
 
-import { flat, floating, Icon } from "@/components/ui";
+import { flat, Icon } from "@/components/ui";
 import { iconSize, radius, shadow, space, stroke, target } from "@/constants/tokens";
 import { useTheme } from "@/contexts/theme-context";
-import type { Signal } from "@/utils/signal";
+import { useSignal } from "@/hooks/use-signal";
+import { mapSignal, type Signal } from "@/utils/signal";
 
 export const THUMB = 32;
 const TRACK = 12;
@@ -40,7 +40,7 @@ interface RailState extends SliderRailProps {
 
 export function SliderRail(props: SliderRailProps) {
   const { sliding, value, width } = props;
-  const touched = useSyncExternalStore(sliding.subscribe, () => (sliding.get() ?? value) !== null);
+  const touched = useSignal(mapSignal(sliding, (reached) => (reached ?? value) !== null));
   const state = { ...props, touched };
   return (
     <View style={styles.rail}>

@@ -1,10 +1,10 @@
+import { colord } from "colord";
 import { StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import { useDerivedValue, useSharedValue } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
 
 import type { MarkColor } from "@/constants/mark-colors";
-import { radius, stroke } from "@/constants/tokens";
 
 import { DraftBoxes } from "./draft-boxes";
 import {
@@ -20,6 +20,7 @@ import { freePan, patientTap } from "./touch-slop";
 
 /** A stroke shorter than this both ways is a tap by an unsteady finger. */
 const LEAST_STROKE = 16;
+const DRAFT_TINT = 0.5;
 
 interface TouchSurfaceProps {
   readonly size: Size;
@@ -86,14 +87,10 @@ export function TouchSurface({ size, onTap, onDraw, pen }: TouchSurfaceProps) {
           <DraftBoxes
             most={1}
             boxes={drafted}
-            style={[styles.draft, { borderColor: pen.solid, backgroundColor: pen.wash }]}
+            color={colord(pen.solid).alpha(DRAFT_TINT).toRgbString()}
           />
         )}
       </View>
     </GestureDetector>
   );
 }
-
-const styles = StyleSheet.create({
-  draft: { borderRadius: radius.small, borderWidth: stroke.chosen },
-});

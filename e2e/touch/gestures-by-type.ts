@@ -132,7 +132,13 @@ export const GESTURES_BY_TYPE = {
   },
   marker: {
     async answer(hand) {
-      await hand.carryOnto(hand.word("Pressed"), hand.word("your"));
+      const first = hand.word("Pressed");
+      const held = await hand.hold(await hand.reach(first), await hand.reach(hand.word("your")));
+      const draft = hand.question.getByTestId("draft").first();
+      await expect(draft, "the stroke shows before release").toHaveCSS("opacity", "1");
+      const [drawn, word] = [await draft.boundingBox(), await first.boundingBox()];
+      expect(Math.hypot(drawn.x - word.x, drawn.y - word.y)).toBeLessThan(2);
+      await held.lift();
       await hand.takePen("Dislike");
       await hand.press(hand.word("added,"));
       await hand.stroke(await hand.spot(0.6, 0.2), await hand.spot(0.3, 0.7));

@@ -4,7 +4,7 @@ import { expect, test } from "../support/fixtures";
 import { expectSoundLayout } from "../support/layout";
 import { pointIn } from "../support/touch";
 import { finishAndRead, near, respondent, startInterview } from "./respondent";
-import { pagesOf, questionOf, worded } from "./touch-survey";
+import { pagesOf, PASSAGE, questionOf, worded } from "./touch-survey";
 
 test(
   "check 6: with 90 of 100 points given, Next is blocked with “10 points left”",
@@ -14,7 +14,12 @@ test(
     await startInterview({ app, agency }, { pages });
     const hand = respondent(page, "point_allocation");
     await hand.slide(hand.slider("Grovana"), 0, 0.6);
-    await hand.slide(hand.slider("Orchelle"), 0, 0.3);
+    const second = hand.slider("Orchelle");
+    const held = await hand.hold(await hand.reach(second, 0.05), await pointIn(second, 0.9));
+    await expect(hand.status, "the remainder is live").toHaveText("All 100 points given");
+    await expect(second, "nothing is stored before release").toHaveAttribute("aria-valuenow", "0");
+    await held.lift();
+    await hand.slide(second, 0.4, 0.3);
     await expect(hand.status).toHaveText("10 points left");
 
     await next(page);
@@ -94,7 +99,9 @@ test(
     const crowd = worded(Array.from({ length: 20 }, (_, at) => `item${at + 1}`));
     const questions = [
       questionOf("slidebar"),
-      questionOf("ranking"),
+      questionOf("ranking", {
+        options: [{ code: "wordy", label: PASSAGE }, ...worded(["orchelle", "pulpino"])],
+      }),
       questionOf("marker", { mediaRefs: [] }),
       questionOf("mapping", { options: crowd }),
       questionOf("feature_mark", { options: [] }),
@@ -122,6 +129,12 @@ test(
     for (const [at, viewport] of [PHONE, turned, SMALL_PHONE].entries()) {
       await page.setViewportSize(viewport);
       await expectSoundLayout(page, `A long page, ${viewport.width} wide`);
+      const numberOffRow = async () => {
+        const number = await pointIn(ranking.question.getByText("2", { exact: true }));
+        const row = await pointIn(ranking.question.getByTestId("row-orchelle"));
+        return Math.abs(number.y - row.y);
+      };
+      await expect.poll(numberOffRow, "a place stands beside its row").toBeLessThan(2);
       await mapping.reach(mapping.question.getByTestId("tray"));
       await mapping.carryToSpot(mapping.button(`Item${at + 1}`), 0.62, 0.41);
       await marking.tapSpot(0.2 + at * 0.3, 0.35);

@@ -1,11 +1,12 @@
 import fc from "fast-check";
 
-import { areaBetween } from "@/components/gestures/geometry";
+import { areaBetween, centerOf, distanceTo } from "@/components/gestures/geometry";
 import { ticksAlong } from "@/components/gestures/scale-steps";
 import { touchTypes } from "@/lib/engine/question-types/touch";
 
 import { applyStroke, readsRightToLeft } from "../marking/passage-marks";
 import { movedTo, scaledArea } from "../marking/picture-marks";
+import { MOST_SELECTION_BOXES, selectionOf } from "../marking/word-frames";
 import {
   boxesAbove,
   boxesBeside,
@@ -156,6 +157,32 @@ describe("a passage", () => {
       "a 16-27 never sweet",
     ]);
     expect(strokes([0, 4, "a"], [1, 4, "a"])).toEqual(["a 0-5 Fresh"]);
+  });
+
+  test("shows a stroke over its words alone, and over each just once", () => {
+    const LINE = 300;
+    const setInLines = (widths, mirrored) => {
+      const pen = { x: 0, y: 0 };
+      return widths.map((width) => {
+        if (pen.x + width > LINE) Object.assign(pen, { x: 0, y: pen.y + 48 });
+        pen.x += width;
+        return { x: mirrored ? LINE - pen.x : pen.x - width, y: pen.y, width, height: 48 };
+      });
+    };
+    const words = fc.array(fc.integer({ min: 10, max: LINE }), { minLength: 30, maxLength: 30 });
+    fc.assert(
+      fc.property(words, fc.boolean(), fc.nat(29), fc.nat(29), (widths, mirrored, from, to) => {
+        const frames = setInLines(widths, mirrored);
+        const boxes = selectionOf(frames, { from, to });
+        const coats = (frame) =>
+          boxes.filter((box) => distanceTo(box, centerOf(frame)) === 0).length;
+        expect(frames.map(coats)).toEqual(
+          frames.map((_, at) => Number((at - from) * (at - to) <= 0)),
+        );
+        expect(boxes.length).toBeLessThanOrEqual(MOST_SELECTION_BOXES);
+      }),
+      SEEDED,
+    );
   });
 
   test("runs in the direction of its own first letter", () => {

@@ -1,4 +1,3 @@
-import { useSyncExternalStore } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { LiveText } from "@/components/gestures/live-text";
@@ -6,7 +5,7 @@ import { flat } from "@/components/ui";
 import { space } from "@/constants/tokens";
 import { useTheme } from "@/contexts/theme-context";
 import { useSignal } from "@/hooks/use-signal";
-import type { Signal } from "@/utils/signal";
+import { mapSignal, type Signal } from "@/utils/signal";
 
 import { useNumberText } from "../../use-number-text";
 import { StatusPill, type LiveStatus } from "../parts/status-pill";
@@ -20,13 +19,12 @@ interface PointsProps {
 export function Points({ held, total, sliding }: PointsProps) {
   const numberText = useNumberText();
   const { colors } = useTheme();
-  const shown = useSignal(sliding) ?? held;
-  const color = shown > 0 ? colors.link : colors.textMuted;
+  const text = mapSignal(sliding, (reached) => numberText(reached ?? held));
+  const given = useSignal(mapSignal(sliding, (reached) => (reached ?? held) > 0));
+  const color = given ? colors.link : colors.textMuted;
   return (
     <View aria-hidden style={styles.figure}>
-      <LiveText variant="figure" digits={String(total).length} color={color}>
-        {numberText(shown)}
-      </LiveText>
+      <LiveText variant="figure" digits={String(total).length} color={color} text={text} />
     </View>
   );
 }
@@ -38,7 +36,7 @@ interface RowRemainderProps {
 }
 
 export function RowRemainder({ code, lastTouched, remainder }: RowRemainderProps) {
-  const shown = useSyncExternalStore(lastTouched.subscribe, () => lastTouched.get() === code);
+  const shown = useSignal(mapSignal(lastTouched, (touched) => touched === code));
   return (
     shown && (
       <View aria-hidden style={styles.remainder}>

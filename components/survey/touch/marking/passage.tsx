@@ -56,11 +56,7 @@ export function Passage({ passage, marks, pens, onStroke }: PassageProps) {
               );
             })}
           </DirectionView>
-          <DraftBoxes
-            most={MOST_SELECTION_BOXES}
-            boxes={selection}
-            style={{ backgroundColor: pens.held.color.wash }}
-          />
+          <DraftBoxes most={MOST_SELECTION_BOXES} boxes={selection} color={pens.held.color.wash} />
         </View>
       </GestureDetector>
     </Card>

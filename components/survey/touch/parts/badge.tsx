@@ -4,19 +4,19 @@ import { LiveText } from "@/components/gestures/live-text";
 import { flat, Text } from "@/components/ui";
 import { radius, space } from "@/constants/tokens";
 import { useTheme } from "@/contexts/theme-context";
+import type { Signal } from "@/utils/signal";
 
 interface BadgeProps {
-  readonly text: string;
+  /** A signal if it changes during a drag. */
+  readonly text: string | Signal<string>;
   /** The project's own colour, unless given. */
   readonly color?: { readonly solid: string; readonly ink: string };
   readonly large?: boolean;
-  /** The number changes during a drag. */
-  readonly live?: boolean;
   readonly style?: StyleProp<ViewStyle>;
 }
 
 /** A number on a disc: a rank, a value or a count. */
-export function Badge({ text, color, large, live, style }: BadgeProps) {
+export function Badge({ text, color, large, style }: BadgeProps) {
   const { colors } = useTheme();
   const { solid, ink } = color ?? { solid: colors.fill, ink: colors.onFill };
   const type = {
@@ -26,12 +26,12 @@ export function Badge({ text, color, large, live, style }: BadgeProps) {
   } as const;
   return (
     <View style={[styles.badge, large && styles.large, { backgroundColor: solid }, style]}>
-      {live ? (
-        <LiveText {...type}>{text}</LiveText>
-      ) : (
+      {typeof text === "string" ? (
         <Text {...type} tabular center style={flat}>
           {text}
         </Text>
+      ) : (
+        <LiveText {...type} text={text} />
       )}
     </View>
   );

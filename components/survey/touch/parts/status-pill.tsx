@@ -5,7 +5,7 @@ import { Icon, Text } from "@/components/ui";
 import { iconSize, radius, space } from "@/constants/tokens";
 import { useTheme } from "@/contexts/theme-context";
 import { useSignal } from "@/hooks/use-signal";
-import { createSignal, type Signal } from "@/utils/signal";
+import { createSignal, mapSignal, type Signal } from "@/utils/signal";
 
 export interface Status {
   /** What is left to do. */
@@ -20,19 +20,23 @@ export interface LiveStatus extends Status {
   readonly digits?: number;
 }
 
-const NEVER = createSignal(null);
+const NEVER = createSignal<Status | null>(null);
 
 export function StatusPill(props: LiveStatus & { readonly testID?: string }) {
-  const { status, done } = useSignal(props.during ?? NEVER) ?? props;
+  const { during = NEVER, digits, testID } = props;
+  const done = useSignal(mapSignal(during, (now) => (now ?? props).done));
+  const status = mapSignal(during, (now) => (now ?? props).status);
   const { ink, fill } = useTheme().colors[done ? "success" : "brand"];
-  const words = { variant: "label", color: ink, testID: props.testID, children: status } as const;
+  const look = { variant: "label", color: ink, testID } as const;
   return (
     <View style={[styles.pill, { backgroundColor: fill }]}>
       {done && <Icon name="checkmark-circle" size={iconSize.small} color={ink} />}
       {props.during ? (
-        <LiveText {...words} digits={props.digits} />
+        <LiveText {...look} text={status} digits={digits} />
       ) : (
-        <Text {...words} tabular style={styles.text} />
+        <Text {...look} tabular style={styles.text}>
+          {props.status}
+        </Text>
       )}
     </View>
   );

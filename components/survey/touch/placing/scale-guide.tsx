@@ -12,6 +12,7 @@ import { fromSpot, type Point, type Size } from "@/components/gestures/geometry"
 import { valueAt } from "@/components/gestures/scale-steps";
 import { useReadablePace } from "@/components/gestures/use-readable-pace";
 import { floating } from "@/components/ui";
+import { createSignal, mapSignal } from "@/utils/signal";
 
 import { useNumberText } from "../../use-number-text";
 import { Badge } from "../parts/badge";
@@ -38,8 +39,9 @@ function guideFor(finger: Point, line: ScaleLine, size: Size): Point {
 export function ScaleGuide({ size, line, scale }: ScaleProps) {
   const { over } = useDrag();
   const numberText = useNumberText();
-  const [value, setValue] = useState<number | null>(null);
-  const show = useReadablePace(setValue);
+  const [value] = useState(() => createSignal<number | null>(null));
+  const show = useReadablePace(value.set);
+  const text = mapSignal(value, (reached) => numberText(reached ?? ""));
   const finger = useDerivedValue(() => {
     const target = over.get();
     return target?.zone === BOARD ? fromSpot(target.spot, size) : null;
@@ -59,7 +61,7 @@ export function ScaleGuide({ size, line, scale }: ScaleProps) {
   });
   return (
     <Animated.View aria-hidden style={[styles.guide, following]}>
-      {value !== null && <Badge large live text={numberText(value)} />}
+      <Badge large text={text} />
     </Animated.View>
   );
 }
