@@ -26,6 +26,7 @@ export function ItemPicture({ item, style }: ItemPictureProps) {
       source={uri}
       accessibilityLabel=""
       contentFit="contain"
+      loading="eager"
       style={[styles.picture, style]}
     />
   );

@@ -20,7 +20,7 @@ import { NudgeBar } from "../parts/nudge-bar";
 import { TouchFrame } from "../parts/touch-frame";
 import { useUndo } from "../parts/use-undo";
 import { without } from "../parts/without";
-import { AimLine, BOARD } from "./aim-line";
+import { AimLines, BOARD } from "./aim-lines";
 import { BoardSurface } from "./board-surface";
 import type { Board } from "./board.types";
 import { Tray, TRAY } from "./tray";
@@ -149,9 +149,9 @@ export function BoardInput<Place>({ board, hint, question, onChange }: BoardInpu
                   <ItemToken item={item} size={box} badge={badge} chosen={item.code === chosen} />
                 </Draggable>
               ))}
-              {board.axis !== "y" && <AimLine size={board.size} axis="x" />}
-              {board.axis !== "x" && <AimLine size={board.size} axis="y" />}
-              {board.guide}
+              <AimLines size={board.size} axis={board.axis}>
+                {board.guide}
+              </AimLines>
             </DropZone>
           </BoardSurface>
         </BoardLayout>

@@ -28,7 +28,7 @@ export interface Board<Place> {
   readonly backdrop: ReactNode;
   readonly above?: ReactNode;
   readonly below?: ReactNode;
-  /** Drawn over the items. `guide` only while the board can be changed. */
+  /** Drawn over the items. `guide` moves with the aim line of a drag. */
   readonly overlay?: ReactNode;
   readonly guide?: ReactNode;
   /** Undefined when there is no room there. */

@@ -17,7 +17,7 @@ import { createSignal, mapSignal } from "@/utils/signal";
 import { useNumberText } from "../../use-number-text";
 import { Badge } from "../parts/badge";
 import { boxStyle } from "../parts/box-style";
-import { BOARD } from "./aim-line";
+import { BOARD } from "./aim-lines";
 import type { ScaleProps } from "./scale-drawing";
 import { pointOnLine, shareOnLine, type ScaleLine } from "./scale-layout";
 
@@ -35,7 +35,7 @@ function guideFor(finger: Point, line: ScaleLine, size: Size): Point {
     : { x: foot.x, y: finger.y - CLEAR_OF_ITEM.y };
 }
 
-/** Runs along the line during a drag, with the value that a drop would give. */
+/** Rides on the aim line during a drag, with the value that a drop would give. */
 export function ScaleGuide({ size, line, scale }: ScaleProps) {
   const { over } = useDrag();
   const numberText = useNumberText();
@@ -55,12 +55,19 @@ export function ScaleGuide({ size, line, scale }: ScaleProps) {
       if (now !== before) scheduleOnRN(show, now);
     },
   );
-  const following = useAnimatedStyle(() => {
-    const { x, y } = guideFor(finger.get() ?? line.low, line, size);
-    return { opacity: finger.get() ? 1 : 0, transform: [{ translateX: x }, { translateY: y }] };
+  // In whole points from the aim line, so that most moves of the finger leave it as it is.
+  const offset = useDerivedValue(() => {
+    const point = finger.get() ?? line.low;
+    const { x, y } = guideFor(point, line, size);
+    return line.upright ? { x, y: y - point.y } : { x: x - point.x, y };
   });
+  const translateX = useDerivedValue(() => Math.round(offset.get().x));
+  const translateY = useDerivedValue(() => Math.round(offset.get().y));
+  const placed = useAnimatedStyle(() => ({
+    transform: [{ translateX: translateX.get() }, { translateY: translateY.get() }],
+  }));
   return (
-    <Animated.View aria-hidden style={[styles.guide, following]}>
+    <Animated.View style={[styles.guide, placed]}>
       <Badge large text={text} />
     </Animated.View>
   );
