@@ -2,7 +2,7 @@ import { next } from "../runner/respondent";
 import { PHONE, SMALL_PHONE } from "../support/browser";
 import { expect, test } from "../support/fixtures";
 import { expectSoundLayout } from "../support/layout";
-import { pointIn } from "../support/touch";
+import { drag, pointIn } from "../support/touch";
 import { finishAndRead, near, respondent, startInterview } from "./respondent";
 import { pagesOf, PASSAGE, questionOf, worded } from "./touch-survey";
 
@@ -121,7 +121,7 @@ test(
     ]) {
       const from = await start();
       const before = await scrolled();
-      await slidebar.stroke(from, { x: from.x + 15, y: from.y - 150 });
+      await drag(page, from, { x: from.x + 15, y: from.y - 180 }, 18);
       await expect.poll(scrolled).toBeGreaterThan(before + 100);
     }
 
