@@ -1,6 +1,6 @@
 import { StyleSheet, View } from "react-native";
 
-import { Text, unseen, type TextProps } from "@/components/ui";
+import { contained, Text, unseen, type TextProps } from "@/components/ui";
 import { space } from "@/constants/tokens";
 import { useSignal } from "@/hooks/use-signal";
 import { mapSignal, type Signal } from "@/utils/signal";
@@ -40,5 +40,12 @@ function Shown({ text, ...look }: Look & { readonly text: Signal<string> }) {
 const styles = StyleSheet.create({
   place: { flexShrink: 1 },
   // The overhang is for a project's font whose digits differ in width.
-  shown: { position: "absolute", top: 0, start: -space.xs, end: -space.xs },
+  shown: {
+    ...contained,
+    position: "absolute",
+    top: 0,
+    bottom: 0,
+    start: -space.xs,
+    end: -space.xs,
+  },
 });
