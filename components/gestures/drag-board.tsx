@@ -1,17 +1,15 @@
-import { useRef, useState, type ReactNode } from "react";
-import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
-import Animated, {
-  useAnimatedStyle,
-  useDerivedValue,
-  useSharedValue,
-} from "react-native-reanimated";
+import { useRef, type ReactNode } from "react";
+import { View, type StyleProp, type ViewStyle } from "react-native";
+import { useDerivedValue, useSharedValue } from "react-native-reanimated";
 import useLatestCallback from "use-latest-callback";
 
-import { DirectionView, floating, haptics } from "@/components/ui";
+import { haptics } from "@/components/ui";
 
-import { DragContext, useDrag, type Drag } from "./drag-context";
+import { CarriedCopies, type Lifted } from "./carried-copies";
+import { DragContext, type Drag } from "./drag-context";
 import { findDropTarget, type DropTarget, type ZoneFrame } from "./drop-target";
 import type { Point } from "./geometry";
+import { useLiftableItems } from "./use-liftable-items";
 import { ZoneRevealer } from "./zone-revealer";
 
 interface DragBoardProps {
@@ -40,7 +38,8 @@ export function DragBoard(props: DragBoardProps) {
   const onDrop = useLatestCallback(props.onDrop);
   const board = useRef<View>(null);
   const zones = useRef(new Map<string, View>());
-  const [carried, setCarried] = useState<{ item: string; origin: Point } | null>(null);
+  const { items, addItem } = useLiftableItems();
+  const lifted = useSharedValue<Lifted | null>(null);
   const holder = useSharedValue<string | null>(null);
   const reach = useSharedValue<Point>({ x: 0, y: 0 });
   // Kept on both threads: after a quick flick the drop comes before the shared value is set.
@@ -58,6 +57,7 @@ export function DragBoard(props: DragBoardProps) {
       zones.current.set(id, view);
       return () => void zones.current.delete(id);
     },
+    addItem,
     lift: (item, source) => {
       if (!board.current) return;
       measured.current = [...zones.current].map(([id, view]) => ({
@@ -65,13 +65,13 @@ export function DragBoard(props: DragBoardProps) {
         ...frameWithin(view, source),
       }));
       frames.set(measured.current);
-      setCarried({ item, origin: frameWithin(source, board.current) });
+      lifted.set({ item, origin: frameWithin(source, board.current) });
       haptics.light();
     },
     drop: (item, point) => {
       const target = point && findDropTarget(measured.current, point);
       frames.set([]);
-      setCarried(null);
+      lifted.set(null);
       if (target) onDrop(item, target);
     },
   };
@@ -80,29 +80,9 @@ export function DragBoard(props: DragBoardProps) {
     <DragContext value={drag}>
       <View ref={board} collapsable={false} style={style}>
         {children}
-        {carried && <Carried origin={carried.origin}>{renderCarried(carried.item)}</Carried>}
-        {carried && revealsZones && <ZoneRevealer zones={zones} />}
+        <CarriedCopies items={items} lifted={lifted} render={renderCarried} />
+        {revealsZones && <ZoneRevealer zones={zones} />}
       </View>
     </DragContext>
   );
 }
-
-function Carried({ origin, children }: { readonly origin: Point; readonly children: ReactNode }) {
-  const { reach } = useDrag();
-  const following = useAnimatedStyle(() => ({
-    transform: [{ translateX: origin.x + reach.get().x }, { translateY: origin.y + reach.get().y }],
-  }));
-  return (
-    <DirectionView aria-hidden direction="ltr" style={[StyleSheet.absoluteFill, styles.layer]}>
-      <Animated.View style={[styles.point, following]} testID="carried">
-        <View style={styles.centered}>{children}</View>
-      </Animated.View>
-    </DirectionView>
-  );
-}
-
-const styles = StyleSheet.create({
-  layer: { pointerEvents: "none" },
-  point: { ...floating, position: "absolute", start: 0, top: 0 },
-  centered: { transform: [{ translateX: "-50%" }, { translateY: "-50%" }, { scale: 1.08 }] },
-});

@@ -15,6 +15,7 @@ export interface Drag {
   /** The zone of `over`, for those that need not follow each move. */
   readonly zone: DerivedValue<string | null>;
   readonly addZone: (id: string, view: View) => () => void;
+  readonly addItem: (item: string) => () => void;
   readonly lift: (item: string, source: View) => void;
   /** Null when the system took the touch away. */
   readonly drop: (item: string, reach: Point | null) => void;

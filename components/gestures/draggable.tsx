@@ -1,10 +1,11 @@
 import { useEffect, useEffectEvent, useId, useState, type ReactNode } from "react";
-import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
+import { Pressable, StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 import Animated, { useAnimatedStyle, useSharedValue } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
 
-import { flat, Touchable } from "@/components/ui";
+import { flat } from "@/components/ui";
+import { opacity } from "@/constants/tokens";
 
 import { useDrag } from "./drag-context";
 import type { Point } from "./geometry";
@@ -30,11 +31,13 @@ export function Draggable(props: DraggableProps) {
   const { item, onPress, selected = false } = props;
   // As numbers, so that an equal point keeps the gesture.
   const { x: anchorX, y: anchorY } = props.anchor ?? {};
-  const { holder, reach, lift, drop } = useDrag();
+  const { holder, reach, addItem, lift, drop } = useDrag();
   const { noteDragEnd, isEcho } = useDragEcho();
   const id = useId();
   const [view, setView] = useState<View | null>(null);
   const grip = useSharedValue<Point>({ x: 0, y: 0 });
+  const touched = useSharedValue(false);
+  useEffect(() => addItem(item), [addItem, item]);
 
   // A second finger can take this view away in the middle of its drag, as with Undo.
   const letGo = useEffectEvent(() => {
@@ -53,6 +56,7 @@ export function Draggable(props: DraggableProps) {
   const pan = freePan()
     .onBegin(({ x, y }) => {
       "worklet";
+      touched.set(true);
       grip.set({ x: (anchorX ?? x) - x, y: (anchorY ?? y) - y });
     })
     .onStart((event) => {
@@ -69,9 +73,16 @@ export function Draggable(props: DraggableProps) {
       if (holder.get() !== id) return;
       holder.set(null);
       scheduleOnRN(drop, item, released ? reach.get() : null);
+    })
+    .onFinalize(() => {
+      "worklet";
+      touched.set(false);
     });
 
-  const dimmed = useAnimatedStyle(() => ({ opacity: holder.get() === id ? LEFT_BEHIND : 1 }));
+  const dimmed = useAnimatedStyle(() => {
+    if (holder.get() === id) return { opacity: LEFT_BEHIND };
+    return { opacity: touched.get() ? opacity.pressed : 1 };
+  });
 
   const face = {
     ref: setView,
@@ -84,8 +95,9 @@ export function Draggable(props: DraggableProps) {
     <GestureDetector gesture={pan}>
       <Animated.View style={[props.style, dimmed]}>
         {onPress ? (
-          <Touchable
+          <Pressable
             {...face}
+            role="button"
             aria-pressed={selected}
             accessibilityState={{ selected }}
             onPress={() => isEcho() || onPress()}

@@ -1,4 +1,4 @@
-import { useEffect, useState, type RefObject } from "react";
+import { useEffect, useRef, type RefObject } from "react";
 import type { View } from "react-native";
 import { useAnimatedReaction } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
@@ -13,17 +13,18 @@ const REST_MS = 500;
 export function ZoneRevealer({ zones }: { readonly zones: RefObject<Map<string, View>> }) {
   const { zone: aimedAt } = useDrag();
   const { reveal } = usePageControls();
-  const [zone, setZone] = useState<string | null>(null);
+  const timer = useRef<ReturnType<typeof setTimeout>>(undefined);
+  const restOn = (zone: string | null) => {
+    clearTimeout(timer.current);
+    if (zone === null) return;
+    timer.current = setTimeout(() => reveal(zones.current.get(zone) ?? null), REST_MS);
+  };
   useAnimatedReaction(
     () => aimedAt.get(),
     (now, before) => {
-      if (now !== before) scheduleOnRN(setZone, now);
+      if (now !== before) scheduleOnRN(restOn, now);
     },
   );
-  useEffect(() => {
-    if (zone === null) return;
-    const timer = setTimeout(() => reveal(zones.current.get(zone) ?? null), REST_MS);
-    return () => clearTimeout(timer);
-  }, [reveal, zone, zones]);
+  useEffect(() => () => clearTimeout(timer.current), []);
   return null;
 }

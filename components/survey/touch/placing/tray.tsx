@@ -59,7 +59,6 @@ export function Tray({ items, room, chosen, onChoose, placed = [], flagged = [] 
                   label={isPlaced(item) ? phrases("placedItem", { label: item.label }) : item.label}
                   selected={item.code === chosen}
                   onPress={() => onChoose(item.code)}
-                  style={flat}
                 >
                   <TrayTile
                     item={item}

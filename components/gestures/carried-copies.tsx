@@ -1,0 +1,60 @@
+import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
+import Animated, { useAnimatedStyle, type SharedValue } from "react-native-reanimated";
+
+import { DirectionView, floating } from "@/components/ui";
+
+import { useDrag } from "./drag-context";
+import type { Point } from "./geometry";
+
+export interface Lifted {
+  readonly item: string;
+  /** The top left of its draggable on the board. */
+  readonly origin: Point;
+}
+
+interface CopyProps {
+  readonly lifted: SharedValue<Lifted | null>;
+  readonly render: (item: string) => ReactNode;
+}
+
+/** A copy of each item waits unseen, so that a lift needs no render and no picture to load. */
+export function CarriedCopies({ items, ...copy }: CopyProps & { readonly items: string[] }) {
+  const { lifted } = copy;
+  const { reach } = useDrag();
+  const following = useAnimatedStyle(() => {
+    const origin = lifted.get()?.origin;
+    const translateX = origin ? origin.x + reach.get().x : 0;
+    const translateY = origin ? origin.y + reach.get().y : 0;
+    return { transform: [{ translateX }, { translateY }] };
+  });
+  return (
+    <DirectionView aria-hidden direction="ltr" style={[StyleSheet.absoluteFill, styles.layer]}>
+      <Animated.View style={[styles.point, following]}>
+        {items.map((item) => (
+          <Copy key={item} {...copy} item={item} />
+        ))}
+      </Animated.View>
+    </DirectionView>
+  );
+}
+
+function Copy({ item, lifted, render }: CopyProps & { readonly item: string }) {
+  const shown = useAnimatedStyle(() => ({ opacity: lifted.get()?.item === item ? 1 : 0 }));
+  return (
+    <Animated.View style={[styles.copy, shown]} testID="carried">
+      {render(item)}
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  layer: { pointerEvents: "none" },
+  point: { ...floating, position: "absolute", start: 0, top: 0, width: 1, height: 1 },
+  copy: {
+    position: "absolute",
+    start: 0,
+    top: 0,
+    transform: [{ translateX: "-50%" }, { translateY: "-50%" }, { scale: 1.08 }],
+  },
+});
