@@ -6,16 +6,22 @@ import { floating } from "@/components/ui";
 import { radius, space, stroke } from "@/constants/tokens";
 import { useTheme } from "@/contexts/theme-context";
 import { useSignal } from "@/hooks/use-signal";
-import { mapSignal } from "@/utils/signal";
+import { mapSignal, type Signal } from "@/utils/signal";
 
 import { clamp } from "./geometry";
 import { LiveText } from "./live-text";
-import { THUMB, useForward, type PartProps } from "./slider-parts";
+import { THUMB, useForward, type Travel } from "./slider-parts";
 
 const BUBBLE = 120;
 const DIGIT = 10;
 
-export function SliderBubble({ position, width, value, sliding }: PartProps) {
+interface SliderBubbleProps extends Travel {
+  readonly value: number | null;
+  /** The value under the finger. A signal, so that a drag redraws only what shows it. */
+  readonly sliding: Signal<number | null>;
+}
+
+export function SliderBubble({ position, width, value, sliding }: SliderBubbleProps) {
   const numberText = useNumberText();
   const text = mapSignal(sliding, (reached) => numberText(reached ?? value ?? ""));
   const length = useSignal(mapSignal(text, (shown) => shown.length && Math.max(2, shown.length)));

@@ -2,31 +2,24 @@ import { colord } from "colord";
 import { StyleSheet, View } from "react-native";
 import Animated, { useAnimatedStyle, type SharedValue } from "react-native-reanimated";
 
-import { flat, Icon } from "@/components/ui";
+import { contained, flat, Icon, useFloatingWhile } from "@/components/ui";
 import { iconSize, radius, shadow, space, stroke, target } from "@/constants/tokens";
 import { useTheme } from "@/contexts/theme-context";
-import { useSignal } from "@/hooks/use-signal";
-import { mapSignal, type Signal } from "@/utils/signal";
 
 export const THUMB = 32;
 const TRACK = 12;
 const TICK = 4;
 
-interface Travel {
+export interface Travel {
   readonly position: SharedValue<number>;
   /** Of the whole slider; 0 until it is laid out. */
   readonly width: number;
 }
 
-export interface PartProps extends Travel {
-  readonly value: number | null;
-  /** The value under the finger. A signal, so that a drag redraws only what shows it. */
-  readonly sliding: Signal<number | null>;
-}
-
 export const useForward = () => (useTheme().direction === "rtl" ? -1 : 1);
 
-interface SliderRailProps extends PartProps {
+interface SliderRailProps extends Travel {
+  readonly answered: boolean;
   readonly movable: boolean;
   readonly held: SharedValue<boolean>;
   readonly ticks: number;
@@ -34,42 +27,37 @@ interface SliderRailProps extends PartProps {
   readonly reach: number | undefined;
 }
 
-interface RailState extends SliderRailProps {
-  readonly touched: boolean;
-}
-
 export function SliderRail(props: SliderRailProps) {
-  const { sliding, value, width } = props;
-  const touched = useSignal(mapSignal(sliding, (reached) => (reached ?? value) !== null));
-  const state = { ...props, touched };
   return (
     <View style={styles.rail}>
-      <SliderTrack {...state} />
-      {width > 0 && <SliderThumb {...state} />}
+      <SliderTrack {...props} />
+      {props.width > 0 && <SliderThumb {...props} />}
     </View>
   );
 }
 
 /** It stretches from the round start of the track to under the thumb, and so needs no clipping. */
-function SliderFill({ position, width }: Travel) {
+function SliderFill({ position, width, answered, held }: SliderRailProps) {
   const { colors } = useTheme();
   const forward = useForward();
+  const floating = useFloatingWhile(held);
   const stretched = useAnimatedStyle(() => {
     const length = (THUMB - TRACK) / 2 + position.get() * (width - THUMB);
     const shift = (forward * (length - width)) / 2;
     return { transform: [{ translateX: shift }, { scaleX: length / width }] };
   });
+  const shown = useAnimatedStyle(() => ({ opacity: answered || held.get() ? 1 : 0 }));
   const paint = { backgroundColor: colors.accent };
   return (
     <>
-      <View style={[styles.part, styles.cap, paint]} />
-      <Animated.View style={[styles.bar, { width }, paint, stretched]} />
+      <Animated.View style={[styles.part, styles.cap, paint, shown]} />
+      <Animated.View style={[styles.bar, { width }, paint, shown, floating, stretched]} />
     </>
   );
 }
 
-function SliderTrack(props: RailState) {
-  const { position, width, touched, ticks, reach } = props;
+function SliderTrack(props: SliderRailProps) {
+  const { width, ticks, reach } = props;
   const { colors } = useTheme();
   const faint = colord(colors.accent).alpha(0.2).toRgbString();
   return (
@@ -82,40 +70,42 @@ function SliderTrack(props: RailState) {
       {Array.from({ length: ticks }, (_, index) => (
         <View key={index} style={[styles.tick, { backgroundColor: colors.controlOutline }]} />
       ))}
-      {touched && width > 0 && <SliderFill position={position} width={width} />}
+      {width > 0 && <SliderFill {...props} />}
     </View>
   );
 }
 
 /** Hollow until it is touched, so that nobody takes its resting place for an answer. */
-function SliderThumb({ position, width, touched, held, movable }: RailState) {
+function SliderThumb({ position, width, answered, held, movable }: SliderRailProps) {
   const { colors } = useTheme();
   const forward = useForward();
+  const floating = useFloatingWhile(held);
   const placed = useAnimatedStyle(() => ({
     transform: [{ translateX: forward * position.get() * (width - THUMB) }],
   }));
   const lit = useAnimatedStyle(() => ({ opacity: held.get() ? 1 : 0 }));
   const paint = {
-    backgroundColor: touched ? colors.accent : colors.raised,
-    borderColor: touched ? colors.raised : colors.controlOutline,
+    backgroundColor: answered ? colors.accent : colors.raised,
+    borderColor: answered ? colors.raised : colors.controlOutline,
   };
+  const glow = { backgroundColor: colors.accent, borderColor: colors.selected };
   return (
-    <Animated.View style={[styles.thumb, paint, placed]}>
-      <Animated.View style={[styles.halo, { borderColor: colors.selected }, lit]} />
+    <Animated.View style={[styles.thumb, paint, floating, placed]}>
       {movable && (
         <Icon
           name="code-outline"
           size={iconSize.small}
-          color={touched ? colors.onAccent : colors.textMuted}
+          color={answered ? colors.onAccent : colors.textMuted}
           style={flat}
         />
       )}
+      <Animated.View style={[styles.halo, glow, lit]} />
     </Animated.View>
   );
 }
 
 const styles = StyleSheet.create({
-  rail: { height: target.min, justifyContent: "center", pointerEvents: "none" },
+  rail: { ...contained, height: target.min, justifyContent: "center", pointerEvents: "none" },
   track: {
     height: TRACK,
     flexDirection: "row",

@@ -97,10 +97,10 @@ export function Slider(props: SliderProps) {
   const ticks = Number.isInteger(stops) && stops * CLOSEST_TICKS <= width ? stops : 0;
   const reach = props.ceiling === undefined ? undefined : shareOf(ceiling, scale);
   const endText = (end: number) => (props.numbered ? undefined : numberText(end));
-  const parts = { position, width, value, sliding };
+  const travel = { position, width };
   return (
     <View style={[flat, disabled && styles.disabled]}>
-      {!bare && <SliderBubble {...parts} />}
+      {!bare && <SliderBubble {...travel} value={value} sliding={sliding} />}
       <GestureDetector gesture={gesture} touchAction="pan-y">
         <View
           accessible
@@ -119,7 +119,8 @@ export function Slider(props: SliderProps) {
           style={flat}
         >
           <SliderRail
-            {...parts}
+            {...travel}
+            answered={value !== null}
             held={held}
             ticks={ticks}
             reach={reach}
