@@ -1,5 +1,6 @@
 import { memo } from "react";
 import { StyleSheet, View } from "react-native";
+import Animated, { useAnimatedStyle } from "react-native-reanimated";
 
 import { flat, Icon, Text, Touchable } from "@/components/ui";
 import { iconSize, radius, shadow, space, stroke, target } from "@/constants/tokens";
@@ -10,12 +11,14 @@ import { usePhrases, useRoom } from "../../survey-context";
 import { ItemPicture } from "../parts/item-picture";
 import { StepButton } from "../parts/step-button";
 import { useTilePaint } from "../parts/use-tile-paint";
-import { RowHandle, useIsLifted, type ListGrip } from "./row-handle";
+import { RowHandle, type ListGrip } from "./row-handle";
 
 /** In less room, only the row that was tapped has arrows. */
 const ARROWS_FROM = 520;
 const LARGE_PICTURES_FROM = 600;
 const GAP = space.xs;
+/** On a phone, Reanimated turns "none" into no value at all. */
+const NO_SHADOW = "0 0 0 transparent";
 
 interface RankingRowProps {
   readonly item: OptionView;
@@ -35,8 +38,11 @@ export const RankingRow = memo(function RankingRow(props: RankingRowProps) {
   const { label } = item;
   const phrases = usePhrases();
   const { colors } = useTheme();
-  const lifted = useIsLifted(index, grip);
-  const { ink, tile } = useTilePaint(chosen || lifted);
+  const { ink, tile } = useTilePaint(chosen);
+  const resting = { boxShadow: NO_SHADOW, ...tile };
+  const lifted = { ...useTilePaint(true).tile, boxShadow: shadow.low };
+  const { liftedIndex } = grip;
+  const paint = useAnimatedStyle(() => ({ ...(liftedIndex.get() === index ? lifted : resting) }));
   const { width, height } = useRoom();
   const roomy = width >= ARROWS_FROM;
   const large = Math.min(width, height) >= LARGE_PICTURES_FROM;
@@ -53,8 +59,8 @@ export const RankingRow = memo(function RankingRow(props: RankingRowProps) {
     </Touchable>
   );
   return (
-    <View
-      style={[styles.row, tile, lifted && styles.lifted]}
+    <Animated.View
+      style={[styles.row, paint]}
       onLayout={({ nativeEvent }) => onHeight(item.code, nativeEvent.layout.height + 2 * GAP)}
       testID={`row-${item.code}`}
     >
@@ -91,7 +97,7 @@ export const RankingRow = memo(function RankingRow(props: RankingRowProps) {
           <Icon name="reorder-three" size={iconSize.tile} color={colors.accent} style={flat} />
         </RowHandle>
       )}
-    </View>
+    </Animated.View>
   );
 });
 
@@ -105,7 +111,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.card,
     borderWidth: stroke.card,
   },
-  lifted: { boxShadow: shadow.low },
   handle: {
     ...flat,
     alignItems: "center",

@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { View, type ViewProps } from "react-native";
 import { Gesture, GestureDetector, State, type PanGesture } from "react-native-gesture-handler";
-import { useAnimatedReaction, useSharedValue, type SharedValue } from "react-native-reanimated";
+import { useSharedValue, type SharedValue } from "react-native-reanimated";
 import { useReorderableDrag } from "react-native-reorderable-list";
 import { scheduleOnRN } from "react-native-worklets";
 
@@ -27,17 +27,6 @@ export function useListGrip(): ListGrip {
       }),
   );
   return { listPan, holding, liftedIndex };
-}
-
-export function useIsLifted(index: number, { liftedIndex }: ListGrip): boolean {
-  const [lifted, setLifted] = useState(false);
-  useAnimatedReaction(
-    () => liftedIndex.get() === index,
-    (now, before) => {
-      if (now !== Boolean(before)) scheduleOnRN(setLifted, now);
-    },
-  );
-  return lifted;
 }
 
 /** Lifts its row at once, with no long press. A swipe anywhere else on the row scrolls the page. */
