@@ -1,3 +1,4 @@
+import type { Ref } from "react";
 import { StyleSheet, View, type ViewProps } from "react-native";
 
 import { radius, space, stroke } from "@/constants/tokens";
@@ -10,6 +11,7 @@ interface CardProps extends ViewProps {
   /** Makes the whole card a button. */
   readonly onPress?: () => void;
   readonly disabled?: boolean;
+  readonly ref?: Ref<View>;
 }
 
 export function Card({ tinted, onPress, disabled, style, ...rest }: CardProps) {

@@ -14,6 +14,7 @@ import { usePhrases, useRoom } from "../survey-context";
 import { useNumberText } from "../use-number-text";
 import { AllocationRow } from "./allocation/allocation-row";
 import { remainderOf } from "./allocation/remainder";
+import { RowRemainder, useTouchedRow } from "./allocation/row-remainder";
 import { HEADING } from "./parts/board-layout";
 import { ItemRow } from "./parts/item-row";
 import type { Status } from "./parts/status-pill";
@@ -28,20 +29,18 @@ export function PointAllocationQuestion({ question, actions }: InputProps<"point
   const room = useRoom();
   const [height, setHeight] = useState(0);
   const [during] = useState(() => createSignal<Status | null>(null));
-  const [lastTouched] = useState(() => createSignal<string | null>(null));
+  const { rowsRef, top, touch, measure } = useTouchedRow();
   const left = pointsLeft(value, params.totalPoints);
   const digits = String(params.totalPoints).length;
   const remainder = { ...remainderOf(phrases, left, params.totalPoints), during, digits };
   const scrolls = height + HEADING / 2 > room.height;
 
-  const reach = (code: string, extra: number | null) => {
-    lastTouched.set(code);
+  const reach = (extra: number | null) => {
     during.set(
       extra === null ? null : remainderOf(phrases, tidy(left - extra), params.totalPoints),
     );
   };
   const give = (code: string, points: number) => {
-    lastTouched.set(code);
     // Two fingers on two sliders may each have reached for the same points.
     const free = Math.max(0, pointsLeft(without(value, code), params.totalPoints));
     const given = tidy(Math.min(points, Math.max(free, own(value, code) ?? 0)));
@@ -56,22 +55,26 @@ export function PointAllocationQuestion({ question, actions }: InputProps<"point
       undo={undo}
     >
       <View
+        ref={rowsRef}
         style={styles.rows}
-        onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+        onLayout={({ nativeEvent }) => {
+          setHeight(nativeEvent.layout.height);
+          measure();
+        }}
       >
-        {options.map((item, index) => (
+        {options.map((item) => (
           <AllocationRow
             key={item.code}
             item={item}
             params={params}
             points={value && (own(value, item.code) ?? 0)}
             left={left}
-            remainder={scrolls && index > 0 ? remainder : null}
-            lastTouched={lastTouched}
+            onTouch={touch}
             onChange={give}
             onReach={reach}
           />
         ))}
+        {scrolls && <RowRemainder top={top} remainder={remainder} />}
       </View>
     </TouchFrame>
   );

@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { Slider } from "@/components/gestures/slider";
@@ -6,13 +6,12 @@ import { useReadablePace } from "@/components/gestures/use-readable-pace";
 import { Card, flat, haptics, Text } from "@/components/ui";
 import { space } from "@/constants/tokens";
 import type { OptionView, ParamsOf } from "@/lib/engine";
-import { createSignal, type Signal } from "@/utils/signal";
+import { createSignal } from "@/utils/signal";
 
 import { usePhrases, useRoom } from "../../survey-context";
 import { ItemPicture } from "../parts/item-picture";
-import type { LiveStatus } from "../parts/status-pill";
 import { StepButton } from "../parts/step-button";
-import { Points, RowRemainder } from "./row-figures";
+import { RowPoints } from "./row-points";
 
 const ONE_ROW_FROM = 600;
 
@@ -22,34 +21,38 @@ interface AllocationRowProps {
   readonly points: number | null;
   /** Not given to any item yet. */
   readonly left: number;
-  /** Repeats the remainder, since the one above the rows may have scrolled out of sight. */
-  readonly remainder: LiveStatus | null;
-  readonly lastTouched: Signal<string | null>;
+  readonly onTouch: (row: View | null) => void;
   readonly onChange: (code: string, points: number) => void;
   /** How many more points than it has the row would take if the finger lifted now; then null. */
-  readonly onReach: (code: string, extra: number | null) => void;
+  readonly onReach: (extra: number | null) => void;
 }
 
 export function AllocationRow(props: AllocationRowProps) {
-  const { item, params, points, left, remainder, onChange, onReach } = props;
+  const { item, params, points, left, onTouch, onChange, onReach } = props;
   const { code, label } = item;
   const phrases = usePhrases();
   const oneRow = useRoom().width >= ONE_ROW_FROM;
   const [sliding] = useState(() => createSignal<number | null>(null));
+  const card = useRef<View>(null);
   const held = points ?? 0;
 
-  const slide = useReadablePace((reached) => {
+  const show = useReadablePace((reached) => {
     sliding.set(reached);
-    onReach(code, reached === null ? null : reached - held);
+    onReach(reached === null ? null : reached - held);
   });
+  const slide = (reached: number | null) => {
+    onTouch(card.current);
+    show(reached);
+  };
   const stepBy = (steps: number) => {
     haptics.light();
+    onTouch(card.current);
     onChange(code, held + steps * params.step);
   };
 
-  const figure = <Points held={held} total={params.totalPoints} sliding={sliding} />;
+  const figure = <RowPoints held={held} total={params.totalPoints} sliding={sliding} />;
   return (
-    <Card style={[styles.card, oneRow && styles.wideCard]}>
+    <Card ref={card} style={[styles.card, oneRow && styles.row]}>
       <View style={[styles.row, styles.name, oneRow && styles.nameBeside]}>
         {item.imageRef ? (
           <ItemPicture item={item} style={oneRow ? styles.large : styles.small} />
@@ -91,16 +94,12 @@ export function AllocationRow(props: AllocationRowProps) {
         />
         {oneRow && figure}
       </View>
-      {remainder && (
-        <RowRemainder code={code} lastTouched={props.lastTouched} remainder={remainder} />
-      )}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   card: { gap: space.xs, padding: space.sm },
-  wideCard: { flexDirection: "row", alignItems: "center", gap: space.sm },
   row: { ...flat, flexDirection: "row", alignItems: "center", gap: space.sm },
   grow: { ...flat, flex: 1 },
   name: { paddingStart: space.xs },

@@ -2,21 +2,19 @@ import { StyleSheet, View } from "react-native";
 
 import { LiveText } from "@/components/gestures/live-text";
 import { flat } from "@/components/ui";
-import { space } from "@/constants/tokens";
 import { useTheme } from "@/contexts/theme-context";
 import { useSignal } from "@/hooks/use-signal";
 import { mapSignal, type Signal } from "@/utils/signal";
 
 import { useNumberText } from "../../use-number-text";
-import { StatusPill, type LiveStatus } from "../parts/status-pill";
 
-interface PointsProps {
+interface RowPointsProps {
   readonly held: number;
   readonly total: number;
   readonly sliding: Signal<number | null>;
 }
 
-export function Points({ held, total, sliding }: PointsProps) {
+export function RowPoints({ held, total, sliding }: RowPointsProps) {
   const numberText = useNumberText();
   const { colors } = useTheme();
   const text = mapSignal(sliding, (reached) => numberText(reached ?? held));
@@ -29,24 +27,6 @@ export function Points({ held, total, sliding }: PointsProps) {
   );
 }
 
-interface RowRemainderProps {
-  readonly code: string;
-  readonly lastTouched: Signal<string | null>;
-  readonly remainder: LiveStatus;
-}
-
-export function RowRemainder({ code, lastTouched, remainder }: RowRemainderProps) {
-  const shown = useSignal(mapSignal(lastTouched, (touched) => touched === code));
-  return (
-    shown && (
-      <View aria-hidden style={styles.remainder}>
-        <StatusPill {...remainder} />
-      </View>
-    )
-  );
-}
-
 const styles = StyleSheet.create({
   figure: { ...flat, minWidth: 48, alignItems: "center" },
-  remainder: { position: "absolute", top: -20, end: space.md, pointerEvents: "none" },
 });
