@@ -4,7 +4,7 @@ import Animated, { useAnimatedStyle } from "react-native-reanimated";
 
 import { useDrag } from "@/components/gestures/drag-context";
 import { fromSpot, MIDDLE, type Size } from "@/components/gestures/geometry";
-import { floating, layered } from "@/components/ui";
+import { floating } from "@/components/ui";
 import { useTheme } from "@/contexts/theme-context";
 
 import { boxStyle } from "../parts/box-style";
@@ -57,5 +57,5 @@ const styles = StyleSheet.create({
   layer: { pointerEvents: "none" },
   clipped: { overflow: "hidden" },
   point: { ...floating, ...boxStyle({ x: 0, y: 0, width: 1, height: 1 }) },
-  line: { ...layered, opacity: 0.6 },
+  line: { ...floating, opacity: 0.6 },
 });
