@@ -1,7 +1,8 @@
-import { useEffect, useState } from "react";
+import { useEffect, useEffectEvent, useState } from "react";
 import { StyleSheet, View, type AccessibilityActionEvent } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 import { useSharedValue } from "react-native-reanimated";
+import useLatestCallback from "use-latest-callback";
 
 import { useNumberText } from "@/components/survey/use-number-text";
 import { flat, haptics } from "@/components/ui";
@@ -67,18 +68,19 @@ export function Slider(props: SliderProps) {
     show(next);
     onSlide?.(next);
   };
-  const release = (next: number) => {
+  // Another finger may have changed the answer since this gesture was made.
+  const release = useLatestCallback((next: number) => {
     haptics.light();
     onChange?.(next);
     slide(null);
-  };
+  });
   const adjust = ({ nativeEvent }: AccessibilityActionEvent) => {
     const stride = strideOf(scale) * (nativeEvent.actionName === "increment" ? 1 : -1);
     const from = value ?? valueAt(restsAt, scale);
     if (enabled) release(Math.min(snapToStep(from + stride, scale), ceiling));
   };
 
-  const { gesture, held } = useSliderGesture({
+  const { gesture, held, settleAt } = useSliderGesture({
     scale,
     ceiling,
     minX: mirrored ? width - THUMB / 2 : THUMB / 2,
@@ -89,9 +91,8 @@ export function Slider(props: SliderProps) {
     onRelease: release,
     onCancel: () => slide(null),
   });
-  useEffect(() => {
-    if (!held.get()) position.set(rest);
-  }, [held, position, releases, rest]);
+  const settle = useEffectEvent(settleAt);
+  useEffect(() => settle(rest), [releases, rest]);
 
   const stops = (max - min) / step + 1;
   const ticks = Number.isInteger(stops) && stops * CLOSEST_TICKS <= width ? stops : 0;

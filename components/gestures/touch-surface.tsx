@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import { useDerivedValue, useSharedValue } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
+import useLatestCallback from "use-latest-callback";
 
 import type { MarkColor } from "@/constants/mark-colors";
 
@@ -16,7 +17,8 @@ import {
   type Rect,
   type Size,
 } from "./geometry";
-import { freePan, patientTap } from "./touch-slop";
+import { freePan } from "./touch-slop";
+import { useLoneTap } from "./use-lone-tap";
 
 /** A stroke shorter than this both ways is a tap by an unsteady finger. */
 const LEAST_STROKE = 16;
@@ -36,10 +38,13 @@ export function TouchSurface({ size, onTap, onDraw, pen }: TouchSurfaceProps) {
   const surface = { x: 0, y: 0, width, height };
   const corner = useSharedValue(MIDDLE);
   const draft = useSharedValue<Rect | null>(null);
+  // Another finger may have changed the answer since these gestures were made.
+  const reportTap = useLatestCallback(onTap);
+  const reportArea = useLatestCallback((area: Rect) => onDraw?.(area));
 
-  const tap = patientTap().onEnd((event, released) => {
+  const { tap, noteCancelledDrag } = useLoneTap((point) => {
     "worklet";
-    if (released) scheduleOnRN(onTap, toSpot(event, surface));
+    scheduleOnRN(reportTap, toSpot(point, surface));
   });
 
   const stretch = (event: Point) => {
@@ -57,10 +62,11 @@ export function TouchSurface({ size, onTap, onDraw, pen }: TouchSurfaceProps) {
       "worklet";
       const area = draft.get();
       draft.set(null);
-      if (!released || !area || !onDraw) return;
+      if (!released) noteCancelledDrag();
+      if (!released || !area) return;
       const drawn = Math.max(area.width * width, area.height * height) >= LEAST_STROKE;
-      if (drawn) scheduleOnRN(onDraw, area);
-      else scheduleOnRN(onTap, corner.get());
+      if (drawn) scheduleOnRN(reportArea, area);
+      else scheduleOnRN(reportTap, corner.get());
     });
 
   const drafted = useDerivedValue(() => {

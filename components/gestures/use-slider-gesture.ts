@@ -1,10 +1,13 @@
+import { useEffect } from "react";
+import { useWindowDimensions } from "react-native";
 import { Gesture } from "react-native-gesture-handler";
 import { useSharedValue, type SharedValue } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
 
 import { clamp } from "./geometry";
 import { shareOf, valueAt, type Scale } from "./scale-steps";
-import { patientTap, sidewaysPan } from "./touch-slop";
+import { sidewaysPan } from "./touch-slop";
+import { useLoneTap } from "./use-lone-tap";
 
 interface SliderGestureOptions {
   readonly scale: Scale;
@@ -24,6 +27,9 @@ export function useSliderGesture(options: SliderGestureOptions) {
   const { scale, ceiling, minX, maxX, enabled, position, onSlide, onRelease, onCancel } = options;
   const reached = useSharedValue<number | null>(null);
   const held = useSharedValue(false);
+  // Turning the device moves the track under the finger, which then chooses nothing until it moves.
+  const screenWidth = useWindowDimensions().width;
+  useEffect(() => reached.set(null), [reached, screenWidth]);
 
   const moveTo = (x: number) => {
     "worklet";
@@ -40,6 +46,11 @@ export function useSliderGesture(options: SliderGestureOptions) {
     scheduleOnRN(onSlide, value);
   };
 
+  const { tap, noteCancelledDrag } = useLoneTap(({ x }) => {
+    "worklet";
+    scheduleOnRN(onRelease, moveTo(x));
+  });
+
   const pan = sidewaysPan()
     .enabled(enabled)
     .onStart((event) => {
@@ -52,18 +63,18 @@ export function useSliderGesture(options: SliderGestureOptions) {
       "worklet";
       const value = reached.get();
       reached.set(null);
-      held.set(false);
+      if (!released) noteCancelledDrag();
       if (released && value !== null) scheduleOnRN(onRelease, value);
       else scheduleOnRN(onCancel);
     });
 
-  const tap = patientTap()
-    .enabled(enabled)
-    .onEnd(({ x }, released) => {
-      "worklet";
-      if (released) scheduleOnRN(onRelease, moveTo(x));
-    });
+  /** Called once the outcome is drawn. Any sooner, a first answer would flash as none. */
+  const settleAt = (share: number) => {
+    if (reached.get() !== null) return;
+    held.set(false);
+    position.set(share);
+  };
 
   // In a browser each gesture measures the view, which is cheap only before the thumb moves.
-  return { gesture: Gesture.Race(tap, pan), held };
+  return { gesture: Gesture.Race(tap.enabled(enabled), pan), held, settleAt };
 }
