@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { ProgressBar, Text } from "@/components/ui";
@@ -35,10 +35,13 @@ export function PointAllocationQuestion({ question, actions }: InputProps<"point
   const remainder = { ...remainderOf(phrases, left, params.totalPoints), during, digits };
   const scrolls = height + HEADING / 2 > room.height;
 
-  const reach = (extra: number | null) => {
-    during.set(
-      extra === null ? null : remainderOf(phrases, tidy(left - extra), params.totalPoints),
-    );
+  const extras = useRef(new Map<string, number>());
+  const reach = (code: string, extra: number | null) => {
+    if (extra === null) extras.current.delete(code);
+    else extras.current.set(code, extra);
+    const wanted = [...extras.current.values()].reduce((sum, each) => sum + each, 0);
+    const after = tidy(left - Math.min(wanted, Math.max(0, left)));
+    during.set(extras.current.size > 0 ? remainderOf(phrases, after, params.totalPoints) : null);
   };
   const give = (code: string, points: number) => {
     // Two fingers on two sliders may each have reached for the same points.

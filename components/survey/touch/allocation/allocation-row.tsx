@@ -24,7 +24,7 @@ interface AllocationRowProps {
   readonly onTouch: (row: View | null) => void;
   readonly onChange: (code: string, points: number) => void;
   /** How many more points than it has the row would take if the finger lifted now; then null. */
-  readonly onReach: (extra: number | null) => void;
+  readonly onReach: (code: string, extra: number | null) => void;
 }
 
 export function AllocationRow(props: AllocationRowProps) {
@@ -38,7 +38,7 @@ export function AllocationRow(props: AllocationRowProps) {
 
   const show = useReadablePace((reached) => {
     sliding.set(reached);
-    onReach(reached === null ? null : reached - held);
+    onReach(code, reached === null ? null : reached - held);
   });
   const slide = (reached: number | null) => {
     onTouch(card.current);
