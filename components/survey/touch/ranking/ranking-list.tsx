@@ -29,7 +29,7 @@ interface RankingListProps {
 export function RankingList({ order, ranked, freeHeight, onMove }: RankingListProps) {
   const [chosen, setChosen] = useState<string | null>(null);
   const grip = useListGrip();
-  const { liftedIndex } = grip;
+  const { cancelled, liftedIndex } = grip;
   const { noteDragEnd, isEcho } = useDragEcho();
   const [height, setHeight] = useState(Infinity);
   const [rowHeights] = useState(() => createSignal<RowHeights>(new Map()));
@@ -46,10 +46,11 @@ export function RankingList({ order, ranked, freeHeight, onMove }: RankingListPr
     return () => clearTimeout(timer);
   }, [landingFrom]);
 
-  const release = (from: number, to: number) => {
-    setLandingFrom(order);
+  const release = (from: number, to: number, dropped: boolean) => {
+    // A copy, since only a change of data puts the rows back after a cancelled drag.
+    setLandingFrom([...order]);
     setChosen(null);
-    onMove(from, to);
+    if (dropped) onMove(from, to);
   };
   const noteHeight = (code: string, rowHeight: number) => {
     const before = rowHeights.get();
@@ -80,13 +81,14 @@ export function RankingList({ order, ranked, freeHeight, onMove }: RankingListPr
       panGesture={grip.listPan}
       onDragStart={({ index }) => {
         "worklet";
+        cancelled.set(false);
         liftedIndex.set(index);
       }}
       onDragEnd={({ from, to }) => {
         "worklet";
         liftedIndex.set(null);
         noteDragEnd();
-        if (from !== to) scheduleOnRN(release, from, to);
+        if (from !== to) scheduleOnRN(release, from, to, !cancelled.get());
       }}
       onReorder={() => setLandingFrom(null)}
       onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}

@@ -11,12 +11,15 @@ import { haptics } from "@/components/ui";
 export interface ListGrip {
   readonly listPan: PanGesture;
   readonly holding: SharedValue<boolean>;
+  /** The system took the touch away. The list would call that a drop. */
+  readonly cancelled: SharedValue<boolean>;
   readonly liftedIndex: SharedValue<number | null>;
 }
 
 /** The list's own pan waits for a handle. Left to itself it would take every swipe from the page. */
 export function useListGrip(): ListGrip {
   const holding = useSharedValue(false);
+  const cancelled = useSharedValue(false);
   const liftedIndex = useSharedValue<number | null>(null);
   const [listPan] = useState(() =>
     Gesture.Pan()
@@ -24,9 +27,13 @@ export function useListGrip(): ListGrip {
       .onTouchesMove(({ state }, manager) => {
         "worklet";
         if (holding.get() && state !== State.ACTIVE) manager.activate();
+      })
+      .onTouchesCancelled(() => {
+        "worklet";
+        cancelled.set(true);
       }),
   );
-  return { listPan, holding, liftedIndex };
+  return { listPan, holding, cancelled, liftedIndex };
 }
 
 /** Lifts its row at once, with no long press. A swipe anywhere else on the row scrolls the page. */
