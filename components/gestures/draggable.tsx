@@ -1,5 +1,12 @@
 import { useEffect, useEffectEvent, useId, useState, type ReactNode } from "react";
-import { Pressable, StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
+import {
+  Pressable,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 import Animated, { useAnimatedStyle, useSharedValue } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
@@ -39,13 +46,15 @@ export function Draggable(props: DraggableProps) {
   const touched = useSharedValue(false);
   useEffect(() => addItem(item), [addItem, item]);
 
-  // A second finger can take this view away in the middle of its drag, as with Undo.
+  // In the middle of a drag, a second finger can take this item away, as with Undo, and turning
+  // the device can move the zones.
+  const screenWidth = useWindowDimensions().width;
   const letGo = useEffectEvent(() => {
     if (holder.get() !== id) return;
     holder.set(null);
     drop(item, null);
   });
-  useEffect(() => () => letGo(), []);
+  useEffect(() => () => letGo(), [item, screenWidth]);
 
   const liftThis = () => view && lift(item, view);
   const follow = ({ x, y }: Point) => {
