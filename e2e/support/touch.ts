@@ -10,23 +10,29 @@ export async function pointIn(element: Locator, x = 0.5, y = 0.5) {
   return { x: box.x + box.width * x, y: box.y + box.height * y };
 }
 
+const sendTouch = async (page: Page, type, touchPoints = []) =>
+  (await devtoolsOf(page)).send("Input.dispatchTouchEvent", { type, touchPoints });
+
+export const liftAllFingers = (page: Page) => sendTouch(page, "touchEnd");
+
+/** As the system does for an incoming call. */
+export const cancelTouches = (page: Page) => sendTouch(page, "touchCancel");
+
 /** Puts a finger down. Chromium treats it as a real touch, so it can also scroll the page. */
-export async function fingerDown(page: Page, start) {
-  const session = await devtoolsOf(page);
-  const send = (type, touchPoints) =>
-    session.send("Input.dispatchTouchEvent", { type, touchPoints });
+export async function fingerDown(page: Page, start, id = 0) {
   let at = start;
-  await send("touchStart", [at]);
+  const send = (type) => sendTouch(page, type, [{ ...at, id }]);
+  await send("touchStart");
   return {
     async moveTo(target, steps = 8) {
       const from = at;
       for (let step = 1; step <= steps; step++) {
         const part = step / steps;
         at = { x: from.x + (target.x - from.x) * part, y: from.y + (target.y - from.y) * part };
-        await send("touchMove", [at]);
+        await send("touchMove");
       }
     },
-    lift: () => send("touchEnd", []),
+    lift: () => send("touchEnd"),
   };
 }
 

@@ -15,11 +15,11 @@ const FIRST_MOVE = 20;
 /** Chromium takes a finger that lifts on the move for a fling, and spends the next tap on it. */
 const REST_MS = 120;
 
-const finger = (page) => ({
+export const finger = (page, id = 0) => ({
   press: (element) => element.tap(),
   pressAt: ({ x, y }) => page.touchscreen.tap(x, y),
   async down(point) {
-    const { moveTo, lift } = await fingerDown(page, point);
+    const { moveTo, lift } = await fingerDown(page, point, id);
     return { moveTo, lift: () => page.waitForTimeout(REST_MS).then(lift) };
   },
 });
