@@ -2,9 +2,10 @@ import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import Animated, { useAnimatedStyle, type SharedValue } from "react-native-reanimated";
 
-import { DirectionView, floating } from "@/components/ui";
+import { DirectionView } from "@/components/ui";
 
 import { useDrag } from "./drag-context";
+import { Follower } from "./follower";
 import type { Point } from "./geometry";
 
 export interface Lifted {
@@ -30,11 +31,11 @@ export function CarriedCopies({ items, ...copy }: CopyProps & { readonly items: 
   });
   return (
     <DirectionView aria-hidden direction="ltr" style={[StyleSheet.absoluteFill, styles.layer]}>
-      <Animated.View style={[styles.point, following]}>
+      <Follower style={[styles.point, following]}>
         {items.map((item) => (
           <Copy key={item} {...copy} item={item} />
         ))}
-      </Animated.View>
+      </Follower>
     </DirectionView>
   );
 }
@@ -50,7 +51,7 @@ function Copy({ item, lifted, render }: CopyProps & { readonly item: string }) {
 
 const styles = StyleSheet.create({
   layer: { pointerEvents: "none" },
-  point: { ...floating, position: "absolute", start: 0, top: 0, width: 1, height: 1 },
+  point: { position: "absolute", start: 0, top: 0, width: 1, height: 1 },
   copy: {
     position: "absolute",
     start: 0,

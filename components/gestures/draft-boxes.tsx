@@ -1,8 +1,9 @@
 import { StyleSheet } from "react-native";
-import Animated, { useAnimatedStyle, type DerivedValue } from "react-native-reanimated";
+import { useAnimatedStyle, type DerivedValue } from "react-native-reanimated";
 
-import { DirectionView, floating } from "@/components/ui";
+import { DirectionView } from "@/components/ui";
 
+import { Follower } from "./follower";
 import type { Rect } from "./geometry";
 
 /** A box is stretched from this size, since a new width or height would need a layout. */
@@ -40,10 +41,10 @@ function DraftBox({ boxes, color, index }: DraftProps & { readonly index: number
       ],
     };
   });
-  return <Animated.View style={[styles.box, { backgroundColor: color }, placed]} testID="draft" />;
+  return <Follower style={[styles.box, { backgroundColor: color }, placed]} testID="draft" />;
 }
 
 const styles = StyleSheet.create({
   layer: { pointerEvents: "none" },
-  box: { ...floating, position: "absolute", start: 0, top: 0, width: SIDE, height: SIDE },
+  box: { position: "absolute", start: 0, top: 0, width: SIDE, height: SIDE },
 });

@@ -1,13 +1,13 @@
 import { StyleSheet, View } from "react-native";
-import Animated, { useAnimatedStyle } from "react-native-reanimated";
+import { useAnimatedStyle } from "react-native-reanimated";
 
 import { useNumberText } from "@/components/survey/use-number-text";
-import { floating } from "@/components/ui";
 import { radius, space, stroke } from "@/constants/tokens";
 import { useTheme } from "@/contexts/theme-context";
 import { useSignal } from "@/hooks/use-signal";
 import { mapSignal, type Signal } from "@/utils/signal";
 
+import { Follower } from "./follower";
 import { clamp } from "./geometry";
 import { LiveText } from "./live-text";
 import { THUMB, useForward, type Travel } from "./slider-parts";
@@ -34,18 +34,18 @@ export function SliderBubble({ position, width, value, sliding }: SliderBubblePr
     return { transform: [{ translateX: forward * within }] };
   });
   return (
-    <Animated.View aria-hidden style={[styles.bubble, length === 0 && styles.unseen, placed]}>
+    <Follower aria-hidden style={[styles.bubble, length === 0 && styles.unseen, placed]}>
       <View
         style={[styles.pill, { backgroundColor: colors.fill, borderColor: colors.fillOutline }]}
       >
         <LiveText variant="strong" text={text} color={colors.onFill} maxFontSizeMultiplier={1.3} />
       </View>
-    </Animated.View>
+    </Follower>
   );
 }
 
 const styles = StyleSheet.create({
-  bubble: { ...floating, width: BUBBLE, alignItems: "center" },
+  bubble: { width: BUBBLE, alignItems: "center" },
   unseen: { opacity: 0 },
   pill: {
     minWidth: 40,

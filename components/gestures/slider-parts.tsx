@@ -2,9 +2,11 @@ import { colord } from "colord";
 import { StyleSheet, View } from "react-native";
 import Animated, { useAnimatedStyle, type SharedValue } from "react-native-reanimated";
 
-import { contained, flat, Icon, useFloatingWhile } from "@/components/ui";
+import { contained, flat, Icon } from "@/components/ui";
 import { iconSize, radius, shadow, space, stroke, target } from "@/constants/tokens";
 import { useTheme } from "@/contexts/theme-context";
+
+import { Follower } from "./follower";
 
 export const THUMB = 32;
 const TRACK = 12;
@@ -40,7 +42,6 @@ export function SliderRail(props: SliderRailProps) {
 function SliderFill({ position, width, answered, held }: SliderRailProps) {
   const { colors } = useTheme();
   const forward = useForward();
-  const floating = useFloatingWhile(held);
   const stretched = useAnimatedStyle(() => {
     const length = (THUMB - TRACK) / 2 + position.get() * (width - THUMB);
     const shift = (forward * (length - width)) / 2;
@@ -51,7 +52,7 @@ function SliderFill({ position, width, answered, held }: SliderRailProps) {
   return (
     <>
       <Animated.View style={[styles.part, styles.cap, paint, shown]} />
-      <Animated.View style={[styles.bar, { width }, paint, shown, floating, stretched]} />
+      <Follower active={held} style={[styles.bar, { width }, paint, shown, stretched]} />
     </>
   );
 }
@@ -79,7 +80,6 @@ function SliderTrack(props: SliderRailProps) {
 function SliderThumb({ position, width, answered, held, movable }: SliderRailProps) {
   const { colors } = useTheme();
   const forward = useForward();
-  const floating = useFloatingWhile(held);
   const placed = useAnimatedStyle(() => ({
     transform: [{ translateX: forward * position.get() * (width - THUMB) }],
   }));
@@ -90,7 +90,7 @@ function SliderThumb({ position, width, answered, held, movable }: SliderRailPro
   };
   const glow = { backgroundColor: colors.accent, borderColor: colors.selected };
   return (
-    <Animated.View style={[styles.thumb, paint, floating, placed]}>
+    <Follower active={held} style={[styles.thumb, paint, placed]}>
       {movable && (
         <Icon
           name="code-outline"
@@ -100,7 +100,7 @@ function SliderThumb({ position, width, answered, held, movable }: SliderRailPro
         />
       )}
       <Animated.View style={[styles.halo, glow, lit]} />
-    </Animated.View>
+    </Follower>
   );
 }
 

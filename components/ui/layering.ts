@@ -1,5 +1,4 @@
 import { Platform } from "react-native";
-import { useAnimatedStyle, type DerivedValue } from "react-native-reanimated";
 
 import { space } from "@/constants/tokens";
 
@@ -14,14 +13,8 @@ export const flat = inBrowser({ position: "static", zIndex: "auto" });
 /** What changes inside stays inside. Its size must not come from its content. */
 export const contained = inBrowser({ contain: "strict", overflowClipMargin: space.sm });
 
-/** Gives a view that follows a finger a layer of its own, so that the page under it stays drawn. */
-export const floating = inBrowser({ willChange: "transform" });
-
-const aground = inBrowser({ willChange: "auto" });
-
-/** `floating` where a page has many such views, since each layer adds to every frame. */
-export const useFloatingWhile = (held: DerivedValue<boolean>) =>
-  useAnimatedStyle(() => ({ ...(held.get() ? floating : aground) }));
+/** Gives a view a layer of its own, so that the page under it stays drawn when it moves. */
+export const layered = inBrowser({ willChange: "transform" });
 
 /** Takes up room and shows nothing. In a browser, opacity would cost a layer. */
 export const unseen = Platform.select<object>({

@@ -1,10 +1,11 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import Animated, { useAnimatedStyle } from "react-native-reanimated";
+import { useAnimatedStyle } from "react-native-reanimated";
 
 import { useDrag } from "@/components/gestures/drag-context";
+import { Follower } from "@/components/gestures/follower";
 import { fromSpot, MIDDLE, type Size } from "@/components/gestures/geometry";
-import { floating } from "@/components/ui";
+import { layered } from "@/components/ui";
 import { useTheme } from "@/contexts/theme-context";
 
 import { boxStyle } from "../parts/box-style";
@@ -43,12 +44,12 @@ export function AimLines({ size, axis, children }: AimLinesProps) {
   const paint = { backgroundColor: colors.accent };
   return (
     <View aria-hidden style={[StyleSheet.absoluteFill, styles.layer, !axis && styles.clipped]}>
-      <Animated.View style={[styles.point, following]}>
+      <Follower style={[styles.point, following]}>
         {linesOf(size, axis).map((line, index) => (
           <View key={index} style={[boxStyle(line), styles.line, paint]} />
         ))}
         {children}
-      </Animated.View>
+      </Follower>
     </View>
   );
 }
@@ -56,6 +57,6 @@ export function AimLines({ size, axis, children }: AimLinesProps) {
 const styles = StyleSheet.create({
   layer: { pointerEvents: "none" },
   clipped: { overflow: "hidden" },
-  point: { ...floating, ...boxStyle({ x: 0, y: 0, width: 1, height: 1 }) },
-  line: { ...floating, opacity: 0.6 },
+  point: boxStyle({ x: 0, y: 0, width: 1, height: 1 }),
+  line: { ...layered, opacity: 0.6 },
 });

@@ -1,17 +1,13 @@
 import { useState } from "react";
 import { StyleSheet } from "react-native";
-import Animated, {
-  useAnimatedReaction,
-  useAnimatedStyle,
-  useDerivedValue,
-} from "react-native-reanimated";
+import { useAnimatedReaction, useAnimatedStyle, useDerivedValue } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
 
 import { useDrag } from "@/components/gestures/drag-context";
+import { Follower } from "@/components/gestures/follower";
 import { fromSpot, type Point, type Size } from "@/components/gestures/geometry";
 import { valueAt } from "@/components/gestures/scale-steps";
 import { useReadablePace } from "@/components/gestures/use-readable-pace";
-import { floating } from "@/components/ui";
 import { createSignal, mapSignal } from "@/utils/signal";
 
 import { useNumberText } from "../../use-number-text";
@@ -67,15 +63,14 @@ export function ScaleGuide({ size, line, scale }: ScaleProps) {
     transform: [{ translateX: translateX.get() }, { translateY: translateY.get() }],
   }));
   return (
-    <Animated.View style={[styles.guide, placed]}>
+    <Follower style={[styles.guide, placed]}>
       <Badge large text={text} />
-    </Animated.View>
+    </Follower>
   );
 }
 
 const styles = StyleSheet.create({
   guide: {
-    ...floating,
     ...boxStyle({ x: -GUIDE.width / 2, y: -GUIDE.height / 2, ...GUIDE }),
     alignItems: "center",
     justifyContent: "center",
