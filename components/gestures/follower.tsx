@@ -1,4 +1,4 @@
-import { useRef } from "react";
+import { useEffect, useRef } from "react";
 import { Platform, type View, type ViewProps } from "react-native";
 import Animated, {
   useAnimatedReaction,
@@ -35,6 +35,8 @@ function BrowserFollower({ active, ...view }: FollowerProps) {
       if (now !== before) scheduleOnRN(prepare, now);
     },
   );
+  // A paused animation could keep a removed page in memory.
+  useEffect(() => () => waiting.current?.cancel(), []);
   return <Animated.View {...view} ref={element} />;
 }
 
