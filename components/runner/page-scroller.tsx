@@ -8,6 +8,7 @@ import { useReducedMotion } from "react-native-reanimated";
 import { ScrollViewContainer } from "react-native-reorderable-list";
 
 import { PageControlsContext, type PageControls } from "@/components/survey/page-controls";
+import { neverLocked } from "@/components/ui";
 import { space } from "@/constants/tokens";
 import { useTheme } from "@/contexts/theme-context";
 import { useLayout } from "@/hooks/use-layout";
@@ -69,8 +70,12 @@ export function PageScroller({ live, pages, footerHeight }: PageScrollerProps) {
         // Next is always in sight, so only the bar tells that more questions follow below.
         persistentScrollbar
         onContentSizeChange={flashBar}
-        // A browser draws an opaque page as one layer, and splits a clear one around its text.
-        style={{ backgroundColor: colors.page }}
+        style={[
+          // A browser draws an opaque page as one layer, and splits a clear one around its text.
+          { backgroundColor: colors.page },
+          // A ranking locks the page for a drag, though its handle already keeps it still.
+          neverLocked,
+        ]}
         tabIndex={0}
         testID="interview-page"
       >

@@ -9,7 +9,7 @@ export { haptics } from "./haptics";
 export { Icon, type IconName } from "./icon";
 export { IconBadge } from "./icon-badge";
 export { IconButton } from "./icon-button";
-export { contained, flat, layered, unseen } from "./layering";
+export { contained, flat, layered, neverLocked, unseen } from "./layering";
 export { Notice } from "./notice";
 export { Overlay } from "./overlay";
 export { Pill, PillRow, type PillProps } from "./pill";

@@ -21,3 +21,6 @@ export const unseen = Platform.select<object>({
   web: { ...flat, visibility: "hidden" },
   default: { opacity: 0, pointerEvents: "none" },
 });
+
+/** Outranks `scrollEnabled={false}`, which in a browser lays the whole page out again. */
+export const neverLocked = inBrowser({ overflowBlock: "auto" });
