@@ -48,15 +48,28 @@ const DISTURBED_BY_TYPE = {
     const handle = (code) => hand.question.getByTestId(`handle-${code}`);
     const first = await hand.reach(handle("grovana"));
     const second = await pointIn(handle("orchelle"));
-    const held = await hand.hold(first, second);
-    await expect(async () => {
-      await held.moveTo({ ...second, y: second.y + 2 }, 1);
-      await held.moveTo(second, 1);
-      expect(await pointIn(handle("orchelle"))).toEqual(first);
-    }).toPass();
+    const trembleUntilSwapped = (moving, at) =>
+      expect(async () => {
+        await moving.moveTo({ ...at, y: at.y + 2 }, 1);
+        await moving.moveTo(at, 1);
+        expect(await pointIn(handle("orchelle"))).toEqual(first);
+      }).toPass();
+    const expectUnranked = async () => {
+      await expect(async () => expect(await pointIn(handle("grovana"))).toEqual(first)).toPass();
+      await expect(hand.button("Keep this order")).toBeVisible();
+    };
+
+    await trembleUntilSwapped(await hand.hold(first, second), second);
     await cancelTouches(page);
-    await expect(async () => expect(await pointIn(handle("grovana"))).toEqual(first)).toPass();
-    await expect(hand.button("Keep this order")).toBeVisible();
+    await expectUnranked();
+
+    const held = await hand.hold(first, { ...first, y: first.y + 20 });
+    const palm = await fingerDown(page, { x: first.x / 2, y: second.y }, 1);
+    await trembleUntilSwapped(palm, { x: first.x / 2, y: second.y + 80 });
+    await palm.lift();
+    await held.lift();
+    await expectUnranked();
+
     await hand.carryToRank("pulpino", 1);
   },
   async stack_matrix(hand) {

@@ -81,7 +81,6 @@ export function RankingList({ order, ranked, freeHeight, onMove }: RankingListPr
       panGesture={grip.listPan}
       onDragStart={({ index }) => {
         "worklet";
-        cancelled.set(false);
         liftedIndex.set(index);
       }}
       onDragEnd={({ from, to }) => {

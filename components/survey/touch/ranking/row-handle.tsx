@@ -11,7 +11,7 @@ import { haptics } from "@/components/ui";
 export interface ListGrip {
   readonly listPan: PanGesture;
   readonly holding: SharedValue<boolean>;
-  /** The system took the touch away. The list would call that a drop. */
+  /** The system took the touch away, or a second finger steers too. The list would still drop. */
   readonly cancelled: SharedValue<boolean>;
   readonly liftedIndex: SharedValue<number | null>;
 }
@@ -24,6 +24,10 @@ export function useListGrip(): ListGrip {
   const [listPan] = useState(() =>
     Gesture.Pan()
       .manualActivation(true)
+      .onTouchesDown(({ numberOfTouches }) => {
+        "worklet";
+        cancelled.set(numberOfTouches > 1);
+      })
       .onTouchesMove(({ state }, manager) => {
         "worklet";
         if (holding.get() && state !== State.ACTIVE) manager.activate();
