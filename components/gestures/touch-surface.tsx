@@ -1,13 +1,14 @@
 import { colord } from "colord";
 import { StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
-import { useDerivedValue, useSharedValue } from "react-native-reanimated";
+import { useAnimatedReaction, useDerivedValue, useSharedValue } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
 import useLatestCallback from "use-latest-callback";
 
 import type { MarkColor } from "@/constants/mark-colors";
 
 import { DraftBoxes } from "./draft-boxes";
+import { useDrag } from "./drag-context";
 import {
   areaBetween,
   fromSpot,
@@ -42,9 +43,21 @@ export function TouchSurface({ size, onTap, onDraw, pen }: TouchSurfaceProps) {
   const reportTap = useLatestCallback(onTap);
   const reportArea = useLatestCallback((area: Rect) => onDraw?.(area));
 
-  const { tap, noteCancelledDrag } = useLoneTap((point) => {
+  // While an item is carried, a touch here is the side of the hand, whenever it lands or lifts.
+  const { holder } = useDrag();
+  const stray = useSharedValue(false);
+  useAnimatedReaction(
+    () => holder.get() !== null,
+    (carrying) => carrying && stray.set(true),
+  );
+
+  const { tap: loneTap, noteCancelledDrag } = useLoneTap((point) => {
     "worklet";
-    scheduleOnRN(reportTap, toSpot(point, surface));
+    if (!stray.get()) scheduleOnRN(reportTap, toSpot(point, surface));
+  });
+  const tap = loneTap.onTouchesDown(() => {
+    "worklet";
+    stray.set(holder.get() !== null);
   });
 
   const stretch = (event: Point) => {
@@ -63,7 +76,7 @@ export function TouchSurface({ size, onTap, onDraw, pen }: TouchSurfaceProps) {
       const area = draft.get();
       draft.set(null);
       if (!released) noteCancelledDrag();
-      if (!released || !area) return;
+      if (!released || !area || stray.get()) return;
       const drawn = Math.max(area.width * width, area.height * height) >= LEAST_STROKE;
       if (drawn) scheduleOnRN(reportArea, area);
       else scheduleOnRN(reportTap, corner.get());

@@ -83,8 +83,18 @@ const DISTURBED_BY_TYPE = {
   async feature_mark(hand, page) {
     await hand.tapSpot(0.5, 0.5);
     const mark = await hand.reach(hand.button(/^Mark 1, /).first());
-    const held = await hand.hold(mark, await hand.spot(0.7, 0.1));
-    await turnAndLift(page, held, hand.question.getByTestId("surface"));
+    const target = await hand.spot(0.7, 0.1);
+    await turnAndLift(page, await hand.hold(mark, target), hand.question.getByTestId("surface"));
+
+    const aside = await hand.spot(0.1, 0.9);
+    await hand.tapSpot(0.2, 0.2);
+    const second = hand.button(/^Mark 2, /).first();
+    const brushed = await hand.hold(await hand.reach(second), await hand.spot(0.8, 0.2));
+    await touchWithAnotherFinger(page, brushed, aside);
+    await expect(second).toHaveAccessibleName(/80%/);
+    const palm = await fingerDown(page, aside, 1);
+    await hand.carryToSpot(second, 0.8, 0.8);
+    await palm.lift();
   },
   async marker(hand, page) {
     const aside = await hand.spot(0.8, 0.8);
@@ -110,7 +120,7 @@ test(
       point_allocation: { grovana: 50, orchelle: 50, pulpino: 0 },
       ranking: ["pulpino", "grovana", "orchelle"],
       stack_matrix: { grovana: "never" },
-      feature_mark: [near(0.5, 0.5, { code: "like" })],
+      feature_mark: [near(0.5, 0.5, { code: "like" }), near(0.8, 0.8, { code: "like" })],
       marker: { passages: [], areas: [expect.objectContaining(near(0.2, 0.2))] },
     });
   },
