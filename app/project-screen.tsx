@@ -30,7 +30,7 @@ function ProjectDetail({ project, navigation }: ProjectDetailProps) {
   const projectId = project.id;
   return (
     <ScrollView contentContainerStyle={[margins, { gap: space.lg }]}>
-      {project.snapshot && <ProjectCover snapshot={project.snapshot} />}
+      {project.snapshot && <ProjectCover version={project.snapshot} />}
       <TwoPanes
         first={
           <>

@@ -8,14 +8,14 @@ import { radius, stroke } from "@/constants/tokens";
 import { useDevice } from "@/contexts/device-context";
 import { useTheme } from "@/contexts/theme-context";
 import { useLayout } from "@/hooks/use-layout";
-import type { CurrentSnapshot } from "@/lib/db/project.types";
+import type { CurrentVersion } from "@/lib/db/project.types";
 
 const SHARE_OF_SCREEN = { phone: 0.1, tablet: 0.17 };
 const RING_RADII = [150, 110, 70];
 
 /** The client's logo in its colours, so that nobody starts an interview in the wrong project. */
-export function ProjectCover({ snapshot }: { readonly snapshot: CurrentSnapshot }) {
-  const { logoPath, primaryColor, backgroundColor } = snapshot;
+export function ProjectCover({ version }: { readonly version: CurrentVersion }) {
+  const { logoPath, primaryColor, backgroundColor } = version;
   const { files } = useDevice();
   const { colors } = useTheme();
   const layout = useLayout();

@@ -3,7 +3,7 @@ import type { OpenedInterview } from "@/lib/services/interview/runner.types";
 import { ClosingPage } from "./closing-page";
 import { InterviewPages } from "./interview-pages";
 import { LeaveGuard } from "./leave-guard";
-import { ProjectDress } from "./project-dress";
+import { ProjectThemeProvider } from "./project-theme-provider";
 import { TapShield } from "./tap-shield";
 import { useLive } from "./use-live";
 
@@ -19,7 +19,7 @@ export function RunningInterview(props: RunningInterviewProps) {
   const { live } = interview;
   const ending = useLive(live, (state) => state.ending);
   return (
-    <ProjectDress interview={interview} fontFamily={fontFamily}>
+    <ProjectThemeProvider interview={interview} fontFamily={fontFamily}>
       {ending ? (
         <ClosingPage
           interview={interview}
@@ -32,6 +32,6 @@ export function RunningInterview(props: RunningInterviewProps) {
       )}
       <TapShield key={ending ? "closing" : "first page"} />
       <LeaveGuard live={live} />
-    </ProjectDress>
+    </ProjectThemeProvider>
   );
 }

@@ -9,26 +9,26 @@ export interface InterviewRequest extends NewInterview {
   readonly interviewId?: string;
 }
 
-interface DressedOpening {
+interface ThemedOpening {
   readonly opening: Opening;
   readonly fontFamily?: string;
 }
 
-async function dress(opening: Opening): Promise<DressedOpening> {
+async function dress(opening: Opening): Promise<ThemedOpening> {
   if (opening.status !== "open") return { opening };
   return { opening, fontFamily: await loadProjectFont(opening.fontUri) };
 }
 
 /** Starts or resumes an interview. The one before stays until the next is ready. */
-export function useOpening(request: InterviewRequest): DressedOpening | null {
+export function useOpening(request: InterviewRequest): ThemedOpening | null {
   const services = useServices();
-  const [result, setResult] = useState<DressedOpening | null>(null);
+  const [result, setResult] = useState<ThemedOpening | null>(null);
 
   useEffect(() => {
     let wanted = true;
     const { runner } = services.account();
     void (request.interviewId ? runner.resume(request.interviewId) : runner.start(request))
-      .then(dress, (): DressedOpening => ({ opening: { status: "unreadable" } }))
+      .then(dress, (): ThemedOpening => ({ opening: { status: "unreadable" } }))
       .then((opened) => wanted && setResult(opened));
     return () => {
       wanted = false;

@@ -93,13 +93,13 @@ export function simulateFieldwork(
   noteFullQuotas(0);
   let memory = EMPTY_MEMORY;
   for (let done = 1; done <= respondents; done++) {
-    const surroundings = {
+    const runInputs = {
       seed: seeds.int(1, 2 ** 31 - 1),
       today,
       memory,
       fullCells: [...simulation.cellFullAfter.keys()],
     };
-    const respondent = simulateInterview(project, surroundings);
+    const respondent = simulateInterview(project, runInputs);
     record(simulation, respondent);
     // As on one device, so that even splits come out even.
     memory = { ...EMPTY_MEMORY, balance: respondent.run.remember(memory).balance };

@@ -169,8 +169,8 @@ export function createInterviewRepository(scope: AccountScope, device: DeviceFac
         index.publish();
       }),
 
-    /** Unless `complete`, some record is unreadable and may need any snapshot. */
-    async snapshotsInUse() {
+    /** Unless `complete`, some record is unreadable and may need any version. */
+    async versionsInUse() {
       await index.load();
       const inStore = [...summaries.values()].map(({ snapshotId }) => snapshotId);
       return { ids: new Set([...inStore, ...archive.snapshotIds()]), complete: damaged.size === 0 };

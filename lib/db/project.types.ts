@@ -22,7 +22,7 @@ export type ProjectProblem =
   | { readonly kind: "not-saved" };
 
 /** The version that new interviews start on. */
-export interface CurrentSnapshot {
+export interface CurrentVersion {
   readonly id: string;
   readonly version: number;
   readonly contentHash: string;
@@ -41,7 +41,7 @@ export interface ProjectCard {
   /** Null for a project that has been broken ever since it was first seen. */
   readonly terms: ProjectTerms | null;
   /** Null until one version has arrived whole. */
-  readonly snapshot: CurrentSnapshot | null;
+  readonly snapshot: CurrentVersion | null;
   readonly problem: ProjectProblem | null;
   /** The host no longer assigns it. It stays, closed, while it has unsent interviews. */
   readonly withdrawn: boolean;
@@ -50,7 +50,7 @@ export interface ProjectCard {
 }
 
 /** One questionnaire with one set of stimuli. It never changes. */
-export interface ProjectSnapshot {
+export interface DownloadedVersion {
   /** Differs from `contentHash` in that it also covers the version and each file's bytes. */
   readonly id: string;
   readonly contentHash: string;

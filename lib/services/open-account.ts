@@ -38,7 +38,7 @@ export async function openAccount({ device, session, backend, mediaStore }: Acco
     termsOf: (projectId) => projects.card(projectId)?.terms ?? null,
     fetchProgress: (asked, signal) => fetchProjectProgress(backend, asked, signal),
   });
-  const work = { unsent, snapshotsInUse: interviews.snapshotsInUse };
+  const work = { unsent, versionsInUse: interviews.versionsInUse };
   const updates = createUpdateService({ session, scope, backend, clock, projects, quotas, work });
   const fullCells = (projectId: string) => quotas.progress(projectId).fullCells;
   const runner = createRunnerService({ device, scope, interviews, projects, fullCells });

@@ -2,8 +2,8 @@ import pLimit from "p-limit";
 
 import type { AccountScope } from "@/lib/db/account-scope";
 import { createProjectCardRepository } from "@/lib/db/project-card.repository";
-import type { ProjectCard, ProjectSnapshot } from "@/lib/db/project.types";
-import { createSnapshotRepository } from "@/lib/db/snapshot.repository";
+import type { ProjectCard, DownloadedVersion } from "@/lib/db/project.types";
+import { createVersionRepository } from "@/lib/db/version.repository";
 import { createSignal } from "@/utils/signal";
 
 export type ProjectService = ReturnType<typeof createProjectService>;
@@ -11,11 +11,11 @@ export type ProjectService = ReturnType<typeof createProjectService>;
 /** The projects on this device. */
 export function createProjectService(scope: AccountScope) {
   const repository = createProjectCardRepository(scope);
-  const snapshots = createSnapshotRepository(scope);
+  const versions = createVersionRepository(scope);
   const cards = createSignal<readonly ProjectCard[]>([]);
   const inTurn = pLimit(1);
   let readable = false;
-  let lastOpened: { id: string; snapshot?: ProjectSnapshot } | undefined;
+  let lastOpened: { id: string; version?: DownloadedVersion } | undefined;
 
   function replaceCards(
     ids: readonly string[],
@@ -46,22 +46,22 @@ export function createProjectService(scope: AccountScope) {
     },
 
     /** The same object comes back while the id stays the same, so the engine's caches hold. */
-    async openSnapshot(id: string): Promise<ProjectSnapshot> {
+    async openVersion(id: string): Promise<DownloadedVersion> {
       const opening = lastOpened?.id === id ? lastOpened : { id };
       lastOpened = opening;
-      const snapshot = opening.snapshot ?? (await snapshots.read(id));
-      if (!snapshot) throw new Error(`The questionnaire ${id} cannot be read`);
-      opening.snapshot = snapshot;
-      return snapshot;
+      const version = opening.version ?? (await versions.read(id));
+      if (!version) throw new Error(`The questionnaire ${id} cannot be read`);
+      opening.version = version;
+      return version;
     },
 
     /**
-     * The snapshots that new interviews may start on, or null when that is not known. The one last
+     * The versions that new interviews may start on, or null when that is not known. The one last
      * opened counts, since its interview may not have been stored yet.
      */
-    currentSnapshotIds(): string[] | null {
+    currentVersionIds(): string[] | null {
       const current = [...cards.get().map((card) => card.snapshot), lastOpened];
-      return readable ? current.flatMap((snapshot) => snapshot?.id ?? []) : null;
+      return readable ? current.flatMap((version) => version?.id ?? []) : null;
     },
   };
 }

@@ -19,7 +19,7 @@ const PAGES = ["First", "Second"].map((text) => ({
 }));
 
 async function renderRunner() {
-  const { interview, keeper } = openInterview({ pages: PAGES });
+  const { interview, interviewStore } = openInterview({ pages: PAGES });
   const navigation = createNavigationContainerRef();
   const pop = () => navigation.dispatch(StackActions.pop());
   render(
@@ -44,7 +44,7 @@ async function renderRunner() {
     act(async () =>
       Platform.OS === "android" ? DeviceEventEmitter.emit("hardwareBackPress", {}) : pop(),
     );
-  return { keeper, goBack, route: () => navigation.getCurrentRoute().name };
+  return { interviewStore, goBack, route: () => navigation.getCurrentRoute().name };
 }
 
 async function press(name) {
@@ -56,7 +56,7 @@ beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
 test("the system's way back asks first, and leaves only once the pause is saved", async () => {
-  const { keeper, goBack, route } = await renderRunner();
+  const { interviewStore, goBack, route } = await renderRunner();
   await goBack();
   await press("Stay");
   await waitFor(() => expect(screen.queryByText("Pause this interview?")).not.toBeOnTheScreen());
@@ -65,13 +65,13 @@ test("the system's way back asks first, and leaves only once the pause is saved"
   await goBack();
   await press("Pause and leave");
   await waitFor(() => expect(route()).toBe("Project"));
-  const [content, , paused] = keeper.save.mock.lastCall;
+  const [content, , paused] = interviewStore.save.mock.lastCall;
   expect([content.answers[0].value, paused]).toEqual(["An answer", true]);
 });
 
 test("a pause that cannot be saved says so and stays", async () => {
-  const { keeper, route } = await renderRunner();
-  keeper.save.mockRejectedValue(new Error("The disk is full"));
+  const { interviewStore, route } = await renderRunner();
+  interviewStore.save.mockRejectedValue(new Error("The disk is full"));
   await press("Pause");
   await press("Pause and leave");
   expect(await screen.findByLabelText("Leave anyway")).toBeOnTheScreen();

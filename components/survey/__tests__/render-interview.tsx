@@ -2,7 +2,7 @@ import { act, fireEvent, render, screen } from "@testing-library/react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 
 import { InterviewPages } from "@/components/runner/interview-pages";
-import { ProjectDress } from "@/components/runner/project-dress";
+import { ProjectThemeProvider } from "@/components/runner/project-theme-provider";
 import { DeviceContext } from "@/contexts/device-context";
 import { systemClock } from "@/lib/device/system-clock";
 import { checkProject, referencedFiles, resumeInterview, startInterview } from "@/lib/engine";
@@ -17,7 +17,7 @@ const BASICS = {
   fieldEnd: "2099-12-31",
 };
 
-function memoryKeeper() {
+function memoryInterviewStore() {
   let count = 0;
   return {
     save: jest.fn(async () => undefined),
@@ -35,26 +35,30 @@ export function openInterview({ questions, clock = systemClock, content, ...fiel
   const run = content
     ? resumeInterview(project, content, { clock })
     : startInterview(project, { clock, rotationSeed: 1, today: "2027-03-28" });
-  const keeper = memoryKeeper();
-  const live = createLiveInterview(run, keeper);
+  const interviewStore = memoryInterviewStore();
+  const live = createLiveInterview(run, interviewStore);
   const stimuli = Object.fromEntries(
     referencedFiles(project).map(({ ref }) => [ref, `file:///stimuli/${ref}`]),
   );
-  return { run, keeper, interview: { id: "interview", practice: false, project, stimuli, live } };
+  return {
+    run,
+    interviewStore,
+    interview: { id: "interview", practice: false, project, stimuli, live },
+  };
 }
 
 /** The runner's pages, without the navigator around them. */
 export async function renderInterview({ device, ...survey }) {
   const clock = device?.clock ?? systemClock;
-  const { run, keeper, interview } = openInterview({ ...survey, clock });
+  const { run, interviewStore, interview } = openInterview({ ...survey, clock });
   const { live } = interview;
 
   render(
     <GestureHandlerRootView>
       <DeviceContext value={{ clock, ...device }}>
-        <ProjectDress interview={interview}>
+        <ProjectThemeProvider interview={interview}>
           <InterviewPages interview={interview} onPause={live.pause} />
-        </ProjectDress>
+        </ProjectThemeProvider>
       </DeviceContext>
     </GestureHandlerRootView>,
   );
@@ -64,7 +68,7 @@ export async function renderInterview({ device, ...survey }) {
   return {
     run,
     live,
-    keeper,
+    interviewStore,
     question: (id) => run.page().questions.find((shown) => shown.id === id),
     next: () => press(/^(Next|Finish)$/),
     back: () => press("Back"),

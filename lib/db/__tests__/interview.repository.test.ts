@@ -103,7 +103,7 @@ describe("start-up", () => {
     const { interviews, overview } = await launch();
     expect(overview().unsent).toHaveLength(299);
     expect(overview().damaged).toEqual([{ id, hasCopy: true }]);
-    expect((await interviews.snapshotsInUse()).complete).toBe(false);
+    expect((await interviews.versionsInUse()).complete).toBe(false);
     await interviews.purgeSent();
     expect(device.store.values.get(keyOf(id))).toBe(cutShort);
 
@@ -158,7 +158,7 @@ describe("sent interviews", () => {
       expect(listed.map(({ id }) => id)).toEqual(ids.slice(-limit).reverse());
     }
     expect((await interviews.get("sent-3")).state).toBe("sent");
-    expect((await interviews.snapshotsInUse()).ids).toEqual(new Set(["snapshot-1", "other"]));
+    expect((await interviews.versionsInUse()).ids).toEqual(new Set(["snapshot-1", "other"]));
   });
 
   it("are purged with their files, which frees what was measured and nothing unsent", async () => {

@@ -66,12 +66,12 @@ export function tally(values) {
   return counts;
 }
 
-export function begin(project, surroundings = {}) {
+export function begin(project, runInputs = {}) {
   let elapsed = 0;
   const clock = { now: () => Date.parse(`${TODAY}T10:00:00Z`) + elapsed, monotonic: () => elapsed };
   const self = {
     project,
-    run: startInterview(project, { rotationSeed: 1, today: TODAY, clock, ...surroundings }),
+    run: startInterview(project, { rotationSeed: 1, today: TODAY, clock, ...runInputs }),
 
     give(answers) {
       for (const [id, value] of Object.entries(answers)) {
@@ -108,7 +108,7 @@ export function begin(project, surroundings = {}) {
       const stored = throughStorage(self.content());
       self.run = resumeInterview(throughStorage(project), stored, {
         clock,
-        ...surroundings,
+        ...runInputs,
         ...changed,
       });
       return self;
@@ -138,7 +138,7 @@ export function begin(project, surroundings = {}) {
   return self;
 }
 
-export const interview = (pages, more, surroundings) => begin(checked(pages, more), surroundings);
+export const interview = (pages, more, runInputs) => begin(checked(pages, more), runInputs);
 
 /** What `look` sees in each of many interviews with neighbouring seeds. */
 export function overSeeds(count, pages, more, look) {

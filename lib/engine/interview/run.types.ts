@@ -15,14 +15,14 @@ export interface EngineClock {
 }
 
 /** The world outside the interview, as it is now. */
-export interface Surroundings {
+export interface RunInputs {
   readonly clock: EngineClock;
   readonly memory?: DeviceMemory;
   /** See `fullCells`. */
   readonly fullCells?: readonly string[];
 }
 
-export interface StartOptions extends Surroundings {
+export interface StartOptions extends RunInputs {
   readonly rotationSeed: number;
   /** The calendar day on the device, as `2027-03-28`. */
   readonly today: string;

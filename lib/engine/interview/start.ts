@@ -6,14 +6,14 @@ import { arrive, showPage } from "./navigation";
 import { createPageClock } from "./page-clock";
 import { goOn, retrace } from "./routing";
 import { createRun } from "./run";
-import type { InterviewRun, StartOptions, Surroundings } from "./run.types";
+import type { InterviewRun, StartOptions, RunInputs } from "./run.types";
 import type { Session } from "./session.types";
 import { carryOver, createState, restoreState } from "./state";
 import type { InterviewState } from "./state.types";
 
 function createSession(
   state: InterviewState,
-  { clock, memory = EMPTY_MEMORY, fullCells = NONE }: Surroundings,
+  { clock, memory = EMPTY_MEMORY, fullCells = NONE }: RunInputs,
   visits: readonly PageVisit[],
 ): Session {
   const quotas = state.questionnaire.project.quotas ?? NONE;
@@ -51,11 +51,11 @@ export function startInterview(project: Project, options: StartOptions): Intervi
 export function resumeInterview(
   project: Project,
   content: InterviewContent,
-  surroundings: Surroundings,
+  runInputs: RunInputs,
 ): InterviewRun {
   const { working, outcome } = content;
   const state = restoreState(project, content);
-  const session = createSession(state, surroundings, working.visits);
+  const session = createSession(state, runInputs, working.visits);
   session.note = content.note;
   session.page = retrace(
     state,

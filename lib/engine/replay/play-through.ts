@@ -60,11 +60,11 @@ export function playThrough(
   respond: Respondent,
   attempts = 1,
 ): PlayedInterview {
-  const { seed, secondsPerPage, ...surroundings } = playing;
+  const { seed, secondsPerPage, ...runInputs } = playing;
   const noon = Date.parse(`${playing.today}T12:00:00Z`);
   let elapsed = 0;
   const clock = { now: () => noon + elapsed, monotonic: () => elapsed };
-  const run = startInterview(project, { ...surroundings, rotationSeed: seed, clock });
+  const run = startInterview(project, { ...runInputs, rotationSeed: seed, clock });
   const shown: PageView[] = [];
   const warnings: string[] = [];
 

@@ -69,7 +69,7 @@ export async function openTablet() {
         id: snapshotId,
         contentHash,
         project,
-      } = await projects.openSnapshot(projects.card(projectId).snapshot.id);
+      } = await projects.openVersion(projects.card(projectId).snapshot.id);
       const draft = {
         id: randomUUID(),
         projectId,
@@ -87,12 +87,12 @@ export async function openTablet() {
 
     async resume(id, answers) {
       const draft = await account().interviews.get(id);
-      const { project } = await account().projects.openSnapshot(draft.snapshotId);
+      const { project } = await account().projects.openVersion(draft.snapshotId);
       return play(draft, resumeInterview(project, draft.content, device), answers);
     },
 
     async stimulus(snapshotId, ref) {
-      const { files } = await account().projects.openSnapshot(snapshotId);
+      const { files } = await account().projects.openVersion(snapshotId);
       return readFileSync(path.join(device.folder, files[ref]));
     },
 

@@ -1,8 +1,8 @@
 import type { InterviewRun } from "@/lib/engine";
 import type { Signal } from "@/utils/signal";
 
-import { keepRun, type EarlierWork, type KeptRun } from "./kept-run";
-import type { InterviewKeeper, LiveState } from "./live-interview.types";
+import { autosaveRun, type EarlierWork, type AutosavedRun } from "./autosave-run";
+import type { InterviewStore, LiveState } from "./live-interview.types";
 import { createPageTurns } from "./page-turns";
 
 export type LiveInterview = ReturnType<typeof createLiveInterview>;
@@ -10,34 +10,34 @@ export type LiveInterview = ReturnType<typeof createLiveInterview>;
 /** The interview that is on the screen. Whatever changes it is saved at once. */
 export function createLiveInterview(
   run: InterviewRun,
-  keeper: InterviewKeeper,
+  interviewStore: InterviewStore,
   earlier?: EarlierWork,
 ) {
-  const kept = keepRun(run, keeper, earlier);
-  const turns = createPageTurns(run, kept);
-  const state: Signal<LiveState> = kept.state;
+  const autosaved = autosaveRun(run, interviewStore, earlier);
+  const turns = createPageTurns(run, autosaved);
+  const state: Signal<LiveState> = autosaved.state;
 
   const answering =
     <Given extends unknown[]>(change: (...given: Given) => unknown) =>
     (...given: Given) => {
       change(...given);
-      if (run.page() !== state.get().page) kept.changed({ turnedBy: null });
+      if (run.page() !== state.get().page) autosaved.changed({ turnedBy: null });
     };
 
-  const attach: KeptRun["attach"] = (...given) => {
-    const attaching = kept.attach(...given);
+  const attach: AutosavedRun["attach"] = (...given) => {
+    const attaching = autosaved.attach(...given);
     return attaching.finally(turns.beforeLeaving(() => attaching));
   };
 
   // Routing can leave a respondent with no page at all.
-  if (run.ending()) kept.changed();
+  if (run.ending()) autosaved.changed();
 
   return {
     ...turns,
     state,
     attach,
-    question: kept.question,
-    saved: kept.saved,
+    question: autosaved.question,
+    saved: autosaved.saved,
     timeLeft: run.timeLeft,
     answer: answering(run.answer),
     setOther: answering(run.setOther),
@@ -46,19 +46,19 @@ export function createLiveInterview(
 
     setLanguage(code: string) {
       run.setLanguage(code);
-      if (state.get().begun) kept.changed();
-      else kept.publish();
+      if (state.get().begun) autosaved.changed();
+      else autosaved.publish();
     },
 
     setNote(note: string) {
       run.setNote(note);
-      kept.changed({ note });
+      autosaved.changed({ note });
     },
 
     /** Time away from the app is not interview time. */
     setInFront(inFront: boolean) {
-      kept.setPaused(!inFront);
-      if (!inFront && state.get().begun && !run.ending()) kept.changed();
+      autosaved.setPaused(!inFront);
+      if (!inFront && state.get().begun && !run.ending()) autosaved.changed();
     },
   };
 }

@@ -29,7 +29,7 @@ export interface OpenedMedia {
 export type MediaLibrary = Readonly<Record<string, OpenedMedia>>;
 
 /** Where one interview is kept. */
-export interface InterviewKeeper {
+export interface InterviewStore {
   save(content: InterviewContent, media: readonly MediaFile[], paused: boolean): Promise<void>;
   adopt(capture: Omit<Capture, "interviewId">): Promise<MediaFile>;
   open(media: readonly MediaFile[]): Promise<MediaLibrary>;

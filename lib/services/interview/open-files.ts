@@ -1,5 +1,5 @@
 import type { MediaFile } from "@/lib/db/interview.types";
-import type { ProjectSnapshot } from "@/lib/db/project.types";
+import type { DownloadedVersion } from "@/lib/db/project.types";
 import type { FileStore } from "@/lib/device/file-store.types";
 import { own } from "@/lib/engine";
 
@@ -19,8 +19,8 @@ async function openEach<Item, Opened>(
   return Object.fromEntries(ends.flatMap((end) => (end.status === "fulfilled" ? [end.value] : [])));
 }
 
-export function openStimuli(files: FileStore, snapshot: ProjectSnapshot): Promise<Stimuli> {
-  return openEach(Object.entries(snapshot.files), async ([ref, path]) => [
+export function openStimuli(files: FileStore, version: DownloadedVersion): Promise<Stimuli> {
+  return openEach(Object.entries(version.files), async ([ref, path]) => [
     ref,
     await files.uri(path),
   ]);
@@ -34,8 +34,8 @@ export function openMedia(files: FileStore, media: readonly MediaFile[]): Promis
 }
 
 /** Only TTF and OTF get an address, because loading another format can crash a phone. */
-export async function openFont(files: FileStore, snapshot: ProjectSnapshot) {
-  const path = own(snapshot.files, snapshot.project.theme?.fontUrl ?? "");
+export async function openFont(files: FileStore, version: DownloadedVersion) {
+  const path = own(version.files, version.project.theme?.fontUrl ?? "");
   if (!path) return null;
   const firstBytes = await files.read(path, 0, 4).catch(() => []);
   return TTF_AND_OTF_SIGNATURES.includes(String.fromCharCode(...firstBytes))

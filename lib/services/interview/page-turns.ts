@@ -2,13 +2,13 @@ import pLimit from "p-limit";
 
 import type { InterviewRun, NextResult } from "@/lib/engine";
 
-import type { KeptRun } from "./kept-run";
+import type { AutosavedRun } from "./autosave-run";
 import type { LiveState } from "./live-interview.types";
 
 type Finisher = () => Promise<void> | void;
 
 /** Every way of leaving a page. Each first lets the page's questions finish what they are doing. */
-export function createPageTurns(run: InterviewRun, kept: KeptRun) {
+export function createPageTurns(run: InterviewRun, autosaved: AutosavedRun) {
   const finishers = new Set<Finisher>();
   const inTurn = pLimit(1);
   let holds = 0;
@@ -23,46 +23,47 @@ export function createPageTurns(run: InterviewRun, kept: KeptRun) {
 
   const goOn = (step: () => NextResult, turnedBy: LiveState["turnedBy"]) =>
     leavePage(async () => {
-      if (!(await kept.saved()) || run.ending()) return;
+      if (!(await autosaved.saved()) || run.ending()) return;
       const result = step();
-      if (result.status === "blocked") kept.publish({ warnings: null, refusal: { ...result } });
-      else if (result.status === "warned") kept.publish({ warnings: result.warnings });
-      else kept.changed({ warnings: null, refusal: null, turnedBy });
+      if (result.status === "blocked")
+        autosaved.publish({ warnings: null, refusal: { ...result } });
+      else if (result.status === "warned") autosaved.publish({ warnings: result.warnings });
+      else autosaved.changed({ warnings: null, refusal: null, turnedBy });
     });
 
   function addHolds(count: number) {
     holds += count;
-    kept.publish({ held: holds > 0 });
+    autosaved.publish({ held: holds > 0 });
   }
 
   return {
     finishQuestions,
     next: () => goOn(() => run.next(), "tap"),
     confirmWarnings: () => goOn(() => run.next({ confirmed: true }), "tap"),
-    dismissWarnings: () => kept.publish({ warnings: null }),
+    dismissWarnings: () => autosaved.publish({ warnings: null }),
     advance: () => goOn(() => run.next(), "itself"),
     timeUp: () => goOn(() => run.timeUp(), "itself"),
 
     back: () =>
       leavePage(() => {
-        if (run.back()) kept.changed({ refusal: null, turnedBy: "tap" });
+        if (run.back()) autosaved.changed({ refusal: null, turnedBy: "tap" });
       }),
 
     breakOff: (reason: string) =>
       inTurn(async () => {
         await finishQuestions();
         run.breakOff(reason);
-        kept.changed();
+        autosaved.changed();
       }),
 
     /** Whether the interview is safe to leave. */
     pause: () =>
       inTurn(async () => {
         await finishQuestions();
-        kept.setPaused(true);
-        kept.changed();
-        const saved = await kept.saved();
-        if (!saved) kept.setPaused(false);
+        autosaved.setPaused(true);
+        autosaved.changed();
+        const saved = await autosaved.saved();
+        if (!saved) autosaved.setPaused(false);
         return saved;
       }),
 

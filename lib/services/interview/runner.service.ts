@@ -3,23 +3,23 @@ import { lightFormat } from "date-fns/lightFormat";
 import type { AccountScope } from "@/lib/db/account-scope";
 import type { InterviewRepository } from "@/lib/db/interview.repository";
 import type { InterviewDraft } from "@/lib/db/interview.types";
-import type { ProjectSnapshot } from "@/lib/db/project.types";
+import type { DownloadedVersion } from "@/lib/db/project.types";
 import type { DeviceCore } from "@/lib/device/device.types";
 import {
   resumeInterview,
   reviewInterview,
   startInterview,
   type InterviewRun,
-  type Surroundings,
+  type RunInputs,
 } from "@/lib/engine";
 import { shortHash } from "@/utils/short-hash";
 
 import type { ProjectService } from "../project.service";
 import { startBlock } from "../start-block";
 import { createDeviceMemory } from "./device-memory";
-import type { EarlierWork } from "./kept-run";
+import type { EarlierWork } from "./autosave-run";
 import { createLiveInterview } from "./live-interview";
-import type { InterviewKeeper } from "./live-interview.types";
+import type { InterviewStore } from "./live-interview.types";
 import { openFont, openMedia, openStimuli } from "./open-files";
 import type { NewInterview, OpenedReview, Opening } from "./runner.types";
 
@@ -27,7 +27,7 @@ interface RunnerDependencies {
   readonly device: Pick<DeviceCore, "clock" | "randomId">;
   readonly scope: AccountScope;
   readonly interviews: InterviewRepository;
-  readonly projects: Pick<ProjectService, "card" | "openSnapshot">;
+  readonly projects: Pick<ProjectService, "card" | "openVersion">;
   fullCells(projectId: string): readonly string[];
 }
 
@@ -38,13 +38,13 @@ export function createRunnerService(dependencies: RunnerDependencies) {
   const { files } = scope;
   const memory = createDeviceMemory(scope, () => interviews.overview.get().unsent);
 
-  const surroundings = async ({ id, projectId }: Identity): Promise<Surroundings> => ({
+  const runInputs = async ({ id, projectId }: Identity): Promise<RunInputs> => ({
     clock: device.clock,
     fullCells: fullCells(projectId),
     memory: await memory.recall(projectId, id),
   });
 
-  function keeperOf(identity: Identity, run: InterviewRun): InterviewKeeper {
+  function interviewStoreOf(identity: Identity, run: InterviewRun): InterviewStore {
     const { id, projectId, practice } = identity;
     let toRemember = !practice;
     return {
@@ -62,17 +62,17 @@ export function createRunnerService(dependencies: RunnerDependencies) {
 
   async function open(
     identity: Identity,
-    snapshot: ProjectSnapshot,
+    version: DownloadedVersion,
     run: InterviewRun,
     earlier?: EarlierWork,
   ): Promise<Opening> {
     const [stimuli, fontUri] = await Promise.all([
-      openStimuli(files, snapshot),
-      openFont(files, snapshot),
+      openStimuli(files, version),
+      openFont(files, version),
     ]);
-    const live = createLiveInterview(run, keeperOf(identity, run), earlier);
+    const live = createLiveInterview(run, interviewStoreOf(identity, run), earlier);
     const { id, practice } = identity;
-    return { status: "open", id, practice, project: snapshot.project, stimuli, fontUri, live };
+    return { status: "open", id, practice, project: version.project, stimuli, fontUri, live };
   }
 
   return {
@@ -86,24 +86,24 @@ export function createRunnerService(dependencies: RunnerDependencies) {
       // Interviewers are trained before the field period begins.
       if (block && !(practice && block.kind === "not-started")) return { status: "blocked", block };
 
-      const snapshot = await projects.openSnapshot(card.snapshot.id);
+      const version = await projects.openVersion(card.snapshot.id);
       const identity = {
         id: device.randomId(),
         projectId,
         projectTitle: card.title,
         projectVersion: card.snapshot.version,
-        snapshotId: snapshot.id,
-        contentHash: snapshot.contentHash,
+        snapshotId: version.id,
+        contentHash: version.contentHash,
         practice,
         startedAt,
       };
-      const run = startInterview(snapshot.project, {
-        ...(await surroundings(identity)),
+      const run = startInterview(version.project, {
+        ...(await runInputs(identity)),
         rotationSeed: parseInt(shortHash(identity.id).slice(0, 7), 16),
         today: lightFormat(startedAt, "yyyy-MM-dd"),
         language,
       });
-      return open(identity, snapshot, run);
+      return open(identity, version, run);
     },
 
     async resume(interviewId: string): Promise<Opening> {
@@ -111,26 +111,26 @@ export function createRunnerService(dependencies: RunnerDependencies) {
       if (!interview) return { status: "unreadable" };
       if (interview.state !== "in_progress") return { status: "ended" };
       const { content, media } = interview;
-      const snapshot = await projects.openSnapshot(interview.snapshotId);
-      const run = resumeInterview(snapshot.project, content, await surroundings(interview));
+      const version = await projects.openVersion(interview.snapshotId);
+      const run = resumeInterview(version.project, content, await runInputs(interview));
       const earlier = {
         note: content.note ?? "",
         files: media,
         media: await openMedia(files, media),
       };
-      return open(interview, snapshot, run, earlier);
+      return open(interview, version, run, earlier);
     },
 
     /** Null when the interview is gone or damaged. */
     async review(interviewId: string): Promise<OpenedReview | null> {
       const interview = await interviews.get(interviewId);
       if (!interview) return null;
-      const snapshot = await projects.openSnapshot(interview.snapshotId);
+      const version = await projects.openVersion(interview.snapshotId);
       const [stimuli, media] = await Promise.all([
-        openStimuli(files, snapshot),
+        openStimuli(files, version),
         openMedia(files, interview.media),
       ]);
-      const { project } = snapshot;
+      const { project } = version;
       return { ...reviewInterview(project, interview.content), interview, project, stimuli, media };
     },
   };

@@ -13,10 +13,10 @@ const LONE_SURROGATE_OR_ESCAPE = /\\(?:(ud[89a-f][0-9a-f]{2})|.)/g;
 /** Half an emoji, as a length limit can leave, is not UTF-8, and Firestore takes only UTF-8. */
 function wellFormed<T>(json: T): T {
   const text = JSON.stringify(json);
-  const mended = text.replace(LONE_SURROGATE_OR_ESCAPE, (escape, half) =>
+  const repaired = text.replace(LONE_SURROGATE_OR_ESCAPE, (escape, half) =>
     half ? "\ufffd" : escape,
   );
-  return mended === text ? json : JSON.parse(mended);
+  return repaired === text ? json : JSON.parse(repaired);
 }
 
 export function interviewDocument(

@@ -10,7 +10,7 @@ const BY_REASON: Partial<Record<FailureReason, SendCause>> = {
   "daily-cap": "daily-cap",
 };
 
-const MAY_PASS: readonly SendCause[] = ["offline", "timeout", "web-page", "server", "lapsed"];
+const RETRYABLE: readonly SendCause[] = ["offline", "timeout", "web-page", "server", "lapsed"];
 
 export function causeOf({ kind, reason }: Failure, part: "answers" | "file"): SendCause {
   const known = reason && BY_REASON[reason];
@@ -22,9 +22,9 @@ export function causeOf({ kind, reason }: Failure, part: "answers" | "file"): Se
 }
 
 /** Whether trying again can help without anyone doing anything about the interview. */
-export const mayPass = (cause: SendCause) => MAY_PASS.includes(cause);
+export const isRetryable = (cause: SendCause) => RETRYABLE.includes(cause);
 
 /** What Send data and automatic sending take. A refusal waits for Retry. */
 export function isReadyToSend({ state, cause }: InterviewSummary): boolean {
-  return state === "complete" || (state === "error" && cause !== null && mayPass(cause));
+  return state === "complete" || (state === "error" && cause !== null && isRetryable(cause));
 }

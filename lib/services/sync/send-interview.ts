@@ -8,7 +8,7 @@ import { summarise } from "@/lib/db/interviews/interview-summary";
 import type { DeviceCore } from "@/lib/device/device.types";
 
 import { interviewDocument, mediaDocument, type Sender } from "./outgoing-documents";
-import { causeOf, mayPass } from "./send-cause";
+import { causeOf, isRetryable } from "./send-cause";
 
 interface Dependencies {
   readonly interviews: InterviewRepository;
@@ -109,7 +109,7 @@ export function createSendInterview(dependencies: Dependencies): SendInterview {
       if (cause) causes.push(cause);
     }
     // While any file may still get through, the interview is tried again by itself.
-    const cause = causes.find(mayPass) ?? causes[0];
+    const cause = causes.find(isRetryable) ?? causes[0];
     if (cause) return fail(cause);
 
     // The quota figures are fetched again after the run, so failing to note this one loses nothing.

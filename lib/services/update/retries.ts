@@ -6,7 +6,7 @@ const PAUSES = [1 / 60, 1 / 15];
 
 export type Retrying = ReturnType<typeof createRetrying>;
 
-const mayPass = ({ kind, reason }: Failure) =>
+const isRetryable = ({ kind, reason }: Failure) =>
   kind === "server" || (kind === "connection" && reason !== "web-page");
 
 /**
@@ -35,7 +35,7 @@ export function createRetrying(signal: AbortSignal, deadlineMs: number) {
         return await work(gotFurther);
       } catch (error) {
         const failure = toFailure(error);
-        if (!mayPass(failure)) throw failure;
+        if (!isRetryable(failure)) throw failure;
         const timedOut = failure.reason === "timeout";
         const heardFrom = server.signsOfLife > signsAtStart;
         // A phone opens only a few connections to a server, so this one may just have been queued.

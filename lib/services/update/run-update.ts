@@ -3,7 +3,7 @@ import { pause } from "@/lib/api/deadline";
 import { queryProjects } from "@/lib/api/project-query";
 import type { AccountScope } from "@/lib/db/account-scope";
 import type { Session } from "@/lib/db/session.repository";
-import { createSnapshotRepository } from "@/lib/db/snapshot.repository";
+import { createVersionRepository } from "@/lib/db/version.repository";
 import { createStimulusRepository } from "@/lib/db/stimulus.repository";
 import type { Clock } from "@/lib/device/device.types";
 
@@ -53,13 +53,13 @@ export async function runUpdate(
   ]);
 
   const progress = await quotas.refresh(ids, signal);
-  const snapshots = createSnapshotRepository(scope);
+  const versions = createVersionRepository(scope);
   const fetchStimuli = createStimulusFetcher(scope, backend, signal);
   const updates = assigned.map(async (listed) => {
     const { id } = listed;
     const outcome = await updateProject(listed, {
       projects,
-      snapshots,
+      versions,
       clock,
       archivedHash: progress.find(({ projectId }) => projectId === id)?.contentHash ?? null,
       fetchStimuli: (project) => fetchStimuli(project, (meter) => report.downloading(id, meter)),

@@ -1,6 +1,6 @@
 import { toFailure } from "@/lib/api/failure";
-import type { CurrentSnapshot, ProjectCard, ProjectProblem } from "@/lib/db/project.types";
-import type { SnapshotRepository } from "@/lib/db/snapshot.repository";
+import type { CurrentVersion, ProjectCard, ProjectProblem } from "@/lib/db/project.types";
+import type { VersionRepository } from "@/lib/db/version.repository";
 import type { Clock } from "@/lib/device/device.types";
 import { contentHash, own, type Project } from "@/lib/engine";
 import { shortHash } from "@/utils/short-hash";
@@ -12,7 +12,7 @@ import type { ProjectChange, ProjectOutcome } from "./update.types";
 
 interface ProjectContext {
   readonly projects: ProjectService;
-  readonly snapshots: SnapshotRepository;
+  readonly versions: VersionRepository;
   readonly clock: Clock;
   /** The content that the server has archived for the export. */
   readonly archivedHash: string | null;
@@ -20,14 +20,14 @@ interface ProjectContext {
 }
 
 type Arrival =
-  | { readonly snapshot: CurrentSnapshot; readonly fontMissing: boolean }
+  | { readonly snapshot: CurrentVersion; readonly fontMissing: boolean }
   /** `outdated` is false when, for all that is known, the device still holds the newest version. */
   | { readonly problem: ProjectProblem; readonly outdated?: boolean };
 
-async function storeSnapshot(
+async function storeVersion(
   project: Project,
   hash: string,
-  { projects, snapshots, clock, fetchStimuli }: ProjectContext,
+  { projects, versions, clock, fetchStimuli }: ProjectContext,
 ): Promise<Arrival> {
   const { paths, problem } = await fetchStimuli(project);
   const current = projects.card(project.id)?.snapshot;
@@ -38,13 +38,13 @@ async function storeSnapshot(
 
   const { fontUrl, logoUrl, primaryColor, backgroundColor } = project.theme ?? {};
   if (fontUrl && current && !paths.has(fontUrl)) {
-    const earlierFont = own((await snapshots.readFiles(current.id)) ?? {}, fontUrl);
+    const earlierFont = own((await versions.readFiles(current.id)) ?? {}, fontUrl);
     if (earlierFont) paths.set(fontUrl, earlierFont);
   }
 
   const files = [...paths].sort(([a], [b]) => (a < b ? -1 : 1));
   const id = shortHash(JSON.stringify([project.id, project.version, project.title, hash, files]));
-  await snapshots.save({ id, contentHash: hash, project, files: Object.fromEntries(files) });
+  await versions.save({ id, contentHash: hash, project, files: Object.fromEntries(files) });
   const snapshot = {
     id,
     version: project.version,
@@ -71,7 +71,7 @@ async function bringIn(
   const hash = contentHash(data);
   if (hash !== context.archivedHash) return { problem: { kind: "being-edited" } };
   try {
-    return await storeSnapshot(checked.project, hash, context);
+    return await storeVersion(checked.project, hash, context);
   } catch (error) {
     if (toFailure(error).kind !== "device") throw error;
     return { problem: { kind: "not-saved" } };

@@ -6,7 +6,7 @@ import type { LocalInterview } from "../quota/quota-counts";
 export interface LocalWork {
   unsent(): readonly LocalInterview[];
   /** Of sent interviews too. Not `complete` while any record is unreadable. */
-  snapshotsInUse(): Promise<{ readonly ids: ReadonlySet<string>; readonly complete: boolean }>;
+  versionsInUse(): Promise<{ readonly ids: ReadonlySet<string>; readonly complete: boolean }>;
 }
 
 export type ProjectChange =

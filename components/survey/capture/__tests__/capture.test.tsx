@@ -46,7 +46,7 @@ async function speak(durationMillis, metering = -20) {
 /** What is on the disk when Android kills the app behind the camera. */
 async function killedBehindCamera(questions, texts) {
   let content;
-  const pick = () => new Promise(() => ([content] = killed.keeper.save.mock.lastCall));
+  const pick = () => new Promise(() => ([content] = killed.interviewStore.save.mock.lastCall));
   const killed = await renderInterview({ questions, device: phone({ texts, pick }) });
   await act(async () => killed.live.answer("store", "North"));
   await press("Take photo");
@@ -60,7 +60,7 @@ const PHOTO = [{ id: "Q", type: "snapshot", text: "The shelf", required: true }]
 beforeEach(() => jest.useFakeTimers());
 
 it("keeps the 20 s before a call, and does not claim to be recording", async () => {
-  const { question, keeper } = await renderInterview({ questions: VOICE, device: phone() });
+  const { question, interviewStore } = await renderInterview({ questions: VOICE, device: phone() });
   await press("Record");
   const [[preset]] = recorder().prepareToRecordAsync.mock.calls;
   expect(preset.numberOfChannels).toBe(1);
@@ -71,7 +71,9 @@ it("keeps the 20 s before a call, and does not claim to be recording", async () 
   await speak(20_000);
 
   expect(question("Q").value).toEqual([{ mediaId: "media-1", durationMs: 20_000 }]);
-  expect(keeper.adopt).toHaveBeenCalledWith(expect.objectContaining({ contentType: "audio/mp4" }));
+  expect(interviewStore.adopt).toHaveBeenCalledWith(
+    expect.objectContaining({ contentType: "audio/mp4" }),
+  );
   expect(screen.queryByText("Recording")).toBeNull();
   expect(setAudioModeAsync).toHaveBeenLastCalledWith(
     expect.objectContaining({ allowsRecording: false, playsInSilentMode: true }),
@@ -105,14 +107,14 @@ it.each(["back", "pause"])("saves a running take before %s leaves the page", asy
     { id: "first", text: "Welcome" },
     { id: "second", questions: VOICE },
   ];
-  const { live, keeper, next } = await renderInterview({ pages, device: phone() });
+  const { live, interviewStore, next } = await renderInterview({ pages, device: phone() });
   await next();
   await press("Record");
   await speak(5000);
   const microphone = recorder();
   await act(() => live[leave]());
   expect(microphone.isRecording).toBe(false);
-  expect(keeper.save.mock.lastCall[0].mediaIds).toEqual(["media-1"]);
+  expect(interviewStore.save.mock.lastCall[0].mediaIds).toEqual(["media-1"]);
 });
 
 it("asks for a new recording when the recorder fails to finish its file", async () => {
@@ -169,11 +171,15 @@ it("brings a photo to its question after Android killed the app behind the camer
   expect(other.question("Q").value).toBeNull();
   screen.unmount();
 
-  const { question, keeper } = await renderInterview({ questions, device, content: justNow });
+  const { question, interviewStore } = await renderInterview({
+    questions,
+    device,
+    content: justNow,
+  });
   await pass(1);
   expect(question("store").value).toBe("North");
   expect(question("Q").value).toEqual(["media-1"]);
-  expect(keeper.adopt.mock.lastCall[0].sourceUri).toBe("file:///cache/shot.jpg.small");
+  expect(interviewStore.adopt.mock.lastCall[0].sourceUri).toBe("file:///cache/shot.jpg.small");
   const [original, movedTo] = device.files.adopt.mock.lastCall;
   expect([original, ...device.files.remove.mock.lastCall]).toEqual([
     "file:///cache/shot.jpg",

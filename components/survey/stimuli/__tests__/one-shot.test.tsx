@@ -35,9 +35,9 @@ it("times a puzzle from its first tile to the finger's landing, and only once", 
 });
 
 it("shows nothing until the disk has the stimulus as spent", async () => {
-  const { keeper } = await loadedPuzzle();
+  const { interviewStore } = await loadedPuzzle();
   let written;
-  keeper.save.mockImplementation(async ({ working }) => {
+  interviewStore.save.mockImplementation(async ({ working }) => {
     if (working.progress.Q.spent) await new Promise((resolve) => (written = resolve));
   });
   await start();
@@ -48,13 +48,13 @@ it("shows nothing until the disk has the stimulus as spent", async () => {
 });
 
 it("is not used up by a start that could not be saved", async () => {
-  const { keeper, question } = await loadedPuzzle();
-  keeper.save.mockRejectedValue(new Error("The disk is full"));
+  const { interviewStore, question } = await loadedPuzzle();
+  interviewStore.save.mockRejectedValue(new Error("The disk is full"));
   await start();
   expect(screen.getByLabelText("Advert")).not.toBeVisible();
   expect(question("Q")).toMatchObject({ missing: null, progress: { spent: false } });
 
-  keeper.save.mockResolvedValue(undefined);
+  interviewStore.save.mockResolvedValue(undefined);
   await start();
   expect(screen.getByLabelText("Advert")).toBeVisible();
 });

@@ -59,7 +59,7 @@ export function tabletWith(definition, { files = {} } = {}) {
   async function launch() {
     const interviews = createInterviewRepository(scope, device);
     await interviews.load();
-    const projects = { card: () => card, openSnapshot: async (id) => snapshots.get(id) };
+    const projects = { card: () => card, openVersion: async (id) => snapshots.get(id) };
     const runner = createRunnerService({
       device,
       scope,

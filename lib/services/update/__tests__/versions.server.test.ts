@@ -186,6 +186,6 @@ test("a disk that fills up while the new version is written leaves the old one w
 
   files.writeText = writeText;
   await tablet.update();
-  const { project: opened } = await tablet.account().projects.openSnapshot(current(project).id);
+  const { project: opened } = await tablet.account().projects.openVersion(current(project).id);
   expect(opened.pages).toHaveLength(2);
 });

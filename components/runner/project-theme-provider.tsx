@@ -10,7 +10,7 @@ import type { OpenedInterview } from "@/lib/services/interview/runner.types";
 
 import { useLive } from "./use-live";
 
-interface ProjectDressProps {
+interface ProjectThemeProviderProps {
   readonly interview: OpenedInterview;
   readonly fontFamily?: string;
   readonly children: ReactNode;
@@ -25,7 +25,11 @@ function paletteOf({ primaryColor, backgroundColor }: Theme = {}) {
 }
 
 /** The project's colours, font, language and files, for everything that a respondent sees. */
-export function ProjectDress({ interview, fontFamily, children }: ProjectDressProps) {
+export function ProjectThemeProvider({
+  interview,
+  fontFamily,
+  children,
+}: ProjectThemeProviderProps) {
   const { live, project, stimuli } = interview;
   const language = useLive(live, (state) => state.language);
   const media = useLive(live, (state) => state.media);

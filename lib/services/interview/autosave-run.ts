@@ -5,7 +5,7 @@ import { createSignal } from "@/utils/signal";
 import type {
   AnswerWithFile,
   CapturedFile,
-  InterviewKeeper,
+  InterviewStore,
   LiveState,
   MediaLibrary,
 } from "./live-interview.types";
@@ -18,10 +18,14 @@ export interface EarlierWork {
   readonly media: MediaLibrary;
 }
 
-export type KeptRun = ReturnType<typeof keepRun>;
+export type AutosavedRun = ReturnType<typeof autosaveRun>;
 
 /** Ties a run of the engine to the screen and the disk: each change is published and saved. */
-export function keepRun(run: InterviewRun, keeper: InterviewKeeper, earlier?: EarlierWork) {
+export function autosaveRun(
+  run: InterviewRun,
+  interviewStore: InterviewStore,
+  earlier?: EarlierWork,
+) {
   let files = earlier?.files ?? [];
   let paused = false;
   const state = createSignal<LiveState>({
@@ -44,7 +48,7 @@ export function keepRun(run: InterviewRun, keeper: InterviewKeeper, earlier?: Ea
   function write() {
     const content = run.content();
     files = files.filter(({ id }) => content.mediaIds.includes(id));
-    return keeper.save(content, files, paused);
+    return interviewStore.save(content, files, paused);
   }
   const saves = createSaveQueue(write, (saved) =>
     publish(saved ? { saveFailed: false, ending: run.ending() } : { saveFailed: true }),
@@ -66,8 +70,14 @@ export function keepRun(run: InterviewRun, keeper: InterviewKeeper, earlier?: Ea
     if (!asked) throw new Error(`${key} is no longer on the page`);
     const { sourceUri, contentType, waveform } = captured;
     const { id: questionId, round } = asked;
-    const file = await keeper.adopt({ sourceUri, contentType, waveform, questionId, round });
-    const opened = await keeper.open([file]);
+    const file = await interviewStore.adopt({
+      sourceUri,
+      contentType,
+      waveform,
+      questionId,
+      round,
+    });
+    const opened = await interviewStore.open([file]);
 
     const { value, ...details } = toAnswer(file.id, question(key) ?? asked);
     if (!run.answer(key, value, details)) throw new Error(`${key} cannot take the file`);

@@ -1,17 +1,17 @@
 import type { AccountScope } from "./account-scope";
-import type { ProjectSnapshot } from "./project.types";
+import type { DownloadedVersion } from "./project.types";
 import { decodeRecord, encodeRecord } from "./record";
 
-type Files = ProjectSnapshot["files"];
-type Questionnaire = Pick<ProjectSnapshot, "contentHash" | "project">;
+type Files = DownloadedVersion["files"];
+type Questionnaire = Pick<DownloadedVersion, "contentHash" | "project">;
 
-export type SnapshotRepository = ReturnType<typeof createSnapshotRepository>;
+export type VersionRepository = ReturnType<typeof createVersionRepository>;
 
 /**
- * Snapshots are files: Android cannot read back a value above 2 MB, and an interview restored
+ * Downloaded versions are files: Android cannot read back a value above 2 MB, and an interview restored
  * after the loss of the whole store still needs its questionnaire.
  */
-export function createSnapshotRepository({ files, path }: AccountScope) {
+export function createVersionRepository({ files, path }: AccountScope) {
   const root = path("snapshots");
   const questionnairePath = (id: string) => `${root}/${id}/questionnaire.json`;
   const fileListPath = (id: string) => `${root}/${id}/files.json`;
@@ -29,7 +29,7 @@ export function createSnapshotRepository({ files, path }: AccountScope) {
     ids: () => files.list(root),
     remove: (id: string) => files.remove(`${root}/${id}`),
 
-    async read(id: string): Promise<ProjectSnapshot | null> {
+    async read(id: string): Promise<DownloadedVersion | null> {
       const [questionnaire, paths] = await Promise.all([
         read<Questionnaire>(questionnairePath(id)),
         readFiles(id),
@@ -37,7 +37,7 @@ export function createSnapshotRepository({ files, path }: AccountScope) {
       return questionnaire && paths && { id, ...questionnaire, files: paths };
     },
 
-    async save({ id, files: paths, ...questionnaire }: ProjectSnapshot) {
+    async save({ id, files: paths, ...questionnaire }: DownloadedVersion) {
       await writeOnce(fileListPath(id), paths);
       await writeOnce(questionnairePath(id), questionnaire);
     },
