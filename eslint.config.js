@@ -17,6 +17,9 @@ const LAYERS = [
   ["lib/db", "lib/api", "lib/device"],
 ];
 
+/** The functions and the host tool share `server/`, and the app imports none of the three. */
+const SERVER_SIDE = ["functions", "host", "server"];
+
 const restrict = (folders, above, libraries = []) => ({
   files: folders.map((folder) => `${folder}/**`),
   ignores: TESTS,
@@ -76,10 +79,18 @@ module.exports = defineConfig([
       "@typescript-eslint/no-floating-promises": "error",
     },
   },
-  ...LAYERS.slice(1).map((folders, index) => restrict(folders, LAYERS.slice(0, index + 1).flat())),
-  restrict(["functions", "host"], LAYERS.flat(), [UI_LIBRARIES]),
-  restrict(["lib/protocol", "utils"], LAYERS.flat(), [UI_LIBRARIES, FIREBASE]),
-  restrict(["lib/engine"], [...LAYERS.flat(), "lib/protocol"], [UI_LIBRARIES, FIREBASE]),
+  ...LAYERS.slice(1).map((folders, index) =>
+    restrict(folders, [...LAYERS.slice(0, index + 1).flat(), ...SERVER_SIDE]),
+  ),
+  restrict(["functions"], [...LAYERS.flat(), "host"], [UI_LIBRARIES]),
+  restrict(["host"], [...LAYERS.flat(), "functions"], [UI_LIBRARIES]),
+  restrict(["server"], [...LAYERS.flat(), "functions", "host"], [UI_LIBRARIES]),
+  restrict(["lib/protocol", "utils"], [...LAYERS.flat(), ...SERVER_SIDE], [UI_LIBRARIES, FIREBASE]),
+  restrict(
+    ["lib/engine"],
+    [...LAYERS.flat(), ...SERVER_SIDE, "lib/protocol"],
+    [UI_LIBRARIES, FIREBASE],
+  ),
   {
     files: ["lib/engine/**"],
     ignores: TESTS,

@@ -6,11 +6,11 @@ import { buffer } from "node:stream/consumers";
 import { EMULATOR_PROJECT_ID } from "@/dev/emulator-settings";
 import { madeUpInterview } from "@/dev/made-up-interviews";
 import { factsOf, host, newUser, unique } from "@/functions/src/__tests__/support";
-import { verifyPassword } from "@/functions/src/auth/password";
-import { createChunkStore, MAX_APPEND_BYTES } from "@/functions/src/files/chunk-store";
-import { archiveContent } from "@/functions/src/projects/archive";
 import { contentHash } from "@/lib/engine";
 import { paths } from "@/lib/protocol/paths";
+import { archiveContent } from "@/server/archive";
+import { createChunkStore, MAX_APPEND_BYTES } from "@/server/chunk-store";
+import { verifyPassword } from "@/server/password";
 
 import { findUser } from "../users/user-accounts";
 import { definition, options, question } from "./questionnaires";

@@ -1,5 +1,5 @@
-import type { AccountName } from "@/functions/src/auth/account";
 import type { Role } from "@/lib/protocol/login";
+import type { AccountName } from "@/server/account";
 
 import { note, print } from "../terminal/output";
 import { askNewPassword } from "../terminal/prompts";

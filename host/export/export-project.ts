@@ -1,7 +1,7 @@
 import { pMapIterable } from "p-map";
 
-import { createChunkStore } from "@/functions/src/files/chunk-store";
 import { contentHash } from "@/lib/engine";
+import { createChunkStore } from "@/server/chunk-store";
 
 import type { Host } from "../connection";
 import { checkDocument, requireProjectDocument } from "../fieldwork/published-projects";

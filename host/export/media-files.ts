@@ -3,14 +3,9 @@ import { mkdir, rename, rm } from "node:fs/promises";
 import path from "node:path";
 import { pipeline } from "node:stream/promises";
 
-import {
-  MissingBytesError,
-  md5Of,
-  type ChunkStore,
-  type StoredFile,
-} from "@/functions/src/files/chunk-store";
 import { formatOfType } from "@/lib/protocol/media-upload";
 import { paths } from "@/lib/protocol/paths";
+import { MissingBytesError, md5Of, type ChunkStore, type StoredFile } from "@/server/chunk-store";
 
 import type { NamedInterview } from "../fieldwork/interview-facts";
 import { safeName } from "./unique-names";

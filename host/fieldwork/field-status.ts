@@ -1,8 +1,8 @@
 import { pMapIterable } from "p-map";
 
-import { createChunkStore } from "@/functions/src/files/chunk-store";
 import { countsTowardQuota } from "@/lib/engine";
 import { paths } from "@/lib/protocol/paths";
+import { createChunkStore } from "@/server/chunk-store";
 
 import type { Host } from "../connection";
 import { countUp, entryOf, type Counts } from "../maps";

@@ -1,11 +1,11 @@
 import type { DocumentSnapshot } from "firebase-admin/firestore";
 import pMap from "p-map";
 
-import { completesOf } from "@/functions/src/projects/quota-counts";
 import { checkProject, type Project } from "@/lib/engine";
 import { nearMiss } from "@/lib/engine/check/near-miss";
 import { documentIdSchema } from "@/lib/protocol/ids";
 import { paths } from "@/lib/protocol/paths";
+import { completesOf } from "@/server/quota-counts";
 
 import type { Host } from "../connection";
 import { HostError } from "../host-error";

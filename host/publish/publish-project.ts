@@ -1,10 +1,10 @@
 import { z } from "zod";
 
-import { archiveContent } from "@/functions/src/projects/archive";
 import { contentHash, LIMITS, storedSize } from "@/lib/engine";
 import { documentIdSchema } from "@/lib/protocol/ids";
 import { nameKey } from "@/lib/protocol/login";
 import { paths } from "@/lib/protocol/paths";
+import { archiveContent } from "@/server/archive";
 
 import type { Host } from "../connection";
 import { HostError } from "../host-error";

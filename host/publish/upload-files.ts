@@ -3,8 +3,8 @@ import { createReadStream } from "node:fs";
 import { buffer } from "node:stream/consumers";
 import pMap from "p-map";
 
-import { createChunkStore, MAX_APPEND_BYTES } from "@/functions/src/files/chunk-store";
 import { paths } from "@/lib/protocol/paths";
+import { createChunkStore, MAX_APPEND_BYTES } from "@/server/chunk-store";
 
 import type { Host } from "../connection";
 import { HostError } from "../host-error";

@@ -1,15 +1,10 @@
 import { FirebaseAuthError } from "firebase-admin/auth";
 import { FieldValue, type UpdateData } from "firebase-admin/firestore";
 
-import {
-  accountSchema,
-  userIdOf,
-  type Account,
-  type AccountName,
-} from "@/functions/src/auth/account";
-import { hashPassword } from "@/functions/src/auth/password";
 import { issueTokenRequestSchema, nameKey, type Role } from "@/lib/protocol/login";
 import { paths } from "@/lib/protocol/paths";
+import { accountSchema, userIdOf, type Account, type AccountName } from "@/server/account";
+import { hashPassword } from "@/server/password";
 
 import type { Host } from "../connection";
 import { HostError } from "../host-error";

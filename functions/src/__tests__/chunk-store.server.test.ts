@@ -2,7 +2,8 @@ import fc from "fast-check";
 import { randomBytes } from "node:crypto";
 import { buffer } from "node:stream/consumers";
 
-import { createChunkStore, MissingBytesError } from "../files/chunk-store";
+import { createChunkStore, MissingBytesError } from "@/server/chunk-store";
+
 import { factsOf, host, unique } from "./support";
 
 const store = createChunkStore(host.db);

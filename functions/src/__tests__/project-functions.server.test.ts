@@ -4,8 +4,8 @@ import { madeUpInterview } from "@/dev/made-up-interviews";
 import { contentHash } from "@/lib/engine/questionnaire/content-hash";
 import { paths } from "@/lib/protocol/paths";
 import { MAX_FILE_PART_BYTES, projectFileQuery } from "@/lib/protocol/project-file";
+import { createChunkStore, MAX_APPEND_BYTES } from "@/server/chunk-store";
 
-import { createChunkStore, MAX_APPEND_BYTES } from "../files/chunk-store";
 import { call, factsOf, functionUrl, host, signedInUser, unique } from "./support";
 
 let anna, rival;

@@ -3,10 +3,10 @@ import type { DocumentData } from "firebase-admin/firestore";
 
 import { companySpellings, type Role } from "@/lib/protocol/login";
 import { paths } from "@/lib/protocol/paths";
+import { accountSchema } from "@/server/account";
 
 import { db } from "../admin";
 import { refusal } from "../refuse";
-import { accountSchema } from "./account";
 
 export interface Caller {
   readonly userId: string;

@@ -3,12 +3,12 @@ import { onCall, type CallableRequest, type Request } from "firebase-functions/h
 import { FUNCTIONS_REGION } from "@/lib/protocol/functions";
 import { issueTokenRequestSchema, nameKey, type IssueTokenReply } from "@/lib/protocol/login";
 import { paths } from "@/lib/protocol/paths";
+import { accountSchema, userIdOf } from "@/server/account";
+import { DECOY_HASH, verifyPassword } from "@/server/password";
 
 import { auth, db } from "../admin";
 import { markingFaults, refusal } from "../refuse";
-import { accountSchema, userIdOf } from "./account";
 import { loginThrottle } from "./login-throttle";
-import { DECOY_HASH, verifyPassword } from "./password";
 
 /** Google's front end appends the last entry; a client can write any before it. */
 function addressOf(request: Request): string {

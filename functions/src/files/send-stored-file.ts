@@ -2,10 +2,10 @@ import type { Request } from "firebase-functions/https";
 import { buffer } from "node:stream/consumers";
 
 import { MAX_FILE_PART_BYTES } from "@/lib/protocol/project-file";
+import { createChunkStore, type StoredFile } from "@/server/chunk-store";
 
 import { db } from "../admin";
 import type { Response } from "../auth/on-caller-request";
-import { createChunkStore, type StoredFile } from "./chunk-store";
 
 const store = createChunkStore(db);
 

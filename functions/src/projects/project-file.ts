@@ -2,11 +2,11 @@ import { z } from "zod";
 
 import { documentIdSchema, sha256Schema } from "@/lib/protocol/ids";
 import { paths } from "@/lib/protocol/paths";
+import { createChunkStore } from "@/server/chunk-store";
 
 import { db } from "../admin";
 import { isAssigned } from "../auth/caller";
 import { onCallerRequest } from "../auth/on-caller-request";
-import { createChunkStore } from "../files/chunk-store";
 import { sendStoredFile } from "../files/send-stored-file";
 import { parseRequest, refusal } from "../refuse";
 

@@ -13,13 +13,13 @@ import {
   type ProjectProgressReply,
   type ProjectProgressRequest,
 } from "@/lib/protocol/project-progress";
+import { archiveContent } from "@/server/archive";
+import { countQuotas } from "@/server/quota-counts";
 
 import { db } from "../admin";
 import { activeCaller, isAssigned, type Caller } from "../auth/caller";
 import { markingFaults, parseRequest } from "../refuse";
-import { archiveContent } from "./archive";
 import { renewInterviewAllowance } from "./interview-allowance";
-import { countQuotas } from "./quota-counts";
 
 /** Forgiving, because a project that was broken in the console still runs its last good version. */
 const cellsSchema = z.array(z.object({ id: name }).nullable().catch(null)).catch([]);

@@ -6,11 +6,11 @@ import {
   type UploadReply,
 } from "@/lib/protocol/media-upload";
 import { paths } from "@/lib/protocol/paths";
+import { createChunkStore } from "@/server/chunk-store";
 
 import { db } from "../admin";
 import type { Caller } from "../auth/caller";
 import { onCallerRequest, type Response } from "../auth/on-caller-request";
-import { createChunkStore } from "../files/chunk-store";
 import { sendStoredFile } from "../files/send-stored-file";
 import { parseRequest, refusal } from "../refuse";
 import { admitFile, checkPart } from "./admit-file";
