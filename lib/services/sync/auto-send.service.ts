@@ -2,12 +2,12 @@ import type { InterviewRepository } from "@/lib/db/interview.repository";
 import type { InterviewSummary } from "@/lib/db/interview.types";
 import type { DeviceCore } from "@/lib/device/device.types";
 
+import { createBackOff } from "../back-off";
 import { isReadyToSend } from "./send-cause";
 import type { SendService } from "./send.service";
 
 /** Time for the interviewer to review or delete an interview that has just ended. */
 const GRACE_MS = 120_000;
-const AFTER_RECONNECTING_MS = 1000;
 const FIRST_WAIT_MS = 5000;
 const LONGEST_WAIT_MS = 120_000;
 
@@ -19,13 +19,14 @@ interface Dependencies {
 
 /** Starts sending whenever there is a connection and something is due. It is off until enabled. */
 export function createAutoSendService({ interviews, sending, device }: Dependencies) {
-  const { clock, connectivity } = device;
+  const { clock } = device;
+  const backOff = createBackOff({
+    device,
+    waitAfter: (tries) => Math.min(LONGEST_WAIT_MS, FIRST_WAIT_MS * 2 ** (tries - 1)),
+  });
   const holds = new Set<{ readonly id: string }>();
   let timer: ReturnType<typeof setTimeout> | undefined;
   let enabled = false;
-  let online = false;
-  let nextWaitMs = FIRST_WAIT_MS;
-  let notBefore = 0;
   let last = sending.progress.get();
 
   function graceLeft({ completedAt }: InterviewSummary): number {
@@ -39,12 +40,12 @@ export function createAutoSendService({ interviews, sending, device }: Dependenc
     const isHeld = [...holds].some(({ id }) => id === interview.id);
     const hadItsTurn = running && (interview.id in steps || interview.state === "error");
     if (isHeld || hadItsTurn || !isReadyToSend(interview)) return Infinity;
-    return Math.max(0, graceLeft(interview), notBefore - clock.monotonic());
+    return Math.max(0, graceLeft(interview), backOff.remainingMs());
   }
 
   function plan() {
     clearTimeout(timer);
-    if (!enabled || !online) return;
+    if (!enabled) return;
     const soonest = Math.min(...interviews.overview.get().unsent.map(dueIn));
     if (soonest === Infinity) return;
     timer = setTimeout(() => {
@@ -56,19 +57,9 @@ export function createAutoSendService({ interviews, sending, device }: Dependenc
   function onProgress() {
     const before = last;
     last = sending.progress.get();
-    if (last.sent.length > before.sent.length) nextWaitMs = FIRST_WAIT_MS;
+    if (last.sent.length > before.sent.length) backOff.reset();
     if (!before.running || last.running) return;
-    notBefore = clock.monotonic() + nextWaitMs;
-    nextWaitMs = Math.min(LONGEST_WAIT_MS, nextWaitMs * 2);
-    plan();
-  }
-
-  function onConnection(connected: boolean) {
-    if (connected && !online) {
-      nextWaitMs = FIRST_WAIT_MS;
-      notBefore = clock.monotonic() + AFTER_RECONNECTING_MS;
-    }
-    online = connected;
+    backOff.lengthen();
     plan();
   }
 
@@ -87,7 +78,7 @@ export function createAutoSendService({ interviews, sending, device }: Dependenc
   const subscriptions = [
     interviews.overview.subscribe(plan),
     sending.progress.subscribe(onProgress),
-    connectivity.watch(onConnection),
+    backOff.watch(plan),
   ];
 
   return {

@@ -1,10 +1,11 @@
 import type { DeviceCore } from "@/lib/device/device.types";
 
+import { createBackOff, SETTLE_MS } from "../back-off";
 import type { UpdateService } from "./update.service";
 import type { UpdateState } from "./update.types";
 
-/** A network needs a moment to settle, and a Wi-Fi login page minutes to be filled in. */
-const WAITS_MS = [1_000, 30_000, 120_000, 600_000];
+/** The waits grow to minutes, because someone may be filling in a Wi-Fi login page. */
+const WAITS_MS = [30_000, 120_000, 600_000];
 /** The app cannot see a connection return while it is closed, so an older list counts as that. */
 const STALE_AFTER_MS = 3_600_000;
 
@@ -20,18 +21,17 @@ function lostConnection({ stop, projects }: UpdateState): boolean {
 /** After the first manual update, updates whenever a connection returns, between interviews. */
 export function startAutoUpdate(
   updates: Updates,
-  { connectivity, clock }: Pick<DeviceCore, "connectivity" | "clock">,
+  device: Pick<DeviceCore, "connectivity" | "clock">,
 ) {
-  let online: boolean | undefined;
+  const backOff = createBackOff({ device, waitAfter: (tries) => WAITS_MS[tries - 1] ?? Infinity });
   let held = false;
   let due: "if-stale" | "yes" | "no" = "if-stale";
-  let tries = 0;
   let timer: ReturnType<typeof setTimeout> | undefined;
 
   async function run() {
     const listedAt = await updates.lastListedAt().catch(() => null);
     if (held) return;
-    const stale = Math.abs(clock.now() - (listedAt ?? 0)) > STALE_AFTER_MS;
+    const stale = Math.abs(device.clock.now() - (listedAt ?? 0)) > STALE_AFTER_MS;
     const wanted = listedAt !== null && (due === "yes" || stale);
     due = "no";
     if (!wanted) return;
@@ -39,15 +39,15 @@ export function startAutoUpdate(
     const ended = await updates.run({ automatic: true });
     if (lostConnection(ended)) {
       due = "yes";
-      tries += 1;
+      backOff.lengthen();
     }
     schedule();
   }
 
   function schedule() {
     clearTimeout(timer);
-    const waitMs = WAITS_MS[tries];
-    if (online && !held && due !== "no" && waitMs) timer = setTimeout(run, waitMs);
+    const waitMs = Math.max(SETTLE_MS, backOff.remainingMs());
+    if (!held && due !== "no" && waitMs < Infinity) timer = setTimeout(run, waitMs);
   }
 
   const stopWatchingUpdates = updates.state.subscribe(() => {
@@ -57,10 +57,8 @@ export function startAutoUpdate(
     schedule();
   });
 
-  const stopWatchingConnection = connectivity.watch((connected) => {
-    if (connected === online) return;
-    if (online === false) [due, tries] = ["yes", 0];
-    online = connected;
+  const stopWatchingConnection = backOff.watch(({ reconnected }) => {
+    if (reconnected) due = "yes";
     schedule();
   });
 

@@ -27,7 +27,10 @@ function launch({ listedAgoMs = MINUTE, stop = null } = {}) {
       return () => {};
     },
   };
-  const auto = startAutoUpdate(updates, { connectivity, clock: { now: Date.now } });
+  const auto = startAutoUpdate(updates, {
+    connectivity,
+    clock: { now: Date.now, monotonic: Date.now },
+  });
   return { ...updates, ...auto, reconnect: () => [false, true].forEach((is) => setOnline(is)) };
 }
 
