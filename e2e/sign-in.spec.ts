@@ -1,3 +1,4 @@
+import { TEST_PASSWORDS } from "@/dev/test-logins";
 import { setPassword } from "@/host/users/user-accounts";
 
 import { expect, test } from "./support/fixtures";
@@ -25,7 +26,7 @@ test(
     await expect(noConnection).toBeVisible();
 
     await app.goOnline();
-    await app.submitLogin({ ...login, password: "not the password" });
+    await app.submitLogin({ ...login, password: TEST_PASSWORDS.wrong });
     await expect(page.getByText("Login data not accepted")).toBeVisible();
 
     await test.step("a Wi-Fi login page is no connection either", async () => {
@@ -71,10 +72,10 @@ test(
     await app.signIn(ana);
     await expect(app.projectCard(project)).toContainText("1 unsent");
 
-    await setPassword(agency.host, ana, "a new long password");
+    await setPassword(agency.host, ana, TEST_PASSWORDS.changed);
     await app.menu("Update projects");
     await dialog.getByRole("button", { name: "Enter password" }).tap();
-    await page.getByLabel("Password", { exact: true }).fill("a new long password");
+    await page.getByLabel("Password", { exact: true }).fill(TEST_PASSWORDS.changed);
     await app.button("Sign in").tap();
     await expect(page.getByText("Everything is up to date")).toBeVisible();
     await app.closeSheet("Done");

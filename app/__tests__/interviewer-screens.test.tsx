@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { Animated, RefreshControl, Switch } from "react-native";
 
+import { TEST_PASSWORDS } from "@/dev/test-logins";
 import { markSent, storeInterview } from "@/lib/db/__tests__/interview-fixtures";
 
 import InterviewsScreen from "../interviews-screen";
@@ -46,16 +47,16 @@ describe("Sign-in", () => {
     await type("Licensee", " 1 000 ");
     await type("Company", " Acme ");
     await type("User", "anna ");
-    await type("Password", " secret ");
+    await type("Password", ` ${TEST_PASSWORDS.first} `);
     await tap("Sign in");
     await see("Connection needed for first sign-in");
     expect(JSON.parse(fetch.mock.calls[0][1].body).data).toEqual({
       licensee: 1000,
       company: "Acme",
       userName: "anna",
-      password: " secret ",
+      password: ` ${TEST_PASSWORDS.first} `,
     });
-    expect(screen.getByLabelText("Password")).toHaveDisplayValue(/secret/);
+    expect(screen.getByLabelText("Password")).toHaveDisplayValue(new RegExp(TEST_PASSWORDS.first));
   });
 });
 

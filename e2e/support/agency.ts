@@ -3,6 +3,7 @@ import { readFileSync } from "node:fs";
 import path from "node:path";
 
 import { EMULATOR_PROJECT_ID } from "@/dev/emulator-settings";
+import { TEST_PASSWORDS } from "@/dev/test-logins";
 import { aimAtEmulators, ROOT } from "@/dev/tools/environment";
 import { connectHost } from "@/host/connection";
 import { publishProject } from "@/host/publish/publish-project";
@@ -44,7 +45,7 @@ export async function createAgency() {
       return publish({ ...sample, ...changes }, folder);
     },
     async hire(userName = "interviewer") {
-      const login = { ...owner, userName, password: "a long test password" };
+      const login = { ...owner, userName, password: TEST_PASSWORDS.first };
       await addUser(host, login);
       return login;
     },

@@ -1,3 +1,4 @@
+import { TEST_PASSWORDS } from "@/dev/test-logins";
 import { unique } from "@/functions/src/__tests__/support";
 
 import { connectHost } from "../connection";
@@ -10,7 +11,7 @@ afterAll(() => db.terminate());
 
 test("demo fills an empty Firebase project, and projects shows what a console edit broke", async () => {
   expect((await tool(["projects"])).out).toContain("No projects");
-  expect((await tool(["demo"], "a public password")).exitCode).toBe(0);
+  expect((await tool(["demo"], TEST_PASSWORDS.first)).exitCode).toBe(0);
   await db.doc("projects/store-check").update({ fieldEnd: "next spring" });
 
   const { out } = await tool(["projects"]);

@@ -5,6 +5,7 @@ import { buffer } from "node:stream/consumers";
 
 import { EMULATOR_PROJECT_ID } from "@/dev/emulator-settings";
 import { madeUpInterview } from "@/dev/made-up-interviews";
+import { TEST_PASSWORDS } from "@/dev/test-logins";
 import { factsOf, host, newUser, unique } from "@/functions/src/__tests__/support";
 import { contentHash } from "@/lib/engine";
 import { paths } from "@/lib/protocol/paths";
@@ -50,22 +51,25 @@ test("users are added, listed, disabled and given a new password", async () => {
     tool(["user", ...args, "--licensee", "7", "--company", name.company], input);
 
   expect((await user(["add", "Anna"], "short")).error).toMatch(/at least 8 characters/);
-  expect(await user(["add", "Anna"], "first password\r\n")).toMatchObject({
+  expect(await user(["add", "Anna"], `${TEST_PASSWORDS.first}\r\n`)).toMatchObject({
     err: `Firebase project: ${EMULATOR_PROJECT_ID} (emulators)\n`,
     exitCode: 0,
   });
-  expect((await user(["add", " anna "], "other password")).error).toMatch(/already is a user/);
+  expect((await user(["add", " anna "], TEST_PASSWORDS.changed)).error).toMatch(
+    /already is a user/,
+  );
   expect((await user(["disable", "ben"])).error).toMatch(/no user "ben"/);
 
   await user(["disable", "ANNA"]);
   expect((await user(["list"])).out).toMatch(/^.*State\n.*Anna +interviewer +disabled\n$/);
   await user(["enable", "anna"]);
-  await user(["password", "anna"], "second password\n");
+  await user(["password", "anna"], `${TEST_PASSWORDS.changed}\n`);
 
   const account = await findUser(host, name);
-  expect([account.disabled, await verifyPassword("second password", account.passwordHash)]).toEqual(
-    [false, true],
-  );
+  expect([
+    account.disabled,
+    await verifyPassword(TEST_PASSWORDS.changed, account.passwordHash),
+  ]).toEqual([false, true]);
 });
 
 describe("publish", () => {

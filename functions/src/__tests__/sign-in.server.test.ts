@@ -1,3 +1,4 @@
+import { TEST_PASSWORDS } from "@/dev/test-logins";
 import { disableUser, enableUser, setPassword } from "@/host/users/user-accounts";
 
 import { loginThrottle } from "../auth/login-throttle";
@@ -7,12 +8,15 @@ const reasonFor = async (idToken) =>
   (await call("projectProgress", { projects: [] }, idToken)).error?.details.reason;
 
 test("company and user ignore case and outer spaces, and the token carries the claims", async () => {
-  const { login, userId } = await newUser({ userName: "Jürgen", password: "caf\u00e9 au lait" });
+  const { login, userId } = await newUser({
+    userName: "Jürgen",
+    password: TEST_PASSWORDS.accented,
+  });
   const typed = {
     ...login,
     company: ` ${login.company.toUpperCase()} `,
     userName: "JU\u0308RGEN ",
-    password: "cafe\u0301 au lait",
+    password: TEST_PASSWORDS.accented.normalize("NFD"),
   };
 
   const claims = await host.auth.verifyIdToken(await signIn(typed));
@@ -33,7 +37,7 @@ test("a password is stored only as a salted scrypt hash", async () => {
 
   expect(first.passwordHash).toMatch(/^scrypt\$16384\$8\$5\$/);
   expect(first.passwordHash).not.toBe(second.passwordHash);
-  expect(JSON.stringify(first)).not.toContain("correct horse");
+  expect(JSON.stringify(first)).not.toContain(TEST_PASSWORDS.first);
 });
 
 test("every kind of wrong login gets the same reply", async () => {
@@ -42,7 +46,7 @@ test("every kind of wrong login gets the same reply", async () => {
     { licensee: 8 },
     { company: unique("nobody") },
     { userName: "nobody" },
-    { password: "Correct horse" },
+    { password: TEST_PASSWORDS.first.toUpperCase() },
     { password: null },
   ];
 
@@ -82,13 +86,13 @@ test("disabling in the console stops a signed-in user at once, and enabling lets
 
 test("a new password ends the old sign-in and keeps the user's id", async () => {
   const { login, userId, idToken } = await signedInUser();
-  await setPassword(host, login, "battery staple");
+  await setPassword(host, login, TEST_PASSWORDS.changed);
 
   expect(await reasonFor(idToken)).toBe("sign-in-lapsed");
   expect((await call("issueToken", login)).status).toBe(401);
-  expect((await call("issueToken", { ...login, password: "battery staple" })).result.userId).toBe(
-    userId,
-  );
+  expect(
+    (await call("issueToken", { ...login, password: TEST_PASSWORDS.changed })).result.userId,
+  ).toBe(userId);
 });
 
 describe("repeated failures", () => {
@@ -100,7 +104,7 @@ describe("repeated failures", () => {
 
   test("make even the right password wait", async () => {
     const { login, userId } = await newUser();
-    await call("issueToken", { ...login, password: "wrong" });
+    await call("issueToken", { ...login, password: TEST_PASSWORDS.wrong });
     const { lastAt } = (await host.db.doc(`loginFailures/${userId}`).get()).data();
     const records = await host.db.collection("loginFailures").where("lastAt", "==", lastAt).get();
     await Promise.all(records.docs.map(({ ref }) => ref.update({ count: 10 })));

@@ -1,6 +1,7 @@
 import { createHash, randomBytes } from "node:crypto";
 
 import { EMULATOR_PROJECT_ID, EMULATORS } from "@/dev/emulator-settings";
+import { TEST_PASSWORDS } from "@/dev/test-logins";
 import { aimAtEmulators } from "@/dev/tools/environment";
 import { connectHost } from "@/host/connection";
 import { addUser } from "@/host/users/user-accounts";
@@ -47,7 +48,7 @@ export async function newUser({ role = "interviewer", ...changes } = {}) {
     licensee: 7,
     company: unique("Agency"),
     userName: "Anna",
-    password: "correct horse",
+    password: TEST_PASSWORDS.first,
     ...changes,
   };
   return { login, ...(await addUser(host, { ...login, role })) };

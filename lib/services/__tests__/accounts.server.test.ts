@@ -1,3 +1,4 @@
+import { TEST_PASSWORDS } from "@/dev/test-logins";
 import { createAgency } from "@/e2e/support/agency";
 import { setPassword } from "@/host/users/user-accounts";
 import { renewSignIn, signOut } from "@/store/session.thunks";
@@ -21,7 +22,9 @@ async function withUnsentWork() {
 }
 
 test("only wrong login data is called wrong", async () => {
-  expect(await tablet.signIn({ ...login, password: "wrong" })).toEqual({ kind: "refused" });
+  expect(await tablet.signIn({ ...login, password: TEST_PASSWORDS.wrong })).toEqual({
+    kind: "refused",
+  });
 
   const atAuth = ({ url }) => (url.includes("identitytoolkit") ? "login_page" : undefined);
   for (const fault of [() => "drop", () => "login_page", atAuth]) {
@@ -65,14 +68,14 @@ test("weeks offline lock nobody out, and no launch waits for the network", async
 
 test("a changed password is asked for, and every interview is kept", async () => {
   const { project } = await withUnsentWork();
-  await setPassword(agency.host, login, "a new long password");
+  await setPassword(agency.host, login, TEST_PASSWORDS.changed);
 
   expect((await tablet.update()).stop).toBe("lapsed");
   expect(tablet.state().session).toMatchObject({ status: "signed-in", lapsed: true });
   await tablet.interview(project, { Q1: "interviewing carries on" });
 
   expect(await tablet.dispatch(renewSignIn(login.password))).toEqual({ kind: "refused" });
-  expect(await tablet.dispatch(renewSignIn("a new long password"))).toBeNull();
+  expect(await tablet.dispatch(renewSignIn(TEST_PASSWORDS.changed))).toBeNull();
   expect(tablet.state().session.lapsed).toBe(false);
   await tablet.send();
   expect(await agency.interviews(project)).toHaveLength(2);
