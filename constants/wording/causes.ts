@@ -41,6 +41,8 @@ const FILE_TROUBLES: Record<FileTrouble, (name: string) => string> = {
   forbidden: (name) => `The server refused to hand over ${name}. ${TELL_HOST}`,
   server: (name) => `The server that holds ${name} has a fault. Update again later.`,
   "too-large": (name) => `The file ${name} is over the limit of 100 MB. ${TELL_HOST}`,
+  "not-https": (name) =>
+    `This device cannot load ${name}, because its address begins with http:// and not https://. ${TELL_HOST}`,
   damaged: (name) =>
     `The file ${name} arrived damaged. Update again, and tell your project host if that does not help.`,
 };

@@ -18,7 +18,7 @@ type FailureKind =
 
 /** Our functions' own word for a refusal, or `denied` from the rules, which give no reason. */
 export type FailureReason =
-  Refusal["reason"] | "denied" | "timeout" | "web-page" | "too-large" | "damaged";
+  Refusal["reason"] | "denied" | "timeout" | "web-page" | "too-large" | "damaged" | "not-https";
 
 interface FailureDetails {
   readonly reason?: FailureReason;

@@ -36,6 +36,9 @@ const UNCACHED = "cache" in Request.prototype ? undefined : { "Cache-Control": "
 
 export const isWebAddress = (ref: string) => /^https?:\/\//i.test(ref);
 
+/** Release builds block http:// to other machines, and report it like any network failure. */
+const isCleartext = (url: string) => /^http:\/\/(?!(localhost|127\.0\.0\.1)[:/])/i.test(url);
+
 function rangeOf({ status, headers }: Response, askedOffset: number) {
   const [, first, total] = /^bytes (\d+)-\d+\/(\d+)/.exec(headers.get("content-range") ?? "") ?? [];
   if (total) return { offset: Number(first), sizeBytes: Number(total) };
@@ -90,8 +93,10 @@ export function webSource(url: string, deadlineMs: number): FileSource {
     describe: (signal) =>
       withDeadline(
         async (attempt) => {
+          const head = await send("HEAD", 0, attempt).catch((cause: unknown) => {
+            throw isCleartext(url) ? new Failure("refused", { reason: "not-https", cause }) : cause;
+          });
           // Signed addresses allow only GET, which is then broken off after its headers.
-          const head = await send("HEAD", 0, attempt);
           return factsOf(head.ok ? head : await send("GET", 0, attempt), 0);
         },
         { signal, deadlineMs },

@@ -10,7 +10,14 @@ export type ProjectTerms = Readonly<
 >;
 
 export type FileTrouble =
-  "connection" | "web-page" | "missing" | "forbidden" | "server" | "too-large" | "damaged";
+  | "connection"
+  | "web-page"
+  | "missing"
+  | "forbidden"
+  | "server"
+  | "too-large"
+  | "damaged"
+  | "not-https";
 
 /** Why a project's newest version is not on the device. */
 export type ProjectProblem =

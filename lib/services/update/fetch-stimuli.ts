@@ -22,12 +22,13 @@ const TROUBLES: Partial<Record<FailureReason, FileTrouble>> = {
   "not-found": "missing",
   "too-large": "too-large",
   damaged: "damaged",
+  "not-https": "not-https",
 };
 
 export interface Stimuli {
   /** By the name or address in the questionnaire. */
   readonly paths: Map<string, string>;
-  /** The first thing that keeps the project from running. A font is no such thing. */
+  /** The first problem that keeps the project from running. A missing font does not. */
   problem: ProjectProblem | null;
 }
 

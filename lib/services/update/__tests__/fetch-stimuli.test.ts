@@ -145,6 +145,17 @@ test.each([
   expect(await keptFiles()).toEqual([]);
 });
 
+test("an http:// file that the system blocks gets that as its cause, and is not tried again", async () => {
+  const blocked = jest.spyOn(global, "fetch").mockRejectedValue(new TypeError("fetch failed"));
+  try {
+    expect((await fetchAll("http://files.invalid/a.jpg")).problem.trouble).toBe("not-https");
+    expect(blocked).toHaveBeenCalledTimes(1);
+    expect((await fetchAll("https://files.invalid/a.jpg")).problem.trouble).toBe("connection");
+  } finally {
+    blocked.mockRestore();
+  }
+});
+
 test("a silent server is given up on once, not once for each of its files", async () => {
   const refs = Array.from({ length: 100 }, (_, index) => web.put(`${index}.jpg`, "x"));
   web.set(() => "hang");
