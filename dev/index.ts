@@ -7,6 +7,7 @@ import { Platform } from "react-native";
 import { FieldlarkApp } from "@/app/fieldlark-app";
 import { phoneAuthPersistence } from "@/lib/device/auth-persistence";
 import { expoDevice } from "@/lib/device/expo-device";
+import { createRuntime } from "@/store/create-runtime";
 
 import { emulatorBackend, EMULATORS } from "./emulator-settings";
 import { browserDevice } from "./stand-ins/browser-device";
@@ -15,7 +16,7 @@ import { DEMO_LOGIN } from "./test-logins";
 /** A phone finds the emulators on the computer that served it this bundle. */
 const computer = Constants.expoConfig?.hostUri?.split(":")[0] ?? EMULATORS.host;
 
-const world =
+const settings =
   Platform.OS === "web"
     ? { device: browserDevice(), backend: emulatorBackend(browserLocalPersistence) }
     : {
@@ -23,4 +24,6 @@ const world =
         backend: emulatorBackend(phoneAuthPersistence(), { ...EMULATORS, host: computer }),
       };
 
-registerRootComponent(() => createElement(FieldlarkApp, { ...world, demoLogin: DEMO_LOGIN }));
+const runtime = createRuntime(settings);
+
+registerRootComponent(() => createElement(FieldlarkApp, { runtime, demoLogin: DEMO_LOGIN }));

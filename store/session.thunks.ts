@@ -1,18 +1,19 @@
 import type { Login } from "@/lib/api/backend.types";
+import type { AccountServices } from "@/lib/services/open-account";
 import { signInProblem, type SignInProblem } from "@/lib/services/sign-in-problem";
 
 import { accountClosed, accountOpened } from "./account-actions";
-import { connectionChanged } from "./connection.slice";
 import type { AppThunk } from "./create-store";
 
 type SignInThunk = AppThunk<Promise<SignInProblem | null>>;
 
 /** Opens the stored account with no network at all. It rejects if storage cannot be read. */
-export const startUp = (): AppThunk<Promise<void>> => async (dispatch, _getState, services) => {
-  services.device.connectivity.watch((online) => dispatch(connectionChanged(online)));
-  const account = await services.restore();
-  dispatch(account ? accountOpened(account.session) : accountClosed());
-};
+export const startUp =
+  (): AppThunk<Promise<AccountServices | null>> => async (dispatch, _getState, services) => {
+    const account = await services.restore();
+    dispatch(account ? accountOpened(account.session) : accountClosed());
+    return account;
+  };
 
 /** Plain thunks, so that no action ever carries a password. */
 export const signIn =

@@ -9,9 +9,7 @@ import { nodeDevice } from "@/dev/stand-ins/node-device";
 import { accountScope } from "@/lib/db/account-scope";
 import { createProjectCardRepository } from "@/lib/db/project-card.repository";
 import { createSessionRepository } from "@/lib/db/session.repository";
-import { createServices } from "@/lib/services/create-services";
-import { createStore } from "@/store/create-store";
-import { startUp } from "@/store/session.thunks";
+import { createRuntime } from "@/store/create-runtime";
 import { setAutoSend } from "@/store/settings.slice";
 
 const ANNA = {
@@ -48,14 +46,15 @@ export async function offlineTablet(card = projectCard()) {
   device.setOnline(false);
   await createSessionRepository(device.store).save(ANNA);
   await createProjectCardRepository(accountScope(device, ANNA.userId)).save([card]);
-  const services = createServices({ device, backend: emulatorBackend(inMemoryPersistence) });
-  const store = createStore(services);
-  await store.dispatch(startUp());
+  const runtime = createRuntime({ device, backend: emulatorBackend(inMemoryPersistence) });
+  const { services, store } = runtime;
+  await runtime.start();
   await store.dispatch(setAutoSend(false));
   const navigation = { navigate: jest.fn(), goBack: jest.fn() };
 
   return {
     device,
+    runtime,
     navigation,
     interviews: services.account().interviews,
     async show(Screen, props) {

@@ -8,10 +8,9 @@ import { emulatorBackend, EMULATORS } from "@/dev/emulator-settings";
 import { startFaultyProxy } from "@/dev/faulty-proxy";
 import { nodeDevice } from "@/dev/stand-ins/node-device";
 import { resumeInterview, startInterview } from "@/lib/engine";
-import { createServices } from "@/lib/services/create-services";
-import { createStore } from "@/store/create-store";
+import { createRuntime } from "@/store/create-runtime";
 import { updateProjects } from "@/store/projects.thunks";
-import { signIn, startUp } from "@/store/session.thunks";
+import { signIn } from "@/store/session.thunks";
 
 // Every transfer of an update listens to one signal, and Node warns above ten.
 setMaxListeners(50);
@@ -29,14 +28,14 @@ export async function openTablet() {
     ...emulatorBackend(inMemoryPersistence, network.emulators),
     appName: randomUUID(),
   };
-  let services, store;
+  let runtime, services, store;
   const account = () => services.account();
 
   async function launch({ deadlineMs = undefined } = {}) {
     await services?.close();
-    services = createServices({ device, backend: { ...backend, deadlineMs } });
-    store = createStore(services);
-    await store.dispatch(startUp());
+    runtime = createRuntime({ device, backend: { ...backend, deadlineMs } });
+    ({ services, store } = runtime);
+    await runtime.start();
   }
 
   async function play(draft, run, answers) {
@@ -54,6 +53,8 @@ export async function openTablet() {
     network,
     account,
     launch,
+    /** What a new root view, or a background task, does in a runtime that is already running. */
+    remount: () => runtime.start(),
     state: () => store.getState(),
     dispatch: (action) => store.dispatch(action),
     signIn: (login) => store.dispatch(signIn(login)),

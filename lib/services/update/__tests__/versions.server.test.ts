@@ -90,6 +90,23 @@ test("an interview paused on a page that version 2 deletes is finished and sent 
   expect(valuesOf(sent)).toEqual({ Q1: "one", Q2: "two", Q3: "three" });
 });
 
+test("after a remount, a paused interview outlives version 2 and waiting ones are sent", async () => {
+  const project = await agency.publish({ pages: [pageAsking("Q1"), pageAsking("Q2")] });
+  await tablet.update();
+  const beforeRemount = tablet.account();
+  await tablet.remount();
+  const id = await tablet.interview(project, { Q1: "paused" });
+  for (let count = 0; count < 5; count++) await tablet.interview(project, { Q1: "a", Q2: "b" });
+
+  await agency.publish({ pages: ["Q1", "Q2", "Q3"].map((id) => pageAsking(id)) });
+  await beforeRemount.updates.run({ automatic: true });
+  await tablet.resume(id, { Q2: "resumed" });
+  await beforeRemount.sync.sending.retry();
+
+  expect(current(project).version).toBe(2);
+  expect(await agency.interviews(project)).toHaveLength(6);
+});
+
 test("an interview keeps its stimuli when files change under the same names, until it is deleted", async () => {
   const poster = web.put("poster.jpg", "summer poster");
   const pages = [pageAsking("Q1", [poster, "pack.jpg"])];
