@@ -6,7 +6,7 @@ import { createChunkStore } from "@/server/chunk-store";
 import type { Host } from "../connection";
 import { checkDocument, requireProjectDocument } from "../fieldwork/published-projects";
 import { storedInterviews } from "../fieldwork/stored-interviews";
-import { archivedQuestionnaires, hasInterviews } from "../questionnaire/archived-questionnaires";
+import { archivedQuestionnaires } from "../questionnaire/archived-questionnaires";
 import type { ReportProgress } from "../terminal/progress";
 import { writeDataSet } from "./data-set";
 import type { ExportFormat } from "./export-format";
@@ -44,7 +44,7 @@ async function layoutOf(host: Host, projectId: string): Promise<Layout> {
 
   for (const copy of await archivedQuestionnaires(host, projectId)) {
     const known = used.some((version) => version.contentHash === copy.contentHash);
-    if (!known && (await hasInterviews(host, projectId, copy.contentHash))) used.push(copy);
+    if (!known && copy.hasInterviews) used.push(copy);
   }
   return createLayout(used);
 }

@@ -1,6 +1,6 @@
 import { z } from "zod";
 
-import { contentHash, LIMITS, storedSize } from "@/lib/engine";
+import { contentHash, FIRST_FORMAT, LIMITS, neededFormat, storedSize } from "@/lib/engine";
 import { documentIdSchema } from "@/lib/protocol/ids";
 import { nameKey } from "@/lib/protocol/login";
 import { paths } from "@/lib/protocol/paths";
@@ -49,12 +49,15 @@ async function prepare({ definition, folder }: PublishRequest) {
     files: _files,
     ...written
   } = z.record(z.string(), z.unknown()).parse(JSON.parse(JSON.stringify(definition)));
+  const formatVersion = neededFormat(project);
   // The document stays as written. The fields that queries and rules compare take their one form.
   const document = {
     ...written,
     id: project.id,
     licensee: project.licensee,
     company: nameKey(project.company),
+    // Format 1 is not written, so that an unchanged questionnaire keeps its content hash.
+    ...(formatVersion > (project.formatVersion ?? FIRST_FORMAT) && { formatVersion }),
     ...(files.length > 0 && { files }),
   };
   if (storedSize(document) + OVERHEAD_BYTES > LIMITS.projectBytes) {

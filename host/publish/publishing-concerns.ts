@@ -43,8 +43,7 @@ export async function contentConcerns(
   const published = archived.find((copy) => copy.contentHash === publishedHash);
   const concerns = new Set<string>();
 
-  for (const { contentHash, fielded, project } of archived) {
-    if (!fielded && !(await hasInterviews(host, next.id, contentHash))) continue;
+  for (const { project } of archived.filter((copy) => copy.fielded || copy.hasInterviews)) {
     const agreedBefore = new Set(published && meaningChanges(project, published.project));
     for (const change of meaningChanges(project, next)) {
       if (!agreedBefore.has(change)) concerns.add(change);

@@ -1,7 +1,8 @@
 import type { QueryDocumentSnapshot } from "firebase-admin/firestore";
+import pMap from "p-map";
 import { z } from "zod";
 
-import { checkProject, contentOf, type Project } from "@/lib/engine";
+import { checkProject, contentOf, readFieldedProject, type Project } from "@/lib/engine";
 import { paths } from "@/lib/protocol/paths";
 
 import type { Host } from "../connection";
@@ -9,6 +10,7 @@ import type { Host } from "../connection";
 export interface ArchivedQuestionnaire {
   readonly contentHash: string;
   readonly fielded: boolean;
+  readonly hasInterviews: boolean;
   readonly project: Project;
 }
 
@@ -27,15 +29,26 @@ const ANY_HEADER = {
   fieldEnd: "2999-12-31",
 };
 
-function readCopy(copy: QueryDocumentSnapshot): ArchivedQuestionnaire[] {
+function runnable(written: unknown): Project | undefined {
+  const checked = checkProject(written);
+  return checked.ok ? checked.project : undefined;
+}
+
+async function readCopy(
+  host: Host,
+  projectId: string,
+  copy: QueryDocumentSnapshot,
+): Promise<ArchivedQuestionnaire[]> {
   const { version, archive } = archivedSchema.parse(copy.data());
-  const checked = checkProject({ ...contentOf(copy.data()), ...ANY_HEADER, version });
-  return checked.ok
-    ? [{ contentHash: copy.id, fielded: archive.fielded, project: checked.project }]
+  const written = { ...contentOf(copy.data()), ...ANY_HEADER, version };
+  const isUsed = await hasInterviews(host, projectId, copy.id);
+  const project = isUsed ? readFieldedProject(written) : runnable(written);
+  return project
+    ? [{ contentHash: copy.id, fielded: archive.fielded, hasInterviews: isUsed, project }]
     : [];
 }
 
-/** Newest first. A copy that does not pass the check never ran, and is left out. */
+/** Newest first. A copy is left out only if it has no interviews and no app would run it. */
 export async function archivedQuestionnaires(
   host: Host,
   projectId: string,
@@ -44,7 +57,8 @@ export async function archivedQuestionnaires(
     .collection(paths.archive(projectId))
     .orderBy("archive.archivedAt", "desc")
     .get();
-  return copies.docs.flatMap(readCopy);
+  const read = (copy: QueryDocumentSnapshot) => readCopy(host, projectId, copy);
+  return (await pMap(copies.docs, read, { concurrency: 10 })).flat();
 }
 
 export async function hasInterviews(

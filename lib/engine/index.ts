@@ -1,4 +1,5 @@
-export { checkProject } from "./check/check-project";
+export { checkProject, readFieldedProject } from "./check/check-project";
+export { neededFormat } from "./check/needed-format";
 export type * from "./check/problem.types";
 export * from "./interview/content.types";
 export { reviewInterview } from "./interview/review";
@@ -23,6 +24,7 @@ export { own } from "./records";
 export { checkCases } from "./replay/cases";
 export { replayCase, type ReplayResult } from "./replay/replay-case";
 export { simulateInterview } from "./replay/simulate";
+export { FIRST_FORMAT } from "./schema/formats";
 export type { Page } from "./schema/page.schema";
 export {
   projectSchema,

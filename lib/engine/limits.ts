@@ -1,6 +1,3 @@
-/** The newest questionnaire format that this release can run. */
-export const QUESTIONNAIRE_FORMAT_VERSION = 1;
-
 export const LIMITS = {
   projectBytes: 1024 * 1024,
   interviewBytes: 1024 * 1024,

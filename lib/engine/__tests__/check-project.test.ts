@@ -194,7 +194,7 @@ test.each(
 
 test("tells a project for a newer app from a broken one", () => {
   const needsNewerApp = (pages, more) => checkProject(file(pages, more)).needsNewerApp;
-  expect(needsNewerApp([open("Q")], { formatVersion: 2 })).toBe(true);
+  expect(needsNewerApp([open("Q")], { formatVersion: 3 })).toBe(true);
   expect(needsNewerApp([question("eye_tracking", "Q")])).toBe(true);
   expect(needsNewerApp([question("opne", "Q")])).toBe(false);
 });

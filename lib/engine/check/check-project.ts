@@ -1,9 +1,10 @@
-import { QUESTIONNAIRE_FORMAT_VERSION } from "../limits";
-import { createChecker } from "./checker";
+import { NEWEST_FORMAT } from "../schema/formats";
+import type { Project } from "../schema/project.schema";
+import { createChecker, type Checker } from "./checker";
 import { cleanInput } from "./clean-input";
 import { childAt } from "./place";
 import type { CheckOptions, CheckResult } from "./problem.types";
-import { readShape } from "./read-shape";
+import { readShape, type Shape } from "./read-shape";
 import { createReport, type Report } from "./report";
 import { checkBlocks } from "./rules/blocks.rule";
 import { checkPages } from "./rules/pages.rule";
@@ -29,9 +30,15 @@ function refusal(report: Report): CheckResult {
 
 function checkFormatVersion(written: unknown, report: Report): void {
   const version = childAt(written, "formatVersion");
-  if (typeof version !== "number" || version <= QUESTIONNAIRE_FORMAT_VERSION) return;
-  const cause = `format ${version} needs a newer app; this one reads format ${QUESTIONNAIRE_FORMAT_VERSION}`;
+  if (typeof version !== "number" || version <= NEWEST_FORMAT) return;
+  const cause = `format ${version} needs a newer app; this one reads format ${NEWEST_FORMAT}`;
   report.add("error", ["formatVersion"], cause, { needsNewerApp: true });
+}
+
+export function runRules(shape: Shape, report: Report): Checker {
+  const checker = createChecker(shape, report);
+  for (const rule of RULES) rule(checker);
+  return checker;
 }
 
 /** Checks a host's file or a project document, and lists every problem at once. */
@@ -46,10 +53,15 @@ export function checkProject(written: unknown, options: CheckOptions = {}): Chec
   const shape = readShape(input, report, options);
   if (!shape) return refusal(report);
 
-  const checker = createChecker(shape, report);
-  for (const rule of RULES) rule(checker);
+  runRules(shape, report);
   const problems = report.problems();
   return problems[0]?.severity === "error"
     ? refusal(report)
     : { ok: true, project: shape.project, problems };
+}
+
+/** Reads a project that an app has already run. No rule is applied, so no later rule refuses it. */
+export function readFieldedProject(written: unknown): Project | undefined {
+  const input = cleanInput(written);
+  return readShape(input, createReport(input), {})?.project;
 }

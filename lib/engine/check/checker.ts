@@ -30,6 +30,8 @@ export interface Checker {
   readonly report: Report;
   /** How many texts lack each of the project's languages. */
   readonly untranslated: Map<string, { count: number; readonly first: Path }>;
+  /** The formats that the project's expressions and structure need. Any rule may add one. */
+  readonly formats: Set<number>;
   /** Null for a faulty expression, which is reported where it is written. */
   tryParse(source: string): Expression | null;
   isPatched(placed: PlacedQuestion): boolean;
@@ -53,6 +55,7 @@ export function createChecker({ project, isPatched }: Shape, report: Report): Ch
     questionnaire,
     report,
     untranslated: new Map(),
+    formats: new Set(),
     tryParse(source) {
       try {
         return questionnaire.parse(source);

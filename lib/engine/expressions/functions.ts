@@ -16,6 +16,8 @@ export interface Arguments {
 export interface ExpressionFunction {
   /** The fewest and the most arguments. */
   readonly takes: readonly [number, number];
+  /** The first questionnaire format that has it. Left out for format 1. */
+  readonly format?: number;
   /** Sums up many values. After a loop, each argument is worked out once for every round. */
   readonly gathers?: true;
   call(args: Arguments): unknown;

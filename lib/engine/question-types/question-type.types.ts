@@ -117,6 +117,8 @@ export type ValueKind =
 export interface QuestionType<Written, Params, Value> {
   /** One line for the host's editor. */
   readonly description: string;
+  /** The first questionnaire format that has it. Left out for format 1. */
+  readonly format?: number;
   /** A `z.strictObject`, each key with a `.describe()`. A second list is `columns: columnList`. */
   readonly params: z.ZodType<Written, object>;
   resolve(params: Written, resolver: ParamResolver): Params;

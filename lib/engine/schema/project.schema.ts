@@ -84,7 +84,7 @@ export const projectSchema = z.strictObject({
     .int()
     .min(1)
     .optional()
-    .describe("An app that is too old for it asks to be updated."),
+    .describe("Written by publishing. An app that is too old for it asks to be updated."),
   id: name
     .refine((id) => !id.includes("/") && !/^\.\.?$/.test(id), 'must not hold "/" or be only dots')
     .describe("Names the project in the database. Keep it for the whole field period."),

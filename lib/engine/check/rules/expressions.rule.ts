@@ -48,6 +48,7 @@ function checkCall(checker: Checker, site: Site, call: Call): void {
     return report.error(site.path, `${name}() takes ${describeCount(called)}, not ${args.length}`);
   }
 
+  if (called.format) checker.formats.add(called.format);
   checkArguments(checker, site, call);
 
   const [first, second] = args;

@@ -1,5 +1,6 @@
 import type { Expression, Reference } from "../../expressions/expression.types";
 import { matches } from "../../expressions/values";
+import { WORD_FORMATS, wordOf } from "../../expressions/words";
 import { MISSING_REASONS } from "../../interview/content.types";
 import { ANSWER_DETAILS } from "../../interview/read-answer";
 import { questionType } from "../../question-types";
@@ -64,30 +65,35 @@ function checkKeys(
   });
 }
 
+function checkWord(checker: Checker, site: Site, reference: Reference, word: string): void {
+  const items = itemsNamed(checker, site, word);
+  if ((word === "item" || word === "roundNumber") && !site.loop) {
+    checker.report.error(site.path, `${word} does not exist outside a loop`);
+  } else if (word === "option" && !items) {
+    checker.report.error(site.path, "option does not exist outside a condition on options");
+  } else checkKeys(checker, site, reference, items ? [attributesOf(items)] : []);
+}
+
 export function checkReference(checker: Checker, site: Site, reference: Reference): void {
   const { questions, variables, splits } = checker.questionnaire;
   const { name } = reference;
   const placed = questions.get(name);
-  const isPlain =
-    variables.has(name) ||
-    splits.has(name) ||
-    name.toLowerCase() === "today" ||
-    (name === "roundNumber" && site.loop);
-  const items = itemsNamed(checker, site, name);
-
   if (placed) {
     if (reference.path.length === 0 || checker.isPatched(placed)) return;
-    checkKeys(checker, site, reference, allowedKeys(checker, placed.question));
-  } else if (isPlain) checkKeys(checker, site, reference, []);
-  else if (items) checkKeys(checker, site, reference, [attributesOf(items)]);
-  else if (name === "item" || name === "roundNumber") {
-    checker.report.error(site.path, `${name} does not exist outside a loop`);
-  } else {
-    const known = (function* () {
-      for (const names of [questions, variables, splits]) yield* names.keys();
-    })();
-    checker.report.unknown(site.path, `${name} does not exist`, name, known);
+    return checkKeys(checker, site, reference, allowedKeys(checker, placed.question));
   }
+  if (variables.has(name) || splits.has(name)) return checkKeys(checker, site, reference, []);
+
+  const word = wordOf(name);
+  const format = word && WORD_FORMATS.get(word);
+  if (word && format) {
+    checker.formats.add(format);
+    return checkWord(checker, site, reference, word);
+  }
+  const known = (function* () {
+    for (const names of [questions, variables, splits]) yield* names.keys();
+  })();
+  checker.report.unknown(site.path, `${name} does not exist`, name, known);
 }
 
 /** The codes that a reference can come to, when it is a code at all. */
