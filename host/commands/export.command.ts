@@ -1,42 +1,19 @@
-import path from "node:path";
+import { Option, type Command } from "@commander-js/extra-typings";
 
-import { countOf } from "@/utils/format";
+import { EXPORT_FORMATS } from "../export/export-format";
+import { projectCommand } from "./options";
 
-import { SET_ASIDE_FILE } from "../export/data-set";
-import type { ExportFormat } from "../export/export-format";
-import { exportProject } from "../export/export-project";
-import { safeName } from "../export/unique-names";
-import { note, oneLine, print } from "../terminal/output";
-import { withProgressBar } from "../terminal/progress";
-import { openHost, type FirebaseOption } from "./open-host";
+const actions = () => import("./export.actions");
 
-interface ExportOptions extends FirebaseOption {
-  readonly format: ExportFormat;
-  readonly out?: string;
-  readonly practice?: boolean;
-  readonly media: boolean;
-}
-
-export async function exportData(projectId: string, options: ExportOptions) {
-  const host = await openHost(options);
-  const folder = options.out ?? path.join("exports", safeName(projectId, 80, "-"));
-  const summary = await withProgressBar((report) =>
-    exportProject(host, { ...options, projectId, folder, report }),
-  );
-
-  for (const { id, cause } of summary.setAside)
-    note(oneLine(`Interview ${id}: ${cause}. All of it is in ${SET_ASIDE_FILE}.`));
-  if (summary.missingFiles > 0) {
-    const missing = countOf(summary.missingFiles, "media file");
-    note(`Not whole on the server, and marked [file_missing]: ${missing}. See "status".`);
-  }
-
-  const files = summary.savedFiles > 0 ? ` and ${countOf(summary.savedFiles, "media file")}` : "";
-  print(`Exported ${countOf(summary.interviews, "interview")}${files} to ${folder}`);
-  for (const name of summary.written) print(`  ${name}`);
-  if (summary.practiceLeftOut > 0) {
-    print(
-      `Left out ${countOf(summary.practiceLeftOut, "practice interview")}; --practice includes them.`,
-    );
-  }
+export function addExportCommand(program: Command): void {
+  projectCommand(program, "export", "write the interviews as a labelled data set, with their media")
+    .addOption(
+      new Option("-f, --format <format>", "the kind of files")
+        .choices(EXPORT_FORMATS)
+        .default("csv" as const),
+    )
+    .option("-o, --out <folder>", "where to write (default: exports/<project>)")
+    .option("--practice", "include practice interviews")
+    .option("--no-media", "leave photos and recordings on the server")
+    .action(async (id, options) => (await actions()).exportData(id, options));
 }

@@ -1,78 +1,19 @@
-import { describeFieldState } from "../fieldwork/field-state";
-import { fieldStatus } from "../fieldwork/field-status";
-import {
-  checkDocument,
-  listProjects,
-  requireProjectDocument,
-  setStatus,
-} from "../fieldwork/published-projects";
-import { statusReport } from "../fieldwork/status-report";
-import { HostError } from "../host-error";
-import { print } from "../terminal/output";
-import { withProgressBar } from "../terminal/progress";
-import { section } from "../terminal/table";
-import { openHost, type FirebaseOption } from "./open-host";
+import type { Command } from "@commander-js/extra-typings";
 
-export async function projects(options: FirebaseOption) {
-  const found = await listProjects(await openHost(options));
-  const running = found.flatMap(({ id, checked, completes }) => {
-    if (!checked.ok) return [];
-    const { title, licensee, company, version, fieldEnd, quotaTarget = "" } = checked.project;
-    return [
-      [
-        id,
-        title,
-        licensee,
-        company,
-        version,
-        describeFieldState(checked.project),
-        fieldEnd,
-        completes,
-        quotaTarget,
-      ],
-    ];
-  });
-  const broken = found.flatMap(({ id, checked }) =>
-    checked.ok ? [] : [[id, checked.problems[0]?.message ?? ""]],
+import { firebaseOption, projectCommand } from "./options";
+
+const actions = () => import("./fieldwork.actions");
+
+export function addFieldworkCommands(program: Command): void {
+  program
+    .command("projects")
+    .description("list the published projects")
+    .addOption(firebaseOption())
+    .action(async (options) => (await actions()).projects(options));
+  projectCommand(program, "close", "allow no new interviews").action(async (id, options) =>
+    (await actions()).close(id, options),
   );
-
-  const sections = [
-    ...section(
-      "Projects",
-      ["Id", "Title", "Licensee", "Company", "Version", "State", "Last day", "Completes", "Target"],
-      running,
-    ),
-    ...section("Projects that devices refuse", ["Id", "First problem"], broken),
-  ];
-  print(sections.join("\n\n") || 'No projects. Add one with "publish".');
-}
-
-export async function close(projectId: string, options: FirebaseOption) {
-  await setStatus(await openHost(options), projectId, "closed");
-  print(
-    `Closed "${projectId}". After its next update a device starts no new interview; begun ones can still be sent.`,
-  );
-}
-
-export async function open(projectId: string, options: FirebaseOption) {
-  await setStatus(await openHost(options), projectId, "open");
-  print(
-    `Opened "${projectId}". After its next update a device can start interviews within the field period.`,
-  );
-}
-
-export async function status(projectId: string, options: FirebaseOption) {
-  const host = await openHost(options);
-  const checked = checkDocument(await requireProjectDocument(host, projectId));
-  if (!checked.ok) {
-    throw new HostError(
-      `"${projectId}" has to be mended or published again: ${checked.problems[0]?.message}`,
-    );
-  }
-  print(
-    statusReport(
-      checked.project,
-      await withProgressBar((report) => fieldStatus(host, projectId, report)),
-    ),
+  projectCommand(program, "open", "allow new interviews again").action(async (id, options) =>
+    (await actions()).open(id, options),
   );
 }

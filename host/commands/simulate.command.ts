@@ -1,19 +1,22 @@
-import { today } from "../fieldwork/field-state";
-import { readJsonFile } from "../questionnaire/read-json-file";
-import { requireValid } from "../questionnaire/require-valid";
-import { simulateFieldwork, type SimulationRequest } from "../simulate/simulate-fieldwork";
-import { simulationReport } from "../simulate/simulation-report";
-import { print } from "../terminal/output";
-import { withProgressBar } from "../terminal/progress";
+import type { Command } from "@commander-js/extra-typings";
 
-export async function simulate(
-  file: string,
-  options: Pick<SimulationRequest, "respondents" | "seed">,
-) {
-  const project = requireValid(await readJsonFile(file), file);
-  const simulation = await withProgressBar((report) =>
-    simulateFieldwork(project, { ...options, today: today(), report }),
-  );
-  print(simulationReport(project, simulation));
-  if (simulation.deadEnds.size > 0) process.exitCode = 1;
+import { wholeNumber } from "./options";
+
+const actions = () => import("./simulate.actions");
+
+const MAX_RESPONDENTS = 1_000_000;
+
+export function addSimulateCommand(program: Command): void {
+  program
+    .command("simulate")
+    .description("run random respondents and report routes, dead ends and quotas")
+    .argument("<file>", "the questionnaire")
+    .option("-n, --respondents <count>", "how many", wholeNumber(1, MAX_RESPONDENTS), 1000)
+    .option(
+      "--seed <number>",
+      "the same seed gives the same respondents",
+      wholeNumber(0, 2 ** 31 - 1),
+      1,
+    )
+    .action(async (file, options) => (await actions()).simulate(file, options));
 }

@@ -1,60 +1,43 @@
-import type { Role } from "@/lib/protocol/login";
-import type { AccountName } from "@/server/account";
+import { Option, type Command } from "@commander-js/extra-typings";
 
-import { note, print } from "../terminal/output";
-import { askNewPassword } from "../terminal/prompts";
-import { table } from "../terminal/table";
-import {
-  addUser,
-  describeUser,
-  disableUser,
-  enableUser,
-  listUsers,
-  setPassword,
-} from "../users/user-accounts";
-import { openHost, type FirebaseOption } from "./open-host";
+import { firebaseOption, licenseeNumber } from "./options";
 
-type UserOptions = FirebaseOption & Omit<AccountName, "userName">;
+const actions = () => import("./user.actions");
 
-export async function add(userName: string, options: UserOptions & { readonly role: Role }) {
-  const host = await openHost(options);
-  const user = { ...options, userName, password: await askNewPassword() };
-  await addUser(host, user);
-  print(`Added ${describeUser(user)}.`);
-}
+export function addUserCommands(program: Command): void {
+  const user = program
+    .command("user")
+    .description("add, disable, enable or list users, or set a password");
+  const onUser = (name: string, description: string) =>
+    user
+      .command(name)
+      .description(description)
+      .argument("<user>", "the user name")
+      .requiredOption("--licensee <number>", "the licensee number", licenseeNumber)
+      .requiredOption("--company <name>", "the company")
+      .addOption(firebaseOption());
 
-export async function disable(userName: string, options: UserOptions) {
-  const name = { ...options, userName };
-  await disableUser(await openHost(options), name);
-  print(`Disabled ${describeUser(name)}. Unsent interviews stay on their device.`);
-}
-
-export async function enable(userName: string, options: UserOptions) {
-  const name = { ...options, userName };
-  await enableUser(await openHost(options), name);
-  print(`Enabled ${describeUser(name)}.`);
-}
-
-export async function password(userName: string, options: UserOptions) {
-  const name = { ...options, userName };
-  await setPassword(await openHost(options), name, await askNewPassword());
-  print(`Changed the password of ${describeUser(name)}. Their devices will ask for it.`);
-}
-
-export async function list(options: FirebaseOption & Partial<AccountName>) {
-  const { users, damagedIds } = await listUsers(await openHost(options), options);
-  for (const id of damagedIds)
-    note(`users/${id} is not a valid account. Delete it and add the user again.`);
-  const rows = users.map((user) => [
-    user.licensee,
-    user.company,
-    user.userName,
-    user.role,
-    user.disabled ? "disabled" : "active",
-  ]);
-  print(
-    rows.length > 0
-      ? table(["Licensee", "Company", "User", "Role", "State"], rows)
-      : 'No users. Add one with "user add".',
+  onUser("add", "create an account")
+    .addOption(
+      new Option("--role <role>", "demo is for a login that is made public")
+        .choices(["interviewer", "demo"] as const)
+        .default("interviewer" as const),
+    )
+    .action(async (name, options) => (await actions()).add(name, options));
+  onUser("disable", "lock an account at once").action(async (name, options) =>
+    (await actions()).disable(name, options),
   );
+  onUser("enable", "unlock an account").action(async (name, options) =>
+    (await actions()).enable(name, options),
+  );
+  onUser("password", "set a new password and end every sign-in").action(async (name, options) =>
+    (await actions()).password(name, options),
+  );
+  user
+    .command("list")
+    .description("list the accounts")
+    .option("--licensee <number>", "only those of this licensee", licenseeNumber)
+    .option("--company <name>", "only those of this company")
+    .addOption(firebaseOption())
+    .action(async (options) => (await actions()).list(options));
 }
