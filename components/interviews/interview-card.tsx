@@ -13,6 +13,7 @@ import {
 } from "@/components/ui";
 import { radius, space, stroke } from "@/constants/tokens";
 import { interviewsWording as wording } from "@/constants/wording/interviews";
+import { SEND_PROBLEMS } from "@/constants/wording/sync";
 import { useTheme } from "@/contexts/theme-context";
 import type { InterviewSummary } from "@/lib/db/interview.types";
 
@@ -31,7 +32,7 @@ export function InterviewCard({ interview, now, onOpen, onDelete, onRetry }: Int
   const { colors } = useTheme();
   // With a mouse, the end of a swipe also counts as a press.
   const swiped = useRef(false);
-  const { state, lastError } = interview;
+  const { state, cause } = interview;
   const name = interviewName(interview, now);
   const details = interviewDetails(interview, now);
   const pills = interviewPills(interview);
@@ -62,10 +63,10 @@ export function InterviewCard({ interview, now, onOpen, onDelete, onRetry }: Int
           </PillRow>
         </View>
       </Touchable>
-      {state === "error" && lastError ? (
+      {state === "error" && cause ? (
         <View style={[styles.error, { borderColor: colors.outline }]}>
           <Text variant="support" color={colors.danger.ink} style={styles.cause}>
-            {lastError}
+            {SEND_PROBLEMS[cause].advice}
           </Text>
           <Button
             compact

@@ -76,7 +76,7 @@ interface SendState {
   readonly completedAt: number | null;
   readonly sentAt: number | null;
   readonly delivery: Delivery;
-  /** In the state `error`: a sentence that says what to do, and its cause. */
+  /** Set in the state `error`. Screens word `cause`, since format 1 stored English here. */
   readonly lastError: string | null;
   readonly cause: SendCause | null;
 }

@@ -1,4 +1,3 @@
-import { SEND_PROBLEMS } from "@/constants/wording/sync";
 import { toFailure } from "@/lib/api/failure";
 import type { InterviewsApi } from "@/lib/api/interviews.api";
 import type { MediaStore } from "@/lib/api/media-store.types";
@@ -31,8 +30,7 @@ export interface SendAttempt {
 /** Resolves with the interview if it is now sent. */
 export type SendInterview = (id: string, attempt: SendAttempt) => Promise<InterviewSummary | null>;
 
-const failedWith = (cause: SendCause) =>
-  ({ state: "error", cause, lastError: SEND_PROBLEMS[cause].advice }) as const;
+const failedWith = (cause: SendCause) => ({ state: "error", cause, lastError: cause }) as const;
 
 const lacksAFile = ({ content, media }: Interview) =>
   content.mediaIds.some((mediaId) => !media.some(({ id }) => id === mediaId));

@@ -19,7 +19,7 @@ describe("sending", () => {
     await rig.sending.sendData();
     expect(await rig.interviews.get(id)).toMatchObject({
       state: "error",
-      lastError: expect.stringContaining("refused a file"),
+      lastError: "file-refused",
       media: [{ uploaded: true }, { uploaded: false, cause: "file-refused" }, { uploaded: true }],
     });
 

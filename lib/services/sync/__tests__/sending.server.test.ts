@@ -132,7 +132,7 @@ it.each([":commit", "uploadMedia"])(
     await sendData();
     expect(await onDevice(draft)).toMatchObject({
       state: "error",
-      lastError: expect.stringContaining("Wi-Fi"),
+      lastError: "web-page",
       media: [{ remoteUrl: null, uploaded: false }],
     });
     tablet.network.set({});

@@ -158,7 +158,7 @@ test("a withdrawn project stays, closed, with the work that the server now refus
   expect(tablet.card(project)).toMatchObject({ withdrawn: true, terms: { status: "closed" } });
   expect(await tablet.account().interviews.get(id)).toMatchObject({
     state: "error",
-    lastError: expect.stringMatching(/project/),
+    lastError: "answers-refused",
   });
 
   await edit(project, { company: agency.company });
