@@ -11,11 +11,16 @@ const FIREBASE = "^firebase";
 const LAYERS = [
   ["dev"],
   ["app"],
-  ["components", "hooks", "contexts"],
+  ["components"],
+  ["hooks"],
+  ["contexts"],
   ["store"],
   ["lib/services"],
   ["lib/db", "lib/api", "lib/device"],
 ];
+
+/** The shared folders of `components/`, from the top down. They import no screen's own parts. */
+const COMPONENT_LAYERS = ["survey", "media", "gestures", "ui"];
 
 /** The functions and the host tool share `server/`, and the app imports none of the three. */
 const SERVER_SIDE = ["functions", "host", "server"];
@@ -82,6 +87,11 @@ module.exports = defineConfig([
   ...LAYERS.slice(1).map((folders, index) =>
     restrict(folders, [...LAYERS.slice(0, index + 1).flat(), ...SERVER_SIDE]),
   ),
+  ...COMPONENT_LAYERS.map((folder, index) => {
+    const allowed = COMPONENT_LAYERS.slice(index).join("|");
+    const above = ["dev", "app", `components(?!/(${allowed})\\b)`, ...SERVER_SIDE];
+    return restrict([`components/${folder}`], above);
+  }),
   restrict(["functions"], [...LAYERS.flat(), "host"], [UI_LIBRARIES]),
   restrict(["host"], [...LAYERS.flat(), "functions"], [UI_LIBRARIES]),
   restrict(["server"], [...LAYERS.flat(), "functions", "host"], [UI_LIBRARIES]),

@@ -8,11 +8,10 @@ import { KeyboardProvider } from "react-native-keyboard-controller";
 import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
 import { Provider as StoreProvider } from "react-redux";
 
-import { DoubleTapGuard, ToastHost } from "@/components/ui";
+import { DoubleTapGuard, ThemeProvider, ToastHost } from "@/components/ui";
 import { darkPalette, lightPalette } from "@/constants/palettes";
 import { DeviceContext } from "@/contexts/device-context";
 import { ServicesContext } from "@/contexts/services-context";
-import { ThemeProvider } from "@/contexts/theme-context";
 import type { Login } from "@/lib/api/backend.types";
 import type { Device } from "@/lib/device/device.types";
 import type { Runtime } from "@/store/create-runtime";

@@ -5,7 +5,6 @@ import Animated, { useAnimatedStyle, type SharedValue } from "react-native-reani
 import { DirectionView } from "@/components/ui";
 
 import { useDrag } from "./drag-context";
-import { Follower } from "./follower";
 import type { Point } from "./geometry";
 
 export interface Lifted {
@@ -31,11 +30,11 @@ export function CarriedCopies({ items, ...copy }: CopyProps & { readonly items: 
   });
   return (
     <DirectionView aria-hidden direction="ltr" style={[StyleSheet.absoluteFill, styles.layer]}>
-      <Follower style={[styles.point, following]}>
+      <Animated.View style={[styles.point, following]}>
         {items.map((item) => (
           <Copy key={item} {...copy} item={item} />
         ))}
-      </Follower>
+      </Animated.View>
     </DirectionView>
   );
 }

@@ -1,9 +1,8 @@
 import { StyleSheet } from "react-native";
-import { useAnimatedStyle, type DerivedValue } from "react-native-reanimated";
+import Animated, { useAnimatedStyle, type DerivedValue } from "react-native-reanimated";
 
 import { DirectionView } from "@/components/ui";
 
-import { Follower } from "./follower";
 import type { Rect } from "./geometry";
 
 /** A box is stretched from this size, since a new width or height would need a layout. */
@@ -41,7 +40,7 @@ function DraftBox({ boxes, color, index }: DraftProps & { readonly index: number
       ],
     };
   });
-  return <Follower style={[styles.box, { backgroundColor: color }, placed]} testID="draft" />;
+  return <Animated.View style={[styles.box, { backgroundColor: color }, placed]} testID="draft" />;
 }
 
 const styles = StyleSheet.create({

@@ -11,7 +11,6 @@ import { GestureDetector } from "react-native-gesture-handler";
 import Animated, { useAnimatedStyle, useSharedValue } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
 
-import { flat } from "@/components/ui";
 import { opacity } from "@/constants/tokens";
 
 import { useDrag } from "./drag-context";
@@ -120,6 +119,6 @@ export function Draggable(props: DraggableProps) {
 }
 
 const styles = StyleSheet.create({
-  fill: { ...flat, flexGrow: 1 },
+  fill: { flexGrow: 1 },
   inert: { pointerEvents: "none" },
 });

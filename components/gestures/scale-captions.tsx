@@ -1,8 +1,8 @@
 import { StyleSheet, View } from "react-native";
 
-import { useNumberText } from "@/components/survey/use-number-text";
 import { Text } from "@/components/ui";
 import { space } from "@/constants/tokens";
+import { useNumberText } from "@/hooks/use-number-text";
 
 import { shareOf, ticksAlong, type Scale } from "./scale-steps";
 import { THUMB } from "./slider-parts";

@@ -1,17 +1,11 @@
+import { snapToStep } from "@/lib/engine/question-types/number-scale";
+
 import { clamp } from "./geometry";
 
 export interface Scale {
   readonly min: number;
   readonly max: number;
   readonly step: number;
-}
-
-/** The step nearest to a value, free of binary noise: 0.3, never 0.30000000000000004. */
-export function snapToStep(value: number, { min, max, step }: Scale): number {
-  "worklet";
-  const lastStep = Math.floor((max - min) / step + 1e-9);
-  const steps = clamp(Math.round((value - min) / step), 0, lastStep);
-  return Number((min + steps * step).toFixed(9)) || 0;
 }
 
 export function valueAt(share: number, scale: Scale): number {

@@ -1,13 +1,12 @@
 import { StyleSheet, View } from "react-native";
-import { useAnimatedStyle } from "react-native-reanimated";
+import Animated, { useAnimatedStyle } from "react-native-reanimated";
 
-import { useNumberText } from "@/components/survey/use-number-text";
 import { radius, space, stroke } from "@/constants/tokens";
 import { useTheme } from "@/contexts/theme-context";
+import { useNumberText } from "@/hooks/use-number-text";
 import { useSignal } from "@/hooks/use-signal";
 import { mapSignal, type Signal } from "@/utils/signal";
 
-import { Follower } from "./follower";
 import { clamp } from "./geometry";
 import { LiveText } from "./live-text";
 import { THUMB, useForward, type Travel } from "./slider-parts";
@@ -34,13 +33,13 @@ export function SliderBubble({ position, width, value, sliding }: SliderBubblePr
     return { transform: [{ translateX: forward * within }] };
   });
   return (
-    <Follower aria-hidden style={[styles.bubble, length === 0 && styles.unseen, placed]}>
+    <Animated.View aria-hidden style={[styles.bubble, length === 0 && styles.unseen, placed]}>
       <View
         style={[styles.pill, { backgroundColor: colors.fill, borderColor: colors.fillOutline }]}
       >
         <LiveText variant="strong" text={text} color={colors.onFill} maxFontSizeMultiplier={1.3} />
       </View>
-    </Follower>
+    </Animated.View>
   );
 }
 

@@ -2,11 +2,9 @@ import { colord } from "colord";
 import { StyleSheet, View } from "react-native";
 import Animated, { useAnimatedStyle, type SharedValue } from "react-native-reanimated";
 
-import { contained, flat, Icon } from "@/components/ui";
+import { Icon } from "@/components/ui";
 import { iconSize, radius, shadow, space, stroke, target } from "@/constants/tokens";
 import { useTheme } from "@/contexts/theme-context";
-
-import { Follower } from "./follower";
 
 export const THUMB = 32;
 const TRACK = 12;
@@ -52,7 +50,7 @@ function SliderFill({ position, width, answered, held }: SliderRailProps) {
   return (
     <>
       <Animated.View style={[styles.part, styles.cap, paint, shown]} />
-      <Follower active={held} style={[styles.bar, { width }, paint, shown, stretched]} />
+      <Animated.View style={[styles.bar, { width }, paint, shown, stretched]} />
     </>
   );
 }
@@ -90,22 +88,21 @@ function SliderThumb({ position, width, answered, held, movable }: SliderRailPro
   };
   const glow = { backgroundColor: colors.accent, borderColor: colors.selected };
   return (
-    <Follower active={held} style={[styles.thumb, paint, placed]}>
+    <Animated.View style={[styles.thumb, paint, placed]}>
       {movable && (
         <Icon
           name="code-outline"
           size={iconSize.small}
           color={answered ? colors.onAccent : colors.textMuted}
-          style={flat}
         />
       )}
       <Animated.View style={[styles.halo, glow, lit]} />
-    </Follower>
+    </Animated.View>
   );
 }
 
 const styles = StyleSheet.create({
-  rail: { ...contained, height: target.min, justifyContent: "center", pointerEvents: "none" },
+  rail: { height: target.min, justifyContent: "center", pointerEvents: "none" },
   track: {
     height: TRACK,
     flexDirection: "row",

@@ -4,17 +4,17 @@ import { GestureDetector } from "react-native-gesture-handler";
 import { useSharedValue } from "react-native-reanimated";
 import useLatestCallback from "use-latest-callback";
 
-import { useNumberText } from "@/components/survey/use-number-text";
-import { flat, haptics } from "@/components/ui";
+import { haptics } from "@/components/ui";
 import { opacity } from "@/constants/tokens";
 import { useTheme } from "@/contexts/theme-context";
+import { useNumberText } from "@/hooks/use-number-text";
+import { snapToStep } from "@/lib/engine/question-types/number-scale";
 import { createSignal } from "@/utils/signal";
 
 import { ScaleEnds, ScaleNumbers } from "./scale-captions";
-import { shareOf, snapToStep, strideOf, valueAt } from "./scale-steps";
+import { shareOf, strideOf, valueAt } from "./scale-steps";
 import { SliderBubble } from "./slider-bubble";
 import { SliderRail, THUMB } from "./slider-parts";
-import { useReadablePace } from "./use-readable-pace";
 import { useSliderGesture } from "./use-slider-gesture";
 
 const CLOSEST_TICKS = 20;
@@ -58,14 +58,13 @@ export function Slider(props: SliderProps) {
   // Counted, so that the thumb settles even if the value stays the same.
   const [releases, setReleases] = useState(0);
   const [sliding] = useState(() => createSignal<number | null>(null));
-  const show = useReadablePace(sliding.set);
 
   const rest = value === null ? restsAt : shareOf(value, scale);
   const position = useSharedValue(rest);
 
   const slide = (next: number | null) => {
     if (next === null) setReleases((count) => count + 1);
-    show(next);
+    sliding.set(next);
     onSlide?.(next);
   };
   // Another finger may have changed the answer since this gesture was made.
@@ -100,7 +99,7 @@ export function Slider(props: SliderProps) {
   const endText = (end: number) => (props.numbered ? undefined : numberText(end));
   const travel = { position, width };
   return (
-    <View style={[flat, disabled && styles.disabled]}>
+    <View style={disabled && styles.disabled}>
       {!bare && <SliderBubble {...travel} value={value} sliding={sliding} />}
       <GestureDetector gesture={gesture} touchAction="pan-y">
         <View
@@ -117,7 +116,6 @@ export function Slider(props: SliderProps) {
           aria-valuenow={value === null ? undefined : Math.round(value)}
           aria-valuetext={value === null ? (props.untouchedText ?? "–") : numberText(value)}
           onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
-          style={flat}
         >
           <SliderRail
             {...travel}

@@ -3,7 +3,7 @@ import type { View } from "react-native";
 import { useAnimatedReaction } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
 
-import { usePageControls } from "@/components/survey/page-controls";
+import { usePageControls } from "@/contexts/page-controls-context";
 
 import { useDrag } from "./drag-context";
 

@@ -1,5 +1,5 @@
-import { usePhrases } from "@/components/survey/survey-context";
 import { Notice } from "@/components/ui";
+import { usePhrases } from "@/contexts/survey-context";
 
 import { PlayerBar } from "./player-bar";
 import { useAudioPlayback } from "./use-audio-playback";

@@ -1,9 +1,9 @@
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { usePhrases } from "@/components/survey/survey-context";
 import { DirectionView, IconButton, ignoreSecondTap, Text } from "@/components/ui";
 import { space } from "@/constants/tokens";
+import { usePhrases } from "@/contexts/survey-context";
 import { useInterval } from "@/hooks/use-interval";
 import { useSignal } from "@/hooks/use-signal";
 import { soundFocus } from "@/lib/services/recording/sound-focus";

@@ -1,8 +1,8 @@
 import { useEffect, useRef } from "react";
 import type { View } from "react-native";
 
-import { usePageControls } from "@/components/survey/page-controls";
-import { useRoom } from "@/components/survey/survey-context";
+import { usePageControls } from "@/contexts/page-controls-context";
+import { useRoom } from "@/contexts/survey-context";
 
 /** A ref for a player or a recorder, which is scrolled wholly into view on starting and turning. */
 export function useReveal(running: boolean) {

@@ -1,10 +1,10 @@
 import { VideoView } from "expo-video";
 import { StyleSheet, View } from "react-native";
 
-import { usePhrases } from "@/components/survey/survey-context";
 import { Icon, Spinner, Touchable } from "@/components/ui";
 import { fixedColors } from "@/constants/palettes";
 import { iconSize, radius } from "@/constants/tokens";
+import { usePhrases } from "@/contexts/survey-context";
 import { useSignal } from "@/hooks/use-signal";
 import { soundFocus } from "@/lib/services/recording/sound-focus";
 

@@ -1,15 +1,14 @@
 import { FlatList, StyleSheet } from "react-native";
 
+import { EmptyState, ThemeProvider } from "@/components/ui";
+import { maxWidth, space, stroke } from "@/constants/tokens";
+import { reviewWording } from "@/constants/wording/review";
 import {
   LanguageContext,
   MediaContext,
   RoomContext,
   StimuliContext,
-} from "@/components/survey/survey-context";
-import { EmptyState } from "@/components/ui";
-import { maxWidth, space, stroke } from "@/constants/tokens";
-import { reviewWording } from "@/constants/wording/review";
-import { ThemeProvider } from "@/contexts/theme-context";
+} from "@/contexts/survey-context";
 import { useLayout } from "@/hooks/use-layout";
 import { usePageMargins } from "@/hooks/use-page-margins";
 import type { OpenedReview } from "@/lib/services/interview/runner.types";

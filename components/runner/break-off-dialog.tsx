@@ -2,9 +2,9 @@ import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { OptionRow } from "@/components/survey/option-row";
-import { usePhrases } from "@/components/survey/survey-context";
 import { ConfirmDialog, TextField } from "@/components/ui";
 import { space } from "@/constants/tokens";
+import { usePhrases } from "@/contexts/survey-context";
 import { createPhrases, LIMITS } from "@/lib/engine";
 
 import type { LiveProps } from "./use-live";

@@ -1,8 +1,8 @@
 import { useState } from "react";
 
-import { usePhrases } from "@/components/survey/survey-context";
 import { Button } from "@/components/ui";
 import { useServices } from "@/contexts/services-context";
+import { usePhrases } from "@/contexts/survey-context";
 import { useHeldInterview } from "@/hooks/use-held-interview";
 import { useSignal } from "@/hooks/use-signal";
 import { mayBeOnServer } from "@/lib/db/interviews/interview-summary";

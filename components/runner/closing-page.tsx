@@ -2,9 +2,9 @@ import { useEffect } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 
 import { RichText } from "@/components/survey/rich-text";
-import { usePhrases } from "@/components/survey/survey-context";
 import { Button, haptics, Icon, Pill, Text } from "@/components/ui";
 import { iconSize, maxWidth, radius, space, stroke } from "@/constants/tokens";
+import { usePhrases } from "@/contexts/survey-context";
 import { useTheme } from "@/contexts/theme-context";
 import { useAnnouncement } from "@/hooks/use-announcement";
 import type { EndingView } from "@/lib/engine";

@@ -1,8 +1,8 @@
 import { useState } from "react";
 import { Keyboard } from "react-native";
 
-import { usePhrases } from "@/components/survey/survey-context";
 import { Button, IconButton, PopupMenu, type IconName } from "@/components/ui";
+import { usePhrases } from "@/contexts/survey-context";
 import { useTheme } from "@/contexts/theme-context";
 import { useLayout } from "@/hooks/use-layout";
 import type { OpenedInterview } from "@/lib/services/interview/runner.types";

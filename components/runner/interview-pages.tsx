@@ -3,9 +3,9 @@ import { StyleSheet, View } from "react-native";
 import { KeyboardStickyView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { usePhrases } from "@/components/survey/survey-context";
 import { ProgressBar, Text } from "@/components/ui";
 import { space } from "@/constants/tokens";
+import { usePhrases } from "@/contexts/survey-context";
 import { useForegroundChange } from "@/hooks/use-foreground-change";
 import type { OpenedInterview } from "@/lib/services/interview/runner.types";
 

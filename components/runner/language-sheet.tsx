@@ -1,9 +1,9 @@
 import { StyleSheet, View } from "react-native";
 
 import { OptionRow } from "@/components/survey/option-row";
-import { usePhrases } from "@/components/survey/survey-context";
 import { Sheet } from "@/components/ui";
 import { space } from "@/constants/tokens";
+import { usePhrases } from "@/contexts/survey-context";
 
 import { languageName } from "./language-name";
 import { useLive, type LiveProps } from "./use-live";

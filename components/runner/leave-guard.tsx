@@ -2,8 +2,8 @@ import { useNavigation, usePreventRemove, type NavigationAction } from "@react-n
 import { useState } from "react";
 import { Keyboard } from "react-native";
 
-import { usePhrases } from "@/components/survey/survey-context";
 import { Button, ConfirmDialog } from "@/components/ui";
+import { usePhrases } from "@/contexts/survey-context";
 
 import { mayGoBack } from "./page-state";
 import { useLive, type LiveProps } from "./use-live";

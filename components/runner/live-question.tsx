@@ -2,7 +2,7 @@ import { memo, useState } from "react";
 
 import { QuestionFrame } from "@/components/survey/question-frame";
 import type { QuestionActions } from "@/components/survey/question.types";
-import { RoomContext, type Room } from "@/components/survey/survey-context";
+import { RoomContext, type Room } from "@/contexts/survey-context";
 import type { QuestionTypeName, QuestionView } from "@/lib/engine";
 import type { LiveInterview } from "@/lib/services/interview/live-interview";
 

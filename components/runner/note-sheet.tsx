@@ -1,5 +1,5 @@
-import { usePhrases } from "@/components/survey/survey-context";
 import { Button, Sheet, TextField } from "@/components/ui";
+import { usePhrases } from "@/contexts/survey-context";
 import { LIMITS } from "@/lib/engine";
 
 import { useLive, type LiveProps } from "./use-live";

@@ -2,8 +2,8 @@ import { useDeferredValue, useLayoutEffect } from "react";
 import { Keyboard, StyleSheet, View } from "react-native";
 
 import { isWide, takesPage } from "@/components/survey/question-table";
-import { RoomContext } from "@/components/survey/survey-context";
 import { maxWidth, space } from "@/constants/tokens";
+import { RoomContext } from "@/contexts/survey-context";
 import { useAnnouncement } from "@/hooks/use-announcement";
 
 import { firstScreenful } from "./first-screenful";

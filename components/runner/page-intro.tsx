@@ -3,9 +3,9 @@ import { StyleSheet, View } from "react-native";
 import { Illustrations } from "@/components/survey/illustrations";
 import { Instruction } from "@/components/survey/instruction";
 import { RichText } from "@/components/survey/rich-text";
-import { usePhrases, useRoom } from "@/components/survey/survey-context";
 import { Pill, Text } from "@/components/ui";
 import { space, typography } from "@/constants/tokens";
+import { usePhrases, useRoom } from "@/contexts/survey-context";
 import { useTheme } from "@/contexts/theme-context";
 import type { PageContentView } from "@/lib/engine";
 

@@ -7,10 +7,8 @@ import {
 import { useReducedMotion } from "react-native-reanimated";
 import { ScrollViewContainer } from "react-native-reorderable-list";
 
-import { PageControlsContext, type PageControls } from "@/components/survey/page-controls";
-import { neverLocked } from "@/components/ui";
 import { space } from "@/constants/tokens";
-import { useTheme } from "@/contexts/theme-context";
+import { PageControlsContext, type PageControls } from "@/contexts/page-controls-context";
 import { useLayout } from "@/hooks/use-layout";
 import type { Page } from "@/lib/engine";
 
@@ -37,7 +35,6 @@ const hasRanking = ({ questions }: Page) => questions.some(({ type }) => type ==
 /** One scroll view serves every page, so that a page turn mounts only its questions. */
 export function PageScroller({ live, pages, footerHeight }: PageScrollerProps) {
   const still = useReducedMotion();
-  const { colors } = useTheme();
   const window = useLayout();
   const [height, setHeight] = useState(window.height - USUAL_BARS_HEIGHT);
   const [scroll] = useState(() => createPageScroll(!still));
@@ -70,12 +67,6 @@ export function PageScroller({ live, pages, footerHeight }: PageScrollerProps) {
         // Next is always in sight, so only the bar tells that more questions follow below.
         persistentScrollbar
         onContentSizeChange={flashBar}
-        style={[
-          // A browser draws an opaque page as one layer, and splits a clear one around its text.
-          { backgroundColor: colors.page },
-          // A ranking locks the page for a drag, though its handle already keeps it still.
-          neverLocked,
-        ]}
         tabIndex={0}
         testID="interview-page"
       >

@@ -2,9 +2,9 @@ import { Image } from "expo-image";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { useStimulusUri } from "@/components/survey/survey-context";
 import { Text } from "@/components/ui";
 import { space } from "@/constants/tokens";
+import { useStimulusUri } from "@/contexts/survey-context";
 import { useLayout } from "@/hooks/use-layout";
 import type { Project } from "@/lib/engine";
 

@@ -1,10 +1,11 @@
 import { StatusBar } from "expo-status-bar";
 import type { ReactNode } from "react";
 
-import { LanguageContext, MediaContext, StimuliContext } from "@/components/survey/survey-context";
+import { ThemeProvider } from "@/components/ui";
 import { lightPalette } from "@/constants/palettes";
 import { projectPalette } from "@/constants/project-palette";
-import { ThemeProvider, useTheme } from "@/contexts/theme-context";
+import { LanguageContext, MediaContext, StimuliContext } from "@/contexts/survey-context";
+import { useTheme } from "@/contexts/theme-context";
 import type { Theme } from "@/lib/engine";
 import type { OpenedInterview } from "@/lib/services/interview/runner.types";
 

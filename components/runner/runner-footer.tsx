@@ -1,9 +1,9 @@
 import { useRef, type Ref } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { usePhrases } from "@/components/survey/survey-context";
 import { Button, haptics, IconButton, Notice, Pill } from "@/components/ui";
 import { maxWidth, space, stroke } from "@/constants/tokens";
+import { usePhrases } from "@/contexts/survey-context";
 import { useTheme } from "@/contexts/theme-context";
 import { useLayout } from "@/hooks/use-layout";
 

@@ -1,9 +1,9 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { usePhrases } from "@/components/survey/survey-context";
 import { Icon, Text } from "@/components/ui";
 import { iconSize, space, stroke, target } from "@/constants/tokens";
+import { usePhrases } from "@/contexts/survey-context";
 import { useTheme } from "@/contexts/theme-context";
 import type { OpenedInterview } from "@/lib/services/interview/runner.types";
 

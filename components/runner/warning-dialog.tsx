@@ -1,7 +1,7 @@
 import { useState } from "react";
 
-import { usePhrases } from "@/components/survey/survey-context";
 import { ConfirmDialog, Notice } from "@/components/ui";
+import { usePhrases } from "@/contexts/survey-context";
 
 import { useLive, type LiveProps } from "./use-live";
 

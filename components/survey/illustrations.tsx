@@ -1,9 +1,9 @@
 import { StyleSheet, View } from "react-native";
 
 import { space } from "@/constants/tokens";
+import { usePhrases, useRoom } from "@/contexts/survey-context";
 
 import { StimulusPicture } from "./picture";
-import { usePhrases, useRoom } from "./survey-context";
 
 interface IllustrationsProps {
   readonly fileRefs: readonly string[];

@@ -2,11 +2,11 @@ import { StyleSheet, View } from "react-native";
 
 import { Icon, Text } from "@/components/ui";
 import { iconSize, radius, space, stroke } from "@/constants/tokens";
+import { usePhrases } from "@/contexts/survey-context";
 import { useTheme } from "@/contexts/theme-context";
 import type { RichText as TextRuns } from "@/lib/engine";
 
 import { RichText } from "./rich-text";
-import { usePhrases } from "./survey-context";
 
 /** For the interviewer alone, so it must not look like anything that is read out. */
 export function Instruction({ runs }: { readonly runs: TextRuns }) {

@@ -3,9 +3,8 @@ import { Keyboard, StyleSheet, View } from "react-native";
 
 import { Chip, ConfirmDialog, haptics } from "@/components/ui";
 import { space } from "@/constants/tokens";
+import { usePhrases } from "@/contexts/survey-context";
 import type { MissingReason, QuestionTypeName, QuestionView } from "@/lib/engine";
-
-import { usePhrases } from "./survey-context";
 
 export const MISSING_PHRASES = { dont_know: "dontKnow", refused: "noAnswer" } as const;
 

@@ -12,8 +12,7 @@ import { useSafeAreaFrame, useSafeAreaInsets } from "react-native-safe-area-cont
 import { IconButton, Overlay } from "@/components/ui";
 import { fixedColors } from "@/constants/palettes";
 import { space, stroke } from "@/constants/tokens";
-
-import { usePhrases } from "./survey-context";
+import { usePhrases } from "@/contexts/survey-context";
 
 interface PictureViewerProps {
   readonly visible: boolean;

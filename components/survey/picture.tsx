@@ -5,9 +5,9 @@ import { StyleSheet, View } from "react-native";
 import { Icon, Notice, Touchable } from "@/components/ui";
 import { fixedColors } from "@/constants/palettes";
 import { iconSize, radius, space } from "@/constants/tokens";
+import { usePhrases, useRoom, useStimulusUri } from "@/contexts/survey-context";
 
 import { PictureViewer } from "./picture-viewer";
-import { usePhrases, useRoom, useStimulusUri } from "./survey-context";
 
 interface PictureProps {
   readonly uri: string | null;

@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 
 import { Notice } from "@/components/ui";
 import { space } from "@/constants/tokens";
+import { useRoom } from "@/contexts/survey-context";
 import type { QuestionTypeName } from "@/lib/engine";
 
 import { Illustrations } from "./illustrations";
@@ -11,7 +12,6 @@ import { MissingChoices } from "./missing-choices";
 import { QuestionHeading } from "./question-heading";
 import { componentsOf } from "./question-table";
 import type { InputProps } from "./question.types";
-import { useRoom } from "./survey-context";
 
 interface QuestionFrameProps<T extends QuestionTypeName> extends InputProps<T> {
   /** The control alone, while it takes the page. */

@@ -3,11 +3,11 @@ import { StyleSheet, View } from "react-native";
 
 import { IconButton, Pill, PillRow } from "@/components/ui";
 import { maxWidth, radius, space } from "@/constants/tokens";
+import { usePhrases, useRoom } from "@/contexts/survey-context";
 import { useTheme } from "@/contexts/theme-context";
 import type { QuestionView } from "@/lib/engine";
 
 import { RichText } from "./rich-text";
-import { usePhrases, useRoom } from "./survey-context";
 
 const LOW_ROOM = 360;
 

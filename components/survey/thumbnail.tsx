@@ -1,8 +1,7 @@
 import { Image } from "expo-image";
 
 import { radius } from "@/constants/tokens";
-
-import { useStimulusUri } from "./survey-context";
+import { useStimulusUri } from "@/contexts/survey-context";
 
 interface ThumbnailProps {
   readonly fileRef: string;

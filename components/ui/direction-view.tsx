@@ -1,6 +1,6 @@
 import { View, type ViewProps } from "react-native";
 
-export type Direction = "ltr" | "rtl";
+import type { Direction } from "@/contexts/theme-context";
 
 interface DirectionViewProps extends ViewProps {
   readonly direction: Direction;

@@ -3,12 +3,12 @@ import { Keyboard, StyleSheet, View } from "react-native";
 
 import { Icon, Sheet, Text, Touchable } from "@/components/ui";
 import { iconSize, radius, space, stroke, target } from "@/constants/tokens";
+import { usePhrases } from "@/contexts/survey-context";
 import { useTheme } from "@/contexts/theme-context";
 import type { OptionView } from "@/lib/engine";
 
 import { choiceLook } from "../choice-mark";
 import { OptionRow } from "../option-row";
-import { usePhrases } from "../survey-context";
 import { AnswerTile } from "./answer-tile";
 
 interface CellChoiceProps {

@@ -5,12 +5,12 @@ import { Keyboard, StyleSheet, View } from "react-native";
 import { Button, Icon, IconButton, Text, Touchable } from "@/components/ui";
 import { maxWidth, radius, space, stroke, target } from "@/constants/tokens";
 import { useDevice } from "@/contexts/device-context";
+import { useLanguageCode, usePhrases } from "@/contexts/survey-context";
 import { useTheme } from "@/contexts/theme-context";
 import { formatDay } from "@/lib/engine/text/formats";
 
 import { choiceLook } from "../choice-mark";
 import type { InputProps, ReviewProps } from "../question.types";
-import { useLanguageCode, usePhrases } from "../survey-context";
 import { GivenAnswer } from "./given-answer";
 import { rangeText } from "./range-text";
 

@@ -1,5 +1,6 @@
-import { space, target } from "@/constants/tokens";
-import type { ColumnView, OptionView } from "@/lib/engine";
+import { textWidth, widthFor } from "@/components/ui/text-width";
+import { space, target, typography } from "@/constants/tokens";
+import type { ColumnView } from "@/lib/engine";
 import { hasTypedColumns } from "@/lib/engine/question-types/basic/matrix-cells";
 
 import { balancedPerRow } from "./even-rows";
@@ -22,39 +23,32 @@ interface MatrixSpace {
   readonly opposites: boolean;
 }
 
-/** A letter such as "n" in small and in large type, with room for a wide web font. */
-const LETTER = { small: 7.2, large: 8.8 };
+const FONT = { small: typography.pill.fontSize, large: typography.label.fontSize };
 const LEAST = { rowLabel: 170, opposite: 136, number: 80, text: 160 };
 const WIDEST_CELL = 180;
 const CELLS_SHARE = 0.64;
 const CARD_EDGES = 2 * space.xxs + 2;
 const FIELD_CARD_EDGES = 2 * space.md + 2;
+const LONG_YES_OR_NO = "Nein";
 const MOST_TILES = 3;
 const LONGEST_TILE_LABEL = 10;
 /** Points such as 1 to 10 may wrap. Words in wrapped rows would lose their order. */
 const LONGEST_POINT_LABEL = 3;
-
-/** In letters of the usual width. An estimate, so that the layout stands from the first frame. */
-function wordWidth(word: string): number {
-  const count = (letters: RegExp) => word.match(letters)?.length ?? 0;
-  return word.length - 0.5 * count(/[fijlrt]/g) + 0.4 * count(/[mw]/gi) + 0.2 * count(/\p{Lu}/gu);
-}
-
-const longestWord = ({ label }: OptionView) => Math.max(...label.split(/\s+/).map(wordWidth));
 
 /** Whether a column's choices are few and short enough to tap in place, with no list to open. */
 export const showsTiles = ({ options = [] }: ColumnView) =>
   options.length <= MOST_TILES && options.every(({ label }) => label.length <= LONGEST_TILE_LABEL);
 
 function leastWidth(column: ColumnView, fontScale: number): number {
-  const tiles = (count: number, letters: number) =>
-    count * (Math.max(target.min, letters * LETTER.large * fontScale + space.md) + space.xs);
-  const head = longestWord(column) * LETTER.small * fontScale + space.xs;
+  const tiles = (count: number, word: number) =>
+    count * (Math.max(target.min, word + space.md) + space.xs);
+  const head = widthFor([column], FONT.small * fontScale) + space.xs;
   const { type, options = [] } = column;
   if (type === undefined) return Math.max(target.min, head);
-  if (type === "yes_no") return Math.max(head, tiles(2, 4));
+  if (type === "yes_no")
+    return Math.max(head, tiles(2, textWidth(LONG_YES_OR_NO, FONT.large * fontScale)));
   if (type === "single" && showsTiles(column)) {
-    return Math.max(head, tiles(options.length, Math.max(...options.map(longestWord))));
+    return Math.max(head, tiles(options.length, widthFor(options, FONT.large * fontScale)));
   }
   return Math.max(head, (type === "numeric" ? LEAST.number : LEAST.text) * fontScale);
 }
@@ -68,7 +62,7 @@ export function matrixLayout(columns: readonly ColumnView[], room: MatrixSpace):
   const labels = (opposites ? 2 * LEAST.opposite : LEAST.rowLabel) * fontScale;
   const forCells = width - labels - gaps - 2 * space.lg;
   const fitsLarge = (column: ColumnView, cellWidth: number) =>
-    longestWord(column) * LETTER.large * fontScale + space.sm <= cellWidth;
+    widthFor([column], FONT.large * fontScale) + space.sm <= cellWidth;
 
   if (room.isTablet && needed <= forCells) {
     const spare = Math.max(0, Math.min(forCells, width * CELLS_SHARE) - needed);

@@ -2,6 +2,7 @@ import { useDeferredValue, useState, type ReactNode } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { radius, space, stroke } from "@/constants/tokens";
+import { usePhrases, useRoom } from "@/contexts/survey-context";
 import { useTheme } from "@/contexts/theme-context";
 import { useLayout } from "@/hooks/use-layout";
 import { own, type OptionView, type PhraseKey, type QuestionView } from "@/lib/engine";
@@ -10,16 +11,15 @@ import {
   isTypedRowComplete,
 } from "@/lib/engine/question-types/basic/matrix-cells";
 import { typedRowOf } from "@/lib/engine/question-types/basic/matrix-rows";
+import { withEntry } from "@/utils/with-entry";
 
 import { Hint } from "../hint";
 import type { InputProps } from "../question.types";
-import { usePhrases, useRoom } from "../survey-context";
 import { createFieldChain } from "./field-chain";
 import { GroupHeading } from "./group-heading";
 import { matrixLayout } from "./matrix-layout";
 import { MatrixHead, MatrixRow } from "./matrix-row";
 import type { Matrix } from "./matrix.types";
-import { withEntry } from "./with-entry";
 
 type MatrixView = QuestionView<"matrix">;
 

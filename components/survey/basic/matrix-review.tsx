@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 
 import { Text } from "@/components/ui";
 import { space, stroke } from "@/constants/tokens";
+import { LanguageContext } from "@/contexts/survey-context";
 import { useTheme } from "@/contexts/theme-context";
 import { own, type ColumnView, type LanguageView } from "@/lib/engine";
 import { cellApplies, type Cell } from "@/lib/engine/question-types/basic/matrix-cells";
@@ -13,7 +14,6 @@ import {
 } from "@/lib/engine/question-types/basic/matrix-rows";
 
 import type { ReviewProps } from "../question.types";
-import { LanguageContext } from "../survey-context";
 import { amountText } from "./amount-text";
 import { labelWithOther } from "./given-answer";
 import { rowName } from "./matrix-names";

@@ -3,10 +3,10 @@ import { StyleSheet, View } from "react-native";
 
 import { Icon, Text } from "@/components/ui";
 import { iconSize, radius, space, stroke } from "@/constants/tokens";
+import { usePageControls } from "@/contexts/page-controls-context";
 import { useTheme } from "@/contexts/theme-context";
 import { hasTypedColumns } from "@/lib/engine/question-types/basic/matrix-cells";
 
-import { usePageControls } from "../page-controls";
 import { Thumbnail } from "../thumbnail";
 import { MatrixChoices } from "./matrix-choices";
 import { columnName } from "./matrix-names";

@@ -1,9 +1,9 @@
 import { haptics } from "@/components/ui";
+import { usePhrases } from "@/contexts/survey-context";
 import type { ParamsOf, Phrases } from "@/lib/engine";
 
 import { Hint } from "../hint";
 import type { InputProps, ReviewProps } from "../question.types";
-import { usePhrases } from "../survey-context";
 import { Choices } from "./choices";
 import { ChosenOptions } from "./given-answer";
 

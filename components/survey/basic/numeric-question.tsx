@@ -2,10 +2,10 @@ import { StyleSheet } from "react-native";
 
 import { Text, TextField } from "@/components/ui";
 import { maxWidth, space, typography } from "@/constants/tokens";
+import { useLanguageCode, usePhrases } from "@/contexts/survey-context";
+import { useNumberText } from "@/hooks/use-number-text";
 
 import type { InputProps, ReviewProps } from "../question.types";
-import { useLanguageCode, usePhrases } from "../survey-context";
-import { useNumberText } from "../use-number-text";
 import { amountText } from "./amount-text";
 import { GivenAnswer } from "./given-answer";
 import { numberKeypad } from "./number-keypad";

@@ -2,11 +2,11 @@ import { StyleSheet, type TextInputProps } from "react-native";
 
 import { TextField } from "@/components/ui";
 import { maxWidth } from "@/constants/tokens";
+import { usePhrases } from "@/contexts/survey-context";
 import type { ParamsOf } from "@/lib/engine";
 import { applyMask } from "@/lib/engine/question-types/basic/text-formats";
 
 import type { InputProps, ReviewProps } from "../question.types";
-import { usePhrases } from "../survey-context";
 import { GivenAnswer } from "./given-answer";
 
 const FORMATS = {

@@ -2,10 +2,10 @@ import { Fragment } from "react";
 import { useWindowDimensions } from "react-native";
 
 import { space } from "@/constants/tokens";
+import { useRoom } from "@/contexts/survey-context";
 import { own, type OptionView, type QuestionView } from "@/lib/engine";
 
 import { OptionRow } from "../option-row";
-import { useRoom } from "../survey-context";
 import { balancedPerRow, EvenRows } from "./even-rows";
 import { GroupHeading } from "./group-heading";
 import { OptionTile } from "./option-tile";

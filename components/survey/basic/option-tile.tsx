@@ -4,13 +4,13 @@ import { StyleSheet, View } from "react-native";
 
 import { Text, Touchable } from "@/components/ui";
 import { radius, space, stroke, target } from "@/constants/tokens";
+import { usePhrases, useStimulusUri } from "@/contexts/survey-context";
 import { useTheme } from "@/contexts/theme-context";
 
 import { choiceLook, ChoiceMark } from "../choice-mark";
 import type { OptionProps } from "../option-row";
 import { ZoomBadge } from "../picture";
 import { PictureViewer } from "../picture-viewer";
-import { usePhrases, useStimulusUri } from "../survey-context";
 
 /** An option in a grid of pictures. */
 export const OptionTile = memo(function OptionTile(props: OptionProps & { zoom: boolean }) {

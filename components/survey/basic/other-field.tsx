@@ -1,9 +1,8 @@
 import { useState } from "react";
 
 import { TextField } from "@/components/ui";
+import { usePhrases } from "@/contexts/survey-context";
 import { LIMITS, type OptionView } from "@/lib/engine";
-
-import { usePhrases } from "../survey-context";
 
 interface OtherFieldProps {
   readonly option: OptionView;

@@ -3,11 +3,11 @@ import { StyleSheet } from "react-native";
 
 import { Icon, Touchable } from "@/components/ui";
 import { radius, target } from "@/constants/tokens";
+import { usePhrases } from "@/contexts/survey-context";
 import { useTheme } from "@/contexts/theme-context";
+import { useNumberText } from "@/hooks/use-number-text";
 import type { ParamsOf } from "@/lib/engine";
 
-import { usePhrases } from "../survey-context";
-import { useNumberText } from "../use-number-text";
 import { AnswerTile } from "./answer-tile";
 import { Face } from "./face";
 

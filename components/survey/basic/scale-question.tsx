@@ -2,11 +2,11 @@ import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { haptics, Text } from "@/components/ui";
 import { iconSize, space, target } from "@/constants/tokens";
+import { usePhrases, useRoom } from "@/contexts/survey-context";
 import type { ParamsOf, Phrases } from "@/lib/engine";
 import { scalePoints } from "@/lib/engine/question-types/basic/scale";
 
 import type { InputProps, ReviewProps } from "../question.types";
-import { usePhrases, useRoom } from "../survey-context";
 import { useSecondTap } from "../use-second-tap";
 import { balancedPerRow, EvenRows } from "./even-rows";
 import { GivenAnswer } from "./given-answer";

@@ -3,9 +3,9 @@ import { StyleSheet } from "react-native";
 
 import { Button, IconButton, Text, TextField } from "@/components/ui";
 import { space } from "@/constants/tokens";
+import { usePhrases } from "@/contexts/survey-context";
 import type { OptionView } from "@/lib/engine";
 
-import { usePhrases } from "../survey-context";
 import { isWayOut, OptionList, type ChoicesProps } from "./option-list";
 import { createOptionSearch } from "./option-search";
 

@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 
 import { haptics, Text, TextField } from "@/components/ui";
 import { radius, space, stroke, target } from "@/constants/tokens";
+import { usePhrases } from "@/contexts/survey-context";
 import { useTheme } from "@/contexts/theme-context";
 import { own, type ColumnView } from "@/lib/engine";
 import {
@@ -12,15 +13,14 @@ import {
   type Cell,
 } from "@/lib/engine/question-types/basic/matrix-cells";
 import { typedRowOf } from "@/lib/engine/question-types/basic/matrix-rows";
+import { withEntry } from "@/utils/with-entry";
 
-import { usePhrases } from "../survey-context";
 import { useSecondTap } from "../use-second-tap";
 import { CellPicker, CellTiles } from "./cell-choice";
 import { showsTiles } from "./matrix-layout";
 import { columnName } from "./matrix-names";
 import type { RowProps } from "./matrix.types";
 import { numberKeypad } from "./number-keypad";
-import { withEntry } from "./with-entry";
 
 /** One row's fields, such as listed, price and facings. */
 export function TypedCells(props: RowProps) {

@@ -3,11 +3,11 @@ import { StyleSheet, View } from "react-native";
 import { useReveal } from "@/components/media/use-reveal";
 import { Notice } from "@/components/ui";
 import { space } from "@/constants/tokens";
+import { usePhrases } from "@/contexts/survey-context";
 import { useSignal } from "@/hooks/use-signal";
 import { soundFocus } from "@/lib/services/recording/sound-focus";
 
 import type { InputProps, ReviewProps } from "../question.types";
-import { usePhrases } from "../survey-context";
 import { KeptRecording } from "./kept-recording";
 import { PermissionNotice } from "./permission-notice";
 import { RecorderPanel } from "./recorder-panel";

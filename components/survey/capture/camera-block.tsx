@@ -2,9 +2,8 @@ import { StyleSheet, View } from "react-native";
 
 import { Icon, Spinner, Text, Touchable } from "@/components/ui";
 import { iconSize, radius, space, stroke } from "@/constants/tokens";
+import { usePhrases } from "@/contexts/survey-context";
 import { useTheme } from "@/contexts/theme-context";
-
-import { usePhrases } from "../survey-context";
 
 interface CameraBlockProps {
   readonly taken: number;

@@ -1,10 +1,10 @@
 import { useState } from "react";
 
 import { Button, Card, ConfirmDialog, Notice, Pill } from "@/components/ui";
+import { usePhrases } from "@/contexts/survey-context";
 import { recordedMs } from "@/lib/engine/question-types/capture/audio-record";
 
 import type { ReviewProps } from "../question.types";
-import { usePhrases } from "../survey-context";
 import { KeptActions } from "./kept-actions";
 import { RecordingParts } from "./recording-parts";
 

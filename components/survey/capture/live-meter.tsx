@@ -4,6 +4,7 @@ import { clamp } from "@/components/gestures/geometry";
 import { clockTime } from "@/components/media/clock-time";
 import { Pill, Text } from "@/components/ui";
 import { space } from "@/constants/tokens";
+import { usePhrases, useRoom } from "@/contexts/survey-context";
 import { useTheme } from "@/contexts/theme-context";
 import { useAnnouncement } from "@/hooks/use-announcement";
 import { useLayout } from "@/hooks/use-layout";
@@ -12,7 +13,6 @@ import type { ParamsOf } from "@/lib/engine";
 import type { Meter, RecorderState } from "@/lib/services/recording/voice-recorder";
 import type { Signal } from "@/utils/signal";
 
-import { usePhrases, useRoom } from "../survey-context";
 import { LiveWave } from "./live-wave";
 
 const WAVE_HEIGHT = { least: 64, most: 200, shareOfRoom: 0.18 };

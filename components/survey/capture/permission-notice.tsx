@@ -1,8 +1,7 @@
 import { Button, Card, EmptyState } from "@/components/ui";
 import { useDevice } from "@/contexts/device-context";
+import { usePhrases } from "@/contexts/survey-context";
 import { useAnnouncement } from "@/hooks/use-announcement";
-
-import { usePhrases } from "../survey-context";
 
 export function PermissionNotice({ to }: { readonly to: "camera" | "microphone" }) {
   const phrases = usePhrases();

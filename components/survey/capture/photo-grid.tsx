@@ -4,12 +4,12 @@ import { StyleSheet, View } from "react-native";
 
 import { Notice, Pill, Touchable } from "@/components/ui";
 import { radius, space, stroke } from "@/constants/tokens";
+import { useMediaFile, usePhrases, useRoom } from "@/contexts/survey-context";
 import { useTheme } from "@/contexts/theme-context";
 
 import { ZoomBadge } from "../picture";
 import { PictureViewer } from "../picture-viewer";
 import type { ReviewProps } from "../question.types";
-import { useMediaFile, usePhrases, useRoom } from "../survey-context";
 
 const TWO_COLUMNS_FROM = 560;
 const PREVIEW_SHAPE = 4 / 3;

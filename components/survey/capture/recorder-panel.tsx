@@ -2,12 +2,12 @@ import { StyleSheet, View } from "react-native";
 
 import { Card, Icon, Text, Touchable } from "@/components/ui";
 import { iconSize, radius, space, target } from "@/constants/tokens";
+import { usePhrases, useRoom } from "@/contexts/survey-context";
 import { useTheme } from "@/contexts/theme-context";
 import { useLayout } from "@/hooks/use-layout";
 import type { ParamsOf } from "@/lib/engine";
 import type { RecorderState, VoiceRecorder } from "@/lib/services/recording/voice-recorder";
 
-import { usePhrases, useRoom } from "../survey-context";
 import { LiveMeter } from "./live-meter";
 
 const RING = 84;

@@ -3,10 +3,9 @@ import { StyleSheet, View } from "react-native";
 import { AudioPlayer } from "@/components/media/audio-player";
 import { Notice, Text } from "@/components/ui";
 import { space } from "@/constants/tokens";
+import { useMediaFile, usePhrases } from "@/contexts/survey-context";
 import type { ValueOf } from "@/lib/engine";
 import { isNearlySilent } from "@/lib/services/recording/waveform";
-
-import { useMediaFile, usePhrases } from "../survey-context";
 
 interface RecordingPartsProps {
   readonly parts: ValueOf<"audio_record">;

@@ -3,10 +3,10 @@ import { StyleSheet, View } from "react-native";
 
 import { Button, ConfirmDialog, haptics, Notice } from "@/components/ui";
 import { space } from "@/constants/tokens";
+import { usePhrases } from "@/contexts/survey-context";
 import { withoutPhoto } from "@/lib/engine/question-types/capture/snapshot";
 
 import type { InputProps } from "../question.types";
-import { usePhrases } from "../survey-context";
 import { CameraBlock, CameraBusy } from "./camera-block";
 import { KeptActions } from "./kept-actions";
 import { PermissionNotice } from "./permission-notice";

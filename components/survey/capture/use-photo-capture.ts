@@ -2,12 +2,12 @@ import { useEffect, useEffectEvent, useRef, useState } from "react";
 
 import { haptics } from "@/components/ui";
 import { useDevice } from "@/contexts/device-context";
+import { useBeforeLeaving } from "@/contexts/page-controls-context";
 import { CameraRefused, type PhotoSource } from "@/lib/device/camera.types";
 import { encodePhoto } from "@/lib/device/photo-encoder";
 import { withPhoto } from "@/lib/engine/question-types/capture/snapshot";
 import { discardCached } from "@/lib/services/recording/discard-cached";
 
-import { useBeforeLeaving } from "../page-controls";
 import type { InputProps } from "../question.types";
 import { usePermission } from "./use-permission";
 

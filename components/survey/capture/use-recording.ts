@@ -3,6 +3,7 @@ import { useEffect, useState } from "react";
 
 import { haptics } from "@/components/ui";
 import { useDevice } from "@/contexts/device-context";
+import { useBeforeLeaving } from "@/contexts/page-controls-context";
 import { useForegroundChange } from "@/hooks/use-foreground-change";
 import { useSignal } from "@/hooks/use-signal";
 import { useStayAwake } from "@/hooks/use-stay-awake";
@@ -15,7 +16,6 @@ import {
   type Take,
 } from "@/lib/services/recording/voice-recorder";
 
-import { useBeforeLeaving } from "../page-controls";
 import type { InputProps } from "../question.types";
 import { usePermission } from "./use-permission";
 

@@ -4,9 +4,9 @@ import { StyleSheet, View } from "react-native";
 import { fitInside } from "@/components/gestures/geometry";
 import { radius, space } from "@/constants/tokens";
 import { useDevice } from "@/contexts/device-context";
+import { usePhrases, useRoom, useStimulusUri } from "@/contexts/survey-context";
 
 import type { InputProps, ReviewProps } from "../question.types";
-import { usePhrases, useRoom, useStimulusUri } from "../survey-context";
 import { Outcome } from "./parts/outcome";
 import { Playable, type StimulusProps } from "./parts/playable";
 import { PuzzleTiles } from "./parts/puzzle-tiles";

@@ -3,10 +3,10 @@ import { useEffect, useEffectEvent } from "react";
 import { usePlaybackEnd, usePlaybackFailure } from "@/components/media/use-playback-events";
 import { useVideoPlayback } from "@/components/media/use-video-playback";
 import { VideoSurface } from "@/components/media/video-surface";
+import { usePhrases } from "@/contexts/survey-context";
 import { useInterval } from "@/hooks/use-interval";
 
 import type { InputProps, ReviewProps } from "../question.types";
-import { usePhrases } from "../survey-context";
 import { Outcome } from "./parts/outcome";
 import { Playable, type StimulusProps } from "./parts/playable";
 import { RecognitionTrial } from "./parts/recognition-trial";

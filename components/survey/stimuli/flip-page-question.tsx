@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { useReveal } from "@/components/media/use-reveal";
 import { haptics, IconButton, Touchable } from "@/components/ui";
 import { space, target } from "@/constants/tokens";
+import { usePhrases } from "@/contexts/survey-context";
 import { useAnnouncement } from "@/hooks/use-announcement";
 import { addLeafTime } from "@/lib/engine/question-types/stimuli/flip-page";
 
@@ -11,7 +12,6 @@ import { Hint } from "../hint";
 import { ZoomBadge } from "../picture";
 import { PictureViewer } from "../picture-viewer";
 import type { InputProps } from "../question.types";
-import { usePhrases } from "../survey-context";
 import { Booklet } from "./parts/booklet";
 import { Playable, type StimulusProps } from "./parts/playable";
 import { useStageLayout } from "./parts/stage";

@@ -2,16 +2,16 @@ import { StyleSheet, View } from "react-native";
 
 import { ProgressBar, Text } from "@/components/ui";
 import { space, target } from "@/constants/tokens";
+import { usePhrases, useStimulusUris } from "@/contexts/survey-context";
+import { useSecondsText } from "@/hooks/use-number-text";
 
 import type { ReviewProps } from "../question.types";
-import { usePhrases, useStimulusUris } from "../survey-context";
 import { StimulusImage } from "./parts/stimulus-image";
-import { useNumbers } from "./parts/use-numbers";
 
 export function FlipPageReview({ question, value }: ReviewProps<"flip_page">) {
   const phrases = usePhrases();
   const uris = useStimulusUris(question.mediaRefs);
-  const { seconds } = useNumbers();
+  const seconds = useSecondsText();
   const longestMs = Math.max(...value.map(({ ms }) => ms));
   return (
     <View style={styles.pages}>

@@ -7,11 +7,11 @@ import { useVideoPlayback } from "@/components/media/use-video-playback";
 import { VideoSurface } from "@/components/media/video-surface";
 import { Card, Pill, PillRow } from "@/components/ui";
 import { space, target } from "@/constants/tokens";
+import { usePhrases } from "@/contexts/survey-context";
 import type { QuestionView } from "@/lib/engine";
 import { stimulusKind } from "@/lib/engine/question-types/stimuli/stimulus-files";
 
 import type { InputProps, ReviewProps } from "../question.types";
-import { usePhrases } from "../survey-context";
 import { Playable, type StimulusProps } from "./parts/playable";
 import { Result } from "./parts/result";
 import { Stage } from "./parts/stage";

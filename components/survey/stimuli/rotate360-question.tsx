@@ -2,11 +2,11 @@ import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { space } from "@/constants/tokens";
+import { usePhrases } from "@/contexts/survey-context";
 
 import { Hint } from "../hint";
 import { StimulusPicture } from "../picture";
 import type { InputProps, ReviewProps } from "../question.types";
-import { usePhrases } from "../survey-context";
 import { Playable, type StimulusProps } from "./parts/playable";
 import { RatingSlider } from "./parts/rating-slider";
 import { Result } from "./parts/result";

@@ -4,10 +4,10 @@ import Animated from "react-native-reanimated";
 
 import { Button, Text } from "@/components/ui";
 import { space } from "@/constants/tokens";
+import { usePhrases } from "@/contexts/survey-context";
 import { useTheme } from "@/contexts/theme-context";
 
 import type { InputProps, ReviewProps } from "../question.types";
-import { usePhrases } from "../survey-context";
 import { Outcome } from "./parts/outcome";
 import { Playable, type StimulusProps } from "./parts/playable";
 import { Result } from "./parts/result";

@@ -12,7 +12,10 @@ import { useVideoPlayback } from "@/components/media/use-video-playback";
 import { VideoSurface } from "@/components/media/video-surface";
 import { Card, Notice } from "@/components/ui";
 import { space } from "@/constants/tokens";
+import { useBeforeLeaving, useHoldNext } from "@/contexts/page-controls-context";
+import { usePhrases } from "@/contexts/survey-context";
 import { useInterval } from "@/hooks/use-interval";
+import { useNumberText } from "@/hooks/use-number-text";
 import {
   meanRating,
   ratingsOf,
@@ -21,15 +24,12 @@ import {
 } from "@/lib/engine/question-types/stimuli/video-rating";
 
 import { Hint } from "../hint";
-import { useBeforeLeaving, useHoldNext } from "../page-controls";
 import type { InputProps, ReviewProps } from "../question.types";
-import { usePhrases } from "../survey-context";
 import { Playable, type StimulusProps } from "./parts/playable";
 import { RatingCurve } from "./parts/rating-curve";
 import { RatingSlider } from "./parts/rating-slider";
 import { Result } from "./parts/result";
 import { Stage } from "./parts/stage";
-import { useNumbers } from "./parts/use-numbers";
 
 const CONTROLS_HEIGHT = 170;
 
@@ -134,7 +134,7 @@ function Viewing({ question, actions, uri, onFail }: StimulusProps<"video_rating
 
 export function VideoRatingReview({ question, value }: ReviewProps<"video_rating">) {
   const phrases = usePhrases();
-  const { number } = useNumbers();
+  const number = useNumberText();
   const ratings = ratingsOf(value);
   if (ratings.length === 0)
     return <Result icon="pulse" tone="neutral" title={phrases("videoUntouched")} />;

@@ -5,20 +5,20 @@ import { DragBoard } from "@/components/gestures/drag-board";
 import type { DropTarget } from "@/components/gestures/drop-target";
 import { clamp } from "@/components/gestures/geometry";
 import { haptics, Pill, PillRow } from "@/components/ui";
+import { widthFor } from "@/components/ui/text-width";
 import { space, typography } from "@/constants/tokens";
+import { usePhrases, useRoom } from "@/contexts/survey-context";
 import { own, type QuestionView } from "@/lib/engine";
 import { itemsWithout } from "@/lib/engine/question-types/touch/by-item";
+import { withEntry } from "@/utils/with-entry";
 
 import type { InputProps, ReviewProps } from "../question.types";
-import { usePhrases, useRoom } from "../survey-context";
 import { AssociationCard, zoneOf } from "./association/association-card";
 import { ItemRow } from "./parts/item-row";
 import { ItemToken } from "./parts/item-token";
-import { widthFor } from "./parts/text-width";
 import { tokenSizes } from "./parts/token-size";
 import { TouchFrame } from "./parts/touch-frame";
 import { useUndo } from "./parts/use-undo";
-import { without } from "./parts/without";
 import { Tray } from "./placing/tray";
 
 const CARD = { least: 136, roomy: 230, widest: 420, edges: 56 };
@@ -62,7 +62,7 @@ export function AssociationQuestion({ question, actions }: InputProps<"associati
       : [...before, brand];
     haptics.light();
     setUsed(true);
-    change(brands.length > 0 ? { ...value, [card]: brands } : without(value, card));
+    change(withEntry(value, card, brands.length > 0 ? brands : null));
   };
   const put = (card: string | undefined, brand: string) => {
     setChosen(null);

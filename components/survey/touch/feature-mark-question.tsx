@@ -1,5 +1,6 @@
+import { usePhrases } from "@/contexts/survey-context";
+
 import type { InputProps, ReviewProps } from "../question.types";
-import { usePhrases } from "../survey-context";
 import { MarksReview } from "./marking/marked-picture";
 import { MarkingBoard } from "./marking/marking-board";
 import { marksStatus } from "./marking/marks-status";

@@ -1,8 +1,8 @@
 import type { Size } from "@/components/gestures/geometry";
+import { usePhrases } from "@/contexts/survey-context";
 import type { QuestionView } from "@/lib/engine";
 
 import type { InputProps, ReviewProps } from "../question.types";
-import { usePhrases } from "../survey-context";
 import { useBoardRoom, useReviewRoom } from "./parts/board-layout";
 import { CanvasFailure } from "./parts/canvas-failure";
 import { useCanvas } from "./parts/use-canvas";

@@ -3,10 +3,10 @@ import { StyleSheet, View } from "react-native";
 import { areaAround } from "@/components/gestures/geometry";
 import { haptics, IconButton } from "@/components/ui";
 import { space } from "@/constants/tokens";
+import { usePhrases, useRoom } from "@/contexts/survey-context";
 import type { ValueOf } from "@/lib/engine";
 
 import type { InputProps, ReviewProps } from "../question.types";
-import { usePhrases, useRoom } from "../survey-context";
 import { MarksReview } from "./marking/marked-picture";
 import { MarkingBoard } from "./marking/marking-board";
 import { Passage } from "./marking/passage";

@@ -1,11 +1,11 @@
 import { StyleSheet } from "react-native";
 
 import { TextField } from "@/components/ui";
+import { usePhrases } from "@/contexts/survey-context";
 import type { ValueOf } from "@/lib/engine";
 import { LONGEST_COMMENT } from "@/lib/engine/question-types/touch/poi";
 
 import type { InputProps, ReviewProps } from "../question.types";
-import { usePhrases } from "../survey-context";
 import type { MarkLook } from "./marking/mark.types";
 import { MarksReview } from "./marking/marked-picture";
 import { MarkingBoard } from "./marking/marking-board";

@@ -3,15 +3,16 @@ import { StyleSheet, View } from "react-native";
 
 import { ProgressBar, Text } from "@/components/ui";
 import { space } from "@/constants/tokens";
+import { usePhrases, useRoom } from "@/contexts/survey-context";
+import { useNumberText } from "@/hooks/use-number-text";
 import { own } from "@/lib/engine";
 import { tidy } from "@/lib/engine/numbers";
 import { forEveryItem } from "@/lib/engine/question-types/touch/by-item";
 import { pointsLeft } from "@/lib/engine/question-types/touch/point-allocation";
 import { createSignal } from "@/utils/signal";
+import { withEntry } from "@/utils/with-entry";
 
 import type { InputProps, ReviewProps } from "../question.types";
-import { usePhrases, useRoom } from "../survey-context";
-import { useNumberText } from "../use-number-text";
 import { AllocationRow } from "./allocation/allocation-row";
 import { remainderOf } from "./allocation/remainder";
 import { RowRemainder, useTouchedRow } from "./allocation/row-remainder";
@@ -20,7 +21,6 @@ import { ItemRow } from "./parts/item-row";
 import type { Status } from "./parts/status-pill";
 import { TouchFrame } from "./parts/touch-frame";
 import { useUndo } from "./parts/use-undo";
-import { without } from "./parts/without";
 
 export function PointAllocationQuestion({ question, actions }: InputProps<"point_allocation">) {
   const { options, params, value } = question;
@@ -31,8 +31,7 @@ export function PointAllocationQuestion({ question, actions }: InputProps<"point
   const [during] = useState(() => createSignal<Status | null>(null));
   const { rowsRef, top, touch, measure } = useTouchedRow();
   const left = pointsLeft(value, params.totalPoints);
-  const digits = String(params.totalPoints).length;
-  const remainder = { ...remainderOf(phrases, left, params.totalPoints), during, digits };
+  const remainder = { ...remainderOf(phrases, left, params.totalPoints), during };
   const scrolls = height + HEADING / 2 > room.height;
 
   const extras = useRef(new Map<string, number>());
@@ -45,7 +44,7 @@ export function PointAllocationQuestion({ question, actions }: InputProps<"point
   };
   const give = (code: string, points: number) => {
     // Two fingers on two sliders may each have reached for the same points.
-    const free = Math.max(0, pointsLeft(without(value, code), params.totalPoints));
+    const free = Math.max(0, pointsLeft(withEntry(value, code, null), params.totalPoints));
     const given = tidy(Math.min(points, Math.max(free, own(value, code) ?? 0)));
     const next = { ...forEveryItem(options, () => 0), ...value, [code]: given };
     change(Object.values(next).some((held) => held > 0) ? next : null);

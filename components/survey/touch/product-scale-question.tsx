@@ -1,5 +1,6 @@
+import { usePhrases } from "@/contexts/survey-context";
+
 import type { InputProps, ReviewProps } from "../question.types";
-import { usePhrases } from "../survey-context";
 import { useBoardRoom, useReviewRoom } from "./parts/board-layout";
 import { BoardInput } from "./placing/board-input";
 import { BoardReview } from "./placing/board-surface";

@@ -4,11 +4,11 @@ import useLatestCallback from "use-latest-callback";
 
 import { Button, haptics } from "@/components/ui";
 import { space, target } from "@/constants/tokens";
+import { usePageControls } from "@/contexts/page-controls-context";
+import { usePhrases, useRoom } from "@/contexts/survey-context";
 import type { OptionView, QuestionView } from "@/lib/engine";
 
-import { usePageControls } from "../page-controls";
 import type { InputProps, ReviewProps } from "../question.types";
-import { usePhrases, useRoom } from "../survey-context";
 import { Badge } from "./parts/badge";
 import { HEADING } from "./parts/board-layout";
 import { ItemRow } from "./parts/item-row";

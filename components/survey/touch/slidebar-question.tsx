@@ -1,9 +1,9 @@
 import { Slider } from "@/components/gestures/slider";
 import { Card } from "@/components/ui";
+import { usePhrases } from "@/contexts/survey-context";
+import { useNumberText } from "@/hooks/use-number-text";
 
 import type { InputProps, ReviewProps } from "../question.types";
-import { usePhrases } from "../survey-context";
-import { useNumberText } from "../use-number-text";
 import { TouchFrame } from "./parts/touch-frame";
 import { useUndo } from "./parts/use-undo";
 

@@ -5,19 +5,19 @@ import { DragBoard } from "@/components/gestures/drag-board";
 import { clamp } from "@/components/gestures/geometry";
 import { haptics, Pill } from "@/components/ui";
 import { space, target } from "@/constants/tokens";
+import { usePhrases, useRoom } from "@/contexts/survey-context";
 import { useAnnouncement } from "@/hooks/use-announcement";
 import type { QuestionView } from "@/lib/engine";
 import { itemsWithout } from "@/lib/engine/question-types/touch/by-item";
+import { withEntry } from "@/utils/with-entry";
 
 import type { InputProps, ReviewProps } from "../question.types";
-import { usePhrases, useRoom } from "../survey-context";
 import { HEADING } from "./parts/board-layout";
 import { ItemRow } from "./parts/item-row";
 import { ItemToken } from "./parts/item-token";
 import { tokenSizes } from "./parts/token-size";
 import { TouchFrame } from "./parts/touch-frame";
 import { useUndo } from "./parts/use-undo";
-import { without } from "./parts/without";
 import { CardStack, DEAL_MS } from "./stack/card-stack";
 import { RatedCards, ratedCards } from "./stack/rated-cards";
 import { RatingPiles, usePilesInRow } from "./stack/rating-piles";
@@ -101,7 +101,7 @@ export function StackMatrixQuestion({ question, actions }: InputProps<"stack_mat
           <RatedCards
             question={question}
             pileWidth={layout.pileWidth}
-            onTakeBack={(code) => change(without(value, code))}
+            onTakeBack={(code) => change(withEntry(value, code, null))}
           />
         </View>
       </DragBoard>

@@ -3,9 +3,8 @@ import { useState } from "react";
 import { AccessibilityInfo, Modal, Platform } from "react-native";
 
 import { projectPalette } from "@/constants/project-palette";
-import { ThemeProvider } from "@/contexts/theme-context";
 
-import { Button, ConfirmDialog, Notice, PopupMenu, Sheet, TextField } from "..";
+import { Button, ConfirmDialog, Notice, PopupMenu, Sheet, TextField, ThemeProvider } from "..";
 
 jest.useFakeTimers();
 

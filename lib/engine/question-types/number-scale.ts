@@ -1,5 +1,4 @@
 import { z } from "zod";
-import { tidy } from "../numbers";
 import type { Random } from "../ordering/random";
 import { wording, type Text } from "../schema/fields.schema";
 import type { AnswerProblem, DefinitionProblem, ParamResolver } from "./question-type.types";
@@ -26,17 +25,30 @@ export function resolveScale<Written extends { minLabel?: Text; maxLabel?: Text 
   return { ...numbers, minLabel: resolver.text(minLabel), maxLabel: resolver.text(maxLabel) };
 }
 
+// Sliders call the next four functions on the UI thread, so each is a worklet and may call only
+// worklets that are defined above it.
+
 /** Where the host set none: 1, 0.1 or 0.01, whichever first makes placing feel free. */
 export function stepOf({ min, max, step }: NumberScale): number {
+  "worklet";
   return step ?? Math.min(1, 10 ** Math.floor(Math.log10((max - min) / FEWEST_FREE_STEPS)));
 }
 
 export function stopCount(scale: NumberScale): number {
+  "worklet";
   return Math.floor((scale.max - scale.min) / stepOf(scale) + 1e-9) + 1;
 }
 
 export function stopAt(index: number, scale: NumberScale): number {
-  return tidy(scale.min + index * stepOf(scale));
+  "worklet";
+  return Number((scale.min + index * stepOf(scale)).toFixed(9)) || 0;
+}
+
+/** The stop nearest to a value, without the error of binary fractions: 0.3, not 0.30000000000000004. */
+export function snapToStep(value: number, scale: NumberScale): number {
+  "worklet";
+  const index = Math.round((value - scale.min) / stepOf(scale));
+  return stopAt(Math.max(0, Math.min(index, stopCount(scale) - 1)), scale);
 }
 
 export function randomStop(scale: NumberScale, random: Random): number {

@@ -13,9 +13,9 @@ import { clamp } from "@/components/gestures/geometry";
 import { sidewaysPan } from "@/components/gestures/touch-slop";
 import { fixedColors } from "@/constants/palettes";
 import { radius, shadow } from "@/constants/tokens";
+import { usePhrases } from "@/contexts/survey-context";
 import { useTheme } from "@/contexts/theme-context";
 
-import { usePhrases } from "../../survey-context";
 import { StimulusImage } from "./stimulus-image";
 
 const TURN = { duration: 420 };

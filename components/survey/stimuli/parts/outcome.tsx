@@ -1,7 +1,7 @@
 import { Card, EmptyState } from "@/components/ui";
+import { useRoom } from "@/contexts/survey-context";
 import { useAnnouncement } from "@/hooks/use-announcement";
 
-import { useRoom } from "../../survey-context";
 import { Result, type ResultProps } from "./result";
 
 const ROOMY_HEIGHT = 400;

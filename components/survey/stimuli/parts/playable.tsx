@@ -1,10 +1,10 @@
 import { useEffect, type ComponentType } from "react";
 
 import { Button } from "@/components/ui";
+import { usePhrases, useStimulusUris } from "@/contexts/survey-context";
 import type { QuestionTypeName } from "@/lib/engine";
 
 import type { InputProps } from "../../question.types";
-import { usePhrases, useStimulusUris } from "../../survey-context";
 import { Outcome } from "./outcome";
 
 export interface StimulusProps<T extends QuestionTypeName> extends InputProps<T> {

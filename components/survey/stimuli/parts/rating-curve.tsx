@@ -6,6 +6,7 @@ import { shareOf } from "@/components/gestures/scale-steps";
 import { clockLength, clockTime } from "@/components/media/clock-time";
 import { DirectionView, Text } from "@/components/ui";
 import { space } from "@/constants/tokens";
+import { usePhrases } from "@/contexts/survey-context";
 import { useTheme } from "@/contexts/theme-context";
 import type { ParamsOf } from "@/lib/engine";
 import { withSliderStep } from "@/lib/engine/question-types/stimuli/rating-scale";
@@ -13,8 +14,6 @@ import {
   SAMPLE_INTERVAL_MS,
   type RatingSample,
 } from "@/lib/engine/question-types/stimuli/video-rating";
-
-import { usePhrases } from "../../survey-context";
 
 const HEIGHT = 150;
 /** Half a label's height, so that the top and bottom rules meet their numbers. */

@@ -1,8 +1,7 @@
 import { Slider, type SliderProps } from "@/components/gestures/slider";
+import { usePhrases } from "@/contexts/survey-context";
 import type { ParamsOf } from "@/lib/engine";
 import { withSliderStep } from "@/lib/engine/question-types/stimuli/rating-scale";
-
-import { usePhrases } from "../../survey-context";
 
 interface RatingSliderProps extends Pick<
   SliderProps,

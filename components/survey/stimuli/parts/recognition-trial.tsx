@@ -4,12 +4,12 @@ import { StyleSheet, View } from "react-native";
 import type { Size } from "@/components/gestures/geometry";
 import { Button, Icon, Text, Touchable } from "@/components/ui";
 import { iconSize, radius, space, stroke, target } from "@/constants/tokens";
+import { usePhrases } from "@/contexts/survey-context";
 import { useTheme } from "@/contexts/theme-context";
 import { useSignal } from "@/hooks/use-signal";
 import { soundFocus } from "@/lib/services/recording/sound-focus";
 
 import { Hint } from "../../hint";
-import { usePhrases } from "../../survey-context";
 import { Stage } from "./stage";
 import type { OneShotPhase } from "./use-one-shot";
 

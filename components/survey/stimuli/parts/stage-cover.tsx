@@ -3,9 +3,8 @@ import Svg, { Circle } from "react-native-svg";
 
 import { Icon, Spinner, Text, type IconName } from "@/components/ui";
 import { iconSize, radius, space } from "@/constants/tokens";
+import { usePhrases } from "@/contexts/survey-context";
 import { useTheme } from "@/contexts/theme-context";
-
-import { usePhrases } from "../../survey-context";
 
 /** The radii of a film leader's rings, on a square of 100. */
 const RINGS = [24, 35, 46];

@@ -4,8 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { clamp, fitInside, type Size } from "@/components/gestures/geometry";
 import { useReveal } from "@/components/media/use-reveal";
 import { maxWidth, space } from "@/constants/tokens";
-
-import { useRoom } from "../../survey-context";
+import { useRoom } from "@/contexts/survey-context";
 
 /** About what the question's text and a hint take above the stage. */
 const HEADING_HEIGHT = 130;

@@ -12,8 +12,8 @@ import { sidewaysPan } from "@/components/gestures/touch-slop";
 import { DirectionView, IconButton } from "@/components/ui";
 import { fixedColors } from "@/constants/palettes";
 import { radius, space } from "@/constants/tokens";
+import { usePhrases } from "@/contexts/survey-context";
 
-import { usePhrases } from "../../survey-context";
 import { StageCover } from "./stage-cover";
 import { StimulusImage } from "./stimulus-image";
 

@@ -7,9 +7,9 @@ import {
   usePlaybackFailure,
   useResumeAt,
 } from "@/components/media/use-playback-events";
+import { useBeforeLeaving } from "@/contexts/page-controls-context";
 import { useInterval } from "@/hooks/use-interval";
 
-import { useBeforeLeaving } from "../../page-controls";
 import type { StimulusProps } from "./playable";
 
 const SAVE_EVERY_MS = 1000;

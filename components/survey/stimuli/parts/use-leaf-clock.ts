@@ -1,10 +1,9 @@
 import { useEffect, useRef, useState } from "react";
 
 import { useDevice } from "@/contexts/device-context";
+import { useBeforeLeaving } from "@/contexts/page-controls-context";
 import { useForegroundChange } from "@/hooks/use-foreground-change";
 import { useInterval } from "@/hooks/use-interval";
-
-import { useBeforeLeaving } from "../../page-controls";
 
 const SAVE_EVERY_MS = 2000;
 

@@ -1,12 +1,12 @@
 import { useEffect, useEffectEvent, useState } from "react";
 
+import { useBeforeLeaving } from "@/contexts/page-controls-context";
 import { useForegroundChange } from "@/hooks/use-foreground-change";
 import { useSignal } from "@/hooks/use-signal";
 import { useStayAwake } from "@/hooks/use-stay-awake";
 import type { AnswerDetails, QuestionTypeName, QuestionView, ValueOf } from "@/lib/engine";
 import { createSignal } from "@/utils/signal";
 
-import { useBeforeLeaving } from "../../page-controls";
 import type { InputProps } from "../../question.types";
 
 /** Time to fix the eyes on the cross, or to bring a hand to the button. */

@@ -1,15 +1,15 @@
+import { usePhrases } from "@/contexts/survey-context";
+import { useSecondsText } from "@/hooks/use-number-text";
 import type { QuestionView } from "@/lib/engine";
 
-import { usePhrases } from "../../survey-context";
 import type { ResultProps } from "./result";
-import { useNumbers } from "./use-numbers";
 
 export function useRecognitionResult({
   value,
   timingMs,
 }: QuestionView<"ad_puzzle"> | QuestionView<"ad_recognition">): ResultProps {
   const phrases = usePhrases();
-  const { seconds } = useNumbers();
+  const seconds = useSecondsText();
   // "Don't know" was chosen after a showing that was cut short.
   if (!value) return { icon: "eye-off-outline", tone: "neutral", title: phrases("stimulusSpent") };
 

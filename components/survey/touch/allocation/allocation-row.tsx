@@ -2,13 +2,12 @@ import { useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { Slider } from "@/components/gestures/slider";
-import { useReadablePace } from "@/components/gestures/use-readable-pace";
-import { Card, flat, haptics, Text } from "@/components/ui";
+import { Card, haptics, Text } from "@/components/ui";
 import { space } from "@/constants/tokens";
+import { usePhrases, useRoom } from "@/contexts/survey-context";
 import type { OptionView, ParamsOf } from "@/lib/engine";
 import { createSignal } from "@/utils/signal";
 
-import { usePhrases, useRoom } from "../../survey-context";
 import { ItemPicture } from "../parts/item-picture";
 import { StepButton } from "../parts/step-button";
 import { RowPoints } from "./row-points";
@@ -36,13 +35,10 @@ export function AllocationRow(props: AllocationRowProps) {
   const card = useRef<View>(null);
   const held = points ?? 0;
 
-  const show = useReadablePace((reached) => {
-    sliding.set(reached);
-    onReach(code, reached === null ? null : reached - held);
-  });
   const slide = (reached: number | null) => {
     onTouch(card.current);
-    show(reached);
+    sliding.set(reached);
+    onReach(code, reached === null ? null : reached - held);
   };
   const stepBy = (steps: number) => {
     haptics.light();
@@ -50,7 +46,7 @@ export function AllocationRow(props: AllocationRowProps) {
     onChange(code, held + steps * params.step);
   };
 
-  const figure = <RowPoints held={held} total={params.totalPoints} sliding={sliding} />;
+  const figure = <RowPoints held={held} sliding={sliding} />;
   return (
     <Card ref={card} style={[styles.card, oneRow && styles.row]}>
       <View style={[styles.row, styles.name, oneRow && styles.nameBeside]}>
@@ -100,8 +96,8 @@ export function AllocationRow(props: AllocationRowProps) {
 
 const styles = StyleSheet.create({
   card: { gap: space.xs, padding: space.sm },
-  row: { ...flat, flexDirection: "row", alignItems: "center", gap: space.sm },
-  grow: { ...flat, flex: 1 },
+  row: { flexDirection: "row", alignItems: "center", gap: space.sm },
+  grow: { flex: 1 },
   name: { paddingStart: space.xs },
   nameBeside: { width: "30%" },
   small: { width: 40, height: 40 },

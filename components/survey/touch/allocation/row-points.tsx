@@ -1,20 +1,17 @@
 import { StyleSheet, View } from "react-native";
 
 import { LiveText } from "@/components/gestures/live-text";
-import { flat } from "@/components/ui";
 import { useTheme } from "@/contexts/theme-context";
+import { useNumberText } from "@/hooks/use-number-text";
 import { useSignal } from "@/hooks/use-signal";
 import { mapSignal, type Signal } from "@/utils/signal";
 
-import { useNumberText } from "../../use-number-text";
-
 interface RowPointsProps {
   readonly held: number;
-  readonly total: number;
   readonly sliding: Signal<number | null>;
 }
 
-export function RowPoints({ held, total, sliding }: RowPointsProps) {
+export function RowPoints({ held, sliding }: RowPointsProps) {
   const numberText = useNumberText();
   const { colors } = useTheme();
   const text = mapSignal(sliding, (reached) => numberText(reached ?? held));
@@ -22,11 +19,11 @@ export function RowPoints({ held, total, sliding }: RowPointsProps) {
   const color = given ? colors.link : colors.textMuted;
   return (
     <View aria-hidden style={styles.figure}>
-      <LiveText variant="figure" digits={String(total).length} color={color} text={text} />
+      <LiveText variant="figure" color={color} text={text} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  figure: { ...flat, minWidth: 48, alignItems: "center" },
+  figure: { minWidth: 48, alignItems: "center" },
 });

@@ -1,12 +1,12 @@
 import { StyleSheet, View } from "react-native";
 
 import { DropZone } from "@/components/gestures/drop-zone";
-import { flat, Icon, Text, Touchable } from "@/components/ui";
+import { Icon, Text, Touchable } from "@/components/ui";
 import { iconSize, radius, space, stroke, target } from "@/constants/tokens";
+import { usePhrases } from "@/contexts/survey-context";
 import { useTheme } from "@/contexts/theme-context";
 import type { OptionView } from "@/lib/engine";
 
-import { usePhrases } from "../../survey-context";
 import { ItemPicture } from "../parts/item-picture";
 
 const WIDEST_STICKER = 84;
@@ -52,7 +52,7 @@ export function AssociationCard(props: AssociationCardProps) {
       style={[styles.card, paint, { width }]}
       testID={`card-${card.code}`}
     >
-      <Touchable {...tap} style={flat}>
+      <Touchable {...tap}>
         {card.imageRef ? <ItemPicture item={card} style={styles.picture} /> : null}
         <Text
           variant={card.imageRef ? "label" : "strong"}
@@ -65,7 +65,7 @@ export function AssociationCard(props: AssociationCardProps) {
           <View
             style={[styles.slot, { borderColor: inviting ? colors.accent : colors.controlOutline }]}
           >
-            <Icon name="add" color={inviting ? colors.accent : colors.textMuted} style={flat} />
+            <Icon name="add" color={inviting ? colors.accent : colors.textMuted} />
           </View>
         )}
       </Touchable>
@@ -123,10 +123,9 @@ function BrandSticker({ brand, cardWidth, label, onPress }: BrandStickerProps) {
 const styles = StyleSheet.create({
   card: { padding: 6, borderRadius: radius.card, borderWidth: stroke.control },
   picture: { aspectRatio: 4 / 3 },
-  name: { ...flat, paddingVertical: 6 },
-  nameAlone: { ...flat, paddingVertical: 13 },
+  name: { paddingVertical: 6 },
+  nameAlone: { paddingVertical: 13 },
   slot: {
-    ...flat,
     height: target.min,
     alignItems: "center",
     justifyContent: "center",
@@ -135,7 +134,6 @@ const styles = StyleSheet.create({
     borderStyle: "dashed",
   },
   brands: {
-    ...flat,
     flexDirection: "row",
     flexWrap: "wrap",
     justifyContent: "center",

@@ -1,7 +1,7 @@
 import { Children, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { flat, Icon, Text, Touchable, type IconName } from "@/components/ui";
+import { Icon, Text, Touchable, type IconName } from "@/components/ui";
 import type { MarkColor } from "@/constants/mark-colors";
 import { iconSize, radius, space, stroke, target } from "@/constants/tokens";
 import { useTheme } from "@/contexts/theme-context";
@@ -43,14 +43,14 @@ export function MarkEntry({ sign, color, text, action }: MarkEntryProps) {
       style={[styles.entry, styles.button, paint]}
     >
       {content}
-      <Icon name={action.icon} size={iconSize.small} color={colors.textMuted} style={flat} />
+      <Icon name={action.icon} size={iconSize.small} color={colors.textMuted} />
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
   list: { flexDirection: "row", flexWrap: "wrap", gap: space.sm },
-  entry: { ...flat, flexDirection: "row", alignItems: "center", gap: space.sm, maxWidth: "100%" },
+  entry: { flexDirection: "row", alignItems: "center", gap: space.sm, maxWidth: "100%" },
   still: { paddingEnd: space.sm },
   button: {
     flexGrow: 1,
@@ -60,5 +60,5 @@ const styles = StyleSheet.create({
     borderRadius: radius.card,
     borderWidth: stroke.card,
   },
-  text: { ...flat, flexGrow: 1, flexShrink: 1 },
+  text: { flexGrow: 1, flexShrink: 1 },
 });

@@ -2,7 +2,7 @@ import { StyleSheet, View } from "react-native";
 import Svg, { Circle, Path } from "react-native-svg";
 
 import { fromSpot, type Point, type Rect, type Size } from "@/components/gestures/geometry";
-import { flat, Text } from "@/components/ui";
+import { Text } from "@/components/ui";
 import type { MarkColor } from "@/constants/mark-colors";
 import { fixedColors } from "@/constants/palettes";
 import { radius, target } from "@/constants/tokens";
@@ -82,7 +82,7 @@ export function MarkSign({ look, number, chosen, carried }: MarkSignProps) {
         />
       </Svg>
       <View style={[styles.number, { top: numberY - NUMBER / 2 }]}>
-        <Text variant="label" center color={ink} maxFontSizeMultiplier={1.2} style={flat}>
+        <Text variant="label" center color={ink} maxFontSizeMultiplier={1.2}>
           {number}
         </Text>
       </View>

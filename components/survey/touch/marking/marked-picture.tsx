@@ -3,9 +3,9 @@ import { StyleSheet, View } from "react-native";
 
 import { DirectionView } from "@/components/ui";
 import { radius, space, stroke } from "@/constants/tokens";
+import { usePhrases } from "@/contexts/survey-context";
 import { useTheme } from "@/contexts/theme-context";
 
-import { usePhrases } from "../../survey-context";
 import { boxStyle } from "../parts/box-style";
 import { describeSpot } from "../parts/describe-spot";
 import type { Canvas } from "../parts/use-canvas";

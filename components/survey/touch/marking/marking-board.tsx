@@ -9,9 +9,9 @@ import { TouchSurface } from "@/components/gestures/touch-surface";
 import { Button, Card, haptics, Text } from "@/components/ui";
 import type { MarkColor } from "@/constants/mark-colors";
 import { space } from "@/constants/tokens";
+import { usePhrases } from "@/contexts/survey-context";
 import { useAnnouncement } from "@/hooks/use-announcement";
 
-import { usePhrases } from "../../survey-context";
 import { Badge } from "../parts/badge";
 import { BoardLayout } from "../parts/board-layout";
 import { boxStyle } from "../parts/box-style";

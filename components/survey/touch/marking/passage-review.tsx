@@ -2,8 +2,8 @@ import { Fragment } from "react";
 import { StyleSheet, Text as Span } from "react-native";
 
 import { Text } from "@/components/ui";
+import { usePhrases } from "@/contexts/survey-context";
 
-import { usePhrases } from "../../survey-context";
 import { MarkEntry, MarkList } from "./mark-list";
 import { liesIn, type PassageMark } from "./passage-marks";
 import type { Pens } from "./pens";

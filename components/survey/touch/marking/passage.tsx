@@ -3,13 +3,13 @@ import { StyleSheet, View, type LayoutRectangle } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 
 import { DraftBoxes } from "@/components/gestures/draft-boxes";
-import { Card, DirectionView, flat, Text, Touchable } from "@/components/ui";
+import { Card, DirectionView, Text, Touchable } from "@/components/ui";
 import type { MarkColor } from "@/constants/mark-colors";
 import { fixedColors } from "@/constants/palettes";
 import { space, target, typography } from "@/constants/tokens";
+import { useRoom } from "@/contexts/survey-context";
 import { passageWords } from "@/lib/engine/question-types/touch/passage-words";
 
-import { useRoom } from "../../survey-context";
 import { liesIn, markOn, readsRightToLeft, type PassageMark, type Stroke } from "./passage-marks";
 import type { Pens } from "./pens";
 import { useWordStroke } from "./use-word-stroke";
@@ -87,7 +87,7 @@ const Word = memo(function Word(props: WordProps) {
       style={styles.word}
     >
       <View style={[styles.ink, spaced && styles.spaced, ink]}>
-        <Text variant="input" style={[flat, large && styles.large]}>
+        <Text variant="input" style={large && styles.large}>
           {text}
         </Text>
       </View>
@@ -100,9 +100,8 @@ const styles = StyleSheet.create({
   words: { flexDirection: "row", flexWrap: "wrap" },
   break: { width: "100%" },
   paragraph: { height: space.md },
-  word: { ...flat, maxWidth: "100%", minHeight: target.min, justifyContent: "center" },
+  word: { maxWidth: "100%", minHeight: target.min, justifyContent: "center" },
   ink: {
-    ...flat,
     paddingTop: space.xs,
     paddingBottom: space.xxs,
     borderBottomWidth: 2,

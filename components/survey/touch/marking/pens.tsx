@@ -5,11 +5,11 @@ import { StyleSheet, View } from "react-native";
 import { Icon, Text, Touchable, type IconName } from "@/components/ui";
 import { markColors, type MarkColor } from "@/constants/mark-colors";
 import { iconSize, radius, space, stroke, target } from "@/constants/tokens";
+import { usePhrases } from "@/contexts/survey-context";
 import { useTheme } from "@/contexts/theme-context";
 import { own, type QuestionView } from "@/lib/engine";
 import { MARK_COLORS } from "@/lib/engine/question-types/touch/marks";
 
-import { usePhrases } from "../../survey-context";
 import type { MarkLook } from "./mark.types";
 
 interface Pen {

@@ -1,7 +1,7 @@
 import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 
 import { LiveText } from "@/components/gestures/live-text";
-import { flat, Text } from "@/components/ui";
+import { Text } from "@/components/ui";
 import { radius, space } from "@/constants/tokens";
 import { useTheme } from "@/contexts/theme-context";
 import type { Signal } from "@/utils/signal";
@@ -27,7 +27,7 @@ export function Badge({ text, color, large, style }: BadgeProps) {
   return (
     <View style={[styles.badge, large && styles.large, { backgroundColor: solid }, style]}>
       {typeof text === "string" ? (
-        <Text {...type} tabular center style={flat}>
+        <Text {...type} tabular center>
           {text}
         </Text>
       ) : (
@@ -39,7 +39,6 @@ export function Badge({ text, color, large, style }: BadgeProps) {
 
 const styles = StyleSheet.create({
   badge: {
-    ...flat,
     minWidth: 22,
     minHeight: 22,
     justifyContent: "center",

@@ -3,8 +3,7 @@ import { StyleSheet, View } from "react-native";
 
 import type { Size } from "@/components/gestures/geometry";
 import { space } from "@/constants/tokens";
-
-import { useRoom } from "../../survey-context";
+import { useRoom } from "@/contexts/survey-context";
 
 /** Kept free for the question's wording and hint. */
 export const HEADING = 220;

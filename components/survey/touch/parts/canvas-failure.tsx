@@ -1,7 +1,6 @@
 import { Notice } from "@/components/ui";
+import { usePhrases } from "@/contexts/survey-context";
 import type { MissingReason } from "@/lib/engine";
-
-import { usePhrases } from "../../survey-context";
 
 interface CanvasFailureProps {
   readonly missing: MissingReason | null;

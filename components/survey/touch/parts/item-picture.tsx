@@ -3,10 +3,9 @@ import { StyleSheet, View, type StyleProp } from "react-native";
 
 import { Icon } from "@/components/ui";
 import { radius } from "@/constants/tokens";
+import { useStimulusUri } from "@/contexts/survey-context";
 import { useTheme } from "@/contexts/theme-context";
 import type { OptionView } from "@/lib/engine";
-
-import { useStimulusUri } from "../../survey-context";
 
 interface ItemPictureProps {
   readonly item: OptionView;

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from "react-native";
 
 import type { Size } from "@/components/gestures/geometry";
-import { flat, Text } from "@/components/ui";
+import { Text } from "@/components/ui";
 import { radius, shadow, space, stroke } from "@/constants/tokens";
 import type { OptionView } from "@/lib/engine";
 
@@ -42,7 +42,7 @@ export function ItemToken({ item, size, badge, chosen = false }: ItemTokenProps)
           color={ink}
           numberOfLines={below ? 1 : 2}
           maxFontSizeMultiplier={1.2}
-          style={[flat, beside && styles.nameBeside]}
+          style={beside && styles.nameBeside}
         >
           {item.label}
         </Text>

@@ -4,9 +4,8 @@ import { StyleSheet, View } from "react-native";
 import type { Point } from "@/components/gestures/geometry";
 import { DirectionView, IconButton } from "@/components/ui";
 import { space } from "@/constants/tokens";
+import { usePhrases } from "@/contexts/survey-context";
 import { useTheme } from "@/contexts/theme-context";
-
-import { usePhrases } from "../../survey-context";
 
 /** How far one press moves a spot, as a share of its picture. */
 export const NUDGE = 0.05;

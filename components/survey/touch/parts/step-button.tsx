@@ -1,6 +1,6 @@
 import { Pressable, StyleSheet } from "react-native";
 
-import { flat, Icon, type IconName } from "@/components/ui";
+import { Icon, type IconName } from "@/components/ui";
 import { iconSize, opacity, radius, target } from "@/constants/tokens";
 import { useTheme } from "@/contexts/theme-context";
 
@@ -25,14 +25,13 @@ export function StepButton({ icon, label, disabled, tonal, onPress }: StepButton
       onPress={onPress}
       style={({ pressed }) => [styles.button, tonal && fill, pressed && styles.pressed]}
     >
-      <Icon name={icon} size={iconSize.bar} color={disabled ? faint : brand.ink} style={flat} />
+      <Icon name={icon} size={iconSize.bar} color={disabled ? faint : brand.ink} />
     </Pressable>
   );
 }
 
 const styles = StyleSheet.create({
   button: {
-    ...flat,
     width: target.min,
     height: target.min,
     alignItems: "center",

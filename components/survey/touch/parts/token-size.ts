@@ -1,8 +1,7 @@
 import { clamp, type Size } from "@/components/gestures/geometry";
+import { textWidth, widthFor } from "@/components/ui/text-width";
 import { space, target, typography } from "@/constants/tokens";
 import type { OptionView } from "@/lib/engine";
-
-import { textWidth, widthFor } from "./text-width";
 
 const ROOMY_BOARD = 520;
 /** Of a board's area. Under more items than this, nobody sees what they lie on. */

@@ -3,10 +3,10 @@ import { StyleSheet, View } from "react-native";
 
 import { Button } from "@/components/ui";
 import { space, target } from "@/constants/tokens";
+import { usePhrases, useRoom } from "@/contexts/survey-context";
 import { useAnnouncement } from "@/hooks/use-announcement";
 
 import { Hint } from "../../hint";
-import { usePhrases, useRoom } from "../../survey-context";
 import { StatusPill, type LiveStatus } from "./status-pill";
 import type { Undo } from "./use-undo";
 

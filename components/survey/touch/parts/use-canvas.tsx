@@ -4,10 +4,9 @@ import { StyleSheet } from "react-native";
 
 import { fitInside, type Size } from "@/components/gestures/geometry";
 import { radius } from "@/constants/tokens";
+import { useStimulusUri } from "@/contexts/survey-context";
 import { useTheme } from "@/contexts/theme-context";
 import type { QuestionView } from "@/lib/engine";
-
-import { useStimulusUri } from "../../survey-context";
 
 const USUAL_ASPECT = 3 / 2;
 

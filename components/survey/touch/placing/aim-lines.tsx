@@ -1,11 +1,9 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { useAnimatedStyle } from "react-native-reanimated";
+import Animated, { useAnimatedStyle } from "react-native-reanimated";
 
 import { useDrag } from "@/components/gestures/drag-context";
-import { Follower } from "@/components/gestures/follower";
 import { fromSpot, MIDDLE, type Size } from "@/components/gestures/geometry";
-import { layered } from "@/components/ui";
 import { useTheme } from "@/contexts/theme-context";
 
 import { boxStyle } from "../parts/box-style";
@@ -44,12 +42,12 @@ export function AimLines({ size, axis, children }: AimLinesProps) {
   const paint = { backgroundColor: colors.accent };
   return (
     <View aria-hidden style={[StyleSheet.absoluteFill, styles.layer, !axis && styles.clipped]}>
-      <Follower style={[styles.point, following]}>
+      <Animated.View style={[styles.point, following]}>
         {linesOf(size, axis).map((line, index) => (
           <View key={index} style={[boxStyle(line), styles.line, paint]} />
         ))}
         {children}
-      </Follower>
+      </Animated.View>
     </View>
   );
 }
@@ -58,5 +56,5 @@ const styles = StyleSheet.create({
   layer: { pointerEvents: "none" },
   clipped: { overflow: "hidden" },
   point: boxStyle({ x: 0, y: 0, width: 1, height: 1 }),
-  line: { ...layered, opacity: 0.6 },
+  line: { opacity: 0.6 },
 });

@@ -9,17 +9,17 @@ import { MIDDLE, type Point } from "@/components/gestures/geometry";
 import { TouchSurface } from "@/components/gestures/touch-surface";
 import { Button, Card, haptics, Text } from "@/components/ui";
 import { space } from "@/constants/tokens";
+import { usePhrases } from "@/contexts/survey-context";
 import { useAnnouncement } from "@/hooks/use-announcement";
 import { own, type QuestionView } from "@/lib/engine";
+import { withEntry } from "@/utils/with-entry";
 
-import { usePhrases } from "../../survey-context";
 import { BoardLayout, usePanel } from "../parts/board-layout";
 import { boxStyle } from "../parts/box-style";
 import { ItemToken } from "../parts/item-token";
 import { NudgeBar } from "../parts/nudge-bar";
 import { TouchFrame } from "../parts/touch-frame";
 import { useUndo } from "../parts/use-undo";
-import { without } from "../parts/without";
 import { AimLines, BOARD } from "./aim-lines";
 import { BoardSurface } from "./board-surface";
 import type { Board } from "./board.types";
@@ -63,7 +63,7 @@ export function BoardInput<Place>({ board, hint, question, onChange }: BoardInpu
     hold(null);
   };
   const remove = (code: string) => {
-    change(without(value, code));
+    change(withEntry(value, code, null));
     hold(null);
   };
   const nudge = (code: string, direction: Point) => {

@@ -6,8 +6,8 @@ import { shareOf, ticksAlong, type Scale } from "@/components/gestures/scale-ste
 import { Text } from "@/components/ui";
 import { stroke } from "@/constants/tokens";
 import { useTheme } from "@/contexts/theme-context";
+import { useNumberText } from "@/hooks/use-number-text";
 
-import { useNumberText } from "../../use-number-text";
 import { boxStyle } from "../parts/box-style";
 import { BlankBoard } from "./area-backdrops";
 import type { Stand } from "./board.types";

@@ -1,16 +1,18 @@
 import { useState } from "react";
 import { StyleSheet } from "react-native";
-import { useAnimatedReaction, useAnimatedStyle, useDerivedValue } from "react-native-reanimated";
+import Animated, {
+  useAnimatedReaction,
+  useAnimatedStyle,
+  useDerivedValue,
+} from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
 
 import { useDrag } from "@/components/gestures/drag-context";
-import { Follower } from "@/components/gestures/follower";
 import { fromSpot, type Point, type Size } from "@/components/gestures/geometry";
 import { valueAt } from "@/components/gestures/scale-steps";
-import { useReadablePace } from "@/components/gestures/use-readable-pace";
+import { useNumberText } from "@/hooks/use-number-text";
 import { createSignal, mapSignal } from "@/utils/signal";
 
-import { useNumberText } from "../../use-number-text";
 import { Badge } from "../parts/badge";
 import { boxStyle } from "../parts/box-style";
 import { BOARD } from "./aim-lines";
@@ -36,7 +38,7 @@ export function ScaleGuide({ size, line, scale }: ScaleProps) {
   const { over } = useDrag();
   const numberText = useNumberText();
   const [value] = useState(() => createSignal<number | null>(null));
-  const show = useReadablePace(value.set);
+  const show = value.set;
   const text = mapSignal(value, (reached) => numberText(reached ?? ""));
   const finger = useDerivedValue(() => {
     const target = over.get();
@@ -63,9 +65,9 @@ export function ScaleGuide({ size, line, scale }: ScaleProps) {
     transform: [{ translateX: translateX.get() }, { translateY: translateY.get() }],
   }));
   return (
-    <Follower style={[styles.guide, placed]}>
+    <Animated.View style={[styles.guide, placed]}>
       <Badge large text={text} />
-    </Follower>
+    </Animated.View>
   );
 }
 

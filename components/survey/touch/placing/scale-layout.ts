@@ -1,6 +1,7 @@
 import { clamp, type Point, type Rect, type Size } from "@/components/gestures/geometry";
-import { snapToStep, type Scale } from "@/components/gestures/scale-steps";
+import type { Scale } from "@/components/gestures/scale-steps";
 import { target } from "@/constants/tokens";
+import { snapToStep } from "@/lib/engine/question-types/number-scale";
 
 /** From the board's edge to the ends of the line, and to the line itself past its numbers. */
 const END_INSET = 28;

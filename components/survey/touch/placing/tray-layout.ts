@@ -1,8 +1,7 @@
 import { clamp, type Size } from "@/components/gestures/geometry";
+import { widthFor } from "@/components/ui/text-width";
 import { space, target, typography } from "@/constants/tokens";
 import type { OptionView } from "@/lib/engine";
-
-import { widthFor } from "../parts/text-width";
 
 const GAP = space.sm;
 const ROOMY_TRAY = 520;

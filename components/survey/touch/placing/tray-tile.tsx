@@ -1,6 +1,6 @@
 import { StyleSheet, View } from "react-native";
 
-import { flat, Icon, Text } from "@/components/ui";
+import { Icon, Text } from "@/components/ui";
 import { iconSize, opacity, radius, space, stroke, target } from "@/constants/tokens";
 import { useTheme } from "@/contexts/theme-context";
 import type { OptionView } from "@/lib/engine";
@@ -25,9 +25,7 @@ export function TrayTile({ item, layout, chosen = false, placed, flagged }: Tray
   const { ink, tile } = useTilePaint(chosen, flagged);
   const spent = placed && !chosen;
   const paint = spent ? { backgroundColor: colors.card, borderColor: colors.card } : tile;
-  const tick = (
-    <Icon name="checkmark-circle" size={iconSize.small} color={colors.success.ink} style={flat} />
-  );
+  const tick = <Icon name="checkmark-circle" size={iconSize.small} color={colors.success.ink} />;
   const name = (
     <Text
       variant={height > 0 && width < LARGE_NAME_FROM ? "pill" : "label"}
@@ -46,11 +44,7 @@ export function TrayTile({ item, layout, chosen = false, placed, flagged }: Tray
     </View>
   ) : (
     <View style={[styles.tile, styles.worded, paint, { width }]}>
-      {placed ? (
-        tick
-      ) : (
-        <Icon name="move" size={iconSize.small} color={colors.accent} style={flat} />
-      )}
+      {placed ? tick : <Icon name="move" size={iconSize.small} color={colors.accent} />}
       {name}
     </View>
   );
@@ -71,7 +65,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.sm,
     paddingVertical: 3,
   },
-  name: { ...flat, flexShrink: 1 },
+  name: { flexShrink: 1 },
   faded: { opacity: opacity.disabled },
   corner: { position: "absolute", top: space.xxs, end: space.xxs, borderRadius: radius.round },
 });

@@ -3,12 +3,12 @@ import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { Draggable } from "@/components/gestures/draggable";
 import { DropZone } from "@/components/gestures/drop-zone";
-import { flat, Icon, Text, Touchable, unseen } from "@/components/ui";
+import { Icon, Text, Touchable } from "@/components/ui";
 import { radius, space, target } from "@/constants/tokens";
+import { usePhrases } from "@/contexts/survey-context";
 import { useTheme } from "@/contexts/theme-context";
 import type { OptionView } from "@/lib/engine";
 
-import { usePhrases } from "../../survey-context";
 import { trayLayout, type TrayRoom } from "./tray-layout";
 import { TrayTile } from "./tray-tile";
 
@@ -49,7 +49,7 @@ export function Tray({ items, room, chosen, onChoose, placed = [], flagged = [] 
             <View key={item?.code ?? `empty ${slot}`} style={styles.slot}>
               {/* Every page is as high as the highest, so the board below never moves. */}
               {pages > 1 && wordiest && (
-                <View aria-hidden style={[unseen, item && { marginEnd: -layout.tileWidth }]}>
+                <View aria-hidden style={[styles.spacer, item && { marginEnd: -layout.tileWidth }]}>
                   <TrayTile item={{ ...wordiest, imageRef: undefined }} layout={layout} />
                 </View>
               )}
@@ -98,7 +98,8 @@ const styles = StyleSheet.create({
     justifyContent: "center",
     gap: space.sm,
   },
-  slot: { ...flat, flexDirection: "row" },
+  slot: { flexDirection: "row" },
+  spacer: { opacity: 0, pointerEvents: "none" },
   pager: {
     width: target.min,
     alignItems: "center",

@@ -8,10 +8,10 @@ import {
   type Point,
 } from "@/components/gestures/geometry";
 import { radius, stroke } from "@/constants/tokens";
+import { usePhrases } from "@/contexts/survey-context";
 import { useTheme } from "@/contexts/theme-context";
 import { own, type QuestionView } from "@/lib/engine";
 
-import { usePhrases } from "../../survey-context";
 import { boxStyle } from "../parts/box-style";
 import { describeSpot } from "../parts/describe-spot";
 import { NUDGE } from "../parts/nudge-bar";

@@ -2,14 +2,14 @@ import { clamp, fromSpot, type Size } from "@/components/gestures/geometry";
 import { ScaleEnds } from "@/components/gestures/scale-captions";
 import { shareOf, strideOf, valueAt } from "@/components/gestures/scale-steps";
 import { target } from "@/constants/tokens";
+import { usePhrases } from "@/contexts/survey-context";
 import { useTheme } from "@/contexts/theme-context";
+import { useNumberText } from "@/hooks/use-number-text";
 import { own, type QuestionView } from "@/lib/engine";
 import { stepOf } from "@/lib/engine/question-types/number-scale";
+import { withEntry } from "@/utils/with-entry";
 
-import { usePhrases } from "../../survey-context";
-import { useNumberText } from "../../use-number-text";
 import { tokenSizes } from "../parts/token-size";
-import { without } from "../parts/without";
 import { AXIS_MARGIN, AxisLabel } from "./axes";
 import type { Board } from "./board.types";
 import { ScaleDrawing } from "./scale-drawing";
@@ -78,7 +78,7 @@ export function useScaleBoard(
     };
   });
 
-  const takenBy = (code: string) => (ranked ? Object.values(without(value, code)) : []);
+  const takenBy = (code: string) => (ranked ? Object.values(withEntry(value, code, null)) : []);
   const drawn = { size, line, scale };
   return {
     size,

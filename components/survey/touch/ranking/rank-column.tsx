@@ -1,6 +1,5 @@
 import { StyleSheet, View } from "react-native";
 
-import { flat } from "@/components/ui";
 import { useTheme } from "@/contexts/theme-context";
 import { useSignal } from "@/hooks/use-signal";
 import type { OptionView } from "@/lib/engine";
@@ -38,6 +37,6 @@ export function RankColumn({ order, heights, counts }: RankColumnProps) {
 }
 
 const styles = StyleSheet.create({
-  place: { ...flat, justifyContent: "center" },
+  place: { justifyContent: "center" },
   even: { flex: 1 },
 });

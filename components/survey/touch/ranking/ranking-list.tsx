@@ -4,7 +4,6 @@ import { NestedReorderableList } from "react-native-reorderable-list";
 import { scheduleOnRN } from "react-native-worklets";
 
 import { useDragEcho } from "@/components/gestures/use-drag-echo";
-import { layered } from "@/components/ui";
 import { duration, space } from "@/constants/tokens";
 import type { OptionView } from "@/lib/engine";
 import { createSignal } from "@/utils/signal";
@@ -14,7 +13,7 @@ import { RankingRow } from "./ranking-row";
 import { useListGrip } from "./row-handle";
 
 /** A row shows by itself that it is lifted. */
-const LIFTED = { opacity: 1, transform: [], ...layered };
+const LIFTED = { opacity: 1, transform: [] };
 /** The list reports no reorder for a row that is let go exactly on its new place. */
 const LATEST_LANDING_MS = 4 * duration.fade;
 

@@ -2,12 +2,12 @@ import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import Animated, { useAnimatedStyle } from "react-native-reanimated";
 
-import { flat, Icon, Text, Touchable } from "@/components/ui";
+import { Icon, Text, Touchable } from "@/components/ui";
 import { iconSize, radius, shadow, space, stroke, target } from "@/constants/tokens";
+import { usePhrases, useRoom } from "@/contexts/survey-context";
 import { useTheme } from "@/contexts/theme-context";
 import type { OptionView } from "@/lib/engine";
 
-import { usePhrases, useRoom } from "../../survey-context";
 import { ItemPicture } from "../parts/item-picture";
 import { StepButton } from "../parts/step-button";
 import { useTilePaint } from "../parts/use-tile-paint";
@@ -53,7 +53,7 @@ export const RankingRow = memo(function RankingRow(props: RankingRowProps) {
       onPress={() => onChoose(item.code)}
       style={[styles.name, !item.imageRef && styles.indented]}
     >
-      <Text variant="strong" color={ink} style={flat}>
+      <Text variant="strong" color={ink}>
         {label}
       </Text>
     </Touchable>
@@ -94,7 +94,7 @@ export const RankingRow = memo(function RankingRow(props: RankingRowProps) {
       )}
       {(!chosen || roomy) && (
         <RowHandle aria-hidden grip={grip} style={styles.handle} testID={`handle-${item.code}`}>
-          <Icon name="reorder-three" size={iconSize.tile} color={colors.accent} style={flat} />
+          <Icon name="reorder-three" size={iconSize.tile} color={colors.accent} />
         </RowHandle>
       )}
     </Animated.View>
@@ -103,7 +103,6 @@ export const RankingRow = memo(function RankingRow(props: RankingRowProps) {
 
 const styles = StyleSheet.create({
   row: {
-    ...flat,
     flexDirection: "row",
     minHeight: target.option,
     marginHorizontal: space.sm,
@@ -112,17 +111,16 @@ const styles = StyleSheet.create({
     borderWidth: stroke.card,
   },
   handle: {
-    ...flat,
     alignItems: "center",
     justifyContent: "center",
     minWidth: target.min,
     paddingHorizontal: 10,
     paddingVertical: space.xs,
   },
-  grow: { ...flat, flex: 1 },
-  name: { ...flat, flexGrow: 1, justifyContent: "center", paddingVertical: space.xs },
+  grow: { flex: 1 },
+  name: { flexGrow: 1, justifyContent: "center", paddingVertical: space.xs },
   indented: { paddingStart: space.md },
-  arrows: { ...flat, flexDirection: "row", alignItems: "center" },
+  arrows: { flexDirection: "row", alignItems: "center" },
   small: { width: 60, height: 60 },
   large: { width: 112, height: 84 },
 });

@@ -5,10 +5,10 @@ import { Draggable } from "@/components/gestures/draggable";
 import type { Size } from "@/components/gestures/geometry";
 import { IconBadge, Text } from "@/components/ui";
 import { radius, shadow, space, stroke } from "@/constants/tokens";
+import { usePhrases } from "@/contexts/survey-context";
 import { useTheme } from "@/contexts/theme-context";
 import type { OptionView } from "@/lib/engine";
 
-import { usePhrases } from "../../survey-context";
 import { ItemPicture } from "../parts/item-picture";
 
 /** How long a new card takes to come up. No rating is taken meanwhile. */

@@ -1,14 +1,14 @@
 import { StyleSheet, View } from "react-native";
 
 import { Card, Icon, Pill, Touchable } from "@/components/ui";
+import { widthFor } from "@/components/ui/text-width";
 import { space, target, typography } from "@/constants/tokens";
+import { usePhrases } from "@/contexts/survey-context";
 import { useTheme } from "@/contexts/theme-context";
 import { own, type OptionView, type QuestionView } from "@/lib/engine";
 
-import { usePhrases } from "../../survey-context";
 import { ItemRow } from "../parts/item-row";
 import { ItemToken } from "../parts/item-token";
-import { widthFor } from "../parts/text-width";
 
 const HIGHEST_CARD = 108;
 

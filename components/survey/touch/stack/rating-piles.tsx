@@ -2,13 +2,13 @@ import { Pressable, StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { DropZone } from "@/components/gestures/drop-zone";
 import { Text } from "@/components/ui";
+import { widthFor } from "@/components/ui/text-width";
 import { opacity, radius, space, stroke, target, typography } from "@/constants/tokens";
 import { useTheme } from "@/contexts/theme-context";
 import type { OptionView } from "@/lib/engine";
 
 import { Badge } from "../parts/badge";
 import { ItemPicture } from "../parts/item-picture";
-import { widthFor } from "../parts/text-width";
 
 /** Side by side, as a scale reads, whenever no word would have to break. */
 export function usePilesInRow(ratings: readonly OptionView[], width: number): boolean {

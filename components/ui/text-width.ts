@@ -1,12 +1,22 @@
 import { passageWords } from "@/lib/engine/question-types/touch/passage-words";
 
-const USUAL_LETTER = 0.58;
-const SQUARE_LETTERS = /[\u3040-\ud7ff]/g;
+/** The width of an "n" as a share of the font size, with room for a wide web font. */
+const USUAL_LETTER = 0.61;
+/** How much wider or narrower than that some letters are. */
+const ODD_LETTERS: readonly (readonly [RegExp, number])[] = [
+  [/[fijlrt]/g, -0.3],
+  [/[mw]/gi, 0.24],
+  [/\p{Lu}/gu, 0.12],
+  [/[\u3040-\ud7ff]/g, 0.4],
+];
 
 /** An estimate, for choosing a layout before anything is drawn. */
 export function textWidth(text: string, fontSize: number): number {
-  const square = text.match(SQUARE_LETTERS)?.length ?? 0;
-  return Math.ceil((square + (text.length - square) * USUAL_LETTER) * fontSize);
+  const width = ODD_LETTERS.reduce(
+    (sum, [letters, extra]) => sum + extra * (text.match(letters)?.length ?? 0),
+    text.length * USUAL_LETTER,
+  );
+  return Math.ceil(width * fontSize);
 }
 
 /** The least width in which each label takes at most that many lines, and no word breaks. */

@@ -1,23 +1,11 @@
-import { createContext, use, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { DefaultTheme, ThemeProvider as PaperTheme } from "react-native-paper";
 
-import { DirectionView, type Direction } from "@/components/ui/direction-view";
 import type { Palette } from "@/constants/palette.types";
-import { lightPalette } from "@/constants/palettes";
+import { ThemeContext, useTheme, type Direction, type Theme } from "@/contexts/theme-context";
 
-interface Theme {
-  readonly colors: Palette;
-  /** A loaded font, or undefined for the system's. */
-  readonly fontFamily: string | undefined;
-  readonly direction: Direction;
-}
-
-const ThemeContext = createContext<Theme>({
-  colors: lightPalette,
-  fontFamily: undefined,
-  direction: "ltr",
-});
+import { DirectionView } from "./direction-view";
 
 interface ThemeProviderProps {
   readonly palette?: Palette;
@@ -46,7 +34,7 @@ function paperTheme(colors: Palette) {
 }
 
 /**
- * Fills its parent and dresses everything inside, sheets and dialogs too.
+ * Fills its parent and gives its theme to everything inside, sheets and dialogs too.
  * Whatever is left out comes from the provider above.
  */
 export function ThemeProvider({ palette, fontFamily, direction, children }: ThemeProviderProps) {
@@ -68,10 +56,6 @@ export function ThemeProvider({ palette, fontFamily, direction, children }: Them
       </PaperTheme>
     </ThemeContext>
   );
-}
-
-export function useTheme(): Theme {
-  return use(ThemeContext);
 }
 
 const styles = StyleSheet.create({ fill: { flex: 1 } });

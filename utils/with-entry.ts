@@ -2,7 +2,7 @@
 export function withEntry<Entry>(
   record: Readonly<Record<string, Entry>> | null | undefined,
   code: string,
-  entry: Entry | null,
+  entry: NoInfer<Entry> | null,
 ): Record<string, Entry> {
   if (entry !== null) return { ...record, [code]: entry };
   return Object.fromEntries(Object.entries(record ?? {}).filter(([other]) => other !== code));
