@@ -1,124 +1,204 @@
-import type { PhraseTable } from "./phrase.types";
+import type { Catalogue } from "../text/catalogue.types";
 
+/** Why an answer is refused. */
 export const checksPhrases = {
   required: {
     en: "Please answer this question",
     de: "Bitte beantworten Sie diese Frage",
+    es: "Responda a esta pregunta",
+    fr: "Veuillez répondre à cette question",
     ar: "يرجى الإجابة عن هذا السؤال",
   },
   invalidAnswer: {
     en: "This answer does not fit the question",
     de: "Diese Antwort passt nicht zur Frage",
+    es: "Esta respuesta no corresponde a la pregunta",
+    fr: "Cette réponse ne convient pas à la question",
     ar: "هذه الإجابة لا تناسب السؤال",
   },
   otherNeeded: {
     en: "Please type the answer for “{label}”",
     de: "Bitte ergänzen Sie die Angabe zu „{label}“",
+    es: "Escriba la respuesta para «{label}»",
+    fr: "Veuillez saisir la réponse pour « {label} »",
     ar: "يرجى كتابة الإجابة الخاصة بـ«{label}»",
   },
   tooFewChoices: {
     en: "Choose at least {count}",
     de: "Wählen Sie mindestens {count}",
+    es: "Elija al menos {count}",
+    fr: "Choisissez-en au moins {count}",
     ar: "اختر {count} على الأقل",
   },
   tooManyChoices: {
     en: "Choose at most {count}",
     de: "Wählen Sie höchstens {count}",
+    es: "Elija como máximo {count}",
+    fr: "Choisissez-en au plus {count}",
     ar: "اختر {count} على الأكثر",
   },
   textTooShort: {
     en: "Type at least {count} characters",
     de: "Geben Sie mindestens {count} Zeichen ein",
+    es: { one: "Escriba al menos {count} carácter", other: "Escriba al menos {count} caracteres" },
+    fr: {
+      one: "Saisissez au moins {count} caractère",
+      other: "Saisissez au moins {count} caractères",
+    },
     ar: "الحد الأدنى لعدد الأحرف هو {count}",
   },
   textTooLong: {
     en: "Type at most {count} characters",
     de: "Geben Sie höchstens {count} Zeichen ein",
+    es: {
+      one: "Escriba como máximo {count} carácter",
+      other: "Escriba como máximo {count} caracteres",
+    },
+    fr: {
+      one: "Saisissez au plus {count} caractère",
+      other: "Saisissez au plus {count} caractères",
+    },
     ar: "الحد الأقصى لعدد الأحرف هو {count}",
   },
   notAnEmail: {
     en: "Enter an e-mail address, such as name@example.com",
     de: "Geben Sie eine E-Mail-Adresse ein, etwa name@example.com",
+    es: "Escriba un correo electrónico, como name@example.com",
+    fr: "Saisissez une adresse e-mail, comme name@example.com",
     ar: "أدخل عنوان بريد إلكتروني، مثل name@example.com",
   },
   notAPhone: {
     en: "Enter a phone number of 6 to 15 digits",
     de: "Geben Sie eine Telefonnummer mit 6 bis 15 Ziffern ein",
+    es: "Escriba un número de teléfono de 6 a 15 cifras",
+    fr: "Saisissez un numéro de téléphone de 6 à 15 chiffres",
     ar: "أدخل رقم هاتف من 6 إلى 15 رقمًا",
   },
   notLikeMask: {
     en: "Enter it in the form {mask}",
     de: "Geben Sie es in der Form {mask} ein",
+    es: "Escríbalo con el formato {mask}",
+    fr: "Respectez le format {mask}",
     ar: "أدخله بالصيغة {mask}",
   },
   notANumber: {
     en: "“{typed}” is not a number",
     de: "„{typed}“ ist keine Zahl",
+    es: "«{typed}» no es un número",
+    fr: "« {typed} » n’est pas un nombre",
     ar: "«{typed}» ليس رقمًا",
   },
   wholeNumber: {
     en: "Enter a whole number, with no decimals or separators",
     de: "Geben Sie eine ganze Zahl ohne Komma und Punkt ein",
+    es: "Escriba un número entero, sin decimales ni separadores",
+    fr: "Saisissez un nombre entier, sans décimales ni séparateurs",
     ar: "أدخل عددًا صحيحًا دون كسور أو فواصل",
   },
   tooManyDecimals: {
-    en: "Use at most {count} decimals, and no thousands separator",
-    de: "Höchstens {count} Nachkommastellen, ohne Tausenderpunkt",
-    ar: "الحد الأقصى للمنازل العشرية هو {count}، دون فاصل آلاف",
-  },
-  tooManyDecimalsOne: {
-    en: "Use at most 1 decimal, and no thousands separator",
-    de: "Höchstens 1 Nachkommastelle, ohne Tausenderpunkt",
-    ar: "استخدم منزلة عشرية واحدة على الأكثر، دون فاصل آلاف",
+    en: {
+      one: "Use at most 1 decimal, and no thousands separator",
+      other: "Use at most {count} decimals, and no thousands separator",
+    },
+    de: {
+      one: "Höchstens 1 Nachkommastelle, ohne Tausenderpunkt",
+      other: "Höchstens {count} Nachkommastellen, ohne Tausenderpunkt",
+    },
+    es: {
+      one: "Use como máximo {count} decimal, sin separador de miles",
+      other: "Use como máximo {count} decimales, sin separador de miles",
+    },
+    fr: {
+      one: "Au plus {count} décimale, sans séparateur de milliers",
+      other: "Au plus {count} décimales, sans séparateur de milliers",
+    },
+    ar: {
+      one: "استخدم منزلة عشرية واحدة على الأكثر، دون فاصل آلاف",
+      two: "استخدم منزلتين عشريتين على الأكثر، دون فاصل آلاف",
+      few: "استخدم {count} منازل عشرية على الأكثر، دون فاصل آلاف",
+      many: "استخدم {count} منزلة عشرية على الأكثر، دون فاصل آلاف",
+      other: "استخدم {count} منزلة عشرية على الأكثر، دون فاصل آلاف",
+    },
   },
   numberBetween: {
     en: "Enter a number from {min} to {max}",
     de: "Geben Sie eine Zahl von {min} bis {max} ein",
+    es: "Escriba un número de {min} a {max}",
+    fr: "Saisissez un nombre de {min} à {max}",
     ar: "أدخل رقمًا من {min} إلى {max}",
   },
   numberTooSmall: {
     en: "Enter at least {min}",
     de: "Geben Sie mindestens {min} ein",
+    es: "Escriba como mínimo {min}",
+    fr: "Saisissez au moins {min}",
     ar: "أدخل {min} على الأقل",
   },
   numberTooLarge: {
     en: "Enter at most {max}",
     de: "Geben Sie höchstens {max} ein",
+    es: "Escriba como máximo {max}",
+    fr: "Saisissez au plus {max}",
     ar: "أدخل {max} على الأكثر",
   },
   tooManyDigits: {
     en: "Enter at most {count} digits",
     de: "Geben Sie höchstens {count} Ziffern ein",
-    ar: "أدخل {count} رقمًا على الأكثر",
+    es: { one: "Escriba como máximo {count} cifra", other: "Escriba como máximo {count} cifras" },
+    fr: { one: "Saisissez au plus {count} chiffre", other: "Saisissez au plus {count} chiffres" },
+    ar: {
+      one: "أدخل رقمًا واحدًا على الأكثر",
+      two: "أدخل رقمين على الأكثر",
+      few: "أدخل {count} أرقام على الأكثر",
+      many: "أدخل {count} رقمًا على الأكثر",
+      other: "أدخل {count} رقم على الأكثر",
+    },
   },
   notADay: {
     en: "“{typed}” is not a date",
     de: "„{typed}“ ist kein Datum",
+    es: "«{typed}» no es una fecha",
+    fr: "« {typed} » n’est pas une date",
     ar: "«{typed}» ليس تاريخًا",
   },
   dayTooEarly: {
     en: "Choose {min} or later",
     de: "Wählen Sie den {min} oder später",
+    es: "Elija el {min} o una fecha posterior",
+    fr: "Choisissez le {min} ou une date ultérieure",
     ar: "اختر {min} أو بعده",
   },
   dayTooLate: {
     en: "Choose {max} or earlier",
     de: "Wählen Sie den {max} oder früher",
+    es: "Elija el {max} o una fecha anterior",
+    fr: "Choisissez le {max} ou une date antérieure",
     ar: "اختر {max} أو قبله",
   },
   rowsLeft: {
-    en: "{count} rows still need an answer",
-    de: "In {count} Zeilen fehlt noch eine Antwort",
-    ar: "صفوف ما زالت تحتاج إلى إجابة: {count}",
-  },
-  rowsLeftOne: {
-    en: "1 row still needs an answer",
-    de: "In 1 Zeile fehlt noch eine Antwort",
-    ar: "صف واحد ما زال يحتاج إلى إجابة",
+    en: { one: "1 row still needs an answer", other: "{count} rows still need an answer" },
+    de: {
+      one: "In 1 Zeile fehlt noch eine Antwort",
+      other: "In {count} Zeilen fehlt noch eine Antwort",
+    },
+    es: { one: "Falta responder {count} fila", other: "Faltan {count} filas por responder" },
+    fr: {
+      one: "{count} ligne attend encore une réponse",
+      other: "{count} lignes attendent encore une réponse",
+    },
+    ar: {
+      one: "صف واحد ما زال يحتاج إلى إجابة",
+      two: "صفّان ما زالا يحتاجان إلى إجابة",
+      few: "{count} صفوف ما زالت تحتاج إلى إجابة",
+      many: "{count} صفًا ما زالت تحتاج إلى إجابة",
+      other: "{count} صف ما زالت تحتاج إلى إجابة",
+    },
   },
   columnRepeated: {
     en: "Choose “{label}” only once",
     de: "Wählen Sie „{label}“ nur einmal",
+    es: "Elija «{label}» una sola vez",
+    fr: "Ne choisissez « {label} » qu’une fois",
     ar: "اختر «{label}» مرة واحدة فقط",
   },
-} satisfies PhraseTable;
+} satisfies Catalogue;

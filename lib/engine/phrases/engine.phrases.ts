@@ -1,55 +1,80 @@
-import type { PhraseTable } from "./phrase.types";
+import type { Catalogue } from "../text/catalogue.types";
 
+/** Texts that the engine puts together itself. */
 export const enginePhrases = {
-  listComma: { en: ", ", de: ", ", ar: "، " },
-  listAnd: { en: " and ", de: " und ", ar: " و" },
-  yes: { en: "Yes", de: "Ja", ar: "نعم" },
-  no: { en: "No", de: "Nein", ar: "لا" },
-  dontKnow: { en: "Don't know", de: "Weiß nicht", ar: "لا أعرف" },
-  noAnswer: { en: "No answer", de: "Keine Angabe", ar: "لا إجابة" },
+  listComma: { en: ", ", de: ", ", es: ", ", fr: ", ", ar: "، " },
+  listAnd: { en: " and ", de: " und ", es: " y ", fr: " et ", ar: " و" },
+  yes: { en: "Yes", de: "Ja", es: "Sí", fr: "Oui", ar: "نعم" },
+  no: { en: "No", de: "Nein", es: "No", fr: "Non", ar: "لا" },
+  dontKnow: { en: "Don't know", de: "Weiß nicht", es: "No sabe", fr: "Ne sait pas", ar: "لا أعرف" },
+  noAnswer: {
+    en: "No answer",
+    de: "Keine Angabe",
+    es: "No contesta",
+    fr: "Sans réponse",
+    ar: "لا إجابة",
+  },
   closingComplete: {
     en: "That was the last question. We appreciate your time.",
     de: "Das war die letzte Frage. Schön, dass Sie sich Zeit genommen haben.",
+    es: "Esa era la última pregunta. Le agradecemos su tiempo.",
+    fr: "C’était la dernière question. Merci du temps que vous nous avez accordé.",
     ar: "كان هذا هو السؤال الأخير. نقدّر وقتك.",
   },
   closingScreenedOut: {
     en: "Those are all the questions we have for you today. We appreciate your time.",
     de: "Das waren für heute schon alle Fragen an Sie. Schön, dass Sie sich Zeit genommen haben.",
+    es: "Por hoy no tenemos más preguntas para usted. Le agradecemos su tiempo.",
+    fr: "Nous n’avons pas d’autres questions pour vous aujourd’hui. Merci du temps que vous nous avez accordé.",
     ar: "هذه كل أسئلتنا لك اليوم. نقدّر وقتك.",
   },
   closingQuotaFull: {
     en: "We have already spoken to enough people in your group. We appreciate your time.",
     de: "Aus Ihrer Gruppe haben wir bereits genug Personen befragt. Schön, dass Sie sich Zeit genommen haben.",
+    es: "Ya hemos hablado con suficientes personas de su grupo. Le agradecemos su tiempo.",
+    fr: "Nous avons déjà interrogé assez de personnes de votre groupe. Merci du temps que vous nous avez accordé.",
     ar: "لقد تحدثنا مع عدد كافٍ من الأشخاص في فئتك. نقدّر وقتك.",
   },
   closingBrokenOff: {
     en: "We will stop here. We appreciate your time.",
     de: "Wir hören an dieser Stelle auf. Schön, dass Sie sich Zeit genommen haben.",
+    es: "Lo dejamos aquí. Le agradecemos su tiempo.",
+    fr: "Nous nous arrêtons ici. Merci du temps que vous nous avez accordé.",
     ar: "سنتوقف هنا. نقدّر وقتك.",
   },
   closingNoConsent: {
     en: "That is quite all right. None of your answers have been kept.",
     de: "Das ist völlig in Ordnung. Keine Ihrer Antworten wurde gespeichert.",
+    es: "No hay ningún problema. No se ha guardado ninguna de sus respuestas.",
+    fr: "Aucun problème. Aucune de vos réponses n’a été conservée.",
     ar: "لا بأس بذلك. لم يتم الاحتفاظ بأي من إجاباتك.",
   },
   quotaWarning: {
     en: "The quota “{cell}” is already full.",
     de: "Die Quote „{cell}“ ist bereits erfüllt.",
+    es: "La cuota «{cell}» ya está cubierta.",
+    fr: "Le quota « {cell} » est déjà atteint.",
     ar: "الحصة «{cell}» مكتملة بالفعل.",
   },
   labelRepeated: {
     en: "There is already an interview for “{label}” on this device.",
     de: "Für „{label}“ gibt es auf diesem Gerät bereits ein Interview.",
+    es: "Ya hay una entrevista de «{label}» en este dispositivo.",
+    fr: "Il existe déjà un entretien pour « {label} » sur cet appareil.",
     ar: "توجد مقابلة باسم «{label}» على هذا الجهاز بالفعل.",
   },
   pageTooSoon: {
     en: "Please take a little more time on this page",
     de: "Bitte nehmen Sie sich für diese Seite noch etwas Zeit",
+    es: "Dedique un poco más de tiempo a esta página",
+    fr: "Veuillez prendre un peu plus de temps sur cette page",
     ar: "يرجى قضاء وقت أطول قليلًا في هذه الصفحة",
   },
   interviewFull: {
     en: "This interview has reached its limit of 1 MiB. Shorten a long answer, or break off to send it as it is.",
     de: "Dieses Interview hat seine Grenze von 1 MiB erreicht. Kürzen Sie eine lange Antwort oder brechen Sie ab, um es so zu senden.",
+    es: "Esta entrevista ha llegado a su límite de 1 MiB. Acorte una respuesta larga, o interrúmpala para enviarla tal como está.",
+    fr: "Cet entretien a atteint sa limite de 1 Mio. Raccourcissez une longue réponse, ou abandonnez-le pour l’envoyer tel quel.",
     ar: "بلغت هذه المقابلة حدّها البالغ 1 ميبيبايت. اختصر إجابة طويلة أو أنهِ المقابلة لإرسالها كما هي.",
   },
-} satisfies PhraseTable;
+} satisfies Catalogue;

@@ -1,47 +1,33 @@
-import { own } from "../records";
-import type { Text } from "../schema/fields.schema";
-import { firstLanguage, translationOf } from "../text/languages";
-import { capturePhrases } from "./capture.phrases";
-import { checksPhrases } from "./checks.phrases";
-import { enginePhrases } from "./engine.phrases";
-import type { PhraseSlots, PhraseTable } from "./phrase.types";
-import { runnerPhrases } from "./runner.phrases";
-import { stimuliPhrases } from "./stimuli.phrases";
-import { touchPhrases } from "./touch.phrases";
+import type { Slots } from "../text/catalogue.types";
+import { DEFAULT_LANGUAGE, firstLanguage } from "../text/languages";
+import { createTranslators } from "../text/translator";
+import { PHRASES } from "./all-phrases";
+import { projectTranslator, type ProjectPhrases } from "./project-phrases";
 
-const catalogue = {
-  ...runnerPhrases,
-  ...capturePhrases,
-  ...stimuliPhrases,
-  ...touchPhrases,
-  ...checksPhrases,
-  ...enginePhrases,
-};
-export const PHRASES: PhraseTable = catalogue;
-
-export type PhraseKey = keyof typeof catalogue;
-export type Phrases = (key: PhraseKey, slots?: PhraseSlots) => string;
+export type PhraseKey = keyof typeof PHRASES;
+export type Phrases = (key: PhraseKey, slots?: Slots) => string;
 
 interface ProjectWording {
   readonly languages?: readonly string[];
-  readonly phrases?: Readonly<Record<string, Text>>;
+  readonly phrases?: ProjectPhrases;
 }
 
-/** The app's wording in one language, with the project's own in its place where it has any. */
-export function createPhrases(project: ProjectWording, language = firstLanguage(project)): Phrases {
-  const fallback = firstLanguage(project);
+const appTranslator = createTranslators(PHRASES);
 
-  const projects = (key: string, wanted: string) => {
-    const text = own(project.phrases, key);
-    return translationOf(typeof text === "string" ? { [fallback]: text } : text, wanted);
-  };
-  const apps = (key: string, wanted: string) => translationOf(own(PHRASES, key), wanted);
+/** A count may already be spelled for the language, with a decimal comma. */
+const toCount = (count: Slots[string]) =>
+  typeof count === "string" ? Number(count.replace(",", ".")) : count;
+
+/** The app's phrases in one language. A project's own phrases replace them where it has any. */
+export function createPhrases(project: ProjectWording, language = firstLanguage(project)): Phrases {
+  const { phrases } = project;
+  const first = firstLanguage(project);
 
   return (key, slots) => {
-    const exact = slots?.count === 1 ? `${key}One` : key;
+    const count = toCount(slots?.count);
     const find = (wanted: string) =>
-      projects(exact, wanted) ?? projects(key, wanted) ?? apps(exact, wanted) ?? apps(key, wanted);
-    const phrase = find(language) ?? find(fallback) ?? find("en") ?? key;
-    return phrase.replace(/\{(\w+)\}/g, (slot, name: string) => String(own(slots, name) ?? slot));
+      (phrases && projectTranslator(phrases, first, wanted)(key, slots, count)) ??
+      appTranslator(wanted)(key, slots, count);
+    return find(language) ?? find(first) ?? find(DEFAULT_LANGUAGE) ?? key;
   };
 }

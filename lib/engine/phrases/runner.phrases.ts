@@ -1,36 +1,69 @@
-import { answeringPhrases } from "./answering.phrases";
-import { fieldworkPhrases } from "./fieldwork.phrases";
-import type { PhraseTable } from "./phrase.types";
+import type { Catalogue } from "../text/catalogue.types";
 
+/** The runner's header, footer and closing page. */
 export const runnerPhrases = {
-  ...answeringPhrases,
-  ...fieldworkPhrases,
-  next: { en: "Next", de: "Weiter", ar: "التالي" },
-  finish: { en: "Finish", de: "Abschließen", ar: "إنهاء" },
-  back: { en: "Back", de: "Zurück", ar: "السابق" },
-  pause: { en: "Pause", de: "Pause", ar: "إيقاف مؤقت" },
-  close: { en: "Close", de: "Schließen", ar: "إغلاق" },
-  cancel: { en: "Cancel", de: "Abbrechen", ar: "إلغاء" },
-  done: { en: "Done", de: "Fertig", ar: "تم" },
-  interviewProgress: { en: "Progress", de: "Fortschritt", ar: "التقدم" },
+  next: { en: "Next", de: "Weiter", es: "Siguiente", fr: "Suivant", ar: "التالي" },
+  finish: { en: "Finish", de: "Abschließen", es: "Finalizar", fr: "Terminer", ar: "إنهاء" },
+  back: { en: "Back", de: "Zurück", es: "Atrás", fr: "Retour", ar: "السابق" },
+  pause: { en: "Pause", de: "Pause", es: "Pausa", fr: "Pause", ar: "إيقاف مؤقت" },
+  close: { en: "Close", de: "Schließen", es: "Cerrar", fr: "Fermer", ar: "إغلاق" },
+  cancel: { en: "Cancel", de: "Abbrechen", es: "Cancelar", fr: "Annuler", ar: "إلغاء" },
+  done: { en: "Done", de: "Fertig", es: "Listo", fr: "Terminé", ar: "تم" },
+  interviewProgress: {
+    en: "Progress",
+    de: "Fortschritt",
+    es: "Progreso",
+    fr: "Progression",
+    ar: "التقدم",
+  },
   roundOf: {
     en: "{label} · {number} of {total}",
     de: "{label} · {number} von {total}",
+    es: "{label} · {number} de {total}",
+    fr: "{label} · {number} sur {total}",
     // A Latin label in front would pull the first number into its own direction.
     ar: "{number} من {total} · {label}",
   },
   secondsUntilNext: {
     en: "You can go on in {seconds} s",
     de: "In {seconds} s geht es weiter",
+    es: "Podrá continuar en {seconds} s",
+    fr: "Vous pourrez continuer dans {seconds} s",
     ar: "يمكنك المتابعة بعد {seconds} ث",
   },
   secondsOnPage: {
     en: "{seconds} s left on this page",
     de: "Noch {seconds} s für diese Seite",
+    es: "Quedan {seconds} s en esta página",
+    fr: "Encore {seconds} s sur cette page",
     ar: "بقيت {seconds} ث لهذه الصفحة",
   },
-  thankYou: { en: "Thank you", de: "Vielen Dank", ar: "شكرًا لك" },
-  nextInterview: { en: "Next interview", de: "Nächstes Interview", ar: "المقابلة التالية" },
-  practiseAgain: { en: "Practise again", de: "Noch einmal üben", ar: "تدرّب مرة أخرى" },
-  backToProject: { en: "Back to project", de: "Zurück zum Projekt", ar: "العودة إلى المشروع" },
-} satisfies PhraseTable;
+  thankYou: {
+    en: "Thank you",
+    de: "Vielen Dank",
+    es: "Muchas gracias",
+    fr: "Merci",
+    ar: "شكرًا لك",
+  },
+  nextInterview: {
+    en: "Next interview",
+    de: "Nächstes Interview",
+    es: "Siguiente entrevista",
+    fr: "Entretien suivant",
+    ar: "المقابلة التالية",
+  },
+  practiseAgain: {
+    en: "Practise again",
+    de: "Noch einmal üben",
+    es: "Practicar de nuevo",
+    fr: "Refaire un essai",
+    ar: "تدرّب مرة أخرى",
+  },
+  backToProject: {
+    en: "Back to project",
+    de: "Zurück zum Projekt",
+    es: "Volver al proyecto",
+    fr: "Retour au projet",
+    ar: "العودة إلى المشروع",
+  },
+} satisfies Catalogue;

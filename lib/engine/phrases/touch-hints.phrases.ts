@@ -1,94 +1,131 @@
-import type { PhraseTable } from "./phrase.types";
+import type { Catalogue } from "../text/catalogue.types";
 
+/** How to answer each touch question. */
 export const touchHintsPhrases = {
   slidebarHint: {
     en: "Drag the slider, or tap the line",
     de: "Regler ziehen oder auf die Linie tippen",
+    es: "Arrastre el control o toque la línea",
+    fr: "Glissez le curseur ou touchez la ligne",
     ar: "اسحب المؤشر أو انقر على الخط",
   },
   allocationHint: {
     en: "Share out {total} points with the sliders",
     de: "{total} Punkte mit den Reglern verteilen",
+    es: "Reparta {total} puntos con los controles",
+    fr: "Répartissez {total} points avec les curseurs",
     ar: "وزّع النقاط ({total}) باستخدام المؤشرات",
   },
   rankingHint: {
     en: "Drag the handles to put the best on top",
     de: "Am Griff ziehen, das Beste nach oben",
+    es: "Arrastre para poner lo mejor arriba",
+    fr: "Glissez les poignées, le meilleur en haut",
     ar: "اسحب المقابض لوضع الأفضل في الأعلى",
   },
   stackHint: {
     en: "Drag the card to a rating, or tap one",
     de: "Karte auf ein Urteil ziehen oder tippen",
+    es: "Arrastre la tarjeta a una valoración o toque una",
+    fr: "Glissez la carte vers une note ou touchez-en une",
     ar: "اسحب البطاقة إلى تقييم أو انقر عليه",
   },
   compareHint: {
     en: "Drag each one onto the scale",
     de: "Alles auf die Skala ziehen",
+    es: "Arrastre cada uno a la escala",
+    fr: "Glissez chacun sur l’échelle",
     ar: "اسحب كل عنصر إلى المقياس",
   },
   rankScaleHint: {
     en: "Drag each one onto the scale, best on top",
     de: "Auf die Skala ziehen, Bestes oben",
+    es: "Arrastre cada uno a la escala, el mejor arriba",
+    fr: "Glissez chacun sur l’échelle, le meilleur en haut",
     ar: "اسحب كل عنصر إلى المقياس، والأفضل في الأعلى",
   },
   portfolioHint: {
     en: "Drag each one to its place on the grid",
     de: "Jedes an seinen Platz im Raster ziehen",
+    es: "Arrastre cada uno a su lugar en la cuadrícula",
+    fr: "Glissez chacun à sa place sur la grille",
     ar: "اسحب كل عنصر إلى مكانه على الشبكة",
   },
   mappingHint: {
     en: "Drag each one to where it belongs",
     de: "Jedes dorthin ziehen, wo es hingehört",
+    es: "Arrastre cada uno a su lugar",
+    fr: "Glissez chacun à sa place",
     ar: "اسحب كل عنصر إلى المكان المناسب له",
   },
   associationHint: {
     en: "Drag each one onto every card it fits",
     de: "Jedes auf die passenden Karten ziehen",
+    es: "Arrastre cada uno a las tarjetas en que encaje",
+    fr: "Glissez chacun sur les cartes qui lui vont",
     ar: "اسحب كل عنصر إلى البطاقات التي تناسبه",
   },
   poiHint: {
     en: "Tap the picture to pin a comment",
     de: "Ins Bild tippen und kommentieren",
+    es: "Toque la imagen para dejar un comentario",
+    fr: "Touchez l’image pour y mettre un commentaire",
     ar: "انقر على الصورة لتثبيت تعليق",
   },
   featureMarkHint: {
     en: "Tap the picture to mark a spot",
     de: "Ins Bild tippen, um zu markieren",
+    es: "Toque la imagen para marcar un punto",
+    fr: "Touchez l’image pour marquer un endroit",
     ar: "انقر على الصورة لتحديد موضع",
   },
   markerWordsHint: {
     en: "Tap words, or swipe along them",
     de: "Wörter antippen oder überstreichen",
+    es: "Toque palabras o deslice sobre ellas",
+    fr: "Touchez des mots ou balayez-les",
     ar: "انقر على الكلمات أو مرّر إصبعك عليها",
   },
   markerAreasHint: {
     en: "Draw a box on the picture",
     de: "Einen Rahmen im Bild aufziehen",
+    es: "Dibuje un recuadro en la imagen",
+    fr: "Tracez un cadre sur l’image",
     ar: "ارسم إطارًا على الصورة",
   },
   markerBothHint: {
     en: "Tap words, or draw on the picture",
     de: "Wörter antippen oder Rahmen aufziehen",
+    es: "Toque palabras o dibuje en la imagen",
+    fr: "Touchez des mots ou tracez sur l’image",
     ar: "انقر على الكلمات أو ارسم على الصورة",
   },
   tapItemHint: {
     en: "Pick an item first",
     de: "Zuerst etwas wählen",
+    es: "Elija primero un elemento",
+    fr: "Choisissez d’abord un élément",
     ar: "اختر عنصرًا أولًا",
   },
   tapBrandHint: {
     en: "Now tap what fits it",
     de: "Jetzt Passendes antippen",
+    es: "Ahora toque lo que encaje",
+    fr: "Touchez maintenant ce qui lui va",
     ar: "انقر الآن على ما يناسبها",
   },
   tapPlaceHint: {
     en: "Now tap where it belongs",
     de: "Jetzt auf die passende Stelle tippen",
+    es: "Ahora toque su lugar",
+    fr: "Touchez maintenant sa place",
     ar: "انقر الآن على المكان المناسب",
   },
   tapCardsHint: {
     en: "Now tap the cards it fits",
     de: "Jetzt die passenden Karten antippen",
+    es: "Ahora toque las tarjetas en que encaje",
+    fr: "Touchez maintenant les cartes qui lui vont",
     ar: "انقر الآن على البطاقات المناسبة",
   },
-} satisfies PhraseTable;
+} satisfies Catalogue;

@@ -2,7 +2,7 @@ import type { z } from "zod";
 import type { AnswerDetails } from "../interview/content.types";
 import type { Random } from "../ordering/random";
 import type { PhraseKey } from "../phrases";
-import type { PhraseSlots } from "../phrases/phrase.types";
+import type { Slots } from "../text/catalogue.types";
 import type { NumberLimit, Text } from "../schema/fields.schema";
 import type { ColumnType } from "../schema/option.schema";
 
@@ -58,7 +58,7 @@ export interface ParamResolver {
 /** Why Next refuses an answer. */
 export interface AnswerProblem {
   readonly phrase: PhraseKey;
-  readonly slots?: PhraseSlots;
+  readonly slots?: Slots;
   /** Put ahead of the message, such as a row's label. */
   readonly where?: string;
   /** The options or rows to point out. */

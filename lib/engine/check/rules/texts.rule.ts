@@ -1,4 +1,5 @@
-import { PHRASES } from "../../phrases";
+import { PHRASES } from "../../phrases/all-phrases";
+import { splitPhraseName } from "../../phrases/project-phrases";
 import type { Text } from "../../schema/fields.schema";
 import { baseLanguage, firstLanguage, translationOf } from "../../text/languages";
 import { fillPipes, hasPipes, pipedExpressions } from "../../text/template";
@@ -52,7 +53,7 @@ export function checkText(checker: Checker, site: Site, text: Text | undefined):
 /** After all texts were seen. */
 export function checkWording({ questionnaire: { project }, report, untranslated }: Checker): void {
   for (const key of Object.keys(project.phrases ?? {})) {
-    if (Object.hasOwn(PHRASES, key) || Object.hasOwn(PHRASES, key.replace(/One$/, ""))) continue;
+    if (Object.hasOwn(PHRASES, splitPhraseName(key).key)) continue;
     const suggestion = report.suggest(key, Object.keys(PHRASES));
     report.add("warning", ["phrases"], `the app has no phrase "${key}"`, { suggestion });
   }

@@ -1,0 +1,33 @@
+import { basicPhrases } from "./basic.phrases";
+import { capturePhrases } from "./capture.phrases";
+import { checksPhrases } from "./checks.phrases";
+import { enginePhrases } from "./engine.phrases";
+import { fieldworkPhrases } from "./fieldwork.phrases";
+import { photoPhrases } from "./photo.phrases";
+import { playerPhrases } from "./player.phrases";
+import { questionPhrases } from "./question.phrases";
+import { recordingPhrases } from "./recording.phrases";
+import { runnerPhrases } from "./runner.phrases";
+import { stimuliPhrases } from "./stimuli.phrases";
+import { timedPhrases } from "./timed.phrases";
+import { touchControlsPhrases } from "./touch-controls.phrases";
+import { touchHintsPhrases } from "./touch-hints.phrases";
+import { touchStatusPhrases } from "./touch-status.phrases";
+
+export const PHRASES = {
+  ...basicPhrases,
+  ...capturePhrases,
+  ...checksPhrases,
+  ...enginePhrases,
+  ...fieldworkPhrases,
+  ...photoPhrases,
+  ...playerPhrases,
+  ...questionPhrases,
+  ...recordingPhrases,
+  ...runnerPhrases,
+  ...stimuliPhrases,
+  ...timedPhrases,
+  ...touchControlsPhrases,
+  ...touchHintsPhrases,
+  ...touchStatusPhrases,
+};

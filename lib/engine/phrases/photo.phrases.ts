@@ -1,0 +1,102 @@
+import type { Catalogue } from "../text/catalogue.types";
+
+/** Taking photos. */
+export const photoPhrases = {
+  photoTake: {
+    en: "Take photo",
+    de: "Foto aufnehmen",
+    es: "Tomar foto",
+    fr: "Prendre une photo",
+    ar: "التقاط صورة",
+  },
+  photoTakeHint: {
+    en: { one: "Opens the camera", other: "Up to {count} photos" },
+    de: { one: "Öffnet die Kamera", other: "Bis zu {count} Fotos" },
+    es: { one: "Abre la cámara", other: "Hasta {count} fotos" },
+    fr: { one: "Ouvre l’appareil photo", other: "Jusqu’à {count} photos" },
+    ar: {
+      one: "يفتح الكاميرا",
+      two: "حتى صورتين",
+      few: "حتى {count} صور",
+      many: "حتى {count} صورة",
+      other: "حتى {count} صورة",
+    },
+  },
+  photoAdd: {
+    en: "Take another photo",
+    de: "Weiteres Foto aufnehmen",
+    es: "Tomar otra foto",
+    fr: "Prendre une autre photo",
+    ar: "التقاط صورة أخرى",
+  },
+  photoChoose: {
+    en: "Choose a photo taken earlier",
+    de: "Früher aufgenommenes Foto wählen",
+    es: "Elegir una foto ya tomada",
+    fr: "Choisir une photo déjà prise",
+    ar: "اختيار صورة التُقطت سابقًا",
+  },
+  photoEarlier: {
+    en: "Taken earlier",
+    de: "Früher aufgenommen",
+    es: "Tomada antes",
+    fr: "Prise plus tôt",
+    ar: "التُقطت سابقًا",
+  },
+  photoName: {
+    en: "Photo {number}",
+    de: "Foto {number}",
+    es: "Foto {number}",
+    fr: "Photo {number}",
+    ar: "الصورة {number}",
+  },
+  photoCount: {
+    en: "{number} of {total} photos",
+    de: "{number} von {total} Fotos",
+    es: "{number} de {total} fotos",
+    fr: "{number} sur {total} photos",
+    ar: "الصور: {number} من {total}",
+  },
+  photoBusy: {
+    en: "Getting the photo ready",
+    de: "Das Foto wird vorbereitet",
+    es: "Preparando la foto",
+    fr: "Préparation de la photo",
+    ar: "جارٍ تجهيز الصورة",
+  },
+  photoRetake: {
+    en: "Retake",
+    de: "Wiederholen",
+    es: "Repetir",
+    fr: "Reprendre",
+    ar: "إعادة الالتقاط",
+  },
+  photoRemove: { en: "Remove", de: "Entfernen", es: "Quitar", fr: "Retirer", ar: "إزالة" },
+  photoRemoveTitle: {
+    en: "Remove this photo?",
+    de: "Dieses Foto entfernen?",
+    es: "¿Quitar esta foto?",
+    fr: "Retirer cette photo ?",
+    ar: "هل تريد إزالة هذه الصورة؟",
+  },
+  photoFailed: {
+    en: "The photo could not be kept. Please try again.",
+    de: "Das Foto konnte nicht gespeichert werden. Bitte versuchen Sie es erneut.",
+    es: "No se pudo guardar la foto. Vuelva a intentarlo.",
+    fr: "La photo n’a pas pu être conservée. Veuillez réessayer.",
+    ar: "تعذّر حفظ الصورة. يرجى المحاولة مجددًا.",
+  },
+  photosTooMany: {
+    en: { one: "Keep only 1 photo", other: "Keep at most {count} photos" },
+    de: { one: "Behalten Sie nur 1 Foto", other: "Behalten Sie höchstens {count} Fotos" },
+    es: { one: "Conserve solo {count} foto", other: "Conserve como máximo {count} fotos" },
+    fr: { one: "Ne gardez que {count} photo", other: "Gardez au plus {count} photos" },
+    ar: {
+      one: "احتفظ بصورة واحدة فقط",
+      two: "احتفظ بصورتين على الأكثر",
+      few: "احتفظ بـ{count} صور على الأكثر",
+      many: "احتفظ بـ{count} صورة على الأكثر",
+      other: "احتفظ بـ{count} صورة على الأكثر",
+    },
+  },
+} satisfies Catalogue;

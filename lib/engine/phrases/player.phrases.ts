@@ -1,0 +1,122 @@
+import type { Catalogue } from "../text/catalogue.types";
+
+/** Audio and video players. */
+export const playerPhrases = {
+  play: { en: "Play", de: "Abspielen", es: "Reproducir", fr: "Lire", ar: "تشغيل" },
+  playPause: {
+    en: "Pause playback",
+    de: "Wiedergabe anhalten",
+    es: "Pausar la reproducción",
+    fr: "Suspendre la lecture",
+    ar: "إيقاف التشغيل مؤقتًا",
+  },
+  playPosition: {
+    en: "Position",
+    de: "Position",
+    es: "Posición",
+    fr: "Position",
+    ar: "موضع التشغيل",
+  },
+  playPositionOf: {
+    en: "{position} of {length}",
+    de: "{position} von {length}",
+    es: "{position} de {length}",
+    fr: "{position} sur {length}",
+    ar: "{position} من {length}",
+  },
+  playFirst: {
+    en: "Please play it first",
+    de: "Bitte spielen Sie es zuerst ab",
+    es: "Reprodúzcalo primero",
+    fr: "Veuillez d’abord lancer la lecture",
+    ar: "يرجى تشغيل المقطع أولًا",
+  },
+  playToEnd: {
+    en: "Please play it to the end",
+    de: "Bitte spielen Sie es bis zum Ende ab",
+    es: "Reprodúzcalo hasta el final",
+    fr: "Veuillez le lire jusqu’au bout",
+    ar: "يرجى تشغيل المقطع حتى النهاية",
+  },
+  playMustFinish: {
+    en: "Play to the end",
+    de: "Bis zum Ende abspielen",
+    es: "Reproducir hasta el final",
+    fr: "À lire jusqu’au bout",
+    ar: "شغّله حتى النهاية",
+  },
+  playFinished: {
+    en: "Played to the end",
+    de: "Bis zum Ende abgespielt",
+    es: "Reproducido hasta el final",
+    fr: "Lu jusqu’au bout",
+    ar: "تم التشغيل حتى النهاية",
+  },
+  playUnfinished: {
+    en: "Not played to the end",
+    de: "Nicht bis zum Ende abgespielt",
+    es: "No reproducido hasta el final",
+    fr: "Pas lu jusqu’au bout",
+    ar: "لم يُشغَّل حتى النهاية",
+  },
+  playsLeft: {
+    en: { one: "1 play left", other: "{count} plays left" },
+    de: { one: "Noch einmal abspielbar", other: "Noch {count}-mal abspielbar" },
+    es: { one: "Queda {count} reproducción", other: "Quedan {count} reproducciones" },
+    fr: { one: "Encore {count} lecture", other: "Encore {count} lectures" },
+    ar: {
+      one: "بقيت مرة تشغيل واحدة",
+      two: "بقيت مرتا تشغيل",
+      few: "بقيت {count} مرات تشغيل",
+      many: "بقيت {count} مرة تشغيل",
+      other: "بقيت {count} مرة تشغيل",
+    },
+  },
+  playsUsedUp: {
+    en: "No plays left",
+    de: "Nicht mehr abspielbar",
+    es: "No quedan reproducciones",
+    fr: "Plus de lecture possible",
+    ar: "لم تبقَ مرات تشغيل",
+  },
+  playLast: {
+    en: "Last play",
+    de: "Letzte Wiedergabe",
+    es: "Última reproducción",
+    fr: "Dernière lecture",
+    ar: "التشغيل الأخير",
+  },
+  playWatch: {
+    en: "Please watch",
+    de: "Bitte ansehen",
+    es: "Mire, por favor",
+    fr: "Veuillez regarder",
+    ar: "يرجى المشاهدة",
+  },
+  playListen: {
+    en: "Please listen",
+    de: "Bitte anhören",
+    es: "Escuche, por favor",
+    fr: "Veuillez écouter",
+    ar: "يرجى الاستماع",
+  },
+  playSummary: {
+    en: { one: "Played once, for {time}", other: "Played {count} times, {time} in all" },
+    de: {
+      one: "Einmal abgespielt, {time} lang",
+      other: "{count}-mal abgespielt, insgesamt {time}",
+    },
+    es: {
+      one: "Reproducido una vez, durante {time}",
+      other: "Reproducido {count} veces, {time} en total",
+    },
+    fr: "Lu {count} fois, {time} en tout",
+    ar: {
+      one: "شُغّل مرة واحدة لمدة {time}",
+      two: "شُغّل مرتين، بمجموع {time}",
+      few: "شُغّل {count} مرات، بمجموع {time}",
+      many: "شُغّل {count} مرة، بمجموع {time}",
+      other: "شُغّل {count} مرة، بمجموع {time}",
+    },
+  },
+} satisfies Catalogue;
