@@ -1,6 +1,6 @@
 import type { DeviceCore } from "@/lib/device/device.types";
 
-/** Raised only together with a migration of what is stored under it. */
+/** The layout of keys and folders. Each kind of record has its own version: see `record.ts`. */
 const STORAGE_FORMAT = "v1";
 
 /** Where one account's records and files live, so that a shared tablet never mixes users. */

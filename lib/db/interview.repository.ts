@@ -6,9 +6,9 @@ import type { Signal } from "@/utils/signal";
 import type { AccountScope } from "./account-scope";
 import type { Capture, Interview, InterviewDraft, InterviewOverview } from "./interview.types";
 import { createInterviewIndex } from "./interviews/interview-index";
+import { INTERVIEW_RECORD } from "./interviews/interview-record";
 import { createInterviewStorage } from "./interviews/interview-storage";
 import { mayBeOnServer, summarise } from "./interviews/interview-summary";
-import { encodeRecord } from "./record";
 
 export type InterviewRepository = ReturnType<typeof createInterviewRepository>;
 
@@ -42,7 +42,7 @@ export function createInterviewRepository(scope: AccountScope, device: DeviceFac
   const archiveTurn = pLimit(1);
 
   const inArchiveTurn = <T>(task: () => Promise<T>) => index.load().then(() => archiveTurn(task));
-  const readUnsent = async (id: string) => unwritten.get(id) ?? (await keys.read(id));
+  const readUnsent = async (id: string) => unwritten.get(id) ?? (await keys.read(id)).record;
 
   async function save(draft: InterviewDraft, paused: boolean) {
     const { id } = draft;
@@ -52,7 +52,7 @@ export function createInterviewRepository(scope: AccountScope, device: DeviceFac
     }
     const endedAt = before?.completedAt ?? device.clock.now();
     const interview = interviewOf(draft, endedAt, device.appVersion);
-    const encoded = encodeRecord(interview);
+    const encoded = INTERVIEW_RECORD.encode(interview);
     await keys.write(id, encoded);
     unwritten.delete(id);
     summaries.set(id, summarise(interview));
@@ -126,7 +126,7 @@ export function createInterviewRepository(scope: AccountScope, device: DeviceFac
           throw new Error("The interview cannot be read");
         }
         const interview = { ...before, ...change(before) };
-        await keys.write(id, encodeRecord(interview)).then(
+        await keys.write(id, INTERVIEW_RECORD.encode(interview)).then(
           () => unwritten.delete(id),
           () => unwritten.set(id, interview),
         );
@@ -141,9 +141,9 @@ export function createInterviewRepository(scope: AccountScope, device: DeviceFac
     /** Replaces a damaged record with its copy from the last Pause, or from its end. */
     recover: (id: string) =>
       inTurn(id, async () => {
-        const copy = damaged.has(id) ? await copies.read(id) : null;
+        const copy = damaged.get(id)?.hasCopy && (await copies.read(id)).record;
         if (!copy) return;
-        await keys.write(id, encodeRecord(copy));
+        await keys.write(id, INTERVIEW_RECORD.encode(copy));
         damaged.delete(id);
         summaries.set(id, summarise(copy));
         index.publish();
@@ -160,6 +160,7 @@ export function createInterviewRepository(scope: AccountScope, device: DeviceFac
     purgeSent: () =>
       inArchiveTurn(async () => {
         for (const { id } of index.sentInStore()) await erase(id);
+        if (archive.isNewer()) return;
         const archived = new Set(await archive.ids());
         for (const id of await media.interviewIds()) {
           // One that was restored from its copy is unsent again, and needs its files.
@@ -173,7 +174,8 @@ export function createInterviewRepository(scope: AccountScope, device: DeviceFac
     async versionsInUse() {
       await index.load();
       const inStore = [...summaries.values()].map(({ snapshotId }) => snapshotId);
-      return { ids: new Set([...inStore, ...archive.snapshotIds()]), complete: damaged.size === 0 };
+      const complete = damaged.size === 0 && !archive.isNewer();
+      return { ids: new Set([...inStore, ...archive.snapshotIds()]), complete };
     },
 
     measure: () =>

@@ -1,17 +1,19 @@
 import type { AccountScope } from "./account-scope";
 import type { ProjectCard } from "./project.types";
-import { decodeRecord, encodeRecord } from "./record";
+import { DAMAGED, recordKind, storedRecord } from "./record";
+
+const CARDS_RECORD = recordKind<readonly ProjectCard[]>();
 
 /** All cards share one small value, so a launch needs one read and no walk over the keys. */
 export function createProjectCardRepository({ store, key }: AccountScope) {
-  const cardsKey = key("projects");
+  const cards = storedRecord(CARDS_RECORD, store, key("projects"));
 
   return {
-    /** Null when the value is there but cannot be read. The next update writes it afresh. */
+    /** Null when the value is damaged or newer. The next update replaces a damaged one. */
     async read(): Promise<readonly ProjectCard[] | null> {
-      const text = await store.getItem(cardsKey).catch(() => "");
-      return text === null ? [] : decodeRecord<ProjectCard[]>(text);
+      const { status, record } = await cards.read().catch(() => DAMAGED);
+      return status === "missing" ? [] : record;
     },
-    save: (cards: readonly ProjectCard[]) => store.setItem(cardsKey, encodeRecord(cards)),
+    save: cards.write,
   };
 }

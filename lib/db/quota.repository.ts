@@ -1,7 +1,7 @@
 import type { QuotaTally } from "@/lib/protocol/project-progress";
 
 import type { AccountScope } from "./account-scope";
-import { decodeRecord, encodeRecord } from "./record";
+import { recordKind, storedRecord } from "./record";
 
 export interface CountedInterview {
   readonly id: string;
@@ -22,10 +22,9 @@ export interface QuotaLedger {
 
 export type QuotaLedgers = Readonly<Record<string, QuotaLedger>>;
 
+const LEDGERS_RECORD = recordKind<QuotaLedgers>();
+
 export function createQuotaRepository({ store, key }: AccountScope) {
-  const ledgersKey = key("quotas");
-  return {
-    read: async () => decodeRecord<QuotaLedgers>(await store.getItem(ledgersKey)) ?? {},
-    save: (ledgers: QuotaLedgers) => store.setItem(ledgersKey, encodeRecord(ledgers)),
-  };
+  const ledgers = storedRecord(LEDGERS_RECORD, store, key("quotas"));
+  return { read: async () => (await ledgers.read()).record ?? {}, save: ledgers.write };
 }

@@ -1,7 +1,7 @@
 import type { KeyValueStore } from "@/lib/device/device.types";
 
 import { deviceKey } from "./account-scope";
-import { decodeRecord, encodeRecord } from "./record";
+import { recordKind, storedRecord } from "./record";
 
 export interface Settings {
   readonly autoSend: boolean;
@@ -9,15 +9,13 @@ export interface Settings {
 
 export const DEFAULT_SETTINGS: Settings = { autoSend: true };
 
-const KEY = deviceKey("settings");
+const SETTINGS_RECORD = recordKind<Settings>();
 
 /** They belong to the device, since its data plan does not change with who signs in. */
 export function createSettingsRepository(store: KeyValueStore) {
+  const stored = storedRecord(SETTINGS_RECORD, store, deviceKey("settings"));
   return {
-    read: async () => ({
-      ...DEFAULT_SETTINGS,
-      ...decodeRecord<Settings>(await store.getItem(KEY)),
-    }),
-    save: (settings: Settings) => store.setItem(KEY, encodeRecord(settings)),
+    read: async () => ({ ...DEFAULT_SETTINGS, ...(await stored.read()).record }),
+    save: stored.write,
   };
 }

@@ -1,7 +1,9 @@
 import { shortHash } from "@/utils/short-hash";
 
 import type { AccountScope } from "./account-scope";
-import { decodeRecord, encodeRecord } from "./record";
+import { recordFile, recordKind } from "./record";
+
+const WANTED_RECORD = recordKind<readonly string[]>();
 
 export type StimulusRepository = ReturnType<typeof createStimulusRepository>;
 
@@ -21,6 +23,7 @@ export function createStimulusRepository({ files, path }: AccountScope) {
   const partialPath = (key: string) => `${folders.partial}/${key}`;
   const receiptPath = (key: string) => `${folders.receipts}/${key}`;
   const read = (file: string) => files.readText(file).catch(() => null);
+  const wantedBy = (name: string) => recordFile(WANTED_RECORD, files, `${folders.wanted}/${name}`);
 
   async function keepOnly(folder: string, keep: (name: string) => boolean): Promise<string[]> {
     const names = await files.list(folder);
@@ -50,18 +53,20 @@ export function createStimulusRepository({ files, path }: AccountScope) {
 
     /** Keeps these downloads through clean-ups, so that an interrupted update carries on. */
     want: (projectId: string, keys: readonly string[]) =>
-      files.writeText(`${folders.wanted}/${shortHash(projectId)}`, encodeRecord(keys)),
+      wantedBy(shortHash(projectId)).write(keys),
 
     async wantOnlyFor(projectIds: readonly string[]) {
       const projects = new Set(projectIds.map(shortHash));
-      await keepOnly(folders.wanted, (name) => projects.has(name));
+      const others = (await files.list(folders.wanted)).filter((name) => !projects.has(name));
+      await Promise.all(others.map((name) => wantedBy(name).remove()));
     },
 
     /** Removes everything but these files and the downloads that are wanted. */
     async removeAllBut(pathsInUse: readonly string[]) {
       const wanted = new Set<string>();
       for (const name of await files.list(folders.wanted)) {
-        const keys = decodeRecord<string[]>(await read(`${folders.wanted}/${name}`));
+        const { status, record: keys } = await wantedBy(name).read();
+        if (status === "newer") return;
         keys?.forEach((key) => wanted.add(key));
       }
 

@@ -1,9 +1,12 @@
 import type { AccountScope } from "./account-scope";
 import type { DownloadedVersion } from "./project.types";
-import { decodeRecord, encodeRecord } from "./record";
+import { recordFile, recordKind } from "./record";
 
 type Files = DownloadedVersion["files"];
 type Questionnaire = Pick<DownloadedVersion, "contentHash" | "project">;
+
+const FILES_RECORD = recordKind<Files>();
+const QUESTIONNAIRE_RECORD = recordKind<Questionnaire>();
 
 export type VersionRepository = ReturnType<typeof createVersionRepository>;
 
@@ -13,33 +16,30 @@ export type VersionRepository = ReturnType<typeof createVersionRepository>;
  */
 export function createVersionRepository({ files, path }: AccountScope) {
   const root = path("snapshots");
-  const questionnairePath = (id: string) => `${root}/${id}/questionnaire.json`;
-  const fileListPath = (id: string) => `${root}/${id}/files.json`;
-
-  const read = <T>(file: string) => files.readText(file).then(decodeRecord<T>, () => null);
-  const readFiles = (id: string) => read<Files>(fileListPath(id));
-
-  /** Writing is not atomic, so a part that an interview may depend on is never written again. */
-  async function writeOnce(file: string, record: object) {
-    if ((await read(file)) === null) await files.writeText(file, encodeRecord(record));
-  }
+  const questionnaireOf = (id: string) =>
+    recordFile(QUESTIONNAIRE_RECORD, files, `${root}/${id}/questionnaire.json`);
+  const fileListOf = (id: string) => recordFile(FILES_RECORD, files, `${root}/${id}/files.json`);
+  const readFiles = async (id: string) => (await fileListOf(id).read()).record;
+  const readQuestionnaire = async (id: string) => (await questionnaireOf(id).read()).record;
 
   return {
     readFiles,
     ids: () => files.list(root),
-    remove: (id: string) => files.remove(`${root}/${id}`),
+
+    async remove(id: string) {
+      if ((await fileListOf(id).isNewer()) || (await questionnaireOf(id).isNewer())) return;
+      await files.remove(`${root}/${id}`);
+    },
 
     async read(id: string): Promise<DownloadedVersion | null> {
-      const [questionnaire, paths] = await Promise.all([
-        read<Questionnaire>(questionnairePath(id)),
-        readFiles(id),
-      ]);
+      const [questionnaire, paths] = await Promise.all([readQuestionnaire(id), readFiles(id)]);
       return questionnaire && paths && { id, ...questionnaire, files: paths };
     },
 
+    /** Writing is not atomic, so a part that an interview may depend on is never written again. */
     async save({ id, files: paths, ...questionnaire }: DownloadedVersion) {
-      await writeOnce(fileListPath(id), paths);
-      await writeOnce(questionnairePath(id), questionnaire);
+      if (!(await readFiles(id))) await fileListOf(id).write(paths);
+      if (!(await readQuestionnaire(id))) await questionnaireOf(id).write(questionnaire);
     },
   };
 }

@@ -1,6 +1,7 @@
 import type { AccountScope } from "../account-scope";
 import type { Interview } from "../interview.types";
-import { decodeRecord } from "../record";
+import { DAMAGED, MISSING, recordFile, type Reading } from "../record";
+import { INTERVIEW_RECORD, wholeInterview } from "./interview-record";
 
 /** A second copy of each unsent interview, since Android and iOS can both lose the whole store. */
 export function createInterviewCopies({ files, path }: AccountScope) {
@@ -24,14 +25,17 @@ export function createInterviewCopies({ files, path }: AccountScope) {
       await Promise.all(older.map((revision) => files.remove(copyPath(id, revision))));
     },
 
-    async read(id: string): Promise<Interview | null> {
-      for (const revision of await newestFirst(id)) {
-        const text = await files.readText(copyPath(id, revision)).catch(() => null);
-        const copy = decodeRecord<Interview>(text);
-        // A copy knows nothing of sending, which may have begun since.
-        if (copy) return copy.state === "in_progress" ? copy : { ...copy, delivery: "unconfirmed" };
+    async read(id: string): Promise<Reading<Interview>> {
+      const revisions = await newestFirst(id);
+      for (const revision of revisions) {
+        const file = recordFile(INTERVIEW_RECORD, files, copyPath(id, revision));
+        const copy = wholeInterview(await file.read(), id);
+        if (copy.status === "newer" || copy.record?.state === "in_progress") return copy;
+        // A copy does not record sending, which may have begun since.
+        if (copy.record)
+          return { status: "ok", record: { ...copy.record, delivery: "unconfirmed" } };
       }
-      return null;
+      return revisions.length > 0 ? DAMAGED : MISSING;
     },
   };
 }

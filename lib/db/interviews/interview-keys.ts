@@ -2,14 +2,12 @@ import { utf8Length } from "@/lib/engine/stored-size";
 
 import type { AccountScope } from "../account-scope";
 import type { Interview } from "../interview.types";
-import { decodeRecord } from "../record";
+import { DAMAGED, type Reading } from "../record";
+import { INTERVIEW_RECORD, wholeInterview } from "./interview-record";
 
 /** Android writes a value above 2 MB and then cannot read it back. */
 const MAX_VALUE_BYTES = 2_000_000;
 const MAX_BYTES_PER_CHARACTER = 3;
-
-const isWhole = (record: Interview | null, id: string): record is Interview =>
-  record?.id === id && Array.isArray(record.content?.answers) && Array.isArray(record.media);
 
 /** Unsent interviews in the store, one key each, so that an answer rewrites no other interview. */
 export function createInterviewKeys({ store, key }: AccountScope) {
@@ -28,9 +26,9 @@ export function createInterviewKeys({ store, key }: AccountScope) {
     },
 
     /** One at a time, since on Android one unreadable value fails a whole `multiGet`. */
-    async read(id: string): Promise<Interview | null> {
-      const record = decodeRecord<Interview>(await readText(id));
-      return isWhole(record, id) ? record : null;
+    async read(id: string): Promise<Reading<Interview>> {
+      const reading = await store.getItem(prefix + id).then(INTERVIEW_RECORD.decode, () => DAMAGED);
+      return wholeInterview(reading, id);
     },
 
     async write(id: string, encoded: string) {

@@ -1,9 +1,9 @@
 import type { AccountScope } from "../account-scope";
 import type { DamagedInterview, Interview, InterviewSummary } from "../interview.types";
-import { encodeRecord } from "../record";
 import { createInterviewCopies } from "./interview-copies";
 import { createInterviewKeys } from "./interview-keys";
 import { createInterviewMedia } from "./interview-media";
+import { INTERVIEW_RECORD } from "./interview-record";
 import { summarise } from "./interview-summary";
 import { createSentArchive } from "./sent-archive";
 
@@ -42,7 +42,9 @@ export function createInterviewStorage(scope: AccountScope) {
   }
 
   async function describeDamaged(id: string): Promise<DamagedInterview> {
-    return { id, hasCopy: (await copies.read(id)) !== null };
+    const [stored, copy] = await Promise.all([keys.read(id), copies.read(id)]);
+    if (stored.status === "newer" || copy.status === "newer") return { id, hasCopy: false };
+    return { id, hasCopy: copy.status === "ok" };
   }
 
   /** Finishes cut-off deletions, then brings back what the store has lost. */
@@ -52,15 +54,17 @@ export function createInterviewStorage(scope: AccountScope) {
     const inventory: Inventory = { summaries: [], damaged: [], unwritten: [] };
 
     async function check(id: string) {
-      const interview = await keys.read(id);
+      const { record: interview } = await keys.read(id);
       if (interview) inventory.summaries.push(summarise(interview));
       else inventory.damaged.push(await describeDamaged(id));
     }
 
     async function restore(id: string) {
-      const copy = await copies.read(id);
-      if (!copy) return void inventory.damaged.push({ id, hasCopy: false });
-      await keys.write(id, encodeRecord(copy)).catch(() => inventory.unwritten.push(copy));
+      const { record: copy } = await copies.read(id);
+      if (!copy) return void inventory.damaged.push(await describeDamaged(id));
+      await keys
+        .write(id, INTERVIEW_RECORD.encode(copy))
+        .catch(() => inventory.unwritten.push(copy));
       inventory.summaries.push(summarise(copy));
     }
 

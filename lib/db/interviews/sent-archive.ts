@@ -2,7 +2,8 @@ import { own } from "@/lib/engine/records";
 
 import type { AccountScope } from "../account-scope";
 import type { Interview, InterviewSummary, SentTotals } from "../interview.types";
-import { decodeRecord, encodeRecord } from "../record";
+import { NewerRecordError, recordFile, recordKind, storedRecord } from "../record";
+import { INTERVIEW_RECORD } from "./interview-record";
 import { summarise } from "./interview-summary";
 
 const PAGE_SIZE = 25;
@@ -19,24 +20,27 @@ interface Ledger {
   readonly shelves: Readonly<Record<string, Shelf>>;
 }
 
+const LEDGER_RECORD = recordKind<Ledger>();
+const PAGE_RECORD = recordKind<readonly InterviewSummary[]>();
+
 /**
  * Sent interviews are files, listed in pages of summaries. The store holds only one small ledger of
  * them, so neither its size nor the time to list its keys grows with a field period.
  */
 export function createSentArchive({ store, files, key, path }: AccountScope) {
-  const ledgerKey = key("sent");
+  const storedLedger = storedRecord(LEDGER_RECORD, store, key("sent"));
   const root = path("interviews/sent");
   const recordPath = (id: string) => `${root}/records/${id}.json`;
   /** A page is named after the count at its last entry, so a growing page is always a new file. */
   const pagePath = (shelf: Shelf, upTo: number) => `${root}/lists/${shelf.number}/${upTo}.json`;
-  const read = <T>(file: string) => files.readText(file).then(decodeRecord<T>, () => null);
-  const readPage = async (shelf: Shelf, upTo: number) =>
-    (await read<InterviewSummary[]>(pagePath(shelf, upTo))) ?? [];
+  const readPage = (shelf: Shelf, upTo: number) =>
+    recordFile(PAGE_RECORD, files, pagePath(shelf, upTo)).read();
 
   let ledger: Ledger = { lastId: null, shelves: {} };
+  let isNewer = false;
 
   async function switchTo(next: Ledger) {
-    await store.setItem(ledgerKey, encodeRecord(next));
+    await storedLedger.write(next);
     ledger = next;
   }
 
@@ -50,10 +54,15 @@ export function createSentArchive({ store, files, key, path }: AccountScope) {
     lastId: () => ledger.lastId,
     snapshotIds: () => Object.values(ledger.shelves).flatMap((shelf) => shelf.snapshotIds),
     sizeBytes: () => files.folderSize(root),
-    get: (id: string) => read<Interview>(recordPath(id)),
+    /** Whether a newer app keeps this archive. If so, nothing is added to it or cleared from it. */
+    isNewer: () => isNewer,
+    get: async (id: string) =>
+      (await recordFile(INTERVIEW_RECORD, files, recordPath(id)).read()).record,
 
     async load() {
-      ledger = decodeRecord<Ledger>(await store.getItem(ledgerKey)) ?? ledger;
+      const { status, record } = await storedLedger.read();
+      ledger = record ?? ledger;
+      isNewer = status === "newer";
     },
 
     /** From the files, so that it also finds those whose ledger was lost with the store. */
@@ -66,12 +75,11 @@ export function createSentArchive({ store, files, key, path }: AccountScope) {
       if (ledger.lastId === interview.id) return;
       const shelf = shelfOf(interview.projectId);
       const pageHasRoom = shelf.count % PAGE_SIZE !== 0;
-      const page = [
-        summarise(interview),
-        ...(pageHasRoom ? await readPage(shelf, shelf.count) : []),
-      ];
-      await files.writeText(recordPath(interview.id), encodeRecord(interview));
-      await files.writeText(pagePath(shelf, shelf.count + 1), encodeRecord(page));
+      const lastPage = pageHasRoom ? await readPage(shelf, shelf.count) : null;
+      if (isNewer || lastPage?.status === "newer") throw new NewerRecordError();
+      const page = [summarise(interview), ...(lastPage?.record ?? [])];
+      await files.writeText(recordPath(interview.id), INTERVIEW_RECORD.encode(interview));
+      await files.writeText(pagePath(shelf, shelf.count + 1), PAGE_RECORD.encode(page));
       const grown: Shelf = {
         number: shelf.number,
         count: shelf.count + 1,
@@ -86,10 +94,10 @@ export function createSentArchive({ store, files, key, path }: AccountScope) {
     /** A project's newest `limit`, newest first. */
     async list(projectId: string, limit: number): Promise<InterviewSummary[]> {
       const shelf = shelfOf(projectId);
-      const pages: Promise<InterviewSummary[]>[] = [];
+      const pages: Promise<readonly InterviewSummary[]>[] = [];
       const oldest = Math.max(0, shelf.count - limit);
       for (let upTo = shelf.count; upTo > oldest; upTo -= upTo % PAGE_SIZE || PAGE_SIZE) {
-        pages.push(readPage(shelf, upTo));
+        pages.push(readPage(shelf, upTo).then(({ record }) => record ?? []));
       }
       return (await Promise.all(pages)).flat().slice(0, limit);
     },
