@@ -60,14 +60,19 @@ service cloud.firestore {
 
       // No client reads or deletes an interview, so a lost tablet gives away nothing that was sent.
       match /interviews/{interviewId} {
+        // A request may evaluate 1,000 expressions. A split text costs a few, a list one for each name.
+        function interviewFields() {
+          return ('formatVersion id projectId projectVersion contentHash interviewerId state outcome'
+            + ' endReason practice cells startedAt completedAt durationMs currentPageId rotationSeed'
+            + ' language answers variables mediaIds pageTimes flags label note deviceId appVersion'
+            + ' utcOffsetMin sentAt receivedAt'
+            // Optional fields follow.
+          ).split(' ');
+        }
+
+        // Reading a field that is absent refuses the write, so an optional one is read with get().
         function isInterview(data) {
-          return hasExactly([
-              'formatVersion', 'id', 'projectId', 'projectVersion', 'contentHash', 'interviewerId',
-              'state', 'outcome', 'endReason', 'practice', 'cells', 'startedAt', 'completedAt',
-              'durationMs', 'currentPageId', 'rotationSeed', 'language', 'answers', 'variables',
-              'mediaIds', 'pageTimes', 'flags', 'label', 'note', 'deviceId', 'appVersion',
-              'utcOffsetMin', 'sentAt', 'receivedAt'
-            ])
+          return data.keys().hasOnly(interviewFields())
             && data.formatVersion == 1
             && data.id == interviewId
             && data.projectId == projectId
@@ -79,6 +84,16 @@ service cloud.firestore {
             && data.cells is list
             && data.startedAt is timestamp
             && data.completedAt is timestamp
+            && isTextOrNull(data.endReason)
+            && data.durationMs is number
+            && data.currentPageId is string
+            && data.rotationSeed is int
+            && data.language is string
+            && data.pageTimes is list
+            && data.flags is list
+            && data.deviceId is string
+            && data.appVersion is string
+            && data.utcOffsetMin is int
             && data.answers is list
             && data.variables is map
             && data.mediaIds is list

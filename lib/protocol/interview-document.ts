@@ -31,7 +31,13 @@ const answerEntrySchema = z.object({
 });
 export type AnswerEntry = z.output<typeof answerEntrySchema>;
 
-/** `projects/{projectId}/interviews/{id}`. Every field is always there. */
+/**
+ * Fields added after the first release, whose phones still send documents without them. Each is
+ * `.optional()`, and is left out where it does not apply. See docs/stored-interview.md.
+ */
+const laterFields = {};
+
+/** `projects/{projectId}/interviews/{id}`. */
 export const interviewDocumentSchema = z.object({
   formatVersion: z.literal(INTERVIEW_FORMAT_VERSION),
   id: z.string(),
@@ -66,6 +72,7 @@ export const interviewDocumentSchema = z.object({
   sentAt: timestamp,
   /** The server's time. Against `sentAt` it exposes a wrong device clock. */
   receivedAt: timestamp,
+  ...laterFields,
 });
 export type InterviewDocument = z.output<typeof interviewDocumentSchema>;
 

@@ -2,6 +2,7 @@ import { doc, getDoc, increment, serverTimestamp, setDoc, writeBatch } from "fir
 
 import { interviewDocumentSchema, mediaDocumentSchema } from "@/lib/protocol/interview-document";
 
+import { LATER_FIELDS } from "./later-fields";
 import { ACCOUNTS, createRulesWorld, interviewBy, isAllowed, mediaBy } from "./rules-world";
 
 let world;
@@ -15,11 +16,11 @@ const ownerWrites = (path, data) => isAllowed(setDoc(doc(world.as.owner, path), 
 describe("an interview's shape", () => {
   const PATH = "projects/survey/interviews/i1";
 
-  test("the rules take exactly the fields of the protocol", async () => {
+  test("the rules take exactly the fields of the protocol, with or without the later ones", async () => {
     const [interview, media] = [interviewBy("owner", "i1"), mediaBy("owner", "i1", "m1")];
-    expect(Object.keys(interview).sort()).toEqual(
-      Object.keys(interviewDocumentSchema.shape).sort(),
-    );
+    const fullest = interviewBy("owner", "fullest", LATER_FIELDS);
+    expect(Object.keys(fullest).sort()).toEqual(Object.keys(interviewDocumentSchema.shape).sort());
+    expect(await ownerWrites("projects/survey/interviews/fullest", fullest)).toBe(true);
     expect(Object.keys(media).sort()).toEqual(Object.keys(mediaDocumentSchema.shape).sort());
     expect(await ownerWrites(PATH, interview)).toBe(true);
     expect(await ownerWrites(`${PATH}/media/m1`, media)).toBe(true);
@@ -38,9 +39,13 @@ describe("an interview's shape", () => {
     expect(await ownerWrites(PATH, { ...interviewBy("owner", "i1"), ...change })).toBe(false);
   });
 
-  test("an interview that lacks a field is refused", async () => {
-    const { flags: _flags, ...lacking } = interviewBy("owner", "i1");
-    expect(await ownerWrites(PATH, lacking)).toBe(false);
+  test("an interview that lacks any field of the first release is refused", async () => {
+    const whole = interviewBy("owner", "lacking");
+    for (const field of Object.keys(whole)) {
+      const { [field]: _left, ...lacking } = whole;
+      const allowed = await ownerWrites("projects/survey/interviews/lacking", lacking);
+      expect([field, allowed]).toEqual([field, false]);
+    }
   });
 
   test.each([
@@ -103,7 +108,7 @@ describe("the demonstration account", () => {
     const db = world.as.demo;
     const batch = writeBatch(db);
     for (const id of ids)
-      batch.set(doc(db, "projects/survey/interviews", id), interviewBy("demo", id));
+      batch.set(doc(db, "projects/survey/interviews", id), interviewBy("demo", id, LATER_FIELDS));
     const counted = {
       count: increment(1),
       projectId: "survey",

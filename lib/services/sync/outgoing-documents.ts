@@ -1,6 +1,11 @@
 import type { OutgoingInterview } from "@/lib/api/interviews.api";
 import type { Interview, MediaFile } from "@/lib/db/interview.types";
-import { INTERVIEW_FORMAT_VERSION, type MediaDocument } from "@/lib/protocol/interview-document";
+import type { PageTime, StoredAnswer } from "@/lib/engine/interview/content.types";
+import {
+  INTERVIEW_FORMAT_VERSION,
+  type AnswerEntry,
+  type MediaDocument,
+} from "@/lib/protocol/interview-document";
 
 export interface Sender {
   readonly interviewerId: string;
@@ -19,35 +24,74 @@ function wellFormed<T>(json: T): T {
   return repaired === text ? json : JSON.parse(repaired);
 }
 
+/**
+ * The compiler demands a line for every field, so an optional one cannot be forgotten. Those that
+ * are undefined are left out, because Firestore refuses them.
+ */
+function fields<T extends object>(all: { [Field in keyof Required<T>]: T[Field] }): T {
+  return Object.fromEntries(Object.entries(all).filter(([, value]) => value !== undefined)) as T;
+}
+
+function answerEntry(answer: StoredAnswer, interviewId: string) {
+  return fields<AnswerEntry>({
+    interviewId,
+    questionId: answer.questionId,
+    value: answer.value,
+    answeredAt: new Date(answer.answeredAt),
+    timingMs: answer.timingMs,
+    round: answer.round,
+    other: answer.other,
+    missing: answer.missing,
+    source: answer.source,
+    order: answer.order,
+    columnOrder: answer.columnOrder,
+    changes: answer.changes,
+    takenEarlier: answer.takenEarlier,
+  });
+}
+
+function pageTimeEntry({ pageId, round, ms }: PageTime) {
+  return fields<OutgoingInterview["pageTimes"][number]>({ pageId, round, ms });
+}
+
+/** Only what is named here leaves the device. */
 export function interviewDocument(
-  interview: Interview,
+  stored: Interview,
   sender: Sender,
   sentAt: number,
 ): OutgoingInterview {
-  const { working, ...content } = interview.content;
-  const { answers, ...header } = wellFormed(content);
-  return {
-    ...header,
-    ...sender,
+  const interview = wellFormed(stored);
+  const { content } = interview;
+  return fields<OutgoingInterview>({
     formatVersion: INTERVIEW_FORMAT_VERSION,
     id: interview.id,
     projectId: interview.projectId,
     projectVersion: interview.projectVersion,
     contentHash: interview.contentHash,
+    interviewerId: sender.interviewerId,
     state: "complete",
-    outcome: header.outcome ?? "broken_off",
+    outcome: content.outcome ?? "broken_off",
+    endReason: content.endReason,
     practice: interview.practice,
+    cells: content.cells,
     startedAt: new Date(interview.startedAt),
-    completedAt: new Date(interview.completedAt ?? sentAt),
-    sentAt: new Date(sentAt),
+    completedAt: new Date(interview.completedAt ?? interview.startedAt),
+    durationMs: content.durationMs,
+    currentPageId: content.currentPageId,
+    rotationSeed: content.rotationSeed,
+    language: content.language,
+    answers: content.answers.map((answer) => answerEntry(answer, interview.id)),
+    variables: content.variables,
+    mediaIds: content.mediaIds,
+    pageTimes: content.pageTimes.map(pageTimeEntry),
+    flags: content.flags,
+    label: content.label,
+    note: content.note,
+    deviceId: sender.deviceId,
     appVersion: interview.appVersion,
     utcOffsetMin: interview.utcOffsetMin,
-    answers: answers.map((answer) => ({
-      ...answer,
-      interviewId: interview.id,
-      answeredAt: new Date(answer.answeredAt),
-    })),
-  };
+    sentAt: new Date(sentAt),
+  });
 }
 
 export function mediaDocument(file: MediaFile, remoteUrl: string, sender: Sender): MediaDocument {

@@ -1,0 +1,2 @@
+/** An example of each optional field of the interview document. */
+export const LATER_FIELDS = {};
