@@ -108,6 +108,8 @@ export interface DamagedInterview {
   readonly id: string;
   /** Whether `recover` has a file copy to go back to. */
   readonly hasCopy: boolean;
+  /** It is whole, and a newer version of the app stored it. */
+  readonly newer?: true;
 }
 
 export interface SentTotals {

@@ -43,7 +43,8 @@ export function createInterviewStorage(scope: AccountScope) {
 
   async function describeDamaged(id: string): Promise<DamagedInterview> {
     const [stored, copy] = await Promise.all([keys.read(id), copies.read(id)]);
-    if (stored.status === "newer" || copy.status === "newer") return { id, hasCopy: false };
+    if (stored.status === "newer" || copy.status === "newer")
+      return { id, hasCopy: false, newer: true };
     return { id, hasCopy: copy.status === "ok" };
   }
 
