@@ -1,4 +1,5 @@
 import type { ExportCell, ExportField } from "@/lib/engine";
+import { pathText } from "@/lib/engine/round-path";
 import { YES_NO_LABELS } from "@/lib/engine/question-types/toolkit";
 import type { AnswerEntry } from "@/lib/protocol/interview-document";
 
@@ -69,14 +70,14 @@ export const PAGE_TIME_COLUMNS: readonly FixedColumn<PageTime>[] = [
   text("interview_id", "Interview", (page) => page.interviewId),
   number("position", "Place in the order shown", (page) => page.position),
   text("page", "Page", (page) => page.pageId),
-  text("round", "Loop round", (page) => page.round),
+  text("round", "Loop round", (page) => pathText(page.round)),
   number("ms", "Milliseconds on the page", (page) => page.ms),
 ];
 
 export const ANSWER_DETAIL_COLUMNS: readonly FixedColumn<AnswerEntry>[] = [
   text("interview_id", "Interview", (answer) => answer.interviewId),
   text("question", "Question", (answer) => answer.questionId),
-  text("round", "Loop round", (answer) => answer.round),
+  text("round", "Loop round", (answer) => pathText(answer.round)),
   text("answered_at", "Time, by the device's clock (UTC)", (answer) =>
     answer.answeredAt.toISOString(),
   ),

@@ -1,4 +1,5 @@
 import { describeProject, type VariableValue } from "@/lib/engine";
+import { keyOf } from "@/lib/engine/round-path";
 
 import type { NamedInterview } from "../fieldwork/interview-facts";
 import { entryOf } from "../maps";
@@ -37,9 +38,6 @@ interface VersionReader {
   readonly answers: ReadonlyMap<string, AnswerReader>;
   readonly variables: ReadonlyMap<string, Slot>;
 }
-
-const answerKey = (questionId: string, round: string | undefined) =>
-  `${questionId}\n${round ?? ""}`;
 
 function variableCell(value: VariableValue): Cell {
   if (typeof value === "boolean") return Number(value);
@@ -83,7 +81,7 @@ export function createLayout(
       (question.rounds ?? [undefined]).map(
         (round) =>
           [
-            answerKey(question.id, round?.code),
+            keyOf(question.id, round?.code),
             createAnswerReader(main, tableNamed, { question, round, version }),
           ] as const,
       ),
@@ -132,7 +130,7 @@ export function createLayout(
 
     const seen = new Set<string>();
     for (const answer of interview.answers) {
-      const key = answerKey(answer.questionId, answer.round);
+      const key = keyOf(answer.questionId, answer.round);
       fill(addRow(answerDetails), ANSWER_DETAIL_COLUMNS, answer);
       if (seen.has(key) || !version.answers.get(key)?.(answer, writer)) {
         unplaced.push(`its answer to ${answer.questionId} does not fit the questionnaire`);

@@ -3,6 +3,7 @@ import { mkdir, rename, rm } from "node:fs/promises";
 import path from "node:path";
 import { pipeline } from "node:stream/promises";
 
+import { codesOfPath } from "@/lib/engine/round-path";
 import { formatOfType } from "@/lib/protocol/media-upload";
 import { paths } from "@/lib/protocol/paths";
 import { MissingBytesError, md5Of, type ChunkStore, type StoredFile } from "@/server/chunk-store";
@@ -35,7 +36,7 @@ function fileStems({ id, label, answers, mediaIds }: NamedInterview): Map<string
     const held = mediaIds
       .filter((mediaId) => placeOf(mediaId) >= 0)
       .sort((a, b) => placeOf(a) - placeOf(b));
-    for (const mediaId of held) name(mediaId, questionId, round);
+    for (const mediaId of held) name(mediaId, questionId, ...codesOfPath(round));
   }
   for (const mediaId of mediaIds) if (!stems.has(mediaId)) name(mediaId);
   return stems;

@@ -6,6 +6,7 @@ import {
   type ExportField,
   type OptionView,
 } from "@/lib/engine";
+import { pathText } from "@/lib/engine/round-path";
 import { questionType } from "@/lib/engine/question-types";
 import { sameJson } from "@/lib/engine/records";
 import type { AnswerEntry } from "@/lib/protocol/interview-document";
@@ -121,7 +122,7 @@ function longReader(
     for (const values of exportTable.rows(value)) {
       const row = writer.addRow(table);
       row[interviewSlot.index] = answer.interviewId;
-      if (roundSlot) row[roundSlot.index] = answer.round ?? null;
+      if (roundSlot) row[roundSlot.index] = pathText(answer.round) ?? null;
       placed.forEach(({ kind, slot }, position) => {
         row[slot.index] = cellOf(values[position] ?? null, kind, writer.fileCell);
       });

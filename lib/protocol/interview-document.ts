@@ -12,6 +12,7 @@ const timestamp = z
   .transform((value) => value.toDate());
 
 const texts = z.array(z.string()).readonly();
+const roundPath = z.union([z.string(), texts]);
 const plainValue = z.union([z.string(), z.number(), z.boolean()]);
 
 const answerEntrySchema = z.object({
@@ -20,7 +21,7 @@ const answerEntrySchema = z.object({
   value: z.unknown(),
   answeredAt: timestamp,
   timingMs: z.number().optional(),
-  round: z.string().optional(),
+  round: roundPath.optional(),
   other: z.record(z.string(), z.string()).optional(),
   missing: z.enum(MISSING_REASONS).optional(),
   source: z.enum(["preset", "carried", "auto"]).optional(),
@@ -61,7 +62,7 @@ export const interviewDocumentSchema = z.object({
   variables: z.record(z.string(), z.union([plainValue, z.null(), z.array(plainValue).readonly()])),
   mediaIds: texts,
   pageTimes: z
-    .array(z.object({ pageId: z.string(), round: z.string().optional(), ms: z.number() }))
+    .array(z.object({ pageId: z.string(), round: roundPath.optional(), ms: z.number() }))
     .readonly(),
   flags: texts,
   label: z.string().nullable(),
@@ -83,7 +84,7 @@ export const mediaDocumentSchema = z.object({
   interviewId: z.string(),
   interviewerId: z.string(),
   questionId: z.string(),
-  /** In a loop, the item's code. */
+  /** In a loop, the round's code. In nested loops, the codes as in `2/1`. */
   round: z.string().nullable(),
   kind: z.enum(MEDIA_KINDS),
   contentType: z.string(),

@@ -1,4 +1,5 @@
 import { checkProject, resumeInterview, startInterview } from "..";
+import { keyOf as keyAt } from "../round-path";
 
 export const TODAY = "2027-03-28";
 
@@ -57,7 +58,7 @@ export const problemsOf = (pages, more) =>
   );
 
 export const throughStorage = (value) => JSON.parse(JSON.stringify(value));
-export const keyOf = ({ questionId, round }) => (round ? `${questionId}[${round}]` : questionId);
+export const keyOf = ({ questionId, round }) => keyAt(questionId, round);
 export const seeds = (count) => Array.from({ length: count }, (_, at) => at + 1);
 
 export function tally(values) {

@@ -2,6 +2,7 @@ import { rotates } from "../ordering/arrange";
 import { isBlank } from "../question-types/toolkit";
 import type { Item } from "../questionnaire/item";
 import { own } from "../records";
+import type { RoundPath } from "../round-path";
 import { storedSize } from "../stored-size";
 import { cleanText } from "../text/clean-text";
 import type { StoredAnswer } from "./content.types";
@@ -61,7 +62,7 @@ function entryBytes(
 /** Joins a question with what was given for it. What was given stays whole, so it can come back. */
 export function toLive(
   key: string,
-  round: string | undefined,
+  round: RoundPath | undefined,
   asked: AskedQuestion,
   entered: StoredAnswer | undefined,
 ): LiveQuestion {

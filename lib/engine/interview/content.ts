@@ -4,7 +4,7 @@ import { LIMITS } from "../limits";
 import { tidy } from "../numbers";
 import { questionType } from "../question-types";
 import { decidingPage } from "../questionnaire/deciding-page";
-import { keyOf } from "../questionnaire/questionnaire";
+import { keyOf } from "../round-path";
 import { NONE } from "../records";
 import { cleanText } from "../text/clean-text";
 import { toEntry } from "./answers";
@@ -120,7 +120,7 @@ export function buildContent(session: Session): InterviewContent {
     note: session.note,
     working: {
       today: state.today,
-      currentRound: (isKept && page?.cursor.round?.item.code) || null,
+      currentRound: (isKept && page?.cursor.round?.path) || null,
       balance: state.balance,
       sortedIn: Object.fromEntries(state.sortedIn),
       visits: isKept ? visits : [],

@@ -1,3 +1,5 @@
+import type { RoundPath } from "../round-path";
+
 export const OUTCOMES = ["complete", "screened_out", "quota_full", "broken_off"] as const;
 export type Outcome = (typeof OUTCOMES)[number];
 
@@ -20,8 +22,7 @@ export interface StoredAnswer extends AnswerDetails {
   readonly value: unknown;
   /** ISO 8601. For a skipped question, when its page was first shown. */
   readonly answeredAt: string;
-  /** In a loop, the item's code. */
-  readonly round?: string;
+  readonly round?: RoundPath;
   readonly other?: Readonly<Record<string, string>>;
   readonly missing?: MissingReason;
   readonly source?: AnswerSource;
@@ -34,7 +35,7 @@ export interface StoredAnswer extends AnswerDetails {
 
 export interface PageTime {
   readonly pageId: string;
-  readonly round?: string;
+  readonly round?: RoundPath;
   readonly ms: number;
 }
 
@@ -52,7 +53,7 @@ export type QuestionProgress = Readonly<Record<string, number | boolean | string
 /** What resuming and reviewing need beyond the answers. It stays on the device. */
 export interface WorkingState {
   readonly today: string;
-  readonly currentRound: string | null;
+  readonly currentRound: RoundPath | null;
   /** The device's balance counts at the start, from which every balanced draw follows. */
   readonly balance: Readonly<Record<string, number>>;
   /** The language in which each alphabetical list was last sorted. */

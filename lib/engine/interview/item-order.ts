@@ -2,7 +2,7 @@ import { memoize } from "../memoize";
 import { arrange, arrangeGroups, arrangeLike, rotates, type Ordering } from "../ordering/arrange";
 import { seedFor } from "../ordering/random";
 import type { Item } from "../questionnaire/item";
-import { keyOf } from "../questionnaire/questionnaire";
+import { keyOf } from "../round-path";
 import type { Rotation } from "../schema/fields.schema";
 import type { Question } from "../schema/question.schema";
 import { firstLanguage, translate } from "../text/languages";
@@ -13,7 +13,7 @@ const collator = memoize((language: string) => new Intl.Collator(language, { num
 
 /** A change of language must not reorder what was already shown. */
 function alphabetically({ state, round }: Context, name: string, by: "label" | "heading") {
-  const key = keyOf(name, round?.item.code);
+  const key = keyOf(name, round?.path);
   const language = (state.retracing && state.sortedIn.get(key)) || state.language.code;
   state.sortedIn.set(key, language);
 

@@ -1,7 +1,7 @@
 import { matches } from "../expressions/values";
 import type { Item } from "../questionnaire/item";
 import type { BlockPart } from "../questionnaire/outline";
-import { keyOf } from "../questionnaire/questionnaire";
+import { keyOf } from "../round-path";
 import { isRecord, NONE } from "../records";
 import type { Context, LiveQuestion } from "./state.types";
 

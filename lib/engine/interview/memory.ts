@@ -1,5 +1,5 @@
 import { balanceKey, drawGroup, type DrawOwner } from "../ordering/draws";
-import { keyOf } from "../questionnaire/questionnaire";
+import { keyOf } from "../round-path";
 import { own } from "../records";
 import type { Selection } from "../schema/selection.schema";
 import type { DeviceMemory, InterviewContent } from "./content.types";

@@ -1,4 +1,4 @@
-import { keyOf } from "../questionnaire/questionnaire";
+import { keyOf } from "../round-path";
 import type { PageVisit } from "./content.types";
 import type { EngineClock } from "./run.types";
 import type { OpenPage } from "./state.types";
@@ -38,7 +38,7 @@ export function createPageClock(clock: EngineClock, earlier: readonly PageVisit[
       current = visits.get(key);
       if (current) return;
       current = { pageId: part.code, ms: 0, shownAt: timestamp() };
-      if (round) current = { ...current, round: round.item.code };
+      if (round) current = { ...current, round: round.path };
       visits.set(key, current);
     },
     stop(): void {

@@ -2,7 +2,7 @@ import { arrange, rotates } from "../ordering/arrange";
 import { seedFor } from "../ordering/random";
 import type { ParamResolver } from "../question-types/question-type.types";
 import type { PagePart } from "../questionnaire/outline";
-import { keyOf } from "../questionnaire/questionnaire";
+import { keyOf } from "../round-path";
 import type { Page } from "../schema/page.schema";
 import { toLive } from "./answers";
 import { ask } from "./ask";
@@ -14,8 +14,7 @@ const pageBytes = (key: string) => 26 + key.length;
 
 function place(context: Context, slot: Slot, asked: AskedQuestion | null): void {
   const { state } = context;
-  const live =
-    asked && toLive(slot.key, context.round?.item.code, asked, state.given.get(slot.key));
+  const live = asked && toLive(slot.key, context.round?.path, asked, state.given.get(slot.key));
   if (!live && !slot.live) return;
 
   state.bytes += (live?.bytes ?? 0) - (slot.live?.bytes ?? 0);
@@ -48,7 +47,7 @@ function inShownOrder({ id, rotate }: Page, slots: readonly Slot[], seed: number
 /** Puts a page on top of the route. */
 export function openPage(state: InterviewState, part: PagePart, cursor: Cursor): OpenPage {
   const context = { state, page: part, round: cursor.round };
-  const round = cursor.round?.item.code;
+  const round = cursor.round?.path;
   const resolver = resolverFor(context);
   const slots = part.page.questions.map((question) => {
     const key = keyOf(question.id, round);

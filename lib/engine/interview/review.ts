@@ -1,4 +1,4 @@
-import { keyOf } from "../questionnaire/questionnaire";
+import { keyOf } from "../round-path";
 import type { Project } from "../schema/project.schema";
 import type { InterviewContent } from "./content.types";
 import { pageContentView } from "./page-view";

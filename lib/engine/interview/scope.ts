@@ -2,6 +2,7 @@ import { evaluate } from "../expressions/evaluate";
 import type { Scope } from "../expressions/expression.types";
 import { isTrue } from "../expressions/values";
 import { drawGroup } from "../ordering/draws";
+import { pathText } from "../round-path";
 import type { Variable } from "../schema/project.schema";
 import { liveQuestions, meansAllRounds } from "./live-questions";
 import { answeredOnes, attributeOf, readAnswer } from "./read-answer";
@@ -58,7 +59,9 @@ function isShown(context: Context, id: string, code: string | undefined): boolea
 function eachRound(context: Context, names: readonly string[]): Context[] {
   const looped = names.filter((name) => meansAllRounds(context, name));
   if (looped.length === 0) return [context];
-  const codes = looped.flatMap((id) => liveQuestions(context, id).map((live) => live.round));
+  const codes = looped.flatMap((id) =>
+    liveQuestions(context, id).map((live) => pathText(live.round)),
+  );
   return [...new Set(codes)].map((gatheredRound) => ({ ...context, gatheredRound }));
 }
 

@@ -1,4 +1,4 @@
-import { keyOf } from "../questionnaire/questionnaire";
+import { keyOf } from "../round-path";
 import { NONE } from "../records";
 import type { Project } from "../schema/project.schema";
 import { EMPTY_MEMORY, type InterviewContent, type PageVisit } from "./content.types";

@@ -1,6 +1,7 @@
 import { createPhrases } from "../phrases";
 import { questionType } from "../question-types";
-import { keyOf, openQuestionnaire } from "../questionnaire/questionnaire";
+import { openQuestionnaire } from "../questionnaire/questionnaire";
+import { keyOf } from "../round-path";
 import type { Project } from "../schema/project.schema";
 import { baseLanguage, firstLanguage, isRightToLeft } from "../text/languages";
 import type { InterviewContent, StoredAnswer, WorkingState } from "./content.types";

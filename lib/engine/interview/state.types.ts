@@ -5,6 +5,7 @@ import type { Candidate } from "../questionnaire/candidates";
 import type { Item } from "../questionnaire/item";
 import type { BlockPart, PagePart, Part } from "../questionnaire/outline";
 import type { Questionnaire } from "../questionnaire/questionnaire";
+import type { RoundPath } from "../round-path";
 import type { Question } from "../schema/question.schema";
 import type { QuestionProgress, StoredAnswer } from "./content.types";
 import type { LanguageView, QuestionView } from "./view.types";
@@ -12,6 +13,9 @@ import type { LanguageView, QuestionView } from "./view.types";
 export interface Round {
   readonly loop: BlockPart;
   readonly item: Item;
+  /** The round of the loop around this one. */
+  readonly outer: Round | undefined;
+  readonly path: RoundPath;
   readonly number: number;
   readonly count: number;
 }
@@ -29,7 +33,7 @@ export interface AskedQuestion extends Asked {
 /** A question on the route, with its answer. */
 export interface LiveQuestion {
   readonly key: string;
-  readonly round: string | undefined;
+  readonly round: RoundPath | undefined;
   readonly asked: AskedQuestion;
   readonly given: StoredAnswer | undefined;
   /** As given, less what is no longer offered. */

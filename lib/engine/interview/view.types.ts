@@ -1,6 +1,7 @@
 import type { Phrases } from "../phrases";
 import type { ParamsOf, QuestionTypeName, ValueOf } from "../question-types";
 import type { Asked } from "../question-types/question-type.types";
+import type { RoundPath } from "../round-path";
 import type {
   AnswerDetails,
   AnswerSource,
@@ -24,7 +25,7 @@ export interface QuestionView<T extends QuestionTypeName = QuestionTypeName>
   readonly type: T;
   /** Unique in the interview: `Q5`, or `Q5[acme]` in a loop. */
   readonly key: string;
-  readonly round: string | undefined;
+  readonly round: RoundPath | undefined;
   readonly text: RichText;
   readonly plainText: string;
   readonly instruction: RichText | null;

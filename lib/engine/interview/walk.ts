@@ -4,6 +4,7 @@ import { drawSome } from "../ordering/draws";
 import { seedFor } from "../ordering/random";
 import { dependenciesOf } from "../questionnaire/dependencies";
 import { isWithin, totalWeight, type BlockPart, type Part } from "../questionnaire/outline";
+import { pathBelow } from "../round-path";
 import type { Loop } from "../schema/block.schema";
 import { orderingFor } from "./item-order";
 import { resolverFor, toItems } from "./items";
@@ -28,6 +29,8 @@ function roundsOf(context: Context, part: BlockPart, loop: Loop): Round[] {
   const rounds = asked.map((item, at) => ({
     loop: part,
     item,
+    outer: context.round,
+    path: pathBelow(context.round?.path, item.code),
     number: at + 1,
     count: asked.length,
   }));

@@ -101,7 +101,3 @@ export function questionsNamed(
   });
   return [...new Set(ids)].flatMap((id) => questions.get(id) ?? []);
 }
-
-/** `Q5`, or `Q5[acme]` in a loop. Pages are keyed in the same way. */
-export const keyOf = (id: string, round: string | null | undefined) =>
-  round ? `${id}[${round}]` : id;

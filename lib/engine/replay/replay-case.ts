@@ -2,7 +2,7 @@ import type { DeviceMemory, InterviewContent, StoredAnswer } from "../interview/
 import type { InterviewRun } from "../interview/run.types";
 import type { QuestionView } from "../interview/view.types";
 import { isBlank } from "../question-types/toolkit";
-import { keyOf } from "../questionnaire/questionnaire";
+import { keyOf } from "../round-path";
 import { fullCells } from "../quotas";
 import { own } from "../records";
 import type { Project } from "../schema/project.schema";

@@ -1,5 +1,6 @@
 import type { MediaFile } from "@/lib/db/interview.types";
 import type { InterviewRun, QuestionView } from "@/lib/engine";
+import { pathText } from "@/lib/engine/round-path";
 import { createSignal } from "@/utils/signal";
 
 import type {
@@ -75,7 +76,7 @@ export function autosaveRun(
       contentType,
       waveform,
       questionId,
-      round,
+      round: pathText(round),
     });
     const opened = await interviewStore.open([file]);
 
