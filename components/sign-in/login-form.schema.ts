@@ -1,7 +1,7 @@
 import { z } from "zod";
 
 import { signInWording as wording } from "@/constants/wording/sign-in";
-import { withLatinDigits } from "@/lib/engine/question-types/basic/typed-number";
+import { withLatinDigits } from "@/lib/engine/text/digits";
 
 /** Turns what was typed into a login. The fields' own length limits keep it within the server's. */
 export const loginFormSchema = z.object({

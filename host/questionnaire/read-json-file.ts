@@ -2,6 +2,7 @@ import { parse, printParseErrorCode, visit } from "jsonc-parser";
 import { readFile, stat } from "node:fs/promises";
 
 import { LIMITS } from "@/lib/engine";
+import { isLongNumber } from "@/lib/engine/expressions/values";
 
 import { HostError, messageOf } from "../host-error";
 
@@ -30,8 +31,13 @@ async function readText(file: string, kind: Kind): Promise<string> {
   }
 }
 
-/** Stops at the first fault, before anything is built in memory. */
-function scan(text: string, kind: Kind): void {
+/**
+ * Stops at the first fault, before anything is built in memory. Returns the text with quotes around
+ * each number that would lose digits, such as an 18-digit code.
+ */
+function scan(text: string, kind: Kind): string {
+  let quoted = "";
+  let copied = 0;
   const keysOfOpenObjects: Set<string>[] = [];
   let characters = 0;
   function count(value: unknown): void {
@@ -44,7 +50,13 @@ function scan(text: string, kind: Kind): void {
     {
       onObjectBegin: () => void keysOfOpenObjects.push(new Set()),
       onObjectEnd: () => keysOfOpenObjects.pop(),
-      onLiteralValue: count,
+      onLiteralValue(value, offset, length) {
+        count(value);
+        const digits = typeof value === "number" && text.slice(offset, offset + length);
+        if (!isLongNumber(digits)) return;
+        quoted += `${text.slice(copied, offset)}"${digits}"`;
+        copied = offset + length;
+      },
       onObjectProperty(key, _offset, _length, line) {
         // JSON keeps only the last of two equal keys, so a second `showIf` would undo the first.
         const keys = keysOfOpenObjects.at(-1);
@@ -64,14 +76,14 @@ function scan(text: string, kind: Kind): void {
     },
     DIALECT,
   );
+  return quoted + text.slice(copied);
 }
 
 /** Reads JSON as editors save it: with a byte order mark, comments or trailing commas. */
 export async function readJsonFile(file: string, kind: Kind = "project"): Promise<unknown> {
   try {
     const text = await readText(file, kind);
-    scan(text, kind);
-    return parse(text, [], DIALECT) as unknown;
+    return parse(scan(text, kind), [], DIALECT) as unknown;
   } catch (error) {
     const cause = error instanceof RangeError ? "is nested too deeply" : messageOf(error);
     throw new HostError(`${file}: ${cause}`);

@@ -7,8 +7,17 @@ export function toNumber(value: unknown): number | null {
   return typeof value === "string" && NUMBER_PATTERN.test(value) ? Number(value) : null;
 }
 
-export const sum = (numbers: readonly number[]) =>
-  numbers.reduce((total, number) => total + number, 0);
+/**
+ * Adds as on paper. The error of binary fractions grows with the larger part, so the sum keeps only
+ * the decimals that lie within that part's 15 exact digits.
+ */
+export function add(a: number, b: number): number {
+  if (Number.isInteger(a) && Number.isInteger(b)) return a + b;
+  const wholeDigits = Math.floor(Math.log10(Math.max(Math.abs(a), Math.abs(b)))) + 1;
+  return Number((a + b).toFixed(Math.min(100, Math.max(0, 15 - wholeDigits))));
+}
+
+export const sum = (numbers: readonly number[]) => numbers.reduce(add, 0);
 
 /** Equal but for the error of binary fractions, so that 0.1 + 0.2 is 0.3. */
 export function nearlyEqual(a: number, b: number): boolean {

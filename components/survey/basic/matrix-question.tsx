@@ -5,12 +5,9 @@ import { radius, space, stroke } from "@/constants/tokens";
 import { usePhrases, useRoom } from "@/contexts/survey-context";
 import { useTheme } from "@/contexts/theme-context";
 import { useLayout } from "@/hooks/use-layout";
-import { own, type OptionView, type PhraseKey, type QuestionView } from "@/lib/engine";
-import {
-  hasTypedColumns,
-  isTypedRowComplete,
-} from "@/lib/engine/question-types/basic/matrix-cells";
-import { typedRowOf } from "@/lib/engine/question-types/basic/matrix-rows";
+import { own, type PhraseKey, type QuestionView } from "@/lib/engine";
+import { hasTypedColumns } from "@/lib/engine/question-types/basic/matrix-cells";
+import { rowProgress } from "@/lib/engine/question-types/basic/matrix-rows";
 import { withEntry } from "@/utils/with-entry";
 
 import { Hint } from "../hint";
@@ -33,16 +30,6 @@ function hintOf({ columns, params }: MatrixView, opposites: boolean): PhraseKey 
   if (params.eachColumnOnce) return "eachColumnOnce";
   if (params.multiple) return "anyPerRow";
   return opposites ? "betweenOpposites" : "onePerRow";
-}
-
-function countRows({ options, columns, value }: MatrixView) {
-  const isDone = ({ code }: OptionView) => {
-    const answer = own(value, code);
-    if (answer === undefined) return false;
-    return !hasTypedColumns(columns) || isTypedRowComplete(typedRowOf(answer), columns);
-  };
-  const rows = options.filter((row) => !row.other);
-  return { done: rows.filter(isDone).length, total: rows.length };
 }
 
 function useMatrix({ question, actions }: InputProps<"matrix">): Matrix {
@@ -103,7 +90,7 @@ export function MatrixQuestion(props: InputProps<"matrix">) {
   const phrases = usePhrases();
   const matrix = useMatrix(props);
   const count = useDeferredValue(Infinity, FIRST_ROWS);
-  const rows = countRows(question);
+  const rows = rowProgress(question.value ?? {}, question);
   return (
     <>
       <Hint

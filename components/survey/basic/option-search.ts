@@ -1,28 +1,42 @@
 import type { OptionView } from "@/lib/engine";
-import { withLatinDigits } from "@/lib/engine/question-types/basic/typed-number";
+import { fold } from "@/lib/engine/text/folding";
 
-/** Case, accents and punctuation do not count, so "cote d ivoire" finds "Côte d'Ivoire". */
-const plain = (text: string) =>
-  withLatinDigits(text)
-    .toLowerCase()
-    .normalize("NFD")
-    .replace(/[\p{M}\p{P}]/gu, "")
-    .replaceAll("ß", "ss");
+const IGNORED = /[\s\p{P}\p{M}]+/gu;
 
-/** Finds the options that hold every typed word. Those that begin with the first come first. */
+/** Decomposed, so that a Korean syllable already matches while it is being typed. */
+const searchText = (text: string) => fold(text).normalize("NFD").replace(IGNORED, "");
+
+/** A list's options outlive its searches, so each label is folded only once. */
+const searchTexts = new WeakMap<OptionView, string>();
+
+function searchTextOf(option: OptionView): string {
+  let text = searchTexts.get(option);
+  if (text === undefined) {
+    text = searchText(option.label);
+    searchTexts.set(option, text);
+  }
+  return text;
+}
+
+/**
+ * Finds the options that hold every typed word, whatever their spaces and punctuation. Those that
+ * begin with the first word come first.
+ */
 export function createOptionSearch(options: readonly OptionView[]) {
-  const entries = options.map((option) => ({ option, text: plain(option.label) }));
+  let texts: readonly string[] | undefined;
   return (typed: string): readonly OptionView[] => {
-    const [first, ...more] = plain(typed).split(/\s+/).filter(Boolean);
+    const [first, ...more] = typed.split(/\s+/).map(searchText).filter(Boolean);
     if (first === undefined) return options;
+    const known = (texts ??= options.map(searchTextOf));
     const leading: OptionView[] = [];
     const others: OptionView[] = [];
-    for (const { option, text } of entries) {
+    options.forEach((option, index) => {
+      const text = known[index] ?? "";
       const place = text.indexOf(first);
       if (place >= 0 && more.every((word) => text.includes(word))) {
         (place === 0 ? leading : others).push(option);
       }
-    }
+    });
     return leading.concat(others);
   };
 }

@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { neededFormat } from "..";
+import { neededFormat, projectSchema } from "..";
 import { formatOf } from "../check/needed-format";
 import { FUNCTIONS } from "../expressions/functions";
 import { QUESTION_TYPE_NAMES, questionType } from "../question-types";

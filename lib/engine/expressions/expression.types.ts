@@ -25,11 +25,18 @@ export interface Operation {
   readonly right: Expression;
 }
 
+export interface Literal {
+  readonly kind: "literal";
+  readonly value: Scalar;
+  /** A number as the host wrote it, since `1.10` and `01` may be codes. */
+  readonly digits?: string;
+}
+
 export type Expression =
   | Reference
   | Call
   | Operation
-  | { readonly kind: "literal"; readonly value: Scalar }
+  | Literal
   | { readonly kind: "list"; readonly items: readonly Expression[] }
   | { readonly kind: "not"; readonly operand: Expression };
 

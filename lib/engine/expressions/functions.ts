@@ -1,6 +1,7 @@
 import { daysBetween, toDay, yearsBetween } from "../days";
 import { roundTo, sum, toNumber } from "../numbers";
 import { isRecord } from "../records";
+import { containsText } from "../text/folding";
 import type { Scope } from "./expression.types";
 import { finite, holdsForAny, isScalar, isTrue, matches, numbersOf } from "./values";
 
@@ -59,7 +60,7 @@ export function rankOf(answer: unknown, code: unknown): number | null {
 
 function contains(whole: unknown, part: unknown): boolean {
   if (!isScalar(whole) || !isScalar(part)) return matches(whole, part);
-  return String(whole).toLowerCase().includes(String(part).toLowerCase());
+  return containsText(String(whole), String(part));
 }
 
 function betweenDays(measure: (from: string, to: string) => number, from: unknown, to: unknown) {

@@ -1,11 +1,18 @@
 import type jsep from "jsep";
 import { NONE } from "../records";
-import { OPERATORS, type Expression, type Reference } from "./expression.types";
+import { OPERATORS, type Expression, type Literal, type Reference } from "./expression.types";
 import { assertDepth, NOTHING, readSyntax } from "./syntax";
+import { isLongNumber } from "./values";
 
 const ORDERINGS = new Set(["<", "<=", ">", ">="]);
 const NEGATED = new Set(["!=", "<>", "not_in"]);
 const ZERO: Expression = { kind: "literal", value: 0 };
+
+function toLiteral({ value, raw }: jsep.Literal): Literal {
+  if (value instanceof RegExp || isLongNumber(raw)) return { kind: "literal", value: raw };
+  if (typeof value === "number") return { kind: "literal", value, digits: raw };
+  return { kind: "literal", value: value ?? "" };
+}
 
 function toReference(dotted: string): Reference {
   if (!dotted.includes(".")) return { kind: "reference", name: dotted, path: NONE };
@@ -39,10 +46,7 @@ function convert(written: jsep.Expression | null, depth: number): Expression {
   const node = written as jsep.CoreExpression | null;
   switch (node?.type) {
     case "Literal":
-      return {
-        kind: "literal",
-        value: node.value instanceof RegExp ? node.raw : (node.value ?? ""),
-      };
+      return toLiteral(node);
     case "Identifier":
       return toReference(node.name);
     case "BinaryExpression":

@@ -1,5 +1,5 @@
 import { addDays, daysBetween, toDay } from "../days";
-import { nearlyEqual, toNumber } from "../numbers";
+import { add, nearlyEqual, toNumber } from "../numbers";
 import type { Scalar } from "./expression.types";
 
 export function isScalar(value: unknown): value is Scalar {
@@ -19,8 +19,13 @@ export function numbersOf(value: unknown): number[] {
     .filter((number) => number !== null);
 }
 
+/** Whether this is a whole number with more digits than a JavaScript number holds exactly. */
+export const isLongNumber = (value: unknown): value is string =>
+  typeof value === "string" && /^\d{16,}$/.test(value) && !Number.isSafeInteger(Number(value));
+
 /** Below, at or above zero; NaN when the two cannot be compared. */
 function compare(a: Scalar, b: Scalar): number {
+  if (isLongNumber(a) && isLongNumber(b)) return Number(BigInt(a) - BigInt(b));
   const x = toNumber(a);
   const y = toNumber(b);
   if (x !== null && y !== null) return nearlyEqual(x, y) ? 0 : x - y;
@@ -54,8 +59,8 @@ export function isTrue(value: unknown): boolean {
 }
 
 const ARITHMETIC = {
-  "+": (x: number, y: number) => x + y,
-  "-": (x: number, y: number) => x - y,
+  "+": add,
+  "-": (x: number, y: number) => add(x, -y),
   "*": (x: number, y: number) => x * y,
   "/": (x: number, y: number) => (nearlyEqual(y, 0) ? NaN : x / y),
 };

@@ -19,25 +19,30 @@ function hasNothingLeft(offered: readonly Item[], candidates: readonly Candidate
   return candidates.some(isRealChoice) ? !offered.some(isRealChoice) : offered.length === 0;
 }
 
-function presetValue(context: Context, { preset, presetFrom }: Question, type: AnyQuestionType) {
-  const value = presetFrom ? calculate(context, presetFrom) : preset;
-  if (value === null) return undefined;
-  const tidied = typeof value === "number" ? tidy(value) : value;
-  return type.value.safeParse(type.kind === "codes" ? [tidied].flat() : tidied).data;
+/** A calculated number is rounded to what the question takes. Outside its limits it is left out. */
+function calculatedPreset(context: Context, asked: AskedQuestion, source: string): unknown {
+  const { type, params } = asked;
+  let value = calculate(context, source);
+  if (typeof value === "number") value = type.fromNumber?.(value, params) ?? tidy(value);
+  const preset = parsePreset(value, type);
+  const hasLimits = type.kind === "number" || type.kind === "day";
+  return hasLimits && preset !== undefined && type.check(preset, asked) ? undefined : preset;
 }
 
-function standingAnswer(
-  context: Context,
-  question: Question,
-  type: AnyQuestionType,
-  options: readonly Item[],
-): AskedQuestion["standing"] {
+function parsePreset(value: unknown, type: AnyQuestionType): unknown {
+  if (value === null || value === undefined) return undefined;
+  return type.value.safeParse(type.kind === "codes" ? [value].flat() : value).data;
+}
+
+function standingAnswer(context: Context, asked: AskedQuestion): AskedQuestion["standing"] {
+  const { question, type, options } = asked;
   const only = question.autoAnswer && options.length === 1 ? options[0] : undefined;
   if (only && !only.other) {
     return { value: type.kind === "codes" ? [only.code] : only.code, source: "auto" };
   }
-  if (question.preset === undefined && !question.presetFrom) return undefined;
-  const value = presetValue(context, question, type);
+  const value = question.presetFrom
+    ? calculatedPreset(context, asked, question.presetFrom)
+    : parsePreset(question.preset, type);
   return value === undefined ? undefined : { value, source: "preset" };
 }
 
@@ -70,7 +75,7 @@ export function ask(
     columns = orderColumns(context, columns, question);
   }
 
-  return {
+  const asked = {
     id,
     question,
     type,
@@ -79,6 +84,8 @@ export function ask(
     columns,
     mediaRefs: imageFrom ? [...picturesFrom(context, imageFrom), ...mediaRefs] : mediaRefs,
     params,
-    standing: standingAnswer(context, question, type, options),
+    standing: undefined,
   };
+  const standing = standingAnswer(context, asked);
+  return standing ? { ...asked, standing } : asked;
 }

@@ -77,9 +77,8 @@ function store(target: Target, edit: Edit, isChange: boolean): boolean {
 /** Each question took one tap, so nobody can still be in the middle of an answer. */
 function isPageDone({ slots, context }: OpenPage): boolean {
   return slots.filter(isSlotShown).every((slot) => {
-    const { live, question } = slot;
-    if (!live || live.other || (question.type !== "single" && question.type !== "scale"))
-      return false;
+    const { live } = slot;
+    if (!live || live.other || !live.asked.type.takesOneTap) return false;
     return (live.value !== null || live.given?.missing !== undefined) && !errorOf(context, slot);
   });
 }

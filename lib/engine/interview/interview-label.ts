@@ -1,6 +1,7 @@
 import { LIMITS } from "../limits";
 import { own } from "../records";
 import { cleanText } from "../text/clean-text";
+import { fold } from "../text/folding";
 import { firstLanguage, translate } from "../text/languages";
 import { chosenItems } from "./live-questions";
 import type { InterviewState, LiveQuestion, OpenPage, Slot } from "./state.types";
@@ -38,5 +39,6 @@ export function repeatedLabel(page: OpenPage, usedLabels: readonly string[]): st
     return null;
 
   const label = interviewLabel(state);
-  return usedLabels.some((used) => used.toLowerCase() === label?.toLowerCase()) ? label : null;
+  const folded = label && fold(label);
+  return usedLabels.some((used) => fold(used) === folded) ? label : null;
 }

@@ -35,7 +35,7 @@ function readChoice(live: LiveQuestion, key: string, state: InterviewState, lang
   if (value === null) return null;
   if (asked.options.some((item) => item.code === key)) {
     const place = rankOf([value].flat(), key);
-    return asked.question.type === "ranking" ? place : place !== null;
+    return asked.type.ranksOptions ? place : place !== null;
   }
   const attributes = chosenItems(live).map((item) => attributeOf(item, key, state, language));
   return asked.type.kind === "code" ? attributes[0] : answeredOnes(attributes);
@@ -58,11 +58,9 @@ export function readAnswer(
 ): unknown {
   const key = path[0];
   if (key === undefined) return live.value;
-  const { type, options, question } = live.asked;
+  const { type, options } = live.asked;
   if (type.kind === "byOption" && options.some((item) => item.code === key)) {
-    // An item that got no points shows 0 and is exported as 0.
-    const untouched = question.type === "point_allocation" ? 0 : null;
-    const row = isRecord(live.value) ? (own(live.value, key) ?? untouched) : null;
+    const row = isRecord(live.value) ? (own(live.value, key) ?? type.emptyRow ?? null) : null;
     return path.slice(1).reduce(readField, row);
   }
   const isChoice = type.kind === "code" || type.kind === "codes";

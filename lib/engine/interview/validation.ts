@@ -11,11 +11,12 @@ import { plainWording } from "./wording";
 
 function toMessage(
   { language }: InterviewState,
-  { phrase, slots = {}, where, codes }: AnswerProblem,
+  { phrase, slots = {}, where, codes, decimals }: AnswerProblem,
 ): Message {
   const spelled = Object.entries(slots).map(([name, value = ""]) => {
     if (typeof value === "string") return [name, formatDay(value, language.code)];
-    return [name, Number.isInteger(value) ? value : formatNumber(value, language.code)];
+    const isPlain = Number.isInteger(value) && !decimals;
+    return [name, isPlain ? value : formatNumber(value, language.code, decimals)];
   });
   const text = language.phrases(phrase, Object.fromEntries(spelled));
   return { text: where ? `${where}: ${text}` : text, codes: codes ?? NONE };

@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { nearlyEqual } from "../numbers";
 import type { Random } from "../ordering/random";
 import { wording, type Text } from "../schema/fields.schema";
 import type { AnswerProblem, DefinitionProblem, ParamResolver } from "./question-type.types";
@@ -9,6 +10,8 @@ export interface NumberScale {
   readonly min: number;
   readonly max: number;
   readonly step?: number;
+  /** The host's `max`, where the steps do not reach it and the scale ends below it. */
+  readonly unreachedMax?: number;
 }
 
 export const scaleEnds = {
@@ -18,10 +21,19 @@ export const scaleEnds = {
   maxLabel: wording("Words for the high end."),
 };
 
-export function resolveScale<Written extends { minLabel?: Text; maxLabel?: Text }>(
-  { minLabel, maxLabel, ...numbers }: Written,
+/** Ends the scale on its last step, so that it shows no value that cannot be chosen. */
+export function endingOnAStep<Scale extends NumberScale>(scale: Scale): Scale {
+  if (scale.step === undefined) return scale;
+  const last = stopAt(stopCount(scale) - 1, scale);
+  const fallsShort = scale.min < last && !nearlyEqual(last, scale.max);
+  return fallsShort ? { ...scale, max: last, unreachedMax: scale.max } : scale;
+}
+
+export function resolveScale<Written extends NumberScale & { minLabel?: Text; maxLabel?: Text }>(
+  written: Written,
   resolver: ParamResolver,
 ) {
+  const { minLabel, maxLabel, ...numbers } = endingOnAStep(written);
   return { ...numbers, minLabel: resolver.text(minLabel), maxLabel: resolver.text(maxLabel) };
 }
 
@@ -56,7 +68,11 @@ export function randomStop(scale: NumberScale, random: Random): number {
 }
 
 export function scaleProblems(scale: NumberScale): DefinitionProblem[] {
-  const { min, max, step } = scale;
+  const { min, max, step, unreachedMax } = scale;
+  if (unreachedMax !== undefined) {
+    const cause = `steps of ${step} from ${min} never reach ${unreachedMax}, so the scale ends at ${max}`;
+    return [{ property: "params.step", cause, isWarning: true }];
+  }
   if (min >= max) return [{ property: "params.min", cause: `min ${min} is not below max ${max}` }];
   if (stopCount(scale) > 1) return [];
   return [{ property: "params.step", cause: `step ${step} is more than from ${min} to ${max}` }];

@@ -61,6 +61,8 @@ export interface AnswerProblem {
   readonly slots?: Slots;
   /** Put ahead of the message, such as a row's label. */
   readonly where?: string;
+  /** How many decimals the numbers in `slots` are written with. */
+  readonly decimals?: number;
   /** The options or rows to point out. */
   readonly codes?: readonly string[];
 }
@@ -69,6 +71,8 @@ export interface AnswerProblem {
 export interface DefinitionProblem {
   readonly property: string;
   readonly cause: string;
+  /** The question can be answered, but not quite as it is written. */
+  readonly isWarning?: boolean;
 }
 
 export type ExportCell = string | number | null;
@@ -88,7 +92,7 @@ export interface ExportColumn<Value = unknown> extends ExportField {
   readonly option?: string;
   readonly column?: string;
   /** False where the rest of the answer meant that this part was not asked. */
-  applies?(value: Value): boolean;
+  applies?(value: Value, shown: { readonly columnOrder?: readonly string[] }): boolean;
   read(value: Value, details: AnswerDetails): ExportCell;
 }
 
@@ -140,6 +144,16 @@ export interface QuestionType<Written, Params, Value> {
   readonly measured?: boolean;
   /** Has a text field for an option marked `other`. */
   readonly asksOther?: boolean;
+  /** Its codes are in order of rank, so `Q5.a` reads as a place and not as yes or no. */
+  readonly ranksOptions?: boolean;
+  /** What the row of an option holds until it is given something. Such a row is not chosen. */
+  readonly emptyRow?: number;
+  /** One tap gives the whole answer, so `autoNext` may turn the page. */
+  readonly takesOneTap?: boolean;
+  /** Its rows are dragged along the page, which needs a scroll view of its own. */
+  readonly dragsRows?: boolean;
+  /** The valid value that is nearest to a number from `presetFrom`. */
+  fromNumber?(number: number, params: Params): Value;
   /** Tidies a value as it is given. */
   accept?(value: Value, question: Asked<Params>): Value;
   /** Leaves out the options and columns that are no longer offered. */

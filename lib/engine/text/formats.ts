@@ -16,9 +16,17 @@ const dayFormat = memoize(
     }),
 );
 
-/** With no thousands separator, as it would be typed, and since it may be a year. */
-export function formatNumber(number: number, language: string): string {
-  const plain = String(tidy(number));
+/** Prices have up to three decimals. More than that is an allowance, and not a way of writing. */
+const MOST_PADDED_DECIMALS = 3;
+
+/**
+ * Writes a number as it would be typed, with no thousands separator, since it may be a year. With
+ * `decimals`, zeros fill up to that many: 1.50. It never rounds.
+ */
+export function formatNumber(number: number, language: string, decimals = 0): string {
+  const tidied = tidy(number);
+  const padded = decimals <= MOST_PADDED_DECIMALS && tidied.toFixed(decimals);
+  const plain = padded && Number(padded) === tidied ? padded : String(tidied);
   const usesComma = plain.includes(".") && numberFormat(language).format(0.5).includes(",");
   return usesComma ? plain.replace(".", ",") : plain;
 }

@@ -84,7 +84,8 @@ export function checkQuestionType(checker: Checker, site: Site, placed: PlacedQu
   const isFiltered = question.optionsFrom || question.options.some((option) => option.showIf);
   const problems =
     type.checkDefinition?.({ ...asked, required: asked.required && !isFiltered }) ?? [];
-  for (const { property, cause } of problems) error(property, cause);
+  for (const { property, cause, isWarning } of problems)
+    checker.report.add(isWarning ? "warning" : "error", [...site.path, property], cause);
   if (question.preset !== undefined && !isValidPreset(question.preset, type, asked)) {
     error("preset", `${JSON.stringify(question.preset)} is not a valid answer`);
   }

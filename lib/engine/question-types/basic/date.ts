@@ -1,6 +1,7 @@
 import { z } from "zod";
 import { addDays, daysBetween, toDay } from "../../days";
 import { dayLimit } from "../../schema/fields.schema";
+import { withLatinDigits } from "../../text/digits";
 import { crossedLimits, defineQuestionType } from "../toolkit";
 
 const RANDOM_UNTIL = "2030-12-31";
@@ -17,7 +18,7 @@ export const date = defineQuestionType({
       .describe('The latest day: "2027-03-28", "today", "today + 30" or "Q7".'),
   }),
   resolve: (params, resolver) => ({ min: resolver.day(params.min), max: resolver.day(params.max) }),
-  value: z.string().trim(),
+  value: z.string().overwrite(withLatinDigits).trim(),
   kind: "day",
   checkDefinition: ({ params }) => [
     ...crossedLimits(params, "min", "max"),

@@ -4,6 +4,7 @@ import { CHOSEN_LABELS, YES_NO_LABELS } from "../toolkit";
 import { cellApplies, hasTypedColumns } from "./matrix-cells";
 import {
   chosenColumns,
+  roomForRows,
   typedRowOf,
   type AskedMatrix,
   type MatrixRow,
@@ -29,6 +30,13 @@ export function matrixColumns({
   columns,
   params,
 }: AskedMatrix): ExportColumn<MatrixValue>[] {
+  /** A row was not skipped if the other rows took every column that was shown. */
+  function couldBeAnswered(row: string, value: MatrixValue, shown: readonly string[] | undefined) {
+    if (!params.eachColumnOnce || own(value, row) !== undefined) return true;
+    const offered = columns.filter(({ code }) => shown?.includes(code) ?? true);
+    return roomForRows(value, { columns: offered, params }) > 0;
+  }
+
   if (!params.multiple && !hasTypedColumns(columns)) {
     return options.map((row) => ({
       name: row.code,
@@ -36,18 +44,21 @@ export function matrixColumns({
       kind: "code",
       valueLabels: columns,
       option: row.code,
+      applies: (value, { columnOrder }) => couldBeAnswered(row.code, value, columnOrder),
       read: (value) => chosenColumns(own(value, row.code))[0] ?? null,
     }));
   }
   return options.flatMap((row) =>
-    columns.map((column) => ({
+    columns.map((column): ExportColumn<MatrixValue> => ({
       name: `${row.code}_${column.code}`,
       label: `${row.label} – ${column.label}`,
       ...cellFormat(column),
       option: row.code,
       column: column.code,
-      applies: (value: MatrixValue) => cellApplies(column, typedRowOf(own(value, row.code))),
-      read: (value: MatrixValue) => readCell(own(value, row.code), column),
+      applies: (value, { columnOrder }) =>
+        couldBeAnswered(row.code, value, columnOrder) &&
+        cellApplies(column, typedRowOf(own(value, row.code))),
+      read: (value) => readCell(own(value, row.code), column),
     })),
   );
 }

@@ -59,22 +59,43 @@ function repeatedColumn(value: MatrixValue, { columns }: AskedMatrix): AnswerPro
   return null;
 }
 
+const isRowFilled = (row: MatrixRow | undefined, columns: AskedMatrix["columns"]) =>
+  hasTypedColumns(columns) ? isTypedRowComplete(typedRowOf(row), columns) : !isBlank(row);
+
 /** A row for "other" is there for those who have another, so it is never required. */
 export function openRows(value: MatrixValue, question: AskedMatrix): AnswerProblem | null {
   const { required, options, columns } = question;
   if (!required) return null;
-  const isDone = (row: MatrixRow | undefined) =>
-    hasTypedColumns(columns) ? isTypedRowComplete(typedRowOf(row), columns) : !isBlank(row);
   const codes = options
-    .filter((option) => !option.other && !isDone(own(value, option.code)))
+    .filter((option) => !option.other && !isRowFilled(own(value, option.code), columns))
     .map((option) => option.code);
   return codes.length > 0 ? { phrase: "rowsLeft", slots: { count: codes.length }, codes } : null;
 }
 
-/** A selection may bring more rows than columns, and those left over cannot be answered. */
-function hasColumnLeft(value: MatrixValue, { columns }: AskedMatrix): boolean {
+/** How many more rows can be answered. With `eachColumnOnce` there may be more rows than columns. */
+export function roomForRows(
+  value: MatrixValue,
+  { columns, params }: Pick<AskedMatrix, "columns" | "params">,
+): number {
+  if (!params.eachColumnOnce || columns.some((column) => column.exclusive || column.type))
+    return Infinity;
   const taken = Object.values(value).flatMap(chosenColumns);
-  return columns.some(({ code, exclusive }) => exclusive || !taken.includes(code));
+  return columns.filter(({ code }) => !taken.includes(code)).length;
+}
+
+/** The rows that Next would accept, and the rows that can be answered. */
+export function rowProgress(value: MatrixValue, question: AskedMatrix) {
+  const { options, columns, params } = question;
+  const repeated = params.eachColumnOnce ? repeatedColumn(value, question)?.codes : undefined;
+  const rows = options.filter((option) => !option.other).map((option) => option.code);
+  const accepted = rows.filter((code) => {
+    const row = own(value, code);
+    return row !== undefined && isRowFilled(row, columns) && !rowProblem(row, question);
+  });
+  return {
+    done: accepted.filter((code) => !repeated?.includes(code)).length,
+    total: Math.min(rows.length, accepted.length + roomForRows(value, question)),
+  };
 }
 
 export function checkMatrix(value: MatrixValue, question: AskedMatrix): AnswerProblem | null {
@@ -82,6 +103,6 @@ export function checkMatrix(value: MatrixValue, question: AskedMatrix): AnswerPr
   if (refused || !question.params.eachColumnOnce) return refused ?? openRows(value, question);
   return (
     repeatedColumn(value, question) ??
-    (hasColumnLeft(value, question) ? openRows(value, question) : null)
+    (roomForRows(value, question) > 0 ? openRows(value, question) : null)
   );
 }

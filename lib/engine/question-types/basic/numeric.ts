@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { roundTo } from "../../numbers";
 import { numberLimit, wording } from "../../schema/fields.schema";
 import { defineQuestionType } from "../toolkit";
 import {
@@ -20,11 +21,12 @@ export const numeric = defineQuestionType({
   resolve: (params, resolver) => ({
     min: resolver.number(params.min),
     max: resolver.number(params.max),
-    decimals: params.decimals ?? DEFAULT_DECIMALS,
+    decimals: params.decimals,
     unit: resolver.text(params.unit),
   }),
   value: z.union([z.number(), z.string()]),
   kind: "number",
+  fromNumber: (number, { decimals = DEFAULT_DECIMALS }) => roundTo(number, decimals),
   checkDefinition: ({ params }) => numberRuleProblems(params),
   allowsNoAnswer: (params) => allowsNoNumber(params),
   settle(value, { params }) {

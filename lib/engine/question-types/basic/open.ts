@@ -1,9 +1,9 @@
 import { z } from "zod";
 import { code, countLimit, flag, keyword } from "../../schema/fields.schema";
 import { cleanText } from "../../text/clean-text";
+import { withLatinDigits } from "../../text/digits";
 import { crossedLimits, defineQuestionType } from "../toolkit";
 import { applyMask, isEmail, isPhone, randomMasked } from "./text-formats";
-import { withLatinDigits } from "./typed-number";
 
 const REMARKS = ["Friendly staff", "Too expensive", "Easy to find", "More choice, please"];
 
@@ -42,7 +42,7 @@ export const open = defineQuestionType({
   settle(value, { params: { mask, format } }) {
     const typed = cleanText(value);
     if (mask && typed) return applyMask(typed, mask) ?? typed;
-    return format === "phone" ? withLatinDigits(typed) : typed;
+    return format ? withLatinDigits(typed).trim() : typed;
   },
   check(value, { params: { mask, format, minLength = 0, maxLength = Infinity } }) {
     if (value.trim() === "") return null;

@@ -2,9 +2,11 @@ import { z } from "zod";
 import { toNumber } from "../../numbers";
 import { keyword, wording } from "../../schema/fields.schema";
 import {
+  endingOnAStep,
   offScale,
   randomStop,
   scaleProblems,
+  snapToStep,
   stopAt,
   stopCount,
   type NumberScale,
@@ -31,16 +33,19 @@ export const scale = defineQuestionType({
       .optional()
       .describe("How it is drawn. nps is the recommendation scale from 0 to 10."),
   }),
-  resolve: (params, resolver) => ({
-    min: params.min ?? (params.display === "nps" ? 0 : 1),
-    max: params.max ?? (params.display === "nps" ? 10 : 5),
-    step: params.step ?? 1,
-    minLabel: resolver.text(params.minLabel),
-    maxLabel: resolver.text(params.maxLabel),
-    display: params.display ?? "numbers",
-  }),
+  resolve: (params, resolver) =>
+    endingOnAStep({
+      min: params.min ?? (params.display === "nps" ? 0 : 1),
+      max: params.max ?? (params.display === "nps" ? 10 : 5),
+      step: params.step ?? 1,
+      minLabel: resolver.text(params.minLabel),
+      maxLabel: resolver.text(params.maxLabel),
+      display: params.display ?? "numbers",
+    }),
   value: z.union([z.number(), z.preprocess(toNumber, z.number())]),
   kind: "number",
+  takesOneTap: true,
+  fromNumber: (number, params) => snapToStep(number, params),
   checkDefinition({ params }) {
     const points = stopCount(params);
     if (points <= MOST_POINTS) return scaleProblems(params);

@@ -10,6 +10,7 @@ export const single = defineQuestionType({
   value: code,
   kind: "code",
   asksOther: true,
+  takesOneTap: true,
   needs: { options: 1 },
   prune: (value, { options }) => (isOffered(value, options) ? value : null),
   check: () => null,

@@ -1,5 +1,5 @@
 import type { Random } from "../../ordering/random";
-import { withLatinDigits } from "./typed-number";
+import { withLatinDigits } from "../../text/digits";
 
 const MASK_SLOTS = new Map([
   ["9", /\d/],
@@ -14,7 +14,7 @@ const SEPARATORS = /[^\p{L}\d]/gu;
  * `*` either. Case, spaces and punctuation are put right, so `1234ab` fits `9999 AA`.
  */
 export function applyMask(typed: string, mask: string): string | null {
-  const left = [...withLatinDigits(typed).toUpperCase().replace(SEPARATORS, "")];
+  const left = [...withLatinDigits(typed).normalize().toUpperCase().replace(SEPARATORS, "")];
   const typedFixedPart = left.length > [...mask].filter((sign) => MASK_SLOTS.has(sign)).length;
   let masked = "";
   for (const sign of mask) {
@@ -38,7 +38,10 @@ export function randomMasked(mask: string, random: Random): string {
 }
 
 export function isEmail(typed: string): boolean {
-  return typed.length <= 254 && /^[^\s@,;]+@([^\s@,;.]+\.)+[^\s@,;.]{2,}$/.test(typed);
+  return (
+    typed.length <= 254 &&
+    /^[^\s@,;]+@([^\s@,;.]+\.)+[^\s@,;.]{2,}$/.test(withLatinDigits(typed).trim())
+  );
 }
 
 export function isPhone(typed: string): boolean {

@@ -1,5 +1,6 @@
 import { roundTo } from "../../numbers";
 import type { Random } from "../../ordering/random";
+import { withLatinDigits } from "../../text/digits";
 import type { AnswerProblem, DefinitionProblem } from "../question-type.types";
 import { crossedLimits } from "../toolkit";
 
@@ -18,28 +19,29 @@ export interface NumberRules {
   readonly unit?: string;
 }
 
-/** Arabic, Persian and full-width keypads type digits and signs of their own. */
-export function withLatinDigits(typed: string): string {
-  return typed.replace(/[\u0660-\u0669\u06f0-\u06f9\uff10-\uff19\u066b\u2212]/g, (sign) => {
-    if (sign === "\u066b") return ".";
-    return sign === "\u2212" ? "-" : String(sign.charCodeAt(0) % 16);
-  });
-}
-
 /** A unit such as "000 €" could be part of the number, and stays. */
 function withoutUnit(typed: string, unit = ""): string {
-  const [text, sign] = [typed.toLowerCase(), unit.trim().toLowerCase()];
+  const [text, sign] = [typed.toLowerCase(), withLatinDigits(unit).trim().toLowerCase()];
   if (!sign || /[\d+-]/.test(sign)) return typed;
   if (text.endsWith(sign)) return text.slice(0, -sign.length).trim();
   return text.startsWith(sign) ? text.slice(sign.length).trim() : typed;
 }
 
+function outsideLimits(number: number, rules: NumberRules): AnswerProblem | null {
+  const { min, max } = rules;
+  if (number >= (min ?? number) && number <= (max ?? number)) return null;
+  const decimals = [min ?? 0, max ?? 0].every(Number.isInteger) ? 0 : rules.decimals;
+  if (min === undefined) return { phrase: "numberTooLarge", slots: { max }, decimals };
+  if (max === undefined) return { phrase: "numberTooSmall", slots: { min }, decimals };
+  return { phrase: "numberBetween", slots: { min, max }, decimals };
+}
+
 /** The number that was typed, with a comma or a point, or why it is refused. */
 export function readNumber(given: number | string, rules: NumberRules): number | AnswerProblem {
-  const { min, max, decimals = DEFAULT_DECIMALS } = rules;
+  const { decimals = DEFAULT_DECIMALS } = rules;
   const typed = String(given).trim();
   const digits =
-    typed.length > LONGEST_TYPED ? "" : withoutUnit(withLatinDigits(typed), rules.unit);
+    typed.length > LONGEST_TYPED ? "" : withoutUnit(withLatinDigits(typed).trim(), rules.unit);
   const parts = TYPED_NUMBER.exec(digits);
   const whole = parts?.[2] ?? "";
   const fraction = parts?.[3] ?? "";
@@ -51,11 +53,8 @@ export function readNumber(given: number | string, rules: NumberRules): number |
     return { phrase: "notANumber", slots: { typed: typed.slice(0, LONGEST_TYPED) } };
   }
   const number = Number(`${parts[1]}0${whole}.${fraction}0`) || 0;
-  if (min !== undefined && max !== undefined && (number < min || number > max)) {
-    return { phrase: "numberBetween", slots: { min, max } };
-  }
-  if (min !== undefined && number < min) return { phrase: "numberTooSmall", slots: { min } };
-  if (max !== undefined && number > max) return { phrase: "numberTooLarge", slots: { max } };
+  const outside = outsideLimits(number, rules);
+  if (outside) return outside;
   if (whole.length + fraction.length > MOST_DIGITS) {
     return { phrase: "tooManyDigits", slots: { count: MOST_DIGITS } };
   }

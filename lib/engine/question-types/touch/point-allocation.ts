@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { tidy } from "../../numbers";
+import { add, tidy } from "../../numbers";
 import { own } from "../../records";
 import { countLimit } from "../../schema/fields.schema";
 import type { AnswerProblem } from "../question-type.types";
@@ -9,7 +9,7 @@ import { forEveryItem, numberForEachItem } from "./by-item";
 const USUAL_TOTAL = 100;
 
 export function pointsLeft(value: Readonly<Record<string, number>> | null, total: number): number {
-  return tidy(Object.values(value ?? {}).reduce((left, points) => left - points, total));
+  return tidy(Object.values(value ?? {}).reduce((left, points) => add(left, -points), total));
 }
 
 const divides = (step: number, points: number) => Number.isInteger(tidy(points / step));
@@ -29,15 +29,19 @@ export const pointAllocation = defineQuestionType({
   }),
   resolve({ totalPoints, step }, resolver) {
     if (typeof totalPoints === "number") return { totalPoints, step };
+    const total = resolver.number(totalPoints);
+    if (total === undefined) return { totalPoints: 0, step, isTotalUnknown: true };
     // A total from an answer becomes whole steps, so that it can always be met.
-    const steps = Math.round((resolver.number(totalPoints) ?? USUAL_TOTAL) / step);
+    const steps = Math.round(total / step);
     return { totalPoints: tidy(Math.max(0, steps) * step), step };
   },
   allowsNoAnswer: ({ totalPoints }) => totalPoints === 0,
   value: z.record(z.string(), z.number().min(0)),
   kind: "byOption",
+  emptyRow: 0,
   needs: { options: 1 },
-  checkDefinition({ params: { totalPoints, step } }) {
+  checkDefinition({ params: { totalPoints, step, isTotalUnknown } }) {
+    if (isTotalUnknown) return [];
     if (totalPoints === 0) return [{ property: "params.totalPoints", cause: "0 allows no answer" }];
     if (divides(step, totalPoints)) return [];
     return [{ property: "params.step", cause: `steps of ${step} never add up to ${totalPoints}` }];

@@ -8,6 +8,8 @@ export const ranking = defineQuestionType({
   resolve: (params) => params,
   value: z.array(code),
   kind: "codes",
+  ranksOptions: true,
+  dragsRows: true,
   needs: { options: 1 },
   prune: (value, { options }) => keepOffered(value, options),
   check(value, { options }) {

@@ -1,6 +1,13 @@
 import { z } from "zod";
 import { defineQuestionType } from "../toolkit";
-import { offScale, randomStop, resolveScale, scaleEnds, scaleProblems } from "../number-scale";
+import {
+  offScale,
+  randomStop,
+  resolveScale,
+  scaleEnds,
+  scaleProblems,
+  snapToStep,
+} from "../number-scale";
 
 export const slidebar = defineQuestionType({
   description: "A rating with a slider.",
@@ -11,6 +18,7 @@ export const slidebar = defineQuestionType({
   resolve: (params, resolver) => resolveScale(params, resolver),
   value: z.number(),
   kind: "number",
+  fromNumber: (number, params) => snapToStep(number, params),
   checkDefinition: ({ params }) => scaleProblems(params),
   check: (value, { params }) => offScale(value, params),
   replaces: () => true,
