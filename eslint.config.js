@@ -14,6 +14,7 @@ const LAYERS = [
   ["components"],
   ["hooks"],
   ["contexts"],
+  ["constants/wording"],
   ["store"],
   ["lib/services"],
   ["lib/db", "lib/api", "lib/device"],

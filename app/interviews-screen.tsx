@@ -8,11 +8,8 @@ import { CardList } from "@/components/shared/card-list";
 import { Screen } from "@/components/shared/screen";
 import { LapsedSignIn } from "@/components/sign-in/lapsed-sign-in";
 import { EmptyState, Spinner } from "@/components/ui";
-import {
-  emptyInterviews,
-  interviewsWording as wording,
-  type InterviewFilter,
-} from "@/constants/wording/interviews";
+import { emptyInterviews } from "@/constants/wording/empty-interviews";
+import { interviewsWording as wording, type InterviewFilter } from "@/constants/wording/interviews";
 import { useNow } from "@/hooks/use-now";
 import { useProjectInterviews } from "@/hooks/use-project-interviews";
 import type { InterviewSummary } from "@/lib/db/interview.types";

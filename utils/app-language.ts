@@ -1,6 +1,7 @@
 // Hermes has no Intl.PluralRules, and without it every language would get English plurals.
 import "intl-pluralrules";
 
+import { memoize } from "@/lib/engine/memoize";
 import type { AppLanguage } from "@/lib/engine/text/catalogue.types";
 
 export interface AppLocale {
@@ -17,3 +18,7 @@ export const appLocale = () => current;
 export function setAppLocale(locale: AppLocale): void {
   current = locale;
 }
+
+const numberFormat = memoize((tag: string) => new Intl.NumberFormat(tag));
+
+export const formatNumber = (value: number) => numberFormat(current.tag).format(value);

@@ -18,7 +18,7 @@ export function DamagedNotice() {
   return (
     <Notice
       tone="warning"
-      title={wording.title(damaged.length)}
+      title={wording.title({ count: damaged.length })}
       message={restorable.length > 0 ? wording.hasCopy : wording.kept}
       action={restorable.length > 0 ? { label: wording.restore, onPress: restore } : undefined}
     />

@@ -43,7 +43,7 @@ export function DeleteInterviewDialog({ interview, onClosed }: DeleteInterviewDi
       visible={visible}
       icon="trash-outline"
       title={wording.title}
-      message={mayBeOnServer(shown) ? wording.partlySent(name) : wording.unsent(name)}
+      message={mayBeOnServer(shown) ? wording.partlySent({ name }) : wording.unsent({ name })}
       confirmLabel={interviewsWording.delete}
       busy={attempt.busy}
       onConfirm={() => attempt.run(remove)}

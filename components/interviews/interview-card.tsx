@@ -13,7 +13,7 @@ import {
 } from "@/components/ui";
 import { radius, space, stroke } from "@/constants/tokens";
 import { interviewsWording as wording } from "@/constants/wording/interviews";
-import { SEND_PROBLEMS } from "@/constants/wording/sync";
+import { SEND_PROBLEMS } from "@/constants/wording/send-problems";
 import { useTheme } from "@/contexts/theme-context";
 import type { InterviewSummary } from "@/lib/db/interview.types";
 
@@ -80,7 +80,7 @@ export function InterviewCard({ interview, now, onOpen, onDelete, onRetry }: Int
       {state !== "sent" && (
         <IconButton
           icon="trash-outline"
-          label={wording.deleteNamed(name)}
+          label={wording.deleteNamed({ name })}
           color={colors.controlOutline}
           onPress={() => onDelete(interview)}
           style={styles.delete}

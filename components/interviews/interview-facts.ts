@@ -1,5 +1,6 @@
 import type { IconName, PillProps } from "@/components/ui";
 import type { Tone } from "@/constants/palette.types";
+import { formatDuration, formatMoment } from "@/constants/wording/formats";
 import {
   interviewsWording as wording,
   outcomeLabels,
@@ -7,7 +8,6 @@ import {
 } from "@/constants/wording/interviews";
 import type { InterviewState, InterviewSummary } from "@/lib/db/interview.types";
 import type { Outcome } from "@/lib/engine";
-import { formatDuration, formatMoment } from "@/utils/format";
 
 export const STATE_LOOKS: Record<InterviewState, { icon: IconName; tone: Tone }> = {
   in_progress: { icon: "play", tone: "info" },
@@ -32,8 +32,8 @@ export function interviewDetails(interview: InterviewSummary, now: number): stri
   const { label, startedAt, answerCount, durationMs, media } = interview;
   return [
     label !== null && formatMoment(startedAt, now),
-    wording.answers(answerCount),
-    media.length > 0 && wording.files(media.length),
+    wording.answers({ count: answerCount }),
+    media.length > 0 && wording.files({ count: media.length }),
     formatDuration(durationMs),
   ]
     .filter(Boolean)

@@ -10,7 +10,7 @@ import {
 } from "@/constants/wording/interviews";
 import { useTheme } from "@/contexts/theme-context";
 import { INTERVIEW_STATES } from "@/lib/db/interview.types";
-import { formatNumber } from "@/utils/format";
+import { formatNumber } from "@/utils/app-language";
 
 const FILTERS = ["all", ...INTERVIEW_STATES] as const;
 

@@ -4,6 +4,7 @@ import { SummaryCard } from "@/components/shared/summary-card";
 import { Text } from "@/components/ui";
 import type { Tone } from "@/constants/palette.types";
 import { radius, space } from "@/constants/tokens";
+import { formatAgo } from "@/constants/wording/formats";
 import { projectsWording as wording } from "@/constants/wording/projects";
 import { useTheme } from "@/contexts/theme-context";
 import { useLayout } from "@/hooks/use-layout";
@@ -11,7 +12,7 @@ import { useNow } from "@/hooks/use-now";
 import { useAppSelector } from "@/store/hooks";
 import { interviewsSlice, selectWaiting } from "@/store/interviews.slice";
 import { selectProjects, selectUpdating } from "@/store/projects.slice";
-import { formatAgo, formatNumber } from "@/utils/format";
+import { formatNumber } from "@/utils/app-language";
 
 interface CounterProps {
   readonly label: string;
@@ -60,7 +61,7 @@ export function FieldworkSummary() {
           {wording.summary}
         </Text>
         <Text variant="support" muted>
-          {updating ? wording.updating : wording.lastSync(formatAgo(lastSyncAt, now))}
+          {updating ? wording.updating : wording.lastSync({ ago: formatAgo(lastSyncAt, now) })}
         </Text>
       </View>
       <View style={[styles.counters, isTablet && styles.equal]}>

@@ -8,7 +8,7 @@ import {
 import { Section } from "@/components/shared/section";
 import { Card, Icon, IconBadge, Text } from "@/components/ui";
 import { iconSize, space } from "@/constants/tokens";
-import { projectWording as wording } from "@/constants/wording/projects";
+import { projectWording as wording } from "@/constants/wording/project";
 import { useTheme } from "@/contexts/theme-context";
 import { useNow } from "@/hooks/use-now";
 import { useAppSelector } from "@/store/hooks";
@@ -31,11 +31,14 @@ export function PausedInterviews({ projectId, onResume }: PausedInterviewsProps)
 
   const more = paused.length - MOST_SHOWN;
   return (
-    <Section title={wording.paused} aside={more > 0 ? wording.morePaused(more) : undefined}>
+    <Section
+      title={wording.paused}
+      aside={more > 0 ? wording.morePaused({ count: more }) : undefined}
+    >
       {paused.slice(0, MOST_SHOWN).map((interview) => (
         <Card
           key={interview.id}
-          aria-label={wording.carryOn(interviewName(interview, now))}
+          aria-label={wording.carryOn({ name: interviewName(interview, now) })}
           onPress={() => onResume(interview.id)}
           style={styles.card}
         >

@@ -3,10 +3,11 @@ import { Divider } from "react-native-paper";
 import { FactRow } from "@/components/shared/fact-row";
 import { Section } from "@/components/shared/section";
 import { Card, Text } from "@/components/ui";
-import { projectsWording, projectWording as wording } from "@/constants/wording/projects";
+import { formatDay, formatMoment } from "@/constants/wording/formats";
+import { projectWording as wording } from "@/constants/wording/project";
+import { projectsWording } from "@/constants/wording/projects";
 import type { ProjectStatus } from "@/hooks/use-project-status";
 import type { ProjectCard } from "@/lib/db/project.types";
-import { formatMoment } from "@/utils/format";
 
 interface ProjectAboutProps {
   readonly project: ProjectCard;
@@ -28,14 +29,17 @@ export function ProjectAbout({ project, status }: ProjectAboutProps) {
           <FactRow
             icon="calendar-outline"
             label={wording.fieldPeriod}
-            value={wording.period(terms.fieldStart, terms.fieldEnd)}
+            value={wording.period({
+              start: formatDay(terms.fieldStart),
+              end: formatDay(terms.fieldEnd),
+            })}
           />
         )}
         {snapshot && (
           <FactRow
             icon="document-text-outline"
             label={wording.questionnaire}
-            value={projectsWording.version(snapshot.version)}
+            value={projectsWording.version({ version: snapshot.version })}
           />
         )}
         <FactRow

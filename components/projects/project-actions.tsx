@@ -2,8 +2,9 @@ import { StyleSheet, View } from "react-native";
 
 import { Button, Card, Icon, Notice, Text, type IconName } from "@/components/ui";
 import { iconSize, radius, space } from "@/constants/tokens";
-import { describeStartBlock } from "@/constants/wording/causes";
-import { projectsWording, projectWording as wording } from "@/constants/wording/projects";
+import { projectWording as wording } from "@/constants/wording/project";
+import { projectsWording } from "@/constants/wording/projects";
+import { describeStartBlock } from "@/constants/wording/start-blocks";
 import { useTheme } from "@/contexts/theme-context";
 import { useLayout } from "@/hooks/use-layout";
 import type { ProjectStatus } from "@/hooks/use-project-status";
@@ -77,8 +78,8 @@ export function ProjectActions({ status, onStart, onInterviews }: ProjectActions
           label={wording.interviews}
           hint={
             counts.waiting > 0
-              ? projectsWording.unsentCount(counts.waiting)
-              : wording.interviewsHint(counts.all)
+              ? projectsWording.unsentCount({ count: counts.waiting })
+              : wording.interviewsHint({ count: counts.all })
           }
           onPress={onInterviews}
         />

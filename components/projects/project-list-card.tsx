@@ -3,16 +3,14 @@ import { StyleSheet, View } from "react-native";
 import { Monogram } from "@/components/shared/monogram";
 import { Card, Icon, Pill, PillRow, Text, type PillProps } from "@/components/ui";
 import { iconSize, space } from "@/constants/tokens";
-import { describeProjectProblem } from "@/constants/wording/causes";
-import {
-  projectsWording as wording,
-  quotaWording,
-  startBlockLabel,
-} from "@/constants/wording/projects";
+import { formatAgo } from "@/constants/wording/formats";
+import { describeProjectProblem } from "@/constants/wording/project-problems";
+import { describeFigure, projectsWording as wording } from "@/constants/wording/projects";
+import { quotaWording } from "@/constants/wording/quota";
+import { startBlockLabel } from "@/constants/wording/start-blocks";
 import { useTheme } from "@/contexts/theme-context";
 import { useProjectStatus, type ProjectStatus } from "@/hooks/use-project-status";
 import type { ProjectCard } from "@/lib/db/project.types";
-import { formatAgo } from "@/utils/format";
 
 import { ProjectProblemNotice } from "./project-problem-notice";
 import { QuotaBar } from "./quota-bar";
@@ -26,16 +24,20 @@ function factsOf({ snapshot }: ProjectCard, status: ProjectStatus): PillProps[] 
   const { block, counts, lastSyncAt, now } = status;
   const facts: PillProps[] = [];
   if (block) facts.push({ label: startBlockLabel(block), icon: "lock-closed", tone: "brand" });
-  if (snapshot) facts.push({ label: wording.version(snapshot.version) });
+  if (snapshot) facts.push({ label: wording.version({ version: snapshot.version }) });
   facts.push({
-    label: wording.unsentCount(counts.waiting),
+    label: wording.unsentCount({ count: counts.waiting }),
     icon: counts.error > 0 ? "alert-circle" : "cloud-upload-outline",
     tone: counts.error > 0 ? "danger" : counts.waiting > 0 ? "warning" : "neutral",
   });
   if (counts.in_progress > 0) {
-    facts.push({ label: wording.inProgressCount(counts.in_progress), icon: "pause", tone: "info" });
+    facts.push({
+      label: wording.inProgressCount({ count: counts.in_progress }),
+      icon: "pause",
+      tone: "info",
+    });
   }
-  facts.push({ label: wording.synced(formatAgo(lastSyncAt, now)), icon: "sync-outline" });
+  facts.push({ label: wording.synced({ ago: formatAgo(lastSyncAt, now) }), icon: "sync-outline" });
   return facts;
 }
 
@@ -69,7 +71,7 @@ export function ProjectListCard({ project, onOpen }: ProjectListCardProps) {
         <View style={styles.progress}>
           <QuotaBar label={quotaWording.team} figure={team} style={styles.bar} />
           <Text variant="pill" muted tabular>
-            {wording.figure(team.count, team.target)}
+            {describeFigure(team)}
           </Text>
         </View>
       )}

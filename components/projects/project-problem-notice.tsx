@@ -1,6 +1,6 @@
 import { Notice } from "@/components/ui";
-import { describeProjectProblem } from "@/constants/wording/causes";
-import { projectWording as wording } from "@/constants/wording/projects";
+import { projectWording as wording } from "@/constants/wording/project";
+import { describeProjectProblem } from "@/constants/wording/project-problems";
 import type { ProjectCard } from "@/lib/db/project.types";
 
 export function ProjectProblemNotice({ project }: { readonly project: ProjectCard }) {
@@ -9,7 +9,7 @@ export function ProjectProblemNotice({ project }: { readonly project: ProjectCar
   return (
     <Notice
       tone="warning"
-      title={snapshot ? wording.problem(snapshot.version) : undefined}
+      title={snapshot ? wording.problem({ version: snapshot.version }) : undefined}
       message={describeProjectProblem(problem)}
     />
   );

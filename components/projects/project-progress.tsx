@@ -5,16 +5,15 @@ import { StyleSheet, View } from "react-native";
 import { SummaryCard } from "@/components/shared/summary-card";
 import { Pill, Text } from "@/components/ui";
 import { space, typography } from "@/constants/tokens";
-import {
-  projectsWording,
-  projectWording,
-  quotaWording as wording,
-  startBlockLabel,
-} from "@/constants/wording/projects";
+import { formatAgo } from "@/constants/wording/formats";
+import { projectWording } from "@/constants/wording/project";
+import { describeFigure } from "@/constants/wording/projects";
+import { describeFiguresAge, quotaWording as wording } from "@/constants/wording/quota";
+import { startBlockLabel } from "@/constants/wording/start-blocks";
 import { useTheme } from "@/contexts/theme-context";
 import type { ProjectStatus } from "@/hooks/use-project-status";
 import type { ProjectTerms } from "@/lib/db/project.types";
-import { formatAgo, formatNumber } from "@/utils/format";
+import { formatNumber } from "@/utils/app-language";
 
 import { isReached, QuotaBar } from "./quota-bar";
 
@@ -31,7 +30,8 @@ function StandingPill({ terms, status: { block, quota, now } }: ProjectProgressP
   if (block) return <Pill label={startBlockLabel(block)} icon="lock-closed" style={onWash} />;
   if (isReached(quota.team)) return <Pill label={wording.reached} icon="flag" tone="success" />;
   const daysLeft = differenceInCalendarDays(parseISO(terms.fieldEnd), now) + 1;
-  const label = daysLeft > COUNTDOWN_DAYS ? projectWording.open : projectWording.daysLeft(daysLeft);
+  const label =
+    daysLeft > COUNTDOWN_DAYS ? projectWording.open : projectWording.daysLeft({ count: daysLeft });
   return <Pill label={label} icon="calendar-outline" tone="brand" style={onWash} />;
 }
 
@@ -52,7 +52,9 @@ export function ProjectProgress({ terms, status }: ProjectProgressProps) {
           {formatNumber(team.count)}
           <Text muted style={styles.outOf}>
             {" "}
-            {wording.outOf(team.target, team.count)}
+            {team.target === null
+              ? wording.complete({ count: team.count })
+              : wording.outOf({ count: team.target })}
           </Text>
         </Text>
       </View>
@@ -64,15 +66,15 @@ export function ProjectProgress({ terms, status }: ProjectProgressProps) {
               {wording.own}
             </Text>
             <Text variant="label" tabular>
-              {projectsWording.figure(own.count, own.target)}
+              {describeFigure(own)}
             </Text>
           </View>
           <QuotaBar label={wording.own} figure={own} style={onWash} />
         </View>
       )}
       <Text variant="caption" muted>
-        {wording.asOf(asOf === null ? null : formatAgo(asOf, status.now))}
-        {newer > 0 && wording.newer(newer)}
+        {describeFiguresAge(asOf === null ? null : formatAgo(asOf, status.now))}
+        {newer > 0 && wording.newer({ count: newer })}
       </Text>
     </SummaryCard>
   );

@@ -3,10 +3,11 @@ import { StyleSheet, View } from "react-native";
 import { Section } from "@/components/shared/section";
 import { Card, Pill, Text } from "@/components/ui";
 import { space } from "@/constants/tokens";
-import { projectsWording, quotaWording as wording } from "@/constants/wording/projects";
+import { formatAgo } from "@/constants/wording/formats";
+import { describeFigure } from "@/constants/wording/projects";
+import { describeFiguresAge, quotaWording as wording } from "@/constants/wording/quota";
 import type { ProjectStatus } from "@/hooks/use-project-status";
 import type { CellProgress } from "@/lib/services/quota/quota-progress";
-import { formatAgo } from "@/utils/format";
 
 import { QuotaBar } from "./quota-bar";
 
@@ -19,13 +20,13 @@ function Cell({ label, team, own, full }: CellProgress) {
           <Pill label={wording.full} icon="checkmark-circle" tone="success" style={styles.pill} />
         )}
         <Text variant="label" tabular>
-          {projectsWording.figure(team.count, team.target)}
+          {describeFigure(team)}
         </Text>
       </View>
       <QuotaBar label={label} figure={team.target === null ? own : team} />
       {own.target !== null && (
         <Text variant="caption" muted tabular>
-          {wording.ownInCell(projectsWording.figure(own.count, own.target))}
+          {wording.ownInCell({ figure: describeFigure(own) })}
         </Text>
       )}
     </View>
@@ -37,7 +38,7 @@ export function QuotaCells({ status: { quota, now } }: { readonly status: Projec
   if (quota.cells.length === 0) return null;
   const age = quota.asOf === null ? null : formatAgo(quota.asOf, now);
   return (
-    <Section title={wording.cells} aside={wording.asOf(age)}>
+    <Section title={wording.cells} aside={describeFiguresAge(age)}>
       <Card role="list" aria-label={wording.cells} style={styles.cells}>
         {quota.cells.map((cell) => (
           <Cell key={cell.id} {...cell} />

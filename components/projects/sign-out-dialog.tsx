@@ -1,5 +1,9 @@
 import { ConfirmDialog, Notice } from "@/components/ui";
-import { menuWording, signOutWording as wording } from "@/constants/wording/projects";
+import {
+  describeUnsent,
+  menuWording,
+  signOutWording as wording,
+} from "@/constants/wording/projects";
 import { useAttempt } from "@/hooks/use-attempt";
 import { useAppDispatch, useAppSelector } from "@/store/hooks";
 import { selectUnsent, selectWaiting } from "@/store/interviews.slice";
@@ -31,8 +35,8 @@ export function SignOutDialog({ visible, userName, onCancel }: SignOutDialogProp
       {unsentCount > 0 && (
         <Notice
           tone="warning"
-          title={wording.unsentTitle(unsentCount, unsentCount - finishedCount)}
-          message={wording.unsent(userName)}
+          title={describeUnsent(unsentCount, unsentCount - finishedCount)}
+          message={wording.unsent({ userName })}
         />
       )}
       {attempt.failed && <Notice tone="danger" message={wording.failed} />}

@@ -2,7 +2,8 @@ import { StyleSheet, View } from "react-native";
 
 import { Card, Pill, ProgressBar, Text, type PillProps } from "@/components/ui";
 import { space } from "@/constants/tokens";
-import { fileNameOf } from "@/constants/wording/causes";
+import { formatBytes } from "@/constants/wording/formats";
+import { fileNameOf } from "@/constants/wording/project-problems";
 import { projectsWording } from "@/constants/wording/projects";
 import {
   changeLabels,
@@ -32,10 +33,15 @@ interface UpdateRowProps {
 }
 
 function statusOf({ download, outcome }: ProjectUpdate, running: boolean): string | null {
-  if (outcome) return outcome.version === null ? null : projectsWording.version(outcome.version);
+  if (outcome)
+    return outcome.version === null ? null : projectsWording.version({ version: outcome.version });
   if (!running) return wording.unfinished;
   if (!download?.filesTotal) return wording.waiting;
-  return wording.files(download.filesDone, download.filesTotal, download.bytesDone);
+  return wording.files({
+    done: download.filesDone,
+    count: download.filesTotal,
+    size: formatBytes(download.bytesDone),
+  });
 }
 
 /** By files, because a web address tells its size only once its download has begun. */
@@ -77,7 +83,12 @@ export function UpdateRow({ project, running }: UpdateRowProps) {
                   {fileNameOf(ref)}
                 </Text>
                 <Text variant="caption" muted tabular>
-                  {wording.fileBytes(receivedBytes, sizeBytes)}
+                  {sizeBytes === null
+                    ? formatBytes(receivedBytes)
+                    : wording.bytesOf({
+                        received: formatBytes(receivedBytes),
+                        size: formatBytes(sizeBytes),
+                      })}
                 </Text>
               </View>
             ))}

@@ -30,7 +30,7 @@ function useUpdateToast(ended: UpdateState | null, watched: boolean) {
     if (watched || interviewing) return;
     const { tone, title } = updateVerdict(update);
     const changes = update.stop ? "" : describeChanges(update.projects);
-    if (changes) showToast(wording.news(changes), tone);
+    if (changes) showToast(wording.news({ changes }), tone);
     else if (!update.automatic) showToast(title, tone);
   });
   useEffect(() => {
@@ -91,7 +91,9 @@ export function UpdateSheet({ visible, onClose }: UpdateSheetProps) {
         <View style={[styles.working, { backgroundColor: colors.brand.fill }]}>
           <Spinner label={wording.title} />
           <Text variant="label" color={colors.brand.ink} style={styles.workingText}>
-            {phase === "downloading" ? wording.progress(ready, projects.length) : wording.listing}
+            {phase === "downloading"
+              ? wording.progress({ done: ready, count: projects.length })
+              : wording.listing}
           </Text>
         </View>
       )}

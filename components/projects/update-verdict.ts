@@ -1,6 +1,6 @@
 import type { Tone } from "@/constants/palette.types";
-import { updateStopWording } from "@/constants/wording/causes";
 import { describeChanges, updateWording as wording } from "@/constants/wording/update";
+import { updateStopWording } from "@/constants/wording/update-stops";
 import type { UpdateState } from "@/lib/services/update/update.types";
 
 interface UpdateVerdict {

@@ -1,9 +1,10 @@
 import { languageName } from "@/components/runner/language-name";
+import { formatDuration, formatMoment } from "@/constants/wording/formats";
 import { reviewWording as wording } from "@/constants/wording/review";
 import type { VariableValue } from "@/lib/engine";
 import { firstLanguage, translate } from "@/lib/engine/text/languages";
 import type { OpenedReview } from "@/lib/services/interview/runner.types";
-import { formatDuration, formatMoment, formatNumber } from "@/utils/format";
+import { formatNumber } from "@/utils/app-language";
 
 export interface Fact {
   readonly name: string;

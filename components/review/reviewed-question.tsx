@@ -27,7 +27,9 @@ export function ReviewedQuestion<T extends QuestionTypeName>(props: ReviewedQues
           <Pill tone="brand" label={id} />
           {roundLabel !== undefined && <Pill icon="layers-outline" label={roundLabel} />}
           {source !== null && <Pill label={sourceLabels[source]} />}
-          {changes !== undefined && <Pill icon="pencil" label={reviewWording.changes(changes)} />}
+          {changes !== undefined && (
+            <Pill icon="pencil" label={reviewWording.changes({ count: changes })} />
+          )}
           {straightLined && <Pill icon="flag" label={interviewsWording.straightLine} />}
         </PillRow>
         <RichText muted role="heading" runs={question.text} />

@@ -2,8 +2,8 @@ import { ScrollView, StyleSheet } from "react-native";
 
 import { Button, EmptyState, Spinner } from "@/components/ui";
 import { iconSize } from "@/constants/tokens";
-import { describeStartBlock } from "@/constants/wording/causes";
 import { runnerWording } from "@/constants/wording/runner";
+import { describeStartBlock } from "@/constants/wording/start-blocks";
 import type { FailedOpening } from "@/lib/services/interview/runner.types";
 
 interface OpeningStateProps {

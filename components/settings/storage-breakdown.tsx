@@ -2,10 +2,10 @@ import { StyleSheet, View } from "react-native";
 
 import { Text } from "@/components/ui";
 import { radius, space } from "@/constants/tokens";
+import { formatBytes } from "@/constants/wording/formats";
 import { storageWording as wording } from "@/constants/wording/settings";
 import { useTheme } from "@/contexts/theme-context";
 import type { StorageUse } from "@/lib/services/sync/storage.service";
-import { formatBytes } from "@/utils/format";
 
 export function StorageBreakdown({ totalBytes, unsentBytes, sentBytes, freeBytes }: StorageUse) {
   const { colors } = useTheme();
@@ -22,7 +22,7 @@ export function StorageBreakdown({ totalBytes, unsentBytes, sentBytes, freeBytes
           {formatBytes(totalBytes)}
         </Text>
         <Text variant="support" muted>
-          {wording.free(freeBytes)}
+          {wording.free({ size: formatBytes(freeBytes) })}
         </Text>
       </View>
       <View aria-hidden style={[styles.bar, totalBytes === 0 && { backgroundColor: colors.track }]}>

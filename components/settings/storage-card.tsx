@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { Button, Card, ConfirmDialog, Notice, showToast, Spinner, Text } from "@/components/ui";
 import { space } from "@/constants/tokens";
 import { commonWording } from "@/constants/wording/common";
+import { formatBytes } from "@/constants/wording/formats";
 import { storageWording as wording } from "@/constants/wording/settings";
 import { useAttempt } from "@/hooks/use-attempt";
 import type { StorageUse } from "@/lib/services/sync/storage.service";
@@ -35,7 +36,7 @@ function DeleteSentDialog({ storage, onClosed }: DeleteSentDialogProps) {
       visible={visible}
       icon="trash-outline"
       title={wording.confirmTitle}
-      message={wording.confirm(storage.sentCount, storage.sentBytes)}
+      message={wording.confirm({ count: storage.sentCount, size: formatBytes(storage.sentBytes) })}
       confirmLabel={wording.delete}
       busy={attempt.busy}
       onConfirm={() => attempt.run(remove)}

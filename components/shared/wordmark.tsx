@@ -1,14 +1,14 @@
 import { StyleSheet, Text } from "react-native";
 
 import { space, wordmarkType } from "@/constants/tokens";
-import { commonWording } from "@/constants/wording/common";
+import { APP_NAME } from "@/constants/wording/common";
 import { useTheme } from "@/contexts/theme-context";
 
 export function Wordmark() {
   const { colors } = useTheme();
   return (
     <Text role="heading" allowFontScaling={false} style={[styles.word, { color: colors.accent }]}>
-      {commonWording.appName}
+      {APP_NAME}
     </Text>
   );
 }

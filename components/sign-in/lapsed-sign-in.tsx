@@ -1,8 +1,8 @@
 import { useState } from "react";
 
 import { ConfirmDialog, haptics, Notice, showToast } from "@/components/ui";
-import { describeSignInProblem } from "@/constants/wording/causes";
 import { renewWording as wording, signInWording } from "@/constants/wording/sign-in";
+import { describeSignInProblem } from "@/constants/wording/sign-in-problems";
 import { useAppDispatch, useAppSelector } from "@/store/hooks";
 import { selectLapsed, selectSession } from "@/store/session.slice";
 import { renewSignIn } from "@/store/session.thunks";
@@ -54,7 +54,7 @@ export function LapsedSignIn({ onRenewed }: { readonly onRenewed?: () => void })
       <ConfirmDialog
         visible={asking}
         title={wording.title}
-        message={wording.message(session.userName, session.company)}
+        message={wording.message({ userName: session.userName, company: session.company })}
         confirmLabel={signInWording.submit}
         cancelLabel={wording.later}
         busy={busy}

@@ -2,10 +2,10 @@ import { StyleSheet, View } from "react-native";
 
 import { Card, Pill, Text } from "@/components/ui";
 import { space, stroke } from "@/constants/tokens";
+import { formatBytes, formatMoment } from "@/constants/wording/formats";
 import { syncWording as words } from "@/constants/wording/sync";
 import { useTheme } from "@/contexts/theme-context";
 import type { FileReport, InterviewReport } from "@/lib/services/sync/send-report";
-import { formatBytes, formatMoment } from "@/utils/format";
 
 import { SendPart } from "./send-part";
 import { STATUS_LOOK } from "./status-look";
@@ -21,7 +21,7 @@ function nameOf({ file }: FileReport, all: readonly FileReport[]): string {
 
 function amountOf({ file, status, storedBytes }: FileReport): string {
   const size = formatBytes(file.sizeBytes);
-  return status === "sending" ? words.bytesOf(formatBytes(storedBytes), size) : size;
+  return status === "sending" ? words.bytesOf({ stored: formatBytes(storedBytes), size }) : size;
 }
 
 interface SendRowProps {
@@ -55,7 +55,7 @@ export function SendRow({ report: { interview, status, answers, files }, now }: 
           <SendPart
             icon="document-text-outline"
             name={words.answers}
-            amount={words.answerCount(interview.answerCount)}
+            amount={words.answerCount({ count: interview.answerCount })}
             status={answers}
             cause={interview.cause}
           />

@@ -3,7 +3,8 @@ import { StyleSheet, View } from "react-native";
 import { LapsedSignIn } from "@/components/sign-in/lapsed-sign-in";
 import { Icon, Notice, Text } from "@/components/ui";
 import { iconSize, space } from "@/constants/tokens";
-import { SEND_PROBLEMS, syncWording } from "@/constants/wording/sync";
+import { SEND_PROBLEMS } from "@/constants/wording/send-problems";
+import { syncWording } from "@/constants/wording/sync";
 import { useTheme } from "@/contexts/theme-context";
 import { useAnnouncement } from "@/hooks/use-announcement";
 import type { SendReport } from "@/lib/services/sync/send-report";
@@ -58,7 +59,7 @@ export function SendSummary({ report }: { readonly report: SendReport }) {
       {tone === "success" && paused > 0 && (
         <Notice
           icon="pause"
-          title={syncWording.paused(paused)}
+          title={syncWording.paused({ count: paused })}
           message={syncWording.pausedAdvice}
         />
       )}

@@ -2,7 +2,8 @@ import { StyleSheet, View } from "react-native";
 
 import { Icon, Text, Touchable } from "@/components/ui";
 import { iconSize, radius, space, stroke } from "@/constants/tokens";
-import { SEND_PROBLEMS, syncWording } from "@/constants/wording/sync";
+import { SEND_PROBLEMS } from "@/constants/wording/send-problems";
+import { syncWording } from "@/constants/wording/sync";
 import { useTheme } from "@/contexts/theme-context";
 import { selectOnline } from "@/store/connection.slice";
 import { useAppDispatch, useAppSelector } from "@/store/hooks";

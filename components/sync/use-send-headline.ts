@@ -1,6 +1,6 @@
 import type { IconName } from "@/components/ui/icon";
 import type { Tone } from "@/constants/palette.types";
-import { syncWording as words } from "@/constants/wording/sync";
+import { describeConfirmed, syncWording as words } from "@/constants/wording/sync";
 import type { SendReport } from "@/lib/services/sync/send-report";
 import { selectOnline } from "@/store/connection.slice";
 import { useAppSelector } from "@/store/hooks";
@@ -31,20 +31,20 @@ export function useSendHeadline({ status, counts, interviews }: SendReport): Hea
         tone: "info",
         icon: "arrow-up",
         title: words.sending,
-        detail: words.sentOf(counts.sent, interviews.length),
+        detail: words.sentOf({ sent: counts.sent, count: interviews.length }),
       };
     case "failed":
       return {
         tone: "danger",
         icon: "alert",
-        title: words.notSent(counts.failed + counts.waiting),
+        title: words.notSent({ count: counts.failed + counts.waiting }),
         detail: words.safeHere,
       };
     case "waiting":
       return {
         tone: "warning",
         icon: online ? "cloud-upload-outline" : "cloud-offline-outline",
-        title: words.waiting(counts.waiting),
+        title: words.waiting({ count: counts.waiting }),
         detail: outlook(online, autoSend),
       };
     case "sent":
@@ -52,7 +52,7 @@ export function useSendHeadline({ status, counts, interviews }: SendReport): Hea
         tone: "success",
         icon: "checkmark",
         title: paused > 0 ? words.finishedSent : words.allSent,
-        detail: words.confirmed(counts.sent, interviews.flatMap(({ files }) => files).length),
+        detail: describeConfirmed(counts.sent, interviews.flatMap(({ files }) => files).length),
       };
     case "empty":
       return {

@@ -1,7 +1,6 @@
 import type { Message, Slots } from "@/lib/engine/text/catalogue.types";
 import { createTranslators } from "@/lib/engine/text/translator";
-import { appLocale } from "@/utils/app-language";
-import { formatNumber } from "@/utils/format";
+import { appLocale, formatNumber } from "@/utils/app-language";
 
 interface MessageGroup {
   readonly [name: string]: Message | MessageGroup;
