@@ -19,6 +19,14 @@ const FUNCTIONS = readdirSync(path.join(ROOT, "docs", TOPICS))
   .flatMap((name) => read(TOPICS, name).split(/^## /m).slice(1))
   .sort((a, b) => parseInt(a) - parseInt(b));
 
+/** An example that adds languages takes the rest of the survey as translated into them. */
+const translated = (pages, languages) =>
+  JSON.parse(JSON.stringify(pages), (key, value) =>
+    key === "text" && languages
+      ? Object.fromEntries(languages.map((code) => [code, value]))
+      : value,
+  );
+
 /** Adds an example to the survey as the index page tells its reader to. */
 function withExample(parts) {
   const [first] = parts;
@@ -29,7 +37,7 @@ function withExample(parts) {
     ...COFFEE_SURVEY,
     ...added,
     lists: { ...COFFEE_SURVEY.lists, ...added.lists },
-    pages: [...COFFEE_SURVEY.pages, ...(added.pages ?? [])],
+    pages: [...translated(COFFEE_SURVEY.pages, added.languages), ...(added.pages ?? [])],
   };
 }
 

@@ -5,6 +5,7 @@ import {
   simulateInterview,
   type Project,
 } from "@/lib/engine";
+import { hasOwnContent } from "@/lib/engine/interview/pages";
 
 import { countUp, entryOf, type Counts } from "../maps";
 import type { ReportProgress } from "../terminal/progress";
@@ -105,6 +106,12 @@ export function simulateFieldwork(
     memory = { ...EMPTY_MEMORY, balance: respondent.run.remember(memory).balance };
     noteFullQuotas(done);
     report?.("Simulating", done, respondents);
+  }
+  for (const page of project.pages) {
+    // A page that answers itself, or that only routes, does its work without being shown.
+    const wasAnswered = page.questions.some(({ id }) => !simulation.questionsNeverAsked.has(id));
+    const onlyRoutes = page.questions.length === 0 && !hasOwnContent(page);
+    if (wasAnswered || onlyRoutes) simulation.pagesNeverReached.delete(page.id);
   }
   return simulation;
 }

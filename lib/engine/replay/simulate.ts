@@ -2,13 +2,14 @@ import type { InterviewRun } from "../interview/run.types";
 import type { QuestionView } from "../interview/view.types";
 import { createRandom, type Random } from "../ordering/random";
 import { questionType } from "../question-types";
+import { openQuestionnaire, type Questionnaire } from "../questionnaire/questionnaire";
 import { isRecord } from "../records";
 import type { Project } from "../schema/project.schema";
+import { guessAnswer } from "./guesses";
 import { playThrough, type PlayedInterview, type Playing, type Respondent } from "./play-through";
 
 /** How often a respondent gives a page new answers before it counts as a dead end. */
 const ATTEMPTS = 300;
-const RECENT_NUMBERS = 6;
 const ONE_IN = 15;
 
 export function answerAtRandom(question: QuestionView, run: InterviewRun, random: Random): void {
@@ -28,25 +29,23 @@ export function answerAtRandom(question: QuestionView, run: InterviewRun, random
 }
 
 /** Tries again as a person would, so that a rule such as `Q6 + Q7 = Q5` is no false dead end. */
-function randomRespondent(random: Random): Respondent {
+function randomRespondent(questionnaire: Questionnaire, random: Random): Respondent {
   const answered = new Set<string>();
   return (question, run) => {
-    const { key, error, params } = question;
+    const { key, error } = question;
     const isRetry = answered.has(key);
     answered.add(key);
     if (isRetry && !error && random.int(1, 3) > 1) return;
 
-    if (isRetry && question.type === "numeric" && random.int(1, 3) > 1) {
-      const least = ("min" in params && params.min) || 0;
-      const given = run
-        .content()
-        .answers.flatMap(({ value }) => (typeof value === "number" ? value : []));
-      run.answer(key, random.pick([least, random.pick([least, ...given.slice(-RECENT_NUMBERS)])]));
-    } else answerAtRandom(question, run, random);
+    const guesses = isRetry && random.int(1, 4) > 1;
+    const guess = guesses ? guessAnswer(questionnaire, question, run.content(), random) : undefined;
+    if (guess === undefined) answerAtRandom(question, run, random);
+    else run.answer(key, guess);
   };
 }
 
 /** One respondent who gives valid answers at random. */
 export function simulateInterview(project: Project, playing: Playing): PlayedInterview {
-  return playThrough(project, playing, randomRespondent(createRandom(playing.seed)), ATTEMPTS);
+  const respondent = randomRespondent(openQuestionnaire(project), createRandom(playing.seed));
+  return playThrough(project, playing, respondent, ATTEMPTS);
 }

@@ -16,16 +16,15 @@ const dayFormat = memoize(
     }),
 );
 
-/** Prices have up to three decimals. More than that is an allowance, and not a way of writing. */
-const MOST_PADDED_DECIMALS = 3;
+const PRICE_DECIMALS = 2;
 
 /**
  * Writes a number as it would be typed, with no thousands separator, since it may be a year. With
- * `decimals`, zeros fill up to that many: 1.50. It never rounds.
+ * two `decimals` it is a price, and keeps both: 1.50. It is never rounded.
  */
-export function formatNumber(number: number, language: string, decimals = 0): string {
+export function formatNumber(number: number, language: string, decimals?: number): string {
   const tidied = tidy(number);
-  const padded = decimals <= MOST_PADDED_DECIMALS && tidied.toFixed(decimals);
+  const padded = decimals === PRICE_DECIMALS && tidied.toFixed(decimals);
   const plain = padded && Number(padded) === tidied ? padded : String(tidied);
   const usesComma = plain.includes(".") && numberFormat(language).format(0.5).includes(",");
   return usesComma ? plain.replace(".", ",") : plain;

@@ -3,6 +3,7 @@ import type { Expression, Operation } from "../../expressions/expression.types";
 import { toNumber } from "../../numbers";
 import { questionType } from "../../question-types";
 import type { Checker, Site } from "../checker";
+import { checkMisleadingOperation } from "./misleading.rule";
 import { checkCodes, literalsIn, possibleCodes } from "./references.rule";
 
 const COMPARISONS = new Set(["=", "<", "<=", ">", ">="]);
@@ -43,6 +44,7 @@ function checkSide(checker: Checker, site: Site, node: Operation, answer: Expres
 
 /** Conditions that are well formed, but would always hold or never. */
 export function checkOperation(checker: Checker, site: Site, node: Operation): void {
+  checkMisleadingOperation(checker, site, node);
   for (const side of [node.left, node.right]) {
     if (isComparison(node)) checkSide(checker, site, node, side);
     const isJoined = node.operator === "and" || node.operator === "or";

@@ -7,9 +7,17 @@ import type { Checker, Site } from "../checker";
 import type { Path } from "../place";
 import { checkExpression } from "./expressions.rule";
 
+/** Labels and units, such as brands, may be the same in every language. These may not. */
+const SENTENCES = new Set<PropertyKey | undefined>(["text", "help", "message", "closingText"]);
+
+const needsTranslating = (path: Path, text: string) =>
+  SENTENCES.has(path.at(-1)) && /\p{L}/u.test(fillPipes(text, () => ""));
+
 export function checkTranslations(checker: Checker, path: Path, text: Text | undefined): void {
-  if (typeof text !== "object") return;
   const { project } = checker.questionnaire;
+  if (typeof text === "string" && project.languages?.[1] && needsTranslating(path, text))
+    return checkTranslations(checker, path, { [baseLanguage(firstLanguage(project))]: text });
+  if (typeof text !== "object") return;
   const languages = project.languages ?? [firstLanguage(project)];
   for (const written of Object.keys(text)) {
     if (languages.some((language) => language === written || baseLanguage(language) === written))

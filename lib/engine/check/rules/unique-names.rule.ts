@@ -6,6 +6,8 @@ import type { Report } from "../report";
 const UNREADABLE =
   "no condition or text can refer to this id; use a letter, then letters, digits and _";
 
+const LOOP_WORDS = new Set(["item", "roundNumber"]);
+
 /** With `seen`, the names must also differ from those of other lists. */
 export function checkUnique<Key extends "id" | "code">(
   report: Report,
@@ -27,10 +29,15 @@ export function checkUniqueNames({ questionnaire: { project }, report }: Checker
 
   // Expressions and the export know questions, variables and splits by the same kind of name.
   const names = new Set<string>();
+  const hasLoop = project.blocks?.some((block) => block.loop);
   function checkNames(path: Path, items: readonly { readonly id: string }[] | undefined) {
     checkUnique(report, path, items, "id", names);
     items?.forEach(({ id }, index) => {
       if (!isReadableName(id)) report.warning([...path, index, "id"], UNREADABLE);
+      if (id === "today" || id === "option" || (hasLoop && LOOP_WORDS.has(id))) {
+        const cause = `conditions and texts read this in place of the built-in ${id}; choose another id`;
+        report.warning([...path, index, "id"], cause);
+      }
     });
   }
   project.pages.forEach((page, index) => checkNames(["pages", index, "questions"], page.questions));
