@@ -27,7 +27,9 @@ export function PageIntro({ page }: { readonly page: PageContentView }) {
         <Pill
           icon="layers-outline"
           label={
-            round.count > 1 ? phrases("roundOf", { ...round, total: round.count }) : round.label
+            round.count && round.count > 1
+              ? phrases("roundOf", { label: round.label, number: round.number, total: round.count })
+              : round.label
           }
         />
       )}

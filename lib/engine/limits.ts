@@ -5,6 +5,9 @@ export const LIMITS = {
   expressionLength: 2_000,
   expressionDepth: 50,
   loopRounds: 100,
+  loopDepth: 3,
+  /** The rounds that nested loops ask of every respondent, multiplied together. */
+  nestedRounds: 5_000,
   blocks: 2_000,
   variableChain: 100,
   stimulusBytes: 100_000_000,

@@ -15,8 +15,14 @@ export const pathBelow = (outer: RoundPath | undefined, code: string): RoundPath
 
 /** The key of a question, page, variable or loop: `Q5`, `Q5[acme]` in a loop, `KM[2][1]` in two. */
 export function keyOf(id: string, path?: RoundPath | null): string {
-  if (!path) return id;
+  if (!path?.length) return id;
   return `${id}[${typeof path === "string" ? path : path.join("][")}]`;
+}
+
+/** The reverse of `keyOf`. */
+export function parseKey(key: string): { id: string; path: readonly string[] } {
+  const [, id = key, codes] = /^(.*?)\[(.*)\]$/.exec(key) ?? NONE;
+  return { id, path: codes?.split("][") ?? NONE };
 }
 
 /** A path where only text fits, as in a table's cell: `acme`, or `2/1`. */

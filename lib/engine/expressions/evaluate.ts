@@ -1,7 +1,7 @@
 import { NONE } from "../records";
 import type { Call, Expression, Operation, Reference, Scope } from "./expression.types";
 import { findFunction } from "./functions";
-import { namesByRound } from "./rounds";
+import { namesByRound, namesIn } from "./rounds";
 import { doArithmetic, holdsForAny, isTrue } from "./values";
 
 export function pathOf({ path }: Reference, scope: Scope): readonly string[] {
@@ -28,7 +28,8 @@ function operate({ operator, left, right }: Operation, scope: Scope): unknown {
 const inEachRound = (expression: Expression, scope: Scope) =>
   scope.eachRound(namesByRound(expression)).map((round) => evaluate(expression, round));
 
-function call({ name, args }: Call, scope: Scope): unknown {
+function call(expression: Call, scope: Scope): unknown {
+  const { name, args } = expression;
   const called = findFunction(name);
   return called?.call({
     scope,
@@ -36,8 +37,17 @@ function call({ name, args }: Call, scope: Scope): unknown {
       const arg = args[index];
       return arg ? evaluate(arg, within) : null;
     },
-    values: () =>
-      args.flatMap((arg) => (called.gathers ? inEachRound(arg, scope) : [evaluate(arg, scope)])),
+    values: (from) => args.slice(from).map((arg) => evaluate(arg, scope)),
+    overRounds: (reduce) =>
+      scope.once(expression, (within) => reduce(args.flatMap((arg) => inEachRound(arg, within)))),
+    inAllRounds: (reduce) =>
+      scope.once(expression, (within) =>
+        reduce(
+          within
+            .allRounds(namesIn(expression))
+            .flatMap((round) => args.map((arg) => evaluate(arg, round))),
+        ),
+      ),
     references: () =>
       args
         .filter((arg) => arg.kind === "reference")

@@ -52,7 +52,11 @@ export interface Scope {
   isShown(name: string, path: readonly string[]): boolean;
   /** Over these questions, pages and blocks, or over all. Null when no question applied. */
   score(names: readonly string[]): Score | null;
-  inRound(code: unknown): Scope;
+  inRound(codes: readonly unknown[]): Scope;
   /** One scope for each round in which these were asked, or this one if none is in a finished loop. */
   eachRound(names: readonly string[]): readonly Scope[];
+  /** As `eachRound`, but inside a loop it has all of that loop's rounds so far. */
+  allRounds(names: readonly string[]): readonly Scope[];
+  /** Works a call over rounds out once for each change of the answers. */
+  once(call: Call, compute: (scope: Scope) => unknown): unknown;
 }

@@ -1,4 +1,5 @@
 import { daysBetween, toDay, yearsBetween } from "../days";
+import { LIMITS } from "../limits";
 import { roundTo, sum, toNumber } from "../numbers";
 import { isRecord } from "../records";
 import { containsText } from "../text/folding";
@@ -9,7 +10,11 @@ import { finite, holdsForAny, isScalar, isTrue, matches, numbersOf } from "./val
 export interface Arguments {
   readonly scope: Scope;
   value(index: number, scope?: Scope): unknown;
-  values(): unknown[];
+  values(from?: number): unknown[];
+  /** Reduces the values that the arguments have in each round below this one. */
+  overRounds(reduce: (values: unknown[]) => unknown): unknown;
+  /** Reduces the values that the arguments have in all rounds of the loop around them. */
+  inAllRounds(reduce: (values: unknown[]) => unknown): unknown;
   /** The names themselves, as `Q5.row` gives `{ name: "Q5", path: ["row"] }`. */
   references(): { readonly name: string; readonly path: readonly string[] }[];
 }
@@ -27,10 +32,11 @@ export interface ExpressionFunction {
 const overNumbers = (reduce: (numbers: number[]) => number): ExpressionFunction => ({
   takes: [1, Infinity],
   gathers: true,
-  call(args) {
-    const numbers = numbersOf(args.values());
-    return numbers.length > 0 ? finite(reduce(numbers)) : null;
-  },
+  call: (args) =>
+    args.overRounds((values) => {
+      const numbers = numbersOf(values);
+      return numbers.length > 0 ? finite(reduce(numbers)) : null;
+    }),
 });
 
 const onNumber = (
@@ -69,6 +75,11 @@ function betweenDays(measure: (from: string, to: string) => number, from: unknow
   return first && last ? measure(first, last) : null;
 }
 
+function listOf(values: unknown[]): unknown[] | null {
+  const answered = values.flat().filter((value) => value !== null);
+  return answered.length > 0 ? answered : null;
+}
+
 const scoreOf = (args: Arguments) => args.scope.score(args.references().map(({ name }) => name));
 
 export const FUNCTIONS = {
@@ -80,7 +91,11 @@ export const FUNCTIONS = {
     takes: [1, 1],
     call: (args) => args.references().some(({ name, path }) => args.scope.isShown(name, path)),
   },
-  count: { takes: [1, Infinity], gathers: true, call: (args) => sum(args.values().map(countOf)) },
+  count: {
+    takes: [1, Infinity],
+    gathers: true,
+    call: (args) => args.overRounds((values) => sum(values.map(countOf))),
+  },
   sum: overNumbers(sum),
   mean: overNumbers((numbers) => sum(numbers) / numbers.length),
   min: overNumbers((numbers) => numbers.reduce((a, b) => Math.min(a, b))),
@@ -107,15 +122,16 @@ export const FUNCTIONS = {
     call: (args) => betweenDays(yearsBetween, args.value(0), args.scope.today),
   },
   band: onNumber([2, Infinity], (number, args) => {
-    const bounds = numbersOf(args.values().slice(1));
+    const bounds = numbersOf(args.values(1));
     return bounds.filter((bound) => holdsForAny(">=", number, bound)).length + 1;
   }),
   score: { takes: [0, Infinity], gathers: true, call: (args) => scoreOf(args)?.points ?? null },
   maxScore: { takes: [0, Infinity], gathers: true, call: (args) => scoreOf(args)?.most ?? null },
   inRound: {
-    takes: [2, 2],
-    call: (args) => args.value(0, args.scope.inRound(args.value(1))),
+    takes: [2, 1 + LIMITS.loopDepth],
+    call: (args) => args.value(0, args.scope.inRound(args.values(1))),
   },
+  allRounds: { takes: [1, 1], format: 2, call: (args) => args.inAllRounds(listOf) },
 } satisfies Record<string, ExpressionFunction>;
 
 const byLowerCase = new Map<string, ExpressionFunction>(

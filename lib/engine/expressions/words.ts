@@ -7,6 +7,7 @@ export const WORD_FORMATS: ReadonlyMap<string, number> = new Map([
   ["item", 1],
   ["option", 1],
   ["roundNumber", 1],
+  ["interviewer", 2],
 ]);
 
 /** The word that a name stands for, if any. Only `today` may be written in any case. */

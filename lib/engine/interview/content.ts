@@ -1,47 +1,17 @@
-import { isScalar, scalarsOf } from "../expressions/values";
-import type { Scalar } from "../expressions/expression.types";
-import { LIMITS } from "../limits";
-import { tidy } from "../numbers";
 import { questionType } from "../question-types";
-import { decidingPage } from "../questionnaire/deciding-page";
 import { keyOf } from "../round-path";
 import { NONE } from "../records";
-import { cleanText } from "../text/clean-text";
 import { toEntry } from "./answers";
-import type {
-  InterviewContent,
-  PageTime,
-  PageVisit,
-  StoredAnswer,
-  VariableValue,
-} from "./content.types";
+import type { InterviewContent, PageTime, PageVisit, StoredAnswer } from "./content.types";
 import { flagsOf } from "./flags";
 import { interviewLabel } from "./interview-label";
 import { isPageShown } from "./pages";
 import { cellsDecided } from "./quota-cells";
-import { read } from "./scope";
 import type { Session } from "./session.types";
 import type { InterviewState } from "./state.types";
+import { variablesOf } from "./variables";
 
 export const NO_CONSENT = "no_consent";
-
-function storable(value: Scalar): Scalar {
-  if (typeof value === "string") return cleanText(value, LIMITS.variableLength);
-  return typeof value === "number" ? tidy(value) : value;
-}
-
-/** An interview that ended ahead of Q1 has no `count(Q1)`: 0 would pass for an answer. */
-function variablesOf(state: InterviewState, reached: number): Record<string, VariableValue> {
-  const { variables, splits } = state.questionnaire;
-  const values = [...splits.keys(), ...variables.keys()].map((id) => {
-    const source = variables.get(id)?.value;
-    if (source && decidingPage(state.questionnaire, source) >= reached) return [id, null];
-    const value = read({ state }, id, NONE);
-    if (value === null) return [id, null];
-    return [id, isScalar(value) ? storable(value) : scalarsOf(value).map(storable)];
-  });
-  return Object.fromEntries(values);
-}
 
 function answersOf({ state, clock }: Session): StoredAnswer[] {
   const answers: StoredAnswer[] = [];
@@ -110,7 +80,7 @@ export function buildContent(session: Session): InterviewContent {
     outcome,
     endReason: ending?.reason ?? null,
     answers,
-    variables: isKept ? variablesOf(state, ending ? reached : Infinity) : {},
+    variables: isKept ? variablesOf(state, ending ? reached : Infinity, page?.context.round) : {},
     cells: cells.map((cell) => cell.id),
     mediaIds: mediaIdsOf(state, setAside.length > 0 ? [...answers, ...setAside] : answers),
     durationMs,
@@ -120,12 +90,18 @@ export function buildContent(session: Session): InterviewContent {
     note: session.note,
     working: {
       today: state.today,
+      ...(state.interviewer !== undefined && { interviewer: state.interviewer }),
       currentRound: (isKept && page?.cursor.round?.path) || null,
       balance: state.balance,
       sortedIn: Object.fromEntries(state.sortedIn),
       visits: isKept ? visits : [],
       setAside,
       progress: ending ? {} : Object.fromEntries(state.progress),
+      ...(isKept &&
+        state.rosters.size > 0 && {
+          rosters: Object.fromEntries(state.rosters),
+          rosterPages: Object.fromEntries(state.rosterPages),
+        }),
     },
   };
 }

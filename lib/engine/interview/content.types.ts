@@ -53,6 +53,8 @@ export type QuestionProgress = Readonly<Record<string, number | boolean | string
 /** What resuming and reviewing need beyond the answers. It stays on the device. */
 export interface WorkingState {
   readonly today: string;
+  /** The user name at the start. */
+  readonly interviewer?: string;
   readonly currentRound: RoundPath | null;
   /** The device's balance counts at the start, from which every balanced draw follows. */
   readonly balance: Readonly<Record<string, number>>;
@@ -63,6 +65,10 @@ export interface WorkingState {
   readonly setAside: readonly StoredAnswer[];
   /** By question key. */
   readonly progress: Readonly<Record<string, QuestionProgress>>;
+  /** The codes of each roster's rounds, in their order, by the roster's key. */
+  readonly rosters?: Readonly<Record<string, readonly string[]>>;
+  /** Each page shown inside a roster, with the questions that Next accepted, or null until it has. */
+  readonly rosterPages?: Readonly<Record<string, readonly string[] | null>>;
 }
 
 /** All that the engine knows of an interview, as plain JSON. All but `working` is sent. */
@@ -75,6 +81,7 @@ export interface InterviewContent {
   /** `no_consent`, the id of the full quota cell, or the reason for breaking off. */
   readonly endReason: string | null;
   readonly answers: readonly StoredAnswer[];
+  /** By key: `TOTAL`, or `TOTAL[2]` for a variable of a loop. */
   readonly variables: Readonly<Record<string, VariableValue>>;
   readonly cells: readonly string[];
   /** Until the end, this also holds the files of hidden answers, since those may come back. */

@@ -6,6 +6,7 @@ import { keyOf } from "../round-path";
 import type { Rotation } from "../schema/fields.schema";
 import type { Question } from "../schema/question.schema";
 import { firstLanguage, translate } from "../text/languages";
+import { isClosed } from "./entered-rounds";
 import { liveQuestions } from "./live-questions";
 import type { Context } from "./state.types";
 
@@ -14,7 +15,8 @@ const collator = memoize((language: string) => new Intl.Collator(language, { num
 /** A change of language must not reorder what was already shown. */
 function alphabetically({ state, round }: Context, name: string, by: "label" | "heading") {
   const key = keyOf(name, round?.path);
-  const language = (state.retracing && state.sortedIn.get(key)) || state.language.code;
+  const wasShown = state.retracing || isClosed(state, round);
+  const language = (wasShown && state.sortedIn.get(key)) || state.language.code;
   state.sortedIn.set(key, language);
 
   const wordOf = (item: Item) => {

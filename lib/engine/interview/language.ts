@@ -1,4 +1,4 @@
-import { closePagesAbove, openPage } from "./pages";
+import { closePagesAbove, closeTopPage, openPage } from "./pages";
 import { retrace } from "./routing";
 import type { Session } from "./session.types";
 import { languageView } from "./state";
@@ -15,7 +15,7 @@ export function setLanguage(session: Session, code: string): void {
   const { part, cursor } = retrace(state, session.clock.wasShown, before.key) ?? before;
 
   // Only the page on the screen is sorted by the new alphabet.
-  closePagesAbove(state, state.route.length - 1);
+  closeTopPage(state);
   const page = openPage(state, part, cursor);
   page.slots.forEach((slot, at) => {
     if (before.slots[at]?.error) slot.error = errorOf(page.context, slot);

@@ -3,6 +3,7 @@ import { keyOf } from "../round-path";
 import { own } from "../records";
 import type { Selection } from "../schema/selection.schema";
 import type { DeviceMemory, InterviewContent } from "./content.types";
+import { roundsAround } from "./entered-rounds";
 import type { InterviewState, OpenPage } from "./state.types";
 import { blocksAround } from "../questionnaire/outline";
 
@@ -21,8 +22,8 @@ function balancedOn({ part, slots, cursor: { round } }: OpenPage): string[] {
       ? keysOf(`block:${asked.parent.code}`, [asked])
       : [],
   );
-  if (round && isBalanced(round.loop.block.loop?.over)) {
-    keys.push(...keysOf(`loop:${round.loop.code}`, [round.item]));
+  for (const { loop, item } of roundsAround(round)) {
+    if (isBalanced(loop.block.loop?.over)) keys.push(...keysOf(`loop:${loop.code}`, [item]));
   }
   for (const { question, live } of slots) {
     if (!live) continue;

@@ -2,9 +2,11 @@ import { LIMITS } from "../limits";
 import { cleanText } from "../text/clean-text";
 import { buildContent, NO_CONSENT } from "./content";
 import { ROUTE_BYTES } from "./editing";
+import { roundsAround } from "./entered-rounds";
 import { repeatedLabel } from "./interview-label";
 import { closePagesAbove, hideQuestions, isPageShown, refreshFrom } from "./pages";
 import { cellsDecided } from "./quota-cells";
+import { isInUnfinishedRound, markRosterPage, rosterProblem } from "./roster-status";
 import { goOn, refusesConsent, retrace, type Destination } from "./routing";
 import type { NextResult } from "./run.types";
 import type { Ending, Session } from "./session.types";
@@ -22,11 +24,16 @@ export function showPage(session: Session, page: OpenPage): NextResult {
   session.advance = false;
   session.view = null;
   session.clock.show(page);
+  session.state.openRounds = roundsAround(page.context.round).map(({ key }) => key);
+  markRosterPage(page, "shown");
   return MOVED;
 }
 
 function end(session: Session, ending: Ending): NextResult {
   session.clock.stop();
+  for (const page of session.state.route.filter(isInUnfinishedRound)) {
+    dropUnsendable(page, session.clock.timestamp());
+  }
   session.ending = ending;
   session.result = buildContent(session);
   return ENDED;
@@ -68,13 +75,16 @@ function leave(session: Session, page: OpenPage, confirmed: boolean): NextResult
       warnings.push(phrases("quotaWarning", { cell: cell.label ?? cell.id }));
   }
   const mustAsk = warnings.length > 0 && !confirmed;
-  const isFull = destination.page !== undefined && state.bytes > ROUTE_BYTES;
+  const isFull = Boolean(destination.page ?? page.part.roster) && state.bytes > ROUTE_BYTES;
   if (!mustAsk && closed) {
     // Questions that answered themselves on the way stay, since they may have decided the cell.
     if (destination.page) closePagesAbove(state, state.route.length - 1);
     return end(session, { outcome: "quota_full", reason: closed.id, reached });
   }
-  if (!mustAsk && !isFull) return arrive(session, destination);
+  if (!mustAsk && !isFull) {
+    markRosterPage(page, "accepted");
+    return arrive(session, destination);
+  }
 
   closePagesAbove(state, length);
   if (mustAsk) return { status: "warned", warnings };
@@ -101,10 +111,9 @@ export function next(session: Session, confirmed: boolean): NextResult {
 
   const refused = showErrors(page);
   if (refused) return { status: "blocked", questionId: refused.question.id };
-  if (page.part.page.minSec && timeLeft(session, page).untilNext > 0) {
-    session.pageError = "pageTooSoon";
-    return { status: "blocked", questionId: null };
-  }
+  const isTooSoon = page.part.page.minSec && timeLeft(session, page).untilNext > 0;
+  session.pageError = isTooSoon ? "pageTooSoon" : rosterProblem(page);
+  if (session.pageError) return { status: "blocked", questionId: null };
   return leave(session, page, confirmed);
 }
 
@@ -162,9 +171,12 @@ export function breakOff(session: Session, reason: string): void {
 
 /** The place on the route of the page that Back leads to, or -1. */
 export function previousPlace(session: Session): number {
-  const { route } = session.state;
+  const { route, entered } = session.state;
   if (session.ending) return -1;
-  for (let place = route.length - 2; place >= 0; place--) {
+  // From a roster's page of cards, Back passes over the roster's rounds.
+  const cards = session.page?.part.roster && session.page.key;
+  const firstRound = cards && entered.find(({ round }) => round.loopKey === cards);
+  for (let place = (firstRound ? firstRound.place : route.length - 1) - 1; place >= 0; place--) {
     const page = route[place];
     if (!page || !isPageShown(page)) continue;
     const { noReturn, maxSec } = page.part.page;

@@ -53,6 +53,13 @@ export function createPageClock(clock: EngineClock, earlier: readonly PageVisit[
       tick();
       return visits.get(page.key)?.ms ?? 0;
     },
+    /** Forgets a page's visit. Its time still counts toward the interview, on another page. */
+    moveTime(fromKey: string, toKey: string): void {
+      tick();
+      const to = visits.get(toKey);
+      if (to) to.ms += visits.get(fromKey)?.ms ?? 0;
+      visits.delete(fromKey);
+    },
     /** By page key, in the order first shown. */
     visits(): ReadonlyMap<string, PageVisit> {
       tick();

@@ -1,18 +1,22 @@
-import { NONE } from "../records";
-import { previousPlace } from "./navigation";
+import { NONE, sameOr } from "../records";
+import { roundsAround } from "./entered-rounds";
 import { closePagesAbove, isSlotShown } from "./pages";
 import { questionView } from "./question-view";
+import { canGoBack, rosterView } from "./roster";
+import { rosterRoundAround } from "./roster-status";
 import { goOn, mayLeaveTheOrder } from "./routing";
 import type { Session } from "./session.types";
-import type { OpenPage, Slot } from "./state.types";
+import type { Context, OpenPage, Slot } from "./state.types";
 import type { PageContentView, PageView, QuestionView } from "./view.types";
-import { picturesFrom, plainWording, richWording } from "./wording";
+import { picturesFrom, plainWording, richWording, roundName } from "./wording";
 
 /** For an interview in which routing hid every page. */
 const NO_PAGE: PageView = {
   id: "",
   key: "",
   round: null,
+  outerRounds: NONE,
+  roster: null,
   title: null,
   text: null,
   instruction: null,
@@ -35,17 +39,21 @@ function questionsOf({ shownOrder, context }: OpenPage, include: (slot: Slot) =>
   return questions;
 }
 
+function roundView(context: Context): PageContentView["round"] {
+  if (!context.round) return null;
+  const { item, number, count } = context.round;
+  return { code: item.code, label: roundName(context, context.round), number, count };
+}
+
 export function pageContentView(open: OpenPage, include: (slot: Slot) => boolean): PageContentView {
   const { context } = open;
   const { page } = open.part;
-  const { round } = context;
   const pictures = page.mediaRefs ?? NONE;
   return {
     id: page.id,
     key: open.key,
-    round: round
-      ? { code: round.item.code, label: round.item.label, number: round.number, count: round.count }
-      : null,
+    round: roundView(context),
+    outerRounds: roundsAround(context.round?.outer).map((round) => roundName(context, round)),
     title: page.title ? plainWording(context, page.title) : null,
     text: page.text ? richWording(context, page.text) : null,
     instruction: page.instruction ? richWording(context, page.instruction) : null,
@@ -60,7 +68,9 @@ export function pageContentView(open: OpenPage, include: (slot: Slot) => boolean
 /** A screen-out does not count, or the button would give away which answer ends the interview. */
 function isLast({ state, ending }: Session, page: OpenPage): boolean {
   if (ending) return ending.outcome === "complete";
-  if (page.part.last < state.questionnaire.lastCertainPage && !mayLeaveTheOrder(page)) return false;
+  const hasPageAhead =
+    page.part.last < state.questionnaire.lastCertainPage || rosterRoundAround(page);
+  if (hasPageAhead && !mayLeaveTheOrder(page)) return false;
   const { length } = state.route;
   const { end } = goOn(state);
   closePagesAbove(state, length);
@@ -80,7 +90,10 @@ export function pageView(session: Session): PageView {
   session.view = {
     id: content.id,
     key: content.key,
-    round: content.round,
+    // The round's name may come from an answer on this page.
+    round: earlier?.round ? sameOr(earlier.round, roundView(page.context)) : content.round,
+    outerRounds: content.outerRounds,
+    roster: earlier ? earlier.roster : rosterView(page),
     title: content.title,
     text: content.text,
     instruction: content.instruction,
@@ -88,11 +101,12 @@ export function pageView(session: Session): PageView {
     zoom: content.zoom,
     questions: earlier ? questionsOf(page, isSlotShown) : content.questions,
     progress: last ? Math.max(progress, 1 - 1 / state.route.length) : progress,
-    canGoBack: previousPlace(session) >= 0,
+    canGoBack: canGoBack(session, page),
     isLast: last,
     advance: session.advance && !last,
     timed: Boolean(page.part.page.minSec ?? page.part.page.maxSec),
-    error: pageError && state.language.phrases(pageError),
+    error:
+      pageError && state.language.phrases(pageError, { count: page.part.roster?.block.loop?.min }),
   };
   return session.view;
 }

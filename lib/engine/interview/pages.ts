@@ -6,6 +6,7 @@ import { keyOf } from "../round-path";
 import type { Page } from "../schema/page.schema";
 import { toLive } from "./answers";
 import { ask } from "./ask";
+import { leaveRoundsFrom } from "./entered-rounds";
 import { resolverFor } from "./items";
 import type { AskedQuestion, Context, Cursor, InterviewState, OpenPage, Slot } from "./state.types";
 
@@ -83,12 +84,18 @@ export function hideQuestions({ slots, context }: OpenPage): void {
   for (const slot of slots) place(context, slot, null);
 }
 
-/** Takes pages off the route until it has this many. Their answers stay in `given`. */
+/** Takes the top page off the route, and stays in its round. Its answers stay in `given`. */
+export function closeTopPage(state: InterviewState): void {
+  const page = state.route.pop();
+  if (!page) return;
+  hideQuestions(page);
+  state.bytes -= pageBytes(page.key);
+}
+
+/** Takes pages, and the rounds that begin with them, off the route until it has this many. */
 export function closePagesAbove(state: InterviewState, length: number): void {
-  for (const page of state.route.splice(length)) {
-    hideQuestions(page);
-    state.bytes -= pageBytes(page.key);
-  }
+  while (state.route.length > length) closeTopPage(state);
+  leaveRoundsFrom(state, length);
 }
 
 /** Takes in a changed answer, and asks anew whatever follows it on the page and read an answer. */
@@ -109,5 +116,7 @@ export const hasOwnContent = ({ title, text, instruction, mediaRefs, imageFrom }
 
 /** A page that is not shown may still be on the route, for the questions that answered themselves. */
 export function isPageShown({ slots, part }: OpenPage): boolean {
-  return slots.length > 0 ? slots.some(isSlotShown) : hasOwnContent(part.page);
+  return slots.length > 0
+    ? slots.some(isSlotShown)
+    : Boolean(part.roster) || hasOwnContent(part.page);
 }

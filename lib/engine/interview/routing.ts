@@ -1,8 +1,10 @@
 import type { Item } from "../questionnaire/item";
 import { findPart, type Part } from "../questionnaire/outline";
 import type { Option } from "../schema/option.schema";
+import { closedRoundsAround, isClosed } from "./entered-rounds";
 import { chosenItems } from "./live-questions";
-import { closePagesAbove, isPageShown } from "./pages";
+import { closePagesAbove, hideQuestions, isPageShown } from "./pages";
+import { isRosterPageDone } from "./roster-status";
 import { holds } from "./scope";
 import type { InterviewState, OpenPage } from "./state.types";
 import { openNextPage } from "./walk";
@@ -52,17 +54,28 @@ function jumpAfter({ context, part }: OpenPage, choices: readonly Item[]): Part 
   return to === undefined ? undefined : findPart(context.state.questionnaire.outline, to);
 }
 
+/** A page of a closed round cannot refuse or end anything unseen, so it marks its round instead. */
+function passUnseen(page: OpenPage): void {
+  const { state, round } = page.context;
+  const isShown = isPageShown(page);
+  if ((isShown && !isRosterPageDone(page)) || endAfter(page, steeringChoices(page))) {
+    for (const closed of closedRoundsAround(state, round)) closed.unfinished = true;
+  }
+  if (isShown && !state.rosterPages.has(page.key)) hideQuestions(page);
+}
+
 /** Follows the routing from the top of the route to the next page that is shown, and opens it. */
 export function goOn(state: InterviewState): Destination {
   for (;;) {
     const from = state.route.at(-1);
     const choices = from ? steeringChoices(from) : [];
-    const end = from && endAfter(from, choices);
+    const end = from && !isClosed(state, from.context.round) && endAfter(from, choices);
     if (end) return { end, by: from };
 
     const page = openNextPage(state, from && jumpAfter(from, choices));
     if (!page) return { end: "complete" };
-    if (isPageShown(page)) return { page };
+    if (isClosed(state, page.context.round)) passUnseen(page);
+    else if (isPageShown(page)) return { page };
   }
 }
 

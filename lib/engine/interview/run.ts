@@ -6,8 +6,9 @@ import type { Outcome } from "./content.types";
 import { answer, findTarget, setMissing, setOther } from "./editing";
 import { setLanguage } from "./language";
 import { remember } from "./memory";
-import { back, breakOff, next, timeLeft, timeUp } from "./navigation";
+import { breakOff, next, timeLeft, timeUp } from "./navigation";
 import { pageView } from "./page-view";
+import { addRound, goBack, openRound, removeRound } from "./roster";
 import type { InterviewRun } from "./run.types";
 import type { Ending, Session } from "./session.types";
 import type { EndingView } from "./view.types";
@@ -58,10 +59,14 @@ export function createRun(session: Session): InterviewRun {
     },
 
     next: (options) => next(session, options?.confirmed ?? false),
-    back: () => back(session),
+    back: () => goBack(session),
     timeLeft: () => timeLeft(session, session.page),
     timeUp: () => timeUp(session),
     breakOff: (reason) => breakOff(session, reason),
+
+    addRound: () => addRound(session),
+    openRound: (code) => openRound(session, code),
+    removeRound: (code) => removeRound(session, code),
 
     setLanguage: (code) => setLanguage(session, code),
     setNote(note) {

@@ -26,6 +26,8 @@ export interface StartOptions extends RunInputs {
   readonly rotationSeed: number;
   /** The calendar day on the device, as `2027-03-28`. */
   readonly today: string;
+  /** The user name, which expressions read as `interviewer`. */
+  readonly interviewer?: string;
   readonly language?: string;
 }
 
@@ -64,6 +66,12 @@ export interface InterviewRun {
   /** Goes on without the answers that Next would refuse. */
   timeUp(): NextResult;
   breakOff(reason: string): void;
+
+  /** These three work on a roster's page. Adding a round also opens it. False if nothing happened. */
+  addRound(): boolean;
+  openRound(code: string): boolean;
+  /** Deletes everything that was answered in the round and about it. */
+  removeRound(code: string): boolean;
 
   setLanguage(code: string): void;
   /** Also works after the end. */

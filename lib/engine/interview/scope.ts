@@ -1,51 +1,105 @@
 import { evaluate } from "../expressions/evaluate";
 import type { Scope } from "../expressions/expression.types";
 import { isTrue } from "../expressions/values";
+import { wordOf } from "../expressions/words";
 import { drawGroup } from "../ordering/draws";
-import { pathText } from "../round-path";
-import type { Variable } from "../schema/project.schema";
-import { liveQuestions, meansAllRounds } from "./live-questions";
+import type { Candidate } from "../questionnaire/candidates";
+import type { BlockPart } from "../questionnaire/outline";
+import type { PlacedQuestion, PlacedVariable } from "../questionnaire/questionnaire";
+import { aggregate, allRounds, eachRound, untilNextChange, withFocus } from "./aggregates";
+import { liveQuestions } from "./live-questions";
 import { answeredOnes, attributeOf, readAnswer } from "./read-answer";
+import { contextsBehind } from "./round-references";
+import { meansOneRound, roundsMeant } from "./rounds-meant";
 import { scoreOf } from "./score";
-import type { Context, InterviewState } from "./state.types";
+import type { Context, InterviewState, Round } from "./state.types";
 
-function readQuestion(context: Context, id: string, path: readonly string[], language?: string) {
-  const lives = liveQuestions(context, id);
+type Keys = readonly string[];
+
+function readQuestion(
+  context: Context,
+  { question, loop }: PlacedQuestion,
+  path: Keys,
+  language?: string,
+) {
+  const lives = liveQuestions(context, question.id);
   const first = lives[0];
   if (!first) return null;
-  if (!first.round || !meansAllRounds(context, id)) {
+  if (!loop || meansOneRound(context, loop))
     return readAnswer(first, path, context.state, language);
-  }
   return answeredOnes(lives.map((live) => readAnswer(live, path, context.state, language)));
 }
 
-function readVariable(state: InterviewState, { id, value }: Variable): unknown {
-  state.reads += 1;
-  if (!state.calculated.has(id)) state.calculated.set(id, calculate({ state }, value));
-  return state.calculated.get(id);
+/** The value of the nearest round, or from further out, a list with the value of each round. */
+function byRound(context: Context, loop: BlockPart, valueIn: (round: Round) => unknown): unknown {
+  const values = roundsMeant(context, loop).map(valueIn);
+  return meansOneRound(context, loop) ? (values[0] ?? null) : answeredOnes(values);
+}
+
+export function variableValue(
+  state: InterviewState,
+  { value }: PlacedVariable,
+  round?: Round,
+): unknown {
+  const expression = state.questionnaire.parse(value);
+  return untilNextChange(state, expression, round?.key ?? "", () =>
+    evaluate(expression, scopeOf({ state, round })),
+  );
+}
+
+function readItem(
+  state: InterviewState,
+  item: Pick<Candidate, "code" | "attributes"> | undefined,
+  [key]: Keys,
+  language?: string,
+) {
+  if (!item) return null;
+  return key === undefined ? item.code : attributeOf(item, key, state, language);
+}
+
+function readWord(
+  { state, round, focus, option }: Context,
+  name: string,
+  path: Keys,
+  language?: string,
+) {
+  switch (wordOf(name)) {
+    case "today":
+      return state.today;
+    case "interviewer":
+      return state.interviewer ?? null;
+    case "roundNumber":
+      return (focus?.findLast((each) => each.kind === "judged")?.round ?? round)?.number ?? null;
+    case "item":
+      return readItem(state, round?.item, path, language);
+    default:
+      return readItem(state, option, path, language);
+  }
 }
 
 /** With a language, for a text: attributes come translated. */
-export function read(
-  context: Context,
-  name: string,
-  path: readonly string[],
-  language?: string,
-): unknown {
-  const { state, round } = context;
-  const { questions, variables, splits } = state.questionnaire;
-  if (questions.has(name)) return readQuestion(context, name, path, language);
+export function read(context: Context, name: string, path: Keys, language?: string): unknown {
+  const { state } = context;
+  const { questions, variables, splits, loops } = state.questionnaire;
+  const key = path[0];
+  if (key !== undefined) {
+    const values = contextsBehind(context, name, key).map((within) =>
+      read(within, key, path.slice(1), language),
+    );
+    if (values.length > 0) return values.length === 1 ? values[0] : answeredOnes(values);
+  }
+  const placed = questions.get(name);
+  if (placed) return readQuestion(context, placed, path, language);
 
   const variable = variables.get(name);
-  if (variable) return readVariable(state, variable);
+  if (variable?.loop)
+    return byRound(context, variable.loop, (round) => variableValue(state, variable, round));
+  if (variable) return variableValue(state, variable);
   const split = splits.get(name);
   if (split) return drawGroup(split, state)?.code ?? null;
-  if (name.toLowerCase() === "today") return state.today;
-  if (name === "roundNumber") return round?.number ?? null;
-
-  const item = name === "item" ? round?.item : context.option;
-  if (!item) return null;
-  return path[0] === undefined ? item.code : attributeOf(item, path[0], state, language);
+  const loop = loops.get(name);
+  if (loop) return byRound(context, loop, ({ item }) => readItem(state, item, path, language));
+  return readWord(context, name, path, language);
 }
 
 function isShown(context: Context, id: string, code: string | undefined): boolean {
@@ -56,34 +110,22 @@ function isShown(context: Context, id: string, code: string | undefined): boolea
   );
 }
 
-function eachRound(context: Context, names: readonly string[]): Context[] {
-  const looped = names.filter((name) => meansAllRounds(context, name));
-  if (looped.length === 0) return [context];
-  const codes = looped.flatMap((id) =>
-    liveQuestions(context, id).map((live) => pathText(live.round)),
-  );
-  return [...new Set(codes)].map((gatheredRound) => ({ ...context, gatheredRound }));
-}
-
 export function scopeOf(context: Context): Scope {
   return {
     today: context.state.today,
-    read(name, path) {
-      return read(context, name, path);
-    },
-    isShown(name, path) {
-      return isShown(context, name, path[0]);
-    },
-    score(names) {
-      return scoreOf(context, names);
-    },
-    inRound(code) {
-      return scopeOf({ ...context, roundCode: typeof code === "number" ? code : String(code) });
-    },
-    eachRound(names) {
-      return eachRound({ ...context, gatheredRound: undefined }, names).map(scopeOf);
-    },
+    read: (name, path) => read(context, name, path),
+    isShown: (name, path) => isShown(context, name, path[0]),
+    score: (names) => scoreOf(context, names),
+    inRound: (codes) => scopeOf(inRound(context, codes)),
+    eachRound: (names) => eachRound(context, names).map(scopeOf),
+    allRounds: (names) => allRounds(context, names).map(scopeOf),
+    once: (call, compute) => aggregate(context, call, (within) => compute(scopeOf(within))),
   };
+}
+
+export function inRound(context: Context, values: readonly unknown[]): Context {
+  const codes = values.map((code) => (typeof code === "number" ? code : String(code)));
+  return withFocus(context, { kind: "named", codes });
 }
 
 export function calculate(context: Context, source: string): unknown {

@@ -1,15 +1,20 @@
 import { matches } from "../expressions/values";
+import { memoize } from "../memoize";
 import { toNumber } from "../numbers";
 import { shuffle } from "../ordering/arrange";
-import { drawSome, type DrawOwner } from "../ordering/draws";
+import { drawSome, type Chance, type DrawOwner } from "../ordering/draws";
 import { seedFor } from "../ordering/random";
 import { selectionSources, type Candidate } from "../questionnaire/candidates";
 import type { Selected } from "../questionnaire/item";
 import { isRecord, own } from "../records";
 import type { Selection, SelectionRules } from "../schema/selection.schema";
+import { withFocus } from "./aggregates";
 import { chosenCodes, liveQuestions } from "./live-questions";
+import { roundBehind } from "./round-references";
+import { loopKeyMeant } from "./rounds-meant";
 import { holds } from "./scope";
 import type { Context, LiveQuestion } from "./state.types";
+import { roundName } from "./wording";
 
 const offeredCodes = (live: LiveQuestion) => live.asked.options.map((item) => item.code);
 
@@ -46,7 +51,7 @@ function requiredSets(context: Context, rules: SelectionRules): Set<string>[] {
   );
   within(rules.topOf, (live) => bestFirst(live, context.state.seed).slice(0, rules.top ?? 1));
   // With nothing else to start from, "not chosen" means offered there and passed over.
-  if (!rules.list && sets.length === 0) within(rules.notChosenIn, offeredCodes);
+  if (!rules.list && !rules.roundsOf && sets.length === 0) within(rules.notChosenIn, offeredCodes);
   return sets;
 }
 
@@ -63,6 +68,33 @@ function typedFor(code: string, sources: readonly LiveQuestion[]): string | unde
 export const isOptionShown = (context: Context, option: Candidate) =>
   !option.showIf || holds({ ...context, option }, option.showIf);
 
+/** Items that stand for rounds take their rounds' names. Those that have no round are left out. */
+function withRounds(context: Context, items: readonly Candidate[]): readonly Selected[] {
+  const { state } = context;
+  if (!items.some((item) => item.fromLoop)) return items;
+  const loopKeyOf = memoize((id: string) => {
+    const loop = state.questionnaire.outline.blocksById.get(id);
+    return { loopKey: loop && loopKeyMeant(context, loop) };
+  });
+  return items.flatMap((item) => {
+    if (!item.fromLoop) return item;
+    const placed = { ...item, ...loopKeyOf(item.fromLoop) };
+    const round = roundBehind(state, placed);
+    return round ? { ...placed, typed: roundName(context, round) } : [];
+  });
+}
+
+function judging(context: Context, option: Selected): Context {
+  const round = roundBehind(context.state, option);
+  return { ...(round ? withFocus(context, { kind: "judged", round }) : context), option };
+}
+
+/** Each outer round draws from its inner rounds by itself, so not everybody gets their second trip. */
+const chanceFor = ({ state, round }: Context, rules: SelectionRules): Chance =>
+  rules.roundsOf && round
+    ? { balance: state.balance, seed: seedFor(state.seed, round.key) }
+    : state;
+
 /** What a selection offers this respondent, in the file's order. */
 export function select(
   context: Context,
@@ -78,10 +110,10 @@ export function select(
   const passes = (option: Candidate) =>
     !excluded.has(option.code) &&
     sets.every((codes) => codes.has(option.code)) &&
-    (!rules.where || holds({ ...context, option }, rules.where));
+    (!rules.where || holds(judging(context, option), rules.where));
 
   const eligible: Selected[] = [];
-  for (const item of from) {
+  for (const item of withRounds(context, from)) {
     if (!(isAlways(item) || passes(item)) || !isOptionShown(context, item)) continue;
     const typed = item.typedEarlier && typedFor(item.code, livesOf(selectionSources(rules)));
     if (typed) eligible.push({ ...item, typed });
@@ -94,7 +126,7 @@ export function select(
     eligible.filter((item) => !isFixed(item)),
     rules,
     owner,
-    context.state,
+    chanceFor(context, rules),
   );
   return eligible.filter((item) => isFixed(item) || drawn.has(item));
 }

@@ -39,8 +39,14 @@ function createSession(
 
 /** The project must have come from `checkProject`. */
 export function startInterview(project: Project, options: StartOptions): InterviewRun {
-  const { rotationSeed: seed, today, language, memory = EMPTY_MEMORY } = options;
-  const state = createState(project, { seed, today, language, balance: memory.balance });
+  const { rotationSeed: seed, today, interviewer, language, memory = EMPTY_MEMORY } = options;
+  const state = createState(project, {
+    seed,
+    today,
+    interviewer,
+    language,
+    balance: memory.balance,
+  });
   const session = createSession(state, options, NONE);
   carryOver(state, memory.carried, session.clock.timestamp());
   arrive(session, goOn(state));

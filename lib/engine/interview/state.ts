@@ -1,7 +1,7 @@
 import { createPhrases } from "../phrases";
 import { questionType } from "../question-types";
 import { openQuestionnaire } from "../questionnaire/questionnaire";
-import { keyOf } from "../round-path";
+import { codesOfPath, keyOf } from "../round-path";
 import type { Project } from "../schema/project.schema";
 import { baseLanguage, firstLanguage, isRightToLeft } from "../text/languages";
 import type { InterviewContent, StoredAnswer, WorkingState } from "./content.types";
@@ -17,27 +17,32 @@ export function languageView(project: Project, wanted = ""): LanguageView {
   return { code, rightToLeft: isRightToLeft(code), phrases: createPhrases(project, code) };
 }
 
-interface Beginning extends Pick<WorkingState, "today" | "balance"> {
+interface Beginning extends Pick<WorkingState, "today" | "interviewer" | "balance"> {
   readonly seed: number;
   readonly language: string | undefined;
 }
 
 export function createState(
   project: Project,
-  { seed, today, balance, language }: Beginning,
+  { seed, today, interviewer, balance, language }: Beginning,
 ): InterviewState {
   return {
     questionnaire: openQuestionnaire(project),
     seed,
     today,
+    interviewer,
     balance,
     language: languageView(project, language),
     given: new Map(),
     progress: new Map(),
     sortedIn: new Map(),
+    rosters: new Map(),
+    rosterPages: new Map(),
+    openRounds: [],
     route: [],
     live: new Map(),
     rounds: new Map(),
+    entered: [],
     calculated: new Map(),
     bytes: 0,
     reads: 0,
@@ -68,6 +73,14 @@ export function carryOver(
 const wasGiven = ({ value, missing, source }: StoredAnswer) =>
   (value !== null || missing !== undefined) && source !== "preset" && source !== "auto";
 
+function roundsAroundCurrentPage({ questionnaire }: InterviewState, content: InterviewContent) {
+  const { pagesById, blocksById } = questionnaire.outline;
+  const part = pagesById.get(content.currentPageId) ?? blocksById.get(content.currentPageId);
+  const codes = codesOfPath(content.working.currentRound);
+  const loops = part?.parent?.loops.slice(0, codes.length) ?? [];
+  return loops.map((loop, level) => keyOf(loop.code, codes.slice(0, level + 1)));
+}
+
 /** The state of a stored interview, with its route still to be retraced. */
 export function restoreState(project: Project, content: InterviewContent): InterviewState {
   const { working, rotationSeed: seed, language, outcome } = content;
@@ -75,6 +88,7 @@ export function restoreState(project: Project, content: InterviewContent): Inter
     seed,
     language,
     today: working.today,
+    interviewer: working.interviewer,
     balance: working.balance,
   });
   const give = (entry: StoredAnswer) =>
@@ -83,5 +97,9 @@ export function restoreState(project: Project, content: InterviewContent): Inter
   working.setAside.forEach(give);
   for (const [key, progress] of Object.entries(working.progress)) state.progress.set(key, progress);
   for (const [key, code] of Object.entries(working.sortedIn)) state.sortedIn.set(key, code);
+  for (const [key, codes] of Object.entries(working.rosters ?? {})) state.rosters.set(key, codes);
+  for (const [key, ids] of Object.entries(working.rosterPages ?? {}))
+    state.rosterPages.set(key, ids);
+  state.openRounds = roundsAroundCurrentPage(state, content);
   return state;
 }

@@ -1,3 +1,4 @@
+import type { Expression } from "../expressions/expression.types";
 import type { Chance } from "../ordering/draws";
 import type { AnyQuestionType } from "../question-types";
 import type { Asked } from "../question-types/question-type.types";
@@ -16,9 +17,25 @@ export interface Round {
   /** The round of the loop around this one. */
   readonly outer: Round | undefined;
   readonly path: RoundPath;
+  /** As in `trips[2][1]`. */
+  readonly key: string;
+  /** The key of its loop within the outer round, as in `trips[2]`. */
+  readonly loopKey: string;
   readonly number: number;
-  readonly count: number;
+  /** How many rounds the loop has. A roster has no fixed number. */
+  readonly count: number | null;
+  /** Set on a roster's closed round when one of its pages still needs the interviewer. */
+  unfinished: boolean;
 }
+
+/** Moves an expression from the round in which it stands to another. */
+export type Focus =
+  /** Set by `inRound`. */
+  | { readonly kind: "named"; readonly codes: readonly (string | number)[] }
+  /** Set by a selection's `where` and by `allRounds`. */
+  | { readonly kind: "judged"; readonly round: Round }
+  /** Set by `sum` and its like. Inside a second such call it is `outer`, and holds only for inner loops. */
+  | { readonly kind: "gathered" | "outer"; readonly round: Round };
 
 /** A question as the answers before it shape it. */
 export interface AskedQuestion extends Asked {
@@ -95,18 +112,28 @@ export interface OpenPage {
 export interface InterviewState extends Chance {
   readonly questionnaire: Questionnaire;
   readonly today: string;
+  readonly interviewer: string | undefined;
   language: LanguageView;
 
   /** Every answer given, hidden ones included, by question key. */
   readonly given: Map<string, StoredAnswer>;
   readonly progress: Map<string, QuestionProgress>;
   readonly sortedIn: Map<string, string>;
+  /** These two are described in `WorkingState`. */
+  readonly rosters: Map<string, readonly string[]>;
+  readonly rosterPages: Map<string, readonly string[] | null>;
+  /** The keys of the rounds that the interviewer is in. A roster's other rounds are closed. */
+  openRounds: readonly string[];
 
   readonly route: OpenPage[];
   /** The questions that the route shows. Whatever is not here reads as unanswered. */
   readonly live: Map<string, LiveQuestion>;
-  readonly rounds: Map<BlockPart, readonly Round[]>;
-  readonly calculated: Map<string, unknown>;
+  /** The rounds that the route has entered, by `loopKey` and then by code. */
+  readonly rounds: Map<string, Map<string, Round>>;
+  /** The same rounds in the order entered, each with the place on the route where it begins. */
+  readonly entered: { readonly round: Round; readonly place: number }[];
+  /** Results that hold until the next change, by expression and then by round. */
+  readonly calculated: Map<Expression, Map<string, unknown>>;
   /** About what the route takes in Firestore. */
   bytes: number;
   /** Counts each look at a variable, or at an answer on the reader's own page. */
@@ -120,10 +147,10 @@ export interface Context {
   readonly state: InterviewState;
   readonly page?: PagePart;
   readonly round?: Round;
-  /** Set by `inRound`: the round to read, of any loop. */
-  readonly roundCode?: string | number;
-  /** Set by `sum` and its like: the round that they have come to, of loops other than the current. */
-  readonly gatheredRound?: string;
+  /** In the order in which they were set. */
+  readonly focus?: readonly Focus[];
+  /** The loops whose `label` is being worked out, so that a label cannot ask for itself. */
+  readonly naming?: readonly BlockPart[];
   /** The item that a selection's `where`, or an option's `showIf`, is deciding on. */
   readonly option?: Candidate;
 }

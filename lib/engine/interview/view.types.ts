@@ -59,8 +59,11 @@ export interface PageContentView {
     readonly code: string;
     readonly label: string;
     readonly number: number;
-    readonly count: number;
+    /** Null in a roster. */
+    readonly count: number | null;
   } | null;
+  /** The names of the rounds around `round`, outermost first. */
+  readonly outerRounds: readonly string[];
   readonly title: string | null;
   readonly text: RichText | null;
   readonly instruction: RichText | null;
@@ -70,7 +73,25 @@ export interface PageContentView {
   readonly questions: readonly QuestionView[];
 }
 
+export interface RosterCard {
+  readonly code: string;
+  /** From its answers, or else the same as `numberedName`. */
+  readonly name: string;
+  /** As in "Person 2". */
+  readonly numberedName: string;
+  readonly done: boolean;
+}
+
+export interface RosterView {
+  readonly cards: readonly RosterCard[];
+  readonly min: number;
+  readonly max: number;
+  readonly addLabel: string;
+}
+
 export interface PageView extends PageContentView {
+  /** Set on a roster's page of cards, which has no questions. */
+  readonly roster: RosterView | null;
   /** From 0 to 1. */
   readonly progress: number;
   readonly canGoBack: boolean;

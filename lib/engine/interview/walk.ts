@@ -1,42 +1,24 @@
-import { LIMITS } from "../limits";
 import { arrange } from "../ordering/arrange";
 import { drawSome } from "../ordering/draws";
 import { seedFor } from "../ordering/random";
 import { dependenciesOf } from "../questionnaire/dependencies";
-import { isWithin, totalWeight, type BlockPart, type Part } from "../questionnaire/outline";
-import { pathBelow } from "../round-path";
-import type { Loop } from "../schema/block.schema";
-import { orderingFor } from "./item-order";
-import { resolverFor, toItems } from "./items";
-import { closePagesAbove, openPage } from "./pages";
+import {
+  isWithin,
+  rosterPageOf,
+  totalWeight,
+  type BlockPart,
+  type Part,
+} from "../questionnaire/outline";
+import { enterRound } from "./entered-rounds";
+import { nextRosterRound, roundsOf } from "./loop-rounds";
+import { closeTopPage, openPage } from "./pages";
 import { holds } from "./scope";
-import { select } from "./selections";
 import type { Context, Cursor, InterviewState, OpenPage, Round } from "./state.types";
 
 type Step = Part | Round;
 
 const isRound = (step: Step): step is Round => "item" in step;
 const weightOf = (step: Step | undefined) => (step && !isRound(step) ? step.weight : 1);
-
-function roundsOf(context: Context, part: BlockPart, loop: Loop): Round[] {
-  const owner = `loop:${part.code}` as const;
-  const all = context.state.questionnaire.candidates.rounds(loop);
-  const selected = loop.over
-    ? select(context, loop.over, all, owner)
-    : all.slice(0, Math.max(0, resolverFor(context).number(loop.times) ?? 0));
-  const items = arrange(toItems(context, selected), orderingFor(context, loop.rotate, owner));
-  const asked = items.slice(0, loop.max ?? LIMITS.loopRounds);
-  const rounds = asked.map((item, at) => ({
-    loop: part,
-    item,
-    outer: context.round,
-    path: pathBelow(context.round?.path, item.code),
-    number: at + 1,
-    count: asked.length,
-  }));
-  context.state.rounds.set(part, rounds);
-  return rounds;
-}
 
 const conditionOf = (part: Part) => (part.kind === "page" ? part.page : part.block).showIf;
 
@@ -65,6 +47,16 @@ function enter(parent: Cursor, steps: readonly Step[], round = parent.round): Cu
   const span = weightOf(parent.steps[parent.index]) * parent.scale;
   const scale = span / steps.reduce((total, step) => total + weightOf(step), 0);
   return { parent, steps, index: 0, round, progress: parent.progress, scale };
+}
+
+/**
+ * A roster's page of cards follows its rounds on the route, and the walk puts them ahead of it one
+ * by one. The progress stands still there, since nobody knows how many rounds will be added.
+ */
+function enterBlock(context: Context, cursor: Cursor, part: BlockPart): Cursor {
+  const { loop } = part.block;
+  if (loop?.open) return { ...enter(cursor, [rosterPageOf(part)]), scale: 0 };
+  return enter(cursor, loop ? roundsOf(context, part, loop) : partsOf(context, part));
 }
 
 function stepOver({ parent, steps, index, round, progress, scale }: Cursor): Cursor {
@@ -99,6 +91,7 @@ export function openNextPage(state: InterviewState, jumpTo?: Part): OpenPage | n
       continue;
     }
     if (isRound(step)) {
+      enterRound(state, step);
       cursor = enter(cursor, partsOf({ state, round: step }, step.loop), step);
       continue;
     }
@@ -107,14 +100,18 @@ export function openNextPage(state: InterviewState, jumpTo?: Part): OpenPage | n
     const isShown = holds(context, conditionOf(step));
     if (step === target || !isShown) target = undefined;
     if (isShown && step.kind === "block") {
-      const { loop } = step.block;
-      cursor = enter(cursor, loop ? roundsOf(context, step, loop) : partsOf(context, step));
+      cursor = enterBlock(context, cursor, step);
+      continue;
+    }
+    const round = step.kind === "page" && step.roster && nextRosterRound(context, step.roster);
+    if (round) {
+      cursor = { ...cursor, steps: [round, step], index: 0 };
       continue;
     }
     if (isShown && step.kind === "page") {
       const page = openPage(state, step, cursor);
       if (page.slots.length === 0 || page.slots.some((slot) => slot.live)) return page;
-      closePagesAbove(state, state.route.length - 1);
+      closeTopPage(state);
     }
     cursor = stepOver(cursor);
   }

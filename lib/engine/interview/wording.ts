@@ -1,21 +1,28 @@
 import { evaluate, pathOf } from "../expressions/evaluate";
-import type { Expression, Reference, Scalar } from "../expressions/expression.types";
+import type { Expression, Scalar } from "../expressions/expression.types";
 import { findFunction, FUNCTIONS } from "../expressions/functions";
 import { isTrue, scalarsOf } from "../expressions/values";
+import { LIMITS } from "../limits";
 import { roundTo } from "../numbers";
 import { drawGroup } from "../ordering/draws";
 import { NONE, own } from "../records";
 import type { Text } from "../schema/fields.schema";
+import { cleanText } from "../text/clean-text";
 import { formatDay, formatList, formatNumber } from "../text/formats";
 import { firstLanguage, translate } from "../text/languages";
-import { fillPipes, hasPipes, toRichText } from "../text/template";
+import { asTemplate, fillPipes, hasPipes, toRichText } from "../text/template";
 import { chosenItems, liveQuestions } from "./live-questions";
 import { readAnswer } from "./read-answer";
-import { read, scopeOf } from "./scope";
-import type { Context, InterviewState, LiveQuestion } from "./state.types";
+import { contextsBehind } from "./round-references";
+import { roundsMeant } from "./rounds-meant";
+import { inRound, read, scopeOf } from "./scope";
+import type { Context, InterviewState, LiveQuestion, Round } from "./state.types";
 import type { RichText } from "./view.types";
 
 const CALCULATED_DECIMALS = 2;
+
+/** What "{{NAME}}, {{AGE}}" leaves at either end while one of the two is unanswered. */
+const LOOSE_SEPARATORS = /^[\s,،;:·]+|[\s,،;:·]+$|\s\(\)/g;
 
 function inLanguage({ language, questionnaire }: InterviewState, text: Text): string {
   return typeof text === "string"
@@ -53,24 +60,30 @@ function answerInWords(
   );
 }
 
-function referenceInWords(context: Context, reference: Reference): string[] {
+function referenceInWords(context: Context, name: string, path: readonly string[]): string[] {
   const { state, round } = context;
-  const { name } = reference;
-  const path = pathOf(reference, scopeOf(context));
+  const key = path[0];
+  const behind = key === undefined ? NONE : contextsBehind(context, name, key);
+  if (key && behind.length > 0)
+    return behind.flatMap((within) => referenceInWords(within, key, path.slice(1)));
   if (state.questionnaire.questions.has(name)) {
     return liveQuestions(context, name).flatMap((live) => answerInWords(live, path, state));
   }
   const split = state.questionnaire.splits.get(name);
   const group = split && drawGroup(split, state);
   if (group) return [inLanguage(state, group.label ?? group.code)];
-  if (name === "item" && round && path.length === 0) return [round.item.label];
+  const loop = state.questionnaire.loops.get(name);
+  if (loop && !key) return roundsMeant(context, loop).map((each) => roundName(context, each));
+  if (name === "item" && round && !key) return [roundName(context, round)];
   return spellCalculated(state, read(context, name, path, state.language.code));
 }
 
 /** A code reads as its label, also when it comes out of `if` or `inRound`. */
 function inWords(context: Context, expression: Expression | undefined): string[] {
   if (!expression) return [];
-  if (expression.kind === "reference") return referenceInWords(context, expression);
+  if (expression.kind === "reference") {
+    return referenceInWords(context, expression.name, pathOf(expression, scopeOf(context)));
+  }
 
   const valueOf = (part: Expression | undefined) =>
     part ? evaluate(part, scopeOf(context)) : null;
@@ -79,7 +92,7 @@ function inWords(context: Context, expression: Expression | undefined): string[]
     const called = findFunction(expression.name);
     if (called === FUNCTIONS.if) return inWords(context, isTrue(valueOf(first)) ? second : third);
     if (called === FUNCTIONS.inRound)
-      return inWords({ ...context, roundCode: String(valueOf(second)) }, first);
+      return inWords(inRound(context, expression.args.slice(1).map(valueOf)), first);
   }
   return spellCalculated(context.state, valueOf(expression));
 }
@@ -99,6 +112,23 @@ export function richWording(context: Context, text: Text): RichText {
   const template = inLanguage(context.state, text);
   if (!hasPipes(template) && !template.includes("*")) return [{ text: template }];
   return toRichText(template, (source) => piped(context, source));
+}
+
+/** A round's `label`, or until the answers in it are given, the label of its item. */
+export function roundName({ state, page, naming = NONE }: Context, round: Round): string {
+  const label = round.loop.block.loop?.label;
+  if (!label || naming.includes(round.loop)) return round.item.label;
+  const context = { state, page, round, naming: [...naming, round.loop] };
+  let hasAnswer = false;
+  const name = fillPipes(asTemplate(inLanguage(state, label)), (source) => {
+    const words = piped(context, source);
+    hasAnswer ||= words !== "";
+    return words;
+  });
+  return (
+    (hasAnswer && cleanText(name, LIMITS.labelLength).replace(LOOSE_SEPARATORS, "")) ||
+    round.item.label
+  );
 }
 
 export function picturesFrom(context: Context, imageFrom: string | undefined): readonly string[] {

@@ -7,6 +7,7 @@ import { photoPhrases } from "./photo.phrases";
 import { playerPhrases } from "./player.phrases";
 import { questionPhrases } from "./question.phrases";
 import { recordingPhrases } from "./recording.phrases";
+import { rosterPhrases } from "./roster.phrases";
 import { runnerPhrases } from "./runner.phrases";
 import { stimuliPhrases } from "./stimuli.phrases";
 import { timedPhrases } from "./timed.phrases";
@@ -24,6 +25,7 @@ export const PHRASES = {
   ...playerPhrases,
   ...questionPhrases,
   ...recordingPhrases,
+  ...rosterPhrases,
   ...runnerPhrases,
   ...stimuliPhrases,
   ...timedPhrases,

@@ -8,6 +8,7 @@ import type { Column } from "../schema/option.schema";
 import type { Project } from "../schema/project.schema";
 import type { Question } from "../schema/question.schema";
 import type { Selection, SelectionRules } from "../schema/selection.schema";
+import type { BlockPart, Outline } from "./outline";
 import type { PlacedQuestion } from "./questionnaire";
 
 /** An option, column or loop item as written. */
@@ -15,6 +16,8 @@ export type Candidate = Column & {
   readonly heading?: Text;
   /** An earlier question's "other", which takes the text typed there as its label. */
   readonly typedEarlier?: boolean;
+  /** It stands for the round with the same code in the loop with this id. */
+  readonly fromLoop?: string;
 };
 
 /** All that may be offered to anyone, in the file's order. */
@@ -26,6 +29,10 @@ export interface Candidates {
   rounds(loop: Loop): readonly Candidate[];
   /** How often a loop with `times` may run. Where nothing says, it stops at the limit. */
   mostTimes(loop: Loop): number;
+  /** The loop whose rounds these items stand for, also by way of other loops. */
+  origin(items: readonly Pick<Candidate, "fromLoop">[]): BlockPart | undefined;
+  /** Whether the rounds of two loops stand for the same things, such as a household's members. */
+  sameItems(a: BlockPart, b: BlockPart): boolean;
 }
 
 /** The questions from whose answers a selection takes its items. */
@@ -66,6 +73,7 @@ function eachCodeOnce(items: readonly Candidate[]): Candidate[] {
 export function createCandidates(
   project: Project,
   questions: ReadonlyMap<string, PlacedQuestion>,
+  { blocksById }: Outline,
 ): Candidates {
   const rules = (selection: Selection): SelectionRules => {
     if (typeof selection !== "string") return selection;
@@ -73,20 +81,36 @@ export function createCandidates(
   };
 
   // `check` also comes here, with questions that may take their options from one another.
-  const underWay = new Set<string>();
-  function optionsOfSource(id: string): readonly Candidate[] {
-    const source = questions.get(id);
-    if (!source || underWay.has(id)) return NONE;
-    underWay.add(id);
-    const found = options(source.question);
-    underWay.delete(id);
+  const underWay = new Set<unknown>();
+  function itemsOf<Source>(
+    source: Source | undefined,
+    list: (source: Source) => readonly Candidate[],
+  ): readonly Candidate[] {
+    if (!source || underWay.has(source)) return NONE;
+    underWay.add(source);
+    const found = list(source);
+    underWay.delete(source);
     return found;
+  }
+  const optionsOfSource = (id: string) => itemsOf(questions.get(id)?.question, options);
+
+  function startingItems({ list, roundsOf }: SelectionRules): readonly Candidate[] | undefined {
+    if (!roundsOf) return list ? (own(project.lists, list) ?? NONE) : undefined;
+    return itemsOf(blocksById.get(roundsOf)?.block.loop, rounds).map(
+      ({ code, label, imageRef, attributes }) => ({
+        code,
+        label,
+        imageRef,
+        attributes,
+        fromLoop: roundsOf,
+      }),
+    );
   }
 
   const selected = memoize((selection: Selection): readonly Candidate[] => {
-    const { list, always } = rules(selection);
+    const { always } = rules(selection);
     const sources = selectionSources(rules(selection));
-    const listed = list ? (own(project.lists, list) ?? NONE) : undefined;
+    const listed = startingItems(rules(selection));
     if (sources.length === 0) return listed ?? NONE;
 
     const followsChoices = choiceSources(rules(selection)).length > 0;
@@ -113,15 +137,32 @@ export function createCandidates(
     return most === Infinity ? LIMITS.loopRounds : most;
   }
 
+  const rounds = memoize((loop: Loop): readonly Candidate[] =>
+    loop.over
+      ? selected(loop.over).filter((item) => !item.exclusive && !item.other)
+      : numberedRounds(mostTimes(loop)),
+  );
+
+  function origin(
+    items: readonly Pick<Candidate, "fromLoop">[],
+    seen: readonly BlockPart[] = NONE,
+  ): BlockPart | undefined {
+    const from = blocksById.get(items.find((item) => item.fromLoop)?.fromLoop ?? "");
+    if (!from?.block.loop || seen.includes(from)) return seen.at(-1);
+    return origin(rounds(from.block.loop), [...seen, from]);
+  }
+  const originOfLoop = memoize(
+    (part: BlockPart) => (part.block.loop && origin(rounds(part.block.loop))) ?? part,
+  );
+
   return {
     rules,
     selected,
     options,
     mostTimes,
     columns: (question) => withSelected(question.columnsFrom, question.params.columns ?? NONE),
-    rounds: (loop) =>
-      loop.over
-        ? selected(loop.over).filter((item) => !item.exclusive && !item.other)
-        : numberedRounds(mostTimes(loop)),
+    rounds,
+    origin,
+    sameItems: (a, b) => originOfLoop(a) === originOfLoop(b),
   };
 }

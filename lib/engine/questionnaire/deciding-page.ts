@@ -1,15 +1,15 @@
 import type { Expression } from "../expressions/expression.types";
 import { rotates } from "../ordering/arrange";
 import { dependenciesOf } from "./dependencies";
-import { blocksAround, type PagePart } from "./outline";
+import { blocksAround, type Part } from "./outline";
 import type { Questionnaire } from "./questionnaire";
 
 const decidedAfter = new WeakMap<Expression, number>();
 
 /** Pages of a block that rotates or repeats are all behind only once the block is. */
-function lastPageWith(page: PagePart): number {
-  const mixed = blocksAround(page).filter(({ block }) => block.loop || rotates(block.rotate));
-  return (mixed.at(-1) ?? page).last;
+function lastPageWith(part: Part): number {
+  const mixed = blocksAround(part).filter(({ block }) => block.loop || rotates(block.rotate));
+  return (mixed.at(-1) ?? part).last;
 }
 
 /** The last page that a cell or a variable must wait for, since `Q1 != 1` holds before Q1 too. */
@@ -17,8 +17,9 @@ export function decidingPage(questionnaire: Questionnaire, source: string): numb
   const expression = questionnaire.parse(source);
   let last = decidedAfter.get(expression);
   if (last === undefined) {
-    const { questions } = dependenciesOf(questionnaire, expression);
-    last = [...questions].reduce((latest, { page }) => Math.max(latest, lastPageWith(page)), 0);
+    const { questions, loops } = dependenciesOf(questionnaire, expression);
+    const parts = [...[...questions].map(({ page }) => page), ...loops];
+    last = parts.reduce((latest, part) => Math.max(latest, lastPageWith(part)), 0);
     decidedAfter.set(expression, last);
   }
   return last;

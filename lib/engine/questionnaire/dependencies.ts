@@ -1,6 +1,7 @@
-import type { Expression } from "../expressions/expression.types";
+import type { Expression, Reference } from "../expressions/expression.types";
 import { findFunction, FUNCTIONS } from "../expressions/functions";
 import { operandsOf } from "../expressions/operands";
+import type { BlockPart } from "./outline";
 import { questionsNamed, type PlacedQuestion, type Questionnaire } from "./questionnaire";
 
 export function isScoreCall(expression: Expression): boolean {
@@ -16,6 +17,22 @@ export function hasPoints({ candidates }: Questionnaire, { question }: PlacedQue
 interface Dependencies {
   readonly questions: ReadonlySet<PlacedQuestion>;
   readonly variables: ReadonlySet<string>;
+  /** The loops whose items or variables it reads. */
+  readonly loops: ReadonlySet<BlockPart>;
+}
+
+/** In `WHO.AGE`, where WHO stands for a round, the reference to AGE. */
+function referenceInRound(
+  questionnaire: Questionnaire,
+  { name, path: [key, ...path] }: Reference,
+): Reference[] {
+  if (key?.kind !== "literal") return [];
+  const { questions, loops, candidates } = questionnaire;
+  const question = questions.get(name)?.question;
+  const isRound = question
+    ? question.optionsFrom && candidates.origin(candidates.options(question))
+    : loops.has(name);
+  return isRound ? [{ kind: "reference", name: String(key.value), path }] : [];
 }
 
 /** Everything that an expression reads, directly or through variables. */
@@ -26,6 +43,7 @@ export function dependenciesOf(
 ): Dependencies {
   const questions = new Set<PlacedQuestion>();
   const variables = new Set<string>();
+  const loops = new Set<BlockPart>();
   const waiting = [expression];
 
   for (let next = waiting.pop(); next; next = waiting.pop()) {
@@ -42,6 +60,9 @@ export function dependenciesOf(
 
     const placed = questionnaire.questions.get(next.name);
     const variable = questionnaire.variables.get(next.name);
+    const loop = variable?.loop ?? questionnaire.loops.get(next.name);
+    if (loop) loops.add(loop);
+    waiting.push(...referenceInRound(questionnaire, next));
     if (placed) questions.add(placed);
     else if (variable && !variables.has(variable.id)) {
       variables.add(variable.id);
@@ -49,5 +70,5 @@ export function dependenciesOf(
       if (value) waiting.push(value);
     }
   }
-  return { questions, variables };
+  return { questions, variables, loops };
 }

@@ -1,8 +1,12 @@
 import type { ColumnView, ParamResolver } from "../question-types/question-type.types";
 import type { Candidate } from "./candidates";
 
-/** A candidate with the text that was typed for it, which is never read as a template. */
-export type Selected = Candidate & { readonly typed?: string };
+export type Selected = Candidate & {
+  /** The text that was typed for it, or its round's name. It is never read as a template. */
+  readonly typed?: string;
+  /** With `fromLoop`, the key of the loop that has its round, such as `trips[2]`. */
+  readonly loopKey?: string;
+};
 
 /** An option, column or loop item in one respondent's words. */
 export type Item = ColumnView &

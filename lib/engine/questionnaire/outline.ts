@@ -19,12 +19,16 @@ interface PartBase {
 export interface PagePart extends PartBase {
   readonly kind: "page";
   readonly page: Page;
+  /** Set on the page of cards that a roster has besides the pages in the file. */
+  readonly roster?: BlockPart;
 }
 
 export interface BlockPart extends PartBase {
   readonly kind: "block";
   readonly block: Block;
   readonly parts: Part[];
+  /** The blocks that repeat its pages, outermost first. A loop is the last of its own. */
+  loops: readonly BlockPart[];
 }
 
 export type Part = PagePart | BlockPart;
@@ -45,7 +49,16 @@ export function blocksAround(part: Part): BlockPart[] {
 }
 
 export function loopAround(part: Part): BlockPart | undefined {
-  return part.parent && blocksAround(part).find(({ block }) => block.loop);
+  return part.parent?.loops.at(-1);
+}
+
+export const isRoster = ({ block }: BlockPart) => block.loop?.open === true;
+
+export function rosterPageOf(roster: BlockPart): PagePart {
+  const { code, anchor, parent, first, last } = roster;
+  const { title, text, instruction } = roster.block.loop ?? {};
+  const page = { id: code, title, text, instruction, questions: [] };
+  return { kind: "page", page, roster, code, anchor, parent, first, last, weight: 1 };
 }
 
 export const isWithin = (inner: Part, outer: Part) =>
@@ -65,6 +78,7 @@ function expectedRounds({ loop }: Block): number {
 function measure(part: Part): void {
   if (part.kind === "page") return;
   const { parts, block } = part;
+  part.loops = [...(part.parent?.loops ?? []), ...(block.loop ? [part] : [])];
   parts.forEach(measure);
   parts.sort((a, b) => a.first - b.first);
   part.first = parts[0]?.first ?? -1;
@@ -96,6 +110,7 @@ export function createOutline(project: Project): Outline {
     kind: "block",
     block,
     parts: [],
+    loops: [],
     code: block.id,
     anchor: block.anchor,
     parent: undefined,

@@ -1,8 +1,11 @@
 import type { Expression } from "../expressions/expression.types";
 import { parseExpression } from "../expressions/parse";
+import { WORD_FORMATS, wordOf } from "../expressions/words";
 import { memoize } from "../memoize";
-import type { Project, Split, Variable } from "../schema/project.schema";
+import { FIRST_FORMAT } from "../schema/formats";
+import type { Project, Split } from "../schema/project.schema";
 import type { Question } from "../schema/question.schema";
+import type { Variable } from "../schema/variable.schema";
 import { createCandidates, type Candidates } from "./candidates";
 import {
   createOutline,
@@ -21,17 +24,26 @@ export interface PlacedQuestion {
   readonly ordinal: number;
 }
 
+export interface PlacedVariable extends Variable {
+  /** It has a value for each round of this loop. */
+  readonly loop?: BlockPart;
+}
+
 /** A checked project with its names looked up. Expressions are parsed when they are first needed. */
 export interface Questionnaire {
   readonly project: Project;
   readonly outline: Outline;
   readonly questions: ReadonlyMap<string, PlacedQuestion>;
-  readonly variables: ReadonlyMap<string, Variable>;
+  readonly variables: ReadonlyMap<string, PlacedVariable>;
+  /** The loops whose items an expression can name by the block's id. */
+  readonly loops: ReadonlyMap<string, BlockPart>;
   readonly splits: ReadonlyMap<string, Split>;
   readonly candidates: Candidates;
   /** The place of the last page that no answer can hide, or -1. */
   readonly lastCertainPage: number;
   parse(source: string): Expression;
+  /** The variables of each round of this loop, or with none, of the whole interview. */
+  variablesOf(loop: BlockPart | undefined): readonly PlacedVariable[];
 }
 
 const opened = new WeakMap<Project, Questionnaire>();
@@ -48,6 +60,14 @@ function placeQuestions(outline: Outline): Map<string, PlacedQuestion> {
     }
   }
   return questions;
+}
+
+function placeVariables(project: Project, outline: Outline): Map<string, PlacedVariable> {
+  const ofBlocks = [...outline.blocksById.values()].flatMap(({ block, loops }) =>
+    (block.variables ?? []).map((variable) => ({ ...variable, loop: loops.at(-1) })),
+  );
+  const variables = [...(project.variables ?? []), ...ofBlocks];
+  return new Map(variables.map((variable) => [variable.id, variable]));
 }
 
 function isAlwaysAsked(question: Question): boolean {
@@ -73,18 +93,30 @@ export function openQuestionnaire(project: Project): Questionnaire {
 
   const outline = createOutline(project);
   const questions = placeQuestions(outline);
+  const variables = placeVariables(project, outline);
+  const splits = new Map(project.splits?.map((split) => [split.id, split]));
+  const isTaken = (id: string) =>
+    [questions, variables, splits].some((names) => names.has(id)) ||
+    WORD_FORMATS.get(wordOf(id) ?? "") === FIRST_FORMAT;
   const questionnaire: Questionnaire = {
     project,
     outline,
     questions,
-    variables: new Map(project.variables?.map((variable) => [variable.id, variable])),
-    splits: new Map(project.splits?.map((split) => [split.id, split])),
-    candidates: createCandidates(project, questions),
+    variables,
+    splits,
+    loops: new Map([...outline.blocksById].filter(([id, { block }]) => block.loop && !isTaken(id))),
+    candidates: createCandidates(project, questions, outline),
     lastCertainPage: findLastCertainPage(outline.pages),
     parse: memoize(parseExpression),
+    variablesOf: memoize((loop) => [...variables.values()].filter((each) => each.loop === loop)),
   };
   opened.set(project, questionnaire);
   return questionnaire;
+}
+
+/** The loop in each round of which this question, variable or loop's item has a value. */
+export function loopOf({ questions, variables, loops }: Questionnaire, name: string) {
+  return (questions.get(name) ?? variables.get(name))?.loop ?? loops.get(name);
 }
 
 /** The questions that these names of questions, pages and blocks stand for; with no name, all. */

@@ -15,6 +15,7 @@ import {
 } from "./fields.schema";
 import { optionSchema } from "./option.schema";
 import { pageSchema } from "./page.schema";
+import { variableSchema } from "./variable.schema";
 
 const colour = z
   .string()
@@ -43,13 +44,6 @@ const quotaSchema = z.strictObject({
     .describe("What a full cell does to an interview that falls in it."),
 });
 export type Quota = z.output<typeof quotaSchema>;
-
-const variableSchema = z.strictObject({
-  id: name.describe("Names the value in conditions, texts and the export."),
-  label: z.string().optional().describe("Its label in the export."),
-  value: expression.describe("How it is calculated, such as sum(Q5, Q6)."),
-});
-export type Variable = z.output<typeof variableSchema>;
 
 const splitGroupSchema = z.strictObject({
   code: name.describe("The value that the split has for this group."),

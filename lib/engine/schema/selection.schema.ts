@@ -1,5 +1,6 @@
 import { z } from "zod";
 import { code, condition, keyword, name } from "./fields.schema";
+import { format2 } from "./formats";
 
 const questions = (description: string) =>
   z
@@ -13,6 +14,7 @@ export const pickBy = keyword(["random", "least_asked"])
 
 const selectionRules = z.strictObject({
   list: name.optional().describe("Start from this named list, not from the questions' options."),
+  roundsOf: format2(name.optional()).describe("Start from the rounds of the loop with this id."),
   chosenIn: questions("Those chosen in this question, or in any of these."),
   chosenInAll: questions("Those chosen in every one of these questions."),
   notChosenIn: questions("Those not chosen in this question, nor in any of these."),

@@ -11,6 +11,9 @@ const STRONG = /\*\*(?=\*?[^\s*])((?:[^*]|\*(?!\*))*?[^\s*]\*?)\*\*/;
 
 export const hasPipes = (template: string) => template.includes("{{");
 
+/** A loop's `label` may be a bare expression, such as `NAME`. */
+export const asTemplate = (label: string) => (hasPipes(label) ? label : `{{${label}}}`);
+
 export function pipedExpressions(template: string): string[] {
   return [...template.matchAll(PIPE)].map(([, source = ""]) => source.trim());
 }

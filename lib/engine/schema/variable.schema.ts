@@ -1,0 +1,9 @@
+import { z } from "zod";
+import { expression, name } from "./fields.schema";
+
+export const variableSchema = z.strictObject({
+  id: name.describe("Names the value in conditions, texts and the export."),
+  label: z.string().optional().describe("Its label in the export."),
+  value: expression.describe("How it is calculated, such as sum(Q5, Q6)."),
+});
+export type Variable = z.output<typeof variableSchema>;
