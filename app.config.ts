@@ -5,7 +5,7 @@ import manifest from "./package.json";
 const BUNDLE_ID = "app.fieldlark.interviewer";
 const BRAND_PINK = "#FF1B8D";
 const MICROPHONE_PURPOSE =
-  "Fieldlark records a spoken answer only after you tap Record in a survey question.";
+  "Fieldlark records spoken answers when you tap Record. If a survey asks for it and the respondent agrees, it also records the interview for quality checks.";
 
 const config: ExpoConfig = {
   name: "Fieldlark",
@@ -38,6 +38,8 @@ const config: ExpoConfig = {
     "./plugins/with-no-icloud-backup",
     "@react-native-community/datetimepicker",
     "expo-asset",
+    // Built with Xcode 27, an app without a scene manifest stops at launch.
+    ["expo-build-properties", { ios: { enableSceneSupport: true } }],
     "expo-font",
     "expo-image",
     "expo-status-bar",
@@ -49,6 +51,17 @@ const config: ExpoConfig = {
         cameraPermission: "Fieldlark uses the camera when a survey question asks for a photo.",
         photosPermission: "Fieldlark adds only the photo that you choose to a survey answer.",
         microphonePermission: MICROPHONE_PURPOSE,
+      },
+    ],
+    [
+      "expo-location",
+      {
+        locationWhenInUsePermission:
+          "If a survey asks for it, Fieldlark stores where an interview took place. It reads the location only while the app is on the screen.",
+        locationAlwaysPermission: false,
+        locationAlwaysAndWhenInUsePermission: false,
+        // The App Store rejects an app that contains expo-location and lacks this text.
+        motionUsagePermission: "No survey in Fieldlark reads your motion or activity.",
       },
     ],
     [

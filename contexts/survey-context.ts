@@ -18,6 +18,8 @@ export const LanguageContext = createContext<LanguageView>({
   phrases: createPhrases({}),
 });
 export const StimuliContext = createContext<Stimuli>({});
+/** Each published film's displayed width divided by its height, by its local address. */
+export const FilmShapesContext = createContext<Readonly<Record<string, number>>>({});
 export const MediaContext = createContext<MediaLibrary>({});
 export const RoomContext = createContext<Room>({ width: 0, height: 0 });
 

@@ -21,3 +21,9 @@ export const ThemeContext = createContext<Theme>({
 export function useTheme(): Theme {
   return use(ThemeContext);
 }
+
+/**
+ * Whether the platform swaps `textAlign` left and right in a right-to-left layout. Phones do. An
+ * entry point for a platform that does not provides false.
+ */
+export const MirrorsTextAlignContext = createContext(true);

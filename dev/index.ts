@@ -5,6 +5,7 @@ import { createElement } from "react";
 import { Platform } from "react-native";
 
 import { FieldlarkApp } from "@/app/fieldlark-app";
+import { MirrorsTextAlignContext } from "@/contexts/theme-context";
 import { phoneAuthPersistence } from "@/lib/device/auth-persistence";
 import { expoDevice } from "@/lib/device/expo-device";
 import { createRuntime } from "@/store/create-runtime";
@@ -16,14 +17,21 @@ import { DEMO_LOGIN } from "./test-logins";
 /** A phone finds the emulators on the computer that served it this bundle. */
 const computer = Constants.expoConfig?.hostUri?.split(":")[0] ?? EMULATORS.host;
 
-const settings =
-  Platform.OS === "web"
-    ? { device: browserDevice(), backend: emulatorBackend(browserLocalPersistence) }
-    : {
-        device: expoDevice,
-        backend: emulatorBackend(phoneAuthPersistence(), { ...EMULATORS, host: computer }),
-      };
+const inBrowser = Platform.OS === "web";
+
+const settings = inBrowser
+  ? { device: browserDevice(), backend: emulatorBackend(browserLocalPersistence) }
+  : {
+      device: expoDevice,
+      backend: emulatorBackend(phoneAuthPersistence(), { ...EMULATORS, host: computer }),
+    };
 
 const runtime = createRuntime(settings);
 
-registerRootComponent(() => createElement(FieldlarkApp, { runtime, demoLogin: DEMO_LOGIN }));
+registerRootComponent(() =>
+  createElement(
+    MirrorsTextAlignContext,
+    { value: !inBrowser },
+    createElement(FieldlarkApp, { runtime, demoLogin: DEMO_LOGIN }),
+  ),
+);

@@ -1,6 +1,8 @@
 import { useEvent } from "expo";
 import { useVideoPlayer, type VideoPlayer } from "expo-video";
+import { use } from "react";
 
+import { FilmShapesContext } from "@/contexts/survey-context";
 import { expoVideoPlayer } from "@/lib/device/expo-media-players";
 
 import type { Playback } from "./playback.types";
@@ -20,5 +22,8 @@ export function useVideoPlayback(uri: string): VideoPlayback {
   const playback = usePlayback(() => expoVideoPlayer(player));
   const source = useEvent(player, "sourceLoad") ?? (playback.status === "loading" ? null : player);
   const size = source?.availableVideoTracks[0]?.size;
-  return { ...playback, player, aspectRatio: size?.height ? size.width / size.height : WIDESCREEN };
+  // expo-video reports the size before rotation, which is wrong for a film that was shot upright.
+  const published = use(FilmShapesContext)[uri];
+  const aspectRatio = published ?? (size?.height ? size.width / size.height : WIDESCREEN);
+  return { ...playback, player, aspectRatio };
 }

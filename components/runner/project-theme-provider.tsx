@@ -4,7 +4,12 @@ import type { ReactNode } from "react";
 import { ThemeProvider } from "@/components/ui";
 import { lightPalette } from "@/constants/palettes";
 import { projectPalette } from "@/constants/project-palette";
-import { LanguageContext, MediaContext, StimuliContext } from "@/contexts/survey-context";
+import {
+  FilmShapesContext,
+  LanguageContext,
+  MediaContext,
+  StimuliContext,
+} from "@/contexts/survey-context";
 import { useTheme } from "@/contexts/theme-context";
 import type { Theme } from "@/lib/engine";
 import type { OpenedInterview } from "@/lib/services/interview/runner.types";
@@ -31,7 +36,7 @@ export function ProjectThemeProvider({
   fontFamily,
   children,
 }: ProjectThemeProviderProps) {
-  const { live, project, stimuli } = interview;
+  const { live, project, stimuli, filmShapes } = interview;
   const language = useLive(live, (state) => state.language);
   const media = useLive(live, (state) => state.media);
   const appColors = useTheme().colors;
@@ -45,7 +50,9 @@ export function ProjectThemeProvider({
       <StatusBar style={palette.dark ? "light" : "dark"} />
       <LanguageContext value={language}>
         <StimuliContext value={stimuli}>
-          <MediaContext value={media}>{children}</MediaContext>
+          <FilmShapesContext value={filmShapes}>
+            <MediaContext value={media}>{children}</MediaContext>
+          </FilmShapesContext>
         </StimuliContext>
       </LanguageContext>
     </ThemeProvider>

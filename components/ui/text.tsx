@@ -1,3 +1,4 @@
+import { use } from "react";
 import {
   Text as NativeText,
   Platform,
@@ -6,7 +7,7 @@ import {
 } from "react-native";
 
 import { typography, type TextVariant } from "@/constants/tokens";
-import { useTheme } from "@/contexts/theme-context";
+import { MirrorsTextAlignContext, useTheme } from "@/contexts/theme-context";
 
 export interface TextProps extends NativeTextProps {
   readonly variant?: TextVariant;
@@ -22,8 +23,8 @@ export interface TextProps extends NativeTextProps {
 export function Text(props: TextProps) {
   const { variant = "body", muted, color, center, atEnd, tabular, style, ...rest } = props;
   const { colors, fontFamily, direction } = useTheme();
-  // Phones swap left and right by themselves in a right-to-left layout. Browsers don't.
-  const swapped = direction === "rtl" && Platform.OS === "web";
+  const platformMirrors = use(MirrorsTextAlignContext);
+  const swapped = direction === "rtl" && !platformMirrors;
   return (
     <NativeText
       {...rest}

@@ -11,4 +11,5 @@ async function isNotBlocked(): Promise<boolean> {
 export const browserCamera: Camera = {
   ...expoCamera,
   permission: { isGranted: isNotBlocked, request: isNotBlocked },
+  emptyCache: async () => undefined,
 };

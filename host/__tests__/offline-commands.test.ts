@@ -52,6 +52,31 @@ describe("check", () => {
     ]);
   });
 
+  test("warns of each file that a phone cannot use, and names the device", async () => {
+    const played = [
+      "http://a.example/x.mp4",
+      "https://a.example/x.WebM?v=2",
+      "https://a.example/x.ogg",
+      "https://a.example/x.mp4?was=x.webm",
+    ];
+    const file = fileWith({
+      ...definition(
+        played.map((ref, at) => question(`Q${at}`, "media_play", { mediaRefs: [ref] })),
+      ),
+      theme: { fontUrl: "https://a.example/brand.woff2" },
+    });
+
+    const { out, exitCode } = await run(["check", file]);
+
+    expect(exitCode).toBe(0);
+    expect(out.trim().split("\n")).toEqual([
+      expect.stringMatching(/warning: .*brand\.woff2.*Android/),
+      expect.stringMatching(/warning: .*http:.*release builds on Android and iOS/),
+      expect.stringMatching(/warning: .*iPhones and iPads cannot play WebM/),
+      expect.stringMatching(/warning: .*iPhones and iPads cannot play Ogg/),
+    ]);
+  });
+
   test("passes a file as Windows editors save it, and names a wrong encoding", async () => {
     const text = JSON.stringify(SURVEY, null, 2);
     const windows = `\ufeff// Spring wave\n${text.replace(/\n}$/, ",\n}")}`.replaceAll(

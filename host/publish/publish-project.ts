@@ -5,12 +5,14 @@ import { documentIdSchema } from "@/lib/protocol/ids";
 import { nameKey } from "@/lib/protocol/login";
 import { paths } from "@/lib/protocol/paths";
 import { archiveContent } from "@/server/archive";
+import { saveFilmShapes } from "@/server/film-shapes";
 
 import type { Host } from "../connection";
 import { HostError } from "../host-error";
 import { findLocalFiles } from "../questionnaire/local-files";
 import { requireValid } from "../questionnaire/require-valid";
 import type { ReportProgress } from "../terminal/progress";
+import { measureFilms } from "./measure-films";
 import { contentConcerns, fieldworkConcerns } from "./publishing-concerns";
 import { hashFiles, uploadFiles } from "./upload-files";
 
@@ -92,6 +94,7 @@ export async function publishProject(host: Host, request: PublishRequest): Promi
   const next = { ...document, version };
 
   const uploadedFiles = await uploadFiles(host, project.id, hashed, request.report);
+  await saveFilmShapes(host.db, project.id, await measureFilms(hashed));
   await archiveContent(host.db, project.id, next, { fielded: false });
   await host.db.runTransaction(async (transaction) => {
     const now = await transaction.get(doc);

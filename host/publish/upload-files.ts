@@ -13,9 +13,8 @@ import type { ReportProgress } from "../terminal/progress";
 
 const FILES_AT_ONCE = 6;
 
-interface HashedFile extends LocalFile {
+export interface HashedFile extends LocalFile {
   readonly sha256: string;
-
   readonly md5: string;
 }
 

@@ -3,6 +3,7 @@ import path from "node:path";
 import { checkProject, type Project } from "@/lib/engine";
 
 import { HostError } from "../host-error";
+import { unsupportedFiles } from "./device-support";
 import { findLocalFiles } from "./local-files";
 import { readJsonFile } from "./read-json-file";
 
@@ -18,7 +19,12 @@ export async function checkFile(file: string): Promise<{ lines: string[]; sound?
     const definition = await readJsonFile(file);
     const folder = path.dirname(file);
     const checked = checkProject(definition, { reportUnknownKeys: true });
-    const stimuli = checked.ok ? (await findLocalFiles(checked.project, folder)).problems : [];
+    const stimuli = checked.ok
+      ? [
+          ...(await findLocalFiles(checked.project, folder)).problems,
+          ...unsupportedFiles(checked.project),
+        ]
+      : [];
 
     const lines = [...checked.problems, ...stimuli].map(
       ({ severity, message }) => `${file}: ${severity === "warning" ? "warning: " : ""}${message}`,

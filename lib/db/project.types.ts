@@ -64,4 +64,6 @@ export interface DownloadedVersion {
   readonly project: Project;
   /** Paths for `files.uri()`, by the name or address in the questionnaire. A font may be missing. */
   readonly files: Readonly<Record<string, string>>;
+  /** Each published film's displayed width divided by its height, by its name. */
+  readonly filmShapes?: Readonly<Record<string, number>>;
 }

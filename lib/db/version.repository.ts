@@ -3,7 +3,7 @@ import type { DownloadedVersion } from "./project.types";
 import { recordFile, recordKind } from "./record";
 
 type Files = DownloadedVersion["files"];
-type Questionnaire = Pick<DownloadedVersion, "contentHash" | "project">;
+type Questionnaire = Pick<DownloadedVersion, "contentHash" | "project" | "filmShapes">;
 
 const FILES_RECORD = recordKind<Files>();
 const QUESTIONNAIRE_RECORD = recordKind<Questionnaire>();

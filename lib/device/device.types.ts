@@ -1,5 +1,5 @@
 import type { AsyncStorageStatic } from "@react-native-async-storage/async-storage";
-import type { ComponentType } from "react";
+import type { ComponentType, ReactNode } from "react";
 
 import type { Camera } from "./camera.types";
 import type { FileStore } from "./file-store.types";
@@ -43,6 +43,8 @@ export interface DatePickerProps {
   readonly accentColor: string;
   readonly dark: boolean;
   readonly onPick: (day: string) => void;
+  /** Drawn under a calendar that has no confirming button of its own. */
+  readonly renderConfirm: (highlightedDay: string) => ReactNode;
   /** The picker has gone away by itself, as Android's dialog does. */
   readonly onClose: () => void;
 }
@@ -52,4 +54,6 @@ export interface Device extends DeviceCore {
   /** Open for as long as it is mounted. */
   readonly DatePicker: ComponentType<DatePickerProps>;
   openSettings(): Promise<void>;
+  /** Starts the app again, with new native modules. */
+  restart(): Promise<void>;
 }

@@ -1,5 +1,6 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import NetInfo from "@react-native-community/netinfo";
+import { reloadAppAsync } from "expo";
 import { getAndroidId, getIosIdForVendorAsync } from "expo-application";
 import Constants from "expo-constants";
 import { randomUUID } from "expo-crypto";
@@ -30,4 +31,5 @@ export const expoDevice: Device = {
   camera: expoCamera,
   DatePicker: SystemDatePicker,
   openSettings,
+  restart: () => reloadAppAsync(),
 };

@@ -21,5 +21,6 @@ export const paths = {
     `projects/${projectId}/interviews/${interviewId}/media/${mediaId}`,
 
   publishedFile: (projectId: string, sha256: string) => `projects/${projectId}/files/${sha256}`,
+  filmShapes: (projectId: string) => `projects/${projectId}/fileFacts/filmShapes`,
   uploadedFile: (userId: string, mediaId: string) => `users/${userId}/uploads/${mediaId}`,
 } as const;

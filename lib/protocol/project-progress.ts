@@ -22,6 +22,10 @@ export type ProjectProgressRequest = z.infer<typeof projectProgressRequestSchema
 const quotaTallySchema = z.object({ total: z.int(), cells: z.record(z.string(), z.int()) });
 export type QuotaTally = z.infer<typeof quotaTallySchema>;
 
+/** Each published film's displayed width divided by its height, by the file's SHA-256. */
+export const filmShapesSchema = z.record(z.string(), z.number().positive()).catch({});
+export type FilmShapes = z.infer<typeof filmShapesSchema>;
+
 /** One project's figures, all read at the same instant. */
 const projectProgressSchema = z.object({
   projectId: z.string(),
@@ -32,6 +36,7 @@ const projectProgressSchema = z.object({
   own: quotaTallySchema,
   /** Those of `unconfirmedIds` that the tallies hold. */
   countedIds: z.array(z.string()),
+  filmShapes: filmShapesSchema.optional(),
 });
 export type ProjectProgress = z.infer<typeof projectProgressSchema>;
 

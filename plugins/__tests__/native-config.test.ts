@@ -14,22 +14,29 @@ test("our plugins find their places in Expo's native template", async () => {
   const ours = config.plugins
     .filter((plugin) => String(plugin).startsWith("./plugins/"))
     .map((plugin) => jest.requireActual(path.join(ROOT, plugin)));
+  const buildProperties = config.plugins.find(([name]) => name === "expo-build-properties");
 
-  const modified = withPlugins({ ...config, _internal: { projectRoot } }, ours);
+  const modified = withPlugins({ ...config, _internal: { projectRoot: ROOT } }, [
+    ...ours,
+    buildProperties,
+  ]);
   await compileModsAsync(modified, { projectRoot });
 
   const files = readdirSync(projectRoot, { recursive: true });
-  const [gradle, application, delegate] = [
+  const [gradle, application, delegate, infoPlist] = [
     "gradle.properties",
     "MainApplication.kt",
     "AppDelegate.swift",
+    "Info.plist",
   ]
     .map((name) => files.find((file) => path.basename(file) === name))
     .map((file) => readFileSync(path.join(projectRoot, file), "utf8"));
   rmSync(projectRoot, { recursive: true });
   expect(gradle).toContain("AsyncStorage_db_size_in_MB=1024");
   expect(application).toMatch(/super\.onCreate\(\).*setOkHttpClientFactory.*loadReactNative/s);
-  expect(delegate).toMatch(/didFinishLaunching.*isExcludedFromBackup = true.*startReactNative/s);
+  expect(delegate).toMatch(/didFinishLaunching.*isExcludedFromBackup = true.*return super/s);
+  expect(delegate).toContain("ExpoReactNativeFactoryProvider");
+  expect(infoPlist).toMatch(/UIApplicationSceneManifest.*EXExpoAppSceneDelegate/s);
 });
 
 test("the app asks only for what it uses, and stays out of backups", () => {
@@ -45,6 +52,8 @@ test("the app asks only for what it uses, and stays out of backups", () => {
     .map(({ $ }) => $["android:name"].replace("android.permission.", ""));
   // Before Android 10 the camera needs the one for storage.
   expect(asked.sort()).toEqual([
+    "ACCESS_COARSE_LOCATION",
+    "ACCESS_FINE_LOCATION",
     "INTERNET",
     "MODIFY_AUDIO_SETTINGS",
     "RECORD_AUDIO",
@@ -57,7 +66,9 @@ test("the app asks only for what it uses, and stays out of backups", () => {
   const purposes = Object.entries(ios.infoPlist).filter(([key]) => /Usage|Background/.test(key));
   expect(Object.fromEntries(purposes)).toEqual({
     NSCameraUsageDescription: expect.stringContaining("survey"),
-    NSMicrophoneUsageDescription: expect.stringContaining("survey"),
+    NSLocationWhenInUseUsageDescription: expect.stringContaining("survey"),
+    NSMicrophoneUsageDescription: expect.stringMatching(/tap Record.*respondent agrees/),
+    NSMotionUsageDescription: expect.stringContaining("survey"),
     NSPhotoLibraryUsageDescription: expect.stringContaining("survey"),
   });
 });

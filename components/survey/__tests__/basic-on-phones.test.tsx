@@ -53,3 +53,15 @@ test("the system's picker keeps to the limits, and a late hour does not change t
   expect(question("DAY").value).toBe("2027-03-28");
   expect(screen.getByText("28 March 2027")).toBeOnTheScreen();
 });
+
+test("the highlighted day can be confirmed on iOS, where a tap on it reports nothing", async () => {
+  const { question } = await renderInterview({
+    questions: [{ id: "DAY", type: "date", text: "When?", params: { max: "2001-02-03" } }],
+    device: { DatePicker: SystemDatePicker },
+  });
+  await act(async () => fireEvent.press(screen.getByText("Choose a date")));
+  const confirm = screen.queryByText("Choose 3 February 2001");
+  if (confirm) await act(async () => fireEvent.press(confirm));
+  // Android's dialog has its own button.
+  expect(question("DAY").value).toBe(Platform.OS === "ios" ? "2001-02-03" : null);
+});

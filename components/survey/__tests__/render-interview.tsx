@@ -43,7 +43,7 @@ export function openInterview({ questions, clock = systemClock, content, ...fiel
   return {
     run,
     interviewStore,
-    interview: { id: "interview", practice: false, project, stimuli, live },
+    interview: { id: "interview", practice: false, project, stimuli, filmShapes: {}, live },
   };
 }
 

@@ -72,6 +72,13 @@ export function DateQuestion({ question, actions }: InputProps<"date">) {
           accentColor={colors.accent}
           dark={colors.dark}
           onPick={actions.answer}
+          renderConfirm={(day) => (
+            <Button
+              icon="checkmark"
+              label={phrases("dateConfirm", { day: formatDay(day, language) })}
+              onPress={() => setDay(day)}
+            />
+          )}
           onClose={() => setPicking(false)}
         />
       )}

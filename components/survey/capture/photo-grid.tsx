@@ -16,13 +16,16 @@ const PREVIEW_SHAPE = 4 / 3;
 const LEAST_HEIGHT = 160;
 
 interface PhotoGridProps extends ReviewProps<"snapshot"> {
+  /** The photo that a retake failed to replace. */
+  readonly failedRetake?: string;
   /** Drawn under each photo. */
   readonly renderActions?: (mediaId: string, name: string) => ReactNode;
   /** Takes the place of the next photo. */
   readonly children?: ReactNode;
 }
 
-export function PhotoGrid({ question, value, renderActions, children }: PhotoGridProps) {
+export function PhotoGrid(props: PhotoGridProps) {
+  const { question, value, failedRetake, renderActions, children } = props;
   const phrases = usePhrases();
   const room = useRoom();
   const paired = question.params.maxPhotos > 1 && room.width >= TWO_COLUMNS_FROM;
@@ -36,7 +39,13 @@ export function PhotoGrid({ question, value, renderActions, children }: PhotoGri
         const earlier = question.takenEarlier?.includes(mediaId) ?? false;
         return (
           <View key={mediaId} style={[styles.cell, { width }]}>
-            <Photo mediaId={mediaId} name={name} earlier={earlier} height={height} />
+            <Photo
+              mediaId={mediaId}
+              name={name}
+              earlier={earlier}
+              failed={mediaId === failedRetake}
+              height={height}
+            />
             {renderActions?.(mediaId, name)}
           </View>
         );
@@ -50,10 +59,11 @@ interface PhotoProps {
   readonly mediaId: string;
   readonly name: string;
   readonly earlier: boolean;
+  readonly failed: boolean;
   readonly height: number;
 }
 
-function Photo({ mediaId, name, earlier, height }: PhotoProps) {
+function Photo({ mediaId, name, earlier, failed, height }: PhotoProps) {
   const phrases = usePhrases();
   const { colors } = useTheme();
   const file = useMediaFile(mediaId);
@@ -62,6 +72,7 @@ function Photo({ mediaId, name, earlier, height }: PhotoProps) {
   if (!file || broken)
     return <Notice tone="danger" title={name} message={phrases("captureUnreadable")} />;
 
+  const tone = failed ? "danger" : "success";
   const label = earlier ? `${name} (${phrases("photoEarlier")})` : name;
   return (
     <>
@@ -70,7 +81,7 @@ function Photo({ mediaId, name, earlier, height }: PhotoProps) {
         onPress={() => setEnlarged(true)}
         style={[
           styles.frame,
-          { height, borderColor: colors.success.ink, backgroundColor: colors.card },
+          { height, borderColor: colors[tone].ink, backgroundColor: colors.card },
         ]}
       >
         <Image
@@ -78,13 +89,13 @@ function Photo({ mediaId, name, earlier, height }: PhotoProps) {
           accessibilityLabel={name}
           // A copy in the image cache on disk would outlive the interview.
           cachePolicy="memory"
-          contentFit="cover"
+          contentFit="contain"
           onError={() => setBroken(true)}
           style={StyleSheet.absoluteFill}
         />
         <View style={styles.marks}>
           {earlier && <Pill tone="warning" icon="time-outline" label={phrases("photoEarlier")} />}
-          <Pill tone="success" icon="checkmark-circle" label={name} />
+          <Pill tone={tone} icon={failed ? "alert-circle" : "checkmark-circle"} label={name} />
         </View>
         <ZoomBadge />
       </Touchable>

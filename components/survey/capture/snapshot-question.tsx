@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 
 import { Button, ConfirmDialog, haptics, Notice } from "@/components/ui";
 import { space } from "@/constants/tokens";
+import { useDevice } from "@/contexts/device-context";
 import { usePhrases } from "@/contexts/survey-context";
 import { withoutPhoto } from "@/lib/engine/question-types/capture/snapshot";
 
@@ -15,11 +16,13 @@ import { usePhotoCapture } from "./use-photo-capture";
 
 export function SnapshotInput({ question, actions }: InputProps<"snapshot">) {
   const phrases = usePhrases();
+  const { restart } = useDevice();
   const { take, busy, fault, denied } = usePhotoCapture({ question, actions });
   const [unwanted, setUnwanted] = useState<string | null>(null);
   const { maxPhotos, allowEarlier } = question.params;
   const photos = question.value ?? [];
-  const refused = denied || fault === "permissionNeeded";
+  const refused = denied || fault?.cause === "permissionNeeded";
+  const failedRetake = photos.find((id) => id === fault?.replaces && !refused);
   const hasNextPlace = busy || (photos.length < maxPhotos && (!denied || allowEarlier));
 
   function remove() {
@@ -30,22 +33,38 @@ export function SnapshotInput({ question, actions }: InputProps<"snapshot">) {
     setUnwanted(null);
   }
 
+  const faultNotice = fault && !refused && (
+    <Notice
+      tone="danger"
+      title={failedRetake && phrases("photoNotReplaced")}
+      message={phrases(fault.cause)}
+      action={
+        fault.cause === "cameraStuck"
+          ? { label: phrases("cameraRestart"), onPress: () => void restart() }
+          : undefined
+      }
+    />
+  );
+
   function renderActions(mediaId: string, name: string) {
     const named = (label: string) => ({ label, "aria-label": `${label}: ${name}` });
     return (
-      <KeptActions
-        redo={{
-          ...named(phrases("photoRetake")),
-          icon: "camera-outline",
-          disabled: busy || denied,
-          onPress: () => take("camera", mediaId),
-        }}
-        remove={{
-          ...named(phrases("photoRemove")),
-          disabled: busy,
-          onPress: () => setUnwanted(mediaId),
-        }}
-      />
+      <>
+        {mediaId === failedRetake && faultNotice}
+        <KeptActions
+          redo={{
+            ...named(phrases("photoRetake")),
+            icon: "camera-outline",
+            disabled: busy || denied,
+            onPress: () => take("camera", mediaId),
+          }}
+          remove={{
+            ...named(phrases("photoRemove")),
+            disabled: busy,
+            onPress: () => setUnwanted(mediaId),
+          }}
+        />
+      </>
     );
   }
 
@@ -53,9 +72,15 @@ export function SnapshotInput({ question, actions }: InputProps<"snapshot">) {
     <View style={styles.question}>
       {refused && <PermissionNotice to="camera" />}
       {(photos.length > 0 || hasNextPlace) && (
-        <PhotoGrid question={question} value={photos} renderActions={renderActions}>
+        <PhotoGrid
+          question={question}
+          value={photos}
+          failedRetake={failedRetake}
+          renderActions={renderActions}
+        >
           {hasNextPlace && (
             <>
+              {!failedRetake && faultNotice}
               {busy && <CameraBusy />}
               {!busy && !denied && (
                 <CameraBlock
@@ -77,7 +102,6 @@ export function SnapshotInput({ question, actions }: InputProps<"snapshot">) {
           )}
         </PhotoGrid>
       )}
-      {fault && fault !== "permissionNeeded" && <Notice tone="danger" message={phrases(fault)} />}
       <ConfirmDialog
         visible={unwanted !== null}
         icon="trash-outline"

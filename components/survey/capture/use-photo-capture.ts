@@ -3,7 +3,7 @@ import { useEffect, useEffectEvent, useRef, useState } from "react";
 import { haptics } from "@/components/ui";
 import { useDevice } from "@/contexts/device-context";
 import { useBeforeLeaving } from "@/contexts/page-controls-context";
-import { CameraRefused, type PhotoSource } from "@/lib/device/camera.types";
+import { CameraRefused, CameraStuck, type PhotoSource } from "@/lib/device/camera.types";
 import { encodePhoto } from "@/lib/device/photo-encoder";
 import { withPhoto } from "@/lib/engine/question-types/capture/snapshot";
 import { discardCached } from "@/lib/services/recording/discard-cached";
@@ -16,7 +16,19 @@ const NEEDED_BYTES = 25_000_000;
 /** Android does not say whose photo it kept, so this file names the last request of any interview. */
 const LAST_REQUEST = "last-photo-request";
 
-type PhotoFault = "captureNoRoom" | "photoFailed" | "permissionNeeded";
+type FaultCause =
+  "captureNoRoom" | "photoFailed" | "photoLost" | "cameraStuck" | "permissionNeeded";
+
+interface PhotoFault {
+  readonly cause: FaultCause;
+  /** The photo that was to be retaken, or "" for a new photo. */
+  readonly replaces: string;
+}
+
+function causeOf(error: unknown): FaultCause {
+  if (error instanceof CameraStuck) return "cameraStuck";
+  return error instanceof CameraRefused ? "permissionNeeded" : "photoFailed";
+}
 
 export function usePhotoCapture({ question, actions }: InputProps<"snapshot">) {
   const { camera, files, randomId } = useDevice();
@@ -25,15 +37,16 @@ export function usePhotoCapture({ question, actions }: InputProps<"snapshot">) {
   const [fault, setFault] = useState<PhotoFault | null>(null);
   const running = useRef<Promise<void>>(undefined);
 
-  function run(work: () => Promise<void>) {
+  function run(replaces: string, work: () => Promise<FaultCause | void>) {
     if (running.current) return;
     setBusy(true);
     setFault(null);
     running.current = work()
       .catch(async (error: unknown) => {
         await permission.recheck();
-        setFault(error instanceof CameraRefused ? "permissionNeeded" : "photoFailed");
+        return causeOf(error);
       })
+      .then((cause) => setFault(cause ? { cause, replaces } : null))
       .finally(() => {
         actions.setProgress({ awaited: "" });
         running.current = undefined;
@@ -49,8 +62,8 @@ export function usePhotoCapture({ question, actions }: InputProps<"snapshot">) {
   }
 
   function take(source: PhotoSource, replaces = "") {
-    run(async () => {
-      if ((await files.freeBytes()) < NEEDED_BYTES) return setFault("captureNoRoom");
+    run(replaces, async () => {
+      if ((await files.freeBytes()) < NEEDED_BYTES) return "captureNoRoom";
       // Android may kill the app behind the camera, so all that it needs afterwards is saved first.
       const request = randomId();
       await files.writeText(LAST_REQUEST, request);
@@ -63,9 +76,11 @@ export function usePhotoCapture({ question, actions }: InputProps<"snapshot">) {
   const recover = useEffectEvent(() => {
     const { awaited, replaces, request } = question.progress;
     if (!awaited) return;
-    run(async () => {
-      if ((await files.readText(LAST_REQUEST)) !== request) return;
-      await keep(await camera.recoverPending(), awaited === "library", String(replaces));
+    run(String(replaces), async () => {
+      const isLastRequest = (await files.readText(LAST_REQUEST)) === request;
+      const uri = isLastRequest ? await camera.recoverPending().catch(() => null) : null;
+      await keep(uri, awaited === "library", String(replaces)).finally(camera.emptyCache);
+      if (uri === null) return "photoLost";
     });
   });
   useEffect(() => recover(), []);

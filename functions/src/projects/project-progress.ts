@@ -14,6 +14,7 @@ import {
   type ProjectProgressRequest,
 } from "@/lib/protocol/project-progress";
 import { archiveContent } from "@/server/archive";
+import { readFilmShapes } from "@/server/film-shapes";
 import { countQuotas } from "@/server/quota-counts";
 
 import { db } from "../admin";
@@ -41,14 +42,15 @@ async function progressOf(
     cellIds: cellIdsOf(document),
     unconfirmedIds,
   };
-  const [contentHash, counts] = await Promise.all([
+  const [contentHash, counts, filmShapes] = await Promise.all([
     archiveContent(db, projectId, document, { fielded: true }).catch((error: unknown) => {
       logError(`Could not archive ${projectId}`, error);
       return null;
     }),
     countQuotas(db, query),
+    readFilmShapes(db, projectId, document),
   ]);
-  return { projectId, contentHash, ...counts };
+  return { projectId, contentHash, ...counts, ...(filmShapes && { filmShapes }) };
 }
 
 /** Serves Update projects: archives what is about to go to the field, and counts its quotas. */

@@ -115,6 +115,13 @@ export const basicPhrases = {
     fr: "Choisir une date",
     ar: "اختر تاريخًا",
   },
+  dateConfirm: {
+    en: "Choose {day}",
+    de: "{day} wählen",
+    es: "Elegir el {day}",
+    fr: "Choisir le {day}",
+    ar: "اختيار {day}",
+  },
   dateToday: { en: "Today", de: "Heute", es: "Hoy", fr: "Aujourd’hui", ar: "اليوم" },
   clearDate: {
     en: "Clear the date",

@@ -26,6 +26,12 @@ export function openStimuli(files: FileStore, version: DownloadedVersion): Promi
   ]);
 }
 
+export function filmShapesByUri({ filmShapes = {} }: DownloadedVersion, stimuli: Stimuli) {
+  return Object.fromEntries(
+    Object.entries(filmShapes).map(([ref, shape]) => [own(stimuli, ref) ?? ref, shape]),
+  );
+}
+
 export function openMedia(files: FileStore, media: readonly MediaFile[]): Promise<MediaLibrary> {
   return openEach(media, async ({ id, localPath, contentType, waveform }) => [
     id,

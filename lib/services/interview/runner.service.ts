@@ -20,7 +20,7 @@ import { createDeviceMemory } from "./device-memory";
 import type { EarlierWork } from "./autosave-run";
 import { createLiveInterview } from "./live-interview";
 import type { InterviewStore } from "./live-interview.types";
-import { openFont, openMedia, openStimuli } from "./open-files";
+import { filmShapesByUri, openFont, openMedia, openStimuli } from "./open-files";
 import type { NewInterview, OpenedReview, Opening } from "./runner.types";
 
 interface RunnerDependencies {
@@ -72,7 +72,9 @@ export function createRunnerService(dependencies: RunnerDependencies) {
     ]);
     const live = createLiveInterview(run, interviewStoreOf(identity, run), earlier);
     const { id, practice } = identity;
-    return { status: "open", id, practice, project: version.project, stimuli, fontUri, live };
+    const { project } = version;
+    const filmShapes = filmShapesByUri(version, stimuli);
+    return { status: "open", id, practice, project, stimuli, filmShapes, fontUri, live };
   }
 
   return {

@@ -18,6 +18,8 @@ export interface OpenedInterview {
   readonly practice: boolean;
   readonly project: Project;
   readonly stimuli: Stimuli;
+  /** Each film's displayed width divided by its height, by its local address. */
+  readonly filmShapes: Readonly<Record<string, number>>;
   readonly fontUri: string | null;
   readonly live: LiveInterview;
 }

@@ -70,7 +70,8 @@ export function createQuotaService(dependencies: QuotaDependencies) {
 
     const answers = await fetchProgress(asked, signal);
     await change(() => {
-      const entries = answers.filter(isUsable).map(({ projectId, contentHash: _, ...counts }) => {
+      const entries = answers.filter(isUsable).map((answer) => {
+        const { projectId, contentHash: _hash, filmShapes: _shapes, ...counts } = answer;
         newestAnswered.set(projectId, question);
         const sentSince = ledgerOf(projectId).sentSince.filter(({ id }) => !arrived.has(id));
         return [projectId, { asOf: clock.now(), ...counts, sentSince }] as const;

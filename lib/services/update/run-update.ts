@@ -57,11 +57,13 @@ export async function runUpdate(
   const fetchStimuli = createStimulusFetcher(scope, backend, signal);
   const updates = assigned.map(async (listed) => {
     const { id } = listed;
+    const fromServer = progress.find(({ projectId }) => projectId === id);
     const outcome = await updateProject(listed, {
       projects,
       versions,
       clock,
-      archivedHash: progress.find(({ projectId }) => projectId === id)?.contentHash ?? null,
+      archivedHash: fromServer?.contentHash ?? null,
+      filmShapes: fromServer?.filmShapes ?? {},
       fetchStimuli: (project) => fetchStimuli(project, (meter) => report.downloading(id, meter)),
     });
     report.finished(id, outcome);

@@ -3,6 +3,7 @@ import type { CurrentVersion, ProjectCard, ProjectProblem } from "@/lib/db/proje
 import type { VersionRepository } from "@/lib/db/version.repository";
 import type { Clock } from "@/lib/device/device.types";
 import { contentHash, own, type Project } from "@/lib/engine";
+import type { FilmShapes } from "@/lib/protocol/project-progress";
 import { shortHash } from "@/utils/short-hash";
 
 import type { ProjectService } from "../project.service";
@@ -16,6 +17,7 @@ interface ProjectContext {
   readonly clock: Clock;
   /** The content that the server has archived for the export. */
   readonly archivedHash: string | null;
+  readonly filmShapes: FilmShapes;
   fetchStimuli(project: Project): Promise<Stimuli>;
 }
 
@@ -27,7 +29,7 @@ type Arrival =
 async function storeVersion(
   project: Project,
   hash: string,
-  { projects, versions, clock, fetchStimuli }: ProjectContext,
+  { projects, versions, clock, filmShapes, fetchStimuli }: ProjectContext,
 ): Promise<Arrival> {
   const { paths, problem } = await fetchStimuli(project);
   const current = projects.card(project.id)?.snapshot;
@@ -43,8 +45,20 @@ async function storeVersion(
   }
 
   const files = [...paths].sort(([a], [b]) => (a < b ? -1 : 1));
-  const id = shortHash(JSON.stringify([project.id, project.version, project.title, hash, files]));
-  await versions.save({ id, contentHash: hash, project, files: Object.fromEntries(files) });
+  const shapes = (project.files ?? []).flatMap(({ ref, sha256 }) => {
+    const shape = own(filmShapes, sha256);
+    return shape ? [[ref, shape] as const] : [];
+  });
+  const id = shortHash(
+    JSON.stringify([project.id, project.version, project.title, hash, files, ...shapes]),
+  );
+  await versions.save({
+    id,
+    contentHash: hash,
+    project,
+    files: Object.fromEntries(files),
+    filmShapes: Object.fromEntries(shapes),
+  });
   const snapshot = {
     id,
     version: project.version,

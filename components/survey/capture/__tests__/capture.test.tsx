@@ -1,12 +1,15 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { setAudioModeAsync, useAudioRecorder } from "expo-audio";
+import { launchCameraAsync } from "expo-image-picker";
 import { activateKeepAwakeAsync, deactivateKeepAwake } from "expo-keep-awake";
 import { randomUUID } from "node:crypto";
 
 import { CameraRefused } from "@/lib/device/camera.types";
+import { expoCamera } from "@/lib/device/expo-camera";
 
 import { renderInterview } from "../../__tests__/render-interview";
 
+jest.mock("expo-image-picker", () => ({ launchCameraAsync: jest.fn() }));
 jest.mock("expo-keep-awake", () => ({
   activateKeepAwakeAsync: jest.fn(async () => undefined),
   deactivateKeepAwake: jest.fn(async () => undefined),
@@ -33,7 +36,8 @@ function phone({ freeBytes = 1e9, texts = new Map(), ...camera } = {}) {
   return {
     files,
     randomId: randomUUID,
-    camera: { permission: { isGranted: async () => true }, ...camera },
+    camera: { permission: { isGranted: async () => true }, emptyCache: jest.fn(), ...camera },
+    restart: jest.fn(),
     openSettings: jest.fn(),
   };
 }
@@ -185,6 +189,38 @@ it("brings a photo to its question after Android killed the app behind the camer
     "file:///cache/shot.jpg",
     movedTo,
   ]);
+});
+
+it("asks again for a photo that Android did not hand back, and empties the picker's cache", async () => {
+  const questions = [{ id: "store", type: "open", text: "Store" }, ...PHOTO];
+  const texts = new Map();
+  const content = await killedBehindCamera(questions, texts);
+  const device = phone({
+    texts,
+    recoverPending: async () => null,
+    pick: async () => "file:///cache/again.jpg",
+  });
+
+  const { question } = await renderInterview({ questions, device, content });
+  await pass(1);
+  expect(screen.getByText(/the photo did not arrive/)).toBeTruthy();
+  expect(device.camera.emptyCache).toHaveBeenCalled();
+
+  await press("Take photo");
+  expect(question("Q").value).toEqual(["media-1"]);
+  expect(screen.queryByText(/the photo did not arrive/)).toBeNull();
+});
+
+it("offers a restart when the picker still waits for the photo of a destroyed activity", async () => {
+  launchCameraAsync.mockReturnValueOnce(new Promise(() => undefined));
+  launchCameraAsync.mockResolvedValueOnce({ canceled: true, assets: null });
+  void expoCamera.pick("camera");
+  const device = phone({ pick: expoCamera.pick });
+  await renderInterview({ questions: PHOTO, device });
+
+  await press("Take photo");
+  await press("Restart the app");
+  expect(device.restart).toHaveBeenCalled();
 });
 
 it("does not open the camera on a full device", async () => {

@@ -1,7 +1,8 @@
-import { writeFileSync } from "node:fs";
+import { readFileSync, writeFileSync } from "node:fs";
 import path from "node:path";
 
 import { startFileServer } from "@/dev/file-server";
+import { ROOT } from "@/dev/tools/environment";
 import { createAgency, valuesOf } from "@/e2e/support/agency";
 import { cancelUpdate } from "@/store/projects.thunks";
 
@@ -46,6 +47,17 @@ test("after a drop in the second of three stimuli, the old version runs until th
   expect(tablet.card(project)).toMatchObject({ problem: null, snapshot: { version: 2 } });
   expect(fetched()).toEqual(["2"]);
   expect(String(await tablet.stimulus(current(project).id, refs[1]))).toBe("2".repeat(5000));
+});
+
+test("an upright film arrives with its displayed shape, which is no part of the questionnaire", async () => {
+  const film = readFileSync(path.join(ROOT, "dev/fixtures/upright-film.mp4"));
+  const files = { "upright.mp4": film, "broken.mp4": "no film" };
+  const project = await publishWith(files, [pageAsking("Q1", Object.keys(files))]);
+  await tablet.update();
+
+  const version = await tablet.account().projects.openVersion(current(project).id);
+  expect(version.filmShapes).toEqual({ "upright.mp4": 36 / 64 });
+  expect(JSON.stringify(version.project)).not.toContain(String(36 / 64));
 });
 
 test("a cancelled first download leaves no project, and nothing that arrived is fetched again", async () => {
