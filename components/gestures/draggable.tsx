@@ -11,6 +11,7 @@ import { GestureDetector } from "react-native-gesture-handler";
 import Animated, { useAnimatedStyle, useSharedValue } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
 
+import { singleTap } from "@/components/ui";
 import { opacity } from "@/constants/tokens";
 
 import { useDrag } from "./drag-context";
@@ -108,7 +109,7 @@ export function Draggable(props: DraggableProps) {
             role="button"
             aria-pressed={selected}
             accessibilityState={{ selected }}
-            onPress={() => isEcho() || onPress()}
+            onPress={() => isEcho() || singleTap(onPress)()}
           />
         ) : (
           <View {...face} accessible role="img" />

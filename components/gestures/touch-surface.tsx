@@ -5,6 +5,7 @@ import { useAnimatedReaction, useDerivedValue, useSharedValue } from "react-nati
 import { scheduleOnRN } from "react-native-worklets";
 import useLatestCallback from "use-latest-callback";
 
+import { ignoreSecondTap } from "@/components/ui";
 import type { MarkColor } from "@/constants/mark-colors";
 
 import { DraftBoxes } from "./draft-boxes";
@@ -40,7 +41,10 @@ export function TouchSurface({ size, onTap, onDraw, pen }: TouchSurfaceProps) {
   const corner = useSharedValue(MIDDLE);
   const draft = useSharedValue<Rect | null>(null);
   // Another finger may have changed the answer since these gestures were made.
-  const reportTap = useLatestCallback(onTap);
+  const reportTap = useLatestCallback((spot: Point) => {
+    ignoreSecondTap();
+    onTap(spot);
+  });
   const reportArea = useLatestCallback((area: Rect) => onDraw?.(area));
 
   // While an item is carried, a touch here is the side of the hand, whenever it lands or lifts.

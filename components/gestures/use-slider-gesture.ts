@@ -75,6 +75,5 @@ export function useSliderGesture(options: SliderGestureOptions) {
     position.set(share);
   };
 
-  // In a browser each gesture measures the view, which is cheap only before the thumb moves.
   return { gesture: Gesture.Race(tap.enabled(enabled), pan), held, settleAt };
 }

@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { DirectionView, IconButton, ignoreSecondTap, Text } from "@/components/ui";
+import { DirectionView, IconButton, Text } from "@/components/ui";
 import { space } from "@/constants/tokens";
 import { usePhrases } from "@/contexts/survey-context";
 import { useInterval } from "@/hooks/use-interval";
@@ -43,11 +43,6 @@ export function PlayerBar({
     playing ? PLAYING_REFRESH_MS : RESTING_REFRESH_MS,
   );
 
-  const toggle = () => {
-    if (playing) playback.pause();
-    else playback.play();
-    ignoreSecondTap();
-  };
   const seek = (toMs: number) => {
     playback.seek(toMs);
     setPositionMs(toMs);
@@ -65,7 +60,7 @@ export function PlayerBar({
         icon={playing ? "pause" : "play"}
         label={named(phrases(playing ? "playPause" : "play"))}
         disabled={disabled || recording || playback.status === "loading"}
-        onPress={toggle}
+        onPress={playing ? playback.pause : playback.play}
       />
       <View style={styles.timeline}>
         <SeekBar

@@ -15,7 +15,6 @@ import type { Page } from "@/lib/engine";
 import { PageContent } from "./page-content";
 import { createPageScroll } from "./page-scroll";
 import { ProblemPointer } from "./problem-pointer";
-import { TapShield } from "./tap-shield";
 import { useLive, type LiveProps } from "./use-live";
 
 interface PageScrollerProps extends LiveProps {
@@ -77,15 +76,8 @@ export function PageScroller({ live, pages, footerHeight }: PageScrollerProps) {
         </View>
       </KeyboardAwareScrollView>
       <ProblemPointer live={live} scroll={scroll} />
-      <PageShield live={live} />
     </View>
   );
-}
-
-/** A tap meant for a page that has just turned by itself must not answer the next one. */
-function PageShield({ live }: LiveProps) {
-  const freshPage = useLive(live, ({ turnedBy, page }) => turnedBy === "itself" && page.key);
-  return freshPage ? <TapShield key={freshPage} /> : null;
 }
 
 const styles = StyleSheet.create({ viewport: { flex: 1 } });

@@ -1,4 +1,3 @@
-import { useRef, type Ref } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { Button, haptics, IconButton, Notice, Pill } from "@/components/ui";
@@ -9,7 +8,6 @@ import { useLayout } from "@/hooks/use-layout";
 
 import { isTaken, mayGoBack, mayGoOn } from "./page-state";
 import { SaveFailure } from "./save-failure";
-import { TapShield } from "./tap-shield";
 import { useLive, type LiveProps } from "./use-live";
 import { useAutoAdvance, usePageClock } from "./use-page-clock";
 import { useRunnerMargins } from "./use-runner-margins";
@@ -24,7 +22,6 @@ export function RunnerFooter({ live }: LiveProps) {
   const cramped = isNarrow && hasLargeText;
   const { isShort, insets, contentWidth } = useRunnerMargins();
   const bar = isShort ? space.xs : space.md;
-  const shield = useRef<View>(null);
   const isLast = useLive(live, ({ page }) => page.isLast);
   const pageError = useLive(live, ({ page }) => page.error);
   const canGoBack = useLive(live, mayGoBack);
@@ -35,8 +32,6 @@ export function RunnerFooter({ live }: LiveProps) {
   const givesWay = useLive(live, (state) => isShort && isTaken(state) && !state.saveFailed);
 
   function next() {
-    // On a slow phone the second tap lands before the shield is drawn, and arrives after it.
-    if (shield.current) return;
     haptics.light();
     void live.next();
   }
@@ -86,27 +81,17 @@ export function RunnerFooter({ live }: LiveProps) {
               style={styles.back}
             />
           )}
-          <View style={styles.next}>
-            <Button
-              trailingIcon={cramped ? undefined : isLast ? "checkmark" : "arrow-forward"}
-              label={phrases(isLast ? "finish" : "next")}
-              disabled={!canGoOn || untilNext > 0}
-              onPress={next}
-              style={styles.nextButton}
-            />
-            <NextShield live={live} ref={shield} />
-          </View>
+          <Button
+            trailingIcon={cramped ? undefined : isLast ? "checkmark" : "arrow-forward"}
+            label={phrases(isLast ? "finish" : "next")}
+            disabled={!canGoOn || untilNext > 0}
+            onPress={next}
+            style={styles.next}
+          />
         </View>
       </View>
-      {isShort && <TapShield />}
     </View>
   );
-}
-
-/** A double tap on Next must not skip the page that the first tap brought. */
-function NextShield({ live, ref }: LiveProps & { readonly ref: Ref<View> }) {
-  const freshPage = useLive(live, ({ turnedBy, page }) => turnedBy && page.key);
-  return freshPage ? <TapShield key={freshPage} ref={ref} /> : null;
 }
 
 const styles = StyleSheet.create({
@@ -117,5 +102,4 @@ const styles = StyleSheet.create({
   back: { minWidth: "32%", maxWidth: "50%" },
   arrow: { alignSelf: "center" },
   next: { flex: 1 },
-  nextButton: { flexGrow: 1 },
 });

@@ -1,11 +1,14 @@
+import { useLayoutEffect } from "react";
+
+import { ignoreAllTaps, ignoreSecondTap } from "@/components/ui";
 import type { OpenedInterview } from "@/lib/services/interview/runner.types";
 
 import { ClosingPage } from "./closing-page";
 import { InterviewPages } from "./interview-pages";
 import { LeaveGuard } from "./leave-guard";
+import { isTaken } from "./page-state";
 import { ProjectThemeProvider } from "./project-theme-provider";
-import { TapShield } from "./tap-shield";
-import { useLive } from "./use-live";
+import { useLive, type LiveProps } from "./use-live";
 
 interface RunningInterviewProps {
   readonly interview: OpenedInterview;
@@ -30,8 +33,18 @@ export function RunningInterview(props: RunningInterviewProps) {
       ) : (
         <InterviewPages interview={interview} onPause={onLeave} />
       )}
-      <TapShield key={ending ? "closing" : "first page"} />
+      <PageTurnGuard live={live} />
       <LeaveGuard live={live} />
     </ProjectThemeProvider>
   );
+}
+
+/** A tap that was meant for the page before must not answer or skip the one that has replaced it. */
+function PageTurnGuard({ live }: LiveProps) {
+  const shown = useLive(live, (state) => state.ending ?? `${state.page.key} ${isTaken(state)}`);
+  useLayoutEffect(() => {
+    if (live.state.get().turnedBy === "tap") ignoreSecondTap();
+    else ignoreAllTaps();
+  }, [live, shown]);
+  return null;
 }

@@ -7,6 +7,7 @@ import { fixedColors } from "@/constants/palettes";
 import { duration, iconSize, opacity, radius, space, stroke, target } from "@/constants/tokens";
 import { useTheme } from "@/contexts/theme-context";
 
+import { singleTap } from "./double-tap-guard";
 import { Icon, type IconName } from "./icon";
 import { Spinner } from "./spinner";
 import { Text } from "./text";
@@ -61,7 +62,7 @@ export function Button(props: ButtonProps) {
       aria-label={props["aria-label"] ?? label}
       aria-busy={busy}
       disabled={disabled || busy}
-      onPress={() => props.onPress()}
+      onPress={singleTap(props.onPress)}
       style={[styles.frame, props.style]}
       testID={props.testID}
     >

@@ -4,6 +4,7 @@ import { TouchableRipple } from "react-native-paper";
 import { iconSize, opacity, radius, stroke, target } from "@/constants/tokens";
 import { useTheme } from "@/contexts/theme-context";
 
+import { singleTap } from "./double-tap-guard";
 import { Icon, type IconName } from "./icon";
 import type { TouchableProps } from "./touchable";
 
@@ -12,13 +13,15 @@ interface IconButtonProps extends Pick<TouchableProps, "style" | "testID" | "ari
   /** What a screen reader says. */
   readonly label: string;
   readonly onPress: () => void;
+  /** Each of several quick taps counts, as on a button that adds a point. */
+  readonly repeats?: boolean;
   readonly disabled?: boolean;
   readonly variant?: "plain" | "tonal" | "filled";
   readonly color?: string;
 }
 
 export function IconButton(props: IconButtonProps) {
-  const { icon, label, variant = "plain", color, onPress, style, ...rest } = props;
+  const { icon, label, variant = "plain", color, onPress, repeats, style, ...rest } = props;
   const { colors } = useTheme();
   const ink = { plain: colors.text, tonal: colors.brand.ink, filled: colors.onFill }[variant];
   return (
@@ -27,7 +30,7 @@ export function IconButton(props: IconButtonProps) {
       borderless
       role="button"
       aria-label={label}
-      onPress={() => onPress()}
+      onPress={repeats ? () => onPress() : singleTap(onPress)}
       style={[
         styles.button,
         rest.disabled && styles.disabled,

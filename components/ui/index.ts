@@ -3,7 +3,7 @@ export { Card } from "./card";
 export { Chip } from "./chip";
 export { ConfirmDialog } from "./confirm-dialog";
 export { DirectionView } from "./direction-view";
-export { DoubleTapGuard, ignoreSecondTap } from "./double-tap-guard";
+export { DoubleTapGuard, ignoreAllTaps, ignoreSecondTap, singleTap } from "./double-tap-guard";
 export { EmptyState } from "./empty-state";
 export { haptics } from "./haptics";
 export { Icon, type IconName } from "./icon";

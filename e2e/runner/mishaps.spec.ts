@@ -3,6 +3,7 @@ import path from "node:path";
 import { SAMPLES, valuesOf } from "../support/agency";
 import { expect, test } from "../support/fixtures";
 import { capturedFiles, killAndResume } from "../support/media";
+import { doubleTap } from "../support/touch";
 import { options, pageOf, yesOrNo } from "./display-survey";
 import { begin, button, field, heading, next, radio, row, send } from "./respondent";
 
@@ -14,20 +15,6 @@ function fillTheDisk() {
     throw new DOMException("The disk is full", "QuotaExceededError");
   };
   return () => void (Storage.prototype.setItem = setItem);
-}
-
-/** The second tap follows as soon as the first has changed the screen, however slow the machine. */
-async function tapTwice(control) {
-  const { x, y, width, height } = control.getBoundingClientRect();
-  const question = document.querySelector("[data-testid^=question-]");
-  await new Promise((turned) => {
-    const watch = { childList: true, subtree: true };
-    new MutationObserver(() => question.isConnected || turned(null)).observe(document.body, watch);
-    control.click();
-  });
-  document.elementFromPoint(x + width / 2, y + height / 2).click();
-  // A busy phone hands a tap to the button that was there when the finger came down.
-  control.click();
 }
 
 test("a slip of the finger, a full disk and a kill lose no answer @interview", async ({
@@ -167,9 +154,9 @@ test("hasty taps do no harm, a refused Next shows the problem, and leaving asks 
   await begin({ app, agency }, await agency.publish({ pages }));
 
   await test.step("a double tap neither clears a choice nor skips a page", async () => {
-    await radio(page, "Yes").evaluate((option) => [option.click(), option.click()]);
+    await doubleTap(radio(page, "Yes"));
     await expect(radio(page, "Yes")).toBeChecked();
-    await button(page, "Next").evaluate(tapTwice);
+    await doubleTap(button(page, "Next"), () => app.question("Q2").waitFor());
     await radio(app.question("Q2"), "No").tap();
     await next(page);
   });
@@ -196,7 +183,7 @@ test("hasty taps do no harm, a refused Next shows the problem, and leaving asks 
 
   await test.step("the closing screen outlasts a double tap, and offers a fresh interview", async () => {
     await radio(page, "Yes").tap();
-    await button(page, "Finish").evaluate(tapTwice);
+    await doubleTap(button(page, "Finish"), () => heading(page, "Thank you").waitFor());
     await expect(heading(page, "Thank you")).toBeVisible();
     await button(page, "Next interview").tap();
     await expect(radio(app.question("Q1"), "Yes")).not.toBeChecked();

@@ -1,4 +1,6 @@
-import type { Locator, Page } from "@playwright/test";
+import { expect, type Locator, type Page } from "@playwright/test";
+
+import { duration } from "@/constants/tokens";
 
 import { devtoolsOf } from "./devtools";
 
@@ -42,4 +44,27 @@ export async function drag(page: Page, from, to, steps = 8) {
   // A finger that lifts on the move flings, and Chromium spends the next tap on ending the fling.
   await page.waitForTimeout(REST_MS);
   await finger.lift();
+}
+
+/** Runs in the page: holds back every timer of that length until the returned function is called. */
+function holdTimers(heldMs) {
+  const { setTimeout } = window;
+  let release;
+  const released = new Promise((resolve) => (release = resolve));
+  window.setTimeout = (work, ms, ...rest) =>
+    setTimeout(ms === heldMs ? () => released.then(work) : work, ms, ...rest);
+  return () => release((window.setTimeout = setTimeout));
+}
+
+/** Two taps on one spot, which the app takes as quick ones however slow the machine is. */
+export async function doubleTap(element: Locator, between = async () => {}) {
+  const page = element.page();
+  await expect(page.getByTestId("tap-cover")).toHaveCount(0);
+  await element.scrollIntoViewIfNeeded();
+  const { x, y } = await pointIn(element);
+  const release = await page.evaluateHandle(holdTimers, duration.doubleTap);
+  await page.touchscreen.tap(x, y);
+  await between();
+  await page.touchscreen.tap(x + 3, y - 2);
+  await release.evaluate((letGo) => letGo());
 }

@@ -8,15 +8,13 @@ import { chosenColumns } from "@/lib/engine/question-types/basic/matrix-rows";
 
 import { ChoiceMark } from "../choice-mark";
 import { OptionRow, type OptionProps } from "../option-row";
-import { useSecondTap } from "../use-second-tap";
 import { rowName } from "./matrix-names";
 import type { RowProps } from "./matrix.types";
-import { toggled } from "./multi-question";
+import { chosenAfterTap, toggled } from "./tapped-choice";
 
 /** The columns of one row, to choose from. */
 export function MatrixChoices({ matrix, row, answer }: RowProps) {
   const { columns, layout, multiple } = matrix;
-  const afterTap = useSecondTap();
   const chosen = chosenColumns(answer);
   const name = rowName(row);
   const stacked = !layout.grid && layout.perRow === 1;
@@ -28,7 +26,7 @@ export function MatrixChoices({ matrix, row, answer }: RowProps) {
     matrix.changeRow(row.code, (before) =>
       multiple
         ? toggled(chosenColumns(before), code)
-        : afterTap(code, before, !matrix.required || row.other === true),
+        : chosenAfterTap(code, before, !matrix.required || row.other === true),
     );
   }
 

@@ -6,16 +6,12 @@ import { Hint } from "../hint";
 import type { InputProps, ReviewProps } from "../question.types";
 import { Choices } from "./choices";
 import { ChosenOptions } from "./given-answer";
+import { toggled } from "./tapped-choice";
 
 function howMany({ minChoices: min = 0, maxChoices: max }: ParamsOf<"multi">, phrases: Phrases) {
   if (max === undefined) return min > 1 ? phrases("chooseOrMore", { min }) : phrases("chooseAny");
   if (min >= max) return phrases("chooseExactly", { max });
   return phrases(min > 1 ? "chooseBetween" : "chooseUpTo", { min, max });
-}
-
-/** The engine then lets an exclusive code clear the others. */
-export function toggled(codes: readonly string[], code: string): string[] {
-  return codes.includes(code) ? codes.filter((other) => other !== code) : [...codes, code];
 }
 
 export function MultiQuestion({ question, actions }: InputProps<"multi">) {

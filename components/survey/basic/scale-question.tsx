@@ -7,11 +7,11 @@ import type { ParamsOf, Phrases } from "@/lib/engine";
 import { scalePoints } from "@/lib/engine/question-types/basic/scale";
 
 import type { InputProps, ReviewProps } from "../question.types";
-import { useSecondTap } from "../use-second-tap";
 import { balancedPerRow, EvenRows } from "./even-rows";
 import { GivenAnswer } from "./given-answer";
 import { ScaleEnds } from "./scale-ends";
 import { isDrawn, isLit, ScalePoint, ScaleSymbol } from "./scale-point";
+import { chosenAfterTap } from "./tapped-choice";
 
 const DIGIT_WIDTH = 13;
 const WIDEST_POINT = 104;
@@ -30,7 +30,6 @@ export function ScaleQuestion({ question, actions }: InputProps<"scale">) {
   const phrases = usePhrases();
   const room = useRoom();
   const { fontScale } = useWindowDimensions();
-  const afterTap = useSecondTap();
 
   const points = scalePoints(params);
   const digits = Math.max(...points.map((point) => String(point).length));
@@ -45,7 +44,7 @@ export function ScaleQuestion({ question, actions }: InputProps<"scale">) {
 
   function choose(point: number) {
     haptics.light();
-    actions.update((chosen) => afterTap(point, chosen, !required));
+    actions.update((chosen) => chosenAfterTap(point, chosen, !required));
   }
 
   return (

@@ -34,13 +34,16 @@ function Matches({ listed, search, ...choices }: MatchesProps) {
   const phrases = usePhrases();
   const [typed, setTyped] = useState("");
   const [limit, setLimit] = useState(FIRST_MATCHES);
+  // Rows stay where they are while options are tapped, so this changes only with the search.
+  const [pinned, setPinned] = useState(chosen);
   const matches = search(typed);
   const shown = matches.slice(0, limit);
-  const allChosen = listed.filter(({ code }) => chosen.includes(code));
+  const allChosen = listed.filter(({ code }) => pinned.includes(code) || chosen.includes(code));
   const chosenElsewhere = allChosen.filter((option) => !shown.includes(option));
 
   function type(text: string) {
     setTyped(text);
+    setPinned(chosen);
     setLimit(FIRST_MATCHES);
   }
 

@@ -1,17 +1,16 @@
 import { haptics } from "@/components/ui";
 
 import type { InputProps, ReviewProps } from "../question.types";
-import { useSecondTap } from "../use-second-tap";
 import { Choices } from "./choices";
 import { ChosenOptions } from "./given-answer";
+import { chosenAfterTap } from "./tapped-choice";
 
 export function SingleQuestion({ question, actions }: InputProps<"single">) {
   const { value, required } = question;
-  const afterTap = useSecondTap();
 
   function choose(code: string) {
     haptics.light();
-    actions.update((chosen) => afterTap(code, chosen, !required));
+    actions.update((chosen) => chosenAfterTap(code, chosen, !required));
   }
 
   return (

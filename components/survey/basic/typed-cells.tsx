@@ -15,12 +15,12 @@ import {
 import { typedRowOf } from "@/lib/engine/question-types/basic/matrix-rows";
 import { withEntry } from "@/utils/with-entry";
 
-import { useSecondTap } from "../use-second-tap";
 import { CellPicker, CellTiles } from "./cell-choice";
 import { showsTiles } from "./matrix-layout";
 import { columnName } from "./matrix-names";
 import type { RowProps } from "./matrix.types";
 import { numberKeypad } from "./number-keypad";
+import { chosenAfterTap } from "./tapped-choice";
 
 /** One row's fields, such as listed, price and facings. */
 export function TypedCells(props: RowProps) {
@@ -62,7 +62,6 @@ interface TypedCellProps extends RowProps {
 function TypedCell({ matrix, row, index, answer, flagged, column, place }: TypedCellProps) {
   const { fields, required } = matrix;
   const phrases = usePhrases();
-  const afterTap = useSecondTap();
   const cells = typedRowOf(answer) ?? {};
   const text = String(own(cells, column.code) ?? "");
   const name = `${row.label}: ${columnName(column)}`;
@@ -80,7 +79,7 @@ function TypedCell({ matrix, row, index, answer, flagged, column, place }: Typed
   function choose(code: string) {
     haptics.light();
     tapped.current = true;
-    const kept = afterTap(code, text, !required || Boolean(column.optional ?? row.other));
+    const kept = chosenAfterTap(code, text, !required || Boolean(column.optional ?? row.other));
     setCell(column.type === "yes_no" && kept !== null ? kept === "true" : kept);
   }
 

@@ -86,6 +86,7 @@ export function MarkerQuestion({ question, actions }: InputProps<"marker">) {
           renderTools={(area, label, replace) =>
             RESIZES.map(({ phrase, icon, factor }) => (
               <IconButton
+                repeats
                 key={phrase}
                 icon={icon}
                 label={phrases(phrase, { label })}

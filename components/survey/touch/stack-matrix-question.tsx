@@ -1,4 +1,3 @@
-import { useEffect, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { DragBoard } from "@/components/gestures/drag-board";
@@ -18,7 +17,7 @@ import { ItemToken } from "./parts/item-token";
 import { tokenSizes } from "./parts/token-size";
 import { TouchFrame } from "./parts/touch-frame";
 import { useUndo } from "./parts/use-undo";
-import { CardStack, DEAL_MS } from "./stack/card-stack";
+import { CardStack } from "./stack/card-stack";
 import { RatedCards, ratedCards } from "./stack/rated-cards";
 import { RatingPiles, usePilesInRow } from "./stack/rating-piles";
 
@@ -54,17 +53,8 @@ export function StackMatrixQuestion({ question, actions }: InputProps<"stack_mat
   const [top] = cards;
   useAnnouncement(top?.label);
 
-  // A double tap must not rate a card that nobody has seen.
-  const [dealing, setDealing] = useState(false);
-  useEffect(() => {
-    if (!dealing) return;
-    const timer = setTimeout(() => setDealing(false), DEAL_MS);
-    return () => clearTimeout(timer);
-  }, [dealing]);
-
   const rate = (card: string, rating: string) => {
     haptics.light();
-    setDealing(true);
     change({ ...value, [card]: rating });
   };
 
@@ -95,7 +85,7 @@ export function StackMatrixQuestion({ question, actions }: InputProps<"stack_mat
             ratings={columns}
             given={Object.values(value ?? {})}
             inRow={layout.pileWidth !== null}
-            disabled={dealing || !top}
+            disabled={!top}
             onRate={(rating) => top && rate(top.code, rating)}
           />
           <RatedCards

@@ -67,7 +67,12 @@ export function Turntable({ uris, width, onShape, onFrame, onTurned, onFail }: T
     onFrame(frame);
     onTurned();
   };
-  const button = { color: fixedColors.white, disabled: !loaded, style: styles.button };
+  const button = {
+    repeats: true,
+    color: fixedColors.white,
+    disabled: !loaded,
+    style: styles.button,
+  };
 
   return (
     <DirectionView direction="ltr" style={styles.table}>

@@ -2,14 +2,13 @@ import { useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { Slider } from "@/components/gestures/slider";
-import { Card, haptics, Text } from "@/components/ui";
+import { Card, haptics, IconButton, Text } from "@/components/ui";
 import { space } from "@/constants/tokens";
 import { usePhrases, useRoom } from "@/contexts/survey-context";
 import type { OptionView, ParamsOf } from "@/lib/engine";
 import { createSignal } from "@/utils/signal";
 
 import { ItemPicture } from "../parts/item-picture";
-import { StepButton } from "../parts/step-button";
 import { RowPoints } from "./row-points";
 
 const ONE_ROW_FROM = 600;
@@ -59,9 +58,10 @@ export function AllocationRow(props: AllocationRowProps) {
         {!oneRow && figure}
       </View>
       <View style={[styles.row, oneRow && styles.grow]}>
-        <StepButton
+        <IconButton
           icon="remove"
-          tonal
+          variant="tonal"
+          repeats
           label={phrases("fewerPoints", { label })}
           disabled={held < params.step}
           onPress={() => stepBy(-1)}
@@ -81,9 +81,10 @@ export function AllocationRow(props: AllocationRowProps) {
             onChange={(given) => onChange(code, given)}
           />
         </View>
-        <StepButton
+        <IconButton
           icon="add"
-          tonal
+          variant="tonal"
+          repeats
           label={phrases("morePoints", { label })}
           disabled={left < params.step}
           onPress={() => stepBy(1)}

@@ -39,6 +39,7 @@ export function NudgeBar({ label, axis, onNudge, onRemove, children }: NudgeBarP
         <DirectionView direction="ltr" style={styles.arrows}>
           {arrows.map(({ phrase, icon, direction }) => (
             <IconButton
+              repeats
               key={phrase}
               icon={icon}
               color={colors.link}

@@ -2,14 +2,13 @@ import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import Animated, { useAnimatedStyle } from "react-native-reanimated";
 
-import { Icon, Text, Touchable } from "@/components/ui";
+import { Icon, IconButton, Text, Touchable } from "@/components/ui";
 import { iconSize, radius, shadow, space, stroke, target } from "@/constants/tokens";
 import { usePhrases, useRoom } from "@/contexts/survey-context";
 import { useTheme } from "@/contexts/theme-context";
 import type { OptionView } from "@/lib/engine";
 
 import { ItemPicture } from "../parts/item-picture";
-import { StepButton } from "../parts/step-button";
 import { useTilePaint } from "../parts/use-tile-paint";
 import { RowHandle, type ListGrip } from "./row-handle";
 
@@ -78,13 +77,15 @@ export const RankingRow = memo(function RankingRow(props: RankingRowProps) {
       )}
       {(chosen || roomy) && (
         <View style={styles.arrows}>
-          <StepButton
+          <IconButton
+            color={colors.link}
             icon="chevron-up"
             label={phrases("moveUp", { label })}
             disabled={index === 0}
             onPress={() => onMove(index, index - 1)}
           />
-          <StepButton
+          <IconButton
+            color={colors.link}
             icon="chevron-down"
             label={phrases("moveDown", { label })}
             disabled={index === count - 1}

@@ -11,8 +11,8 @@ import type { OptionView } from "@/lib/engine";
 
 import { ItemPicture } from "../parts/item-picture";
 
-/** How long a new card takes to come up. No rating is taken meanwhile. */
-export const DEAL_MS = 280;
+/** How long a new card takes to come up. */
+const DEAL_MS = 280;
 
 const TILTS = ["2.5deg", "-3deg"];
 const DEAL = {

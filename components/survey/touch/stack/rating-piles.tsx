@@ -1,9 +1,9 @@
-import { Pressable, StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { DropZone } from "@/components/gestures/drop-zone";
-import { Text } from "@/components/ui";
+import { Text, Touchable } from "@/components/ui";
 import { widthFor } from "@/components/ui/text-width";
-import { opacity, radius, space, stroke, target, typography } from "@/constants/tokens";
+import { radius, space, stroke, target, typography } from "@/constants/tokens";
 import { useTheme } from "@/contexts/theme-context";
 import type { OptionView } from "@/lib/engine";
 
@@ -43,19 +43,11 @@ export function RatingPiles({ ratings, given, inRow, disabled, onRate }: RatingP
             zone={rating.code}
             style={inRow ? styles.grow : tiled && styles.tile}
           >
-            {/* Not a Touchable: dimming while each card comes up would flicker. */}
-            <Pressable
-              role="button"
+            <Touchable
               aria-label={rating.label}
               disabled={disabled}
               onPress={() => onRate(rating.code)}
-              style={({ pressed }) => [
-                styles.pile,
-                inRow && styles.upright,
-                !tiled && styles.row,
-                paint,
-                pressed && styles.pressed,
-              ]}
+              style={[styles.pile, inRow && styles.upright, !tiled && styles.row, paint]}
             >
               {rating.imageRef ? <ItemPicture item={rating} style={styles.picture} /> : null}
               <Text
@@ -67,7 +59,7 @@ export function RatingPiles({ ratings, given, inRow, disabled, onRate }: RatingP
                 {rating.label}
               </Text>
               {count > 0 && <Badge text={String(count)} style={tiled && styles.corner} />}
-            </Pressable>
+            </Touchable>
           </DropZone>
         );
       })}
@@ -92,7 +84,6 @@ const styles = StyleSheet.create({
     borderWidth: stroke.control,
   },
   upright: { minHeight: 80, paddingHorizontal: space.xs },
-  pressed: { opacity: opacity.pressed },
   label: { flex: 1, paddingHorizontal: space.sm },
   picture: { width: 40, height: 40 },
   corner: { position: "absolute", top: -space.sm, end: -space.xs },
