@@ -1,27 +1,10 @@
-import { buildSync } from "esbuild";
-
-import { emulatorBackend, EMULATORS } from "@/dev/emulator-settings";
+import { EMULATORS } from "@/dev/emulator-settings";
 import { startFaultyProxy } from "@/dev/faulty-proxy";
 import { nodeDevice } from "@/dev/stand-ins/node-device";
-import { ROOT } from "@/dev/tools/environment";
 import { createAgency } from "@/e2e/support/agency";
 import { photoBytes, storeInterview } from "@/lib/db/__tests__/interview-fixtures";
 
-// Phones get other builds of Firebase than Node and browsers do. These are Metro's rules for them.
-const [{ text: phoneBuild }] = buildSync({
-  stdin: {
-    contents: `
-      export { getReactNativePersistence } from "firebase/auth";
-      export { createServices } from "./lib/services/create-services";`,
-    resolveDir: ROOT,
-  },
-  bundle: true,
-  write: false,
-  format: "cjs",
-  platform: "neutral",
-  conditions: ["react-native"],
-  mainFields: ["react-native", "browser", "main"],
-}).outputFiles;
+import { phoneServices } from "./phone-build";
 
 const device = nodeDevice();
 let agency, network, services;
@@ -29,11 +12,7 @@ let agency, network, services;
 /** Evaluates the bundle afresh, so that Firebase remembers only what it has stored. */
 async function launch() {
   await services?.close();
-  const module = {};
-  new Function("module", phoneBuild)(module);
-  const { createServices, getReactNativePersistence } = module.exports;
-  const backend = emulatorBackend(getReactNativePersistence(device.store), network.emulators);
-  services = createServices({ device, backend });
+  services = phoneServices(device, network.emulators);
   return services.restore();
 }
 
