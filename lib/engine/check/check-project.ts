@@ -6,6 +6,7 @@ import { childAt } from "./place";
 import type { CheckOptions, CheckResult } from "./problem.types";
 import { readShape, type Shape } from "./read-shape";
 import { createReport, type Report } from "./report";
+import { checkAudioAudit } from "./rules/audio-audit.rule";
 import { checkBlocks } from "./rules/blocks.rule";
 import { checkPages } from "./rules/pages.rule";
 import { checkProjectFields } from "./rules/project.rule";
@@ -21,6 +22,7 @@ const RULES = [
   checkBlocks,
   checkPages,
   checkWording,
+  checkAudioAudit,
 ];
 
 function refusal(report: Report): CheckResult {

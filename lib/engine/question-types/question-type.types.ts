@@ -142,6 +142,8 @@ export interface QuestionType<Written, Params, Value> {
   readonly kind: ValueKind;
   /** A measurement: its value cannot be cleared, preset or carried. */
   readonly measured?: boolean;
+  /** Every answer of this type identifies the respondent, as if the question were `personal`. */
+  readonly personal?: boolean;
   /** Has a text field for an option marked `other`. */
   readonly asksOther?: boolean;
   /** Its codes are in order of rank, so `Q5.a` reads as a place and not as yes or no. */

@@ -1,6 +1,7 @@
 import { z } from "zod";
 import { LIMITS } from "../limits";
 import { blockSchema } from "./block.schema";
+import { audioAuditSchema, projectLocationSchema } from "./evidence.schema";
 import {
   code,
   day,
@@ -13,6 +14,7 @@ import {
   text,
   wording,
 } from "./fields.schema";
+import { format2 } from "./formats";
 import { optionSchema } from "./option.schema";
 import { pageSchema } from "./page.schema";
 import { variableSchema } from "./variable.schema";
@@ -101,6 +103,12 @@ export const projectSchema = z.strictObject({
     .describe("A missing text falls back to the first."),
   phrases: z.record(z.string(), text).optional().describe("Your own button labels and messages."),
   closingText: wording("The closing screen's text after a complete interview."),
+  location: format2(projectLocationSchema.optional()).describe(
+    "Stores where each interview began and ended.",
+  ),
+  audioAudit: format2(audioAuditSchema.optional()).describe(
+    "Records consenting interviews, so that the host can check them.",
+  ),
   minDurationSec: z
     .number()
     .positive()

@@ -10,6 +10,7 @@ import {
   text,
   wording,
 } from "./fields.schema";
+import { hostOnly } from "./formats";
 import { labelledSchema, optionSchema } from "./option.schema";
 import { selectionSchema } from "./selection.schema";
 
@@ -55,6 +56,7 @@ const sharedFields = z.strictObject({
   presetFrom: condition("As `preset`, calculated: today, or Q5 * 2."),
   carry: flag("The next interview on this device starts with the same answer."),
   namesInterview: flag("The answer names the interview in lists and file names; a repeat warns."),
+  personal: hostOnly(flag("A name, phone number or the like: it stays out of the data set.")),
   flagStraightLine: flag("Flags the interview when three or more rows all get the same rating."),
 });
 
