@@ -5,20 +5,24 @@ import { createReport, type Report } from "../check/report";
 import { chosenBranches, inPlainWords, reportIssue } from "../check/schema-issues";
 import { MISSING_REASONS } from "../interview/content.types";
 import { missingChoicesOf } from "../interview/question-view";
+import { isRoster } from "../questionnaire/outline";
 import { openQuestionnaire } from "../questionnaire/questionnaire";
 import { own } from "../records";
+import { parseKey } from "../round-path";
 import { day } from "../schema/fields.schema";
 import type { Project } from "../schema/project.schema";
 
 const byKey = <Value extends z.ZodType>(value: Value) => z.record(z.string(), value).nullish();
 
-/** A question in a loop is scripted as `Q5[acme]` for one round, or as `Q5` for all. */
+/** In loops, a key such as `KM[2][1]` scripts one round, and `KM[2]` or `KM` all rounds below. */
 const caseSchema = z.looseObject({
   seed: z.int().nullish(),
   answers: byKey(z.unknown()),
   other: byKey(z.record(z.string(), z.string())),
   missing: byKey(z.enum(MISSING_REASONS)),
   timingMs: byKey(z.number()),
+  rounds: byKey(z.int().min(0)),
+  interviewer: z.string().nullish(),
   today: day.nullish(),
   language: z.string().nullish(),
   quotaCounts: byKey(z.number()),
@@ -40,13 +44,20 @@ type CasesResult =
 
 /** A slip in a name leaves its question unanswered, which may well pass for the route wanted. */
 function warnOfSlips(script: ReplayCase, path: Path, project: Project, report: Report): void {
-  const { questions } = openQuestionnaire(project);
+  const { questions, outline } = openQuestionnaire(project);
   for (const key of Object.keys(script).filter((key) => !Object.hasOwn(caseSchema.shape, key))) {
     const suggestion = report.suggest(key, Object.keys(caseSchema.shape));
     if (suggestion) report.add("warning", path, `unknown key "${key}"`, { suggestion });
   }
+  const rosters = [...outline.blocksById.values()].filter(isRoster).map(({ code }) => code);
+  for (const { id } of Object.keys(script.rounds ?? {}).map(parseKey)) {
+    if (!rosters.includes(id))
+      report.add("warning", path, `${id} is not a roster`, {
+        suggestion: report.suggest(id, rosters),
+      });
+  }
   for (const key of Object.keys({ ...script.answers, ...script.other, ...script.missing })) {
-    const id = key.replace(/\[.*\]$/, "");
+    const id = parseKey(key).id;
     const asked = (questions.get(key) ?? questions.get(id))?.question;
     const missing = own(script.missing, key);
     if (!asked) {

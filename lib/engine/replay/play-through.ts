@@ -1,7 +1,7 @@
 import type { DeviceMemory, InterviewContent, Outcome } from "../interview/content.types";
 import type { InterviewRun, NextResult } from "../interview/run.types";
 import { startInterview } from "../interview/start";
-import type { PageView, QuestionView } from "../interview/view.types";
+import type { PageView, QuestionView, RosterView } from "../interview/view.types";
 import type { Project } from "../schema/project.schema";
 
 const USUAL_SECONDS_A_PAGE = 20;
@@ -9,6 +9,7 @@ const USUAL_SECONDS_A_PAGE = 20;
 export interface Playing {
   readonly seed: number;
   readonly today: string;
+  readonly interviewer?: string;
   readonly language?: string;
   readonly fullCells?: readonly string[];
   readonly memory?: DeviceMemory;
@@ -18,7 +19,7 @@ export interface Playing {
 
 export interface PlayedInterview {
   readonly outcome: Outcome | "blocked";
-  /** The keys of the pages shown. */
+  /** The keys of the pages shown. A roster's page of cards is listed once, after its rounds. */
   readonly pages: readonly string[];
   /** As each was when its page was left. */
   readonly questions: readonly QuestionView[];
@@ -30,10 +31,14 @@ export interface PlayedInterview {
   readonly run: InterviewRun;
 }
 
-export type Respondent = (question: QuestionView, run: InterviewRun) => void;
+export interface Respondent {
+  answer(question: QuestionView, run: InterviewRun): void;
+  /** How many rounds the roster with this key gets. */
+  rounds(key: string, roster: RosterView): number;
+}
 
 /** An answer may show or change the questions after it, so the page is read again after each. */
-function answerPage(run: InterviewRun, respond: Respondent): void {
+function answerPage(run: InterviewRun, respondent: Respondent): void {
   const done = new Set<string>();
   const isOpen = (question: QuestionView | undefined) => question && !done.has(question.key);
   for (;;) {
@@ -42,11 +47,15 @@ function answerPage(run: InterviewRun, respond: Respondent): void {
     const question = isOpen(following) ? following : questions.find(isOpen);
     if (!question) return;
     done.add(question.key);
-    respond(question, run);
+    respondent.answer(question, run);
   }
 }
 
-function errorsOn(page: PageView): Record<string, string> {
+function errorsOn(run: InterviewRun): Record<string, string> {
+  const page = run.page();
+  if (page.roster && !page.error) {
+    return { [page.key]: run.language().phrases("rosterFull", { count: page.roster.max }) };
+  }
   const entries = [page, ...page.questions].flatMap(({ key, error }) =>
     error ? [[key, error]] : [],
   );
@@ -57,7 +66,7 @@ function errorsOn(page: PageView): Record<string, string> {
 export function playThrough(
   project: Project,
   playing: Playing,
-  respond: Respondent,
+  respondent: Respondent,
   attempts = 1,
 ): PlayedInterview {
   const { seed, secondsPerPage, ...runInputs } = playing;
@@ -85,13 +94,19 @@ export function playThrough(
   }
 
   for (let failures = 0; !run.ending() && failures < attempts;) {
-    answerPage(run, respond);
+    const { key, roster } = run.page();
+    if (roster && roster.cards.length < respondent.rounds(key, roster)) {
+      if (run.addRound()) continue;
+      shown.push(run.page());
+      break;
+    }
+    answerPage(run, respondent);
     if (failures > 0) shown.pop();
     shown.push(run.page());
     failures = leavePage().status === "blocked" ? failures + 1 : 0;
   }
   const outcome = run.ending()?.outcome ?? "blocked";
-  const errors = outcome === "blocked" ? errorsOn(run.page()) : {};
+  const errors = outcome === "blocked" ? errorsOn(run) : {};
   run.breakOff("");
   return {
     outcome,

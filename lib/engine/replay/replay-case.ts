@@ -2,7 +2,7 @@ import type { DeviceMemory, InterviewContent, StoredAnswer } from "../interview/
 import type { InterviewRun } from "../interview/run.types";
 import type { QuestionView } from "../interview/view.types";
 import { isBlank } from "../question-types/toolkit";
-import { keyOf } from "../round-path";
+import { keyOf, parseKey } from "../round-path";
 import { fullCells } from "../quotas";
 import { own } from "../records";
 import type { Project } from "../schema/project.schema";
@@ -26,15 +26,25 @@ export interface ReplayResult extends Partial<
   readonly warnings?: readonly string[];
 }
 
-function followScript(script: ReplayCase, { key, id }: QuestionView, run: InterviewRun): void {
-  function scripted<Value>(byKey: Readonly<Record<string, Value>> | null | undefined) {
-    return own(byKey, byKey && Object.hasOwn(byKey, key) ? key : id);
-  }
-  const value = scripted(script.answers);
-  const missing = scripted(script.missing);
+/** The entry for this round, or else for the nearest round around it, or else for all rounds. */
+function scripted<Value>(
+  byKey: Readonly<Record<string, Value>> | null | undefined,
+  key: string,
+): Value | undefined {
+  if (!byKey || Object.hasOwn(byKey, key)) return byKey?.[key];
+  const { id, path } = parseKey(key);
+  return path.length > 0 ? scripted(byKey, keyOf(id, path.slice(0, -1))) : undefined;
+}
+
+function followScript(script: ReplayCase, { key }: QuestionView, run: InterviewRun): void {
+  const value = scripted(script.answers, key);
+  const missing = scripted(script.missing, key);
   if (missing && own(script.answers, key) === undefined) run.setMissing(key, missing);
-  else if (value === undefined || run.answer(key, value, { timingMs: scripted(script.timingMs) })) {
-    for (const [code, text] of Object.entries(scripted(script.other) ?? {}))
+  else if (
+    value === undefined ||
+    run.answer(key, value, { timingMs: scripted(script.timingMs, key) })
+  ) {
+    for (const [code, text] of Object.entries(scripted(script.other, key) ?? {}))
       run.setOther(key, code, text);
   }
 }
@@ -68,14 +78,16 @@ export function replayCase(project: Project, script: ReplayCase, today: string):
   const playing = {
     seed: script.seed ?? 1,
     today: script.today ?? today,
+    interviewer: script.interviewer ?? undefined,
     language: script.language ?? undefined,
     fullCells: fullCells(project.quotas, counts),
     memory: memoryOf(script),
     secondsPerPage,
   };
-  const played = playThrough(project, playing, (question, run) =>
-    followScript(script, question, run),
-  );
+  const played = playThrough(project, playing, {
+    answer: (question, run) => followScript(script, question, run),
+    rounds: (key) => scripted(script.rounds, key) ?? 0,
+  });
   const { answers, variables, cells, flags, label, endReason } = played.content;
 
   const withOptions = played.questions.filter((question) => question.options.length > 0);

@@ -1,5 +1,5 @@
 import type { InterviewRun } from "../interview/run.types";
-import type { QuestionView } from "../interview/view.types";
+import type { QuestionView, RosterView } from "../interview/view.types";
 import { createRandom, type Random } from "../ordering/random";
 import { questionType } from "../question-types";
 import { openQuestionnaire, type Questionnaire } from "../questionnaire/questionnaire";
@@ -11,6 +11,7 @@ import { playThrough, type PlayedInterview, type Playing, type Respondent } from
 /** How often a respondent gives a page new answers before it counts as a dead end. */
 const ATTEMPTS = 300;
 const ONE_IN = 15;
+const MOST_EXTRA_ROUNDS = 4;
 
 export function answerAtRandom(question: QuestionView, run: InterviewRun, random: Random): void {
   const { key, missingChoices, options } = question;
@@ -31,7 +32,7 @@ export function answerAtRandom(question: QuestionView, run: InterviewRun, random
 /** Tries again as a person would, so that a rule such as `Q6 + Q7 = Q5` is no false dead end. */
 function randomRespondent(questionnaire: Questionnaire, random: Random): Respondent {
   const answered = new Set<string>();
-  return (question, run) => {
+  function answer(question: QuestionView, run: InterviewRun): void {
     const { key, error } = question;
     const isRetry = answered.has(key);
     answered.add(key);
@@ -41,11 +42,19 @@ function randomRespondent(questionnaire: Questionnaire, random: Random): Respond
     const guess = guesses ? guessAnswer(questionnaire, question, run.content(), random) : undefined;
     if (guess === undefined) answerAtRandom(question, run, random);
     else run.answer(key, guess);
-  };
+  }
+
+  const sizes = new Map<string, number>();
+  function rounds(key: string, { min, max }: RosterView): number {
+    const size = sizes.get(key) ?? random.int(min, Math.min(max, min + MOST_EXTRA_ROUNDS));
+    sizes.set(key, size);
+    return size;
+  }
+  return { answer, rounds };
 }
 
 /** One respondent who gives valid answers at random. */
 export function simulateInterview(project: Project, playing: Playing): PlayedInterview {
   const respondent = randomRespondent(openQuestionnaire(project), createRandom(playing.seed));
-  return playThrough(project, playing, respondent, ATTEMPTS);
+  return playThrough(project, { interviewer: "simulated", ...playing }, respondent, ATTEMPTS);
 }

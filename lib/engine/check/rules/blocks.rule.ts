@@ -1,9 +1,7 @@
-import { LIMITS } from "../../limits";
-import { loopAround, type BlockPart, type Part } from "../../questionnaire/outline";
-import type { Loop } from "../../schema/block.schema";
+import type { BlockPart, Part } from "../../questionnaire/outline";
 import { at, type Checker, type Site } from "../checker";
-import { checkCondition, checkExpression } from "./expressions.rule";
-import { checkSelection } from "./selections.rule";
+import { checkCondition } from "./expressions.rule";
+import { checkLoop } from "./loops.rule";
 
 function checkMembers(
   { report }: Checker,
@@ -20,31 +18,6 @@ function checkMembers(
     else if (part.parent !== owner)
       report.error(path, `"${id}" is already in block "${part.parent.code}"`);
   }
-}
-
-function mostRounds({ questionnaire: { candidates } }: Checker, loop: Loop): number {
-  if (!loop.over) return candidates.mostTimes(loop);
-  const { pick = Infinity, topOf, top = 1, always = [] } = candidates.rules(loop.over);
-  const drawn = Math.min(pick, topOf ? top : Infinity) + always.length;
-  return Math.min(candidates.rounds(loop).length, drawn, loop.max ?? Infinity);
-}
-
-function checkLoop(checker: Checker, site: Site, part: BlockPart, loop: Loop): void {
-  const { report } = checker;
-  if ((loop.over === undefined) === (loop.times === undefined))
-    report.error(site.path, "needs either over or times");
-  checkSelection(checker, at(site, "over"), loop.over);
-  if (typeof loop.times === "string")
-    checkExpression(checker, at(site, "times"), loop.times, "number");
-
-  const outer = loopAround(part);
-  if (outer) report.error(site.path, `cannot repeat inside the loop "${outer.code}"`);
-  const rounds = mostRounds(checker, loop);
-  if (rounds > LIMITS.loopRounds)
-    report.error(
-      site.path,
-      `can run ${rounds} times: the limit is 100 rounds a loop, so give it a max`,
-    );
 }
 
 function checkBlock(checker: Checker, site: Site, part: BlockPart): void {

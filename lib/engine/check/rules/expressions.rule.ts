@@ -3,16 +3,17 @@ import { findFunction, FUNCTIONS, type ExpressionFunction } from "../../expressi
 import { operandsOf } from "../../expressions/operands";
 import { choosesRounds, namesByRound } from "../../expressions/rounds";
 import { dependenciesOf, hasPoints, isScoreCall } from "../../questionnaire/dependencies";
-import { questionsNamed } from "../../questionnaire/questionnaire";
+import { loopOf, questionsNamed } from "../../questionnaire/questionnaire";
 import type { Checker, Site } from "../checker";
 import { checkOperation } from "./comparisons.rule";
 import { checkArguments, checkOperand, type Wanted } from "./operands.rule";
-import { checkIsEarlier } from "./order.rule";
+import { checkIsEarlier, checkLoopIsEarlier } from "./order.rule";
 import { checkCodes, checkReference, literalsIn } from "./references.rule";
+import { meansOneRound } from "./rounds.rule";
 
 function describeCount({ takes: [fewest, most] }: ExpressionFunction): string {
   if (most === Infinity) return `${fewest} or more values`;
-  if (fewest !== most) return `${fewest} or ${most} values`;
+  if (fewest !== most) return `${fewest} ${most > fewest + 1 ? "to" : "or"} ${most} values`;
   return most === 1 ? "1 value" : `${most} values`;
 }
 
@@ -31,6 +32,34 @@ function checkScore({ questionnaire, report }: Checker, site: Site, { name, args
   ) {
     report.error(site.path, `${name}() finds no option with points`);
   }
+}
+
+function checkRoundsNamed(checker: Checker, site: Site, { args: [first, ...codes] }: Call): void {
+  const { questionnaire, report } = checker;
+  if (codes.length > 1) checker.formats.add(2);
+  if (first?.kind !== "reference") return;
+  const { loops } = loopOf(questionnaire, first.name) ?? {};
+  if (!loops) {
+    if (questionnaire.questions.has(first.name))
+      report.error(site.path, `${first.name} is not in a loop`);
+    return;
+  }
+  if (codes.length > loops.length)
+    return report.error(site.path, `${first.name} is not inside ${codes.length} loops`);
+
+  const known = loops.filter((loop) => meansOneRound(checker, site, loop)).length;
+  const named = loops.slice(Math.min(known, loops.length - codes.length));
+  // Inside `sum` and its like, the levels that are already known differ from round to round.
+  if (site.byRound && codes.length < loops.length) return;
+  named.forEach(({ block: { loop } }, index) =>
+    checkCodes(
+      checker,
+      site,
+      "the loop",
+      loop && questionnaire.candidates.rounds(loop),
+      literalsIn(codes[index]),
+    ),
+  );
 }
 
 function checkCall(checker: Checker, site: Site, call: Call): void {
@@ -60,17 +89,8 @@ function checkCall(checker: Checker, site: Site, call: Call): void {
     const options = questionnaire.candidates.options(placed.question);
     checkCodes(checker, site, placed.question.id, options, literalsIn(second));
   }
-  if (called === FUNCTIONS.inRound && placed) {
-    const loop = placed.loop?.block.loop;
-    if (!loop) return report.error(site.path, `${placed.question.id} is not in a loop`);
-    checkCodes(
-      checker,
-      site,
-      "the loop",
-      questionnaire.candidates.rounds(loop),
-      literalsIn(second),
-    );
-  }
+  if (called === FUNCTIONS.inRound || called === FUNCTIONS.allRounds)
+    checkRoundsNamed(checker, site, call);
 }
 
 function checkNode(checker: Checker, site: Site, node: Expression): void {
@@ -106,10 +126,12 @@ function parse(
   }
 }
 
-/** A variable has one value for the whole interview, though in a loop it looks like the round's. */
+/** A variable from outside the loop has one value for all rounds, though it looks like the round's. */
 function checkVariableInLoop(checker: Checker, site: Site, id: string): void {
   const { questions, variables } = checker.questionnaire;
-  const value = checker.tryParse(variables.get(id)?.value ?? "");
+  const variable = variables.get(id);
+  if (!variable || meansOneRound(checker, variable, site.loop)) return;
+  const value = checker.tryParse(variable.value);
   const name = value && namesByRound(value).find((read) => questions.get(read)?.loop === site.loop);
   if (name)
     checker.report.warning(
@@ -133,6 +155,7 @@ export function checkExpression(
 
   const read = dependenciesOf(checker.questionnaire, expression, checker.tryParse);
   for (const placed of read.questions) checkIsEarlier(checker, site, placed);
+  for (const loop of read.loops) checkLoopIsEarlier(checker, site, loop);
   if (site.loop) for (const id of read.variables) checkVariableInLoop(checker, site, id);
 }
 

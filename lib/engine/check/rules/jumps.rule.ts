@@ -1,5 +1,5 @@
 import { rotates } from "../../ordering/arrange";
-import { blocksAround, findPart, isWithin, type Part } from "../../questionnaire/outline";
+import { blocksAround, findPart, isRoster, isWithin, type Part } from "../../questionnaire/outline";
 import type { Checker, Site } from "../checker";
 
 export function checkJump(
@@ -17,6 +17,14 @@ export function checkJump(
   }
   if (target.first <= from.last) {
     return report.error(path, `"${id}" does not come later, and jumping back would make a cycle`);
+  }
+
+  const left = blocksAround(from).find((block) => isRoster(block) && !isWithin(target, block));
+  if (left) {
+    return report.error(
+      path,
+      `"${id}" lies outside the roster "${left.code}", which only its page of cards can leave`,
+    );
   }
 
   const around = blocksAround(target);

@@ -36,6 +36,20 @@ export function checkIsEarlier(
   }
 }
 
+/** A loop's rounds can be read from inside it, and once it is behind. */
+export function checkLoopIsEarlier(
+  { report }: Checker,
+  { part, loop: around, path }: Site,
+  loop: BlockPart,
+): void {
+  if (!part || around?.loops.includes(loop)) return;
+  const block = blockThatSwaps(loop, part);
+  const isBehind = loop.last < part.first || (around === part && isWithin(loop, part));
+  if (!isBehind) report.error(path, `the loop "${loop.code}" comes later, so it has no rounds yet`);
+  else if (block)
+    report.error(path, `"${loop.code}" may come later, since block "${block.code}" rotates`);
+}
+
 /** The question that a property names, if it exists. */
 export function checkEarlierQuestion(
   checker: Checker,

@@ -47,8 +47,8 @@ function checkPage(checker: Checker, part: PagePart): void {
   for (const key of ["title", "text", "instruction"] as const)
     checkText(checker, at(arriving, key), page[key]);
   checkImageFrom(checker, arriving, page.imageFrom);
-  const routes = page.screenOutIf || page.endIf || page.jumps;
-  if (page.questions.length === 0 && !hasOwnContent(page) && !routes) {
+  const hasJob = page.screenOutIf || page.endIf || page.jumps || part.parent?.block.variables;
+  if (page.questions.length === 0 && !hasOwnContent(page) && !hasJob) {
     checker.report.warning(arriving.path, "has no question, text or picture, so it is never shown");
   }
   if (page.minSec && page.maxSec && page.minSec > page.maxSec) {

@@ -9,6 +9,7 @@ import type { Candidate } from "../../questionnaire/candidates";
 import type { Text } from "../../schema/fields.schema";
 import type { Question } from "../../schema/question.schema";
 import type { Checker, Site } from "../checker";
+import { loopBehind, namesInRound } from "./rounds.rule";
 
 type Coded = readonly { readonly code: string; readonly label?: Text }[];
 
@@ -26,11 +27,35 @@ const attributesOf = (items: readonly Candidate[]) =>
 export const keysOf = ({ path }: Reference) =>
   path.map((key) => (key.kind === "literal" ? String(key.value) : null));
 
-/** What `item` or `option` may stand for here. */
-function itemsNamed({ questionnaire }: Checker, site: Site, name: string) {
+const loopNamed = ({ questionnaire }: Checker, site: Site, name: string) =>
+  name === "item" ? site.loop : questionnaire.loops.get(name);
+
+/** What `item`, `option` or a loop's id may stand for here. */
+function itemsNamed(checker: Checker, site: Site, name: string) {
   if (name === "option") return site.options;
-  const loop = name === "item" ? site.loop?.block.loop : undefined;
-  return loop && questionnaire.candidates.rounds(loop);
+  const loop = loopNamed(checker, site, name)?.block.loop;
+  return loop && checker.questionnaire.candidates.rounds(loop);
+}
+
+/** For `WHO.AGE`, where WHO stands for a round: the reference to AGE, and its site in that round. */
+function inRoundBehind(checker: Checker, site: Site, reference: Reference) {
+  const { questions, candidates } = checker.questionnaire;
+  const [key] = keysOf(reference);
+  if (!key) return undefined;
+  const question = questions.get(reference.name)?.question;
+  const items = question ? candidates.options(question) : itemsNamed(checker, site, reference.name);
+  const loop =
+    loopBehind(checker, items) ?? (question ? undefined : loopNamed(checker, site, reference.name));
+  if (
+    !loop ||
+    attributesOf(items ?? []).includes(key) ||
+    !namesInRound(checker, loop).includes(key)
+  )
+    return undefined;
+  return {
+    site: { ...site, loop, options: undefined },
+    reference: { ...reference, name: key, path: reference.path.slice(1) },
+  };
 }
 
 /** The keys allowed at each step after a question's id. Undefined allows any. */
@@ -67,7 +92,8 @@ function checkKeys(
 
 function checkWord(checker: Checker, site: Site, reference: Reference, word: string): void {
   const items = itemsNamed(checker, site, word);
-  if ((word === "item" || word === "roundNumber") && !site.loop) {
+  const loop = site.loop ?? (word === "roundNumber" && loopBehind(checker, site.options));
+  if ((word === "item" || word === "roundNumber") && !loop) {
     checker.report.error(site.path, `${word} does not exist outside a loop`);
   } else if (word === "option" && !items) {
     checker.report.error(site.path, "option does not exist outside a condition on options");
@@ -75,8 +101,16 @@ function checkWord(checker: Checker, site: Site, reference: Reference, word: str
 }
 
 export function checkReference(checker: Checker, site: Site, reference: Reference): void {
-  const { questions, variables, splits } = checker.questionnaire;
+  const { questions, variables, splits, loops } = checker.questionnaire;
   const { name } = reference;
+  const behind = inRoundBehind(checker, site, reference);
+  if (behind || loops.has(name)) checker.formats.add(2);
+  if (behind) return checkReference(checker, behind.site, behind.reference);
+  if (loops.has(name))
+    return checkKeys(checker, site, reference, [
+      attributesOf(itemsNamed(checker, site, name) ?? []),
+    ]);
+
   const placed = questions.get(name);
   if (placed) {
     if (reference.path.length === 0 || checker.isPatched(placed)) return;
@@ -103,6 +137,8 @@ export function possibleCodes(
   reference: Reference,
 ): Coded | undefined {
   const { questions, splits, variables, candidates } = checker.questionnaire;
+  const behind = inRoundBehind(checker, site, reference);
+  if (behind) return possibleCodes(checker, behind.site, behind.reference);
   const keys = keysOf(reference);
   const placed = questions.get(reference.name);
   if (!placed) {

@@ -4,8 +4,9 @@ import { own } from "../../records";
 import type { Selection, SelectionRules } from "../../schema/selection.schema";
 import { at, type Checker, type Site } from "../checker";
 import { checkCondition } from "./expressions.rule";
-import { checkEarlierQuestion } from "./order.rule";
+import { checkEarlierQuestion, checkLoopIsEarlier } from "./order.rule";
 import { checkCodes } from "./references.rule";
+import { loopBehind, meansOneRound } from "./rounds.rule";
 import { checkPipes } from "./texts.rule";
 
 function checkSource(checker: Checker, site: Site, id: string, rules: SelectionRules): void {
@@ -22,6 +23,22 @@ function checkSource(checker: Checker, site: Site, id: string, rules: SelectionR
       .filter(({ type }) => !type);
     checkCodes(checker, at(site, "ratings"), id, columns, rules.ratings ?? []);
   }
+}
+
+function checkRoundsOf(checker: Checker, site: Site, { roundsOf, list }: SelectionRules): void {
+  if (!roundsOf) return;
+  const { report, questionnaire } = checker;
+  const loops = [...questionnaire.outline.blocksById.values()].filter(({ block }) => block.loop);
+  const loop = loops.find(({ code }) => code === roundsOf);
+  if (list) report.error(site.path, "takes either list or roundsOf");
+  if (loop) checkLoopIsEarlier(checker, site, loop);
+  else
+    report.unknown(
+      site.path,
+      `the loop ${roundsOf} does not exist`,
+      roundsOf,
+      loops.map(({ code }) => code),
+    );
 }
 
 export function checkSelection(
@@ -43,7 +60,8 @@ export function checkSelection(
   if (rules.list && !own(project.lists, rules.list)) {
     report.unknown(site.path, `the list ${rules.list} does not exist`, rules.list, lists);
   }
-  if (!rules.list && sources.length === 0)
+  checkRoundsOf(checker, site, rules);
+  if (!rules.list && !rules.roundsOf && sources.length === 0)
     report.error(site.path, "names neither a list nor a question");
   if (!rules.ratedIn !== !rules.ratings) report.error(site.path, "ratedIn and ratings go together");
   if (rules.top && !rules.topOf) report.error(site.path, "top needs topOf");
@@ -51,17 +69,25 @@ export function checkSelection(
   for (const id of sources) checkSource(checker, site, id, rules);
 
   const options = candidates.selected(selection);
+  const inner = loopBehind(checker, options);
+  const outer = inner?.loops.at(-2);
+  if (inner && outer && !meansOneRound(checker, site, outer)) {
+    report.error(
+      site.path,
+      `"${inner.code}" repeats in each round of "${outer.code}", so take its rounds inside that loop, or inside a loop over its rounds`,
+    );
+  }
   checkCodes(
     checker,
     at(site, "always"),
-    rules.list ?? sources.join(" or "),
+    rules.list ?? rules.roundsOf ?? sources.join(" or "),
     options,
     rules.always ?? [],
   );
   checkCondition(checker, { ...at(site, "where"), options }, rules.where);
   // A list's conditions and piped labels are worked out wherever the list is used.
   const itemSite = { ...site, options };
-  for (const item of options) {
+  for (const item of options.filter(({ fromLoop }) => !fromLoop)) {
     checkCondition(checker, itemSite, item.showIf);
     for (const text of [item.label, item.oppositeLabel]) checkPipes(checker, itemSite, text);
   }

@@ -42,6 +42,9 @@ export function checkUniqueNames({ questionnaire: { project }, report }: Checker
   }
   project.pages.forEach((page, index) => checkNames(["pages", index, "questions"], page.questions));
   checkNames(["variables"], project.variables);
+  project.blocks?.forEach((block, index) =>
+    checkNames(["blocks", index, "variables"], block.variables),
+  );
   checkNames(["splits"], project.splits);
 
   project.splits?.forEach((split, index) =>

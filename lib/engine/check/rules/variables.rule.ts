@@ -5,9 +5,9 @@ import { isScoreCall } from "../../questionnaire/dependencies";
 import type { Checker } from "../checker";
 import { checkExpression } from "./expressions.rule";
 
-function namesIn(expression: Expression | null): string[] {
+function namesRead(expression: Expression | null): string[] {
   if (!expression || isScoreCall(expression)) return [];
-  const inner = operandsOf(expression).flatMap(namesIn);
+  const inner = operandsOf(expression).flatMap(namesRead);
   return expression.kind === "reference" ? [expression.name, ...inner] : inner;
 }
 
@@ -25,18 +25,27 @@ export function checkVariables(checker: Checker): void {
       return 0;
     }
     const below = () =>
-      namesIn(checker.tryParse(variable.value)).map((name) => depthOf(name, [...chain, id]));
+      namesRead(checker.tryParse(variable.value)).map((name) => depthOf(name, [...chain, id]));
     const depth = depths.get(id) ?? Math.max(0, ...below()) + 1;
     depths.set(id, depth);
     return depth;
   }
 
-  project.variables?.forEach(({ id, value }, index) => {
-    const path = ["variables", index, "value"];
-    checkExpression(checker, { path, before: Infinity }, value);
-    fault = undefined;
-    if (depthOf(id, []) === LIMITS.variableChain + 1)
-      fault ??= "builds on a chain of more than 100 variables";
-    if (fault) checker.report.error(path, fault);
-  });
+  const lists = [
+    { owner: [], written: project.variables },
+    ...(project.blocks ?? []).map((block, at) => ({
+      owner: ["blocks", at],
+      written: block.variables,
+    })),
+  ];
+  for (const { owner, written } of lists) {
+    written?.forEach(({ id, value }, index) => {
+      const path = [...owner, "variables", index, "value"];
+      checkExpression(checker, { path, before: Infinity, loop: variables.get(id)?.loop }, value);
+      fault = undefined;
+      if (depthOf(id, []) === LIMITS.variableChain + 1)
+        fault ??= "builds on a chain of more than 100 variables";
+      if (fault) checker.report.error(path, fault);
+    });
+  }
 }
