@@ -2,12 +2,14 @@ import { ScrollView } from "react-native";
 
 import { AccountCard } from "@/components/settings/account-card";
 import { AutoSendCard } from "@/components/settings/auto-send-card";
+import { LanguageCard } from "@/components/settings/language-card";
 import { StorageCard } from "@/components/settings/storage-card";
 import { FactRow } from "@/components/shared/fact-row";
 import { Screen } from "@/components/shared/screen";
 import { Section } from "@/components/shared/section";
 import { TwoPanes } from "@/components/shared/two-panes";
 import { Card } from "@/components/ui";
+import { languageWording } from "@/constants/wording/language";
 import { storageWording, settingsWording as wording } from "@/constants/wording/settings";
 import { useDevice } from "@/contexts/device-context";
 import { usePageMargins } from "@/hooks/use-page-margins";
@@ -29,6 +31,9 @@ export default function SettingsScreen({ navigation }: ScreenProps<"Settings">) 
               <AccountCard />
               <Section title={wording.sending}>
                 <AutoSendCard />
+              </Section>
+              <Section title={languageWording.title}>
+                <LanguageCard />
               </Section>
               <Section title={wording.device}>
                 <Card>

@@ -2,6 +2,7 @@ import { act, render } from "@testing-library/react-native";
 import { inMemoryPersistence } from "firebase/auth";
 import { Provider } from "react-redux";
 
+import { AppLanguageProvider } from "@/components/language/app-language-provider";
 import { DeviceContext } from "@/contexts/device-context";
 import { ServicesContext } from "@/contexts/services-context";
 import { emulatorBackend } from "@/dev/emulator-settings";
@@ -62,11 +63,13 @@ export async function offlineTablet(card = projectCard()) {
         <DeviceContext value={device}>
           <ServicesContext value={services}>
             <Provider store={store}>
-              <Screen
-                navigation={navigation}
-                route={{ params: { projectId: card.id } }}
-                {...props}
-              />
+              <AppLanguageProvider store={device.store}>
+                <Screen
+                  navigation={navigation}
+                  route={{ params: { projectId: card.id } }}
+                  {...props}
+                />
+              </AppLanguageProvider>
             </Provider>
           </ServicesContext>
         </DeviceContext>,

@@ -17,7 +17,8 @@ const RING_RADII = [150, 110, 70];
 export function ProjectCover({ version }: { readonly version: CurrentVersion }) {
   const { logoPath, primaryColor, backgroundColor } = version;
   const { files } = useDevice();
-  const { colors } = useTheme();
+  const { colors, direction } = useTheme();
+  const mirrored = direction === "rtl";
   const layout = useLayout();
   const [uri, setUri] = useState<string | null>(null);
 
@@ -37,14 +38,14 @@ export function ProjectCover({ version }: { readonly version: CurrentVersion }) 
         source={uri}
         accessibilityLabel=""
         contentFit="contain"
-        contentPosition="left"
+        contentPosition={mirrored ? "right" : "left"}
         style={[styles.logo, { height: height * 0.42, marginStart: height / 4 }]}
       />
       <Svg width={height * 1.5} height={height} viewBox="0 0 150 100">
         {RING_RADII.map((r, ring) => (
           <Circle
             key={r}
-            cx={160}
+            cx={mirrored ? -10 : 160}
             cy={100}
             r={r}
             fill={primaryColor ?? colors.accent}

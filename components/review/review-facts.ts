@@ -1,10 +1,10 @@
-import { languageName } from "@/components/runner/language-name";
-import { formatDuration, formatMoment } from "@/constants/wording/formats";
+import { formatDuration, formatList, formatMoment } from "@/constants/wording/formats";
 import { reviewWording as wording } from "@/constants/wording/review";
 import type { VariableValue } from "@/lib/engine";
 import { firstLanguage, translate } from "@/lib/engine/text/languages";
 import type { OpenedReview } from "@/lib/services/interview/runner.types";
 import { formatNumber } from "@/utils/app-language";
+import { languageName } from "@/utils/language-name";
 
 export interface Fact {
   readonly name: string;
@@ -36,7 +36,7 @@ function inWords(value: VariableValue): string {
   if (value === null) return "–";
   if (typeof value === "boolean") return value ? wording.yes : wording.no;
   if (typeof value === "number") return formatNumber(value);
-  return typeof value === "string" ? value : value.map(inWords).join(", ");
+  return typeof value === "string" ? value : formatList(value.map(inWords));
 }
 
 export function variableFacts({ interview, project }: OpenedReview): Fact[] {

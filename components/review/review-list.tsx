@@ -9,6 +9,7 @@ import {
   RoomContext,
   StimuliContext,
 } from "@/contexts/survey-context";
+import { useTheme } from "@/contexts/theme-context";
 import { useLayout } from "@/hooks/use-layout";
 import { usePageMargins } from "@/hooks/use-page-margins";
 import type { OpenedReview } from "@/lib/services/interview/runner.types";
@@ -36,6 +37,7 @@ function questionsOf({ pages, interview }: OpenedReview): ReviewedQuestionProps[
 
 export function ReviewList({ review }: { readonly review: OpenedReview }) {
   const { language, stimuli, media } = review;
+  const appDirection = useTheme().direction;
   const { width, height } = useLayout();
   const margins = usePageMargins(maxWidth.reading);
   const room = {
@@ -54,7 +56,7 @@ export function ReviewList({ review }: { readonly review: OpenedReview }) {
                 keyExtractor={({ question }) => question.key}
                 renderItem={({ item }) => <ReviewedQuestion {...item} />}
                 ListHeaderComponent={
-                  <ThemeProvider direction="ltr">
+                  <ThemeProvider direction={appDirection}>
                     <ReviewSummary review={review} />
                   </ThemeProvider>
                 }

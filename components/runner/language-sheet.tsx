@@ -4,8 +4,8 @@ import { OptionRow } from "@/components/survey/option-row";
 import { Sheet } from "@/components/ui";
 import { space } from "@/constants/tokens";
 import { usePhrases } from "@/contexts/survey-context";
+import { languageName } from "@/utils/language-name";
 
-import { languageName } from "./language-name";
 import { useLive, type LiveProps } from "./use-live";
 
 interface LanguageSheetProps extends LiveProps {

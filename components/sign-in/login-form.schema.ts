@@ -8,11 +8,22 @@ export const loginFormSchema = z.object({
   licensee: z
     .string()
     .transform((typed) => withLatinDigits(typed).replace(/\s/g, ""))
-    .pipe(z.string().min(1, wording.licenseeMissing).regex(/^\d+$/, wording.licenseeNotNumber))
+    .pipe(
+      z
+        .string()
+        .min(1, { error: () => wording.licenseeMissing })
+        .regex(/^\d+$/, { error: () => wording.licenseeNotNumber }),
+    )
     .transform(Number),
-  company: z.string().trim().min(1, wording.companyMissing),
-  userName: z.string().trim().min(1, wording.userMissing),
-  password: z.string().min(1, wording.passwordMissing),
+  company: z
+    .string()
+    .trim()
+    .min(1, { error: () => wording.companyMissing }),
+  userName: z
+    .string()
+    .trim()
+    .min(1, { error: () => wording.userMissing }),
+  password: z.string().min(1, { error: () => wording.passwordMissing }),
 });
 
 export type LoginFields = z.input<typeof loginFormSchema>;

@@ -7,9 +7,11 @@ import { loginFormSchema, type LoginFields } from "./login-form.schema";
 
 const EMPTY: LoginFields = { licensee: "", company: "", userName: "", password: "" };
 
-/** What is typed on Sign-in. Errors show from the first try on, and clear as they are put right. */
-export function useLoginFields(onType: () => void) {
-  const [typed, setTyped] = useState(EMPTY);
+export const useTypedLogin = () => useState(EMPTY);
+export type TypedLogin = ReturnType<typeof useTypedLogin>;
+
+/** The fields of Sign-in. Errors show from the first try on, and clear as they are corrected. */
+export function useLoginFields([typed, setTyped]: TypedLogin, onType: () => void) {
   const [tried, setTried] = useState(false);
   const [inputs] = useState(() => new Map<PropertyKey | undefined, TextInput | null>());
   const { data: login, error } = loginFormSchema.safeParse(typed);

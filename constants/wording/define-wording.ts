@@ -48,7 +48,7 @@ export function defineWording<const Group extends MessageGroup>(messages: Group)
 
   function word(key: string, slots?: Slots) {
     const count = typeof slots?.count === "number" ? slots.count : undefined;
-    return translators(appLocale().language)(key, slots && withNumbersFormatted(slots), count);
+    return translators(appLocale.get().language)(key, slots && withNumbersFormatted(slots), count);
   }
 
   function define(group: MessageGroup, prefix: string): object {

@@ -79,7 +79,7 @@ function dateFormat(options: Intl.DateTimeFormatOptions) {
   const formatOf = memoize(
     (tag: string) => new Intl.DateTimeFormat(tag, { ...options, timeZone: "UTC" }),
   );
-  return (time: number) => formatOf(appLocale().tag).format(time);
+  return (time: number) => formatOf(appLocale.get().tag).format(time);
 }
 
 const fullDate = dateFormat({ day: "numeric", month: "short", year: "numeric" });
@@ -89,7 +89,7 @@ const timeOfDay = dateFormat({ hour: "2-digit", minute: "2-digit" });
 export const formatList = (items: readonly string[]) => items.join(wording.comma);
 
 export const formatBytes = (bytes: number) =>
-  wording.size({ size: prettyBytes(bytes, { locale: appLocale().tag }) });
+  wording.size({ size: prettyBytes(bytes, { locale: appLocale.get().tag }) });
 
 /** "28 Mar 2027" from "2027-03-28". */
 export const formatDay = (day: string) => fullDate(Date.parse(day));

@@ -4,7 +4,7 @@ export const settingsWording = defineWording({
   title: { en: "Settings", de: "Einstellungen", es: "Ajustes", fr: "Réglages", ar: "الإعدادات" },
   account: {
     en: "{company} · Licensee\u00A0{licensee}",
-    de: "{company} · Lizenznehmer\u00A0{licensee}",
+    de: "{company} · Lizenz\u00A0{licensee}",
     es: "{company} · Licencia\u00A0{licensee}",
     fr: "{company} · Licence\u00A0{licensee}",
     ar: "{company} · الترخيص\u00A0{licensee}",
