@@ -4,14 +4,8 @@ import Animated, { useAnimatedStyle, type SharedValue } from "react-native-reani
 
 import { DirectionView } from "@/components/ui";
 
-import { useDrag } from "./drag-context";
+import { useDrag, type Lifted } from "./drag-context";
 import type { Point } from "./geometry";
-
-export interface Lifted {
-  readonly item: string;
-  /** The top left of its draggable on the board. */
-  readonly origin: Point;
-}
 
 interface CopyProps {
   readonly lifted: SharedValue<Lifted | null>;

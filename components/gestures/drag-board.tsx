@@ -5,15 +5,16 @@ import useLatestCallback from "use-latest-callback";
 
 import { haptics } from "@/components/ui";
 
-import { CarriedCopies, type Lifted } from "./carried-copies";
-import { DragContext, type Drag } from "./drag-context";
+import { CarriedCopies } from "./carried-copies";
+import { DragContext, type Drag, type Lifted } from "./drag-context";
 import { findDropTarget, type DropTarget, type ZoneFrame } from "./drop-target";
-import type { Point } from "./geometry";
+import { centerOf, type Point } from "./geometry";
 import { useLiftableItems } from "./use-liftable-items";
 import { ZoneRevealer } from "./zone-revealer";
 
 interface DragBoardProps {
-  readonly onDrop: (item: string, target: DropTarget) => void;
+  /** `from` is the zone that the item was lifted from. */
+  readonly onDrop: (item: string, target: DropTarget, from: string | undefined) => void;
   /** What follows the finger, centred on the point where it would land. */
   readonly renderCarried: (item: string) => ReactNode;
   /** For zones that may run off the screen: resting on one scrolls it into sight. */
@@ -44,12 +45,14 @@ export function DragBoard(props: DragBoardProps) {
   const reach = useSharedValue<Point>({ x: 0, y: 0 });
   // Kept on both threads: after a quick flick the drop comes before the shared value is set.
   const measured = useRef<readonly ZoneFrame[]>([]);
+  const liftedFrom = useRef<string>(undefined);
   const frames = useSharedValue<readonly ZoneFrame[]>([]);
   const over = useDerivedValue(() => findDropTarget(frames.get(), reach.get()));
   const zone = useDerivedValue(() => over.get()?.zone ?? null);
 
   const drag: Drag = {
     holder,
+    lifted,
     reach,
     over,
     zone,
@@ -65,14 +68,19 @@ export function DragBoard(props: DragBoardProps) {
         ...frameWithin(view, source),
       }));
       frames.set(measured.current);
-      lifted.set({ item, origin: frameWithin(source, board.current) });
+      const origin = frameWithin(source, board.current);
+      liftedFrom.current = findDropTarget(
+        measured.current,
+        centerOf({ ...origin, x: 0, y: 0 }),
+      )?.zone;
+      lifted.set({ item, origin });
       haptics.light();
     },
     drop: (item, point) => {
       const target = point && findDropTarget(measured.current, point);
       frames.set([]);
       lifted.set(null);
-      if (target) onDrop(item, target);
+      if (target) onDrop(item, target, liftedFrom.current);
     },
   };
 

@@ -5,9 +5,16 @@ import type { DerivedValue, SharedValue } from "react-native-reanimated";
 import type { DropTarget } from "./drop-target";
 import type { Point } from "./geometry";
 
+export interface Lifted {
+  readonly item: string;
+  /** The top left of its draggable on the board. */
+  readonly origin: Point;
+}
+
 export interface Drag {
   /** Which draggable is under way. A second finger lifts nothing. */
   readonly holder: SharedValue<string | null>;
+  readonly lifted: SharedValue<Lifted | null>;
   /** The carried point, measured from the top left of that draggable, which itself stays put. */
   readonly reach: SharedValue<Point>;
   /** Where it would land now. */

@@ -16,10 +16,12 @@ import { opacity } from "@/constants/tokens";
 
 import { useDrag } from "./drag-context";
 import type { Point } from "./geometry";
-import { freePan } from "./touch-slop";
+import { freePan, sidewaysPan } from "./touch-slop";
 import { useDragEcho } from "./use-drag-echo";
 
 const LEFT_BEHIND = 0.25;
+/** A drag that never gets further than this is a tap by an unsteady finger. */
+const LEAST_DRAG = 12;
 
 interface DraggableProps {
   readonly item: string;
@@ -29,6 +31,8 @@ interface DraggableProps {
   readonly selected?: boolean;
   /** The point of this view that marks its place. Without one, that is where the finger is. */
   readonly anchor?: Point;
+  /** An upward or downward swipe that starts here scrolls the page, and lifts nothing. */
+  readonly scrolls?: boolean;
   readonly style?: StyleProp<ViewStyle>;
   readonly testID?: string;
   readonly children: ReactNode;
@@ -44,6 +48,8 @@ export function Draggable(props: DraggableProps) {
   const [view, setView] = useState<View | null>(null);
   const grip = useSharedValue<Point>({ x: 0, y: 0 });
   const touched = useSharedValue(false);
+  /** Where the finger landed, until it has moved far enough to mean a drag. */
+  const landing = useSharedValue<Point | null>(null);
   useEffect(() => addItem(item), [addItem, item]);
 
   // In the middle of a drag, a second finger can take this item away, as with Undo, and turning
@@ -57,15 +63,19 @@ export function Draggable(props: DraggableProps) {
   useEffect(() => () => letGo(), [item, screenWidth]);
 
   const liftThis = () => view && lift(item, view);
+  const press = singleTap(() => onPress?.());
   const follow = ({ x, y }: Point) => {
     "worklet";
+    const from = landing.get();
+    if (from && Math.hypot(x - from.x, y - from.y) > LEAST_DRAG) landing.set(null);
     if (holder.get() === id) reach.set({ x: x + grip.get().x, y: y + grip.get().y });
   };
 
-  const pan = freePan()
+  const pan = (props.scrolls ? sidewaysPan() : freePan())
     .onBegin(({ x, y }) => {
       "worklet";
       touched.set(true);
+      landing.set({ x, y });
       grip.set({ x: (anchorX ?? x) - x, y: (anchorY ?? y) - y });
     })
     .onStart((event) => {
@@ -81,7 +91,9 @@ export function Draggable(props: DraggableProps) {
       noteDragEnd();
       if (holder.get() !== id) return;
       holder.set(null);
-      scheduleOnRN(drop, item, released ? reach.get() : null);
+      const carried = landing.get() === null;
+      scheduleOnRN(drop, item, released && carried ? reach.get() : null);
+      if (released && !carried) scheduleOnRN(press);
     })
     .onFinalize(() => {
       "worklet";
@@ -101,7 +113,7 @@ export function Draggable(props: DraggableProps) {
     children: <View style={[styles.fill, styles.inert]}>{props.children}</View>,
   };
   return (
-    <GestureDetector gesture={pan}>
+    <GestureDetector gesture={pan} touchAction={props.scrolls ? "pan-y" : "none"}>
       <Animated.View style={[props.style, dimmed]}>
         {onPress ? (
           <Pressable
@@ -109,7 +121,7 @@ export function Draggable(props: DraggableProps) {
             role="button"
             aria-pressed={selected}
             accessibilityState={{ selected }}
-            onPress={() => isEcho() || singleTap(onPress)()}
+            onPress={() => isEcho() || press()}
           />
         ) : (
           <View {...face} accessible role="img" />

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from "react-native";
 
 import { DragBoard } from "@/components/gestures/drag-board";
+import { DropZone } from "@/components/gestures/drop-zone";
 import { clamp } from "@/components/gestures/geometry";
 import { haptics, Pill } from "@/components/ui";
 import { space, target } from "@/constants/tokens";
@@ -22,6 +23,8 @@ import { RatedCards, ratedCards } from "./stack/rated-cards";
 import { RatingPiles, usePilesInRow } from "./stack/rating-piles";
 
 const CARD_HEIGHT = { least: 150, most: 380, wordsOnly: 130 };
+/** A card that is let go over its stack stays there. No rating can have this code. */
+const STACK = "";
 const WIDEST_WORDS = 400;
 /** A screen lower than this has the stack beside its ratings, in this share of the width. */
 const LOW_SCREEN = { height: 420, stack: 0.32 };
@@ -67,7 +70,7 @@ export function StackMatrixQuestion({ question, actions }: InputProps<"stack_mat
     >
       <DragBoard
         revealsZones
-        onDrop={(card, { zone }) => rate(card, zone)}
+        onDrop={(card, { zone }) => zone !== STACK && rate(card, zone)}
         renderCarried={() =>
           top && (
             <View style={styles.aboveFinger}>
@@ -77,9 +80,9 @@ export function StackMatrixQuestion({ question, actions }: InputProps<"stack_mat
         }
         style={layout.beside ? styles.beside : styles.board}
       >
-        <View>
+        <DropZone zone={STACK}>
           <CardStack cards={cards} size={layout.card} />
-        </View>
+        </DropZone>
         <View style={[styles.piles, layout.beside && styles.grow]}>
           <RatingPiles
             ratings={columns}

@@ -10,6 +10,20 @@ export const touchControlsPhrases = {
     fr: "Recommencer",
     ar: "البدء من جديد",
   },
+  startOverTitle: {
+    en: "Start this question over?",
+    de: "Diese Frage neu beginnen?",
+    es: "¿Empezar de nuevo esta pregunta?",
+    fr: "Recommencer cette question ?",
+    ar: "هل تريد بدء هذا السؤال من جديد؟",
+  },
+  startOverMessage: {
+    en: "Your whole answer to it will be removed.",
+    de: "Ihre gesamte Antwort darauf wird entfernt.",
+    es: "Se eliminará toda su respuesta.",
+    fr: "Toute votre réponse sera effacée.",
+    ar: "ستُحذف إجابتك عنه بالكامل.",
+  },
   morePoints: {
     en: "More for {label}",
     de: "Mehr für {label}",

@@ -77,6 +77,7 @@ describe("a scale", () => {
       ),
       SEEDED,
     );
+    expect([3.4, 2.6].map((wanted) => nearestFree(wanted, [3], scale))).toEqual([4, 2]);
     expect(nearestFree(3, [3, 4], scale, 1)).toBe(5);
     expect(nearestFree(5, [5], scale, 1)).toBeUndefined();
   });

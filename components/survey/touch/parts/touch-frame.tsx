@@ -1,13 +1,13 @@
 import { useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { Button } from "@/components/ui";
 import { space, target } from "@/constants/tokens";
-import { usePhrases, useRoom } from "@/contexts/survey-context";
+import { useRoom } from "@/contexts/survey-context";
 import { useAnnouncement } from "@/hooks/use-announcement";
 
 import { Hint } from "../../hint";
 import { StatusPill, type LiveStatus } from "./status-pill";
+import { UndoButton } from "./undo-button";
 import type { Undo } from "./use-undo";
 
 const ONE_ROW_FROM = 700;
@@ -21,9 +21,7 @@ interface TouchFrameProps extends LiveStatus {
 /** How to answer, what is left and the way back, above every touch question. */
 export function TouchFrame({ hint, undo, children, ...live }: TouchFrameProps) {
   const { status } = live;
-  const phrases = usePhrases();
   const oneRow = useRoom().width >= ONE_ROW_FROM;
-  const startsOver = undo.offer === "startOver";
   // On arrival a screen reader is busy with the question itself.
   const [firstStatus] = useState(status);
   useAnnouncement(status === firstStatus ? null : status);
@@ -35,15 +33,7 @@ export function TouchFrame({ hint, undo, children, ...live }: TouchFrameProps) {
         </View>
         <View style={styles.row}>
           <StatusPill {...live} testID="status" />
-          <Button
-            compact
-            variant="plain"
-            icon={startsOver ? "refresh-outline" : "arrow-undo-outline"}
-            label={phrases(startsOver ? "startOver" : "undoStep")}
-            disabled={undo.offer === null}
-            onPress={undo.takeBack}
-            style={styles.undo}
-          />
+          <UndoButton {...undo} />
         </View>
       </View>
       {children}
@@ -61,5 +51,4 @@ const styles = StyleSheet.create({
     minHeight: target.min,
   },
   grow: { flex: 1 },
-  undo: { maxWidth: "50%", marginEnd: -space.md },
 });

@@ -70,8 +70,10 @@ export function BoardInput<Place>({ board, hint, question, onChange }: BoardInpu
     const place = own(value, code);
     if (place !== undefined) set(code, board.nudged(code, place, direction));
   };
-  const drop = (code: string, { zone, spot }: DropTarget) =>
-    zone === TRAY ? remove(code) : put(code, spot);
+  const drop = (code: string, { zone, spot }: DropTarget, from?: string) => {
+    if (zone === BOARD) put(code, spot);
+    else if (from === BOARD) remove(code);
+  };
   const renderCarried = (code: string) => {
     const item = options.find((option) => option.code === code);
     return item && <ItemToken item={item} size={board.tokenOf(item)} chosen />;

@@ -9,7 +9,6 @@ import { scheduleOnRN } from "react-native-worklets";
 
 import { useDrag } from "@/components/gestures/drag-context";
 import { fromSpot, type Point, type Size } from "@/components/gestures/geometry";
-import { valueAt } from "@/components/gestures/scale-steps";
 import { useNumberText } from "@/hooks/use-number-text";
 import { createSignal, mapSignal } from "@/utils/signal";
 
@@ -17,7 +16,7 @@ import { Badge } from "../parts/badge";
 import { boxStyle } from "../parts/box-style";
 import { BOARD } from "./aim-lines";
 import type { ScaleProps } from "./scale-drawing";
-import { pointOnLine, shareOnLine, type ScaleLine } from "./scale-layout";
+import { pointOnLine, shareOnLine, valueAtPoint, type ScaleLine } from "./scale-layout";
 
 const GUIDE = { width: 72, height: 30 };
 const CLEAR_OF_ITEM = { x: 110, y: 80 };
@@ -33,9 +32,14 @@ function guideFor(finger: Point, line: ScaleLine, size: Size): Point {
     : { x: foot.x, y: finger.y - CLEAR_OF_ITEM.y };
 }
 
+interface ScaleGuideProps extends ScaleProps {
+  /** The steps that no other item may have, each with the code of its item. */
+  readonly taken: readonly (readonly [code: string, value: number])[];
+}
+
 /** Rides on the aim line during a drag, with the value that a drop would give. */
-export function ScaleGuide({ size, line, scale }: ScaleProps) {
-  const { over } = useDrag();
+export function ScaleGuide({ size, line, scale, taken }: ScaleGuideProps) {
+  const { over, lifted } = useDrag();
   const numberText = useNumberText();
   const [value] = useState(() => createSignal<number | null>(null));
   const show = value.set;
@@ -47,7 +51,8 @@ export function ScaleGuide({ size, line, scale }: ScaleProps) {
   useAnimatedReaction(
     () => {
       const point = finger.get();
-      return point && valueAt(shareOnLine(point, line), scale);
+      const others = taken.flatMap(([code, step]) => (code === lifted.get()?.item ? [] : step));
+      return (point && valueAtPoint(point, line, others, scale)) ?? null;
     },
     (now, before) => {
       if (now !== before) scheduleOnRN(show, now);

@@ -112,11 +112,25 @@ export function boxesBeside(
 
 /** The nearest step that nobody has. It looks one way only when `heading` is 1 or -1. */
 export function nearestFree(wanted: number, taken: readonly number[], scale: Scale, heading = 0) {
+  "worklet";
+  const nearest = snapToStep(wanted, scale);
+  const side = wanted > nearest ? 1 : -1;
   for (let distance = 0; distance <= taken.length; distance++) {
-    for (const sign of heading ? [heading] : [-1, 1]) {
-      const value = snapToStep(wanted + sign * distance * scale.step, scale);
+    for (const sign of heading ? [heading] : [side, -side]) {
+      const value = snapToStep(nearest + sign * distance * scale.step, scale);
       if (!taken.includes(value)) return value;
     }
   }
   return undefined;
+}
+
+/** The value for an item that is let go at this point. */
+export function valueAtPoint(
+  point: Point,
+  line: ScaleLine,
+  taken: readonly number[],
+  scale: Scale,
+) {
+  "worklet";
+  return nearestFree(scale.min + shareOnLine(point, line) * (scale.max - scale.min), taken, scale);
 }

@@ -58,6 +58,7 @@ export function Tray({ items, room, chosen, onChoose, placed = [], flagged = [] 
                   item={item.code}
                   label={isPlaced(item) ? phrases("placedItem", { label: item.label }) : item.label}
                   selected={item.code === chosen}
+                  scrolls={isPlaced(item)}
                   onPress={() => onChoose(item.code)}
                 >
                   <TrayTile

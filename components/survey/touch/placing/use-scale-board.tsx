@@ -1,6 +1,6 @@
 import { clamp, fromSpot, type Size } from "@/components/gestures/geometry";
 import { ScaleEnds } from "@/components/gestures/scale-captions";
-import { shareOf, strideOf, valueAt } from "@/components/gestures/scale-steps";
+import { shareOf, strideOf } from "@/components/gestures/scale-steps";
 import { target } from "@/constants/tokens";
 import { usePhrases } from "@/contexts/survey-context";
 import { useTheme } from "@/contexts/theme-context";
@@ -20,7 +20,7 @@ import {
   nearestFree,
   pointOnLine,
   scaleLine,
-  shareOnLine,
+  valueAtPoint,
 } from "./scale-layout";
 
 /** An upright scale leaves some of its length free, so that the gaps between items show. */
@@ -88,15 +88,14 @@ export function useScaleBoard(
     ready: true,
     axis: ranked ? "y" : "x",
     backdrop: <ScaleDrawing {...drawn} stands={stands} />,
-    guide: <ScaleGuide {...drawn} />,
+    guide: <ScaleGuide {...drawn} taken={Object.entries((ranked && value) || {})} />,
     above: ranked && <AxisLabel text={maxLabel} board={size} />,
     below: ranked ? (
       <AxisLabel text={minLabel} board={size} />
     ) : (
       <ScaleEnds low={minLabel} high={maxLabel} />
     ),
-    placeAt: (code, spot) =>
-      nearestFree(valueAt(shareOnLine(fromSpot(spot, size), line), scale), takenBy(code), scale),
+    placeAt: (code, spot) => valueAtPoint(fromSpot(spot, size), line, takenBy(code), scale),
     nudged: (code, place, { x, y }) => {
       const heading = (mirrored ? -x : x) - y;
       return nearestFree(place + heading * strideOf(scale), takenBy(code), scale, heading);
