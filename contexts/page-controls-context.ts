@@ -8,6 +8,8 @@ export interface PageControls {
   readonly beforeLeaving: (finish: () => Promise<void> | void) => () => void;
   /** Scrolls just far enough to show the view. */
   readonly reveal: (view: View | null) => void;
+  /** Whether at least half of the view is scrolled into view. */
+  readonly isInView: (view: View | null) => Promise<boolean>;
   /** A ref for the part of a question that a refused Next should scroll to, such as a row. */
   readonly problemRef: (questionKey: string) => (view: View | null) => () => void;
 }
@@ -19,6 +21,7 @@ export const PageControlsContext = createContext<PageControls>({
   holdNext: () => nothing,
   beforeLeaving: () => nothing,
   reveal: nothing,
+  isInView: async () => true,
   problemRef: () => () => nothing,
 });
 

@@ -5,7 +5,6 @@ import Animated, { useAnimatedStyle, type SharedValue } from "react-native-reani
 import { DirectionView } from "@/components/ui";
 
 import { useDrag, type Lifted } from "./drag-context";
-import type { Point } from "./geometry";
 
 interface CopyProps {
   readonly lifted: SharedValue<Lifted | null>;

@@ -6,7 +6,6 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { ProgressBar, Text } from "@/components/ui";
 import { space } from "@/constants/tokens";
 import { usePhrases } from "@/contexts/survey-context";
-import { useForegroundChange } from "@/hooks/use-foreground-change";
 import type { OpenedInterview } from "@/lib/services/interview/runner.types";
 
 import { HeaderActions } from "./header-actions";
@@ -26,7 +25,6 @@ export function InterviewPages({ interview, onPause }: InterviewPagesProps) {
   const { live } = interview;
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
-  useForegroundChange(live.setInFront);
   return (
     <>
       <RunnerHeader

@@ -56,6 +56,14 @@ export function createPageScroll(animated: boolean) {
     flashBar: () => scroller?.flashScrollIndicators(),
     toTop: () => scroller?.scrollTo({ y: 0, animated: false }),
 
+    async isInView(view: View | null): Promise<boolean> {
+      const place = await locate(view);
+      if (!place) return true;
+      const [top, bottom] = [place.top + MARGIN, place.bottom - MARGIN];
+      const shown = Math.min(bottom, place.offset + place.inSight) - Math.max(top, place.offset);
+      return shown >= Math.min(bottom - top, place.inSight) / 2;
+    },
+
     /** Whether the message at the question's foot ends up in sight. */
     async revealProblem(questionKey: string): Promise<boolean> {
       const question = questions.get(questionKey);

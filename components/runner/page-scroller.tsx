@@ -12,6 +12,7 @@ import { PageControlsContext, type PageControls } from "@/contexts/page-controls
 import { useLayout } from "@/hooks/use-layout";
 import type { Page } from "@/lib/engine";
 
+import { PageArea } from "./page-area";
 import { PageContent } from "./page-content";
 import { createPageScroll } from "./page-scroll";
 import { ProblemPointer } from "./problem-pointer";
@@ -42,6 +43,7 @@ export function PageScroller({ live, pages, footerHeight }: PageScrollerProps) {
     holdNext: live.holdNext,
     beforeLeaving: live.beforeLeaving,
     reveal: scroll.reveal,
+    isInView: scroll.isInView,
     problemRef: scroll.problemRef,
   }));
   // A ranking takes over its scroll view's gesture and drops it on leaving, so it gets its own.
@@ -71,7 +73,9 @@ export function PageScroller({ live, pages, footerHeight }: PageScrollerProps) {
       >
         <View ref={setContent} collapsable={false}>
           <PageControlsContext value={controls}>
-            <PageContent live={live} scroll={scroll} height={height} />
+            <PageArea live={live}>
+              <PageContent live={live} scroll={scroll} height={height} />
+            </PageArea>
           </PageControlsContext>
         </View>
       </KeyboardAwareScrollView>

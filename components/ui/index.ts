@@ -21,3 +21,4 @@ export { TextField, type TextFieldProps } from "./text-field";
 export { ThemeProvider } from "./theme-provider";
 export { showToast, ToastHost } from "./toast";
 export { Touchable } from "./touchable";
+export { useCanBeSeen } from "./use-can-be-seen";

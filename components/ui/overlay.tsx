@@ -23,6 +23,7 @@ import { useSafeAreaFrame } from "react-native-safe-area-context";
 import { fixedColors } from "@/constants/palettes";
 import { duration } from "@/constants/tokens";
 import { useTheme } from "@/contexts/theme-context";
+import { WatchedAreaContext } from "@/contexts/watched-area-context";
 
 import { DirectionView } from "./direction-view";
 import { DoubleTapGuard, ignoreSecondTap } from "./double-tap-guard";
@@ -51,12 +52,13 @@ export function Overlay(props: OverlayProps) {
   const { visible, onHidden } = props;
   const id = useId();
   const queue = use(ModalQueueContext);
+  const { path } = use(WatchedAreaContext);
   const hasTurn = useSyncExternalStore(queue.subscribe, () => queue.first() === id);
 
   useEffect(() => {
-    if (visible) queue.join(id);
+    if (visible) queue.join(id, path);
     else if (!hasTurn) queue.leave(id);
-  }, [visible, hasTurn, queue, id]);
+  }, [visible, hasTurn, queue, id, path]);
   useEffect(() => () => queue.leave(id), [queue, id]);
 
   if (!hasTurn) return null;

@@ -9,3 +9,6 @@ jest.mock(
 );
 jest.mock("expo-audio", () => require("./phone-media").expoAudio);
 jest.mock("expo-video", () => require("./phone-media").expoVideo);
+
+// The preset's views never answer. With no size, each one counts as scrolled into view.
+require("react-native").View.prototype.measureInWindow = (answer) => answer(0, 0, 0, 0);

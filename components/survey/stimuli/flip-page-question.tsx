@@ -16,6 +16,7 @@ import { Booklet } from "./parts/booklet";
 import { Playable, type StimulusProps } from "./parts/playable";
 import { useStageLayout } from "./parts/stage";
 import { useLeafClock } from "./parts/use-leaf-clock";
+import { usePictureRef } from "./parts/watched-stimulus";
 
 const UPRIGHT_PAGE = 3 / 4;
 const BUTTONS = { controlsHeight: target.min, controlsWidth: 2 * target.min + space.xl };
@@ -31,6 +32,7 @@ function Leafing({ question, actions, uris, uri, onFail }: StimulusProps<"flip_p
   const [turned, setTurned] = useState(false);
   const [enlarged, setEnlarged] = useState(false);
   const { size, beside } = useStageLayout({ aspect, ...BUTTONS });
+  const picture = usePictureRef();
   const view = useReveal(turned);
   const open = Number(question.progress.open ?? 0);
   const position = phrases("leafPosition", { number: open + 1, total: uris.length });
@@ -61,7 +63,7 @@ function Leafing({ question, actions, uris, uri, onFail }: StimulusProps<"flip_p
       <Hint icon="book-outline" text={phrases("leafHint")} status={position} done={atEnd} />
       <View ref={view} collapsable={false} style={[styles.stage, beside && styles.row]}>
         {beside && back}
-        <View style={size}>
+        <View ref={picture} collapsable={false} style={size}>
           <Booklet
             uris={uris}
             open={open}

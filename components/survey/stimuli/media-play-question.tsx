@@ -16,6 +16,7 @@ import { Playable, type StimulusProps } from "./parts/playable";
 import { Result } from "./parts/result";
 import { Stage } from "./parts/stage";
 import { useCountedPlayback } from "./parts/use-counted-playback";
+import { usePictureRef } from "./parts/watched-stimulus";
 
 export const isVideo = ({ params, mediaRefs }: QuestionView<"media_play">) =>
   !params.soundOnly && stimulusKind(mediaRefs[0] ?? "") !== "sound";
@@ -27,7 +28,7 @@ export function MediaPlayInput(props: InputProps<"media_play">) {
 function Sound(props: StimulusProps<"media_play">) {
   const { playback, usedUp, seekable } = useCountedPlayback(useAudioPlayback(props.uri), props);
   return (
-    <Card>
+    <Card ref={usePictureRef()}>
       <PlayFacts question={props.question} />
       <PlayerBar playback={playback} seekable={seekable} disabled={usedUp} />
     </Card>

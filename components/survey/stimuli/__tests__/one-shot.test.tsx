@@ -58,3 +58,15 @@ it("is not used up by a start that could not be saved", async () => {
   await start();
   expect(screen.getByLabelText("Advert")).toBeVisible();
 });
+
+it("stops a page's time limit while the menu lies over it", async () => {
+  const pages = [
+    { id: "look", text: "Look at this", maxSec: 5 },
+    { id: "then", text: "Then" },
+  ];
+  const { run } = await renderInterview({ pages, device: { clock } });
+  await pass(2000);
+  fireEvent.press(button("Interview options"));
+  await pass(10_000);
+  expect([run.page().id, run.timeLeft().untilTimeUp]).toEqual(["look", 3000]);
+});

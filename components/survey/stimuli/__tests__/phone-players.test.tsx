@@ -2,6 +2,8 @@ import { act, fireEvent, screen } from "@testing-library/react-native";
 import { useAudioPlayer } from "expo-audio";
 import { useVideoPlayer } from "expo-video";
 
+import { SeekBar } from "@/components/media/seek-bar";
+
 import { renderInterview } from "../../__tests__/render-interview";
 
 const latest = (hook) => hook.mock.results.at(-1).value;
@@ -66,4 +68,26 @@ it.each([
   player.currentTime = 8;
   await act(async () => player.emit("playToEnd"));
   expect(question("Q")).toMatchObject({ value, missing: null });
+});
+
+it("does not count the first half, heard twice, as the whole", async () => {
+  const questions = [{ id: "Q", type: "media_play", text: "Watch", mediaRefs: ["spot.mp4"] }];
+  const { question } = await renderInterview({ questions });
+  const player = latest(useVideoPlayer);
+  async function playThrough(...spans) {
+    fireEvent.press(button("Play"));
+    for (const [from, to] of spans) {
+      await act(async () => screen.UNSAFE_getByType(SeekBar).props.onSeek(from * 1000));
+      player.currentTime = to;
+      await pass(1000);
+    }
+    await act(async () => player.emit("playToEnd"));
+    return question("Q").value;
+  }
+  expect(await playThrough([0, 4], [0, 4], [7.5, 8])).toEqual({
+    plays: 1,
+    playedMs: 8500,
+    finished: false,
+  });
+  expect(await playThrough([3, 8])).toEqual({ plays: 2, playedMs: 13_500, finished: true });
 });

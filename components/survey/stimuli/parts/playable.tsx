@@ -6,6 +6,7 @@ import type { QuestionTypeName } from "@/lib/engine";
 
 import type { InputProps } from "../../question.types";
 import { Outcome } from "./outcome";
+import { WatchedStimulus } from "./watched-stimulus";
 
 export interface StimulusProps<T extends QuestionTypeName> extends InputProps<T> {
   /** The local addresses of the question's files, and of the first one. */
@@ -35,7 +36,11 @@ export function Playable<T extends QuestionTypeName>({ Stimulus, ...input }: Pla
       actions.setProgress({ failed: true });
       actions.setMissing("unplayable");
     };
-    return <Stimulus {...input} uris={uris} uri={uri} onFail={onFail} />;
+    return (
+      <WatchedStimulus>
+        <Stimulus {...input} uris={uris} uri={uri} onFail={onFail} />
+      </WatchedStimulus>
+    );
   }
 
   const { spent, failed } = question.progress;

@@ -6,6 +6,8 @@ import { useReveal } from "@/components/media/use-reveal";
 import { maxWidth, space } from "@/constants/tokens";
 import { useRoom } from "@/contexts/survey-context";
 
+import { usePictureRef } from "./watched-stimulus";
+
 /** About what the question's text and a hint take above the stage. */
 const HEADING_HEIGHT = 130;
 const LEAST_HEIGHT = 200;
@@ -61,6 +63,7 @@ interface StageProps extends StageShape {
 export function Stage({ controls, inUse = false, children, ...shape }: StageProps) {
   const room = useStageRoom();
   const view = useReveal(inUse);
+  const picture = usePictureRef();
   const { size, beside } = useStageLayout(shape);
   const controlsWidth = Math.min(room.width, Math.max(size.width, maxWidth.form));
   // On a phone held sideways, the question's text leaves only the top of the stage in sight.
@@ -72,7 +75,10 @@ export function Stage({ controls, inUse = false, children, ...shape }: StageProp
       collapsable={false}
       style={[styles.stage, beside && styles.beside, shape.alone && { minHeight: room.height }]}
     >
-      <View style={size}>{children(size)}</View>
+      {/* A stage that has the page to itself cannot be scrolled away, not even while the device turns. */}
+      <View ref={shape.alone ? undefined : picture} collapsable={false} style={size}>
+        {children(size)}
+      </View>
       <View
         style={[
           styles.controls,

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from "react";
+import { useEffect, useEffectEvent, useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 import Animated, {
@@ -18,6 +18,7 @@ import { StageCover } from "./stage-cover";
 import { StimulusImage } from "./stimulus-image";
 
 const TAPS_A_TURN = 12;
+const FRAME_MS = 40;
 
 function wrap(frame: number, count: number): number {
   "worklet";
@@ -61,12 +62,23 @@ export function Turntable({ uris, width, onShape, onFrame, onTurned, onFail }: T
       scheduleOnRN(onTurned);
     });
 
-  const nudge = (direction: 1 | -1) => {
-    const frame = wrap(shown.get() + direction * Math.ceil(count / TAPS_A_TURN), count);
+  // A button turns the object through every frame on the way, as a drag does.
+  const [framesToGo, setFramesToGo] = useState(0);
+  const turnOneFrame = useEffectEvent(() => {
+    const direction = Math.sign(framesToGo);
+    const frame = wrap(shown.get() + direction, count);
     shown.set(frame);
     onFrame(frame);
-    onTurned();
-  };
+    setFramesToGo((left) => left - Math.sign(left));
+    if (framesToGo === direction) onTurned();
+  });
+  useEffect(() => {
+    if (framesToGo === 0) return undefined;
+    const timer = setTimeout(() => turnOneFrame(), FRAME_MS);
+    return () => clearTimeout(timer);
+  }, [framesToGo]);
+  const nudge = (direction: 1 | -1) =>
+    setFramesToGo((left) => left + direction * Math.ceil(count / TAPS_A_TURN));
   const button = {
     repeats: true,
     color: fixedColors.white,

@@ -11,6 +11,7 @@ import { useBeforeLeaving } from "@/contexts/page-controls-context";
 import { useInterval } from "@/hooks/use-interval";
 
 import type { StimulusProps } from "./playable";
+import { coveredMs, withSpan } from "./played-spans";
 
 const SAVE_EVERY_MS = 1000;
 /** Reaching the end by skipping ahead is not finishing. */
@@ -26,20 +27,25 @@ export function useCountedPlayback(
   { question, actions, onFail }: StimulusProps<"media_play">,
 ) {
   const { maxPlays = Infinity, mustFinish } = question.params;
-  const { plays, finished } = question.value ?? UNPLAYED;
+  const { plays, playedMs, finished } = question.value ?? UNPLAYED;
   const underWay = question.progress.underWay === true;
   const leftAtMs = Number(question.progress.positionMs ?? 0);
   const countedToMs = useRef(leftAtMs);
+  // Release 1.0.0 noted no spans, so a play that it left half way counts from the start.
+  const played = useRef(
+    String(question.progress.played ?? withSpan("", 0, Math.min(playedMs, leftAtMs))),
+  );
 
   function moveTo(positionMs: number) {
     countedToMs.current = positionMs;
-    actions.setProgress({ positionMs });
+    actions.setProgress({ positionMs, played: played.current });
   }
 
   function countTo(positionMs: number) {
     const heardMs = positionMs - countedToMs.current;
     if (!underWay || question.missing || heardMs <= 0) return;
     actions.update((value) => value && { ...value, playedMs: value.playedMs + heardMs });
+    played.current = withSpan(played.current, countedToMs.current, positionMs);
     moveTo(positionMs);
   }
 
@@ -61,9 +67,8 @@ export function useCountedPlayback(
   usePlaybackEnd(source, () => {
     const endMs = Math.max(source.durationMs, source.positionMs());
     countTo(endMs);
-    actions.update(
-      (value) => value && { ...value, finished: value.playedMs >= endMs * FINISHED_SHARE },
-    );
+    const whole = coveredMs(played.current) >= endMs * FINISHED_SHARE;
+    actions.update((value) => value && { ...value, finished: value.finished || whole });
     actions.setProgress({ underWay: false });
     moveTo(0);
     source.seek(0);

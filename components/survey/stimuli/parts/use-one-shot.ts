@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent, useState } from "react";
 
+import { useCanBeSeen } from "@/components/ui";
 import { useBeforeLeaving } from "@/contexts/page-controls-context";
-import { useForegroundChange } from "@/hooks/use-foreground-change";
 import { useSignal } from "@/hooks/use-signal";
 import { useStayAwake } from "@/hooks/use-stay-awake";
 import type { AnswerDetails, QuestionTypeName, QuestionView, ValueOf } from "@/lib/engine";
@@ -29,6 +29,7 @@ export function useOneShot<T extends QuestionTypeName>({ question, actions }: In
   // A signal, since two taps or timers can fall between two renders.
   const [current] = useState(() => createSignal<OneShotPhase>(spent ? "over" : "ready"));
   const phase = useSignal(current);
+  const seen = useCanBeSeen();
   const underWay = phase === "lead-in" || phase === "running";
 
   function begin() {
@@ -62,10 +63,10 @@ export function useOneShot<T extends QuestionTypeName>({ question, actions }: In
     else if (current.get() === "lead-in") current.set("running");
   });
   useEffect(() => {
-    if (phase !== "lead-in") return;
+    if (phase !== "lead-in" || !seen) return;
     const timer = setTimeout(() => void spend(), LEAD_IN_MS);
     return () => clearTimeout(timer);
-  }, [phase]);
+  }, [phase, seen]);
 
   const leavingStage = !underWay && isOnStage(question);
   useEffect(() => {
@@ -81,7 +82,10 @@ export function useOneShot<T extends QuestionTypeName>({ question, actions }: In
 
   useStayAwake(underWay);
   useBeforeLeaving(cutOff);
-  useForegroundChange((inFront) => !inFront && cutOff());
+  const interrupt = useEffectEvent(cutOff);
+  useEffect(() => {
+    if (!seen) interrupt();
+  }, [seen]);
 
   return { phase, begin, finish };
 }

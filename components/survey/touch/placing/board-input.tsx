@@ -23,7 +23,7 @@ import { useUndo } from "../parts/use-undo";
 import { AimLines, BOARD } from "./aim-lines";
 import { BoardSurface } from "./board-surface";
 import type { Board } from "./board.types";
-import { Tray, TRAY } from "./tray";
+import { Tray } from "./tray";
 
 interface BoardInputProps<Place> {
   readonly board: Board<Place>;
