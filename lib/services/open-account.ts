@@ -41,7 +41,14 @@ export async function openAccount({ device, session, backend, mediaStore }: Acco
   const work = { unsent, versionsInUse: interviews.versionsInUse };
   const updates = createUpdateService({ session, scope, backend, clock, projects, quotas, work });
   const fullCells = (projectId: string) => quotas.progress(projectId).fullCells;
-  const runner = createRunnerService({ device, scope, interviews, projects, fullCells });
+  const runner = createRunnerService({
+    device,
+    scope,
+    interviewer: session.userName,
+    interviews,
+    projects,
+    fullCells,
+  });
 
   await Promise.all([interviews.load(), projects.load(), quotas.load()]);
   const sync = await openSync({

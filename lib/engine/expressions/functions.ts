@@ -1,10 +1,11 @@
 import { daysBetween, toDay, yearsBetween } from "../days";
 import { LIMITS } from "../limits";
-import { roundTo, sum, toNumber } from "../numbers";
+import { add, roundTo, sum, tidy, toNumber } from "../numbers";
 import { isRecord } from "../records";
 import { containsText } from "../text/folding";
 import type { Scope } from "./expression.types";
-import { finite, holdsForAny, isScalar, isTrue, matches, numbersOf } from "./values";
+import { matchesPattern } from "./patterns";
+import { finite, holdsForAny, isScalar, isTrue, matches, numbersOf, scalarsOf } from "./values";
 
 /** A call's arguments, worked out only as far as the function asks for them. */
 export interface Arguments {
@@ -69,6 +70,18 @@ function contains(whole: unknown, part: unknown): boolean {
   return containsText(String(whole), String(part));
 }
 
+/** The remainder has the sign of the divisor, as in a spreadsheet. */
+const mod = (number: number, divisor: number) =>
+  add(number, -divisor * Math.floor(tidy(number / divisor)));
+
+/** Variables that join one another could otherwise double a text a hundred times. */
+const LONGEST_JOINED_TEXT = 100_000;
+
+function concat(values: readonly unknown[]): string | null {
+  const parts = scalarsOf(values).map((part) => (typeof part === "number" ? tidy(part) : part));
+  return parts.join("").slice(0, LONGEST_JOINED_TEXT) || null;
+}
+
 function betweenDays(measure: (from: string, to: string) => number, from: unknown, to: unknown) {
   const first = toDay(from);
   const last = toDay(to);
@@ -102,6 +115,12 @@ export const FUNCTIONS = {
   max: overNumbers((numbers) => numbers.reduce((a, b) => Math.max(a, b))),
   round: onNumber([1, 2], (number, args) => roundTo(number, toNumber(args.value(1)) ?? 0)),
   abs: onNumber([1, 1], (number) => Math.abs(number)),
+  floor: { ...onNumber([1, 1], (number) => Math.floor(tidy(number))), format: 2 },
+  ceil: { ...onNumber([1, 1], (number) => Math.ceil(tidy(number)) + 0), format: 2 },
+  mod: {
+    ...onNumber([2, 2], (number, args) => mod(number, toNumber(args.value(1)) ?? NaN)),
+    format: 2,
+  },
   if: { takes: [2, 3], call: (args) => args.value(isTrue(args.value(0)) ? 1 : 2) },
   rank: { takes: [2, 2], call: (args) => rankOf(args.value(0), args.value(1)) },
   length: {
@@ -112,6 +131,13 @@ export const FUNCTIONS = {
     },
   },
   contains: { takes: [2, 2], call: (args) => contains(args.value(0), args.value(1)) },
+  concat: { takes: [1, Infinity], format: 2, call: (args) => concat(args.values()) },
+  matches: {
+    takes: [2, 2],
+    format: 2,
+    call: (args) =>
+      scalarsOf(args.value(0)).some((text) => matchesPattern(String(text), String(args.value(1)))),
+  },
   today: { takes: [0, 0], call: (args) => args.scope.today },
   daysBetween: {
     takes: [2, 2],

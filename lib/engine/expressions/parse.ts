@@ -14,6 +14,11 @@ function toLiteral({ value, raw }: jsep.Literal): Literal {
   return { kind: "literal", value: value ?? "" };
 }
 
+/** An ordinary text drops the backslash of `\d`. A pattern keeps it, and reads `\\d` the same. */
+function toPattern(quoted: string): Literal {
+  return { kind: "literal", value: quoted.slice(1, -1).replace(/\\([\\'"])/g, "$1") };
+}
+
 function toReference(dotted: string): Reference {
   if (!dotted.includes(".")) return { kind: "reference", name: dotted, path: NONE };
   const [name = "", ...keys] = dotted.split(".");
@@ -70,7 +75,12 @@ function convert(written: jsep.Expression | null, depth: number): Expression {
     case "CallExpression": {
       const { name } = node.callee;
       if (typeof name !== "string") throw new SyntaxError('an operator is missing before "("');
-      return { kind: "call", name, args: node.arguments.map((arg) => convert(arg, depth)) };
+      const args = node.arguments.map((arg, index) => {
+        const isPattern =
+          index === 1 && name.toLowerCase() === "matches" && typeof arg.value === "string";
+        return isPattern ? toPattern(String(arg.raw)) : convert(arg, depth);
+      });
+      return { kind: "call", name, args };
     }
     case "Compound":
     case "SequenceExpression":

@@ -1,5 +1,6 @@
 import { addDays, daysBetween, toDay } from "../days";
 import { add, nearlyEqual, toNumber } from "../numbers";
+import { minutesOf, timeAt, toTime } from "../times";
 import type { Scalar } from "./expression.types";
 
 export function isScalar(value: unknown): value is Scalar {
@@ -70,8 +71,14 @@ export function doArithmetic(operator: keyof typeof ARITHMETIC, left: unknown, r
   const y = toNumber(right);
   if (x !== null && y !== null) return finite(ARITHMETIC[operator](x, y));
 
+  if (operator === "*" || operator === "/") return null;
+
+  const [time, earlierTime] = [toTime(left), toTime(right)];
+  if (time && y !== null) return timeAt(ARITHMETIC[operator](minutesOf(time), y));
+  if (time && earlierTime && operator === "-") return minutesOf(time) - minutesOf(earlierTime);
+
   const day = toDay(left);
-  if (day === null || operator === "*" || operator === "/") return null;
+  if (day === null) return null;
   if (y !== null) return addDays(day, ARITHMETIC[operator](0, y));
   const earlier = toDay(right);
   return earlier !== null && operator === "-" ? daysBetween(earlier, day) : null;

@@ -26,6 +26,8 @@ import type { NewInterview, OpenedReview, Opening } from "./runner.types";
 interface RunnerDependencies {
   readonly device: Pick<DeviceCore, "clock" | "randomId">;
   readonly scope: AccountScope;
+  /** The user name, which a questionnaire may read. */
+  readonly interviewer: string;
   readonly interviews: InterviewRepository;
   readonly projects: Pick<ProjectService, "card" | "openVersion">;
   fullCells(projectId: string): readonly string[];
@@ -103,6 +105,7 @@ export function createRunnerService(dependencies: RunnerDependencies) {
         ...(await runInputs(identity)),
         rotationSeed: parseInt(shortHash(identity.id).slice(0, 7), 16),
         today: lightFormat(startedAt, "yyyy-MM-dd"),
+        interviewer: dependencies.interviewer,
         language,
       });
       return open(identity, version, run);

@@ -1,6 +1,7 @@
 import type { Call, Expression } from "../../expressions/expression.types";
 import { findFunction, FUNCTIONS, type ExpressionFunction } from "../../expressions/functions";
 import { operandsOf } from "../../expressions/operands";
+import { patternFault } from "../../expressions/patterns";
 import { choosesRounds, namesByRound } from "../../expressions/rounds";
 import { dependenciesOf, hasPoints, isScoreCall } from "../../questionnaire/dependencies";
 import { loopOf, questionsNamed } from "../../questionnaire/questionnaire";
@@ -62,6 +63,13 @@ function checkRoundsNamed(checker: Checker, site: Site, { args: [first, ...codes
   );
 }
 
+function checkPattern({ report }: Checker, site: Site, pattern: Expression | undefined): void {
+  if (pattern?.kind !== "literal")
+    return report.error(site.path, "matches() needs its pattern written out in quotes");
+  const fault = patternFault(String(pattern.value));
+  if (fault) report.error(site.path, `the pattern cannot be used: ${fault}`);
+}
+
 function checkCall(checker: Checker, site: Site, call: Call): void {
   const { name, args } = call;
   const { report, questionnaire } = checker;
@@ -85,6 +93,7 @@ function checkCall(checker: Checker, site: Site, call: Call): void {
   if (called === FUNCTIONS.shown && first?.kind !== "reference") {
     report.error(site.path, `${name}() takes a question, or an option such as Q4.2`);
   }
+  if (called === FUNCTIONS.matches) checkPattern(checker, site, second);
   if (called === FUNCTIONS.rank && placed) {
     const options = questionnaire.candidates.options(placed.question);
     checkCodes(checker, site, placed.question.id, options, literalsIn(second));

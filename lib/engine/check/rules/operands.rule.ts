@@ -6,13 +6,17 @@ import type { PlacedQuestion } from "../../questionnaire/questionnaire";
 import type { Checker, Site } from "../checker";
 import { isComparison } from "./comparisons.rule";
 import { keysOf } from "./references.rule";
+import { meansOneRound } from "./rounds.rule";
 
 /** What a calculation can work with. A `value` is any one; an `answer` may also have many parts. */
-export type Wanted = "number" | "day" | "value" | "answer";
+export type Wanted = "number" | "day" | "time" | "value" | "answer";
 
 const WANTED_BY = new Map<unknown, Wanted>([
   [FUNCTIONS.round, "number"],
   [FUNCTIONS.abs, "number"],
+  [FUNCTIONS.floor, "number"],
+  [FUNCTIONS.ceil, "number"],
+  [FUNCTIONS.mod, "number"],
   [FUNCTIONS.band, "number"],
   [FUNCTIONS.age, "day"],
   [FUNCTIONS.daysBetween, "day"],
@@ -21,8 +25,11 @@ const WANTED_BY = new Map<unknown, Wanted>([
   [FUNCTIONS.rank, "answer"],
 ]);
 
-const meansAllRounds = (site: Site, { loop }: PlacedQuestion) =>
-  loop && loop !== site.loop && !site.byRound;
+const USE_ROUNDS = "put the calculation in sum(), count() or inRound()";
+const MEASURES = new Set<unknown>(["number", "day", "time"]);
+
+const meansAllRounds = (checker: Checker, site: Site, { loop }: Pick<Site, "loop">) =>
+  !site.byRound && !meansOneRound(checker, site, loop);
 
 function hasManyParts(checker: Checker, placed: PlacedQuestion, reference: Reference): boolean {
   const { kind } = questionType(placed.question.type);
@@ -44,17 +51,21 @@ function questionOf(checker: Checker, operand: Expression | undefined) {
 
 /** A calculation with an answer of the wrong kind would be unanswered for everybody. */
 export function checkOperand(checker: Checker, site: Site, operand: Expression, wanted: Wanted) {
+  const variable =
+    operand.kind === "reference" && checker.questionnaire.variables.get(operand.name);
+  if (variable && meansAllRounds(checker, site, variable))
+    checker.report.error(site.path, `${variable.id} has a value in each round; ${USE_ROUNDS}`);
   const found = questionOf(checker, operand);
   if (!found) return;
   const { id, placed, kind, isMany } = found;
   const error = (cause: string) => checker.report.error(site.path, `${id} ${cause}`);
 
-  if (meansAllRounds(site, placed)) {
-    error("has an answer in each round; put the calculation in sum(), count() or inRound()");
+  if (meansAllRounds(checker, site, placed)) {
+    error(`has an answer in each round; ${USE_ROUNDS}`);
   } else if (isMany && wanted !== "answer") {
     error("has several values; name one of them, or use count(), sum() or mean()");
-  } else if ((kind === "day" && wanted === "number") || (kind === "number" && wanted === "day")) {
-    error(`is a ${kind}, but a ${wanted} is needed`);
+  } else if (kind !== wanted && MEASURES.has(kind) && MEASURES.has(wanted)) {
+    error(`is a ${String(kind)}, but a ${wanted} is needed`);
   }
 }
 
@@ -63,7 +74,7 @@ function checkLoneCondition(checker: Checker, site: Site, counted: Expression): 
   if (counted.kind === "not") return checkLoneCondition(checker, site, counted.operand);
   if (counted.kind !== "operation" || !isComparison(counted)) return;
   const found = questionOf(checker, counted.left);
-  if (!found?.isMany || meansAllRounds({ ...site, byRound: false }, found.placed)) return;
+  if (!found?.isMany || meansAllRounds(checker, { ...site, byRound: false }, found.placed)) return;
   if (found.kind === "codes" && counted.right.kind !== "list") return;
   const cause = `count() of one condition is at most 1; write a condition for each part of ${found.id}`;
   checker.report.error(site.path, cause);
