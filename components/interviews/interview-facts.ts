@@ -16,6 +16,8 @@ export const STATE_LOOKS: Record<InterviewState, { icon: IconName; tone: Tone }>
   error: { icon: "alert-circle", tone: "danger" },
 };
 
+export const PRACTICE_LOOK = { icon: "school-outline", tone: "brand" } as const;
+
 const OUTCOME_ICONS: Record<Outcome, IconName> = {
   complete: "checkmark",
   screened_out: "funnel-outline",
@@ -40,12 +42,21 @@ export function interviewDetails(interview: InterviewSummary, now: number): stri
     .join(" · ");
 }
 
+/** Whether it is practice, and how it ended. Every list of interviews shows these. */
+export function kindPills({ outcome, practice }: InterviewSummary): PillProps[] {
+  const pills: PillProps[] = [];
+  if (outcome) pills.push({ label: outcomeLabels[outcome], icon: OUTCOME_ICONS[outcome] });
+  if (practice) pills.push({ label: wording.practice, ...PRACTICE_LOOK });
+  return pills;
+}
+
 /** Where the interview stands in sending, how it ended, and what is special about it. */
 export function interviewPills(interview: InterviewSummary): PillProps[] {
-  const { state, outcome, practice, flags, hasNote } = interview;
-  const pills: PillProps[] = [{ label: stateLabels[state], tone: STATE_LOOKS[state].tone }];
-  if (outcome) pills.push({ label: outcomeLabels[outcome], icon: OUTCOME_ICONS[outcome] });
-  if (practice) pills.push({ label: wording.practice, icon: "school-outline", tone: "brand" });
+  const { state, flags, hasNote } = interview;
+  const pills: PillProps[] = [
+    { label: stateLabels[state], tone: STATE_LOOKS[state].tone },
+    ...kindPills(interview),
+  ];
   if (flags.includes("too_fast"))
     pills.push({ label: wording.tooFast, icon: "flag", tone: "brand" });
   if (flags.some((flag) => flag.startsWith("straight_line"))) {

@@ -3,11 +3,14 @@ import { StyleSheet, View } from "react-native";
 import {
   interviewDetails,
   interviewName,
+  kindPills,
+  PRACTICE_LOOK,
   STATE_LOOKS,
 } from "@/components/interviews/interview-facts";
 import { Section } from "@/components/shared/section";
-import { Card, Icon, IconBadge, Text } from "@/components/ui";
+import { Card, Icon, IconBadge, Pill, Text } from "@/components/ui";
 import { iconSize, space } from "@/constants/tokens";
+import { interviewsWording } from "@/constants/wording/interviews";
 import { projectWording as wording } from "@/constants/wording/project";
 import { useTheme } from "@/contexts/theme-context";
 import { useNow } from "@/hooks/use-now";
@@ -38,11 +41,14 @@ export function PausedInterviews({ projectId, onResume }: PausedInterviewsProps)
       {paused.slice(0, MOST_SHOWN).map((interview) => (
         <Card
           key={interview.id}
-          aria-label={wording.carryOn({ name: interviewName(interview, now) })}
+          aria-label={[
+            wording.carryOn({ name: interviewName(interview, now) }),
+            ...kindPills(interview).map(({ label }) => label),
+          ].join(", ")}
           onPress={() => onResume(interview.id)}
           style={styles.card}
         >
-          <IconBadge {...STATE_LOOKS.in_progress} />
+          <IconBadge {...(interview.practice ? PRACTICE_LOOK : STATE_LOOKS.in_progress)} />
           <View style={styles.words}>
             <Text variant="strong" numberOfLines={2}>
               {interviewName(interview, now)}
@@ -51,6 +57,13 @@ export function PausedInterviews({ projectId, onResume }: PausedInterviewsProps)
               {interviewDetails(interview, now)}
             </Text>
           </View>
+          {interview.practice && (
+            <Pill
+              tone={PRACTICE_LOOK.tone}
+              label={interviewsWording.practice}
+              style={styles.mark}
+            />
+          )}
           <Icon name="chevron-forward" size={iconSize.small} color={colors.controlOutline} />
         </Card>
       ))}
@@ -60,5 +73,6 @@ export function PausedInterviews({ projectId, onResume }: PausedInterviewsProps)
 
 const styles = StyleSheet.create({
   card: { flexDirection: "row", alignItems: "center", padding: space.md },
+  mark: { alignSelf: "center" },
   words: { flex: 1 },
 });

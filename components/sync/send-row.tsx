@@ -1,6 +1,7 @@
 import { StyleSheet, View } from "react-native";
 
-import { Card, Pill, Text } from "@/components/ui";
+import { kindPills } from "@/components/interviews/interview-facts";
+import { Card, Pill, PillRow, Text } from "@/components/ui";
 import { space, stroke } from "@/constants/tokens";
 import { formatBytes, formatMoment } from "@/constants/wording/formats";
 import { syncWording as words } from "@/constants/wording/sync";
@@ -33,11 +34,7 @@ interface SendRowProps {
 export function SendRow({ report: { interview, status, answers, files }, now }: SendRowProps) {
   const { colors } = useTheme();
   const began = formatMoment(interview.startedAt, now);
-  const facts = [
-    interview.label && began,
-    interview.practice && words.practice,
-    interview.projectTitle,
-  ];
+  const facts = [interview.label && began, interview.projectTitle];
 
   return (
     <Card testID="send-row" style={styles.card}>
@@ -47,6 +44,11 @@ export function SendRow({ report: { interview, status, answers, files }, now }: 
           <Text variant="caption" muted>
             {facts.filter(Boolean).join(" · ")}
           </Text>
+          <PillRow>
+            {kindPills(interview).map((pill) => (
+              <Pill key={pill.label} {...pill} />
+            ))}
+          </PillRow>
         </View>
         <Pill {...STATUS_LOOK[status]} label={words.status[status]} style={styles.pill} />
       </View>
@@ -79,7 +81,7 @@ export function SendRow({ report: { interview, status, answers, files }, now }: 
 const styles = StyleSheet.create({
   card: { padding: space.md, marginTop: space.sm },
   head: { flexDirection: "row", flexWrap: "wrap", gap: space.sm },
-  names: { flexGrow: 1, flexShrink: 1, flexBasis: 140, gap: space.xxs },
+  names: { flexGrow: 1, flexShrink: 1, flexBasis: 140, gap: space.xs },
   pill: { alignSelf: "center" },
   parts: { gap: 10, paddingTop: space.md, borderTopWidth: stroke.card },
 });

@@ -5,18 +5,26 @@ import { defineWording } from "./define-wording";
 
 export type InterviewFilter = InterviewState | "all";
 
+/** The state `complete` reads "Unsent", so that it is not confused with the outcome "Complete". */
+const UNSENT = {
+  en: "Unsent",
+  de: "Ungesendet",
+  es: "Sin enviar",
+  fr: "À envoyer",
+  ar: "غير مرسلة",
+} as const;
+
 export const filterLabels: Record<InterviewFilter, string> = defineWording({
   all: { en: "All", de: "Alle", es: "Todas", fr: "Tous", ar: "الكل" },
   in_progress: { en: "In progress", de: "Begonnen", es: "En curso", fr: "En cours", ar: "جارية" },
-  complete: { en: "Complete", de: "Beendet", es: "Terminadas", fr: "Terminés", ar: "منتهية" },
+  complete: UNSENT,
   sent: { en: "Sent", de: "Gesendet", es: "Enviadas", fr: "Envoyés", ar: "مرسلة" },
   error: { en: "Error", de: "Fehler", es: "Error", fr: "Erreur", ar: "خطأ" },
 });
 
-/** The state `complete` reads "Unsent", so that it is not confused with the outcome "Complete". */
 export const stateLabels: Record<InterviewState, string> = defineWording({
   in_progress: { en: "In progress", de: "Begonnen", es: "En curso", fr: "En cours", ar: "جارية" },
-  complete: { en: "Unsent", de: "Ungesendet", es: "Sin enviar", fr: "À envoyer", ar: "غير مرسلة" },
+  complete: UNSENT,
   sent: { en: "Sent", de: "Gesendet", es: "Enviada", fr: "Envoyé", ar: "مرسلة" },
   error: { en: "Error", de: "Fehler", es: "Error", fr: "Erreur", ar: "خطأ" },
 });

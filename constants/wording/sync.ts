@@ -250,7 +250,6 @@ export const syncWording = defineWording({
     waiting: { en: "Waiting", de: "Wartet", es: "En espera", fr: "En attente", ar: "في الانتظار" },
     sent: { en: "Sent", de: "Gesendet", es: "Enviada", fr: "Envoyé", ar: "مرسلة" },
   },
-  practice: { en: "Practice", de: "Übung", es: "Práctica", fr: "Essai", ar: "تدريب" },
   answers: { en: "Answers", de: "Antworten", es: "Respuestas", fr: "Réponses", ar: "الإجابات" },
   answerCount: {
     en: { one: "{count} answer", other: "{count} answers" },

@@ -82,7 +82,7 @@ test("check 4: an interview completed offline is unsent, can be reviewed, and ar
   await button(page, "Back to project").tap();
   await expect(button(page, "Interviews")).toContainText("1 unsent");
   await button(page, "Interviews").tap();
-  await radio(page, "Complete, 1").tap();
+  await radio(page, "Unsent, 1").tap();
   await button(page, /^Review/).tap();
   await expect(app.question("Q4")).toContainText(/Lighting.*Plants and seeds/);
   await expect(app.question("Q7")).toContainText("28 March 2035");
