@@ -40,6 +40,8 @@ export function createInterviewRepository(scope: AccountScope, device: DeviceFac
   const { summaries, damaged, unwritten, inTurn } = index;
   const overview: Signal<InterviewOverview> = index.overview;
   const archiveTurn = pLimit(1);
+  /** The interview, page and round of the last save. */
+  let lastPlace = "";
 
   const inArchiveTurn = <T>(task: () => Promise<T>) => index.load().then(() => archiveTurn(task));
   const readUnsent = async (id: string) => unwritten.get(id) ?? (await keys.read(id)).record;
@@ -57,6 +59,8 @@ export function createInterviewRepository(scope: AccountScope, device: DeviceFac
     unwritten.delete(id);
     summaries.set(id, summarise(interview));
 
+    const { currentPageId, working } = draft.content;
+    const place = [id, currentPageId, working.currentRound].join();
     const ended = interview.state === "complete";
     const isKept = (mediaId: string) => interview.media.some((file) => file.id === mediaId);
     const dropped = idsOf(before?.media ?? []).filter((mediaId) => !isKept(mediaId));
@@ -66,7 +70,10 @@ export function createInterviewRepository(scope: AccountScope, device: DeviceFac
       await media
         .removeWhere(id, (mediaId) => (ended ? !isKept(mediaId) : dropped.includes(mediaId)))
         .catch(() => undefined);
+    } else if (place !== lastPlace) {
+      copies.writeLater(id, encoded);
     }
+    lastPlace = place;
     if (paused || ended || !before) index.publish();
   }
 
@@ -138,7 +145,7 @@ export function createInterviewRepository(scope: AccountScope, device: DeviceFac
     /** For the deleting service alone, which first makes sure that nothing is sending it. */
     remove: (id: string) => inTurn(id, () => erase(id)),
 
-    /** Replaces a damaged record with its copy from the last Pause, or from its end. */
+    /** Replaces a damaged record with its copy from the last page turn, Pause or its end. */
     recover: (id: string) =>
       inTurn(id, async () => {
         const copy = damaged.get(id)?.hasCopy && (await copies.read(id)).record;
@@ -159,6 +166,7 @@ export function createInterviewRepository(scope: AccountScope, device: DeviceFac
     /** Frees room before it writes anything, so that it works on a full disk. */
     purgeSent: () =>
       inArchiveTurn(async () => {
+        const unlisted = index.unlisted();
         for (const { id } of index.sentInStore()) await erase(id);
         if (archive.isNewer()) return;
         const archived = new Set(await archive.ids());
@@ -166,7 +174,7 @@ export function createInterviewRepository(scope: AccountScope, device: DeviceFac
           // One that was restored from its copy is unsent again, and needs its files.
           if (archived.has(id) && !summaries.has(id) && !damaged.has(id)) await media.remove(id);
         }
-        await archive.clear();
+        await archive.clear(unlisted);
         index.publish();
       }),
 

@@ -115,6 +115,8 @@ export interface DamagedInterview {
 export interface SentTotals {
   /** Those still on the device. */
   readonly count: number;
+  /** Those that "Delete sent local data" has removed. */
+  readonly purged?: number;
   readonly lastSentAt: number;
 }
 

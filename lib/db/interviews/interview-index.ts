@@ -28,6 +28,7 @@ export function createInterviewIndex(storage: InterviewStorage) {
     const sent = new Map(Object.entries(storage.archive.totals()));
     for (const { projectId, sentAt } of unlisted()) {
       sent.set(projectId, {
+        ...sent.get(projectId),
         count: (sent.get(projectId)?.count ?? 0) + 1,
         lastSentAt: sentAt ?? 0,
       });

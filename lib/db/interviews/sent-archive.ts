@@ -44,9 +44,9 @@ export function createSentArchive({ store, files, key, path }: AccountScope) {
     ledger = next;
   }
 
-  function shelfOf(projectId: string): Shelf {
-    const number = Object.keys(ledger.shelves).length;
-    return own(ledger.shelves, projectId) ?? { number, count: 0, lastSentAt: 0, snapshotIds: [] };
+  function shelfOf(projectId: string, shelves = ledger.shelves): Shelf {
+    const number = Object.keys(shelves).length;
+    return own(shelves, projectId) ?? { number, count: 0, lastSentAt: 0, snapshotIds: [] };
   }
 
   return {
@@ -81,7 +81,7 @@ export function createSentArchive({ store, files, key, path }: AccountScope) {
       await files.writeText(recordPath(interview.id), INTERVIEW_RECORD.encode(interview));
       await files.writeText(pagePath(shelf, shelf.count + 1), PAGE_RECORD.encode(page));
       const grown: Shelf = {
-        number: shelf.number,
+        ...shelf,
         count: shelf.count + 1,
         lastSentAt: interview.sentAt ?? shelf.lastSentAt,
         snapshotIds: [...new Set([...shelf.snapshotIds, interview.snapshotId])],
@@ -102,12 +102,21 @@ export function createSentArchive({ store, files, key, path }: AccountScope) {
       return (await Promise.all(pages)).flat().slice(0, limit);
     },
 
-    /** Keeps only when each project last sent. The records go first, to make room for the ledger. */
-    async clear() {
+    /**
+     * Keeps only how many each project has sent, and when it last did. `unlisted` are purged ones
+     * that never reached the archive. The records go first, to make room for the ledger.
+     */
+    async clear(unlisted: readonly InterviewSummary[]) {
       await files.remove(`${root}/records`);
-      const emptied = Object.entries(ledger.shelves).map(
-        ([projectId, shelf]) => [projectId, { ...shelf, count: 0, snapshotIds: [] }] as const,
-      );
+      let { shelves } = ledger;
+      for (const { projectId } of unlisted) {
+        const shelf = shelfOf(projectId, shelves);
+        shelves = { ...shelves, [projectId]: { ...shelf, count: shelf.count + 1 } };
+      }
+      const emptied = Object.entries(shelves).map(([projectId, shelf]) => {
+        const purged = (shelf.purged ?? 0) + shelf.count;
+        return [projectId, { ...shelf, count: 0, purged, snapshotIds: [] }] as const;
+      });
       await switchTo({ lastId: null, shelves: Object.fromEntries(emptied) });
       await files.remove(root);
     },
