@@ -1,6 +1,6 @@
 rules_version = '2';
 
-// What is not named here is the server's alone: accounts, archived questionnaires and file bytes.
+// What is not named here is the server's alone: accounts, grants, recounts, archives and files.
 service cloud.firestore {
   match /databases/{database}/documents {
     // Read on every request, because a token outlives a change to its account by up to an hour.
@@ -14,9 +14,17 @@ service cloud.firestore {
         && account().passwordVersion == request.auth.token.passwordVersion;
     }
 
+    function isMyCompany(licensee, company) {
+      return licensee == request.auth.token.licensee
+        && (company == request.auth.token.company || company == account().company);
+    }
+
+    // A project for named interviewers, or a retired one, has `restrictedCompany` for `company`.
     function isAssigned(project) {
-      return project.licensee == request.auth.token.licensee
-        && (project.company == request.auth.token.company || project.company == account().company);
+      let named = project.get('interviewers', null);
+      return isMyCompany(project.licensee, project.get('company', project.get('restrictedCompany', null)))
+        && project.get('retired', false) != true
+        && (named == null || named.hasAny([account().userName, account().userName.lower()]));
     }
 
     function hasExactly(fields) {
@@ -50,12 +58,15 @@ service cloud.firestore {
     }
 
     match /projects/{projectId} {
-      allow read: if isActive() && isAssigned(resource.data);
+      allow get: if isActive() && isAssigned(resource.data);
+      // Rules cannot filter a query, so only a query on `company` is allowed.
+      allow list: if isActive() && isMyCompany(resource.data.licensee, resource.data.company);
 
-      // A closed project still takes interviews: they may have begun while it was open.
+      // A grant holds whatever becomes of the project. App 1.0 may send before it has been given one.
       function takesMyWork() {
         return isActive()
-          && isAssigned(get(/databases/$(database)/documents/projects/$(projectId)).data);
+          && (exists(/databases/$(database)/documents/users/$(request.auth.uid)/grants/$(projectId))
+            || isAssigned(get(/databases/$(database)/documents/projects/$(projectId)).data));
       }
 
       // No client reads or deletes an interview, so a lost tablet gives away nothing that was sent.

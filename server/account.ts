@@ -15,6 +15,8 @@ export const accountSchema = z.object({
   disabled: z.boolean().catch(true),
   /** When the password was set. Tokens carry it, so a new password ends older sign-ins at once. */
   passwordVersion: z.int(),
+  /** Missing in an account of release 1.0, until `grantEarlierProjects` has run for it. */
+  hasGrants: z.boolean().optional(),
 });
 export type Account = z.infer<typeof accountSchema>;
 

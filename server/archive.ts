@@ -1,6 +1,7 @@
 import { FieldValue, type DocumentData, type Firestore } from "firebase-admin/firestore";
+import { z } from "zod";
 
-import { contentHash } from "@/lib/engine/questionnaire/content-hash";
+import { contentHash, contentOf, readFieldedProject } from "@/lib/engine";
 import { paths } from "@/lib/protocol/paths";
 
 /**
@@ -24,4 +25,28 @@ export async function archiveContent(
     await doc.update({ "archive.fielded": true });
   }
   return hash;
+}
+
+/** A copy may date from when only its field period was mistyped. Its content still ran later. */
+const ANY_HEADER = {
+  id: "archived",
+  licensee: 0,
+  company: "-",
+  title: "-",
+  fieldStart: "2000-01-01",
+  fieldEnd: "2999-12-31",
+};
+
+/** An archived copy as a questionnaire that the engine can read. */
+export function archivedContent(copy: DocumentData) {
+  return {
+    ...contentOf(copy),
+    ...ANY_HEADER,
+    version: z.int().min(0).catch(1).parse(copy.version),
+  };
+}
+
+export async function readArchivedProject(db: Firestore, projectId: string, hash: string) {
+  const copy = (await db.doc(paths.archived(projectId, hash)).get()).data();
+  return copy && readFieldedProject(archivedContent(copy));
 }

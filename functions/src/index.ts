@@ -1,4 +1,6 @@
 export { issueToken } from "./auth/issue-token";
+export { listProjects } from "./projects/list-projects";
+export { projectContent } from "./projects/project-content";
 export { projectFile } from "./projects/project-file";
 export { projectProgress } from "./projects/project-progress";
 export { uploadMedia } from "./upload-media/upload-media";

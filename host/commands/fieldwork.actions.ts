@@ -1,12 +1,20 @@
 import { describeFieldState } from "../fieldwork/field-state";
-import { listProjects, setStatus } from "../fieldwork/published-projects";
+import {
+  closeProject,
+  listProjects,
+  openProject,
+  retireProject,
+} from "../fieldwork/published-projects";
 import { print } from "../terminal/output";
 import { section } from "../terminal/table";
 import { openHost, type FirebaseOption } from "./open-host";
 
+const describeExposed = (id: string) =>
+  `"${id}" has "interviewers" that were added in the console, so the whole company can still read it. Publish it with "interviewers" in its file.`;
+
 export async function projects(options: FirebaseOption) {
   const found = await listProjects(await openHost(options));
-  const running = found.flatMap(({ id, checked, completes }) => {
+  const running = found.flatMap(({ id, checked, retired, completes }) => {
     if (!checked.ok) return [];
     const { title, licensee, company, version, fieldEnd, quotaTarget = "" } = checked.project;
     return [
@@ -16,7 +24,7 @@ export async function projects(options: FirebaseOption) {
         licensee,
         company,
         version,
-        describeFieldState(checked.project),
+        retired ? "retired" : describeFieldState(checked.project),
         fieldEnd,
         completes,
         quotaTarget,
@@ -34,20 +42,28 @@ export async function projects(options: FirebaseOption) {
       running,
     ),
     ...section("Projects that devices refuse", ["Id", "First problem"], broken),
+    ...found.filter(({ exposed }) => exposed).map(({ id }) => describeExposed(id)),
   ];
   print(sections.join("\n\n") || 'No projects. Add one with "publish".');
 }
 
 export async function close(projectId: string, options: FirebaseOption) {
-  await setStatus(await openHost(options), projectId, "closed");
+  await closeProject(await openHost(options), projectId);
   print(
     `Closed "${projectId}". After its next update a device starts no new interview; begun ones can still be sent.`,
   );
 }
 
 export async function open(projectId: string, options: FirebaseOption) {
-  await setStatus(await openHost(options), projectId, "open");
+  await openProject(await openHost(options), projectId);
   print(
     `Opened "${projectId}". After its next update a device can start interviews within the field period.`,
+  );
+}
+
+export async function retire(projectId: string, options: FirebaseOption) {
+  await retireProject(await openHost(options), projectId);
+  print(
+    `Retired "${projectId}". It leaves each device at its next update, once that has sent its interviews. Its data stays, and "open" brings it back.`,
   );
 }

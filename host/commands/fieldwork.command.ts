@@ -13,7 +13,10 @@ export function addFieldworkCommands(program: Command): void {
   projectCommand(program, "close", "allow no new interviews").action(async (id, options) =>
     (await actions()).close(id, options),
   );
-  projectCommand(program, "open", "allow new interviews again").action(async (id, options) =>
+  projectCommand(program, "retire", "close it, take it off devices and keep its data").action(
+    async (id, options) => (await actions()).retire(id, options),
+  );
+  projectCommand(program, "open", "undo close or retire").action(async (id, options) =>
     (await actions()).open(id, options),
   );
 }

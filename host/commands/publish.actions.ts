@@ -1,5 +1,7 @@
 import type { Project } from "@/lib/engine";
+import { nearMiss } from "@/lib/engine/check/near-miss";
 import { DEMO_ACCOUNT } from "@/lib/protocol/demo-account";
+import { nameKey } from "@/lib/protocol/login";
 import { countOf } from "@/utils/format";
 
 import type { Host } from "../connection";
@@ -24,20 +26,28 @@ function describe({ projectId, version, content, uploadedFiles }: Published): st
   return `Published "${projectId}" as version ${version}: ${CONTENT[content]}${uploads}.`;
 }
 
-/** A slip in the company or the dates would otherwise show only on a device in the field. */
+/** A typo in the company, the names or the dates would otherwise show only on a device in the field. */
 async function noteWhyNobodyCanStart(host: Host, project: Project): Promise<void> {
-  const { licensee, company, fieldStart, fieldEnd } = project;
+  const { licensee, company, fieldStart, fieldEnd, interviewers } = project;
   const state = describeFieldState(project);
   if (state !== "open")
     note(`No interview can start today: ${state}, ${fieldStart} to ${fieldEnd}.`);
   const { users } = await listUsers(host, { licensee, company });
   if (users.length === 0)
     note(`Company "${company}" (licensee ${licensee}) has no user yet. Add one with "user add".`);
+  if (interviewers?.length === 0) note('"interviewers" is empty, so nobody gets the project.');
+  const names = users.map(({ userName }) => nameKey(userName));
+  for (const name of interviewers ?? []) {
+    if (names.includes(nameKey(name))) continue;
+    const near = nearMiss(nameKey(name), names);
+    const hint = near ? `Did you mean "${near}"?` : 'Add the user with "user add".';
+    note(oneLine(`"interviewers" names "${name}", who is not a user of this company. ${hint}`));
+  }
 }
 
 export async function publish(
   { definition, project, folder }: SoundFile,
-  options: FirebaseOption & { readonly yes?: boolean },
+  options: FirebaseOption & { readonly yes?: boolean; readonly note?: string },
 ) {
   const host = await openHost(options);
 
@@ -50,7 +60,7 @@ export async function publish(
   print(
     describe(
       await withProgressBar((report) =>
-        publishProject(host, { definition, folder, confirm, report }),
+        publishProject(host, { definition, folder, confirm, report, note: options.note }),
       ),
     ),
   );

@@ -10,6 +10,7 @@ export function addPublishCommand(program: Command): void {
     .description("check a questionnaire and put it, with its files, in the field")
     .argument("<file>", "the questionnaire")
     .addOption(firebaseOption())
+    .option("--note <text>", "tell interviewers what changed")
     .option("-y, --yes", "agree to changes that alter the meaning of collected answers")
     .action(async (file, options) => {
       const sound = await (await import("./questionnaire.actions")).requireSound(file);

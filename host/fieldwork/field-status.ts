@@ -3,6 +3,7 @@ import { pMapIterable } from "p-map";
 import { countsTowardQuota } from "@/lib/engine";
 import { paths } from "@/lib/protocol/paths";
 import { createChunkStore } from "@/server/chunk-store";
+import { readRecounts } from "@/server/recount";
 
 import type { Host } from "../connection";
 import { countUp, entryOf, type Counts } from "../maps";
@@ -91,13 +92,14 @@ export async function fieldStatus(
     return { stored, missing: files.filter((file) => !file?.complete).length };
   }
 
+  const recounts = await readRecounts(host.db, projectId);
   const headers = storedInterviews(host, projectId, { report, headersOnly: true });
   const interviews = pMapIterable(headers, withMissingFiles, {
     concurrency: 16,
   });
   for await (const { stored, missing } of interviews) {
     if ("cause" in stored) status.malformed.push({ id: stored.id, cause: stored.cause });
-    else add(status, stored, missing);
+    else add(status, { ...stored, cells: recounts.get(stored.id)?.cells ?? stored.cells }, missing);
   }
   return status;
 }

@@ -4,14 +4,19 @@ import { contentHash, FIRST_FORMAT, LIMITS, neededFormat, storedSize } from "@/l
 import { documentIdSchema } from "@/lib/protocol/ids";
 import { nameKey } from "@/lib/protocol/login";
 import { paths } from "@/lib/protocol/paths";
+import { MAX_NOTE_LENGTH } from "@/lib/protocol/project-list";
 import { archiveContent } from "@/server/archive";
 import { saveFilmShapes } from "@/server/film-shapes";
+import { asStored, isRetired, ownerOf } from "@/server/project-access";
+import { withNote } from "@/server/project-notes";
+import { openRecounter } from "@/server/recount";
 
 import type { Host } from "../connection";
 import { HostError } from "../host-error";
 import { findLocalFiles } from "../questionnaire/local-files";
 import { requireValid } from "../questionnaire/require-valid";
 import type { ReportProgress } from "../terminal/progress";
+import { recordEarlierGrants } from "../users/earlier-grants";
 import { measureFilms } from "./measure-films";
 import { contentConcerns, fieldworkConcerns } from "./publishing-concerns";
 import { hashFiles, uploadFiles } from "./upload-files";
@@ -26,6 +31,8 @@ interface PublishRequest {
   readonly folder: string;
   /** Asked before a change that could spoil collected answers. Without it, the answer is no. */
   readonly confirm?: (concerns: readonly string[]) => Promise<boolean>;
+  /** Tells interviewers what changed. */
+  readonly note?: string;
   readonly report?: ReportProgress;
 }
 
@@ -49,6 +56,7 @@ async function prepare({ definition, folder }: PublishRequest) {
   const {
     $schema: _schema,
     files: _files,
+    interviewers: _interviewers,
     ...written
   } = z.record(z.string(), z.unknown()).parse(JSON.parse(JSON.stringify(definition)));
   const formatVersion = neededFormat(project);
@@ -58,6 +66,7 @@ async function prepare({ definition, folder }: PublishRequest) {
     id: project.id,
     licensee: project.licensee,
     company: nameKey(project.company),
+    ...(project.interviewers && { interviewers: project.interviewers.map(nameKey) }),
     // Format 1 is not written, so that an unchanged questionnaire keeps its content hash.
     ...(formatVersion > (project.formatVersion ?? FIRST_FORMAT) && { formatVersion }),
     ...(files.length > 0 && { files }),
@@ -70,6 +79,12 @@ async function prepare({ definition, folder }: PublishRequest) {
 
 /** Files go first and the project last, so that no device ever sees a version that is not whole. */
 export async function publishProject(host: Host, request: PublishRequest): Promise<Published> {
+  const note = request.note?.trim();
+  if (note && note.length > MAX_NOTE_LENGTH) {
+    throw new HostError(
+      `The note has ${note.length} characters, and the limit is ${MAX_NOTE_LENGTH}.`,
+    );
+  }
   const { project, document, hashed } = await prepare(request);
   const doc = host.db.doc(paths.project(project.id));
   const before = await doc.get();
@@ -91,18 +106,26 @@ export async function publishProject(host: Host, request: PublishRequest): Promi
   const version = published
     ? Math.max(project.version, lastVersion + (hash === publishedHash ? 0 : 1))
     : project.version;
-  const next = { ...document, version };
+  const staysRetired = published && isRetired(published) && project.status === "closed";
+  const next = asStored({ ...document, version, ...(staysRetired && { retired: true }) });
 
   const uploadedFiles = await uploadFiles(host, project.id, hashed, request.report);
   await saveFilmShapes(host.db, project.id, await measureFilms(hashed));
   await archiveContent(host.db, project.id, next, { fielded: false });
+  if (published) await recordEarlierGrants(host, ownerOf(published));
   await host.db.runTransaction(async (transaction) => {
-    const now = await transaction.get(doc);
-    if (now.updateTime?.valueOf() !== before.updateTime?.valueOf()) {
+    const notesDoc = host.db.doc(paths.projectNotes(project.id));
+    const [now, notes] = await transaction.getAll(doc, notesDoc);
+    if (now?.updateTime?.valueOf() !== before.updateTime?.valueOf()) {
       throw new HostError(`Somebody changed "${project.id}" just now. Publish again.`);
     }
     transaction.set(doc, next);
+    if (note)
+      transaction.set(notesDoc, withNote(ownerOf(next), notes?.data(), { text: note, version }));
   });
+  if (published && project.quotas?.length) {
+    await (await openRecounter(host.db, project.id, hash)).catchUp();
+  }
 
   const content = !published ? "new" : hash === publishedHash ? "unchanged" : "changed";
   return { projectId: project.id, version, contentHash: hash, content, uploadedFiles };

@@ -1,7 +1,7 @@
 import type { DocumentData } from "firebase-admin/firestore";
 
 import { projectSchema, type Project } from "@/lib/engine";
-import { nameKey } from "@/lib/protocol/login";
+import { isRestricted, isRetired, isSameOwner, ownerOf } from "@/server/project-access";
 
 import type { Host } from "../connection";
 import { HostError } from "../host-error";
@@ -15,10 +15,10 @@ export async function fieldworkConcerns(
   next: Project,
 ): Promise<string[]> {
   const concerns: string[] = [];
-  const company = String(published.company);
+  const before = ownerOf(published);
 
-  if (Number(published.licensee) !== next.licensee || nameKey(company) !== nameKey(next.company)) {
-    const owner = `company "${company}" (licensee ${String(published.licensee)})`;
+  if (!isSameOwner(before, next)) {
+    const owner = `company "${before.company}" (licensee ${before.licensee})`;
     if (await hasInterviews(host, next.id)) {
       throw new HostError(`The id "${next.id}" holds interviews of ${owner}. Choose another id.`);
     }
@@ -28,7 +28,11 @@ export async function fieldworkConcerns(
     projectSchema.shape.status.safeParse(published.status).data === "closed" &&
     next.status === "open"
   ) {
-    concerns.push('the project is closed, and the file\'s "status" opens it again');
+    const state = isRetired(published) ? "retired" : "closed";
+    concerns.push(`the project is ${state}, and the file's "status" opens it again`);
+  }
+  if (isRestricted(published) && !next.interviewers) {
+    concerns.push('the file has no "interviewers", so the whole company gets the project');
   }
   return concerns;
 }

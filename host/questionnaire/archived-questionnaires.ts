@@ -1,9 +1,9 @@
 import type { QueryDocumentSnapshot } from "firebase-admin/firestore";
 import pMap from "p-map";
-import { z } from "zod";
 
-import { checkProject, contentOf, readFieldedProject, type Project } from "@/lib/engine";
+import { checkProject, readFieldedProject, type Project } from "@/lib/engine";
 import { paths } from "@/lib/protocol/paths";
+import { archivedContent } from "@/server/archive";
 
 import type { Host } from "../connection";
 
@@ -13,21 +13,6 @@ export interface ArchivedQuestionnaire {
   readonly hasInterviews: boolean;
   readonly project: Project;
 }
-
-const archivedSchema = z.object({
-  version: z.int().min(0).catch(1),
-  archive: z.object({ fielded: z.boolean() }),
-});
-
-/** A copy may date from when only its field period was mistyped. Its content still ran later. */
-const ANY_HEADER = {
-  id: "archived",
-  licensee: 0,
-  company: "-",
-  title: "-",
-  fieldStart: "2000-01-01",
-  fieldEnd: "2999-12-31",
-};
 
 function runnable(written: unknown): Project | undefined {
   const checked = checkProject(written);
@@ -39,13 +24,11 @@ async function readCopy(
   projectId: string,
   copy: QueryDocumentSnapshot,
 ): Promise<ArchivedQuestionnaire[]> {
-  const { version, archive } = archivedSchema.parse(copy.data());
-  const written = { ...contentOf(copy.data()), ...ANY_HEADER, version };
+  const written = archivedContent(copy.data());
+  const fielded = copy.get("archive.fielded") === true;
   const isUsed = await hasInterviews(host, projectId, copy.id);
   const project = isUsed ? readFieldedProject(written) : runnable(written);
-  return project
-    ? [{ contentHash: copy.id, fielded: archive.fielded, hasInterviews: isUsed, project }]
-    : [];
+  return project ? [{ contentHash: copy.id, fielded, hasInterviews: isUsed, project }] : [];
 }
 
 /** Newest first. A copy is left out only if it has no interviews and no app would run it. */

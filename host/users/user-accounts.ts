@@ -43,6 +43,7 @@ export async function addUser(host: Host, user: NewUser): Promise<{ readonly use
     passwordVersion: Date.now(),
     role: user.role ?? "interviewer",
     disabled: false,
+    hasGrants: true,
   };
   const doc = accountDoc(host, name);
   if ((await doc.get()).exists) throw new HostError(`There already is a ${describeUser(name)}.`);

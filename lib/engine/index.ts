@@ -4,6 +4,7 @@ export type * from "./check/problem.types";
 export * from "./interview/content.types";
 export { reviewInterview } from "./interview/review";
 export type * from "./interview/run.types";
+export { contentOfSent, type SentInterview } from "./interview/sent-content";
 export { resumeInterview, startInterview } from "./interview/start";
 export type * from "./interview/view.types";
 export { LIMITS } from "./limits";
@@ -21,6 +22,7 @@ export { describeProject, type DescribedQuestion } from "./questionnaire/describ
 export { referencedFiles, type ReferencedFile } from "./questionnaire/referenced-files";
 export { countsTowardQuota, fieldState, fullCells } from "./quotas";
 export { own } from "./records";
+export { cellDefinitions, createCellRecount } from "./recount";
 export { checkCases } from "./replay/cases";
 export { replayCase, type ReplayResult } from "./replay/replay-case";
 export { simulateInterview } from "./replay/simulate";

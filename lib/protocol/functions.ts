@@ -3,6 +3,8 @@ export const FUNCTIONS_REGION = "europe-west1";
 /** The names under which functions/src/index.ts exports them. */
 export const FUNCTION_NAMES = {
   issueToken: "issueToken",
+  listProjects: "listProjects",
+  projectContent: "projectContent",
   projectProgress: "projectProgress",
   projectFile: "projectFile",
   uploadMedia: "uploadMedia",

@@ -4,10 +4,12 @@ export const paths = {
   user: (userId: string) => `users/${userId}`,
   interviewAllowance: (userId: string) => `users/${userId}/allowances/interviews`,
   fileAllowance: (userId: string) => `users/${userId}/allowances/files`,
+  grant: (userId: string, projectId: string) => `users/${userId}/grants/${projectId}`,
   loginFailures: (key: string) => `loginFailures/${key}`,
 
   projects: "projects",
   project: (projectId: string) => `projects/${projectId}`,
+  projectNotes: (projectId: string) => `projects/${projectId}/notes/published`,
   archive: (projectId: string) => `projects/${projectId}/archive`,
   archived: (projectId: string, contentHash: string) =>
     `projects/${projectId}/archive/${contentHash}`,
@@ -15,6 +17,9 @@ export const paths = {
   interviews: (projectId: string) => `projects/${projectId}/interviews`,
   interview: (projectId: string, interviewId: string) =>
     `projects/${projectId}/interviews/${interviewId}`,
+  recounts: (projectId: string) => `projects/${projectId}/recounts`,
+  recount: (projectId: string, interviewId: string) =>
+    `projects/${projectId}/recounts/${interviewId}`,
   mediaRecords: (projectId: string, interviewId: string) =>
     `projects/${projectId}/interviews/${interviewId}/media`,
   mediaRecord: (projectId: string, interviewId: string, mediaId: string) =>

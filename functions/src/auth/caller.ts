@@ -1,17 +1,16 @@
 import type { DecodedIdToken } from "firebase-admin/auth";
-import type { DocumentData } from "firebase-admin/firestore";
+import { error as logError } from "firebase-functions/logger";
 
-import { companySpellings, type Role } from "@/lib/protocol/login";
+import type { Role } from "@/lib/protocol/login";
 import { paths } from "@/lib/protocol/paths";
-import { accountSchema } from "@/server/account";
+import { accountSchema, type AccountName } from "@/server/account";
+import { grantEarlierProjects } from "@/server/grants";
 
 import { db } from "../admin";
 import { refusal } from "../refuse";
 
-export interface Caller {
+export interface Caller extends AccountName {
   readonly userId: string;
-  readonly licensee: number;
-  readonly company: string;
   readonly role: Role;
 }
 
@@ -24,14 +23,9 @@ export async function activeCaller(token: DecodedIdToken | undefined): Promise<C
   if (token.passwordVersion !== account.passwordVersion) {
     throw refusal({ reason: "sign-in-lapsed" });
   }
-  const { licensee, company, role } = account;
-  return { userId: token.uid, licensee, company, role };
-}
-
-/** The rules' test for reading a project. The Admin SDK skips the rules. */
-export function isAssigned(caller: Caller, project: DocumentData): boolean {
-  return (
-    project.licensee === caller.licensee &&
-    companySpellings(caller.company).some((spelling) => spelling === project.company)
-  );
+  const { licensee, company, userName, role } = account;
+  const caller = { userId: token.uid, licensee, company, userName, role };
+  // This fails while its index is being built. The next call tries again.
+  if (!account.hasGrants) await grantEarlierProjects(db, caller).catch(logError);
+  return caller;
 }

@@ -3,9 +3,9 @@ import { z } from "zod";
 import { documentIdSchema, sha256Schema } from "@/lib/protocol/ids";
 import { paths } from "@/lib/protocol/paths";
 import { createChunkStore } from "@/server/chunk-store";
+import { ACCESS_FIELDS, isAssigned } from "@/server/project-access";
 
 import { db } from "../admin";
-import { isAssigned } from "../auth/caller";
 import { onCallerRequest } from "../auth/on-caller-request";
 import { sendStoredFile } from "../files/send-stored-file";
 import { parseRequest, refusal } from "../refuse";
@@ -21,7 +21,7 @@ export const projectFile = onCallerRequest(
     const { projectId, sha256 } = parseRequest(querySchema, request.query);
     const path = paths.publishedFile(projectId, sha256);
     const [[project], file] = await Promise.all([
-      db.getAll(db.doc(paths.project(projectId)), { fieldMask: ["licensee", "company"] }),
+      db.getAll(db.doc(paths.project(projectId)), { fieldMask: ACCESS_FIELDS }),
       store.stat(path),
     ]);
     if (!isAssigned(caller, project?.data() ?? {}) || !file?.complete) {

@@ -1,11 +1,9 @@
-import type { DocumentData } from "firebase-admin/firestore";
-import { onCall, type CallableRequest } from "firebase-functions/https";
+import type { DocumentSnapshot } from "firebase-admin/firestore";
 import { error as logError } from "firebase-functions/logger";
 import pMap from "p-map";
 import { z } from "zod";
 
 import { name } from "@/lib/engine/schema/fields.schema";
-import { FUNCTIONS_REGION } from "@/lib/protocol/functions";
 import { paths } from "@/lib/protocol/paths";
 import {
   projectProgressRequestSchema,
@@ -13,62 +11,78 @@ import {
   type ProjectProgressReply,
   type ProjectProgressRequest,
 } from "@/lib/protocol/project-progress";
-import { archiveContent } from "@/server/archive";
 import { readFilmShapes } from "@/server/film-shapes";
+import { handOut, revisionOf } from "@/server/grants";
+import { ACCESS_FIELDS, isAssigned } from "@/server/project-access";
 import { countQuotas } from "@/server/quota-counts";
+import { openRecounter } from "@/server/recount";
 
 import { db } from "../admin";
-import { activeCaller, isAssigned, type Caller } from "../auth/caller";
-import { markingFaults, parseRequest } from "../refuse";
+import type { Caller } from "../auth/caller";
+import { onCallerCall } from "../auth/on-caller-call";
+import { parseRequest } from "../refuse";
 import { renewInterviewAllowance } from "./interview-allowance";
 
-/** Forgiving, because a project that was broken in the console still runs its last good version. */
-const cellsSchema = z.array(z.object({ id: name }).nullable().catch(null)).catch([]);
+/** A device waits 30 s for its reply. A longer recount carries on at the next call. */
+const RECOUNT_MS = 10_000;
 
-function cellIdsOf(document: DocumentData): string[] {
-  return cellsSchema.parse(document.quotas).flatMap((cell) => cell?.id ?? []);
+/** It skips what is malformed, because a broken project still runs its last good version. */
+const cellsSchema = z
+  .array(z.object({ id: name, interviewerTarget: z.unknown().optional() }).nullable().catch(null))
+  .catch([])
+  .transform((cells) => cells.filter((cell) => cell !== null));
+
+/**
+ * App 1.0 reads projects from Firestore and then calls this function, so its grant is recorded
+ * here. The questionnaire is read only if it has changed since the user was last given it.
+ */
+async function handedOutHash(caller: Caller, header: DocumentSnapshot): Promise<string> {
+  const grant = await db.doc(paths.grant(caller.userId, header.id)).get();
+  if (grant.get("revision") === revisionOf(header)) return grant.get("contentHash");
+  return handOut(db, caller, await header.ref.get());
 }
 
 async function progressOf(
   caller: Caller,
   { projectId, unconfirmedIds }: ProjectProgressRequest["projects"][number],
+  recountTime: AbortSignal,
 ): Promise<ProjectProgress | null> {
-  const document = (await db.doc(paths.project(projectId)).get()).data();
-  if (!document || !isAssigned(caller, document)) return null;
+  const fieldMask = [...ACCESS_FIELDS, "quotas", "files"];
+  const [header] = await db.getAll(db.doc(paths.project(projectId)), { fieldMask });
+  if (!header || !isAssigned(caller, header.data() ?? {})) return null;
 
-  const query = {
+  function carryOn(error: unknown): null {
+    logError(`Could not archive or recount ${projectId}`, error);
+    return null;
+  }
+
+  const cells = cellsSchema.parse(header.get("quotas"));
+  const contentHash = await handedOutHash(caller, header).catch(carryOn);
+  if (contentHash && cells.length > 0) {
+    await openRecounter(db, projectId, contentHash)
+      .then((recounter) => recounter.catchUp(recountTime))
+      .catch(carryOn);
+  }
+  const counts = await countQuotas(db, {
     projectId,
     interviewerId: caller.userId,
-    cellIds: cellIdsOf(document),
+    cellIds: cells.map(({ id }) => id),
+    ownCellIds: cells
+      .filter((cell) => (cell.interviewerTarget ?? null) !== null)
+      .map(({ id }) => id),
     unconfirmedIds,
-  };
-  const [contentHash, counts, filmShapes] = await Promise.all([
-    archiveContent(db, projectId, document, { fielded: true }).catch((error: unknown) => {
-      logError(`Could not archive ${projectId}`, error);
-      return null;
-    }),
-    countQuotas(db, query),
-    readFilmShapes(db, projectId, document),
-  ]);
+  });
+  const filmShapes = await readFilmShapes(db, projectId, header.data() ?? {});
   return { projectId, contentHash, ...counts, ...(filmShapes && { filmShapes }) };
 }
 
-/** Serves Update projects: archives what is about to go to the field, and counts its quotas. */
-export const projectProgress = onCall(
-  {
-    region: FUNCTIONS_REGION,
-    memory: "512MiB",
-    concurrency: 20,
-    maxInstances: 20,
-    timeoutSeconds: 60,
-  },
-  markingFaults(async ({ auth, data }: CallableRequest<unknown>): Promise<ProjectProgressReply> => {
-    const caller = await activeCaller(auth?.token);
-    if (caller.role === "demo") await renewInterviewAllowance(db, caller.userId, new Date());
-    const { projects } = parseRequest(projectProgressRequestSchema, data);
-    const found = await pMap(projects, (project) => progressOf(caller, project), {
-      concurrency: 10,
-    });
-    return { projects: found.filter((progress) => progress !== null) };
-  }),
-);
+/** Counts the quotas of the user's projects, after an update and after sending. */
+export const projectProgress = onCallerCall(async (caller, data): Promise<ProjectProgressReply> => {
+  if (caller.role === "demo") await renewInterviewAllowance(db, caller.userId, new Date());
+  const { projects } = parseRequest(projectProgressRequestSchema, data);
+  const recountTime = AbortSignal.timeout(RECOUNT_MS);
+  const found = await pMap(projects, (project) => progressOf(caller, project, recountTime), {
+    concurrency: 10,
+  });
+  return { projects: found.filter((progress) => progress !== null) };
+});

@@ -14,7 +14,7 @@ import {
   text,
   wording,
 } from "./fields.schema";
-import { format2 } from "./formats";
+import { format2, hostOnly } from "./formats";
 import { optionSchema } from "./option.schema";
 import { pageSchema } from "./page.schema";
 import { variableSchema } from "./variable.schema";
@@ -86,6 +86,9 @@ export const projectSchema = z.strictObject({
     .describe("Names the project in the database. Keep it for the whole field period."),
   licensee: z.int().min(0).describe("The licensee number with which its interviewers sign in."),
   company: name.describe("The company with which its interviewers sign in."),
+  interviewers: hostOnly(z.array(name).optional()).describe(
+    "Only these users get the project. Without it, the whole company does.",
+  ),
   title: code.pipe(z.string().trim().min(1, "must not be empty")).describe("Its name in the app."),
   description: z.string().optional().describe("A briefing for the interviewers."),
   version: z.int().min(0).default(1).describe("Publishing raises it when the content changed."),

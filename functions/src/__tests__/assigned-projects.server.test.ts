@@ -1,0 +1,144 @@
+import { initializeTestEnvironment } from "@firebase/rules-unit-testing";
+import {
+  collection,
+  doc,
+  getDoc,
+  getDocs,
+  query,
+  setDoc,
+  setLogLevel,
+  where,
+} from "firebase/firestore";
+import { FieldValue } from "firebase-admin/firestore";
+
+import { EMULATOR_PROJECT_ID, EMULATORS } from "@/dev/emulator-settings";
+import { createAgency } from "@/e2e/support/agency";
+import { folderWith } from "@/host/__tests__/support";
+import { openProject, retireProject } from "@/host/fieldwork/published-projects";
+import { paths } from "@/lib/protocol/paths";
+import { projectFileQuery } from "@/lib/protocol/project-file";
+
+import { interviewBy, isAllowed } from "./rules-world";
+import { call, functionUrl, host, signedInUser, unique } from "./support";
+
+const pages = [
+  { id: "p", questions: [{ id: "Q1", type: "open", text: "?", mediaRefs: ["a.jpg"] }] },
+];
+const folder = folderWith({ "a.jpg": "picture" });
+const ALL = ["read", "list", "download", "file", "counts", "send"];
+
+let environment, agency, anna, ben, carl;
+beforeAll(async () => {
+  setLogLevel("silent");
+  environment = await initializeTestEnvironment({
+    projectId: EMULATOR_PROJECT_ID,
+    firestore: { host: EMULATORS.host, port: EMULATORS.firestorePort },
+  });
+  agency = await createAgency();
+  [anna, ben, carl] = await Promise.all(["Anna", "Ben", "Carl"].map(hire));
+});
+afterAll(() => environment.cleanup());
+
+async function hire(userName) {
+  const user = await signedInUser({ licensee: agency.licensee, company: agency.company, userName });
+  const { licensee, company, passwordVersion } = await host.auth.verifyIdToken(user.idToken);
+  const claims = { licensee, company, passwordVersion };
+  return { ...user, db: environment.authenticatedContext(user.userId, claims).firestore() };
+}
+
+async function publish(parts) {
+  const project = await agency.publish({ id: unique("survey"), pages, ...parts }, folder);
+  const { files } = (await agency.projectDocument(project).get()).data();
+  return { id: project.id, sha256: files[0].sha256 };
+}
+
+const get = async ({ idToken }, address) =>
+  (await fetch(address, { headers: { Authorization: `Bearer ${idToken}` } })).ok;
+const download = (user, { id }) => get(user, `${functionUrl("projectContent")}?projectId=${id}`);
+const progress = (user, { id }) =>
+  call("projectProgress", { projects: [{ projectId: id, unconfirmedIds: [] }] }, user.idToken);
+
+/** What the rules and the functions let this user do with the project. */
+async function rightsOf(user, project) {
+  const { id: projectId, sha256 } = project;
+  const interview = interviewBy(user.userId, unique("interview"), { projectId });
+  const listed = await call("listProjects", { deviceId: "d", held: [] }, user.idToken);
+  const rights = {
+    read: await isAllowed(getDoc(doc(user.db, paths.project(projectId)))),
+    list: listed.result.changed.some(({ id }) => id === projectId),
+    download: await download(user, project),
+    file: await get(user, functionUrl("projectFile") + projectFileQuery(projectId, sha256)),
+    counts: (await progress(user, project)).result.projects.length > 0,
+    send: await isAllowed(
+      setDoc(doc(user.db, paths.interview(projectId, interview.id)), interview),
+    ),
+  };
+  return ALL.filter((right) => rights[right]);
+}
+
+const queryOn = (field, { db }) =>
+  getDocs(
+    query(
+      collection(db, paths.projects),
+      where("licensee", "==", agency.licensee),
+      where(field, "in", [agency.company]),
+    ),
+  );
+const listedByFirstRelease = async (user) =>
+  (await queryOn("company", user)).docs.map(({ id }) => id);
+
+test("an assigned user may do everything, a colleague nothing, and a removed user only send", async () => {
+  const project = await publish({ interviewers: [" ANNA", "carl"] });
+  await download(carl, project);
+  await publish({ id: project.id, interviewers: ["Anna"] });
+
+  expect(await rightsOf(anna, project)).toEqual(ALL);
+  expect(await rightsOf(ben, project)).toEqual([]);
+  expect(await rightsOf(carl, project)).toEqual(["send"]);
+  expect((await agency.projectDocument(project).get()).get("version")).toBe(1);
+
+  await host.db.recursiveDelete(agency.projectDocument(project));
+  expect(await rightsOf(anna, project)).toEqual(["send"]);
+  expect(await rightsOf(ben, project)).toEqual([]);
+});
+
+test("app 1.0 lists the rest, loses a retired project, and can still send for it", async () => {
+  const [shared, restricted] = await Promise.all([
+    publish({}),
+    publish({ interviewers: ["anna"] }),
+  ]);
+  expect(await listedByFirstRelease(ben)).toContain(shared.id);
+  expect(await listedByFirstRelease(ben)).not.toContain(restricted.id);
+  expect(await isAllowed(queryOn("restrictedCompany", ben))).toBe(false);
+
+  await progress(ben, shared);
+  await Promise.all([shared, restricted].map(({ id }) => retireProject(host, id)));
+  expect(await listedByFirstRelease(ben)).not.toContain(shared.id);
+  expect(await rightsOf(ben, shared)).toEqual(["send"]);
+  expect(await rightsOf(carl, shared)).toEqual([]);
+
+  await Promise.all([shared, restricted].map(({ id }) => openProject(host, id)));
+  expect(await listedByFirstRelease(ben)).toEqual([shared.id]);
+});
+
+test("interviewers added in the console hold in every function, and break no query", async () => {
+  const project = await publish({});
+  await agency.projectDocument(project).update({ interviewers: ["Anna"] });
+  expect(await rightsOf(anna, project)).toEqual(ALL);
+  expect(await rightsOf(ben, project)).toEqual([]);
+  expect(await isAllowed(queryOn("company", ben))).toBe(true);
+});
+
+test("accounts of release 1.0 get grants for the projects that it gave their company", async () => {
+  const [deleted, restricted] = await Promise.all([publish({}), publish({})]);
+  await Promise.all([deleted, restricted].map((project) => progress(anna, project)));
+  for (const { userId } of [ben, carl]) {
+    await host.db.doc(paths.user(userId)).update({ hasGrants: FieldValue.delete() });
+  }
+
+  await agency.projectDocument(deleted).delete();
+  expect(await rightsOf(ben, deleted)).toEqual(["send"]);
+
+  await publish({ id: restricted.id, interviewers: ["anna"] });
+  expect((await host.db.doc(paths.grant(carl.userId, restricted.id)).get()).exists).toBe(true);
+});

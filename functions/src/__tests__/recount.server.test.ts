@@ -1,0 +1,104 @@
+import { madeUpInterview } from "@/dev/made-up-interviews";
+import { createAgency } from "@/e2e/support/agency";
+import { fieldStatus } from "@/host/fieldwork/field-status";
+import { contentHash } from "@/lib/engine";
+import { paths } from "@/lib/protocol/paths";
+import { openRecounter } from "@/server/recount";
+import { NOT_REVIEWED } from "@/server/recount-record";
+
+import { call, host, signedInUser, unique } from "./support";
+
+const pages = [{ id: "p", questions: [{ id: "AGE", type: "numeric", text: "Age?" }] }];
+const under = (age) => [{ id: "young", when: `AGE < ${age}`, target: 3, interviewerTarget: 2 }];
+
+let agency, anna;
+beforeAll(async () => {
+  agency = await createAgency();
+  anna = await signedInUser({ licensee: agency.licensee, company: agency.company });
+});
+
+async function startFieldwork(quotas) {
+  const project = await agency.publish({ id: unique("survey"), pages, quotas });
+  const projectId = project.id;
+  const firstHash = contentHash((await agency.projectDocument(project).get()).data());
+  const interview = (id) => host.db.doc(paths.interview(projectId, id));
+  return {
+    project,
+    interview,
+    publish: (quotas) => agency.publish({ id: projectId, pages, quotas }),
+    /** Every interview ran on the first version. */
+    receive: (id, AGE, changes = {}) =>
+      interview(id).set(
+        madeUpInterview({
+          ...{ id, projectId, contentHash: firstHash, interviewerId: anna.userId },
+          ...{ answers: { AGE }, receivedAt: new Date(), ...changes },
+        }),
+      ),
+    async review(id, review) {
+      const { recordFor } = await openRecounter(host.db, projectId);
+      const record = await recordFor((await interview(id).get()).data(), {
+        ...NOT_REVIEWED,
+        ...review,
+      });
+      await host.db.doc(paths.recount(projectId, id)).set(record);
+    },
+    async counts() {
+      const projects = [{ projectId, unconfirmedIds: [] }];
+      const { result } = await call("projectProgress", { projects }, anna.idToken);
+      const [{ team, own }] = result.projects;
+      return { total: team.total, young: team.cells.young, own: own.cells.young };
+    },
+  };
+}
+
+test("a new or changed cell counts the interviews that are there, and those that arrive later", async () => {
+  const field = await startFieldwork([]);
+  await Promise.all([
+    field.receive("a", 20),
+    field.receive("b", 30),
+    field.receive("c", 25, { interviewerId: "ben" }),
+    field.receive("old", 70),
+    field.receive("practice", 20, { practice: true }),
+    field.receive("screened", 20, { outcome: "screened_out" }),
+    field.receive("malformed", 20, { utcOffsetMin: 1e15 }),
+  ]);
+  const sent = await field.interview("a").get();
+
+  await field.publish(under(35));
+  expect(await field.counts()).toEqual({ total: 5, young: 3, own: 2 });
+
+  await field.receive("late", 22);
+  expect((await fieldStatus(host, field.project.id)).byCell.get("young")).toBe(4);
+  await field.receive("later", 23);
+  expect(await Promise.all([field.counts(), field.counts()])).toMatchObject([
+    { young: 5 },
+    { young: 5 },
+  ]);
+
+  await agency.projectDocument(field.project).update({ quotas: under(23) });
+  expect(await field.counts()).toEqual({ total: 7, young: 2, own: 2 });
+  await field.interview("late").delete();
+  expect(await field.counts()).toEqual({ total: 6, young: 1, own: 1 });
+  expect((await field.interview("a").get()).updateTime).toEqual(sent.updateTime);
+});
+
+test("a review changes the counts, and holds when the cells change afterwards", async () => {
+  const field = await startFieldwork(under(35));
+  await Promise.all(["a", "b", "c"].map((id) => field.receive(id, 20, { cells: ["young"] })));
+  expect(await field.counts()).toEqual({ total: 3, young: 3, own: 3 });
+  expect((await host.db.collection(paths.recounts(field.project.id)).get()).size).toBe(0);
+
+  const answers = [{ questionId: "AGE", value: 40, answeredAt: "2027-03-28T12:00:00.000Z" }];
+  await field.review("a", { rejected: true });
+  await field.review("b", {
+    corrected: { outcome: "complete", answers, variables: {}, cells: [] },
+  });
+  expect(await field.counts()).toEqual({ total: 2, young: 1, own: 1 });
+
+  await field.publish(under(30));
+  expect(await field.counts()).toEqual({ total: 2, young: 1, own: 1 });
+  await field.publish(under(45));
+  expect(await field.counts()).toEqual({ total: 2, young: 2, own: 2 });
+  await field.review("a", {});
+  expect(await field.counts()).toEqual({ total: 3, young: 3, own: 3 });
+});

@@ -1,0 +1,35 @@
+import { promisify } from "node:util";
+import { gzip } from "node:zlib";
+import { z } from "zod";
+
+import { documentIdSchema } from "@/lib/protocol/ids";
+import { paths } from "@/lib/protocol/paths";
+import type { ProjectContent } from "@/lib/protocol/project-list";
+import { handOut, revisionOf } from "@/server/grants";
+import { asWritten, isAssigned } from "@/server/project-access";
+
+import { db } from "../admin";
+import { onCallerRequest } from "../auth/on-caller-request";
+import { parseRequest, refusal } from "../refuse";
+
+const querySchema = z.object({ projectId: documentIdSchema });
+
+/** Serves one questionnaire. One read gives what is archived, granted and sent, so they agree. */
+export const projectContent = onCallerRequest(
+  { memory: "1GiB", concurrency: 20, maxInstances: 10, timeoutSeconds: 60 },
+  async (caller, request, response) => {
+    const { projectId } = parseRequest(querySchema, request.query);
+    const project = await db.doc(paths.project(projectId)).get();
+    const stored = project.data() ?? {};
+    if (!isAssigned(caller, stored)) throw refusal({ reason: "not-found" });
+
+    const { interviewers: _, ...document } = asWritten(stored);
+    const content: ProjectContent = {
+      revision: revisionOf(project),
+      contentHash: await handOut(db, caller, project),
+      document,
+    };
+    const body = await promisify(gzip)(JSON.stringify(content));
+    response.type("json").set("Content-Encoding", "gzip").send(body);
+  },
+);
