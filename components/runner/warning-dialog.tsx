@@ -5,6 +5,13 @@ import { usePhrases } from "@/contexts/survey-context";
 
 import { useLive, type LiveProps } from "./use-live";
 
+const WORDING = {
+  check: { title: "warningTitle", confirm: "warningConfirm" },
+  ending: { title: "endingTitle", confirm: "endingConfirm" },
+  retyped: { title: "retypedTitle", confirm: "retypedKeep" },
+} as const;
+
+/** What Next asks before it goes on. */
 export function WarningDialog({ live }: LiveProps) {
   const phrases = usePhrases();
   const warnings = useLive(live, (state) => state.warnings);
@@ -12,16 +19,22 @@ export function WarningDialog({ live }: LiveProps) {
   const [shown, setShown] = useState(warnings);
   if (warnings && warnings !== shown) setShown(warnings);
 
+  const about = shown?.about;
+  const { title, confirm } = WORDING[about ?? "check"];
+  const askAgain = { label: phrases("retypedAskAgain"), onPress: () => live.settleRetyped(false) };
+
   return (
     <ConfirmDialog
       visible={warnings !== null}
-      title={phrases("warningTitle")}
-      confirmLabel={phrases("warningConfirm")}
+      title={phrases(title)}
+      confirmLabel={phrases(confirm)}
       cancelLabel={phrases("warningCancel")}
-      onConfirm={live.confirmWarnings}
+      destructive={about === "ending"}
+      alternative={about === "retyped" ? askAgain : undefined}
+      onConfirm={about === "retyped" ? () => live.settleRetyped(true) : live.confirmWarnings}
       onCancel={live.dismissWarnings}
     >
-      {shown?.map((warning, index) => (
+      {shown?.warnings.map((warning, index) => (
         <Notice key={index} tone="warning" message={warning} />
       ))}
     </ConfirmDialog>

@@ -18,6 +18,8 @@ interface ConfirmDialogProps {
   readonly message?: string;
   readonly confirmLabel: string;
   readonly cancelLabel?: string;
+  /** A second way to go on, between Cancel and the main action. */
+  readonly alternative?: { readonly label: string; readonly onPress: () => void };
   readonly icon?: IconName;
   readonly destructive?: boolean;
   readonly busy?: boolean;
@@ -63,6 +65,14 @@ export function ConfirmDialog(props: ConfirmDialogProps) {
               onPress={onCancel}
               style={styles.action}
             />
+            {props.alternative && (
+              <Button
+                variant="outlined"
+                {...props.alternative}
+                disabled={busy}
+                style={styles.action}
+              />
+            )}
             <Button
               variant={destructive ? "danger" : "filled"}
               label={props.confirmLabel}

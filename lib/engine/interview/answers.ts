@@ -1,6 +1,4 @@
-import { rotates } from "../ordering/arrange";
 import { isBlank } from "../question-types/toolkit";
-import type { Item } from "../questionnaire/item";
 import { own } from "../records";
 import type { RoundPath } from "../round-path";
 import { storedSize } from "../stored-size";
@@ -12,25 +10,6 @@ import type { AskedQuestion, LiveQuestion } from "./state.types";
 /** The field names of an entry as it is sent, with its time and the interview's id. */
 const ENTRY_BYTES = 70;
 const FIELD_BYTES = 16;
-
-const codesOf = (items: readonly Item[]) => items.map((item) => item.code);
-const isConditional = (item: { showIf?: string; group?: string }) => item.showIf || item.group;
-
-function storesOrder({ question, options }: AskedQuestion): boolean {
-  if (options === question.options || options.length === 0) return false;
-  const { rotate, orderLike, optionsFrom } = question;
-  return (
-    rotates(rotate) || Boolean(orderLike ?? optionsFrom) || question.options.some(isConditional)
-  );
-}
-
-function storesColumnOrder({ question, columns }: AskedQuestion): boolean {
-  const written = question.params.columns;
-  if (columns === written || columns.length === 0) return false;
-  return (
-    rotates(question.rotateColumns) || Boolean(question.columnsFrom ?? written?.some(isConditional))
-  );
-}
 
 /** The texts of those "other" options that are chosen. */
 function otherTexts(asked: AskedQuestion, value: unknown, typed: Readonly<Record<string, string>>) {
@@ -49,8 +28,8 @@ function entryBytes(
 ) {
   let bytes = ENTRY_BYTES + storedSize(key) + storedSize(draft);
   if (key !== asked.id) bytes += FIELD_BYTES;
-  if (storesOrder(asked)) bytes += FIELD_BYTES + storedSize(codesOf(asked.options));
-  if (storesColumnOrder(asked)) bytes += FIELD_BYTES + storedSize(codesOf(asked.columns));
+  if (asked.order) bytes += FIELD_BYTES + storedSize(asked.order);
+  if (asked.columnOrder) bytes += FIELD_BYTES + storedSize(asked.columnOrder);
   if (given?.changes) bytes += FIELD_BYTES;
   if (given?.other) bytes += FIELD_BYTES + storedSize(given.other);
   if (given?.missing || given?.source || given?.timingMs || asked.standing)
@@ -109,7 +88,7 @@ export function toEntry(live: LiveQuestion, shownAt: string): StoredAnswer {
   if (given?.changes) entry.changes = given.changes;
   if (value !== null && given?.timingMs !== undefined) entry.timingMs = given.timingMs;
   if (value !== null && given?.takenEarlier?.length) entry.takenEarlier = given.takenEarlier;
-  if (storesOrder(asked)) entry.order = codesOf(asked.options);
-  if (storesColumnOrder(asked)) entry.columnOrder = codesOf(asked.columns);
+  if (asked.order) entry.order = asked.order;
+  if (asked.columnOrder) entry.columnOrder = asked.columnOrder;
   return entry;
 }

@@ -1,13 +1,16 @@
 import { tidy } from "../numbers";
+import type { StoredOrder } from "../ordering/stored-order";
 import { questionType, type AnyQuestionType } from "../question-types";
 import type { ParamResolver } from "../question-types/question-type.types";
 import type { Candidate } from "../questionnaire/candidates";
 import type { Item } from "../questionnaire/item";
 import { NONE } from "../records";
+import { keyOf } from "../round-path";
 import type { Question } from "../schema/question.schema";
 import { orderColumns, orderOptions } from "./item-order";
 import { offeredItems } from "./items";
 import { calculate, holds } from "./scope";
+import { storedColumnOrder, storedOptionOrder } from "./shown-order";
 import type { AskedQuestion, Context } from "./state.types";
 import { picturesFrom } from "./wording";
 
@@ -54,25 +57,39 @@ export function ask(
 ): AskedQuestion | null {
   if (!holds(context, question.showIf)) return null;
   const { id, requiredIf, imageFrom, mediaRefs } = question;
-  const { candidates } = context.state.questionnaire;
+  const { state } = context;
+  const { candidates } = state.questionnaire;
   const type = questionType(question.type);
   const params = type.resolve(question.params, resolver);
   if (type.allowsNoAnswer?.(params)) return null;
+  const hasSelection = question.optionsFrom ?? question.columnsFrom;
+  const given = hasSelection ? state.given.get(keyOf(id, context.round?.path)) : undefined;
+  const earlier = given?.source === "carried" ? undefined : given;
 
   let options: readonly Item[] = NONE;
+  let order: StoredOrder | undefined;
   if (question.optionsFrom || question.options.length > 0) {
     const all = candidates.options(question);
-    options = offeredItems(context, all, question.optionsFrom, `options:${id}`);
+    options = offeredItems(context, all, question.optionsFrom, `options:${id}`, earlier?.order);
     if (hasNothingLeft(options, all)) return null;
     options = orderOptions(context, options, question);
+    order = storedOptionOrder(state, options, all, question);
   }
 
   let columns: readonly Item[] = NONE;
+  let columnOrder: StoredOrder | undefined;
   if (question.columnsFrom || question.params.columns) {
     const all = candidates.columns(question);
-    columns = offeredItems(context, all, question.columnsFrom, `columns:${id}`);
+    columns = offeredItems(
+      context,
+      all,
+      question.columnsFrom,
+      `columns:${id}`,
+      earlier?.columnOrder,
+    );
     if (hasNothingLeft(columns, all)) return null;
     columns = orderColumns(context, columns, question);
+    columnOrder = storedColumnOrder(state, columns, all, question);
   }
 
   const asked = {
@@ -82,6 +99,8 @@ export function ask(
     required: requiredIf ? holds(context, requiredIf) : question.required,
     options,
     columns,
+    order,
+    columnOrder,
     mediaRefs: imageFrom ? [...picturesFrom(context, imageFrom), ...mediaRefs] : mediaRefs,
     params,
     standing: undefined,

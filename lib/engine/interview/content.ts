@@ -96,6 +96,7 @@ export function buildContent(session: Session): InterviewContent {
       sortedIn: Object.fromEntries(state.sortedIn),
       visits: isKept ? visits : [],
       setAside,
+      ...(!ending && project.quotas && { passedCells: [...session.passedCells] }),
       progress: ending ? {} : Object.fromEntries(state.progress),
       ...(isKept &&
         state.rosters.size > 0 && {

@@ -1,3 +1,4 @@
+import type { StoredOrder } from "../ordering/stored-order";
 import type { RoundPath } from "../round-path";
 
 export const OUTCOMES = ["complete", "screened_out", "quota_full", "broken_off"] as const;
@@ -24,11 +25,13 @@ export interface StoredAnswer extends AnswerDetails {
   readonly answeredAt: string;
   readonly round?: RoundPath;
   readonly other?: Readonly<Record<string, string>>;
+  /** The `other` texts about which later answers were given, until Next has asked. Never sent. */
+  readonly retypedFrom?: Readonly<Record<string, string>>;
   readonly missing?: MissingReason;
   readonly source?: AnswerSource;
   /** The codes as shown, when rotated or filtered. */
-  readonly order?: readonly string[];
-  readonly columnOrder?: readonly string[];
+  readonly order?: StoredOrder;
+  readonly columnOrder?: StoredOrder;
   /** How often it was changed, if ever. */
   readonly changes?: number;
 }
@@ -63,6 +66,8 @@ export interface WorkingState {
   readonly visits: readonly PageVisit[];
   /** Answers as given, where they are hidden, lie ahead, or differ from what would be sent. */
   readonly setAside: readonly StoredAnswer[];
+  /** The quota cells in which the interview keeps its place. The first release stored only `cells`. */
+  readonly passedCells?: readonly string[];
   /** By question key. */
   readonly progress: Readonly<Record<string, QuestionProgress>>;
   /** The codes of each roster's rounds, in their order, by the roster's key. */

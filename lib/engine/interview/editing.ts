@@ -6,6 +6,7 @@ import { isRecord, own, sameJson, sameOr } from "../records";
 import type { AnswerDetails, MissingReason, StoredAnswer } from "./content.types";
 import { toItems } from "./items";
 import { isSlotShown, refreshFrom } from "./pages";
+import { noteRetyping } from "./retyped-others";
 import type { Session } from "./session.types";
 import type { AskedQuestion, Context, LiveQuestion, OpenPage, Slot } from "./state.types";
 import { errorOf, messageOf, updateErrors } from "./validation";
@@ -39,7 +40,10 @@ function refuse({ session, slot }: Target, phrase: PhraseKey): false {
   return false;
 }
 
-type Edit = Pick<StoredAnswer, "value" | "other" | "missing" | "timingMs" | "takenEarlier">;
+type Edit = Pick<
+  StoredAnswer,
+  "value" | "other" | "retypedFrom" | "missing" | "timingMs" | "takenEarlier"
+>;
 
 function store(target: Target, edit: Edit, isChange: boolean): boolean {
   const { session, page, slot, live } = target;
@@ -50,7 +54,10 @@ function store(target: Target, edit: Edit, isChange: boolean): boolean {
     round: live.round,
     value: edit.value,
     other: edit.other ?? live.given?.other,
+    retypedFrom: edit.retypedFrom ?? live.given?.retypedFrom,
     missing: edit.missing,
+    order: live.asked.order,
+    columnOrder: live.asked.columnOrder,
     timingMs: edit.timingMs ?? live.given?.timingMs,
     takenEarlier: edit.takenEarlier ?? live.given?.takenEarlier,
     changes: (live.given?.changes ?? 0) + Number(isChange),
@@ -133,7 +140,8 @@ export function setOther(target: Target, code: string, text: string): boolean {
   if (!asked.options.some((item) => item.other && item.code === code)) return false;
   const other = { ...given?.other, [code]: text.slice(0, LIMITS.otherLength) };
   const value = (given ?? asked.standing)?.value ?? null;
-  return store(target, { value, other, missing: given?.missing }, false);
+  const retypedFrom = given && noteRetyping(target.session.state, given, code);
+  return store(target, { value, other, retypedFrom, missing: given?.missing }, false);
 }
 
 /** A measurement or a recording stays beneath "Don't know", since a slip must not destroy it. */

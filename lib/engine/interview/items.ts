@@ -1,8 +1,10 @@
 import type { DrawOwner } from "../ordering/draws";
+import type { StoredOrder } from "../ordering/stored-order";
 import type { ParamResolver } from "../question-types/question-type.types";
 import type { Candidate } from "../questionnaire/candidates";
 import { createParamResolver } from "../questionnaire/param-resolver";
 import { toItem, type Item, type Selected } from "../questionnaire/item";
+import { NONE } from "../records";
 import type { Selection } from "../schema/selection.schema";
 import { hasPipes } from "../text/template";
 import { calculate } from "./scope";
@@ -39,11 +41,13 @@ export function offeredItems(
   candidates: readonly Candidate[],
   selection: Selection | undefined,
   owner: DrawOwner,
+  shownBefore: StoredOrder = NONE,
 ): readonly Item[] {
   if (!selection && candidates.every(isPlain)) return candidates;
   const count = selection ? context.state.questionnaire.candidates.selected(selection).length : 0;
+  const kept = () => shownBefore;
   return toItems(context, [
-    ...(selection ? select(context, selection, candidates.slice(0, count), owner) : []),
+    ...(selection ? select(context, selection, candidates.slice(0, count), owner, kept) : []),
     ...candidates.slice(count).filter((item) => isOptionShown(context, item)),
   ]);
 }

@@ -1,9 +1,11 @@
 import { LIMITS } from "../limits";
 import { arrange } from "../ordering/arrange";
+import { firstOf } from "../ordering/draws";
 import type { Item } from "../questionnaire/item";
 import type { BlockPart } from "../questionnaire/outline";
 import { keyOf, pathBelow } from "../round-path";
 import type { Loop } from "../schema/block.schema";
+import { answeredRounds } from "./given-answers";
 import { orderingFor } from "./item-order";
 import { resolverFor, toItems } from "./items";
 import { select } from "./selections";
@@ -39,13 +41,14 @@ function numberedItem(
 export function roundsOf(context: Context, part: BlockPart, loop: Loop): Round[] {
   const owner = `loop:${part.code}` as const;
   const all = context.state.questionnaire.candidates.rounds(loop);
+  const kept = () => answeredRounds(context, part);
   const selected = loop.over
-    ? toItems(context, select(context, loop.over, all, owner))
+    ? toItems(context, select(context, loop.over, all, owner, kept))
     : all
         .slice(0, Math.max(0, resolverFor(context).number(loop.times) ?? 0))
         .map(({ code }, at) => numberedItem(context, loop, code, at + 1));
   const items = arrange(selected, orderingFor(context, loop.rotate, owner));
-  const asked = items.slice(0, loop.max ?? LIMITS.loopRounds);
+  const asked = firstOf(items, loop.max ?? LIMITS.loopRounds, kept);
   return asked.map((item, at) => createRound(context, part, item, at + 1, asked.length));
 }
 

@@ -3,18 +3,17 @@ import { cleanText } from "../text/clean-text";
 import { buildContent, NO_CONSENT } from "./content";
 import { ROUTE_BYTES } from "./editing";
 import { roundsAround } from "./entered-rounds";
-import { repeatedLabel } from "./interview-label";
-import { closePagesAbove, hideQuestions, isPageShown, refreshFrom } from "./pages";
-import { cellsDecided } from "./quota-cells";
-import { isInUnfinishedRound, markRosterPage, rosterProblem } from "./roster-status";
-import { goOn, refusesConsent, retrace, type Destination } from "./routing";
+import { closePagesAbove, hideQuestions, isPageShown } from "./pages";
+import { undoRetyping } from "./retyped-others";
+import { isInUnfinishedRound, markRosterPage } from "./roster-status";
+import { refusesConsent, retrace, type Destination } from "./routing";
 import type { NextResult } from "./run.types";
 import type { Ending, Session } from "./session.types";
 import type { OpenPage } from "./state.types";
-import { isUnsendable, showErrors, warningsOf } from "./validation";
+import { dropUnsendable } from "./unchecked-answers";
 
 const MOVED: NextResult = { status: "moved" };
-const ENDED: NextResult = { status: "ended" };
+export const ENDED: NextResult = { status: "ended" };
 const WITHOUT_CONSENT: Ending = { outcome: "screened_out", reason: NO_CONSENT };
 
 export function showPage(session: Session, page: OpenPage): NextResult {
@@ -22,6 +21,7 @@ export function showPage(session: Session, page: OpenPage): NextResult {
   session.pageError = null;
   session.editing = null;
   session.advance = false;
+  session.isTimeUp = false;
   session.view = null;
   session.clock.show(page);
   session.state.openRounds = roundsAround(page.context.round).map(({ key }) => key);
@@ -29,7 +29,7 @@ export function showPage(session: Session, page: OpenPage): NextResult {
   return MOVED;
 }
 
-function end(session: Session, ending: Ending): NextResult {
+export function end(session: Session, ending: Ending): NextResult {
   session.clock.stop();
   for (const page of session.state.route.filter(isInUnfinishedRound)) {
     dropUnsendable(page, session.clock.timestamp());
@@ -49,49 +49,6 @@ export function arrive(session: Session, { page, end: kind, by }: Destination): 
   return end(session, { outcome: kind, reason: null, text, reached: by && by.part.last + 1 });
 }
 
-/** The full cells that the interview turns out to fall in on this step. */
-function fullCellsMet(session: Session, from: OpenPage, reached: number) {
-  const { state, fullCells } = session;
-  if (fullCells.length === 0) return fullCells;
-  const isFirst = state.route.find(isPageShown) === from;
-  return cellsDecided(state, fullCells, isFirst ? 0 : from.part.first, reached);
-}
-
-function leave(session: Session, page: OpenPage, confirmed: boolean): NextResult {
-  const { state } = session;
-  const { phrases } = state.language;
-  const { length } = state.route;
-  const warnings = warningsOf(page);
-  const label = repeatedLabel(page, session.usedLabels);
-  if (label) warnings.push(phrases("labelRepeated", { label }));
-
-  const destination = goOn(state);
-  const reached = destination.page?.part.first ?? Infinity;
-  const qualifies = destination.page !== undefined || destination.end === "complete";
-  const cells = qualifies ? fullCellsMet(session, page, reached) : [];
-  const closed = cells.find((cell) => cell.whenFull === "end");
-  if (!closed) {
-    for (const cell of cells)
-      warnings.push(phrases("quotaWarning", { cell: cell.label ?? cell.id }));
-  }
-  const mustAsk = warnings.length > 0 && !confirmed;
-  const isFull = Boolean(destination.page ?? page.part.roster) && state.bytes > ROUTE_BYTES;
-  if (!mustAsk && closed) {
-    // Questions that answered themselves on the way stay, since they may have decided the cell.
-    if (destination.page) closePagesAbove(state, state.route.length - 1);
-    return end(session, { outcome: "quota_full", reason: closed.id, reached });
-  }
-  if (!mustAsk && !isFull) {
-    markRosterPage(page, "accepted");
-    return arrive(session, destination);
-  }
-
-  closePagesAbove(state, length);
-  if (mustAsk) return { status: "warned", warnings };
-  session.pageError = "interviewFull";
-  return { status: "blocked", questionId: null };
-}
-
 export function timeLeft({ clock }: Session, page: OpenPage | undefined) {
   const { minSec = 0, maxSec } = page?.part.page ?? {};
   const spent = page && (minSec || maxSec) ? clock.msOn(page) : 0;
@@ -101,38 +58,9 @@ export function timeLeft({ clock }: Session, page: OpenPage | undefined) {
   };
 }
 
-export function next(session: Session, confirmed: boolean): NextResult {
-  const { page } = session;
-  if (!page || session.ending) return ENDED;
-  session.advance = false;
-  session.viewIsStale = true;
-  // Somebody who declines must not have to answer the rest of the page first.
-  if (refusesConsent(page)) return end(session, WITHOUT_CONSENT);
-
-  const refused = showErrors(page);
-  if (refused) return { status: "blocked", questionId: refused.question.id };
-  const isTooSoon = page.part.page.minSec && timeLeft(session, page).untilNext > 0;
-  session.pageError = isTooSoon ? "pageTooSoon" : rosterProblem(page);
-  if (session.pageError) return { status: "blocked", questionId: null };
-  return leave(session, page, confirmed);
-}
-
-function dropUnsendable(page: OpenPage, answeredAt: string): void {
-  for (const slot of page.slots) {
-    const { live, key, question } = slot;
-    if (!live || !isUnsendable(live)) continue;
-    const entry = { questionId: question.id, round: live.round, answeredAt, ...live.given };
-    page.context.state.given.set(key, { ...entry, value: null });
-    refreshFrom(page, slot);
-  }
-}
-
-export function timeUp(session: Session): NextResult {
-  const { page } = session;
-  if (!page || session.ending) return ENDED;
-  session.viewIsStale = true;
-  dropUnsendable(page, session.clock.timestamp());
-  return leave(session, page, true);
+function leaveUnchecked(page: OpenPage, now: string): void {
+  undoRetyping(page);
+  dropUnsendable(page, now);
 }
 
 /**
@@ -141,7 +69,7 @@ export function timeUp(session: Session): NextResult {
  */
 function reopenPagesAhead({ state, clock }: Session, now: string): OpenPage | undefined {
   const hasRoom = (page: OpenPage) => {
-    dropUnsendable(page, now);
+    leaveUnchecked(page, now);
     return state.bytes <= ROUTE_BYTES;
   };
   const last = retrace(state, (page) => clock.wasShown(page) && hasRoom(page));
@@ -160,7 +88,7 @@ export function breakOff(session: Session, reason: string): void {
   if (!page || session.ending) return;
   session.viewIsStale = true;
   const now = clock.timestamp();
-  dropUnsendable(page, now);
+  leaveUnchecked(page, now);
   const last = reopenPagesAhead(session, now);
   if (state.route.some(refusesConsent)) end(session, WITHOUT_CONSENT);
   else {

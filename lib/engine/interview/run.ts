@@ -5,8 +5,9 @@ import { buildContent, NO_CONSENT } from "./content";
 import type { Outcome } from "./content.types";
 import { answer, findTarget, setMissing, setOther } from "./editing";
 import { setLanguage } from "./language";
+import { next, timeUp } from "./leave-page";
 import { remember } from "./memory";
-import { breakOff, next, timeLeft, timeUp } from "./navigation";
+import { breakOff, timeLeft } from "./navigation";
 import { pageView } from "./page-view";
 import { addRound, goBack, openRound, removeRound } from "./roster";
 import type { InterviewRun } from "./run.types";
@@ -58,7 +59,7 @@ export function createRun(session: Session): InterviewRun {
       session.viewIsStale = true;
     },
 
-    next: (options) => next(session, options?.confirmed ?? false),
+    next: (options) => next(session, options),
     back: () => goBack(session),
     timeLeft: () => timeLeft(session, session.page),
     timeUp: () => timeUp(session),

@@ -35,8 +35,22 @@ export type NextResult =
   | { readonly status: "moved" | "ended" }
   /** The messages are in the page's view. `questionId` has the first; null means the page itself. */
   | { readonly status: "blocked"; readonly questionId: string | null }
-  /** Ask the interviewer, then call `next({ confirmed: true })`. */
-  | { readonly status: "warned"; readonly warnings: readonly string[] };
+  | Warned;
+
+/** Ask the interviewer, then call `next` again with what they said. */
+export interface Warned {
+  readonly status: "warned";
+  readonly warnings: readonly string[];
+  /** `ending` would delete answered pages. `retyped` is an "other" text that has answers about it. */
+  readonly about?: "ending" | "retyped";
+}
+
+export interface NextOptions {
+  /** Goes on without asking anything. */
+  readonly confirmed?: boolean;
+  /** Whether the answers about a retyped "other" still apply. */
+  readonly keepAnswers?: boolean;
+}
 
 /**
  * A running interview. Every call is synchronous. A question is named by its `id` or its `key`.
@@ -59,11 +73,11 @@ export interface InterviewRun {
   /** Adds to the question's notes. Mark a one-shot stimulus, and save, before showing it. */
   setProgress(question: string, progress: QuestionProgress): void;
 
-  next(options?: { readonly confirmed?: boolean }): NextResult;
+  next(options?: NextOptions): NextResult;
   back(): boolean;
   /** Milliseconds until Next is allowed, and until `timeUp` is due (null: never). */
   timeLeft(): { readonly untilNext: number; readonly untilTimeUp: number | null };
-  /** Goes on without the answers that Next would refuse. */
+  /** Goes on without the answers that Next would refuse. It still asks before others are lost. */
   timeUp(): NextResult;
   breakOff(reason: string): void;
 

@@ -2,7 +2,7 @@ import { matches } from "../expressions/values";
 import { memoize } from "../memoize";
 import { toNumber } from "../numbers";
 import { shuffle } from "../ordering/arrange";
-import { drawSome, type Chance, type DrawOwner } from "../ordering/draws";
+import { drawSome, type Chance, type DrawOwner, type KeptCodes } from "../ordering/draws";
 import { seedFor } from "../ordering/random";
 import { selectionSources, type Candidate } from "../questionnaire/candidates";
 import type { Selected } from "../questionnaire/item";
@@ -101,6 +101,7 @@ export function select(
   selection: Selection,
   from: readonly Candidate[],
   owner: DrawOwner,
+  kept: KeptCodes,
 ): Selected[] {
   const rules = context.state.questionnaire.candidates.rules(selection);
   const livesOf = (ids: readonly string[] = []) => ids.flatMap((id) => liveQuestions(context, id));
@@ -127,6 +128,7 @@ export function select(
     rules,
     owner,
     chanceFor(context, rules),
+    kept,
   );
   return eligible.filter((item) => isFixed(item) || drawn.has(item));
 }

@@ -15,11 +15,13 @@ export interface Ending {
   readonly reached?: number;
 }
 
-/** An interview between being opened and being put away. */
+/** An interview while it is open on the screen. */
 export interface Session {
   readonly state: InterviewState;
   readonly clock: PageClock;
   readonly fullCells: readonly Quota[];
+  /** The ids of the cells in which the interview has a place, even if they have filled up since. */
+  readonly passedCells: Set<string>;
   readonly usedLabels: readonly string[];
   /** Undefined only if routing hides every page. */
   page: OpenPage | undefined;
@@ -27,6 +29,8 @@ export interface Session {
   /** The question that is being answered: going on with it is no change of mind. */
   editing: string | null;
   advance: boolean;
+  /** The page's time has run out, so Next no longer waits for its answers. */
+  isTimeUp: boolean;
   note: string | null;
   ending: Ending | null;
   /** Fixed at the end. */

@@ -23,11 +23,13 @@ function createSession(
     fullCells: quotas.filter(
       ({ id, whenFull }) => whenFull !== "continue" && fullCells.includes(id),
     ),
+    passedCells: new Set(),
     usedLabels: memory.labels,
     page: undefined,
     pageError: null,
     editing: null,
     advance: false,
+    isTimeUp: false,
     note: null,
     ending: null,
     result: null,
@@ -63,6 +65,7 @@ export function resumeInterview(
   const state = restoreState(project, content);
   const session = createSession(state, runInputs, working.visits);
   session.note = content.note;
+  for (const id of working.passedCells ?? content.cells) session.passedCells.add(id);
   session.page = retrace(
     state,
     session.clock.wasShown,

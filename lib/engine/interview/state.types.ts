@@ -38,7 +38,7 @@ export type Focus =
   | { readonly kind: "gathered" | "outer"; readonly round: Round };
 
 /** A question as the answers before it shape it. */
-export interface AskedQuestion extends Asked {
+export interface AskedQuestion extends Asked, Pick<StoredAnswer, "order" | "columnOrder"> {
   readonly question: Question;
   readonly type: AnyQuestionType;
   readonly options: readonly Item[];

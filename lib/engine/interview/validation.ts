@@ -89,17 +89,3 @@ export function showErrors({ context, shownOrder }: OpenPage): Slot | undefined 
 export function updateErrors({ context, slots }: OpenPage): void {
   for (const slot of slots) if (slot.error && !slot.refusal) setError(slot, errorOf(context, slot));
 }
-
-/** Next asks for more, or for marks in the passage's new language, but what is there is true. */
-const TRUE_SO_FAR = new Set<PhraseKey>(["tooFewChoices", "pinCommentNeeded", "notInPassage"]);
-
-/**
- * Whether an answer must go when the interview leaves its page unchecked. Words, recordings and
- * measurements are worth keeping unfinished; 90 of 100 points would falsify the data.
- */
-export function isUnsendable({ asked, value }: LiveQuestion): boolean {
-  const { type } = asked;
-  if (value === null || type.measured || type.mediaIds || type.kind === "text") return false;
-  const problem = type.check(value, { ...asked, required: false });
-  return problem !== null && !TRUE_SO_FAR.has(problem.phrase);
-}

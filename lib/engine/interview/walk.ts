@@ -10,6 +10,7 @@ import {
   type Part,
 } from "../questionnaire/outline";
 import { enterRound } from "./entered-rounds";
+import { answeredParts } from "./given-answers";
 import { nextRosterRound, roundsOf } from "./loop-rounds";
 import { closeTopPage, openPage } from "./pages";
 import { holds } from "./scope";
@@ -37,7 +38,8 @@ function partsOf(context: Context, from: BlockPart): readonly Part[] {
   const { block, parts } = from;
   const owner = `block:${block.id}` as const;
   const drawable = block.pick && parts.filter((part) => canBeDrawn(context, part, from));
-  const drawn = drawable && drawSome(drawable, block, owner, state);
+  const drawn =
+    drawable && drawSome(drawable, block, owner, state, () => answeredParts(context, from));
   const asked = drawn ? parts.filter((part) => part.anchor || drawn.has(part)) : parts;
   return arrange(asked, { rotation: block.rotate, seed: seedFor(state.seed, owner) });
 }

@@ -3,8 +3,9 @@ import type { Expression, Scalar } from "../expressions/expression.types";
 import { findFunction, FUNCTIONS } from "../expressions/functions";
 import { isTrue, scalarsOf } from "../expressions/values";
 import { LIMITS } from "../limits";
-import { roundTo } from "../numbers";
+import { roundTo, toNumber } from "../numbers";
 import { drawGroup } from "../ordering/draws";
+import { dependenciesOf } from "../questionnaire/dependencies";
 import { NONE, own } from "../records";
 import type { Text } from "../schema/fields.schema";
 import { cleanText } from "../text/clean-text";
@@ -30,17 +31,28 @@ function inLanguage({ language, questionnaire }: InterviewState, text: Text): st
     : translate(text, language.code, firstLanguage(questionnaire.project));
 }
 
-function spell({ language }: InterviewState, value: Scalar): string {
+function spell({ language }: InterviewState, value: Scalar, decimals?: number): string {
   if (typeof value === "boolean") return language.phrases(value ? "yes" : "no");
   return typeof value === "number"
-    ? formatNumber(value, language.code)
+    ? formatNumber(value, language.code, decimals)
     : formatDay(value, language.code);
 }
 
-function spellCalculated(state: InterviewState, value: unknown): string[] {
-  return scalarsOf(value).map((one) =>
-    spell(state, typeof one === "number" ? roundTo(one, CALCULATED_DECIMALS) : one),
+/** The most decimals that the host has set for any number that the expression reads. */
+function decimalsRead({ questionnaire }: InterviewState, expression: Expression): number {
+  const limits = [...dependenciesOf(questionnaire, expression).questions].flatMap(
+    ({ question: { params } }) => [params, ...(params.columns ?? NONE)],
   );
+  return Math.max(0, ...limits.map(({ decimals }) => toNumber(decimals) ?? 0));
+}
+
+/** A whole result may be a count, so only a fraction is written like the prices it comes from. */
+function spellCalculated(state: InterviewState, value: unknown, from: Expression): string[] {
+  return scalarsOf(value).map((one) => {
+    if (typeof one !== "number") return spell(state, one);
+    const rounded = roundTo(one, CALCULATED_DECIMALS);
+    return spell(state, rounded, Number.isInteger(rounded) ? 0 : decimalsRead(state, from));
+  });
 }
 
 function answerInWords(
@@ -51,12 +63,12 @@ function answerInWords(
   const chosen = path.length === 0 ? chosenItems(live) : NONE;
   if (chosen.length > 0) return chosen.map((item) => own(live.other, item.code) ?? item.label);
 
-  const { columns } = live.asked;
-  const labelled = columns[0]?.type
-    ? columns.find(({ code }) => code === path.at(-1))?.options
-    : columns;
+  const { columns, question } = live.asked;
+  const field = columns.find(({ type, code }) => type && code === path.at(-1));
+  const labelled = columns[0]?.type ? field?.options : columns;
+  const decimals = toNumber((path.length === 0 ? question.params : field)?.decimals) ?? 0;
   return scalarsOf(readAnswer(live, path, state, state.language.code)).map(
-    (value) => labelled?.find(({ code }) => code === value)?.label ?? spell(state, value),
+    (value) => labelled?.find(({ code }) => code === value)?.label ?? spell(state, value, decimals),
   );
 }
 
@@ -75,7 +87,8 @@ function referenceInWords(context: Context, name: string, path: readonly string[
   const loop = state.questionnaire.loops.get(name);
   if (loop && !key) return roundsMeant(context, loop).map((each) => roundName(context, each));
   if (name === "item" && round && !key) return [roundName(context, round)];
-  return spellCalculated(state, read(context, name, path, state.language.code));
+  const value = read(context, name, path, state.language.code);
+  return spellCalculated(state, value, { kind: "reference", name, path: NONE });
 }
 
 /** A code reads as its label, also when it comes out of `if` or `inRound`. */
@@ -94,7 +107,7 @@ function inWords(context: Context, expression: Expression | undefined): string[]
     if (called === FUNCTIONS.inRound)
       return inWords(inRound(context, expression.args.slice(1).map(valueOf)), first);
   }
-  return spellCalculated(context.state, valueOf(expression));
+  return spellCalculated(context.state, valueOf(expression), expression);
 }
 
 function piped(context: Context, source: string): string {

@@ -16,18 +16,38 @@ export const balanceKey = (owner: DrawOwner, code: string) => `${owner}:${code}`
 const timesAsked = (chance: Chance, owner: DrawOwner, { code }: Orderable) =>
   own(chance.balance, balanceKey(owner, code)) ?? 0;
 
+/** The codes of the items that were already asked about. Called only if something must be left out. */
+export type KeptCodes = () => readonly string[];
+
+/** The first `count` items, in their order. No new item pushes out one that is to be kept. */
+export function firstOf<Item extends Orderable>(
+  items: readonly Item[],
+  count: number,
+  kept: KeptCodes,
+): readonly Item[] {
+  if (items.length <= count) return items;
+  const codes = new Set(kept());
+  const chosen = new Set(items.filter(({ code }) => codes.has(code)).slice(0, count));
+  for (const item of items) {
+    if (chosen.size === count) break;
+    chosen.add(item);
+  }
+  return items.filter((item) => chosen.has(item));
+}
+
 /** The first `pick` of an order of preference that no change of answers can alter. */
 export function drawSome<Item extends Orderable>(
   items: readonly Item[],
   { pick, pickBy }: { readonly pick?: number; readonly pickBy?: "random" | "least_asked" },
   owner: DrawOwner,
   chance: Chance,
+  kept: KeptCodes,
 ): Set<Item> {
   const preferred = shuffle(items, seedFor(chance.seed, `pick ${owner}`));
   if (pickBy === "least_asked") {
     preferred.sort((a, b) => timesAsked(chance, owner, a) - timesAsked(chance, owner, b));
   }
-  return new Set(preferred.slice(0, pick));
+  return new Set(firstOf(preferred, pick ?? Infinity, kept));
 }
 
 export function drawGroup({ id, groups, even }: Split, chance: Chance) {

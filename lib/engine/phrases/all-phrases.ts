@@ -3,6 +3,7 @@ import { capturePhrases } from "./capture.phrases";
 import { checksPhrases } from "./checks.phrases";
 import { enginePhrases } from "./engine.phrases";
 import { fieldworkPhrases } from "./fieldwork.phrases";
+import { leavingPhrases } from "./leaving.phrases";
 import { photoPhrases } from "./photo.phrases";
 import { playerPhrases } from "./player.phrases";
 import { questionPhrases } from "./question.phrases";
@@ -21,6 +22,7 @@ export const PHRASES = {
   ...checksPhrases,
   ...enginePhrases,
   ...fieldworkPhrases,
+  ...leavingPhrases,
   ...photoPhrases,
   ...playerPhrases,
   ...questionPhrases,

@@ -7,6 +7,7 @@ import type { Project, Split } from "../schema/project.schema";
 import type { Question } from "../schema/question.schema";
 import type { Variable } from "../schema/variable.schema";
 import { createCandidates, type Candidates } from "./candidates";
+import { withExactCodes } from "./exact-codes";
 import {
   createOutline,
   findPart,
@@ -107,7 +108,7 @@ export function openQuestionnaire(project: Project): Questionnaire {
     loops: new Map([...outline.blocksById].filter(([id, { block }]) => block.loop && !isTaken(id))),
     candidates: createCandidates(project, questions, outline),
     lastCertainPage: findLastCertainPage(outline.pages),
-    parse: memoize(parseExpression),
+    parse: memoize((source) => withExactCodes(questionnaire, parseExpression(source))),
     variablesOf: memoize((loop) => [...variables.values()].filter((each) => each.loop === loop)),
   };
   opened.set(project, questionnaire);

@@ -85,11 +85,11 @@ export function playThrough(
     );
     const spent = secondsPerPage === undefined ? usual : secondsPerPage * 1000;
     elapsed += Math.ceil(Math.min(spent, untilTimeUp ?? Infinity));
-    if (spent > (untilTimeUp ?? Infinity)) return run.timeUp();
 
-    const result = run.next();
+    const result = spent > (untilTimeUp ?? Infinity) ? run.timeUp() : run.next();
     if (result.status !== "warned") return result;
-    warnings.push(...result.warnings);
+    // A script never goes back, so only refusing consent asks this, and a script means it.
+    if (result.about !== "ending") warnings.push(...result.warnings);
     return run.next({ confirmed: true });
   }
 

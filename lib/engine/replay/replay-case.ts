@@ -91,10 +91,14 @@ export function replayCase(project: Project, script: ReplayCase, today: string):
   const { answers, variables, cells, flags, label, endReason } = played.content;
 
   const withOptions = played.questions.filter((question) => question.options.length > 0);
+  const columnOrders = fieldByKey(answers, "columnOrder");
+  const withColumnOrder = played.questions.filter(({ key }) => Object.hasOwn(columnOrders, key));
   const more = {
     other: fieldByKey(answers, "other"),
     missing: fieldByKey(answers, "missing"),
-    columnOrder: fieldByKey(answers, "columnOrder"),
+    columnOrder: Object.fromEntries(
+      withColumnOrder.map(({ key, columns }) => [key, columns.map((column) => column.code)]),
+    ),
     warnings: played.warnings,
     variables,
     cells,

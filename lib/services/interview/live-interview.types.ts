@@ -5,6 +5,7 @@ import type {
   InterviewContent,
   LanguageView,
   PageView,
+  Warned,
 } from "@/lib/engine";
 
 export interface CapturedFile {
@@ -52,5 +53,5 @@ export interface LiveState {
   /** A new object for each refused Next. A null question means the page itself. */
   readonly refusal: { readonly questionId: string | null } | null;
   /** Next waits for these to be confirmed. */
-  readonly warnings: readonly string[] | null;
+  readonly warnings: Warned | null;
 }

@@ -27,7 +27,7 @@ export function createPageTurns(run: InterviewRun, autosaved: AutosavedRun) {
       const result = step();
       if (result.status === "blocked")
         autosaved.publish({ warnings: null, refusal: { ...result } });
-      else if (result.status === "warned") autosaved.publish({ warnings: result.warnings });
+      else if (result.status === "warned") autosaved.publish({ warnings: result });
       else autosaved.changed({ warnings: null, refusal: null, turnedBy });
     });
 
@@ -40,6 +40,7 @@ export function createPageTurns(run: InterviewRun, autosaved: AutosavedRun) {
     finishQuestions,
     next: () => goOn(() => run.next(), "tap"),
     confirmWarnings: () => goOn(() => run.next({ confirmed: true }), "tap"),
+    settleRetyped: (keepAnswers: boolean) => goOn(() => run.next({ keepAnswers }), "tap"),
     dismissWarnings: () => autosaved.publish({ warnings: null }),
     advance: () => goOn(() => run.next(), "itself"),
     timeUp: () => goOn(() => run.timeUp(), "itself"),

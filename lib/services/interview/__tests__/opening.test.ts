@@ -127,7 +127,7 @@ describe("the device's memory", () => {
       const { id, live } = await tablet.start();
       await answerPages(live, { NO: "R-17" });
       await (await tablet.launch()).interviews.remove(id);
-      return live.state.get().warnings;
+      return live.state.get().warnings?.warnings ?? null;
     }
     expect(await warningsOnRepeat()).toEqual([expect.stringContaining("R-17")]);
     await answerPages(first.live, { Q1: "1" });

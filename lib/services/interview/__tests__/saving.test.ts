@@ -135,6 +135,8 @@ test("a photo that routing hides is kept while it may come back, and goes at the
   expect(await tablet.device.files.size(localPath)).toBe(7);
 
   await answerPages(live, { Q1: "2" });
+  expect(live.state.get().warnings.about).toBe("ending");
+  await live.confirmWarnings();
   const stored = await tablet.stored(id);
   expect([valuesOf(stored), stored.media]).toEqual([{ Q1: "2" }, []]);
   expect(await tablet.device.files.size(localPath)).toBeNull();

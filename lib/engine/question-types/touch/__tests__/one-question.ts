@@ -24,7 +24,8 @@ export const PLAIN = {
 };
 
 export function definitionOf(type, changes = {}, before = []) {
-  const question = { id: "Q", type, text: "Well?", required: true, ...PLAIN[type], ...changes };
+  const text = { en: "Well?", de: "Nun?" };
+  const question = { id: "Q", type, text, required: true, ...PLAIN[type], ...changes };
   return {
     id: "touch",
     licensee: 1000,

@@ -1,0 +1,2 @@
+/** Which items of a list were shown, and in which order. */
+export type StoredOrder = readonly string[];
