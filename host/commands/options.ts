@@ -20,3 +20,12 @@ export const projectCommand = (program: Command, name: string, description: stri
     .description(description)
     .argument("<project>", "the questionnaire's id")
     .addOption(firebaseOption());
+
+/** A command that takes a questionnaire and may say whose it is, which an XLSForm does not. */
+export const ownedFileCommand = (program: Command, name: string, description: string) =>
+  program
+    .command(name)
+    .description(description)
+    .argument("<file>", "the questionnaire")
+    .option("--licensee <number>", "instead of the file's licensee", licenseeNumber)
+    .option("--company <name>", "instead of the file's company");

@@ -1,19 +1,20 @@
 import type { Command } from "@commander-js/extra-typings";
 
-import { firebaseOption } from "./options";
+import { firebaseOption, ownedFileCommand } from "./options";
 
 const actions = () => import("./publish.actions");
 
 export function addPublishCommand(program: Command): void {
-  program
-    .command("publish")
-    .description("check a questionnaire and put it, with its files, in the field")
-    .argument("<file>", "the questionnaire")
+  ownedFileCommand(
+    program,
+    "publish",
+    "check a questionnaire and put it, with its files, in the field",
+  )
     .addOption(firebaseOption())
     .option("--note <text>", "tell interviewers what changed")
     .option("-y, --yes", "agree to changes that alter the meaning of collected answers")
     .action(async (file, options) => {
-      const sound = await (await import("./questionnaire.actions")).requireSound(file);
+      const sound = await (await import("../questionnaire/check-file")).requireSound(file, options);
       await (await actions()).publish(sound, options);
     });
 }

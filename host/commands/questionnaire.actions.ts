@@ -2,11 +2,10 @@ import { checkCases, replayCase } from "@/lib/engine";
 
 import { today } from "../fieldwork/field-state";
 import { HostError } from "../host-error";
-import { checkFile, type SoundFile } from "../questionnaire/check-file";
+import { checkFile, readProject } from "../questionnaire/check-file";
 import { questionnaireJsonSchema } from "../questionnaire/json-schema";
 import { readJsonFile } from "../questionnaire/read-json-file";
 import { replayReport } from "../questionnaire/replay-report";
-import { requireValid } from "../questionnaire/require-valid";
 import { note, print } from "../terminal/output";
 
 export async function check(files: readonly string[]) {
@@ -20,20 +19,12 @@ export async function check(files: readonly string[]) {
   if (problems === 0) note("No problems found.");
 }
 
-/** Ahead of `publish`, so that a refusal does not wait for Firebase to load. */
-export async function requireSound(file: string): Promise<SoundFile> {
-  const { sound, lines } = await checkFile(file);
-  if (!sound) throw new HostError(lines.join("\n"));
-  for (const line of lines) note(line);
-  return sound;
-}
-
 export async function replay(
   file: string,
   casesFile: string,
   { json }: { readonly json?: boolean },
 ) {
-  const project = requireValid(await readJsonFile(file), file);
+  const { project } = await readProject(file);
   const checked = checkCases(await readJsonFile(casesFile, "cases"), project);
   if (!checked.ok)
     throw new HostError(

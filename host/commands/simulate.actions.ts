@@ -1,6 +1,5 @@
 import { today } from "../fieldwork/field-state";
-import { readJsonFile } from "../questionnaire/read-json-file";
-import { requireValid } from "../questionnaire/require-valid";
+import { readProject } from "../questionnaire/check-file";
 import { simulateFieldwork, type SimulationRequest } from "../simulate/simulate-fieldwork";
 import { simulationReport } from "../simulate/simulation-report";
 import { print } from "../terminal/output";
@@ -10,7 +9,7 @@ export async function simulate(
   file: string,
   options: Pick<SimulationRequest, "respondents" | "seed">,
 ) {
-  const project = requireValid(await readJsonFile(file), file);
+  const { project } = await readProject(file);
   const simulation = await withProgressBar((report) =>
     simulateFieldwork(project, { ...options, today: today(), report }),
   );

@@ -1,11 +1,13 @@
 import path from "node:path";
 
-import { checkProject, type Project } from "@/lib/engine";
+import { checkProject, type Problem, type Project } from "@/lib/engine";
+import { isRecord } from "@/lib/engine/records";
 
 import { HostError } from "../host-error";
+import { note } from "../terminal/output";
 import { unsupportedFiles } from "./device-support";
 import { findLocalFiles } from "./local-files";
-import { readJsonFile } from "./read-json-file";
+import { readQuestionnaire } from "./read-questionnaire";
 
 export interface SoundFile {
   readonly definition: unknown;
@@ -13,26 +15,97 @@ export interface SoundFile {
   readonly folder: string;
 }
 
-/** One line for each problem, each naming the file. `sound` is there if none is an error. */
-export async function checkFile(file: string): Promise<{ lines: string[]; sound?: SoundFile }> {
-  try {
-    const definition = await readJsonFile(file);
-    const folder = path.dirname(file);
-    const checked = checkProject(definition, { reportUnknownKeys: true });
-    const stimuli = checked.ok
-      ? [
-          ...(await findLocalFiles(checked.project, folder)).problems,
-          ...unsupportedFiles(checked.project),
-        ]
-      : [];
+/** Replaces what the file says. An XLSForm may say nothing, which matters only for publishing. */
+export type Owner = Partial<Pick<Project, "licensee" | "company">>;
 
-    const lines = [...checked.problems, ...stimuli].map(
-      ({ severity, message }) => `${file}: ${severity === "warning" ? "warning: " : ""}${message}`,
+const ANY_OWNER: Owner = { licensee: 0, company: "none" };
+
+interface Line {
+  readonly severity: Problem["severity"];
+  readonly text: string;
+}
+
+const lineAt = (place: string, severity: Line["severity"], message: string): Line => ({
+  severity,
+  text: `${place}: ${severity === "warning" ? "warning: " : ""}${message}`,
+});
+
+const isError = ({ severity }: Line) => severity === "error";
+const textsOf = (lines: readonly Line[]) => lines.map(({ text }) => text);
+
+async function checkDefinition(file: string, owner?: Owner) {
+  const { findings, cellAt, definition: written } = await readQuestionnaire(file);
+  const { licensee, company } = owner ?? {};
+  const given = {
+    ...(licensee !== undefined && { licensee }),
+    ...(company !== undefined && { company }),
+  };
+  const definition = isRecord(written)
+    ? { ...(cellAt && { id: written.id, ...(owner ? given : ANY_OWNER) }), ...written, ...given }
+    : written;
+
+  const ofReading = findings.map(({ place, severity, cause }) => lineAt(place, severity, cause));
+  if (ofReading.some(isError)) return { definition, ofReading, lines: ofReading };
+  const checked = checkProject(definition, { reportUnknownKeys: true });
+  const problems = checked.problems.map(({ severity, message, place, path: keys }) => {
+    if (cellAt && place in ANY_OWNER && /missing/.test(message))
+      return lineAt(
+        file,
+        severity,
+        `${message}; pass --${place}, or add that column to the settings sheet`,
+      );
+    const cell = cellAt?.(keys);
+    return lineAt(
+      cell ?? file,
+      severity,
+      /, column /.test(cell ?? "") ? message.slice(place.length + 2) : message,
     );
-    const isSound = checked.ok && stimuli.every(({ severity }) => severity === "warning");
-    return isSound ? { lines, sound: { definition, project: checked.project, folder } } : { lines };
+  });
+  return {
+    definition,
+    ofReading,
+    lines: [...ofReading, ...problems],
+    project: checked.ok ? checked.project : undefined,
+  };
+}
+
+/** One line for each problem, each naming the file. `sound` is there if none is an error. */
+export async function checkFile(
+  file: string,
+  owner?: Owner,
+): Promise<{ lines: string[]; sound?: SoundFile }> {
+  try {
+    const { definition, project, lines: found } = await checkDefinition(file, owner);
+    if (!project) return { lines: textsOf(found) };
+    const folder = path.dirname(file);
+    const stimuli = [
+      ...(await findLocalFiles(project, folder)).problems,
+      ...unsupportedFiles(project),
+    ];
+    const all = [
+      ...found,
+      ...stimuli.map(({ severity, message }) => lineAt(file, severity, message)),
+    ];
+    const lines = textsOf(all);
+    return all.some(isError) ? { lines } : { lines, sound: { definition, project, folder } };
   } catch (error) {
     if (error instanceof HostError) return { lines: [error.message] };
     throw error;
   }
+}
+
+/** Prints the warnings, or throws with every problem. */
+export async function requireSound(file: string, owner?: Owner): Promise<SoundFile> {
+  const { sound, lines } = await checkFile(file, owner);
+  if (!sound) throw new HostError(lines.join("\n"));
+  for (const line of lines) note(line);
+  return sound;
+}
+
+/** For commands that only run the questionnaire. It prints what a conversion changed, and no other warning. */
+export async function readProject(file: string, owner?: Owner): Promise<SoundFile> {
+  const { definition, project, ofReading, lines } = await checkDefinition(file, owner);
+  if (!project) throw new HostError(textsOf(lines.filter(isError)).join("\n"));
+  for (const { text } of ofReading) note(text);
+  return { definition, project, folder: path.dirname(file) };
 }

@@ -3,11 +3,9 @@ import { checkProject, type Project } from "@/lib/engine";
 import { HostError } from "../host-error";
 
 /** The checked project, or an error with one line for each thing that keeps it from running. */
-export function requireValid(definition: unknown, file?: string): Project {
+export function requireValid(definition: unknown): Project {
   const checked = checkProject(definition, { reportUnknownKeys: true });
   if (checked.ok) return checked.project;
   const errors = checked.problems.filter(({ severity }) => severity === "error");
-  throw new HostError(
-    errors.map(({ message }) => (file ? `${file}: ${message}` : message)).join("\n"),
-  );
+  throw new HostError(errors.map(({ message }) => message).join("\n"));
 }

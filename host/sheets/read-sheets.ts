@@ -19,7 +19,11 @@ async function readSignature(file: string): Promise<string> {
 }
 
 /** Reads one sheet at a time. The file's first bytes say what it is, since its name may be wrong. */
-export async function* eachSheet(file: string, choose: SheetChoice): AsyncGenerator<Sheet> {
+export async function* eachSheet(
+  file: string,
+  choose: SheetChoice,
+  unpackedBytes?: number,
+): AsyncGenerator<Sheet> {
   try {
     const found = await stat(file).catch(() => null);
     if (!found?.isFile()) throw new HostError("there is no such file");
@@ -29,7 +33,7 @@ export async function* eachSheet(file: string, choose: SheetChoice): AsyncGenera
         'is an Excel 97-2003 workbook (.xls), or has a password; save it again as "Excel Workbook (.xlsx)", without a password',
       );
     }
-    if (signature === SIGNATURES.zip) yield* readXlsx(file, choose);
+    if (signature === SIGNATURES.zip) yield* readXlsx(file, choose, unpackedBytes);
     else if (found.size <= SHEET_LIMITS.csvBytes) yield await readCsv(file);
     else throw new HostError(`is too large: the limit is ${prettyBytes(SHEET_LIMITS.csvBytes)}`);
   } catch (error) {

@@ -47,8 +47,12 @@ async function readContents(xlsx: XlsxPackage) {
  * ExcelJS is not used here. Its plain reader holds many times the file in memory, and its streaming
  * reader misreads formulas that give an error or TRUE.
  */
-export async function* readXlsx(file: string, choose: SheetChoice): AsyncGenerator<Sheet> {
-  const xlsx = await openXlsxPackage(file);
+export async function* readXlsx(
+  file: string,
+  choose: SheetChoice,
+  unpackedBytes?: number,
+): AsyncGenerator<Sheet> {
+  const xlsx = await openXlsxPackage(file, unpackedBytes);
   try {
     const fileName = await readFileNames(xlsx);
     const { sheets, countsFrom1904 } = await readContents(xlsx);

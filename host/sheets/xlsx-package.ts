@@ -35,7 +35,10 @@ async function parseXml(chunks: AsyncIterable<string>, handlers: XmlHandlers): P
 }
 
 /** The size is judged before anything is unpacked. yauzl stops at a file that understates it. */
-export async function openXlsxPackage(file: string): Promise<XlsxPackage> {
+export async function openXlsxPackage(
+  file: string,
+  mostBytes = SHEET_LIMITS.unpackedBytes,
+): Promise<XlsxPackage> {
   const zip = await openPromise(file, { autoClose: false });
   const entries = new Map<string, Entry>();
   try {
@@ -44,9 +47,9 @@ export async function openXlsxPackage(file: string): Promise<XlsxPackage> {
       entries.set(entry.fileName, entry);
       unpacked += entry.uncompressedSize;
     }
-    if (unpacked > SHEET_LIMITS.unpackedBytes) {
+    if (unpacked > mostBytes) {
       throw new HostError(
-        `is too large: it unpacks to ${prettyBytes(unpacked)}, and the limit is ${prettyBytes(SHEET_LIMITS.unpackedBytes)}`,
+        `is too large: it unpacks to ${prettyBytes(unpacked)}, and the limit is ${prettyBytes(mostBytes)}`,
       );
     }
   } catch (error) {

@@ -1,8 +1,11 @@
 import type { Project } from "../schema/project.schema";
+import type { Path } from "./place";
 
 export interface Problem {
   /** An error keeps the project from running. A warning is for the host to look at. */
   readonly severity: "error" | "warning";
+  /** The keys that lead to it in the file. */
+  readonly path: Path;
   /** Such as `page "visit", question Q7, showIf`. */
   readonly place: string;
   /** Such as `Q33 does not exist`. */

@@ -23,7 +23,7 @@ export function createReport(project: unknown) {
     const cause = oneLine(why);
     const hint = more.suggestion ? ` (did you mean ${oneLine(more.suggestion)}?)` : "";
     const message = `${place}: ${cause}${hint}`;
-    problems.set(message, { severity, place, cause, message, ...more });
+    problems.set(message, { severity, path, place, cause, message, ...more });
   }
 
   const suggest = (written: string, known: Iterable<string>) =>
