@@ -14,6 +14,7 @@ interface ExportOptions extends FirebaseOption {
   readonly format: ExportFormat;
   readonly out?: string;
   readonly practice?: boolean;
+  readonly personal?: boolean;
   readonly media: boolean;
 }
 
@@ -25,7 +26,7 @@ export async function exportData(projectId: string, options: ExportOptions) {
   );
 
   for (const { id, cause } of summary.setAside)
-    note(oneLine(`Interview ${id}: ${cause}. All of it is in ${SET_ASIDE_FILE}.`));
+    note(oneLine(`Interview ${id}: ${cause}. See ${SET_ASIDE_FILE}.`));
   if (summary.missingFiles > 0) {
     const missing = countOf(summary.missingFiles, "media file");
     note(`Not whole on the server, and marked [file_missing]: ${missing}. See "status".`);
@@ -39,4 +40,6 @@ export async function exportData(projectId: string, options: ExportOptions) {
       `Left out ${countOf(summary.practiceLeftOut, "practice interview")}; --practice includes them.`,
     );
   }
+  if (summary.hasPersonalAnswers && !options.personal)
+    print("Left out the personal answers; --personal writes them to files of their own.");
 }

@@ -1,10 +1,11 @@
 import { Readable } from "node:stream";
 
+import { withProfile } from "./column-profile";
 import { GAP_LABELS, NOT_ASKED_LABEL } from "./gaps";
-import type { Field, FilledTable, Row, Table } from "./table.types";
+import type { FilledTable, Row, Table } from "./table.types";
 
 const FIELDS = ["table", "column", "question", "type", "label", "value", "value_label"].map(
-  (name): Field => ({ name, label: name, kind: "text", valueLabels: new Map() }),
+  (name) => withProfile({ name, label: name, kind: "text", valueLabels: new Map() }),
 );
 
 function* entries(tables: readonly Table[]): Generator<Row> {
@@ -23,6 +24,7 @@ function* entries(tables: readonly Table[]): Generator<Row> {
 }
 
 /** One row for each column, or for each of its values where they have labels. */
-export function codebookOf(tables: readonly Table[]): FilledTable {
-  return { name: "codebook", fields: FIELDS, rows: () => Readable.from(entries(tables)) };
+export function codebookOf(name: string, tables: readonly Table[]): FilledTable {
+  const rows = [...entries(tables)];
+  return { name, fields: FIELDS, rowCount: rows.length, rows: () => Readable.from(rows) };
 }

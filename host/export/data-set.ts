@@ -1,100 +1,127 @@
-import { mkdir, mkdtemp, readdir, rename, rm } from "node:fs/promises";
 import path from "node:path";
 
 import type { NamedInterview } from "../fieldwork/interview-facts";
-import { HostError, messageOf } from "../host-error";
-import { entryOf } from "../maps";
+import { codebookOf } from "./codebook";
+import { addToProfiles, withProfile } from "./column-profile";
+import { writeExportFolder, type ExportFolder } from "./export-folder";
 import type { ExportFormat } from "./export-format";
 import { writeCsv } from "./formats/csv";
+import { writeSav } from "./formats/sav";
 import { writeSpss } from "./formats/spss";
-import { jsonLinesFile, type JsonLinesFile } from "./json-lines-file";
-import type { Layout } from "./layout";
+import { requireRoomInSheets, writeXlsx } from "./formats/xlsx";
+import { jsonLinesFile } from "./json-lines-file";
+import type { ExportLayout, Layout } from "./layout";
+import type { Part } from "./personal";
 import type { FileCell } from "./question-reader";
 import type { Row, WriteTables } from "./table.types";
 
 export const SET_ASIDE_FILE = "set_aside.jsonl";
 
-const WRITERS: Record<Exclude<ExportFormat, "jsonl">, WriteTables> = {
-  csv: writeCsv,
-  spss: writeSpss,
-  // Its library takes as long to load as a small export takes to run.
-  xlsx: async (tables, folder) => (await import("./formats/xlsx")).writeXlsx(tables, folder),
-};
+const WRITERS = { csv: writeCsv, sav: writeSav, spss: writeSpss, xlsx: writeXlsx };
 
-interface DataSetWriter {
-  /** `files` has the saved files by media id, or is null when none were fetched. Returns what found no column. */
-  add(
-    interview: NamedInterview,
-    files: ReadonlyMap<string, string> | null,
-  ): Promise<readonly string[]>;
+/** The saved files by media id, or null when none were fetched. */
+type SavedFiles = ReadonlyMap<string, string> | null;
+
+interface PartWriter {
+  /** Returns what found no column. */
+  add(interview: NamedInterview, files: SavedFiles): Promise<readonly string[]>;
+  finish(): Promise<void>;
+}
+
+export interface DataSetWriter extends Pick<PartWriter, "add"> {
+  readonly folder: ExportFolder;
+  readonly parts: readonly Part[];
   /** Keeps a whole document that the tables cannot hold. */
   setAside(id: string, cause: string, document: object): Promise<void>;
 }
 
-async function moveInto(folder: string, from: string): Promise<string[]> {
-  const names = await readdir(from);
-  await rm(path.join(folder, SET_ASIDE_FILE), { force: true });
-  for (const name of names) {
-    await rename(path.join(from, name), path.join(folder, name)).catch((error: unknown) => {
-      throw new HostError(
-        `Could not replace ${name}. Is it open in another program? (${messageOf(error)})`,
-      );
-    });
-  }
-  return names;
+interface DataSetRequest {
+  readonly layout: ExportLayout;
+  readonly format: ExportFormat;
+  readonly folder: string;
+  /** Also writes the personal answers, to files of their own. */
+  readonly personal?: boolean;
 }
 
-/**
- * Rows wait on disk, so memory stays flat, and the files take their places last, so a failed export
- * leaves the one before it whole. Returns their names.
- */
-export async function writeDataSet(
-  {
-    layout,
-    format,
-    folder,
-  }: { readonly layout: Layout; readonly format: ExportFormat; readonly folder: string },
-  supply: (writer: DataSetWriter) => Promise<void>,
-): Promise<string[]> {
-  await mkdir(folder, { recursive: true }).catch((error: unknown) => {
-    throw new HostError(`Could not make the folder ${folder}. (${messageOf(error)})`);
+/** Rows wait on disk until all have been seen, so memory stays flat. */
+function tableWriter(layout: Layout, write: WriteTables, folder: ExportFolder): PartWriter {
+  const tables = layout.tables.map(({ name, fields }) => {
+    const spool = jsonLinesFile<Row>(path.join(folder.scratch, `${name}.rows`));
+    return { name, fields: fields.map(withProfile), rowCount: 0, spool, rows: spool.read };
   });
-  const scratch = await mkdtemp(path.join(folder, "unfinished-"));
-  const finished = path.join(scratch, "finished");
-  const spools = new Map<string, JsonLinesFile<Row>>();
-  const spoolOf = (table: string) =>
-    entryOf(spools, table, () => jsonLinesFile<Row>(path.join(scratch, `${table}.rows`)));
-  const documents = jsonLinesFile<object>(path.join(finished, "interviews.jsonl"));
-  const aside = jsonLinesFile<object>(path.join(finished, SET_ASIDE_FILE));
-
-  const writer: DataSetWriter = {
+  const byName = new Map(tables.map((table) => [table.name, table]));
+  return {
     async add(interview, files) {
-      if (format === "jsonl") {
-        await documents.add({ ...interview, files: Object.fromEntries(files ?? []) });
-        return [];
-      }
       const fileCell: FileCell = (id) => (files ? (files.get(id) ?? { gap: "file_missing" }) : id);
       const { rows, unplaced } = layout.read(interview, fileCell);
-      for (const [table, row] of rows) await spoolOf(table).add(row);
+      for (const [name, row] of rows) {
+        const table = byName.get(name);
+        if (!table) throw new Error(`The layout has no table ${name}`);
+        table.rowCount++;
+        addToProfiles(table.fields, row);
+        await table.spool.add(row);
+      }
       return unplaced;
     },
-    async setAside(id, cause, document) {
-      await aside.add({ id, cause, document });
-      await aside.flush();
-    },
+    finish: () =>
+      write({ tables, codebook: codebookOf(layout.fileName("codebook"), tables) }, folder.finished),
   };
+}
 
-  try {
-    await mkdir(finished);
-    await supply(writer);
-    if (format === "jsonl") await documents.flush();
-    else
-      await WRITERS[format](
-        layout.tables.map((table) => ({ ...table, rows: spoolOf(table.name).read })),
-        finished,
-      );
-    return await moveInto(folder, finished);
-  } finally {
-    await rm(scratch, { recursive: true, force: true });
+function documentWriter(
+  file: string,
+  reduce: (whole: NamedInterview) => NamedInterview,
+): PartWriter {
+  const documents = jsonLinesFile<object>(file);
+  return {
+    async add(whole, saved) {
+      const interview = reduce(whole);
+      const files = [...(saved ?? [])].filter(([id]) => interview.mediaIds.includes(id));
+      await documents.add({ ...interview, files: Object.fromEntries(files) });
+      return [];
+    },
+    finish: documents.flush,
+  };
+}
+
+function openPart({ layout, format }: DataSetRequest, part: Part, folder: ExportFolder) {
+  const own = part === "data" ? layout : layout.personal();
+  if (format === "xlsx") requireRoomInSheets(own.tables);
+  const fileOf = (name: string) => path.join(folder.finished, own.fileName(name));
+  const writer =
+    format === "jsonl"
+      ? documentWriter(`${fileOf("interviews")}.jsonl`, (whole) => layout.filter.keep(part, whole))
+      : tableWriter(own, WRITERS[format], folder);
+  const aside = jsonLinesFile<object>(fileOf(SET_ASIDE_FILE));
+
+  // Nobody can tell which parts of an odd document are personal.
+  const mayHoldDocuments = part === "personal" || layout.filter.isEmpty;
+  async function setAside(id: string, cause: string, document: object): Promise<void> {
+    await aside.add({ id, cause, ...(mayHoldDocuments && { document }) });
+    await aside.flush();
   }
+  return { ...writer, setAside };
+}
+
+/** Returns the names of the files that were written, without the media files. */
+export function writeDataSet(
+  request: DataSetRequest,
+  supply: (writer: DataSetWriter) => Promise<void>,
+): Promise<string[]> {
+  return writeExportFolder(request.folder, async (folder) => {
+    const parts: Part[] = request.personal ? ["data", "personal"] : ["data"];
+    const writers = parts.map((part) => openPart(request, part, folder));
+    await supply({
+      folder,
+      parts,
+      async add(interview, files) {
+        const unplaced = await Promise.all(writers.map((writer) => writer.add(interview, files)));
+        return [...new Set(unplaced.flat())];
+      },
+      async setAside(...odd) {
+        for (const writer of writers) await writer.setAside(...odd);
+      },
+    });
+    for (const writer of writers) await writer.finish();
+  });
 }

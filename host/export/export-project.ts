@@ -4,13 +4,14 @@ import { contentHash } from "@/lib/engine";
 import { createChunkStore } from "@/server/chunk-store";
 
 import type { Host } from "../connection";
+import type { NamedInterview } from "../fieldwork/interview-facts";
 import { checkDocument, requireProjectDocument } from "../fieldwork/published-projects";
 import { storedInterviews } from "../fieldwork/stored-interviews";
 import { archivedQuestionnaires } from "../questionnaire/archived-questionnaires";
 import type { ReportProgress } from "../terminal/progress";
-import { writeDataSet } from "./data-set";
+import { writeDataSet, type DataSetWriter } from "./data-set";
 import type { ExportFormat } from "./export-format";
-import { createLayout, type Layout } from "./layout";
+import { createLayout, type ExportLayout, type LayoutVersion } from "./layout";
 import { saveMediaFiles } from "./media-files";
 
 const INTERVIEWS_AT_ONCE = 8;
@@ -21,6 +22,8 @@ interface ExportRequest {
   readonly folder: string;
   /** Includes practice interviews. */
   readonly practice?: boolean;
+  /** Also writes the personal answers, to files of their own. */
+  readonly personal?: boolean;
   /** False leaves photos and recordings on the server; their cells then hold media ids. */
   readonly media?: boolean;
   readonly report?: ReportProgress;
@@ -31,27 +34,29 @@ interface ExportSummary {
   practiceLeftOut: number;
   savedFiles: number;
   missingFiles: number;
+  readonly hasPersonalAnswers: boolean;
   readonly setAside: { readonly id: string; readonly cause: string }[];
 }
 
-/** The published version, then every earlier one that has interviews. */
-async function layoutOf(host: Host, projectId: string): Promise<Layout> {
+/** The published version, then every earlier one that has interviews or may still get some. */
+async function layoutOf(host: Host, projectId: string): Promise<ExportLayout> {
   const doc = await requireProjectDocument(host, projectId);
   const checked = checkDocument(doc);
-  const used = checked.ok
+  const versions: LayoutVersion[] = checked.ok
     ? [{ contentHash: contentHash(doc.data() ?? {}), project: checked.project }]
     : [];
 
   for (const copy of await archivedQuestionnaires(host, projectId)) {
-    const known = used.some((version) => version.contentHash === copy.contentHash);
-    if (!known && copy.hasInterviews) used.push(copy);
+    const known = versions.some((version) => version.contentHash === copy.contentHash);
+    if (!known && (copy.hasInterviews || copy.fielded))
+      versions.push({ ...copy, unused: !copy.hasInterviews });
   }
-  return createLayout(used);
+  return createLayout(versions);
 }
 
 export async function exportProject(
   host: Host,
-  { projectId, format, folder, practice = false, media = true, report }: ExportRequest,
+  { projectId, format, folder, practice = false, personal, media = true, report }: ExportRequest,
 ): Promise<ExportSummary & { readonly written: readonly string[] }> {
   const layout = await layoutOf(host, projectId);
   const store = createChunkStore(host.db);
@@ -60,6 +65,7 @@ export async function exportProject(
     practiceLeftOut: 0,
     savedFiles: 0,
     missingFiles: 0,
+    hasPersonalAnswers: !layout.filter.isEmpty,
     setAside: [],
   };
 
@@ -70,16 +76,28 @@ export async function exportProject(
       else yield stored;
     }
   }
-  const withFiles = pMapIterable(
-    wanted(),
-    async (stored) => ({
-      stored,
-      files: media && !("cause" in stored) ? await saveMediaFiles(store, stored, folder) : null,
-    }),
-    { concurrency: INTERVIEWS_AT_ONCE },
-  );
 
-  const written = await writeDataSet({ layout, format, folder }, async (writer) => {
+  async function saveFiles(interview: NamedInterview, writer: DataSetWriter) {
+    const saving = writer.parts.map((part) =>
+      saveMediaFiles(store, layout.filter.keep(part, interview), writer.folder, part),
+    );
+    const results = await Promise.all(saving);
+    for (const { saved, missing } of results) {
+      summary.savedFiles += saved.size;
+      summary.missingFiles += missing;
+    }
+    return new Map(results.flatMap(({ saved }) => [...saved]));
+  }
+
+  const written = await writeDataSet({ layout, format, folder, personal }, async (writer) => {
+    const withFiles = pMapIterable(
+      wanted(),
+      async (stored) => ({
+        stored,
+        files: media && !("cause" in stored) ? await saveFiles(stored, writer) : null,
+      }),
+      { concurrency: INTERVIEWS_AT_ONCE },
+    );
     function setAside(id: string, cause: string, document: object) {
       summary.setAside.push({ id, cause });
       return writer.setAside(id, cause, document);
@@ -92,9 +110,6 @@ export async function exportProject(
       }
       const unplaced = await writer.add(stored, files);
       if (unplaced.length > 0) await setAside(stored.id, unplaced.join("; "), stored);
-
-      if (files) summary.missingFiles += new Set(stored.mediaIds).size - files.size;
-      summary.savedFiles += files?.size ?? 0;
       summary.interviews++;
     }
   });

@@ -1,4 +1,4 @@
-import type { Cell, GapReason } from "./table.types";
+import type { Cell, FilledField, GapReason } from "./table.types";
 
 export const NOT_ASKED_LABEL = "Not asked";
 
@@ -10,7 +10,8 @@ export const GAP_LABELS: Readonly<Record<GapReason, string>> = {
   file_missing: "The file has not arrived",
 };
 
-/** A word and not a number such as -99, which a spreadsheet would take into every average. */
-export function plainCell(cell: Cell): string | number | null {
-  return cell !== null && typeof cell === "object" ? `[${cell.gap}]` : cell;
+/** A gap is a word, because a spreadsheet would take a number such as -99 into every average. */
+export function plainCell({ profile }: FilledField, cell: Cell = null): string | number | null {
+  if (typeof cell === "number") return profile.isText ? String(cell) : cell;
+  return cell === null || typeof cell === "string" ? cell : `[${cell.gap}]`;
 }

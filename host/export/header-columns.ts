@@ -4,13 +4,17 @@ import { YES_NO_LABELS } from "@/lib/engine/question-types/toolkit";
 import type { AnswerEntry } from "@/lib/protocol/interview-document";
 
 import { clockErrorSec, fieldDay, type NamedInterview } from "../fieldwork/interview-facts";
+import type { FieldKind } from "./table.types";
 
-export interface FixedColumn<Source> extends ExportField {
+export interface FixedColumn<Source> extends Omit<ExportField, "kind"> {
+  readonly kind: FieldKind;
+  /** Stands in the table of personal answers, and not in the data set. */
+  readonly personal?: boolean;
   read(source: Source): ExportCell;
 }
 
 const columnOf =
-  (kind: ExportField["kind"]) =>
+  (kind: FieldKind) =>
   <Source>(
     name: string,
     label: string,
@@ -18,6 +22,7 @@ const columnOf =
   ): FixedColumn<Source> => ({ name, label, kind, read: (source) => read(source) ?? null });
 const text = columnOf("text");
 const number = columnOf("number");
+const moment = columnOf("moment");
 
 const listed = (items: readonly string[] | undefined) => (items?.length ? items.join(" | ") : null);
 
@@ -32,9 +37,11 @@ export const HEADER_COLUMNS: readonly FixedColumn<NamedInterview>[] = [
     valueLabels: YES_NO_LABELS,
   },
   columnOf("day")("field_day", "Day of completion, in the device's time zone", fieldDay),
-  text("started_at", "Start, by the device's clock (UTC)", (it) => it.startedAt.toISOString()),
-  text("completed_at", "End, by the device's clock (UTC)", (it) => it.completedAt.toISOString()),
-  text("received_at", "Arrival, by the server's clock (UTC)", (it) => it.receivedAt.toISOString()),
+  moment("started_at", "Start, by the device's clock (UTC)", (it) => it.startedAt.toISOString()),
+  moment("completed_at", "End, by the device's clock (UTC)", (it) => it.completedAt.toISOString()),
+  moment("received_at", "Arrival, by the server's clock (UTC)", (it) =>
+    it.receivedAt.toISOString(),
+  ),
   number(
     "utc_offset_min",
     "The device's time zone, in minutes east of UTC",
@@ -78,7 +85,7 @@ export const ANSWER_DETAIL_COLUMNS: readonly FixedColumn<AnswerEntry>[] = [
   text("interview_id", "Interview", (answer) => answer.interviewId),
   text("question", "Question", (answer) => answer.questionId),
   text("round", "Loop round", (answer) => pathText(answer.round)),
-  text("answered_at", "Time, by the device's clock (UTC)", (answer) =>
+  moment("answered_at", "Time, by the device's clock (UTC)", (answer) =>
     answer.answeredAt.toISOString(),
   ),
   text("source", "Where it came from, if nobody entered it", (answer) => answer.source),

@@ -11,6 +11,7 @@ import {
   type FixedColumn,
 } from "./header-columns";
 import { codeCell } from "./numerals";
+import { createPersonalFilter, type Part, type PersonalFilter } from "./personal";
 import {
   createAnswerReader,
   type AnswerReader,
@@ -21,9 +22,16 @@ import { createTableBuilder, type Slot, type TableBuilder } from "./table-builde
 import type { Cell, Row, Table } from "./table.types";
 import { createNamer } from "./unique-names";
 
+export interface LayoutVersion extends Pick<ArchivedQuestionnaire, "contentHash" | "project"> {
+  /** A device may hold this version, but no interview on it has arrived. */
+  readonly unused?: boolean;
+}
+
 export interface Layout {
-  /** The first has one row an interview. */
+  /** The first has one row for each interview. */
   readonly tables: readonly Table[];
+  /** The name, without an extension, of another file that belongs beside these tables. */
+  fileName(name: string): string;
   /** `unplaced` tells of whatever the interview holds that no column can. */
   read(
     interview: NamedInterview,
@@ -33,6 +41,14 @@ export interface Layout {
     readonly unplaced: readonly string[];
   };
 }
+
+/** The data set's tables, and the way to those of the personal answers. */
+export interface ExportLayout extends Layout {
+  readonly filter: PersonalFilter;
+  personal(): Layout;
+}
+
+const NAMING_COLUMNS = ["interview_id", "interview_label"];
 
 interface VersionReader {
   readonly answers: ReadonlyMap<string, AnswerReader>;
@@ -55,38 +71,49 @@ function fill<Source>(
   return row;
 }
 
-/** The tables of an export, for these versions of a questionnaire, newest first. */
-export function createLayout(
-  questionnaires: readonly Pick<ArchivedQuestionnaire, "contentHash" | "project">[],
+/** It reads interviews that `filter` has reduced to this part. */
+function layOutPart(
+  questionnaires: readonly LayoutVersion[],
+  filter: PersonalFilter,
+  part: Part,
 ): Layout {
+  const isData = part === "data";
+  const belongs = ({ id }: { readonly id: string }) => filter.partOf(id) === part;
+  const fileName = (name: string) =>
+    isData ? name : name === "interviews" ? "personal" : `personal_${name}`;
   const builders = new Map<string, TableBuilder>();
-  const fileNameOf = createNamer(80);
+  const uniqueName = createNamer(80);
   const tableNamed = (name: string) =>
-    entryOf(builders, name, () => createTableBuilder(fileNameOf(name)));
+    entryOf(builders, name, () => createTableBuilder(uniqueName(fileName(name))));
 
   function fixedTable<Source>(name: string, columns: readonly FixedColumn<Source>[]): TableBuilder {
     const table = tableNamed(name);
     for (const column of columns) table.slot({ ...column, group: "fixed" });
     return table;
   }
-  const main = fixedTable("interviews", HEADER_COLUMNS);
-  const answerDetails = fixedTable("answer_details", ANSWER_DETAIL_COLUMNS);
-  const pageTimes = fixedTable("page_times", PAGE_TIME_COLUMNS);
+  const headerColumns = HEADER_COLUMNS.filter(({ name, personal }) =>
+    isData ? !personal : personal || NAMING_COLUMNS.includes(name),
+  );
+  const main = fixedTable("interviews", headerColumns);
+  const answerDetails = isData && fixedTable("answer_details", ANSWER_DETAIL_COLUMNS);
+  const pageTimes = isData && fixedTable("page_times", PAGE_TIME_COLUMNS);
 
   const versions = new Map<string, VersionReader>();
-  for (const { contentHash, project } of questionnaires) {
+  for (const [age, { contentHash, project, unused }] of questionnaires.entries()) {
     const { questions, variables } = describeProject(project);
-    const { version } = project;
-    const answers = questions.flatMap((question) =>
-      (question.rounds ?? [undefined]).map(
-        (round) =>
-          [
-            keyOf(question.id, round?.code),
-            createAnswerReader(main, tableNamed, { question, round, version }),
-          ] as const,
-      ),
-    );
-    const slots = variables.map(({ id, label, valueLabels }) => {
+    const version = { number: project.version, age, unused };
+    const answers = questions
+      .filter(belongs)
+      .flatMap((question) =>
+        (question.rounds ?? [undefined]).map(
+          (round) =>
+            [
+              keyOf(question.id, round?.code),
+              createAnswerReader(main, tableNamed, { question, round, version }),
+            ] as const,
+        ),
+      );
+    const slots = variables.filter(belongs).map(({ id, label, valueLabels }) => {
       const question = { id, type: "variable" };
       return [
         id,
@@ -101,7 +128,8 @@ export function createLayout(
         }),
       ] as const;
     });
-    versions.set(contentHash, { answers: new Map(answers), variables: new Map(slots) });
+    if (!unused)
+      versions.set(contentHash, { answers: new Map(answers), variables: new Map(slots) });
   }
 
   const read: Layout["read"] = (interview, fileCell) => {
@@ -113,12 +141,13 @@ export function createLayout(
       return row;
     }
     const writer: RowWriter = {
-      row: fill(addRow(main), HEADER_COLUMNS, interview),
+      row: fill(addRow(main), headerColumns, interview),
       fileCell,
       addRow,
     };
 
     interview.pageTimes.forEach((page, index) => {
+      if (!pageTimes) return;
       fill(addRow(pageTimes), PAGE_TIME_COLUMNS, {
         ...page,
         interviewId: interview.id,
@@ -131,7 +160,7 @@ export function createLayout(
     const seen = new Set<string>();
     for (const answer of interview.answers) {
       const key = keyOf(answer.questionId, answer.round);
-      fill(addRow(answerDetails), ANSWER_DETAIL_COLUMNS, answer);
+      if (answerDetails) fill(addRow(answerDetails), ANSWER_DETAIL_COLUMNS, answer);
       if (seen.has(key) || !version.answers.get(key)?.(answer, writer)) {
         unplaced.push(`its answer to ${answer.questionId} does not fit the questionnaire`);
       }
@@ -145,5 +174,19 @@ export function createLayout(
     return { rows, unplaced };
   };
 
-  return { tables: [...builders.values()].map((builder) => builder.build()), read };
+  const tables = [...builders.values()].map((builder) => builder.build());
+  return { tables: tables.filter(({ fields }) => fields.length > 0), fileName, read };
+}
+
+/** The tables of an export, for these versions of a questionnaire, newest first. */
+export function createLayout(questionnaires: readonly LayoutVersion[]): ExportLayout {
+  const filter = createPersonalFilter(questionnaires.map(({ project }) => project));
+  const layOut = (part: Part): Layout => {
+    const layout = layOutPart(questionnaires, filter, part);
+    return {
+      ...layout,
+      read: (whole, fileCell) => layout.read(filter.keep(part, whole), fileCell),
+    };
+  };
+  return { ...layOut("data"), filter, personal: () => layOut("personal") };
 }

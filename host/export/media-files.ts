@@ -1,3 +1,4 @@
+import { randomUUID } from "node:crypto";
 import { createReadStream, createWriteStream, existsSync } from "node:fs";
 import { mkdir, rename, rm } from "node:fs/promises";
 import path from "node:path";
@@ -9,9 +10,9 @@ import { paths } from "@/lib/protocol/paths";
 import { MissingBytesError, md5Of, type ChunkStore, type StoredFile } from "@/server/chunk-store";
 
 import type { NamedInterview } from "../fieldwork/interview-facts";
+import { MEDIA_FOLDERS, type ExportFolder } from "./export-folder";
+import { mediaIdsIn, type Part } from "./personal";
 import { safeName } from "./unique-names";
-
-const MEDIA_FOLDER = "media";
 
 /** `label_interview_question_round_number`, for each media id. */
 function fileStems({ id, label, answers, mediaIds }: NamedInterview): Map<string, string> {
@@ -29,14 +30,9 @@ function fileStems({ id, label, answers, mediaIds }: NamedInterview): Map<string
     stems.set(mediaId, `${base}_${number}`);
   }
 
-  // By looking for the ids in the values, so that a file is found without its questionnaire too.
-  for (const { questionId, round, value } of answers) {
-    const text = JSON.stringify(value ?? null);
-    const placeOf = (mediaId: string) => text.indexOf(JSON.stringify(mediaId));
-    const held = mediaIds
-      .filter((mediaId) => placeOf(mediaId) >= 0)
-      .sort((a, b) => placeOf(a) - placeOf(b));
-    for (const mediaId of held) name(mediaId, questionId, ...codesOfPath(round));
+  for (const answer of answers) {
+    for (const mediaId of mediaIdsIn(answer, mediaIds))
+      name(mediaId, answer.questionId, ...codesOfPath(answer.round));
   }
   for (const mediaId of mediaIds) if (!stems.has(mediaId)) name(mediaId);
   return stems;
@@ -50,9 +46,9 @@ async function download(
   store: ChunkStore,
   source: string,
   file: StoredFile,
-  target: string,
+  { target, scratch }: { readonly target: string; readonly scratch: string },
 ): Promise<boolean> {
-  const partial = `${target}.part`;
+  const partial = path.join(scratch, randomUUID());
   await mkdir(path.dirname(target), { recursive: true });
   try {
     await pipeline(store.read(source, file), createWriteStream(partial));
@@ -71,20 +67,24 @@ async function download(
 export async function saveMediaFiles(
   store: ChunkStore,
   interview: NamedInterview,
-  folder: string,
-): Promise<Map<string, string>> {
+  folder: ExportFolder,
+  part: Part,
+): Promise<{ readonly saved: Map<string, string>; readonly missing: number }> {
   const saved = new Map<string, string>();
-  if (interview.mediaIds.length === 0) return saved;
+  const stems = fileStems(interview);
 
-  for (const [mediaId, stem] of fileStems(interview)) {
+  for (const [mediaId, stem] of stems) {
     const source = paths.uploadedFile(interview.interviewerId, mediaId);
     const file = await store.stat(source);
     if (!file?.complete) continue;
 
-    const name = `${MEDIA_FOLDER}/${stem}.${formatOfType(file.contentType)?.extension ?? "bin"}`;
-    const target = path.join(folder, name);
-    if ((await matches(target, file)) || (await download(store, source, file, target)))
+    const name = `${MEDIA_FOLDERS[part]}/${stem}.${formatOfType(file.contentType)?.extension ?? "bin"}`;
+    const target = folder.claim(name);
+    if (
+      (await matches(target, file)) ||
+      (await download(store, source, file, { ...folder, target }))
+    )
       saved.set(mediaId, name);
   }
-  return saved;
+  return { saved, missing: stems.size - saved.size };
 }

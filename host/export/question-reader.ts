@@ -8,12 +8,13 @@ import {
 } from "@/lib/engine";
 import { pathText } from "@/lib/engine/round-path";
 import { questionType } from "@/lib/engine/question-types";
+import { CHOSEN_LABELS } from "@/lib/engine/question-types/toolkit";
 import { sameJson } from "@/lib/engine/records";
 import type { AnswerEntry } from "@/lib/protocol/interview-document";
 
 import { codeCell } from "./numerals";
-import type { Slot, TableBuilder } from "./table-builder";
-import type { Cell } from "./table.types";
+import type { Slot, TableBuilder, VersionTag } from "./table-builder";
+import type { Cell, ResponseSet } from "./table.types";
 
 /** The cell for a media id: the name of its file, or why there is none. */
 export type FileCell = (mediaId: string) => Cell;
@@ -36,7 +37,7 @@ interface AnswerColumn extends Omit<ExportColumn, "read" | "applies"> {
 interface Place {
   readonly question: DescribedQuestion;
   readonly round: OptionView | undefined;
-  readonly version: number;
+  readonly version: VersionTag;
 }
 
 const joined = (separator: string, ...parts: (string | undefined)[]) =>
@@ -79,7 +80,18 @@ function answerCell(
   return cell === null && column.kind !== "media" ? { gap: "skipped" } : cell;
 }
 
-function wideReader(table: TableBuilder, { question, round, version }: Place) {
+/** A multiple choice is one set. In a grid with several answers in a row, each row is one. */
+function responseSet(column: AnswerColumn, { question, round }: Place): ResponseSet | undefined {
+  if (column.valueLabels !== CHOSEN_LABELS) return undefined;
+  const row = column.column ? question.options.find(({ code }) => code === column.option) : null;
+  return {
+    name: joined("_", question.id, round?.code, row?.code),
+    label: joined(" – ", question.text, round?.label, row?.label),
+  };
+}
+
+function wideReader(table: TableBuilder, place: Place) {
+  const { question, round, version } = place;
   const { id, type, text, options, exportColumns } = question;
   const otherTexts = options.filter((option) => option.other).map(otherTextColumn);
   const placed = [...exportColumns, ...otherTexts].map((column) => ({
@@ -91,6 +103,7 @@ function wideReader(table: TableBuilder, { question, round, version }: Place) {
       group: `question ${id}`,
       identity: [round?.code, column.option, column.column],
       question: { id, type },
+      set: responseSet(column, place),
       version,
     }),
   }));
@@ -110,7 +123,7 @@ function longReader(
 
   const table = tableNamed(`${id}_${exportTable.name}`);
   const key = (name: string, label: string): Slot =>
-    table.slot({ name, label, kind: "text", group: "key" });
+    table.slot({ name, label, kind: "text", group: "key", version });
   const interviewSlot = key("interview_id", "Interview");
   const roundSlot = round && key("round", "Loop round");
   const placed = exportTable.fields.map((field) => ({

@@ -1,4 +1,4 @@
-import { FieldPath, type DocumentData, type QueryDocumentSnapshot } from "firebase-admin/firestore";
+import type { DocumentData } from "firebase-admin/firestore";
 import { z } from "zod";
 
 import { documentIdSchema } from "@/lib/protocol/ids";
@@ -7,9 +7,9 @@ import { paths } from "@/lib/protocol/paths";
 
 import type { Host } from "../connection";
 import type { ReportProgress } from "../terminal/progress";
+import { allDocuments, type ReadDocument } from "./all-documents";
 import type { NamedInterview } from "./interview-facts";
 
-const PAGE_SIZE = 500;
 const MINUTES_A_DAY = 24 * 60;
 
 /** Narrowed where the tool builds a path or a date from what a device sent. */
@@ -34,40 +34,31 @@ async function userNames(host: Host): Promise<Map<string, string>> {
   return new Map(docs.map((doc) => [doc.id, String(doc.get("userName"))]));
 }
 
-/** Every interview of a project, one at a time. By id, since any other order skips documents that lack its field. */
+function readInterview(
+  { id, data: document }: ReadDocument,
+  names: ReadonlyMap<string, string>,
+): NamedInterview | MalformedInterview {
+  const { data, error } = documentSchema.safeParse(document);
+  if (!data) {
+    const causes = error.issues.map(({ path, message }) => `${path.join(".")}: ${message}`);
+    return { id, cause: causes[0] ?? "", document };
+  }
+  // An answer that named another interview would be joined to that one in the export.
+  for (const answer of data.answers) answer.interviewId = id;
+  return { ...data, id, interviewer: names.get(data.interviewerId) ?? data.interviewerId };
+}
+
+/** Every interview of a project as its device sent it, one at a time, in the order of their ids. */
 export async function* storedInterviews(
   host: Host,
   projectId: string,
   { report, headersOnly }: { readonly report?: ReportProgress; readonly headersOnly?: boolean },
 ): AsyncGenerator<NamedInterview | MalformedInterview> {
   const all = host.db.collection(paths.interviews(projectId));
-  const [names, counted] = await Promise.all([userNames(host), all.count().get()]);
-  const wanted = headersOnly ? all.select(...HEADER_FIELDS) : all;
-  const firstPage = wanted.orderBy(FieldPath.documentId()).limit(PAGE_SIZE);
-  let lastId: string | undefined;
-  let read = 0;
-
-  for (let pages = 0; read === pages * PAGE_SIZE; pages++) {
-    const page = (lastId ? firstPage.startAfter(lastId) : firstPage).stream();
-    for await (const doc of page as AsyncIterable<unknown> as AsyncIterable<QueryDocumentSnapshot>) {
-      lastId = doc.id;
-      read++;
-      report?.("Reading interviews", read, counted.data().count);
-      const document = headersOnly ? { ...doc.data(), ...NO_ANSWERS } : doc.data();
-      const { data, error } = documentSchema.safeParse(document);
-      if (data) {
-        yield {
-          ...data,
-          id: doc.id,
-          interviewer: names.get(data.interviewerId) ?? data.interviewerId,
-        };
-      } else {
-        const cause = error.issues
-          .slice(0, 1)
-          .map(({ path, message }) => `${path.join(".")}: ${message}`)
-          .join();
-        yield { id: doc.id, cause, document };
-      }
-    }
-  }
+  const names = await userNames(host);
+  const documents = allDocuments(headersOnly ? all.select(...HEADER_FIELDS) : all, (read, total) =>
+    report?.("Reading interviews", read, total),
+  );
+  for await (const { id, data } of documents)
+    yield readInterview({ id, data: headersOnly ? { ...data, ...NO_ANSWERS } : data }, names);
 }

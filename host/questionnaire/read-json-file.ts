@@ -8,6 +8,8 @@ import { HostError, messageOf } from "../host-error";
 
 const MAX_FILE_BYTES = 16e6;
 const DIALECT = { allowTrailingComma: true };
+const TEXT_COMMENT_OR_PADDING =
+  /"[^"\\\n]*(?:\\.[^"\\\n]*)*"?|\/\/.*|\/\*[^]*?(?:\*\/|$)|([ \t]{256}[ \t]*)/g;
 
 /** How much text a file may hold. Up to twice a project's limit, `check` names every cause. */
 const SIZES = {
@@ -17,6 +19,10 @@ const SIZES = {
 type Kind = keyof typeof SIZES;
 
 const tooLarge = (kind: Kind) => new HostError(`is too large: the limit is ${SIZES[kind].limit}`);
+
+/** The parser needs 60 bytes of memory for each space of a run, so long runs are cut short. */
+const withoutPadding = (text: string) =>
+  text.replace(TEXT_COMMENT_OR_PADDING, (found, padding?: string) => (padding ? " " : found));
 
 async function readText(file: string, kind: Kind): Promise<string> {
   const found = await stat(file).catch(() => null);
@@ -82,7 +88,7 @@ function scan(text: string, kind: Kind): string {
 /** Reads JSON as editors save it: with a byte order mark, comments or trailing commas. */
 export async function readJsonFile(file: string, kind: Kind = "project"): Promise<unknown> {
   try {
-    const text = await readText(file, kind);
+    const text = withoutPadding(await readText(file, kind));
     return parse(scan(text, kind), [], DIALECT) as unknown;
   } catch (error) {
     const cause = error instanceof RangeError ? "is nested too deeply" : messageOf(error);

@@ -3,34 +3,39 @@ import { createWriteStream } from "node:fs";
 import path from "node:path";
 import { pipeline } from "node:stream/promises";
 
-import { codebookOf } from "../codebook";
+import { guardFormulas } from "../formula-guard";
 import { plainCell } from "../gaps";
-import type { Cell, FilledTable, WriteTables } from "../table.types";
+import type { Cell, FilledField, Row, WriteTables } from "../table.types";
 
 /** The byte order mark is what makes Excel read UTF-8. */
 const DIALECT: Options = { bom: true, record_delimiter: "windows", quoted_string: true };
 
-/** A spreadsheet would run such a text as a formula. */
-export const FORMULA_START = /^[=+\-@\t\r＝＋－＠]/;
+export interface CsvColumn {
+  readonly name: string;
+  read(row: Row): string | number | null;
+}
 
 export async function writeCsvFile(
   file: string,
-  table: FilledTable,
-  encode: (cell: Cell, column: number) => string | number | null,
+  columns: readonly CsvColumn[],
+  rows: AsyncIterable<Row>,
 ): Promise<void> {
   async function* records() {
-    yield table.fields.map(({ name }) => name);
-    for await (const row of table.rows()) yield row.map(encode);
+    yield columns.map(({ name }) => name);
+    for await (const row of rows) yield columns.map((column) => column.read(row));
   }
   await pipeline(records, stringify(DIALECT), createWriteStream(file));
 }
 
-function spreadsheetCell(cell: Cell) {
-  return typeof cell === "string" && FORMULA_START.test(cell) ? `'${cell}` : plainCell(cell);
-}
+const spreadsheetCell = (field: FilledField, cell?: Cell) =>
+  typeof cell === "string" ? guardFormulas(cell) : plainCell(field, cell);
 
-export const writeCsv: WriteTables = async (tables, folder) => {
-  for (const table of [...tables, codebookOf(tables)]) {
-    await writeCsvFile(path.join(folder, `${table.name}.csv`), table, spreadsheetCell);
+export const writeCsv: WriteTables = async ({ tables, codebook }, folder) => {
+  for (const table of [...tables, codebook]) {
+    const columns = table.fields.map((field, at): CsvColumn => ({
+      name: field.name,
+      read: (row) => spreadsheetCell(field, row[at]),
+    }));
+    await writeCsvFile(path.join(folder, `${table.name}.csv`), columns, table.rows());
   }
 };

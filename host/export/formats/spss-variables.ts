@@ -1,7 +1,7 @@
+import { entryOf } from "../../maps";
 import { GAP_LABELS, NOT_ASKED_LABEL } from "../gaps";
-import { isNumeral } from "../numerals";
-import type { Cell, Field, FilledTable, GapReason } from "../table.types";
-import { FORMULA_START } from "./csv";
+import type { Cell, FilledField, FilledTable, GapReason, ResponseSet, Row } from "../table.types";
+import { createNamer, cutToBytes } from "../unique-names";
 
 type Absence = GapReason | "not_asked";
 
@@ -16,83 +16,168 @@ const ABSENCES: readonly Absence[] = [
 ];
 const ABSENCE_LABELS = { ...GAP_LABELS, not_asked: NOT_ASKED_LABEL };
 
-const MAX_STRING_BYTES = 32_767;
-const MAX_DECIMALS = 6;
+export const SHORT_STRING_BYTES = 8;
+export const MAX_STRING_BYTES = 32_767;
+/** A variable can list three missing values. Only a numeric one can declare a range instead. */
+export const MOST_LISTED_MISSING = 3;
+const LABEL_BYTES = { variable: 250, value: 120 };
 const CALENDAR_START_MS = Date.UTC(1582, 9, 14);
+const REASON_SUFFIX = "__why";
+const NAME_BYTES = 64;
 
+export type SpssValue = string | number;
+
+export interface SpssFormat {
+  readonly type: "A" | "F" | "SDATE" | "DATETIME";
+  readonly width: number;
+  readonly decimals: number;
+}
+
+/** The description from which both the syntax and the data file are written. */
 export interface SpssVariable {
-  readonly field: Field;
-  readonly isString: boolean;
-  /** Such as `A40`, `F8.2` or `SDATE10`. */
-  readonly format: string;
-  /** The codes that occur in place of a value, lowest first. */
-  readonly missing: readonly { readonly code: number; readonly label: string }[];
-  /** Whether some text got an apostrophe in the CSV, which the syntax takes off again. */
-  readonly guarded: boolean;
-  encode(cell: Cell): string | number | null;
+  readonly name: string;
+  readonly label: string;
+  /** The values of an `A` variable are strings, and all others are numbers. */
+  readonly format: SpssFormat;
+  readonly level: "NOMINAL" | "ORDINAL" | "SCALE";
+  readonly valueLabels: readonly (readonly [SpssValue, string])[];
+  /** The codes that occur in place of a value, lowest first. More than three mean a range. */
+  readonly missing: readonly SpssValue[];
+  readonly set?: ResponseSet;
+  readonly mostGuards: number;
+  read(row: Row): SpssValue | null;
 }
 
-const needsGuard = (text: string) => FORMULA_START.test(text) || text.startsWith("'");
+/** Drops the middle, since the end of a label names the option that tells it from its neighbours. */
+function fitLabel(text: string, bytes: number): string {
+  const label = text.replace(/[\s\p{Cc}]/gu, " ");
+  if (Buffer.byteLength(label) <= bytes) return label;
+  const reversed = (part: string) => Array.from(part).reverse().join("");
+  const half = Math.floor((bytes - " ... ".length) / 2);
+  return `${cutToBytes(label, half)} ... ${reversed(cutToBytes(reversed(label), half))}`;
+}
 
-/** Watches a column's cells, since SPSS has to be told their type and width ahead of them. */
-function createProfile(field: Field) {
-  const codes = [...field.valueLabels.keys()];
-  const absences = new Set<Absence>();
-  let isString = field.kind === "text" || field.kind === "media" || !codes.every(isNumeral);
-  let lowest = codes.filter(isNumeral).reduce((least, code) => Math.min(least, Number(code)), 0);
-  let width = codes.reduce((most, code) => Math.max(most, Buffer.byteLength(code)), 8);
-  let decimals = 0;
-  let guarded = false;
-
-  function see(cell: Cell): void {
-    if (cell === null) {
-      if (field.question) absences.add("not_asked");
-    } else if (typeof cell === "object") {
-      absences.add(cell.gap);
-    } else {
-      const text = String(cell);
-      width = Math.max(width, Buffer.byteLength(text) + 1);
-      if (typeof cell === "number" || isNumeral(text)) lowest = Math.min(lowest, Number(cell));
-      if (typeof cell === "number") decimals = Math.max(decimals, text.split(".")[1]?.length ?? 0);
-      else isString ||= field.kind !== "day" || Number.isNaN(Date.parse(cell));
-      guarded ||= typeof cell === "string" && needsGuard(cell);
-    }
+function formatOf({ kind, profile }: FilledField): SpssFormat {
+  const { decimals, lowest, highest } = profile;
+  const digits = Math.max(...[lowest, highest].map((limit) => String(Math.trunc(limit)).length));
+  if (profile.isText) {
+    const width = Math.max(SHORT_STRING_BYTES, profile.mostBytes, digits);
+    return { type: "A", width: Math.min(width, MAX_STRING_BYTES), decimals: 0 };
   }
+  if (kind === "day") return { type: "SDATE", width: 10, decimals: 0 };
+  if (kind === "moment") return { type: "DATETIME", width: 20, decimals: 0 };
+  return { type: "F", width: Math.min(Math.max(8, digits + 1) + decimals, 40), decimals };
+}
 
-  function formatOf(): string {
-    if (isString) return `A${Math.min(width, MAX_STRING_BYTES)}`;
-    if (field.kind === "day") return "SDATE10";
-    const shown = Math.min(decimals, MAX_DECIMALS);
-    return `F${Math.min(width + shown, 40)}.${shown}`;
-  }
+function levelOf({ kind, ordinal, valueLabels, profile }: FilledField): SpssVariable["level"] {
+  if (profile.isText) return "NOMINAL";
+  if (ordinal) return "ORDINAL";
+  return kind === "code" || valueLabels.size > 0 ? "NOMINAL" : "SCALE";
+}
 
-  function variable(): SpssVariable {
-    // Where real values reach -94, the codes move to -999, -998 and so on.
-    let firstCode = -99;
-    while (lowest < firstCode + ABSENCES.length) firstCode = firstCode * 10 - 9;
-    const codeOf = (absence: Absence) => firstCode + ABSENCES.indexOf(absence);
+/** Where real values reach the usual codes, they move to -999, -998 and so on. */
+function firstMissingCode({ profile }: FilledField): number {
+  // A missing value of a string has at most 8 bytes.
+  const lowestCode = profile.isText ? -9_999_999 : -999_999_999_999_999;
+  let code = -99;
+  while (profile.lowest < code + ABSENCES.length && code > lowestCode) code = code * 10 - 9;
+  return code;
+}
 
-    function encode(cell: Cell): string | number | null {
-      if (cell === null) return field.question ? codeOf("not_asked") : null;
-      if (typeof cell === "object") return codeOf(cell.gap);
-      if (typeof cell === "number") return cell;
-      if (!isString) return (Date.parse(cell) - CALENDAR_START_MS) / 1000;
-      // SPSS ends a case at a line break, even inside quotes.
-      return (needsGuard(cell) ? "'" : "") + cell.replace(/\r\n|\p{Cc}/gu, " ");
-    }
+function absenceOf({ question }: FilledField, cell: Cell = null): Absence | null {
+  if (cell === null) return question ? "not_asked" : null;
+  return typeof cell === "object" ? cell.gap : null;
+}
 
-    const missing = ABSENCES.filter((absence) => absences.has(absence)).map((absence) => ({
-      code: codeOf(absence),
-      label: ABSENCE_LABELS[absence],
+const absencesIn = ({ profile, question }: FilledField) =>
+  ABSENCES.filter((absence) =>
+    absence === "not_asked" ? profile.hasNull && question : profile.gaps.has(absence),
+  );
+
+/** The absences past `mostMissing` share the last code that can be declared as missing. */
+function variableOf(field: FilledField, column: number, mostMissing: number): SpssVariable {
+  const { isText, mostGuards } = field.profile;
+  const typed = (value: SpssValue) => (isText ? String(value) : Number(value));
+  const firstCode = firstMissingCode(field);
+  const absences = absencesIn(field);
+
+  const codes = new Map<Absence | null, SpssValue>();
+  const missingLabels = new Map<SpssValue, string[]>();
+  absences.forEach((absence, at) => {
+    const coded = absences[Math.min(at, mostMissing - 1)] ?? absence;
+    const code = typed(firstCode + ABSENCES.indexOf(coded));
+    codes.set(absence, code);
+    entryOf(missingLabels, code, () => []).push(ABSENCE_LABELS[absence]);
+  });
+  const valueLabels = [
+    ...field.valueLabels,
+    ...Array.from(missingLabels, ([code, labels]) => [code, labels.join(" / ")] as const),
+  ];
+
+  return {
+    name: field.name,
+    label: fitLabel(field.label || field.name, LABEL_BYTES.variable),
+    format: formatOf(field),
+    level: levelOf(field),
+    valueLabels: valueLabels.map(([code, text]) => [
+      typed(code),
+      fitLabel(text, LABEL_BYTES.value),
+    ]),
+    missing: [...missingLabels.keys()],
+    set: field.set,
+    mostGuards,
+    read(row) {
+      const cell = row[column];
+      if (typeof cell === "number") return isText ? String(cell) : cell;
+      if (typeof cell !== "string") return codes.get(absenceOf(field, cell)) ?? null;
+      return isText ? cell : (Date.parse(cell) - CALENDAR_START_MS) / 1000;
+    },
+  };
+}
+
+/** Keeps apart the absences that a string variable had to give one code. */
+function reasonVariable(field: FilledField, column: number, name: string): SpssVariable {
+  const codeOf = (absence: Absence) => ABSENCES.indexOf(absence) - 99;
+  return {
+    name,
+    label: `Why ${field.name} has no value`,
+    format: { type: "F", width: 8, decimals: 0 },
+    level: "NOMINAL",
+    valueLabels: absencesIn(field).map((absence) => [codeOf(absence), ABSENCE_LABELS[absence]]),
+    missing: [],
+    mostGuards: 0,
+    read(row) {
+      const absence = absenceOf(field, row[column]);
+      return absence && codeOf(absence);
+    },
+  };
+}
+
+export function variablesOf(
+  table: FilledTable,
+  { mostMissingInLongStrings = MOST_LISTED_MISSING } = {},
+): SpssVariable[] {
+  const stemOf = createNamer(NAME_BYTES - REASON_SUFFIX.length);
+  return table.fields.flatMap((field, column) => {
+    const { type, width } = formatOf(field);
+    const inStrings = width > SHORT_STRING_BYTES ? mostMissingInLongStrings : MOST_LISTED_MISSING;
+    const mostMissing = type === "A" ? inStrings : Infinity;
+    const variable = variableOf(field, column, mostMissing);
+    if (absencesIn(field).length <= mostMissing) return variable;
+    return [variable, reasonVariable(field, column, stemOf(field.name) + REASON_SUFFIX)];
+  });
+}
+
+/** The multiple-response sets. SPSS needs at least two variables in one. */
+export function setsOf<Variable extends SpssVariable>(variables: readonly Variable[]) {
+  const sets = new Map<ResponseSet, Variable[]>();
+  for (const variable of variables)
+    if (variable.set) entryOf(sets, variable.set, () => []).push(variable);
+  return [...sets]
+    .filter(([, members]) => members.length > 1)
+    .map(([{ name, label }, members]) => ({
+      name: `$${name}`,
+      label: fitLabel(label, LABEL_BYTES.variable),
+      members,
     }));
-    return { field, isString, format: formatOf(), missing, guarded, encode };
-  }
-
-  return { see, variable };
-}
-
-export async function variablesOf(table: FilledTable): Promise<SpssVariable[]> {
-  const profiles = table.fields.map(createProfile);
-  for await (const row of table.rows()) row.forEach((cell, column) => profiles[column]?.see(cell));
-  return profiles.map((profile) => profile.variable());
 }

@@ -84,6 +84,8 @@ export interface ExportField {
   readonly label: string;
   /** `media` is a media id, which the export replaces with the file's name. */
   readonly kind: "number" | "code" | "text" | "day" | "media";
+  /** Its values are in an order, but the steps between them need not be equal. */
+  readonly ordinal?: boolean;
   readonly valueLabels?: readonly { readonly code: string; readonly label: string }[];
 }
 

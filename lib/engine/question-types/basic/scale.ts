@@ -61,6 +61,8 @@ export const scale = defineQuestionType({
       { code: String(max), label: maxLabel },
     ];
     const valueLabels = ends.filter((end) => end.label);
-    return [{ name: "", label: "", kind: "number", valueLabels, read: (value) => value }];
+    return [
+      { name: "", label: "", kind: "number", ordinal: true, valueLabels, read: (value) => value },
+    ];
   },
 });

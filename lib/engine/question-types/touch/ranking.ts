@@ -23,6 +23,7 @@ export const ranking = defineQuestionType({
       name: option.code,
       label: `${option.label} (rank)`,
       kind: "number",
+      ordinal: true,
       option: option.code,
       read: (value) => value.indexOf(option.code) + 1 || null,
     })),

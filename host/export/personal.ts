@@ -1,0 +1,62 @@
+import type { Project } from "@/lib/engine";
+import { personalData } from "@/lib/engine/questionnaire/personal";
+import type { AnswerEntry } from "@/lib/protocol/interview-document";
+
+import type { NamedInterview } from "../fieldwork/interview-facts";
+
+/** An export has two parts: the data set, and on request the personal answers. */
+export type Part = "data" | "personal";
+
+export interface PersonalFilter {
+  readonly isEmpty: boolean;
+  /** Where the question or variable with this id belongs. */
+  partOf(id: string): Part;
+  /** The interview with only the answers, variables, files and label that belong in this part. */
+  keep<Interview extends NamedInterview>(part: Part, interview: Interview): Interview;
+}
+
+/** Searches the whole answer, so that a file is found without the questionnaire too. */
+export function mediaIdsIn(answer: AnswerEntry, mediaIds: readonly string[]): string[] {
+  if (mediaIds.length === 0) return [];
+  const text = JSON.stringify([answer.value, answer.takenEarlier]);
+  const placeOf = (mediaId: string) => text.indexOf(JSON.stringify(mediaId));
+  return mediaIds.filter((id) => placeOf(id) >= 0).sort((a, b) => placeOf(a) - placeOf(b));
+}
+
+const withMarks = (project: Project, marked: ReadonlySet<string>): Project => ({
+  ...project,
+  pages: project.pages.map((page) => ({
+    ...page,
+    questions: page.questions.map((question) =>
+      marked.has(question.id) ? { ...question, personal: true } : question,
+    ),
+  })),
+});
+
+/** What any version marks as personal is personal in all, so a forgotten mark can be added later. */
+export function createPersonalFilter(versions: readonly Project[]): PersonalFilter {
+  const marked = new Set(versions.flatMap((project) => [...personalData(project).questions]));
+  const found =
+    marked.size === 0 ? [] : versions.map((project) => personalData(withMarks(project, marked)));
+  const ids = new Set(found.flatMap(({ questions, variables }) => [...questions, ...variables]));
+  const isLabelPersonal = found.some(({ label }) => label);
+  const partOf = (id: string) => (ids.has(id) ? "personal" : "data");
+
+  const keep: PersonalFilter["keep"] = (part, interview) => {
+    if (ids.size === 0 && part === "data") return interview;
+    const { answers, variables, mediaIds, label } = interview;
+    const personalFiles = new Set(
+      answers.flatMap((answer) => (ids.has(answer.questionId) ? mediaIdsIn(answer, mediaIds) : [])),
+    );
+    return {
+      ...interview,
+      label: isLabelPersonal && part === "data" ? null : label,
+      answers: answers.filter(({ questionId }) => partOf(questionId) === part),
+      variables: Object.fromEntries(
+        Object.entries(variables).filter(([key]) => partOf(key.replace(/\[.*/s, "")) === part),
+      ),
+      mediaIds: mediaIds.filter((id) => personalFiles.has(id) === (part === "personal")),
+    };
+  };
+  return { isEmpty: ids.size === 0, partOf, keep };
+}
