@@ -1,6 +1,7 @@
 import type { ExpoConfig } from "expo/config";
 
 import manifest from "./package.json";
+import permissionTexts from "./plugins/permission-texts.json";
 
 const BUNDLE_ID = "app.fieldlark.interviewer";
 const BRAND_PINK = "#FF1B8D";
@@ -16,6 +17,7 @@ const config: ExpoConfig = {
   userInterfaceStyle: "automatic",
   icon: "./assets/icon.png",
   ios: { bundleIdentifier: BUNDLE_ID, buildNumber: "1", supportsTablet: true },
+  locales: permissionTexts,
   android: {
     package: BUNDLE_ID,
     versionCode: 1,
@@ -42,6 +44,11 @@ const config: ExpoConfig = {
     ["expo-build-properties", { ios: { enableSceneSupport: true } }],
     "expo-font",
     "expo-image",
+    // The app mirrors each screen by its own language, which need not be the system's.
+    [
+      "expo-localization",
+      { supportsRTL: false, supportedLocales: ["en", ...Object.keys(permissionTexts)] },
+    ],
     "expo-status-bar",
     "expo-video",
     ["expo-audio", { microphonePermission: MICROPHONE_PURPOSE, enableBackgroundPlayback: false }],

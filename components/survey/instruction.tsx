@@ -2,6 +2,7 @@ import { StyleSheet, View } from "react-native";
 
 import { Icon, Text } from "@/components/ui";
 import { iconSize, radius, space, stroke } from "@/constants/tokens";
+import { useLocked } from "@/contexts/locked-context";
 import { usePhrases } from "@/contexts/survey-context";
 import { useTheme } from "@/contexts/theme-context";
 import type { RichText as TextRuns } from "@/lib/engine";
@@ -12,6 +13,7 @@ import { RichText } from "./rich-text";
 export function Instruction({ runs }: { readonly runs: TextRuns }) {
   const { colors } = useTheme();
   const phrases = usePhrases();
+  if (useLocked()) return null;
   return (
     <View role="note" style={[styles.box, { borderColor: colors.controlOutline }]}>
       <Icon name="clipboard-outline" size={iconSize.small} color={colors.textMuted} />

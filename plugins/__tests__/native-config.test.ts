@@ -71,4 +71,8 @@ test("the app asks only for what it uses, and stays out of backups", () => {
     NSMotionUsageDescription: expect.stringContaining("survey"),
     NSPhotoLibraryUsageDescription: expect.stringContaining("survey"),
   });
+  const asks = purposes.map(([key]) => key).filter((key) => key.includes("Usage"));
+  for (const translated of Object.values(config.locales)) {
+    expect(Object.keys(translated.ios).sort()).toEqual(asks.sort());
+  }
 });

@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { Button, ConfirmDialog, haptics, Notice } from "@/components/ui";
 import { space } from "@/constants/tokens";
 import { useDevice } from "@/contexts/device-context";
+import { useLocked } from "@/contexts/locked-context";
 import { usePhrases } from "@/contexts/survey-context";
 import { withoutPhoto } from "@/lib/engine/question-types/capture/snapshot";
 
@@ -19,7 +20,10 @@ export function SnapshotInput({ question, actions }: InputProps<"snapshot">) {
   const { restart } = useDevice();
   const { take, busy, fault, denied } = usePhotoCapture({ question, actions });
   const [unwanted, setUnwanted] = useState<string | null>(null);
-  const { maxPhotos, allowEarlier } = question.params;
+  const locked = useLocked();
+  const { maxPhotos } = question.params;
+  // A respondent must not look through the device's other photos.
+  const allowEarlier = question.params.allowEarlier && !locked;
   const photos = question.value ?? [];
   const refused = denied || fault?.cause === "permissionNeeded";
   const failedRetake = photos.find((id) => id === fault?.replaces && !refused);

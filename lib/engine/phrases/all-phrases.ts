@@ -4,6 +4,7 @@ import { checksPhrases } from "./checks.phrases";
 import { enginePhrases } from "./engine.phrases";
 import { fieldworkPhrases } from "./fieldwork.phrases";
 import { leavingPhrases } from "./leaving.phrases";
+import { lockPhrases } from "./lock.phrases";
 import { photoPhrases } from "./photo.phrases";
 import { playerPhrases } from "./player.phrases";
 import { questionPhrases } from "./question.phrases";
@@ -23,6 +24,7 @@ export const PHRASES = {
   ...enginePhrases,
   ...fieldworkPhrases,
   ...leavingPhrases,
+  ...lockPhrases,
   ...photoPhrases,
   ...playerPhrases,
   ...questionPhrases,
