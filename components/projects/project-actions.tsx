@@ -1,3 +1,4 @@
+import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { Button, Card, Icon, Notice, Text, type IconName } from "@/components/ui";
@@ -57,9 +58,11 @@ interface ProjectActionsProps {
   readonly status: ProjectStatus;
   readonly onStart: (practice: boolean) => void;
   readonly onInterviews: () => void;
+  /** Further ways to start, which only some projects have. */
+  readonly children?: ReactNode;
 }
 
-export function ProjectActions({ status, onStart, onInterviews }: ProjectActionsProps) {
+export function ProjectActions({ status, onStart, onInterviews, children }: ProjectActionsProps) {
   const { hasLargeText } = useLayout();
   const { block, counts } = status;
   return (
@@ -85,6 +88,7 @@ export function ProjectActions({ status, onStart, onInterviews }: ProjectActions
         />
       </View>
       {block && <Notice tone="neutral" message={describeStartBlock(block)} />}
+      {children}
       {(!block || block.kind === "not-started") && (
         <Button
           variant="tonal"

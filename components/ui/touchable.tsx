@@ -14,18 +14,21 @@ import { singleTap } from "./double-tap-guard";
 
 export interface TouchableProps extends Omit<PressableProps, "style" | "onPress"> {
   readonly onPress: () => unknown;
+  /** Counts every tap, however quickly they follow each other. */
+  readonly repeats?: boolean;
   readonly style?: StyleProp<ViewStyle>;
   readonly ref?: Ref<View>;
 }
 
 /** Anything tappable that dims while pressed. Light enough for every cell of a grid. */
-export function Touchable({ role = "button", disabled, style, onPress, ...rest }: TouchableProps) {
+export function Touchable(props: TouchableProps) {
+  const { role = "button", disabled, repeats, style, onPress, ...rest } = props;
   return (
     <Pressable
       {...rest}
       role={role}
       disabled={disabled}
-      onPress={singleTap(onPress)}
+      onPress={repeats ? () => onPress() : singleTap(onPress)}
       style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
     />
   );

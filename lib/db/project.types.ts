@@ -38,6 +38,8 @@ export interface CurrentVersion {
   readonly backgroundColor: string | null;
   /** For `files.uri()`. */
   readonly logoPath: string | null;
+  /** The device may be left on a stand. */
+  readonly selfCompletion?: boolean;
 }
 
 /** All that Projects and Project detail show, so that a launch reads no questionnaire. */

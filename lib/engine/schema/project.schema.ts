@@ -17,6 +17,7 @@ import {
 import { format2, hostOnly } from "./formats";
 import { optionSchema } from "./option.schema";
 import { pageSchema } from "./page.schema";
+import { selfCompletionSchema } from "./self-completion.schema";
 import { variableSchema } from "./variable.schema";
 
 const colour = z
@@ -108,6 +109,9 @@ export const projectSchema = z.strictObject({
   closingText: wording("The closing screen's text after a complete interview."),
   location: format2(projectLocationSchema.optional()).describe(
     "Stores where each interview began and ended.",
+  ),
+  selfCompletion: format2(selfCompletionSchema.optional()).describe(
+    "The interviewer may lock the device into this project, and leave it on a stand.",
   ),
   audioAudit: format2(audioAuditSchema.optional()).describe(
     "Records consenting interviews, so that the host can check them.",

@@ -10,6 +10,8 @@ export interface NewInterview {
   readonly projectId: string;
   readonly practice?: boolean;
   readonly language?: string;
+  /** No interviewer is there, so nothing about other interviews may show. */
+  readonly unattended?: boolean;
 }
 
 export interface OpenedInterview {
