@@ -148,7 +148,7 @@ function withDamagedCopies(folder, names) {
   });
 }
 
-test("a damaged file, or a showing cut short, is recorded as unplayable @stimuli @layout", async ({
+test("a damaged file and a showing cut short each have their reason @stimuli @layout", async ({
   page,
   app,
   agency,
@@ -190,5 +190,6 @@ test("a damaged file, or a showing cut short, is recorded as unplayable @stimuli
 
   const answers = Object.values(await sendAndRead({ app, agency }, project));
   const unplayable = { value: null, missing: "unplayable" };
-  expect(answers).toMatchObject([...damaged, ...cutShort].map(() => unplayable));
+  const interrupted = { value: null, missing: "interrupted" };
+  expect(answers).toMatchObject([...damaged.map(() => unplayable), interrupted, interrupted]);
 });

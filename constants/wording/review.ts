@@ -114,6 +114,13 @@ export const missingLabels: Record<MissingReason, string> = defineWording({
     fr: "Sans réponse",
     ar: "لا إجابة",
   },
+  interrupted: {
+    en: "Showing interrupted",
+    de: "Vorführung unterbrochen",
+    es: "Presentación interrumpida",
+    fr: "Présentation interrompue",
+    ar: "انقطع العرض",
+  },
   unplayable: {
     en: "Could not be shown",
     de: "Konnte nicht gezeigt werden",

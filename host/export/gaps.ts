@@ -7,6 +7,7 @@ export const GAP_LABELS: Readonly<Record<GapReason, string>> = {
   dont_know: "Don't know",
   refused: "No answer",
   unplayable: "The stimulus could not be played",
+  interrupted: "The showing was interrupted",
   file_missing: "The file has not arrived",
 };
 

@@ -29,6 +29,7 @@ const answerEntrySchema = z.object({
   columnOrder: texts.optional(),
   changes: z.int().optional(),
   takenEarlier: texts.optional(),
+  viewings: z.int().optional(),
 });
 export type AnswerEntry = z.output<typeof answerEntrySchema>;
 

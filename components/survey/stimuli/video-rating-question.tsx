@@ -47,7 +47,7 @@ export function VideoRatingInput(props: InputProps<"video_rating">) {
   }
 
   const watchAgain = () => {
-    actions.answer([]);
+    actions.answer([], { viewings: (question.viewings ?? 1) + 1 });
     actions.setProgress({ ended: false });
   };
   return (
@@ -71,7 +71,7 @@ function Viewing({ question, actions, uri, onFail }: StimulusProps<"video_rating
     const longer = sampleUpTo(samples.current, positionMs, rating.current);
     if (question.missing || positionMs === 0 || longer === samples.current) return;
     samples.current = longer;
-    actions.answer(longer);
+    actions.answer(longer, { viewings: question.viewings ?? 1 });
   }
 
   function slideTo(value: number | null) {
@@ -138,12 +138,14 @@ export function VideoRatingReview({ question, value }: ReviewProps<"video_rating
   const ratings = ratingsOf(value);
   if (ratings.length === 0)
     return <Result icon="pulse" tone="neutral" title={phrases("videoUntouched")} />;
+  const { viewings = 1 } = question;
+  const mean = phrases("videoMean", { mean: number(meanRating(ratings)) });
   return (
     <Result
       icon="pulse"
       tone="success"
       title={phrases("videoRated")}
-      detail={phrases("videoMean", { mean: number(meanRating(ratings)) })}
+      detail={viewings > 1 ? `${mean} · ${phrases("videoViewings", { count: viewings })}` : mean}
     >
       <RatingCurve samples={value} scale={question.params} />
     </Result>

@@ -13,6 +13,7 @@ const ABSENCES: readonly Absence[] = [
   "skipped",
   "unplayable",
   "file_missing",
+  "interrupted",
 ];
 const ABSENCE_LABELS = { ...GAP_LABELS, not_asked: NOT_ASKED_LABEL };
 

@@ -32,7 +32,7 @@ function entryBytes(
   if (asked.columnOrder) bytes += FIELD_BYTES + storedSize(asked.columnOrder);
   if (given?.changes) bytes += FIELD_BYTES;
   if (given?.other) bytes += FIELD_BYTES + storedSize(given.other);
-  if (given?.missing || given?.source || given?.timingMs || asked.standing)
+  if (given?.missing || given?.source || given?.timingMs || given?.viewings || asked.standing)
     bytes += 2 * FIELD_BYTES;
   // Media ids stand in the header's `mediaIds` too, and perhaps in `takenEarlier`.
   return asked.type.mediaIds ? bytes + 2 * storedSize(draft) : bytes;
@@ -88,6 +88,7 @@ export function toEntry(live: LiveQuestion, shownAt: string): StoredAnswer {
   if (given?.changes) entry.changes = given.changes;
   if (value !== null && given?.timingMs !== undefined) entry.timingMs = given.timingMs;
   if (value !== null && given?.takenEarlier?.length) entry.takenEarlier = given.takenEarlier;
+  if (value !== null && given?.viewings) entry.viewings = given.viewings;
   if (asked.order) entry.order = asked.order;
   if (asked.columnOrder) entry.columnOrder = asked.columnOrder;
   return entry;

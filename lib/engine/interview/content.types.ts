@@ -4,8 +4,12 @@ import type { RoundPath } from "../round-path";
 export const OUTCOMES = ["complete", "screened_out", "quota_full", "broken_off"] as const;
 export type Outcome = (typeof OUTCOMES)[number];
 
-export const MISSING_REASONS = ["dont_know", "refused", "unplayable"] as const;
+export const MISSING_REASONS = ["dont_know", "refused", "unplayable", "interrupted"] as const;
 export type MissingReason = (typeof MISSING_REASONS)[number];
+
+/** Whether the respondent chose this reason. The others tell what happened to a stimulus. */
+export const isChosenReason = (reason: MissingReason) =>
+  reason === "dont_know" || reason === "refused";
 
 export type AnswerSource = "preset" | "carried" | "auto";
 
@@ -14,6 +18,8 @@ export interface AnswerDetails {
   readonly timingMs?: number;
   /** The photos that were not taken during the interview, by media id. */
   readonly takenEarlier?: readonly string[];
+  /** How often a rated video was started. The value is the rating of the last viewing. */
+  readonly viewings?: number;
 }
 
 /** One question that was shown and is still on the route. A field that does not apply is absent. */

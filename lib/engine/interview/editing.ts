@@ -3,7 +3,12 @@ import { LIMITS } from "../limits";
 import type { PhraseKey } from "../phrases";
 import { isBlank } from "../question-types/toolkit";
 import { isRecord, own, sameJson, sameOr } from "../records";
-import type { AnswerDetails, MissingReason, StoredAnswer } from "./content.types";
+import {
+  isChosenReason,
+  type AnswerDetails,
+  type MissingReason,
+  type StoredAnswer,
+} from "./content.types";
 import { toItems } from "./items";
 import { isSlotShown, refreshFrom } from "./pages";
 import { noteRetyping } from "./retyped-others";
@@ -40,10 +45,7 @@ function refuse({ session, slot }: Target, phrase: PhraseKey): false {
   return false;
 }
 
-type Edit = Pick<
-  StoredAnswer,
-  "value" | "other" | "retypedFrom" | "missing" | "timingMs" | "takenEarlier"
->;
+type Edit = Pick<StoredAnswer, "value" | "other" | "retypedFrom" | "missing" | keyof AnswerDetails>;
 
 function store(target: Target, edit: Edit, isChange: boolean): boolean {
   const { session, page, slot, live } = target;
@@ -60,6 +62,7 @@ function store(target: Target, edit: Edit, isChange: boolean): boolean {
     columnOrder: live.asked.columnOrder,
     timingMs: edit.timingMs ?? live.given?.timingMs,
     takenEarlier: edit.takenEarlier ?? live.given?.takenEarlier,
+    viewings: edit.viewings ?? live.given?.viewings,
     changes: (live.given?.changes ?? 0) + Number(isChange),
     answeredAt: session.clock.timestamp(),
   });
@@ -131,7 +134,7 @@ export function answer(target: Target, given: unknown, details?: AnswerDetails):
     value = withSameRows(type.accept ? type.accept(parsed.data, asked) : parsed.data, draft);
   }
   if (value === null && type.measured && draft !== null) return false;
-  const edit = { value, timingMs: details?.timingMs, takenEarlier: details?.takenEarlier };
+  const edit = { ...details, value };
   return store(target, edit, isChangeOfMind(target, value));
 }
 
@@ -149,6 +152,8 @@ export function setMissing(target: Target, missing: MissingReason | null): boole
   const { asked, draft, given } = target.live;
   if ((given?.missing ?? null) === missing) return true;
   const value = asked.type.measured || asked.type.mediaIds ? draft : null;
-  const isChange = missing !== "unplayable" && (given?.missing !== undefined || !isBlank(draft));
+  const isChange =
+    (missing === null || isChosenReason(missing)) &&
+    (given?.missing !== undefined || !isBlank(draft));
   return store(target, { value, missing: missing ?? undefined }, isChange);
 }

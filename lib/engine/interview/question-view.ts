@@ -75,6 +75,7 @@ function viewOf(
     source: sourceOf(live) ?? null,
     timingMs: given?.timingMs,
     takenEarlier: given?.takenEarlier,
+    viewings: given?.viewings,
     progress: state.progress.get(key) ?? EMPTY,
     error: message?.text ?? null,
     errorCodes: message?.codes ?? NONE,

@@ -58,6 +58,13 @@ export const stimuliPhrases = {
     fr: "Note au fil du temps",
     ar: "التقييم عبر الزمن",
   },
+  videoViewings: {
+    en: "Watched {count} times",
+    de: "{count}-mal angesehen",
+    es: "Visto {count} veces",
+    fr: "Vue {count} fois",
+    ar: "عدد المشاهدات: {count}",
+  },
   videoMean: {
     en: "{mean} on average",
     de: "Im Mittel {mean}",

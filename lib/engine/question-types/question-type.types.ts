@@ -94,7 +94,10 @@ export interface ExportColumn<Value = unknown> extends ExportField {
   readonly option?: string;
   readonly column?: string;
   /** False where the rest of the answer meant that this part was not asked. */
-  applies?(value: Value, shown: { readonly columnOrder?: readonly string[] }): boolean;
+  applies?(
+    value: Value,
+    shown: AnswerDetails & { readonly columnOrder?: readonly string[] },
+  ): boolean;
   read(value: Value, details: AnswerDetails): ExportCell;
 }
 

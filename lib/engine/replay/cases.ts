@@ -3,7 +3,7 @@ import type { Path } from "../check/place";
 import type { Problem } from "../check/problem.types";
 import { createReport, type Report } from "../check/report";
 import { chosenBranches, inPlainWords, reportIssue } from "../check/schema-issues";
-import { MISSING_REASONS } from "../interview/content.types";
+import { isChosenReason, MISSING_REASONS } from "../interview/content.types";
 import { missingChoicesOf } from "../interview/question-view";
 import { isRoster } from "../questionnaire/outline";
 import { openQuestionnaire } from "../questionnaire/questionnaire";
@@ -63,7 +63,7 @@ function warnOfSlips(script: ReplayCase, path: Path, project: Project, report: R
     if (!asked) {
       const suggestion = report.suggest(id, questions.keys());
       report.add("warning", path, `${id} does not exist`, { suggestion });
-    } else if (missing && missing !== "unplayable" && !missingChoicesOf(asked).includes(missing)) {
+    } else if (missing && isChosenReason(missing) && !missingChoicesOf(asked).includes(missing)) {
       report.warning(path, `${id} does not offer ${missing}`);
     }
   }

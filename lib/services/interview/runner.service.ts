@@ -40,11 +40,15 @@ export function createRunnerService(dependencies: RunnerDependencies) {
   const { files } = scope;
   const memory = createDeviceMemory(scope, () => interviews.overview.get().unsent);
 
-  const runInputs = async ({ id, projectId }: Identity): Promise<RunInputs> => ({
-    clock: device.clock,
-    fullCells: fullCells(projectId),
-    memory: await memory.recall(projectId, id),
-  });
+  /** Practice counts toward nothing, so no full quota stops it and no name is taken for it. */
+  async function runInputs({ id, projectId, practice }: Identity): Promise<RunInputs> {
+    const recalled = await memory.recall(projectId, id);
+    return {
+      clock: device.clock,
+      fullCells: practice ? [] : fullCells(projectId),
+      memory: practice ? { ...recalled, labels: [] } : recalled,
+    };
+  }
 
   function interviewStoreOf(identity: Identity, run: InterviewRun): InterviewStore {
     const { id, projectId, practice } = identity;

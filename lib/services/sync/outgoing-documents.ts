@@ -47,6 +47,7 @@ function answerEntry(answer: StoredAnswer, interviewId: string) {
     columnOrder: answer.columnOrder,
     changes: answer.changes,
     takenEarlier: answer.takenEarlier,
+    viewings: answer.viewings,
   });
 }
 

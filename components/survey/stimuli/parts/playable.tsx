@@ -31,11 +31,9 @@ export function Playable<T extends QuestionTypeName>({ Stimulus, ...input }: Pla
     if (unrecorded) actions.setMissing("unplayable");
   }, [unrecorded, actions]);
 
-  if (uri !== undefined && question.missing !== "unplayable") {
-    const onFail = () => {
-      actions.setProgress({ failed: true });
-      actions.setMissing("unplayable");
-    };
+  const interrupted = question.missing === "interrupted";
+  if (uri !== undefined && !interrupted && question.missing !== "unplayable") {
+    const onFail = () => actions.setMissing("unplayable");
     return (
       <WatchedStimulus>
         <Stimulus {...input} uris={uris} uri={uri} onFail={onFail} />
@@ -43,26 +41,21 @@ export function Playable<T extends QuestionTypeName>({ Stimulus, ...input }: Pla
     );
   }
 
-  const { spent, failed } = question.progress;
-  const retry = () => {
-    actions.setProgress({ failed: false });
-    actions.setMissing(null);
-  };
   return (
     <Outcome
       alone={alone}
       tone="warning"
       icon="warning-outline"
-      title={phrases(spent && !failed ? "cutOffTitle" : "unplayableTitle")}
+      title={phrases(interrupted ? "cutOffTitle" : "unplayableTitle")}
       detail={phrases("unplayableMessage")}
     >
-      {uri !== undefined && !spent && (
+      {uri !== undefined && !question.progress.spent && (
         <Button
           compact
           variant="tonal"
           icon="refresh"
           label={phrases("unplayableRetry")}
-          onPress={retry}
+          onPress={() => actions.setMissing(null)}
         />
       )}
     </Outcome>

@@ -22,7 +22,7 @@ export const isOnStage = ({ progress, missing }: Pick<QuestionView, "progress" |
 
 /**
  * A measurement that can be taken once. It runs only after the disk has it as spent. One that was
- * spent and has no result, as after a kill, is recorded as unplayable.
+ * spent and has no result, as after a kill, is recorded as interrupted.
  */
 export function useOneShot<T extends QuestionTypeName>({ question, actions }: InputProps<T>) {
   const spent = question.progress.spent === true || question.value !== null;
@@ -51,7 +51,7 @@ export function useOneShot<T extends QuestionTypeName>({ question, actions }: In
       actions.setProgress({ spent: false, onStage: false });
       current.set("ready");
     } else if (was === "running") {
-      actions.setMissing("unplayable");
+      actions.setMissing("interrupted");
       current.set("over");
     }
   }
@@ -77,7 +77,7 @@ export function useOneShot<T extends QuestionTypeName>({ question, actions }: In
 
   const withoutResult = phase === "over" && question.value === null && question.missing === null;
   useEffect(() => {
-    if (withoutResult) actions.setMissing("unplayable");
+    if (withoutResult) actions.setMissing("interrupted");
   }, [withoutResult, actions]);
 
   useStayAwake(underWay);

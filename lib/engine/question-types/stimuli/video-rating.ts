@@ -77,6 +77,14 @@ export const videoRating = defineQuestionType({
     summaryColumn("mean", "Mean rating", meanRating),
     summaryColumn("min", "Lowest rating", (ratings) => Math.min(...ratings)),
     summaryColumn("max", "Highest rating", (ratings) => Math.max(...ratings)),
+    {
+      name: "viewings",
+      label: "Times watched",
+      kind: "number",
+      // Release 1.0.0 did not count them.
+      applies: (_, { viewings }) => viewings !== undefined,
+      read: (_, { viewings }) => viewings ?? null,
+    },
   ],
   exportTable: () => ({
     name: "video_ratings",

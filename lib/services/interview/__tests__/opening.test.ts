@@ -92,6 +92,22 @@ test("a cell that is full on this device ends the interview", async () => {
   expect(live.state.get().ending.outcome).toBe("quota_full");
 });
 
+test("practice passes a full cell and a name that is taken, also after a pause", async () => {
+  const number = { id: "NO", type: "open", text: "Number", namesInterview: true };
+  const quotas = [{ id: "yes", when: "Q1 = 1", target: 1 }];
+  const tablet = tabletWith({ pages: onePerPage(number, yesNo("Q1"), yesNo("Q2")), quotas });
+  await answerPages((await tablet.start()).live, { NO: "R-17", Q1: "1", Q2: "1" });
+  tablet.fullCells.push("yes");
+
+  const { id, live } = await tablet.start({ practice: true });
+  await answerPages(live, { NO: "R-17" });
+  expect(live.state.get().warnings).toBeNull();
+  await live.pause();
+  const resumed = (await tablet.resume(id)).live;
+  await answerPages(resumed, { Q1: "1", Q2: "1" });
+  expect(resumed.state.get().ending.outcome).toBe("complete");
+});
+
 describe("the device's memory", () => {
   test("carries an answer to the next interview, but nothing from practice", async () => {
     const tablet = tabletWith({ pages: onePerPage(yesNo("STORE", { carry: true })) });

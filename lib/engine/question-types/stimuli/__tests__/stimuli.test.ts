@@ -138,8 +138,8 @@ it.each([
     { timingMs: 2400 },
     { recognized: 1, timingMs: 2400, tilesShown: 3, tilesTotal: 16 },
   ],
-  ["video_rating", curve(null, 0, 5), {}, { mean: 2.5, min: 0, max: 5 }],
-  ["video_rating", curve(null), {}, { mean: null, min: null, max: null }],
+  ["video_rating", curve(null, 0, 5), { viewings: 2 }, { mean: 2.5, min: 0, max: 5, viewings: 2 }],
+  ["video_rating", curve(null), {}, { mean: null, min: null, max: null, viewings: null }],
   ["flip_page", [{ page: 1, ms: 750 }], {}, { 1: 750, 2: null, 3: null }],
 ])("exports a %s of %j", (type, value, details, cells) => {
   const [{ exportColumns }] = describeProject(checking(type).project).questions;
