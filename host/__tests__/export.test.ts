@@ -3,7 +3,7 @@ import fc from "fast-check";
 import { readdirSync, readFileSync } from "node:fs";
 import path from "node:path";
 
-import { madeUpInterview, randomInterview } from "@/dev/made-up-interviews";
+import { randomInterview } from "@/dev/made-up-interviews";
 import { ROOT } from "@/dev/tools/environment";
 import { QUESTION_TYPE_NAMES } from "@/lib/engine";
 
@@ -11,32 +11,9 @@ import { writeDataSet } from "../export/data-set";
 import { createLayout } from "../export/layout";
 import { createNamer } from "../export/unique-names";
 import { requireValid } from "../questionnaire/require-valid";
+import { exported } from "./exported";
 import { definition, options, question } from "./questionnaires";
-import { folderWith, readCsv } from "./support";
-
-/** `versions` maps each content hash to its definition, newest first. */
-async function exported(versions, interviews, format = "csv") {
-  const layout = createLayout(
-    Object.entries(versions).map(([contentHash, written]) => ({
-      contentHash,
-      project: requireValid(written),
-    })),
-  );
-  const folder = folderWith();
-  const unplaced = [];
-  await writeDataSet({ layout, format, folder }, async (writer) => {
-    for (const [index, parts] of interviews.entries()) {
-      const interview = {
-        ...madeUpInterview({ id: `i${index + 1}`, ...parts }),
-        interviewer: "anna",
-      };
-      unplaced.push(...(await writer.add(interview, null)));
-    }
-  });
-  const table = (name = "interviews") => readCsv(folder, `${name}.csv`);
-  const cells = (...names) => table().map((row) => names.map((name) => row[name]));
-  return { folder, unplaced, table, cells };
-}
+import { folderWith } from "./support";
 
 test("not asked, not chosen, don't know, skipped and 0 stay distinct", async () => {
   const hash = definition([

@@ -121,7 +121,8 @@ function layOutPart(
           name: id,
           label,
           valueLabels,
-          kind: valueLabels ? "code" : "number",
+          // Labels that are added later must not give the variable a new column.
+          kind: "number",
           group: "variables",
           question,
           version,

@@ -72,14 +72,17 @@ function meaningsOf(project: Project): Map<string, string> {
     }
   }
 
-  const { questions, variables } = describeProject(project);
+  const { questions, variables } = describeProject(project, "as written");
   for (const question of questions) {
     addSettings(question);
     addWording(question);
     addFacts(question);
   }
   for (const { id, valueLabels = [] } of variables) {
-    for (const { code, label } of valueLabels) meanings.set(`split ${id}, group ${code}`, label);
+    const place = project.splits?.some((split) => split.id === id)
+      ? `split ${id}, group`
+      : `variable ${id}, value`;
+    for (const { code, label } of valueLabels) meanings.set(`${place} ${code}`, label);
   }
   for (const { id, value } of project.variables ?? []) meanings.set(`variable ${id}`, value);
   for (const { id, when } of project.quotas ?? []) meanings.set(`quota cell ${id}`, when);
@@ -90,7 +93,7 @@ const essence = (text: string) => text.toLowerCase().replace(/\s+|[.?!:]+$/g, ""
 
 /**
  * Where `after` uses an id or a code of `before` for something else. Adding and removing are
- * harmless. No tool can tell a mended typo from "likely" turned "unlikely", so rewording counts.
+ * harmless. No tool can tell a fixed typo from "likely" turned "unlikely", so rewording counts.
  */
 export function meaningChanges(before: Project, after: Project): string[] {
   const old = meaningsOf(before);

@@ -9,13 +9,19 @@ import {
   text,
   wording,
 } from "./fields.schema";
+import { hostOnly } from "./formats";
 
 export const labelledSchema = z.strictObject({
   code: name.describe("What is stored and exported. Never give a used code a new meaning."),
   label: text.describe("What the respondent reads. {{Q1}} puts an earlier answer in it."),
 });
 
+export const exportLabel = hostOnly(z.string().trim().min(1))
+  .optional()
+  .describe("Its label in exports and reports, in place of a text with {{Q1}} in it.");
+
 const itemSchema = labelledSchema.extend({
+  exportLabel,
   imageRef: fileRef.optional().describe("A picture: a web address, or a file beside this one."),
   exclusive: flag('Stands alone and stays last, as "None of these" does.'),
   anchor: flag("Keeps its place when the others rotate."),

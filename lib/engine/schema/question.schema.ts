@@ -11,7 +11,7 @@ import {
   wording,
 } from "./fields.schema";
 import { hostOnly } from "./formats";
-import { labelledSchema, optionSchema } from "./option.schema";
+import { exportLabel, labelledSchema, optionSchema } from "./option.schema";
 import { selectionSchema } from "./selection.schema";
 
 const ruleSchema = z.strictObject({
@@ -27,6 +27,7 @@ export const imageFrom = name
 const sharedFields = z.strictObject({
   id: name.describe("Names the answer in conditions and in the export, such as Q1."),
   text: text.describe("The question. Takes **bold**, *italic*, line breaks and {{Q1}}."),
+  exportLabel,
   instruction: wording("For the interviewer only, set apart from what is read out."),
   help: wording("Opens on a tap."),
   required: z.boolean().default(false).describe("Next is refused until it is answered."),

@@ -1,3 +1,4 @@
+import type { Variable } from "../../schema/variable.schema";
 import { isReadableName } from "../../expressions/syntax";
 import type { Checker } from "../checker";
 import type { Path } from "../place";
@@ -41,9 +42,15 @@ export function checkUniqueNames({ questionnaire: { project }, report }: Checker
     });
   }
   project.pages.forEach((page, index) => checkNames(["pages", index, "questions"], page.questions));
-  checkNames(["variables"], project.variables);
+  function checkVariables(path: Path, variables?: Variable[]) {
+    checkNames(path, variables);
+    variables?.forEach(({ labels = [] }, index) =>
+      checkUnique(report, [...path, index, "labels"], labels, "code"),
+    );
+  }
+  checkVariables(["variables"], project.variables);
   project.blocks?.forEach((block, index) =>
-    checkNames(["blocks", index, "variables"], block.variables),
+    checkVariables(["blocks", index, "variables"], block.variables),
   );
   checkNames(["splits"], project.splits);
 
