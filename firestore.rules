@@ -27,27 +27,49 @@ service cloud.firestore {
         && (named == null || named.hasAny([account().userName, account().userName.lower()]));
     }
 
-    function hasExactly(fields) {
-      return request.resource.data.keys().toSet() == fields.toSet();
+    // A request may evaluate 1,000 expressions. A split text costs a few, a list one for each name.
+    // Reading an absent field refuses the write, so every field that a rule reads is required.
+    function hasOnly(data, names) {
+      return data.keys().hasOnly(names.split(' '));
     }
 
-    function isOwnedBeforeAndAfter() {
-      return request.resource.data.interviewerId == request.auth.uid
-        && (resource == null || resource.data.interviewerId == request.auth.uid);
+    function isText(value, most) {
+      return value is string && value.size() <= most;
     }
 
-    function isTextOrNull(value) {
-      return value == null || value is string;
+    function isTextOrNull(value, most) {
+      return value == null || isText(value, most);
     }
 
-    // A demonstration account counts its interviews upwards. Only the server starts a new day.
+    function isList(value, most) {
+      return value is list && value.size() <= most;
+    }
+
+    // Rules have no loops, so this bounds the texts' total length.
+    function isTexts(value, most, length) {
+      return isList(value, most) && value.join('').size() <= value.size() * length;
+    }
+
+    function isWithin(value, most) {
+      return value >= -most && value <= most;
+    }
+
+    function isSafeInteger(value) {
+      return value is int && isWithin(value, 9007199254740991);
+    }
+
+    function isOutcome(value) {
+      return value in ['complete', 'screened_out', 'quota_full', 'broken_off'];
+    }
+
+    // A demonstration account counts its documents upwards. Only the server starts a new day.
     match /users/{userId}/allowances/interviews {
       function isOneMore(before, after) {
         return after.diff(before).affectedKeys().hasOnly(['count', 'projectId', 'interviewId', 'at'])
           && after.count == before.get('count', 0) + 1
           && after.count <= 1000
-          && after.projectId is string
-          && after.interviewId is string
+          && isText(after.projectId, 300)
+          && isText(after.interviewId, 300)
           && after.at == request.time;
       }
 
@@ -69,64 +91,75 @@ service cloud.firestore {
             || isAssigned(get(/databases/$(database)/documents/projects/$(projectId)).data));
       }
 
+      function isCountedInThisBatch(id) {
+        let allowance = getAfter(
+          /databases/$(database)/documents/users/$(request.auth.uid)/allowances/interviews
+        ).data;
+        return allowance.at == request.time
+          && allowance.projectId == projectId
+          && allowance.interviewId == id;
+      }
+
+      // This holds for every kind of document that a device sends to a project.
+      function isSentByOwner(data, id) {
+        return takesMyWork()
+          && data.interviewerId == request.auth.uid
+          && data.formatVersion == 1
+          && data.id == id
+          && id.size() <= 300
+          && data.projectId == projectId
+          && isText(data.deviceId, 100)
+          && data.sentAt is timestamp
+          && data.receivedAt == request.time
+          && (account().role == 'interviewer' || isCountedInThisBatch(id));
+      }
+
+      // A sent document is final. It may be sent again, because its reply may have been lost.
+      function isRepeat(data) {
+        return data.diff(resource.data).affectedKeys().hasOnly(['sentAt', 'receivedAt']);
+      }
+
       // No client reads or deletes an interview, so a lost tablet gives away nothing that was sent.
       match /interviews/{interviewId} {
-        // A request may evaluate 1,000 expressions. A split text costs a few, a list one for each name.
         function interviewFields() {
-          return ('formatVersion id projectId projectVersion contentHash interviewerId state outcome'
+          return 'formatVersion id projectId projectVersion contentHash interviewerId state outcome'
             + ' endReason practice cells startedAt completedAt durationMs currentPageId rotationSeed'
             + ' language answers variables mediaIds pageTimes flags label note deviceId appVersion'
-            + ' utcOffsetMin sentAt receivedAt'
-            // Optional fields follow.
-          ).split(' ');
+            + ' utcOffsetMin sentAt receivedAt';
         }
 
-        // Reading a field that is absent refuses the write, so an optional one is read with get().
+        // lib/protocol/accepted-interview.ts has the same bounds. Read an optional field with get().
         function isInterview(data) {
-          return data.keys().hasOnly(interviewFields())
-            && data.formatVersion == 1
-            && data.id == interviewId
-            && data.projectId == projectId
-            && data.projectVersion is int
-            && data.contentHash is string
+          return hasOnly(data, interviewFields())
+            && isSafeInteger(data.projectVersion)
+            && isText(data.contentHash, 64)
             && data.state == 'complete'
-            && data.outcome in ['complete', 'screened_out', 'quota_full', 'broken_off']
+            && isOutcome(data.outcome)
+            && isTextOrNull(data.endReason, 8000)
             && data.practice is bool
-            && data.cells is list
+            && isTexts(data.cells, 40000, 1500)
             && data.startedAt is timestamp
             && data.completedAt is timestamp
-            && isTextOrNull(data.endReason)
-            && data.durationMs is number
-            && data.currentPageId is string
-            && data.rotationSeed is int
-            && data.language is string
-            && data.pageTimes is list
-            && data.flags is list
-            && data.deviceId is string
-            && data.appVersion is string
-            && data.utcOffsetMin is int
-            && data.answers is list
+            && isWithin(data.durationMs, 1000000000000)
+            && isText(data.currentPageId, 1500)
+            && isSafeInteger(data.rotationSeed)
+            && isText(data.language, 35)
+            && isList(data.answers, 20000)
             && data.variables is map
-            && data.mediaIds is list
-            && isTextOrNull(data.label)
-            && isTextOrNull(data.note)
-            && data.sentAt is timestamp
-            && data.receivedAt == request.time;
+            && data.variables.size() <= 100000
+            && isList(data.mediaIds, 15000)
+            && data.mediaIds.join(',').matches('([A-Za-z0-9_-]{1,100}(,|$))*')
+            && isList(data.pageTimes, 55000)
+            && isTexts(data.flags, 20000, 6100)
+            && isTextOrNull(data.label, 400)
+            && isTextOrNull(data.note, 8000)
+            && isText(data.appVersion, 100)
+            && data.utcOffsetMin is int
+            && isWithin(data.utcOffsetMin, 1440);
         }
 
-        function isCountedInThisBatch() {
-          let allowance = getAfter(
-            /databases/$(database)/documents/users/$(request.auth.uid)/allowances/interviews
-          ).data;
-          return allowance.at == request.time
-            && allowance.projectId == projectId
-            && allowance.interviewId == interviewId;
-        }
-
-        allow create, update: if takesMyWork()
-          && isOwnedBeforeAndAfter()
-          && isInterview(request.resource.data)
-          && (account().role == 'interviewer' || isCountedInThisBatch());
+        allow create, update: if isSentByOwner(request.resource.data, interviewId)
+          && (resource == null ? isInterview(request.resource.data) : isRepeat(request.resource.data));
 
         match /media/{mediaId} {
           function belongsToMyInterview() {
@@ -137,19 +170,20 @@ service cloud.firestore {
           }
 
           function isMediaRecord(data) {
-            return hasExactly([
-                'formatVersion', 'id', 'interviewId', 'interviewerId', 'questionId', 'round',
-                'kind', 'contentType', 'sizeBytes', 'remoteUrl', 'uploaded'
-              ])
+            return hasOnly(data, 'formatVersion id interviewId interviewerId questionId round kind'
+                + ' contentType sizeBytes remoteUrl uploaded')
               && data.formatVersion == 1
               && data.id == mediaId
               && data.interviewId == interviewId
-              && data.questionId is string
-              && isTextOrNull(data.round)
+              && data.interviewerId == request.auth.uid
+              && isText(data.questionId, 1500)
+              && isTextOrNull(data.round, 4600)
               && data.kind in ['photo', 'audio']
-              && data.contentType is string
+              && isText(data.contentType, 100)
               && data.sizeBytes is int
-              && data.remoteUrl is string
+              && data.sizeBytes > 0
+              && data.sizeBytes <= 50000000
+              && isText(data.remoteUrl, 2000)
               && data.uploaded == true;
           }
 
@@ -160,11 +194,28 @@ service cloud.firestore {
           }
 
           allow create, update: if takesMyWork()
-            && isOwnedBeforeAndAfter()
             && belongsToMyInterview()
             && isMediaRecord(request.resource.data)
+            && (resource == null || isRepeat(request.resource.data))
             && (account().role == 'interviewer' || passedTheUploadCap());
         }
+      }
+
+      match /deletions/{interviewId} {
+        function isDeletion(data) {
+          return hasOnly(data, 'formatVersion id projectId projectVersion interviewerId deviceId'
+              + ' startedAt deletedAt outcome currentPageId answerCount durationMs sentAt receivedAt')
+            && isSafeInteger(data.projectVersion)
+            && data.startedAt is timestamp
+            && data.deletedAt is timestamp
+            && (data.outcome == null || isOutcome(data.outcome))
+            && isText(data.currentPageId, 1500)
+            && isSafeInteger(data.answerCount)
+            && isWithin(data.durationMs, 1000000000000);
+        }
+
+        allow create, update: if isSentByOwner(request.resource.data, interviewId)
+          && (resource == null ? isDeletion(request.resource.data) : isRepeat(request.resource.data));
       }
     }
   }

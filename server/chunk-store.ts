@@ -1,4 +1,4 @@
-import type { DocumentSnapshot, Firestore } from "firebase-admin/firestore";
+import { Timestamp, type DocumentSnapshot, type Firestore } from "firebase-admin/firestore";
 import { createHash, randomUUID } from "node:crypto";
 import { z } from "zod";
 
@@ -21,11 +21,16 @@ const storedFileSchema = z.object({
   complete: z.boolean(),
   /** Chunks hang under their attempt, so a late request cannot touch those of a fresh start. */
   attempt: z.string(),
+  /** When Firestore may remove the file and its chunks. Without it they are kept. */
+  expiresAt: z.custom<Timestamp>((value) => value instanceof Timestamp).optional(),
 });
 const chunkSchema = z.object({ end: z.int(), bytes: z.instanceof(Uint8Array) });
 
 export type StoredFile = z.infer<typeof storedFileSchema>;
-type FileFacts = Pick<StoredFile, "sizeBytes" | "md5" | "contentType" | "interviewId">;
+export type FileFacts = Pick<
+  StoredFile,
+  "sizeBytes" | "md5" | "contentType" | "interviewId" | "expiresAt"
+>;
 
 type AppendResult =
   /** Carry on from `receivedBytes`. A part sent for any other offset was ignored. */
@@ -43,7 +48,10 @@ export type ChunkStore = ReturnType<typeof createChunkStore>;
 const fileOf = (snapshot: DocumentSnapshot) =>
   snapshot.exists ? storedFileSchema.parse(snapshot.data()) : null;
 
-const isSameFile = (a: FileFacts, b: FileFacts) => a.md5 === b.md5 && a.sizeBytes === b.sizeBytes;
+export const isSameFile = (a: FileFacts, b: FileFacts) =>
+  a.md5 === b.md5 && a.sizeBytes === b.sizeBytes;
+
+const expiryOf = ({ expiresAt }: FileFacts) => expiresAt && { expiresAt };
 
 export async function md5Of(parts: AsyncIterable<Uint8Array> | Iterable<Uint8Array>) {
   const hash = createHash("md5");
@@ -94,6 +102,7 @@ export function createChunkStore(db: Firestore) {
               md5,
               contentType,
               ...(interviewId && { interviewId }),
+              ...expiryOf(facts),
               receivedBytes: 0,
               complete: false,
               attempt: randomUUID(),
@@ -103,7 +112,11 @@ export function createChunkStore(db: Firestore) {
       for (let at = 0; at < bytes.length; at += CHUNK_BYTES) {
         const chunk = bytes.subarray(at, at + CHUNK_BYTES);
         const end = offset + at + chunk.length;
-        transaction.set(chunksOf(path, file).doc(String(end)), { end, bytes: chunk });
+        transaction.set(chunksOf(path, file).doc(String(end)), {
+          end,
+          bytes: chunk,
+          ...expiryOf(file),
+        });
       }
       const grown = { ...file, receivedBytes: offset + bytes.length };
       transaction.set(db.doc(path), grown);
@@ -145,5 +158,11 @@ export function createChunkStore(db: Firestore) {
     return { status: (await seal(path, file, intact)) ? "complete" : "corrupt" };
   }
 
-  return { stat, read, append };
+  /** The file's document goes first, so that it never names chunks that are gone. */
+  async function remove(path: string, file: StoredFile) {
+    await db.doc(path).delete();
+    await db.recursiveDelete(chunksOf(path, file));
+  }
+
+  return { stat, read, append, remove };
 }

@@ -34,7 +34,7 @@ export function followSync({ account, mirror, watch }: AccountLink, dispatch: Di
   mirror(settings, (chosen) => settingsChanged({ ...chosen, deviceId }));
   watch(selectInterviewing, (value) => {
     interviewing = value;
-    sending.setQuiet(value);
+    sending.setInterviewing(value);
     report();
   });
   account.onClose(overview.subscribe(onChange));

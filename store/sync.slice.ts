@@ -52,8 +52,8 @@ export const retrySending =
     dispatch(syncSheetOpened());
   };
 
-/** Keeps automatic sending away from an interview. Returns the way to let go. */
+/** Keeps automatic sending away from an interview. Returns the function that ends this. */
 export const holdInterview =
   (id: string): AppThunk<() => void> =>
   (_dispatch, _getState, services) =>
-    services.account().sync.hold(id);
+    services.account().sync.autoSend.hold(id);

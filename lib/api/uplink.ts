@@ -2,18 +2,21 @@ import type { Clock } from "@/lib/device/device.types";
 import { MAX_UPLOAD_PART_BYTES } from "@/lib/protocol/media-upload";
 
 import type { AccountBackend, SignedAttempt } from "./account-backend";
-import { Failure } from "./failure";
+import { Failure, toFailure } from "./failure";
 
 /** At 100 kbit/s this much takes half of the 30 s that a call has. */
 const FIRST_WINDOW_BYTES = 192 * 1024;
 const SMALLEST_WINDOW_BYTES = 16 * 1024;
 const HEADER_BYTES = 1500;
+/** A request that fails sooner than this had no network at all, which says nothing of its speed. */
+const SHORTEST_DROP_MS = 500;
 
 export type Uplink = ReturnType<typeof createUplink>;
 
 /**
- * Requests in flight share the line, so on a slow one they would all miss their deadline together.
- * This admits only as many bytes as the line has lately carried in a third of a deadline.
+ * Requests in flight share the network, so on a slow one they would all miss their deadline
+ * together. This admits only as many bytes as the network has lately carried in a third of a
+ * deadline, and half as many after the connection broke under a request.
  */
 export function createUplink(
   backend: Pick<AccountBackend, "request" | "deadlineMs">,
@@ -67,15 +70,20 @@ export function createUplink(
       const windowBefore = windowBytes;
       const startedAt = clock.monotonic();
       const slack = () => aimMs / Math.max(1, clock.monotonic() - startedAt);
+      function narrow(share: number) {
+        const carried = Math.min(windowBefore, FIRST_WINDOW_BYTES) * share;
+        windowBytes = Math.max(SMALLEST_WINDOW_BYTES, Math.min(windowBytes, carried));
+      }
       try {
         const reply = await backend.request(work, { signal });
         windowBytes = Math.max(windowBytes, bytes * slack());
         return reply;
+      } catch (error) {
+        const wasUnderWay = clock.monotonic() - startedAt >= SHORTEST_DROP_MS;
+        if (wasUnderWay && toFailure(error).kind === "connection") narrow(1 / 2);
+        throw error;
       } finally {
-        if (slack() < 1) {
-          const carried = Math.min(windowBefore, FIRST_WINDOW_BYTES) * slack();
-          windowBytes = Math.max(SMALLEST_WINDOW_BYTES, Math.min(windowBytes, carried));
-        }
+        if (slack() < 1) narrow(slack());
         bytesInFlight -= bytes;
         admitWhatFits();
       }

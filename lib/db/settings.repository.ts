@@ -1,6 +1,4 @@
-import type { KeyValueStore } from "@/lib/device/device.types";
-
-import { deviceKey } from "./account-scope";
+import { deviceKey, type AccountScope } from "./account-scope";
 import { recordKind, storedRecord } from "./record";
 
 export interface Settings {
@@ -11,11 +9,15 @@ export const DEFAULT_SETTINGS: Settings = { autoSend: true };
 
 const SETTINGS_RECORD = recordKind<Settings>();
 
-/** They belong to the device, since its data plan does not change with who signs in. */
-export function createSettingsRepository(store: KeyValueStore) {
-  const stored = storedRecord(SETTINGS_RECORD, store, deviceKey("settings"));
+export function createSettingsRepository({ store, key }: AccountScope) {
+  const own = storedRecord(SETTINGS_RECORD, store, key("settings"));
+  // The first release kept one choice for the whole device. It holds until an account makes its own.
+  const shared = storedRecord(SETTINGS_RECORD, store, deviceKey("settings"));
   return {
-    read: async () => ({ ...DEFAULT_SETTINGS, ...(await stored.read()).record }),
-    save: stored.write,
+    async read(): Promise<Settings> {
+      const stored = (await own.read()).record ?? (await shared.read()).record;
+      return { ...DEFAULT_SETTINGS, ...stored };
+    },
+    save: own.write,
   };
 }

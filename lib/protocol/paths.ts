@@ -14,6 +14,11 @@ export const paths = {
   archived: (projectId: string, contentHash: string) =>
     `projects/${projectId}/archive/${contentHash}`,
 
+  spareArchives: "spareArchives",
+  spareCopies: (projectId: string) => `spareArchives/${projectId}/spareCopies`,
+  closures: (projectId: string) => `projects/${projectId}/closures`,
+
+  deletions: (projectId: string) => `projects/${projectId}/deletions`,
   interviews: (projectId: string) => `projects/${projectId}/interviews`,
   interview: (projectId: string, interviewId: string) =>
     `projects/${projectId}/interviews/${interviewId}`,
@@ -27,5 +32,8 @@ export const paths = {
 
   publishedFile: (projectId: string, sha256: string) => `projects/${projectId}/files/${sha256}`,
   filmShapes: (projectId: string) => `projects/${projectId}/fileFacts/filmShapes`,
+  uploadedFiles: (userId: string) => `users/${userId}/uploads`,
+  interviewParts: (userId: string, interviewId: string) =>
+    `users/${userId}/interviewParts/${interviewId}`,
   uploadedFile: (userId: string, mediaId: string) => `users/${userId}/uploads/${mediaId}`,
 } as const;

@@ -65,7 +65,9 @@ export function createServices(settings: ServiceSettings): Services {
     await connection.signIn(token);
     const session = { ...identity, signedInAt: device.clock.now() };
     await sessions.save(session);
-    return current ?? open(session, connection);
+    const account = current ?? (await open(session, connection));
+    await account.sync.afterContact();
+    return account;
   }
 
   // A sign-in that ended after a sign-out would leave the tablet open to the next user.

@@ -3,6 +3,7 @@ import type { MediaStore } from "@/lib/api/media-store.types";
 import { fetchProjectProgress } from "@/lib/api/project-progress";
 import { accountScope } from "@/lib/db/account-scope";
 import { createInterviewRepository } from "@/lib/db/interview.repository";
+import type { InterviewSummary } from "@/lib/db/interview.types";
 import type { Session } from "@/lib/db/session.repository";
 import type { DeviceCore } from "@/lib/device/device.types";
 
@@ -34,6 +35,7 @@ export async function openAccount({ device, session, backend, mediaStore }: Acco
   const quotas = createQuotaService({
     scope,
     clock,
+    countsAlone: session.role === "demo",
     unsent,
     termsOf: (projectId) => projects.card(projectId)?.terms ?? null,
     fetchProgress: (asked, signal) => fetchProjectProgress(backend, asked, signal),
@@ -50,6 +52,14 @@ export async function openAccount({ device, session, backend, mediaStore }: Acco
     fullCells,
   });
 
+  function afterDeleting(deleted?: InterviewSummary) {
+    // Only the server knows whether it counts an interview whose answers got no reply.
+    if (deleted?.delivery === "unconfirmed") {
+      quotas.refresh([deleted.projectId], lifetime.signal).catch(() => undefined);
+    }
+    return Promise.all([deleted && runner.forget(deleted), updates.cleanUp()]);
+  }
+
   await Promise.all([interviews.load(), projects.load(), quotas.load()]);
   const sync = await openSync({
     device,
@@ -60,8 +70,17 @@ export async function openAccount({ device, session, backend, mediaStore }: Acco
     mediaStore,
     beforeSent: quotas.noteSent,
     afterSending: (projectIds) => quotas.refresh(projectIds, lifetime.signal),
-    afterDeleting: (deleted) => Promise.all([deleted && runner.forget(deleted), updates.cleanUp()]),
+    afterDeleting,
   });
+  stops.push(
+    updates.state.subscribe(() => {
+      const { phase, stop } = updates.state.get();
+      if (phase !== "ended" || stop) return;
+      const assigned = projects.cards.get().filter(({ withdrawn }) => !withdrawn);
+      void sync.afterContact(assigned.map(({ id }) => id));
+      void sync.outbox.send();
+    }),
+  );
 
   return {
     device,

@@ -20,11 +20,13 @@ import { openRecounter } from "@/server/recount";
 import { db } from "../admin";
 import type { Caller } from "../auth/caller";
 import { onCallerCall } from "../auth/on-caller-call";
+import { renewInterviewAllowance } from "../demo/allowances";
+import { removeExpired } from "../demo/remove-expired";
 import { parseRequest } from "../refuse";
-import { renewInterviewAllowance } from "./interview-allowance";
 
 /** A device waits 30 s for its reply. A longer recount carries on at the next call. */
 const RECOUNT_MS = 10_000;
+const NO_TALLY = { total: 0, cells: {} };
 
 /** It skips what is malformed, because a broken project still runs its last good version. */
 const cellsSchema = z
@@ -58,6 +60,11 @@ async function progressOf(
 
   const cells = cellsSchema.parse(header.get("quotas"));
   const contentHash = await handedOutHash(caller, header).catch(carryOn);
+  const filmShapes = await readFilmShapes(db, projectId, header.data() ?? {});
+  const facts = { projectId, contentHash, ...(filmShapes && { filmShapes }) };
+  // Strangers share the demonstration account, so each of its devices counts only its own work.
+  if (caller.role === "demo") return { ...facts, team: NO_TALLY, own: NO_TALLY, countedIds: [] };
+
   if (contentHash && cells.length > 0) {
     await openRecounter(db, projectId, contentHash)
       .then((recounter) => recounter.catchUp(recountTime))
@@ -72,13 +79,15 @@ async function progressOf(
       .map(({ id }) => id),
     unconfirmedIds,
   });
-  const filmShapes = await readFilmShapes(db, projectId, header.data() ?? {});
-  return { projectId, contentHash, ...counts, ...(filmShapes && { filmShapes }) };
+  return { ...facts, ...counts };
 }
 
 /** Counts the quotas of the user's projects, after an update and after sending. */
 export const projectProgress = onCallerCall(async (caller, data): Promise<ProjectProgressReply> => {
-  if (caller.role === "demo") await renewInterviewAllowance(db, caller.userId, new Date());
+  if (caller.role === "demo") {
+    await renewInterviewAllowance(db, caller.userId, new Date());
+    await removeExpired(db, caller.userId, new Date()).catch(logError);
+  }
   const { projects } = parseRequest(projectProgressRequestSchema, data);
   const recountTime = AbortSignal.timeout(RECOUNT_MS);
   const found = await pMap(projects, (project) => progressOf(caller, project, recountTime), {

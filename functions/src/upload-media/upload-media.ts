@@ -1,36 +1,37 @@
 import type { Request } from "firebase-functions/https";
 
+import { interviewPartQuerySchema } from "@/lib/protocol/interview-upload";
 import {
   uploadedFileQuerySchema,
   uploadPartQuerySchema,
   type UploadReply,
 } from "@/lib/protocol/media-upload";
 import { paths } from "@/lib/protocol/paths";
-import { createChunkStore } from "@/server/chunk-store";
+import { sentPath, sentPlaceSchema } from "@/lib/protocol/sent-documents";
 
 import { db } from "../admin";
 import type { Caller } from "../auth/caller";
 import { onCallerRequest, type Response } from "../auth/on-caller-request";
 import { sendStoredFile } from "../files/send-stored-file";
 import { parseRequest, refusal } from "../refuse";
-import { admitFile, checkPart } from "./admit-file";
+import { store } from "./store-part";
+import { takeFilePart } from "./take-file-part";
+import { takeInterviewPart } from "./take-interview-part";
 
-const store = createChunkStore(db);
+/** A request that names a project is about a document, and any other is about a file. */
+const namesProject = ({ query }: Request) => query.projectId !== undefined;
 
-async function takePart(caller: Caller, request: Request): Promise<UploadReply> {
-  const part = parseRequest(uploadPartQuerySchema, request.query);
+function takePart(caller: Caller, request: Request): Promise<UploadReply> {
   const bytes = Buffer.isBuffer(request.body) ? request.body : Buffer.alloc(0);
-  const { md5, sizeBytes, interviewId } = part;
-  const facts = { md5, sizeBytes, interviewId, contentType: checkPart(part, bytes) };
+  return namesProject(request)
+    ? takeInterviewPart(caller, parseRequest(interviewPartQuerySchema, request.query), bytes)
+    : takeFilePart(caller, parseRequest(uploadPartQuerySchema, request.query), bytes);
+}
 
-  const path = paths.uploadedFile(caller.userId, part.mediaId);
-  const begun = await store.stat(path);
-  if (begun?.md5 !== md5 || begun.sizeBytes !== sizeBytes) await admitFile(caller, part);
-
-  const result = await store.append(path, facts, part.offset, bytes);
-  if (result.status === "corrupt") throw refusal({ reason: "file-damaged" });
-  if (result.status === "conflict") throw refusal({ reason: "file-conflict" });
-  return result.status === "complete" ? { status: "complete", md5 } : result;
+async function hasSent(caller: Caller, request: Request): Promise<boolean> {
+  const doc = db.doc(sentPath(parseRequest(sentPlaceSchema, request.query)));
+  const [found] = await db.getAll(doc, { fieldMask: ["interviewerId"] });
+  return found?.get("interviewerId") === caller.userId;
 }
 
 async function serveFile(caller: Caller, request: Request, response: Response) {
@@ -38,17 +39,18 @@ async function serveFile(caller: Caller, request: Request, response: Response) {
   const path = paths.uploadedFile(caller.userId, mediaId);
   const file = await store.stat(path);
   if (ask === "exists") return void response.json({ exists: file?.complete ?? false });
-  // Strangers share the demonstration account, so to it nothing is its own.
+  // Strangers share the demonstration account, so it may read no file back.
   if (!file?.complete || caller.role === "demo") throw refusal({ reason: "not-found" });
   await sendStoredFile(request, response, path, file);
 }
 
 /** Files are stored under their sender's account, so no request can name another user's file. */
 export const uploadMedia = onCallerRequest(
-  { memory: "1GiB", concurrency: 20, maxInstances: 50, timeoutSeconds: 120 },
+  { memory: "1GiB", concurrency: 20, maxInstances: 10, timeoutSeconds: 120 },
   async (caller, request, response) => {
     if (request.method === "POST") response.json(await takePart(caller, request));
-    else if (request.method === "GET") await serveFile(caller, request, response);
-    else throw refusal({ reason: "bad-request" });
+    else if (request.method !== "GET") throw refusal({ reason: "bad-request" });
+    else if (namesProject(request)) response.json({ exists: await hasSent(caller, request) });
+    else await serveFile(caller, request, response);
   },
 );

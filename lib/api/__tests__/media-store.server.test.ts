@@ -121,13 +121,21 @@ describe("uploadMedia", () => {
     );
   });
 
-  it("gives the demonstration account no file back, and only so much a day", async () => {
+  it("gives the demonstration account no file back, and charges its day with the bytes stored", async () => {
     const [first, second] = [await announcedPhoto(demo), await announcedPhoto(demo)];
     const { remoteUrl } = await demo.account.sync.mediaStore.upload(...first.upload);
     expect((await fetchAs(demo, remoteUrl)).status).toBe(404);
 
+    const claim = { sizeBytes: MAX_MEDIA_BYTES };
+    const [unsent, begun] = [await announcedPhoto(demo), await announcedPhoto(demo, 100)];
+    expect(await post(demo, { ...unsent, bytes: Buffer.alloc(0) }, claim)).toBe("partial");
+    expect([await post(demo, begun, claim), await post(demo, begun, claim)]).toEqual([
+      "partial",
+      "partial",
+    ]);
+
     const allowance = agency.host.db.doc(paths.fileAllowance(userOf(demo)));
-    expect((await allowance.get()).data()).toMatchObject({ bytes: 900, files: 1 });
+    expect((await allowance.get()).data()).toMatchObject({ bytes: 1000, files: 2 });
     await allowance.update({ bytes: DEMO_DAILY_UPLOADS.bytes - 899 });
     expect([await post(demo, second), await post(demo, first)]).toEqual(["daily-cap", "complete"]);
     await allowance.update({ day: "2020-01-01" });

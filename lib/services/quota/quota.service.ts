@@ -18,6 +18,8 @@ import { quotaProgress } from "./quota-progress";
 interface QuotaDependencies {
   readonly scope: AccountScope;
   readonly clock: Clock;
+  /** The server counts nothing for a demonstration account, so the device keeps its own count. */
+  readonly countsAlone?: boolean;
   unsent(): readonly LocalInterview[];
   termsOf(projectId: string): ProjectTerms | null;
   fetchProgress(
@@ -32,7 +34,7 @@ const idsOf = (interviews: readonly { id: string }[]) => interviews.map(({ id })
 export type QuotaService = ReturnType<typeof createQuotaService>;
 
 export function createQuotaService(dependencies: QuotaDependencies) {
-  const { scope, clock, unsent, termsOf, fetchProgress } = dependencies;
+  const { scope, clock, countsAlone, unsent, termsOf, fetchProgress } = dependencies;
   const repository = createQuotaRepository(scope);
   const ledgers = createSignal<QuotaLedgers>({});
   const inTurn = pLimit(1);
@@ -73,7 +75,9 @@ export function createQuotaService(dependencies: QuotaDependencies) {
       const entries = answers.filter(isUsable).map((answer) => {
         const { projectId, contentHash: _hash, filmShapes: _shapes, ...counts } = answer;
         newestAnswered.set(projectId, question);
-        const sentSince = ledgerOf(projectId).sentSince.filter(({ id }) => !arrived.has(id));
+        const sentSince = ledgerOf(projectId).sentSince.filter(
+          ({ id }) => countsAlone || !arrived.has(id),
+        );
         return [projectId, { asOf: clock.now(), ...counts, sentSince }] as const;
       });
       return Object.fromEntries(entries);

@@ -13,6 +13,8 @@ import type { Role } from "@/lib/protocol/login";
 import { createSignal } from "@/utils/signal";
 
 import { createAutoSendService } from "./auto-send.service";
+import { createOutboxService } from "./outbox.service";
+import { endsWithContact } from "./send-cause";
 import { createSendInterview } from "./send-interview";
 import { createSendService } from "./send.service";
 import { createStorageService } from "./storage.service";
@@ -25,7 +27,7 @@ interface SyncDependencies {
   readonly interviews: InterviewRepository;
   /** The one that posts to `uploadMedia`, when left out. */
   readonly mediaStore?: MediaStore;
-  /** The server has the whole interview, and the device is about to mark it sent. */
+  /** The server has this interview's answers, and the device is about to stop listing it as unsent. */
   beforeSent(interview: InterviewSummary): Promise<void>;
   afterSending(projectIds: string[]): Promise<unknown>;
   afterDeleting(deleted?: InterviewSummary): Promise<unknown>;
@@ -33,8 +35,8 @@ interface SyncDependencies {
 
 /** One account's sending and keeping of interviews. Opening it needs no network. */
 export async function openSync(dependencies: SyncDependencies) {
-  const { device, backend, interviews } = dependencies;
-  const settingsRepository = createSettingsRepository(device.store);
+  const { device, scope, backend, interviews } = dependencies;
+  const settingsRepository = createSettingsRepository(scope);
   const [deviceId, storedSettings] = await Promise.all([
     readDeviceId(device),
     settingsRepository.read(),
@@ -44,15 +46,17 @@ export async function openSync(dependencies: SyncDependencies) {
   const uplink = createUplink(backend, device.clock);
   const mediaStore =
     dependencies.mediaStore ?? createFunctionMediaStore(backend, uplink, device.files);
-  const sendInterview = createSendInterview({
-    ...dependencies,
-    mediaStore,
-    api: createInterviewsApi(backend, uplink, dependencies.role),
-    sender: { interviewerId: backend.userId, deviceId },
-  });
+  const api = createInterviewsApi(backend, uplink, dependencies.role);
+  const sender = { interviewerId: backend.userId, deviceId };
+  const sendInterview = createSendInterview({ ...dependencies, mediaStore, api, sender });
+  const outbox = createOutboxService({ scope, api, device, sender });
   const { deadlineMs } = backend;
-  const sending = createSendService({ ...dependencies, sendInterview, deadlineMs });
-  const autoSend = createAutoSendService({ interviews, sending, device });
+  const sending = createSendService({ ...dependencies, sendInterview, outbox, deadlineMs });
+  const storage = createStorageService({ ...dependencies, sending, outbox });
+  await outbox.load();
+  await storage.finishDeletions();
+
+  const autoSend = createAutoSendService({ interviews, sending, outbox, device });
   const settings = createSignal(storedSettings);
   autoSend.setEnabled(storedSettings.autoSend);
 
@@ -61,8 +65,17 @@ export async function openSync(dependencies: SyncDependencies) {
     settings,
     mediaStore,
     sending,
-    storage: createStorageService({ ...dependencies, sending }),
-    hold: autoSend.hold,
+    outbox,
+    storage,
+    autoSend,
+
+    /** Clears the failures that are disproved by a sign-in, or by an update that listed these projects. */
+    afterContact: (assignedIds: readonly string[] = []) =>
+      sending.clearFailures(
+        ({ cause, projectId }) =>
+          endsWithContact(cause) ||
+          (cause === "answers-refused" && assignedIds.includes(projectId)),
+      ),
 
     async changeSettings(change: Partial<Settings>) {
       const next = { ...settings.get(), ...change };
@@ -73,7 +86,7 @@ export async function openSync(dependencies: SyncDependencies) {
 
     async close() {
       autoSend.close();
-      await sending.close();
+      await Promise.all([sending.close(), outbox.close()]);
     },
   };
 }

@@ -24,7 +24,11 @@ export function causeOf({ kind, reason }: Failure, part: "answers" | "file"): Se
 /** Whether trying again can help without anyone doing anything about the interview. */
 export const isRetryable = (cause: SendCause) => RETRYABLE.includes(cause);
 
-/** What Send data and automatic sending take. A refusal waits for Retry. */
+/** Whether a sign-in or an update that has succeeded shows this cause to be over. */
+export const endsWithContact = (cause: SendCause | null) =>
+  cause !== null && (isRetryable(cause) || cause === "account-disabled");
+
+/** What automatic sending takes. A refusal waits for Send data or Retry. */
 export function isReadyToSend({ state, cause }: InterviewSummary): boolean {
   return state === "complete" || (state === "error" && cause !== null && isRetryable(cause));
 }

@@ -13,7 +13,7 @@ interface Dependencies {
   readonly interviews: InterviewRepository;
   readonly api: InterviewsApi;
   readonly mediaStore: MediaStore;
-  readonly device: Pick<DeviceCore, "clock" | "files">;
+  readonly device: Pick<DeviceCore, "clock" | "files" | "connectivity">;
   readonly sender: Sender;
   beforeSent(interview: InterviewSummary): Promise<void>;
 }
@@ -55,14 +55,20 @@ export function createSendInterview(dependencies: Dependencies): SendInterview {
       const delivery = interviews.summary(id)?.delivery ?? "unsent";
       if (delivery === "confirmed") return amend({});
       const interview = await amend({ delivery: "unconfirmed" });
+      const onlineStates = new Set<boolean>();
+      const stopWatching = device.connectivity.watch((online) => onlineStates.add(online));
       try {
         const outgoing = interviewDocument(interview, sender, device.clock.now());
-        await api.writeInterview(outgoing, { signal, onReply });
+        await api.writeInterview(outgoing, { signal, onReply, isRepeat: delivery !== "unsent" });
       } catch (error) {
         const failure = toFailure(error);
+        const cause = causeOf(failure, "answers");
         const turnedDown = failure.kind === "refused" || failure.kind === "lapsed";
+        const neverLeft = cause === "offline" && onlineStates.has(false) && !onlineStates.has(true);
         if (turnedDown) onReply();
-        return fail(causeOf(failure, "answers"), turnedDown ? { delivery } : {});
+        return fail(cause, turnedDown || neverLeft ? { delivery } : {});
+      } finally {
+        stopWatching();
       }
       onReply();
       return amend({ delivery: "confirmed" });

@@ -5,24 +5,26 @@ import type { Interview, InterviewSummary } from "@/lib/db/interview.types";
 import { isWaiting, mayBeOnServer } from "@/lib/db/interviews/interview-summary";
 import { createSignal } from "@/utils/signal";
 
-import { isReadyToSend } from "./send-cause";
+import type { OutboxService } from "./outbox.service";
 import type { SendInterview } from "./send-interview";
 import { NOT_SENDING, type SendStep } from "./send.types";
 
 const INTERVIEWS_IN_FLIGHT = 10;
-/** While a respondent is answering, the thread is theirs for this long before each interview. */
+/** While a respondent is answering, each interview waits this long, so that taps stay quick. */
 const QUIET_REST_MS = { beforeSending: 500, beforeGivingUp: 30 };
 
 interface Dependencies {
   readonly interviews: InterviewRepository;
   readonly sendInterview: SendInterview;
   readonly deadlineMs: number;
+  readonly outbox: Pick<OutboxService, "send">;
   afterSending(projectIds: string[]): Promise<unknown>;
 }
 
 interface Job {
   readonly controller: AbortController;
   withdrawn: boolean;
+  endRest?: () => void;
   /** Set once it has left the queue. */
   attempt?: Promise<unknown>;
 }
@@ -36,30 +38,57 @@ const backToComplete = ({ media }: Interview): Partial<Interview> => ({
   media: media.map(({ cause, ...file }) => file),
 });
 
+/** Only an unreadable record makes a step reject, and the repository reports that itself. */
+const unreadable = () => null;
+
 const hasFailed = ({ state, media }: InterviewSummary) =>
   state === "error" || media.some(({ cause }) => cause);
 
-function rest({ controller }: Job) {
-  const ms = QUIET_REST_MS[controller.signal.aborted ? "beforeGivingUp" : "beforeSending"];
-  return new Promise((resolve) => setTimeout(resolve, ms));
+function rest(job: Job) {
+  const ms = QUIET_REST_MS[job.controller.signal.aborted ? "beforeGivingUp" : "beforeSending"];
+  return new Promise<void>((resolve) => {
+    job.endRest = resolve;
+    setTimeout(resolve, ms);
+  });
 }
 
-/** Oldest first, but those that were tried before go last, in case they are what jams the line. */
+/** Oldest first, but those that were tried before go last, in case they block the network. */
 const inSendingOrder = (a: InterviewSummary, b: InterviewSummary) =>
   Number(mayBeOnServer(a)) - Number(mayBeOnServer(b)) || a.startedAt - b.startedAt;
 
 /** There is one run at a time. Whatever is asked for while it lasts joins it. */
 export function createSendService(dependencies: Dependencies) {
-  const { interviews, sendInterview, deadlineMs, afterSending } = dependencies;
+  const { interviews, sendInterview, deadlineMs, outbox, afterSending } = dependencies;
   const progress = createSignal(NOT_SENDING);
   const inSlot = pLimit(INTERVIEWS_IN_FLIGHT);
   const jobs = new Map<string, Job>();
+  /** Failed interviews whose cause is known to be over. */
+  const disproved = new Set<string>();
   const projectsSent = new Set<string>();
   let allEnded: Promise<unknown> = Promise.resolve();
   let silence: ReturnType<typeof setTimeout> | undefined;
   let leftUnsent = false;
-  let quiet = false;
+  let interviewing = false;
+  let inBackground = false;
   let closed = false;
+
+  const isQuiet = () => interviewing && !inBackground;
+
+  function adjustPace() {
+    inSlot.concurrency = isQuiet() ? 1 : INTERVIEWS_IN_FLIGHT;
+    if (isQuiet()) return;
+    jobs.forEach((job) => job.endRest?.());
+    void clearDisproved();
+  }
+
+  /** Rewriting a whole backlog would stall a respondent's page, so it waits for the interview's end. */
+  async function clearDisproved() {
+    for (const id of disproved) {
+      if (isQuiet() || closed) return;
+      disproved.delete(id);
+      if (interviews.summary(id)) await interviews.amend(id, backToComplete).catch(unreadable);
+    }
+  }
 
   /** A dead network ends the whole run after one deadline, however many interviews are queued. */
   function expectReply() {
@@ -100,17 +129,15 @@ export function createSendService(dependencies: Dependencies) {
 
   async function work(interview: InterviewSummary, job: Job) {
     const { id } = interview;
-    // Only an unreadable record gets this far, and the repository reports that itself.
-    const unreadable = () => null;
     let failed = hasFailed(interview);
     function clearFailure() {
       if (failed) void interviews.amend(id, backToComplete).catch(unreadable);
       failed = false;
     }
     // Rewriting a whole backlog at once would stall the page, so then each waits for its turn.
-    if (!quiet) clearFailure();
+    if (!isQuiet()) clearFailure();
     await inSlot(async () => {
-      if (quiet && !job.withdrawn) await rest(job);
+      if (isQuiet() && !job.withdrawn) await rest(job);
       if (job.withdrawn) return;
       clearFailure();
       const outcome = attempt(id, job).catch(unreadable);
@@ -139,6 +166,7 @@ export function createSendService(dependencies: Dependencies) {
       const ends = joining.map((interview) => {
         const job = { controller: new AbortController(), withdrawn: false };
         jobs.set(interview.id, job);
+        disproved.delete(interview.id);
         return work(interview, job);
       });
       allEnded = Promise.all([allEnded, ...ends]).then(() => undefined);
@@ -156,19 +184,47 @@ export function createSendService(dependencies: Dependencies) {
     end(id, job, null);
   }
 
+  /** Empties the report of a run that is over. */
+  function forgetLastRun() {
+    if (jobs.size === 0) progress.set(NOT_SENDING);
+  }
+
+  /** Moves one failed interview, or all of them, back to complete, and sends what is missing. */
+  async function retry(id?: string) {
+    await Promise.all([send((each) => id === undefined || each.id === id), outbox.send()]);
+  }
+
   return {
     progress,
     send,
+    retry,
     withdraw,
-    sendData: () => send(isReadyToSend),
+    forgetLastRun,
 
-    /** Moves one failed interview, or all of them, back to complete, and sends what is missing. */
-    retry: (id?: string) => send((interview) => id === undefined || interview.id === id),
+    /** Tries everything that waits, whatever went wrong with it before. */
+    sendData() {
+      if (!interviews.overview.get().unsent.some(isWaiting)) forgetLastRun();
+      return retry();
+    },
+
+    /** Moves failed interviews back to complete without sending them. */
+    clearFailures(isOver: (interview: InterviewSummary) => boolean) {
+      for (const each of interviews.overview.get().unsent) {
+        if (each.state === "error" && !jobs.has(each.id) && isOver(each)) disproved.add(each.id);
+      }
+      return clearDisproved();
+    },
 
     /** While a respondent is answering, interviews go one at a time. */
-    setQuiet(interviewing: boolean) {
-      quiet = interviewing;
-      inSlot.concurrency = quiet ? 1 : INTERVIEWS_IN_FLIGHT;
+    setInterviewing(value: boolean) {
+      interviewing = value;
+      adjustPace();
+    },
+
+    /** In the background nobody is answering, and Android runs no timers. */
+    setInBackground(value: boolean) {
+      inBackground = value;
+      adjustPace();
     },
 
     async close() {

@@ -73,7 +73,7 @@ it("retries a connection failure with growing waits, and soon after reconnecting
   expect(await stateAfter(1000)).toBe("sent");
 });
 
-it("leaves a refusal to Retry", async () => {
+it("leaves a refusal to Send data or Retry", async () => {
   rig.reply.mockRejectedValueOnce(new Failure("refused"));
   expect(await stateAfter(60 * MINUTE)).toBe("error");
   expect(rig.reply).toHaveBeenCalledTimes(1);

@@ -5,6 +5,7 @@ import { accountScope } from "@/lib/db/account-scope";
 import { createInterviewRepository } from "@/lib/db/interview.repository";
 
 import { createAutoSendService } from "../auto-send.service";
+import { createOutboxService } from "../outbox.service";
 import { createSendInterview } from "../send-interview";
 import { createSendService } from "../send.service";
 import { createStorageService } from "../storage.service";
@@ -26,36 +27,30 @@ export function offlineRig() {
     const mediaStore = fakeMediaStore(device.files);
     const reply = jest.fn(async () => {});
     const afterSending = jest.fn(async () => {});
-    const sendInterview = createSendInterview({
-      interviews,
-      mediaStore,
-      device,
-      sender: { interviewerId: "anna", deviceId: "tablet" },
-      beforeSent: async () => {},
-      api: {
-        writeInterview: (document, { signal, onReply }) =>
-          withDeadline(({ keepAlive }) => reply(document, () => (keepAlive(), onReply())), {
-            signal,
-          }),
-        writeMediaRecord: async () => {},
-      },
-    });
-    const sending = createSendService({
-      interviews,
-      sendInterview,
-      afterSending,
-      deadlineMs: DEADLINE_MS,
-    });
+    const beforeSent = jest.fn(async () => {});
+    const writeDocument = jest.fn(async () => {});
+    const api = {
+      writeInterview: (document, { signal, onReply }) =>
+        withDeadline(({ keepAlive }) => reply(document, () => (keepAlive(), onReply())), {
+          signal,
+        }),
+      writeMediaRecord: async () => {},
+      writeDocument,
+    };
+    const sender = { interviewerId: "anna", deviceId: "tablet" };
+    const parts = { device, scope, interviews, mediaStore, api, sender, beforeSent, afterSending };
+    const sendInterview = createSendInterview(parts);
+    const outbox = createOutboxService(parts);
+    const sending = createSendService({ ...parts, sendInterview, outbox, deadlineMs: DEADLINE_MS });
     await interviews.load();
     Object.assign(rig, {
-      device,
-      interviews,
-      mediaStore,
+      ...parts,
       reply,
-      afterSending,
+      writeDocument,
+      outbox,
       sending,
-      autoSend: createAutoSendService({ interviews, sending, device }),
-      storage: createStorageService({ scope, interviews, sending, afterDeleting: async () => {} }),
+      autoSend: createAutoSendService({ ...parts, sending, outbox }),
+      storage: createStorageService({ ...parts, sending, outbox, afterDeleting: async () => {} }),
       stateOf: async ({ id }) => (await interviews.get(id))?.state,
     });
   });

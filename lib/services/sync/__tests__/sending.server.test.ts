@@ -124,15 +124,16 @@ it("resends only the second of three files, from where it was cut short", async 
   }
 });
 
-it.each([":commit", "uploadMedia"])(
+// The Firestore SDK reports a page of HTML as a network failure.
+it.each([[":commit", "offline"], ["uploadMedia", "web-page"]])(
   "marks nothing sent when a login page answers %s",
-  async (call) => {
+  async (call, lastError) => {
     const draft = await store({ photos: [photoBytes(900)] });
     watchRequests(({ url }) => (url.includes(call) ? "login_page" : undefined));
     await sendData();
     expect(await onDevice(draft)).toMatchObject({
       state: "error",
-      lastError: "web-page",
+      lastError,
       media: [{ remoteUrl: null, uploaded: false }],
     });
     tablet.network.set({});
