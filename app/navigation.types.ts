@@ -6,6 +6,7 @@ export type RootStackParams = {
   Project: { projectId: string };
   Interviews: { projectId: string };
   Runner: { projectId: string; interviewId?: string; practice?: boolean };
+  Stand: { projectId: string };
   Review: { interviewId: string };
   Settings: undefined;
 };

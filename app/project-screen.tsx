@@ -9,6 +9,7 @@ import { ProjectProgress } from "@/components/projects/project-progress";
 import { QuotaCells } from "@/components/projects/quota-cells";
 import { Screen } from "@/components/shared/screen";
 import { TwoPanes } from "@/components/shared/two-panes";
+import { SelfCompletionButton } from "@/components/stand/self-completion-button";
 import { Button, EmptyState } from "@/components/ui";
 import { space } from "@/constants/tokens";
 import { projectWording as wording } from "@/constants/wording/project";
@@ -41,7 +42,14 @@ function ProjectDetail({ project, navigation }: ProjectDetailProps) {
               status={status}
               onStart={(practice) => navigation.navigate("Runner", { projectId, practice })}
               onInterviews={() => navigation.navigate("Interviews", { projectId })}
-            />
+            >
+              {project.snapshot?.selfCompletion && !status.block && (
+                <SelfCompletionButton
+                  projectId={projectId}
+                  onLocked={() => navigation.navigate("Stand", { projectId })}
+                />
+              )}
+            </ProjectActions>
             <PausedInterviews
               projectId={projectId}
               onResume={(interviewId) => navigation.navigate("Runner", { projectId, interviewId })}

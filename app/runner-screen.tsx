@@ -1,5 +1,7 @@
 import { useState } from "react";
 
+import { HandBackPage } from "@/components/lock/hand-back-page";
+import { useLockedScreen } from "@/components/lock/use-locked-screen";
 import { OpeningState } from "@/components/runner/opening-state";
 import { RunningInterview } from "@/components/runner/running-interview";
 import { useOpening, type InterviewRequest } from "@/components/runner/use-opening";
@@ -14,7 +16,10 @@ export default function RunnerScreen({ navigation, route }: ScreenProps<"Runner"
   useInterviewing();
 
   const leave = () => navigation.popTo("Project", { projectId });
+  const failed = opening !== undefined && opening.status !== "open";
+  const locked = useLockedScreen(failed, leave);
 
+  if (failed && locked) return <HandBackPage />;
   if (opening?.status !== "open") return <OpeningState failure={opening} onLeave={leave} />;
   const { id, practice } = opening;
   return (

@@ -3,6 +3,7 @@ import { ScrollView } from "react-native";
 import { AccountCard } from "@/components/settings/account-card";
 import { AutoSendCard } from "@/components/settings/auto-send-card";
 import { LanguageCard } from "@/components/settings/language-card";
+import { PinCard } from "@/components/settings/pin-card";
 import { StorageCard } from "@/components/settings/storage-card";
 import { FactRow } from "@/components/shared/fact-row";
 import { Screen } from "@/components/shared/screen";
@@ -10,6 +11,7 @@ import { Section } from "@/components/shared/section";
 import { TwoPanes } from "@/components/shared/two-panes";
 import { Card } from "@/components/ui";
 import { languageWording } from "@/constants/wording/language";
+import { pinWording } from "@/constants/wording/lock";
 import { storageWording, settingsWording as wording } from "@/constants/wording/settings";
 import { useDevice } from "@/contexts/device-context";
 import { usePageMargins } from "@/hooks/use-page-margins";
@@ -52,9 +54,14 @@ export default function SettingsScreen({ navigation }: ScreenProps<"Settings">) 
             </>
           }
           second={
-            <Section title={storageWording.title}>
-              <StorageCard />
-            </Section>
+            <>
+              <Section title={pinWording.section}>
+                <PinCard />
+              </Section>
+              <Section title={storageWording.title}>
+                <StorageCard />
+              </Section>
+            </>
           }
         />
       </ScrollView>

@@ -14,6 +14,7 @@ import { followProjects } from "./follow-projects";
 import { followSync } from "./follow-sync";
 import { interviewsSlice } from "./interviews.slice";
 import { linkAccount } from "./link-account";
+import { lockChanged, lockSlice } from "./lock.slice";
 import { projectsSlice } from "./projects.slice";
 import { sessionSlice } from "./session.slice";
 import { settingsSlice } from "./settings.slice";
@@ -26,6 +27,7 @@ const reducer = combineSlices(
   interviewsSlice,
   syncSlice,
   settingsSlice,
+  lockSlice,
 );
 
 export type RootState = ReturnType<typeof reducer>;
@@ -53,6 +55,7 @@ export function createStore(services: Services) {
       userOf(state) !== undefined && userOf(state) !== userOf(before),
     effect() {
       const link = linkAccount(store, services.account());
+      link.mirror(link.account.lock.state, lockChanged);
       followProjects(link);
       followSync(link, store.dispatch);
     },

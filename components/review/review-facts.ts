@@ -1,8 +1,10 @@
 import { formatDuration, formatList, formatMoment } from "@/constants/wording/formats";
+import { lockWording } from "@/constants/wording/lock";
 import { reviewWording as wording } from "@/constants/wording/review";
 import type { VariableValue } from "@/lib/engine";
 import { firstLanguage, translate } from "@/lib/engine/text/languages";
 import type { OpenedReview } from "@/lib/services/interview/runner.types";
+import { LEFT_UNATTENDED } from "@/lib/services/lock/stand.service";
 import { formatNumber } from "@/utils/app-language";
 import { languageName } from "@/utils/language-name";
 
@@ -11,6 +13,11 @@ export interface Fact {
   readonly value: string;
   /** A sentence, which needs a line of its own. */
   readonly long?: boolean;
+}
+
+function describeEndReason(reason: string): string {
+  if (reason === "no_consent") return wording.noConsent;
+  return reason === LEFT_UNATTENDED ? lockWording.leftUnattended : reason;
 }
 
 export function headerFacts({ interview, project }: OpenedReview, now: number): Fact[] {
@@ -25,7 +32,7 @@ export function headerFacts({ interview, project }: OpenedReview, now: number): 
     { name: wording.quotaCells, value: cells.map(cellName).join("\n"), long: true },
     {
       name: wording.endReason,
-      value: endReason === "no_consent" ? wording.noConsent : reason,
+      value: describeEndReason(reason),
       long: true,
     },
     { name: wording.note, value: note ?? "", long: true },

@@ -1,9 +1,11 @@
 import { useEffect } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 
+import { UnlockButton } from "@/components/lock/unlock-button";
 import { RichText } from "@/components/survey/rich-text";
 import { Button, haptics, Icon, Pill, Text } from "@/components/ui";
 import { iconSize, maxWidth, radius, space, stroke } from "@/constants/tokens";
+import { useLocked } from "@/contexts/locked-context";
 import { usePhrases } from "@/contexts/survey-context";
 import { useTheme } from "@/contexts/theme-context";
 import { useAnnouncement } from "@/hooks/use-announcement";
@@ -21,6 +23,7 @@ interface ClosingPageProps {
   readonly ending: EndingView;
   readonly onNextInterview: () => void;
   readonly onLeave: () => void;
+  readonly onDone?: () => void;
 }
 
 const OUTCOME_PHRASES = {
@@ -29,18 +32,20 @@ const OUTCOME_PHRASES = {
   broken_off: "outcomeBrokenOff",
 } as const;
 
-export function ClosingPage({ interview, ending, onNextInterview, onLeave }: ClosingPageProps) {
+export function ClosingPage(props: ClosingPageProps) {
+  const { interview, ending, onNextInterview, onLeave, onDone } = props;
   const { live, practice } = interview;
   const { colors } = useTheme();
   const phrases = usePhrases();
   const { side, isShort, insets } = useRunnerMargins();
+  const locked = useLocked();
   const unsaved = useLive(live, (state) => state.saveFailed);
   useAnnouncement(phrases("thankYou"));
   useEffect(() => haptics.success(), []);
 
   return (
     <>
-      <RunnerHeader interview={interview} />
+      <RunnerHeader interview={interview} actions={locked && <UnlockButton />} />
       <ScrollView
         contentContainerStyle={[
           styles.page,
@@ -63,32 +68,46 @@ export function ClosingPage({ interview, ending, onNextInterview, onLeave }: Clo
             {phrases("thankYou")}
           </Text>
           <RichText muted center runs={ending.text} />
-          <View style={styles.facts}>
-            {!unsaved && (
-              <Pill tone="success" icon="shield-checkmark" label={phrases("savedOnDevice")} />
-            )}
-            {ending.outcome !== "complete" && (
-              <Pill label={phrases(OUTCOME_PHRASES[ending.outcome])} />
+          {!locked && (
+            <View style={styles.facts}>
+              {!unsaved && (
+                <Pill tone="success" icon="shield-checkmark" label={phrases("savedOnDevice")} />
+              )}
+              {ending.outcome !== "complete" && (
+                <Pill label={phrases(OUTCOME_PHRASES[ending.outcome])} />
+              )}
+            </View>
+          )}
+        </View>
+        {locked ? (
+          <View style={[styles.actions, isShort && styles.half]}>
+            {onDone ? (
+              <Button label={phrases("done")} onPress={onDone} />
+            ) : (
+              <Text variant="heading" center>
+                {phrases("handBack")}
+              </Text>
             )}
           </View>
-        </View>
-        <View style={[styles.actions, isShort && styles.half]}>
-          <SaveFailure live={live} />
-          {/* What follows a practice is practice too, which no real respondent should get by habit. */}
-          <Button
-            variant={practice ? "outlined" : "filled"}
-            trailingIcon={practice ? undefined : "arrow-forward"}
-            label={phrases(practice ? "practiseAgain" : "nextInterview")}
-            disabled={unsaved}
-            onPress={onNextInterview}
-          />
-          <Button
-            variant={practice ? "filled" : "outlined"}
-            label={phrases("backToProject")}
-            onPress={onLeave}
-          />
-          <ClosingNote interview={interview} />
-        </View>
+        ) : (
+          <View style={[styles.actions, isShort && styles.half]}>
+            <SaveFailure live={live} />
+            {/* What follows a practice is practice too, which no real respondent should get by habit. */}
+            <Button
+              variant={practice ? "outlined" : "filled"}
+              trailingIcon={practice ? undefined : "arrow-forward"}
+              label={phrases(practice ? "practiseAgain" : "nextInterview")}
+              disabled={unsaved}
+              onPress={onNextInterview}
+            />
+            <Button
+              variant={practice ? "filled" : "outlined"}
+              label={phrases("backToProject")}
+              onPress={onLeave}
+            />
+            <ClosingNote interview={interview} />
+          </View>
+        )}
       </ScrollView>
     </>
   );

@@ -1,7 +1,11 @@
 import { useState } from "react";
 import { Keyboard } from "react-native";
 
+import { ChoosePinSheet } from "@/components/lock/choose-pin-sheet";
+import { UnlockButton } from "@/components/lock/unlock-button";
+import { useLocking } from "@/components/lock/use-locking";
 import { Button, IconButton, PopupMenu, type IconName } from "@/components/ui";
+import { useLocked } from "@/contexts/locked-context";
 import { usePhrases } from "@/contexts/survey-context";
 import { useTheme } from "@/contexts/theme-context";
 import { useLayout } from "@/hooks/use-layout";
@@ -26,6 +30,12 @@ export function HeaderActions({ interview, onPause }: HeaderActionsProps) {
   // A sheet over a stimulus that is shown only once would falsify it.
   const taken = useLive(live, isTaken);
   const close = () => setOpened(null);
+  const locked = useLocked();
+  const { lockDevice, pinSheet } = useLocking({
+    kind: "handover",
+    projectId: project.id,
+    interviewId: interview.id,
+  });
 
   function open(what: typeof opened) {
     Keyboard.dismiss();
@@ -37,24 +47,32 @@ export function HeaderActions({ interview, onPause }: HeaderActionsProps) {
       {languages.length > 1 && !taken && (
         <Action icon="language" label={phrases("language")} onPress={() => open("language")} />
       )}
-      <Action icon="pause-circle-outline" label={phrases("pause")} onPress={onPause} />
-      <PopupMenu
-        disabled={taken}
-        label={phrases("interviewOptions")}
-        items={[
-          {
-            label: phrases("interviewNote"),
-            icon: "create-outline",
-            onPress: () => open("note"),
-          },
-          {
-            label: phrases("breakOff"),
-            icon: "stop-circle-outline",
-            destructive: true,
-            onPress: () => open("break-off"),
-          },
-        ]}
-      />
+      {locked ? (
+        <UnlockButton disabled={taken} />
+      ) : (
+        <>
+          <Action icon="pause-circle-outline" label={phrases("pause")} onPress={onPause} />
+          <PopupMenu
+            disabled={taken}
+            label={phrases("interviewOptions")}
+            items={[
+              { label: phrases("handOver"), icon: "lock-closed-outline", onPress: lockDevice },
+              {
+                label: phrases("interviewNote"),
+                icon: "create-outline",
+                onPress: () => open("note"),
+              },
+              {
+                label: phrases("breakOff"),
+                icon: "stop-circle-outline",
+                destructive: true,
+                onPress: () => open("break-off"),
+              },
+            ]}
+          />
+        </>
+      )}
+      <ChoosePinSheet {...pinSheet} />
       <LanguageSheet
         live={live}
         languages={languages}

@@ -3,6 +3,7 @@ import { useState } from "react";
 import { Keyboard } from "react-native";
 
 import { Button, ConfirmDialog } from "@/components/ui";
+import { useLocked } from "@/contexts/locked-context";
 import { usePhrases } from "@/contexts/survey-context";
 
 import { mayGoBack } from "./page-state";
@@ -12,6 +13,7 @@ import { useLive, type LiveProps } from "./use-live";
 export function LeaveGuard({ live }: LiveProps) {
   const navigation = useNavigation();
   const phrases = usePhrases();
+  const locked = useLocked();
   const ended = useLive(live, (state) => state.ending !== null);
   const begun = useLive(live, (state) => state.begun);
   const unsaved = useLive(live, (state) => state.saveFailed);
@@ -21,6 +23,7 @@ export function LeaveGuard({ live }: LiveProps) {
   usePreventRemove(!ended || unsaved, ({ data }) => {
     // Android's back button steps through the pages before it asks to leave.
     if (data.action.type === "GO_BACK" && mayGoBack(live.state.get())) return void live.back();
+    if (locked) return;
     Keyboard.dismiss();
     void live.finishQuestions();
     setExit(data.action);

@@ -1,4 +1,4 @@
-import { useLayoutEffect } from "react";
+import { useLayoutEffect, type ReactNode } from "react";
 
 import { ignoreAllTaps, ignoreSecondTap } from "@/components/ui";
 import type { OpenedInterview } from "@/lib/services/interview/runner.types";
@@ -15,6 +15,10 @@ interface RunningInterviewProps {
   readonly fontFamily?: string;
   readonly onNextInterview: (language: string) => void;
   readonly onLeave: () => void;
+  /** Lets the respondent leave the closing page of a locked device. */
+  readonly onDone?: () => void;
+  /** Shown in the project's design and language. */
+  readonly children?: ReactNode;
 }
 
 export function RunningInterview(props: RunningInterviewProps) {
@@ -29,12 +33,14 @@ export function RunningInterview(props: RunningInterviewProps) {
           ending={ending}
           onNextInterview={() => onNextInterview(live.state.get().language.code)}
           onLeave={onLeave}
+          onDone={props.onDone}
         />
       ) : (
         <InterviewPages interview={interview} onPause={onLeave} />
       )}
       <PageTurnGuard live={live} />
       <LeaveGuard live={live} />
+      {props.children}
     </ProjectThemeProvider>
   );
 }

@@ -8,6 +8,8 @@ import type { Session } from "@/lib/db/session.repository";
 import type { DeviceCore } from "@/lib/device/device.types";
 
 import { createRunnerService } from "./interview/runner.service";
+import { createLockService } from "./lock/lock.service";
+import { createStandService } from "./lock/stand.service";
 import { createProjectService } from "./project.service";
 import { createQuotaService } from "./quota/quota.service";
 import { openSync } from "./sync/open-sync";
@@ -51,6 +53,9 @@ export async function openAccount({ device, session, backend, mediaStore }: Acco
     projects,
     fullCells,
   });
+  const lock = createLockService(scope, device);
+  const updateProjects = () => updates.run({ automatic: true });
+  const stand = createStandService({ clock, lock, runner, interviews, updateProjects });
 
   function afterDeleting(deleted?: InterviewSummary) {
     // Only the server knows whether it counts an interview whose answers got no reply.
@@ -60,7 +65,7 @@ export async function openAccount({ device, session, backend, mediaStore }: Acco
     return Promise.all([deleted && runner.forget(deleted), updates.cleanUp()]);
   }
 
-  await Promise.all([interviews.load(), projects.load(), quotas.load()]);
+  await Promise.all([interviews.load(), projects.load(), quotas.load(), lock.load()]);
   const sync = await openSync({
     device,
     scope,
@@ -92,6 +97,8 @@ export async function openAccount({ device, session, backend, mediaStore }: Acco
     quotas,
     updates,
     runner,
+    lock,
+    stand,
     sync,
 
     /** For subscriptions and timers, none of which may outlive the sign-in. */
