@@ -1,11 +1,13 @@
 import { createContext, use, useEffect, useEffectEvent } from "react";
 import type { View } from "react-native";
 
+import type { Finisher } from "@/lib/services/interview/live-interview.types";
+
 /** What a question may ask of the page that it is on. It never changes, so it redraws nothing. */
 export interface PageControls {
   /** Each of these two returns the way to undo it. */
   readonly holdNext: () => () => void;
-  readonly beforeLeaving: (finish: () => Promise<void> | void) => () => void;
+  readonly beforeLeaving: (finish: Finisher) => () => void;
   /** Scrolls just far enough to show the view. */
   readonly reveal: (view: View | null) => void;
   /** Whether at least half of the view is scrolled into view. */
@@ -36,7 +38,7 @@ export function useHoldNext(held: boolean): void {
 }
 
 /** Awaited before Next, Back, Pause, breaking off or the page's time limit, ahead of the checks. */
-export function useBeforeLeaving(finish: () => Promise<void> | void): void {
+export function useBeforeLeaving(finish: Finisher): void {
   const { beforeLeaving } = usePageControls();
   const finishNow = useEffectEvent(finish);
   useEffect(() => beforeLeaving(() => finishNow()), [beforeLeaving]);

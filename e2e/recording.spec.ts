@@ -29,12 +29,12 @@ function watchMicrophone(page) {
   return page.evaluateHandle(() => {
     const microphone = { tracks: [], started: null, muted: false, givesNoBytes: false };
     const { start } = MediaRecorder.prototype;
-    MediaRecorder.prototype.start = function () {
+    MediaRecorder.prototype.start = function (chunkMs) {
       microphone.started = new Promise((done) => this.addEventListener("start", () => done(null)));
       this.addEventListener("dataavailable", (event) => {
         if (microphone.givesNoBytes) Object.defineProperty(event, "data", { value: new Blob() });
       });
-      start.call(this);
+      start.call(this, chunkMs);
     };
     const open = navigator.mediaDevices.getUserMedia.bind(navigator.mediaDevices);
     navigator.mediaDevices.getUserMedia = async (wanted) => {
@@ -191,14 +191,16 @@ test("no take is lost or kept unnoticed, be it silent, empty, interrupted or too
     await expect.poll(trackStates).toEqual(["ended"]);
   });
 
-  await test.step("a take that a kill cut off is asked for again, and the earlier ones stay", async () => {
+  await test.step("a take that a kill cut off is added to the earlier ones", async () => {
     await app.button("Back").tap();
     await app.button("Continue recording").tap();
-    await expect(app.button("Stop recording")).toBeVisible();
+    await sayAWord();
+    await page.waitForTimeout(2000);
     await app.relaunch();
     await app.projectCard(project).tap();
     await app.button(/^Carry on/).tap();
-    await expect(page.getByText("Please record again")).toBeVisible();
+    await expect(app.button("Continue recording")).toBeEnabled();
+    await expect(page.getByText("Please record again")).toHaveCount(0);
     await app.button("Next").tap();
   });
 
@@ -207,7 +209,7 @@ test("no take is lost or kept unnoticed, be it silent, empty, interrupted or too
   await app.button("Finish").tap();
 
   const answers = await sendAndRead({ app, agency }, project);
-  expect(answers.voice.value).toHaveLength(2);
+  expect(answers.voice.value).toHaveLength(3);
   expect(answers.brief.value).toMatchObject([{ durationMs: 1000 }]);
   const named = [...answers.voice.value, ...answers.brief.value].map(
     ({ mediaId }) => `${mediaId}.webm`,

@@ -1,13 +1,15 @@
 const { CodeGenerator, withAppDelegate } = require("expo/config-plugins");
 
-// The folder is the root of lib/device/expo-file-store.ts.
+// These are the root of lib/device/expo-file-store.ts, and where expo-audio writes an open recording.
 const EXCLUDE_FILES_FROM_BACKUP = `
-    var fieldlarkFiles = FileManager.default.urls(for: .documentDirectory, in: .userDomainMask)[0]
-      .appendingPathComponent("fieldlark", isDirectory: true)
-    try? FileManager.default.createDirectory(at: fieldlarkFiles, withIntermediateDirectories: true)
-    var noBackup = URLResourceValues()
-    noBackup.isExcludedFromBackup = true
-    try? fieldlarkFiles.setResourceValues(noBackup)
+    for name in ["fieldlark", "ExpoAudio"] {
+      var folder = FileManager.default.urls(for: .documentDirectory, in: .userDomainMask)[0]
+        .appendingPathComponent(name, isDirectory: true)
+      try? FileManager.default.createDirectory(at: folder, withIntermediateDirectories: true)
+      var noBackup = URLResourceValues()
+      noBackup.isExcludedFromBackup = true
+      try? folder.setResourceValues(noBackup)
+    }
 `;
 
 /** Keeps respondents' files out of iCloud. expo-file-system has no call for this. */

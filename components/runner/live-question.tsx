@@ -25,6 +25,7 @@ function actionsOf(live: LiveInterview, key: string): QuestionActions<QuestionTy
     setProgress: (progress) => live.setProgress(key, progress),
     attach: (file, toAnswer) => live.attach(key, file, toAnswer),
     saved: live.saved,
+    spoken: live.spokenAnswer(key),
   };
 }
 

@@ -1,5 +1,6 @@
 import type { ComponentType } from "react";
 
+import type { CachedFile } from "@/lib/device/camera.types";
 import type {
   AnswerDetails,
   MissingReason,
@@ -8,7 +9,8 @@ import type {
   QuestionView,
   ValueOf,
 } from "@/lib/engine";
-import type { AnswerWithFile, CapturedFile } from "@/lib/services/interview/live-interview.types";
+import type { AnswerWithFile } from "@/lib/services/interview/live-interview.types";
+import type { SpokenAnswer } from "@/lib/services/interview/spoken-answers";
 
 /** The same object for as long as the question is shown. Every change is saved as it is made. */
 export interface QuestionActions<T extends QuestionTypeName> {
@@ -27,9 +29,10 @@ export interface QuestionActions<T extends QuestionTypeName> {
    * resolves: the runner then shows the failure, and keeps file and answer for the next attempt.
    */
   readonly attach: (
-    file: CapturedFile,
+    file: CachedFile,
     toAnswer: (mediaId: string, newest: QuestionView<T>) => AnswerWithFile<ValueOf<T>>,
   ) => Promise<void>;
+  readonly spoken: SpokenAnswer;
 }
 
 export interface ReviewProps<T extends QuestionTypeName> {

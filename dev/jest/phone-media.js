@@ -7,10 +7,10 @@ const useOne = (create) => useState(create)[0];
 
 function recorder() {
   return Object.assign(new EventEmitter(), {
-    uri: "file:///cache/take.m4a",
+    uri: "file:///documents/Audio/recording.aac",
     isRecording: false,
     status: { durationMillis: 0, metering: -20 },
-    stopFails: false,
+    release: jest.fn(),
     prepareToRecordAsync: jest.fn(async () => undefined),
     record() {
       this.isRecording = true;
@@ -22,10 +22,8 @@ function recorder() {
       return this.status;
     },
     async stop() {
-      const hasError = this.stopFails;
       Object.assign(this, { isRecording: false, status: { durationMillis: 0 } });
-      const url = hasError ? null : this.uri;
-      this.emit("recordingStatusUpdate", { isFinished: true, hasError, url });
+      this.emit("recordingStatusUpdate", { isFinished: true, hasError: false, url: this.uri });
     },
   });
 }
@@ -46,7 +44,7 @@ function player(announce) {
 const audioPlayer = () =>
   Object.assign(
     player((self) => self.emit("playbackStatusUpdate", { playing: self.playing })),
-    { isLoaded: true, seekTo: jest.fn(async () => undefined) },
+    { isLoaded: true, release: jest.fn(), seekTo: jest.fn(async () => undefined) },
   );
 const videoPlayer = () =>
   Object.assign(
@@ -60,7 +58,8 @@ const expoAudio = {
   getRecordingPermissionsAsync: async () => ({ granted: true }),
   requestRecordingPermissionsAsync: async () => ({ granted: true }),
   setAudioModeAsync: jest.fn(async () => undefined),
-  useAudioRecorder: jest.fn(() => useOne(recorder)),
+  AudioModule: { AudioRecorder: jest.fn(recorder) },
+  createAudioPlayer: jest.fn(audioPlayer),
   useAudioPlayer: jest.fn(() => useOne(audioPlayer)),
 };
 

@@ -1,15 +1,11 @@
 import type { Camera } from "@/lib/device/camera.types";
 import { expoCamera } from "@/lib/device/expo-camera";
 
-/** The browser's picker needs no camera, so only a site setting that blocks it counts as denial. */
-async function isNotBlocked(): Promise<boolean> {
-  const { state } = await navigator.permissions.query({ name: "camera" });
-  return state !== "denied";
-}
+import { browserPermission } from "./browser-permission";
 
-/** In a browser expo-image-picker always reports the permission as granted. */
+/** In a browser expo-image-picker always reports the permission as granted, and has no cache. */
 export const browserCamera: Camera = {
   ...expoCamera,
-  permission: { isGranted: isNotBlocked, request: isNotBlocked },
+  permission: browserPermission("camera"),
   emptyCache: async () => undefined,
 };

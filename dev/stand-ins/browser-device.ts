@@ -4,13 +4,18 @@ import { expoDevice } from "@/lib/device/expo-device";
 import { browserCamera } from "./browser-camera";
 import { BrowserDatePicker } from "./browser-date-picker";
 import { browserFileStore } from "./browser-file-store";
+import { browserLocator } from "./browser-locator";
+import { browserMicrophone } from "./browser-microphone";
 
 /** The real device, with stand-ins for only what a browser lacks. */
 export function browserDevice(): Device {
+  const files = browserFileStore();
   return {
     ...expoDevice,
-    files: browserFileStore(),
+    files,
     camera: browserCamera,
+    microphone: browserMicrophone(files),
+    locator: browserLocator,
     DatePicker: BrowserDatePicker,
     systemId: async () => null,
     openSettings: async () =>

@@ -9,6 +9,7 @@ import manifest from "@/package.json";
 
 import { type MemoryStore, memoryStore } from "./memory-store";
 import { nodeFileStore } from "./node-file-store";
+import { nodeLocator, nodeMicrophone } from "./node-sensors";
 
 interface NodeDevice extends DeviceCore {
   readonly store: MemoryStore;
@@ -23,10 +24,13 @@ interface NodeDevice extends DeviceCore {
 export function nodeDevice(): NodeDevice {
   const folder = mkdtempSync(path.join(tmpdir(), "fieldlark-device-"));
   const listeners = new Set<(online: boolean) => void>();
+  const files = nodeFileStore(folder);
   let online = true;
   return {
     store: memoryStore(),
-    files: nodeFileStore(folder),
+    files,
+    microphone: nodeMicrophone(files),
+    locator: nodeLocator(),
     connectivity: {
       watch(listener) {
         listeners.add(listener);

@@ -120,7 +120,7 @@ export async function capturedFiles(page: Page) {
     const read = async (file, blob) => [file, new Uint8Array(await blob.arrayBuffer())];
     return Promise.all(
       paths.flatMap((file, at) =>
-        file.includes("interviews/media") ? [read(file, blobs[at])] : [],
+        /interviews\/media.*\.(jpg|webm|m4a)$/.test(file) ? [read(file, blobs[at])] : [],
       ),
     );
   });

@@ -120,6 +120,8 @@ export function createInterviewRepository(scope: AccountScope, device: DeviceFac
 
     /** Moves the file into the interview's folder. It belongs to the interview once a save lists it. */
     addMedia: (capture: Capture) => media.adopt(device.randomId(), capture),
+    /** For recordings, which are written straight into the interview's folder. */
+    mediaFolder: media,
 
     /**
      * Stores a step of sending. If the store refuses, the step is kept in memory: a full device is

@@ -1,4 +1,5 @@
 import type { InterviewContent, Outcome } from "@/lib/engine/interview/content.types";
+import type { AuditPart, InterviewAudit, InterviewLocation } from "@/lib/protocol/evidence";
 import type { MediaKind } from "@/lib/protocol/media-upload";
 
 // Times are milliseconds since 1970.
@@ -64,11 +65,18 @@ interface InterviewIdentity {
   readonly startedAt: number;
 }
 
+export interface StoredAudit extends InterviewAudit {
+  /** The file that is being recorded. It is noted before the microphone opens, and never sent. */
+  readonly openPart?: AuditPart;
+}
+
 /** What the runner saves. It is complete once `content.outcome` is set. */
 export interface InterviewDraft extends InterviewIdentity {
   readonly contentHash: string;
   readonly content: InterviewContent;
   readonly media: readonly MediaFile[];
+  readonly location?: InterviewLocation;
+  readonly audit?: StoredAudit;
 }
 
 interface SendState {

@@ -1,11 +1,11 @@
+import type { Permission } from "./permission";
+
 export type PhotoSource = "camera" | "library";
 
-/** The right to use the camera or the microphone. */
-export interface Permission {
-  /** Never prompts, so it is safe to call each time the app comes back. */
-  isGranted(): Promise<boolean>;
-  /** Prompts if the system still allows it, and tells whether access was given. */
-  request(): Promise<boolean>;
+/** A picture that lies in the cache. */
+export interface CachedFile {
+  readonly sourceUri: string;
+  readonly contentType: string;
 }
 
 /** Before Android 10 the camera also needs storage, which is asked for only as it opens. */

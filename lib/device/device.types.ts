@@ -3,6 +3,8 @@ import type { ComponentType, ReactNode } from "react";
 
 import type { Camera } from "./camera.types";
 import type { FileStore } from "./file-store.types";
+import type { Locator } from "./locator.types";
+import type { Microphone } from "./microphone.types";
 
 export type KeyValueStore = Pick<
   AsyncStorageStatic,
@@ -28,6 +30,8 @@ export interface DeviceCore {
   readonly files: FileStore;
   readonly connectivity: Connectivity;
   readonly clock: Clock;
+  readonly microphone: Microphone;
+  readonly locator: Locator;
   readonly appVersion: string;
   /** The system's id for this device. It may be missing or change. */
   systemId(): Promise<string | null>;

@@ -10,6 +10,7 @@ import {
 } from "expo-image-picker";
 
 import { CameraRefused, CameraStuck, type Camera } from "./camera.types";
+import { expoPermission } from "./permission";
 
 /** Full quality here, because every photo is encoded once more before it is kept. */
 const ONE_PHOTO: ImagePickerOptions = { mediaTypes: "images", quality: 1, exif: false };
@@ -20,10 +21,7 @@ const photoUri = (result: ImagePickerResult) => result.assets?.[0]?.uri ?? null;
 let openPicks = 0;
 
 export const expoCamera: Camera = {
-  permission: {
-    isGranted: async () => (await getCameraPermissionsAsync()).granted,
-    request: async () => (await requestCameraPermissionsAsync()).granted,
-  },
+  permission: expoPermission(getCameraPermissionsAsync, requestCameraPermissionsAsync),
   async pick(source) {
     const launch = source === "camera" ? launchCameraAsync : launchImageLibraryAsync;
     openPicks += 1;

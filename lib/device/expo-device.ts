@@ -10,6 +10,8 @@ import { AppState, Platform } from "react-native";
 import type { Device } from "./device.types";
 import { expoCamera } from "./expo-camera";
 import { expoFileStore } from "./expo-file-store";
+import { expoLocator } from "./expo-locator";
+import { expoMicrophone } from "./expo-microphone";
 import { systemClock } from "./system-clock";
 import { SystemDatePicker } from "./system-date-picker";
 
@@ -29,6 +31,8 @@ export const expoDevice: Device = {
   systemId: async () => (Platform.OS === "android" ? getAndroidId() : getIosIdForVendorAsync()),
   randomId: randomUUID,
   camera: expoCamera,
+  microphone: expoMicrophone(expoFileStore),
+  locator: expoLocator,
   DatePicker: SystemDatePicker,
   openSettings,
   restart: () => reloadAppAsync(),

@@ -1,85 +1,111 @@
 import {
+  AudioModule,
   AudioQuality,
   getRecordingPermissionsAsync,
   IOSOutputFormat,
   requestRecordingPermissionsAsync,
   type AudioRecorder,
   type RecordingOptions,
-  type RecordingStatus,
 } from "expo-audio";
+import { File, Paths } from "expo-file-system";
 import { Platform } from "react-native";
 
+import { ADTS_CONTENT_TYPE, adtsLengthMs } from "./adts";
 import { setAudioMode } from "./audio-mode";
-import type { Permission } from "./camera.types";
-import type { Microphone } from "./microphone.types";
+import type { FileStore } from "./file-store.types";
+import type { Microphone, Recording, RecordingQuality } from "./microphone.types";
+import { expoPermission } from "./permission";
 
-const CONTENT_TYPE = Platform.OS === "web" ? "audio/webm" : "audio/mp4";
+/**
+ * expo-audio chooses its own file in the documents folder. This note names that file and the path
+ * that it belongs at, so that it also gets there after a kill.
+ */
+const OPEN_RECORDING_NOTE = "open-recording";
 
-/** Mono AAC on both phones, about 0.42 MB a minute. */
-export const SPEECH_PRESET: RecordingOptions = {
-  extension: ".m4a",
-  sampleRate: 44_100,
+const optionsFor = (quality: RecordingQuality): RecordingOptions => ({
+  ...quality,
+  // iOS takes the container from the extension, and writes ADTS for this one.
+  extension: ".aac",
+  directory: "document",
   numberOfChannels: 1,
-  bitRate: 56_000,
   isMeteringEnabled: true,
-  android: { outputFormat: "mpeg4", audioEncoder: "aac" },
+  android: { outputFormat: "aac_adts", audioEncoder: "aac" },
   ios: { outputFormat: IOSOutputFormat.MPEG4AAC, audioQuality: AudioQuality.HIGH },
-  // Without `bitsPerSecond`, of which a browser sets nine tenths aside for a picture.
-  web: { mimeType: CONTENT_TYPE },
-};
+  web: {},
+});
 
-export const microphonePermission: Permission = {
-  isGranted: async () => (await getRecordingPermissionsAsync()).granted,
-  request: async () => (await requestRecordingPermissionsAsync()).granted,
-};
-
-/** `stop()` resolves even when the file is broken. Only this event says how a take ended. */
-function nextEnding(recorder: AudioRecorder): Promise<RecordingStatus> {
-  return new Promise((resolve) => {
-    const subscription = recorder.addListener("recordingStatusUpdate", (status) => {
-      if (!status.isFinished) return;
-      subscription.remove();
-      resolve(status);
-    });
-  });
+/** `useAudioRecorder` would release the recorder when its view goes, in the middle of a take. */
+function createRecorder(options: RecordingOptions): AudioRecorder {
+  const ofPlatform = Platform.OS === "ios" ? options.ios : options.android;
+  return new AudioModule.AudioRecorder({ ...options, ...ofPlatform });
 }
 
-export function expoMicrophone(recorder: AudioRecorder): Microphone {
-  let reported: Promise<unknown> | undefined;
-  let ending: RecordingStatus | undefined;
-
+function recordingOf(recorder: AudioRecorder, finish: () => Promise<void>): Recording {
+  // Android goes on claiming to record after an error. Only this event says that it has ended.
+  let ended = false;
+  const subscription = recorder.addListener("recordingStatusUpdate", (status) => {
+    ended ||= status.isFinished;
+  });
   return {
-    async open() {
-      await setAudioMode("recording");
-      // Without options, iOS would write over the previous take.
-      await recorder.prepareToRecordAsync(SPEECH_PRESET);
-      try {
-        recorder.record();
-      } catch (error) {
-        // Android refuses to prepare again until the failed recorder is stopped.
-        await recorder.stop();
-        throw error;
-      }
-      ending = undefined;
-      reported = nextEnding(recorder).then((status) => (ending = status));
-    },
     pause: () => recorder.pause(),
     resume: () => recorder.record(),
     read() {
       const { durationMillis, metering } = recorder.getStatus();
       // On iOS only this property asks the system. The status repeats what it was last told to do.
-      const capturing = recorder.isRecording && !ending;
+      const capturing = recorder.isRecording && !ended;
       return { capturing, elapsedMs: durationMillis, decibels: metering };
     },
     async close() {
-      await recorder.stop();
-      // Android always reports, a moment later. iOS may stay silent after an interruption.
-      if (Platform.OS === "android") await reported;
-      // iOS may refuse this during a call, which must not cost the take.
-      setAudioMode("playback").catch(() => undefined);
-      const uri = ending ? ending.url : recorder.uri;
-      if (!uri) throw new Error(ending?.error ?? "The recorder gave no file");
-      return { sourceUri: uri, contentType: CONTENT_TYPE };
+      subscription.remove();
+      await recorder.stop().finally(finish);
     },
+  };
+}
+
+export function expoMicrophone(files: FileStore): Microphone {
+  let recovered: Promise<void> | undefined;
+
+  async function moveNotedFile() {
+    if ((await files.size(OPEN_RECORDING_NOTE)) === null) return;
+    const [name = "", path] = (await files.readText(OPEN_RECORDING_NOTE)).split("\n");
+    const recorded = path && new File(Paths.document, name);
+    if (recorded && recorded.exists) await files.adopt(recorded.uri, path);
+    await files.remove(OPEN_RECORDING_NOTE);
+  }
+
+  const recover = () => (recovered ??= moveNotedFile().catch(() => undefined));
+
+  async function open(path: string, quality: RecordingQuality): Promise<Recording> {
+    await recover();
+    const options = optionsFor(quality);
+    const recorder = createRecorder(options);
+
+    async function finish() {
+      recorder.release();
+      // iOS may refuse this during a call, which must not cost the recording.
+      await setAudioMode("playback").catch(() => undefined);
+      await moveNotedFile();
+    }
+
+    try {
+      await setAudioMode("recording");
+      await recorder.prepareToRecordAsync(options);
+      // The name is relative, because the documents folder moves when iOS updates the app.
+      const name = recorder.uri?.split("/").slice(-2).join("/");
+      await files.writeText(OPEN_RECORDING_NOTE, `${name}\n${path}`);
+      recorder.record();
+    } catch (error) {
+      await finish();
+      throw error;
+    }
+    return recordingOf(recorder, finish);
+  }
+
+  return {
+    permission: expoPermission(getRecordingPermissionsAsync, requestRecordingPermissionsAsync),
+    contentType: ADTS_CONTENT_TYPE,
+    open,
+    recover,
+    lengthMs: (path) => recover().then(() => adtsLengthMs(files, path)),
   };
 }

@@ -1,3 +1,5 @@
+import type { Permission } from "./permission";
+
 export interface MicrophoneReading {
   /** False while paused, also when the system did it for a call. */
   readonly capturing: boolean;
@@ -7,18 +9,28 @@ export interface MicrophoneReading {
   readonly decibels?: number;
 }
 
-/** A file that the camera or the microphone left in the cache. */
-export interface CachedFile {
-  readonly sourceUri: string;
-  readonly contentType: string;
+export interface RecordingQuality {
+  readonly sampleRate: number;
+  readonly bitRate: number;
 }
 
-export interface Microphone {
-  /** Takes the microphone and starts a new file. */
-  open(): Promise<void>;
+export interface Recording {
   pause(): void;
   resume(): void;
   read(): MicrophoneReading;
-  /** Ends the file and frees the microphone. Rejects when the file is not whole. */
-  close(): Promise<CachedFile>;
+  /** Ends the file and frees the microphone. After a rejection, a part of the file may still play. */
+  close(): Promise<void>;
+}
+
+/** Paths are those of the `FileStore`. */
+export interface Microphone {
+  readonly permission: Permission;
+  /** The format that it records. A file in this format plays even when it was cut short. */
+  readonly contentType: string;
+  /** Starts to record into this file. Only one recording may be open at a time. */
+  open(path: string, quality: RecordingQuality): Promise<Recording>;
+  /** Puts the recording that a kill cut short at its path. Call it before any folder is deleted. */
+  recover(): Promise<void>;
+  /** The length of the sound in a closed or cut file. It is 0 when there is none. */
+  lengthMs(path: string): Promise<number>;
 }

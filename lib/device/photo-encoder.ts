@@ -1,6 +1,6 @@
 import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
 
-import type { CachedFile } from "./microphone.types";
+import type { CachedFile } from "./camera.types";
 
 const LONG_SIDE_PX = 2048;
 const JPEG_QUALITY = 0.82;

@@ -19,9 +19,10 @@ interface MediaFormat {
   readonly beginning: RegExp;
 }
 
-/** All that an interview may hold. Phones record MP4; browsers record WebM, Ogg or MP4. */
+/** All that an interview may hold. Phones record ADTS (MP4 in release 1), and browsers WebM. */
 const MEDIA_FORMATS: readonly MediaFormat[] = [
   { kind: "photo", contentType: "image/jpeg", extension: "jpg", beginning: /^ffd8ff/ },
+  { kind: "audio", contentType: "audio/aac", extension: "aac", beginning: /^fff[0189]/ },
   { kind: "audio", contentType: "audio/mp4", extension: "m4a", beginning: /^.{8}66747970/ },
   { kind: "audio", contentType: "audio/webm", extension: "webm", beginning: /^1a45dfa3/ },
   { kind: "audio", contentType: "audio/ogg", extension: "ogg", beginning: /^4f676753/ },

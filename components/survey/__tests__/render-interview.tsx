@@ -23,19 +23,21 @@ function memoryInterviewStore() {
     save: jest.fn(async () => undefined),
     adopt: jest.fn(async (capture) => ({ ...capture, id: `media-${++count}` })),
     open: async (media) =>
-      Object.fromEntries(media.map((file) => [file.id, { ...file, uri: file.sourceUri }])),
+      Object.fromEntries(
+        media.map((file) => [file.id, { ...file, uri: file.sourceUri ?? file.localPath }]),
+      ),
   };
 }
 
 /** An interview on the real engine, kept in memory. A stimulus is at `file:///stimuli/<ref>`. */
-export function openInterview({ questions, clock = systemClock, content, ...fields }) {
+export function openInterview({ questions, clock = systemClock, content, recordings, ...fields }) {
   const checked = checkProject({ ...BASICS, pages: [{ id: "page", questions }], ...fields });
   if (!checked.ok) throw new Error(checked.problems.map(({ message }) => message).join("\n"));
   const { project } = checked;
   const run = content
     ? resumeInterview(project, content, { clock })
     : startInterview(project, { clock, rotationSeed: 1, today: "2027-03-28" });
-  const interviewStore = memoryInterviewStore();
+  const interviewStore = { ...memoryInterviewStore(), recordings };
   const live = createLiveInterview(run, interviewStore);
   const stimuli = Object.fromEntries(
     referencedFiles(project).map(({ ref }) => [ref, `file:///stimuli/${ref}`]),

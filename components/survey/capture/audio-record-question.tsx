@@ -6,12 +6,14 @@ import { space } from "@/constants/tokens";
 import { usePhrases } from "@/contexts/survey-context";
 import { useSignal } from "@/hooks/use-signal";
 import { soundFocus } from "@/lib/services/recording/sound-focus";
+import { takeNoteOf } from "@/lib/services/recording/take-note";
 
 import type { InputProps, ReviewProps } from "../question.types";
 import { KeptRecording } from "./kept-recording";
 import { PermissionNotice } from "./permission-notice";
 import { RecorderPanel } from "./recorder-panel";
 import { RecordingParts } from "./recording-parts";
+import { RetakeChoice } from "./retake-choice";
 import { useRecording } from "./use-recording";
 
 const FAULTS = {
@@ -22,37 +24,70 @@ const FAULTS = {
 
 export function AudioRecordInput({ question, actions }: InputProps<"audio_record">) {
   const phrases = usePhrases();
-  const { recorder, state, earlierMs, start, denied } = useRecording({ question, actions });
+  const { recorder, state, isRetake, earlierMs, start, denied } = useRecording({
+    question,
+    actions,
+  });
   const microphoneTaken = useSignal(soundFocus.recording);
+  const note = takeNoteOf(question.progress);
+  const parts = question.value ?? [];
   const idle = state.phase === "idle";
-  const fault = idle && (state.fault ?? (question.progress.takeOpen ? "lost" : null));
-  const canRecord = idle && !denied && !microphoneTaken;
-  const view = useReveal(state.phase === "recording");
+  const fault = idle && !denied && !question.missing && (state.fault ?? (note.lost && "lost"));
+  // An open take that nothing is recording is being recovered, and a new one would replace its note.
+  const recovering = idle && note.takeOpen && !fault;
+  const canRecord = idle && !denied && !microphoneTaken && !recovering;
+  const view = useReveal(state.phase === "recording" || (idle && note.retakeMs > 0));
+
+  function remove() {
+    actions.answer(null);
+    actions.setProgress({ lost: false });
+  }
+
+  function renderControls() {
+    if (idle && note.retakeMs > 0) {
+      return (
+        <RetakeChoice
+          earlier={parts}
+          retake={{ mediaId: note.take, durationMs: note.retakeMs }}
+          spoken={actions.spoken}
+        />
+      );
+    }
+    if (idle && parts.length > 0) {
+      return (
+        <KeptRecording
+          question={question}
+          value={parts}
+          canRecord={canRecord}
+          onContinue={() => void start(false)}
+          onRetake={() => void start(true)}
+          onDelete={remove}
+        />
+      );
+    }
+    if (idle && denied) return null;
+    return (
+      <RecorderPanel
+        recorder={recorder}
+        phase={state.phase}
+        earlierMs={earlierMs}
+        limits={question.params}
+        canRecord={canRecord}
+        canCancel={isRetake}
+        onRecord={() => void start(false)}
+      />
+    );
+  }
 
   return (
     <View ref={view} collapsable={false} style={styles.question}>
       {denied && <PermissionNotice to="microphone" />}
-      {!denied && fault && <Notice tone="danger" message={phrases(FAULTS[fault])} />}
-      {idle && question.value?.length ? (
-        <KeptRecording
-          question={question}
-          value={question.value}
-          canRecord={canRecord}
-          onRecord={(mode) => void start(mode)}
-          onDelete={() => actions.answer(null)}
-        />
+      {fault === "lost" && parts.length > 0 ? (
+        <Notice tone="warning" message={phrases("recordingNothingAdded")} />
       ) : (
-        !(idle && denied) && (
-          <RecorderPanel
-            recorder={recorder}
-            phase={state.phase}
-            earlierMs={earlierMs}
-            limits={question.params}
-            canRecord={canRecord}
-            onRecord={() => void start("anew")}
-          />
-        )
+        fault && <Notice tone="danger" message={phrases(FAULTS[fault])} />
       )}
+      {renderControls()}
     </View>
   );
 }

@@ -3,6 +3,7 @@ import { useState } from "react";
 import { Button, Card, ConfirmDialog, Notice, Pill } from "@/components/ui";
 import { usePhrases } from "@/contexts/survey-context";
 import { recordedMs } from "@/lib/engine/question-types/capture/audio-record";
+import { takeNoteOf } from "@/lib/services/recording/take-note";
 
 import type { ReviewProps } from "../question.types";
 import { KeptActions } from "./kept-actions";
@@ -27,17 +28,13 @@ const QUESTIONS = {
 
 interface KeptRecordingProps extends ReviewProps<"audio_record"> {
   readonly canRecord: boolean;
-  readonly onRecord: (mode: "anew" | "continue") => void;
+  readonly onContinue: () => void;
+  readonly onRetake: () => void;
   readonly onDelete: () => void;
 }
 
-export function KeptRecording({
-  question,
-  value,
-  canRecord,
-  onRecord,
-  onDelete,
-}: KeptRecordingProps) {
+export function KeptRecording(props: KeptRecordingProps) {
+  const { question, value, canRecord, onContinue, onRetake, onDelete } = props;
   const phrases = usePhrases();
   const [intent, setIntent] = useState<keyof typeof QUESTIONS>("again");
   const [reply, setReply] = useState<"awaited" | "yes" | "no">("no");
@@ -48,14 +45,16 @@ export function KeptRecording({
 
   const { minSec, maxSec } = question.params;
   const totalMs = recordedMs(value);
-  const { ending } = question.progress;
+  const ending = question.missing ? null : takeNoteOf(question.progress).ending;
   const canContinue = ending === "interrupted" && maxSec * 1000 - totalMs >= SHORTEST_PART_MS;
   const dialog = QUESTIONS[intent];
 
   return (
     <>
       <Card>
-        {totalMs < minSec * 1000 ? (
+        {question.missing ? (
+          <Pill icon="remove-circle-outline" label={phrases("recordingNotUsed")} />
+        ) : totalMs < minSec * 1000 ? (
           <Pill
             tone="warning"
             icon="time-outline"
@@ -64,7 +63,7 @@ export function KeptRecording({
         ) : (
           <Pill tone="success" icon="checkmark-circle" label={phrases("recordingSaved")} />
         )}
-        <RecordingParts parts={value} warnOfSilence />
+        <RecordingParts parts={value} warnOfSilence={!question.missing} />
       </Card>
       {ending === "limit" && (
         <Notice tone="brand" icon="time-outline" message={phrases("recordingAtLimit")} />
@@ -75,7 +74,7 @@ export function KeptRecording({
           icon="mic"
           label={phrases("recordContinue")}
           disabled={!canRecord}
-          onPress={() => onRecord("continue")}
+          onPress={onContinue}
         />
       )}
       <KeptActions
@@ -98,7 +97,7 @@ export function KeptRecording({
         onConfirm={() => setReply("yes")}
         onCancel={() => setReply("no")}
         // Either step takes this view, and the dialog with it, off the screen.
-        onHidden={() => reply === "yes" && (intent === "delete" ? onDelete() : onRecord("anew"))}
+        onHidden={() => reply === "yes" && (intent === "delete" ? onDelete() : onRetake())}
       />
     </>
   );

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from "react-native";
 
-import { Card, Icon, Text, Touchable } from "@/components/ui";
+import { Card, Icon, Text, Touchable, type IconName } from "@/components/ui";
 import { iconSize, radius, space, target } from "@/constants/tokens";
 import { usePhrases, useRoom } from "@/contexts/survey-context";
 import { useTheme } from "@/contexts/theme-context";
@@ -20,10 +20,13 @@ interface RecorderPanelProps {
   readonly earlierMs: number;
   readonly limits: ParamsOf<"audio_record">;
   readonly canRecord: boolean;
+  /** A retake can be cancelled, which keeps the earlier recording. */
+  readonly canCancel: boolean;
   readonly onRecord: () => void;
 }
 
-export function RecorderPanel({ recorder, canRecord, onRecord, ...meter }: RecorderPanelProps) {
+export function RecorderPanel(props: RecorderPanelProps) {
+  const { recorder, canRecord, canCancel, onRecord, ...meter } = props;
   const phrases = usePhrases();
   const { colors } = useTheme();
   const { hasLargeText } = useLayout();
@@ -39,7 +42,16 @@ export function RecorderPanel({ recorder, canRecord, onRecord, ...meter }: Recor
         <LiveMeter meter={recorder.meter} {...meter} />
       </View>
       <View style={[styles.controls, hasLargeText && styles.wrapping, beside && styles.half]}>
-        <View style={slot} />
+        <View style={slot}>
+          {open && canCancel && (
+            <SideButton
+              icon="close"
+              name={phrases("retakeCancel")}
+              label={phrases("retakeCancelShort")}
+              onPress={() => void recorder.stop("cancelled")}
+            />
+          )}
+        </View>
         <Touchable
           aria-label={phrases(open ? "recordStop" : "record")}
           disabled={!open && !canRecord}
@@ -61,31 +73,40 @@ export function RecorderPanel({ recorder, canRecord, onRecord, ...meter }: Recor
         </Touchable>
         <View style={slot}>
           {open && (
-            <Touchable
-              aria-label={phrases(paused ? "recordResume" : "recordPause")}
-              onPress={() => (paused ? recorder.resume() : recorder.pause())}
-              style={styles.control}
-            >
-              <View
-                style={[
-                  styles.pause,
-                  { backgroundColor: paused ? colors.accent : colors.brand.fill },
-                ]}
-              >
-                <Icon
-                  name={paused ? "mic" : "pause"}
-                  size={iconSize.bar}
-                  color={paused ? colors.onAccent : colors.brand.ink}
-                />
-              </View>
-              <Text variant="label" center>
-                {phrases(paused ? "recordResumeShort" : "recordPauseShort")}
-              </Text>
-            </Touchable>
+            <SideButton
+              icon={paused ? "mic" : "pause"}
+              name={phrases(paused ? "recordResume" : "recordPause")}
+              label={phrases(paused ? "recordResumeShort" : "recordPauseShort")}
+              filled={paused}
+              onPress={paused ? recorder.resume : recorder.pause}
+            />
           )}
         </View>
       </View>
     </Card>
+  );
+}
+
+interface SideButtonProps {
+  readonly icon: IconName;
+  /** The full name, for a screen reader. */
+  readonly name: string;
+  readonly label: string;
+  readonly filled?: boolean;
+  readonly onPress: () => void;
+}
+
+function SideButton({ icon, name, label, filled, onPress }: SideButtonProps) {
+  const { colors } = useTheme();
+  return (
+    <Touchable aria-label={name} onPress={() => onPress()} style={styles.control}>
+      <View style={[styles.side, { backgroundColor: filled ? colors.accent : colors.brand.fill }]}>
+        <Icon name={icon} size={iconSize.bar} color={filled ? colors.onAccent : colors.brand.ink} />
+      </View>
+      <Text variant="label" center>
+        {label}
+      </Text>
+    </Touchable>
   );
 }
 
@@ -101,7 +122,7 @@ const styles = StyleSheet.create({
   ring: { ...centred, width: RING, height: RING, borderRadius: radius.round, borderWidth: 3 },
   disc: { ...centred, width: RING - 14, height: RING - 14, borderRadius: radius.round },
   square: { width: 36, height: 36, borderRadius: radius.small },
-  pause: {
+  side: {
     ...centred,
     width: target.option,
     height: target.option,

@@ -1,18 +1,14 @@
 import { useEffect, useState } from "react";
 
 import { useForegroundChange } from "@/hooks/use-foreground-change";
-import type { Permission } from "@/lib/device/camera.types";
+import { askIfNeeded, type Permission } from "@/lib/device/permission";
 
 /** Asks when the question opens, and looks again, without asking, on each return to the app. */
 export function usePermission(permission: Permission) {
   const [denied, setDenied] = useState(false);
 
   useEffect(() => {
-    void permission
-      .isGranted()
-      .then((granted) => granted || permission.request())
-      .catch(() => false)
-      .then((granted) => setDenied(!granted));
+    void askIfNeeded(permission).then((granted) => setDenied(!granted));
   }, [permission]);
 
   const recheck = async () => setDenied(!(await permission.isGranted().catch(() => false)));

@@ -1,4 +1,3 @@
-import { useAudioRecorder } from "expo-audio";
 import { useEffect, useState } from "react";
 
 import { haptics } from "@/components/ui";
@@ -7,74 +6,43 @@ import { useBeforeLeaving } from "@/contexts/page-controls-context";
 import { useForegroundChange } from "@/hooks/use-foreground-change";
 import { useSignal } from "@/hooks/use-signal";
 import { useStayAwake } from "@/hooks/use-stay-awake";
-import { expoMicrophone, microphonePermission, SPEECH_PRESET } from "@/lib/device/expo-microphone";
 import { recordedMs } from "@/lib/engine/question-types/capture/audio-record";
-import { discardCached } from "@/lib/services/recording/discard-cached";
-import {
-  createVoiceRecorder,
-  SHORTEST_TAKE_MS,
-  type Take,
-} from "@/lib/services/recording/voice-recorder";
+import { createVoiceRecorder } from "@/lib/services/recording/voice-recorder";
 
 import type { InputProps } from "../question.types";
 import { usePermission } from "./use-permission";
 
-/** Left free beyond the take itself, so that the interview can still be saved. */
-const SPARE_BYTES = 5_000_000;
-
-/** Joins the recorder to one question: its limit, its answer, and every way of leaving it. */
+/** Joins the recorder to one question, and stops it on every way of leaving the question. */
 export function useRecording({ question, actions }: InputProps<"audio_record">) {
-  const { files } = useDevice();
-  const permission = usePermission(microphonePermission);
-  const audioRecorder = useAudioRecorder(SPEECH_PRESET);
-  const [recorder] = useState(() => createVoiceRecorder(expoMicrophone(audioRecorder)));
+  const { spoken } = actions;
+  const permission = usePermission(useDevice().microphone.permission);
+  const [recorder] = useState(createVoiceRecorder);
   const state = useSignal(recorder.state);
-  const [earlierMs, setEarlierMs] = useState(0);
+  const [take, setTake] = useState({ isRetake: false, earlierMs: 0 });
 
   useStayAwake(state.phase !== "idle");
-  useBeforeLeaving(() => recorder.stop("interrupted"));
+  useEffect(() => void spoken.recover(), [spoken]);
+  useBeforeLeaving(async () => {
+    const wasRecording = recorder.state.get().phase !== "idle";
+    await recorder.stop("interrupted");
+    await spoken.recover();
+    // Going on at once would keep the earlier take, and nobody would see that it did.
+    return wasRecording && spoken.hasWaitingRetake() ? "stay" : undefined;
+  });
   useForegroundChange((inFront) => !inFront && void recorder.stop("interrupted"));
   useEffect(() => () => void recorder.stop("interrupted"), [recorder]);
-  // Otherwise Next would put the take in place of "Don't know", with nobody seeing it happen.
   useEffect(() => {
     if (question.missing) void recorder.stop("interrupted");
   }, [question.missing, recorder]);
 
-  // A kill leaves no playable file. This note outlasts it, so that the loss is shown.
-  useEffect(
-    () =>
-      recorder.state.subscribe(() =>
-        actions.setProgress({ takeOpen: recorder.state.get().phase !== "idle" }),
-      ),
-    [actions, recorder],
-  );
-
-  /** What was recorded before stays the answer until the new take is safe. */
-  async function start(mode: "anew" | "continue") {
-    const partsBefore = ({ value }: typeof question) => (mode === "continue" && value) || [];
-    const usedMs = recordedMs(partsBefore(question));
-    const limitMs = Math.floor(question.params.maxSec * 1000) - usedMs;
-    const takeBytes = (limitMs / 1000) * (SPEECH_PRESET.bitRate / 8);
-
-    async function keep({ durationMs, ending, ...file }: Take) {
-      if (durationMs < SHORTEST_TAKE_MS) {
-        await discardCached(files, file.sourceUri);
-        throw new Error("The take ended before a word could be said");
-      }
-      await actions.attach(file, (mediaId, newest) => ({
-        value: [...partsBefore(newest), { mediaId, durationMs }],
-      }));
-      actions.setProgress({ ending });
-      haptics.success();
-    }
-
+  async function start(retake: boolean) {
     if (question.missing) actions.setMissing(null);
     haptics.medium();
-    setEarlierMs(usedMs);
-    const hasRoom = async () => (await files.freeBytes()) >= takeBytes + SPARE_BYTES;
-    await recorder.start({ limitMs, hasRoom, keep });
+    setTake({ isRetake: retake, earlierMs: retake ? 0 : recordedMs(question.value ?? []) });
+    const plan = spoken.plan(question, retake);
+    await recorder.start({ ...plan, keep: (taken) => plan.keep(taken).then(haptics.success) });
     if (recorder.state.get().phase === "idle") await permission.recheck();
   }
 
-  return { recorder, state, earlierMs, start, denied: permission.denied };
+  return { recorder, state, ...take, start, denied: permission.denied };
 }

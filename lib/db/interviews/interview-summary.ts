@@ -1,7 +1,8 @@
 import type { Interview, InterviewSummary } from "../interview.types";
 
 export function summarise(interview: Interview): InterviewSummary {
-  const { content, media, contentHash, appVersion, utcOffsetMin, ...header } = interview;
+  const { content, media, location, audit, contentHash, appVersion, utcOffsetMin, ...header } =
+    interview;
   return {
     ...header,
     outcome: content.outcome,

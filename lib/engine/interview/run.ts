@@ -1,6 +1,7 @@
 import { LIMITS } from "../limits";
 import type { PhraseKey } from "../phrases";
 import { cleanText } from "../text/clean-text";
+import { auditStatus } from "./audit-status";
 import { buildContent, NO_CONSENT } from "./content";
 import type { Outcome } from "./content.types";
 import { answer, findTarget, setMissing, setOther } from "./editing";
@@ -75,6 +76,7 @@ export function createRun(session: Session): InterviewRun {
     },
     setPaused: session.clock.setPaused,
 
+    auditStatus: () => auditStatus(session),
     content,
     remember: (memory) => remember(memory, state, content()),
   };

@@ -1,3 +1,4 @@
+import type { AuditStatus } from "./audit-status";
 import type {
   AnswerDetails,
   DeviceMemory,
@@ -92,6 +93,9 @@ export interface InterviewRun {
   setNote(note: string): void;
   /** Stops the clocks, as while the app is in the background. */
   setPaused(paused: boolean): void;
+
+  /** Null if the project has no `audioAudit`. */
+  auditStatus(): AuditStatus | null;
 
   /** What to store after each change. */
   content(): InterviewContent;

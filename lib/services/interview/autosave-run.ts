@@ -1,11 +1,11 @@
 import type { MediaFile } from "@/lib/db/interview.types";
+import type { CachedFile } from "@/lib/device/camera.types";
 import type { InterviewRun, QuestionView } from "@/lib/engine";
 import { pathText } from "@/lib/engine/round-path";
 import { createSignal } from "@/utils/signal";
 
 import type {
   AnswerWithFile,
-  CapturedFile,
   InterviewStore,
   LiveState,
   MediaLibrary,
@@ -28,7 +28,6 @@ export function autosaveRun(
   earlier?: EarlierWork,
 ) {
   let files = earlier?.files ?? [];
-  let paused = false;
   const state = createSignal<LiveState>({
     page: run.page(),
     language: run.language(),
@@ -37,6 +36,7 @@ export function autosaveRun(
     media: earlier?.media ?? {},
     begun: earlier !== undefined,
     saveFailed: false,
+    paused: false,
     held: false,
     turnedBy: null,
     refusal: null,
@@ -49,7 +49,7 @@ export function autosaveRun(
   function write() {
     const content = run.content();
     files = files.filter(({ id }) => content.mediaIds.includes(id));
-    return interviewStore.save(content, files, paused);
+    return interviewStore.save(content, files, state.get().paused);
   }
   const saves = createSaveQueue(write, (saved) =>
     publish(saved ? { saveFailed: false, ending: run.ending() } : { saveFailed: true }),
@@ -62,35 +62,36 @@ export function autosaveRun(
 
   const question = (key: string) => run.page().questions.find((shown) => shown.key === key);
 
+  /** The next save lists the file only if an answer names it. */
+  function addFile(file: MediaFile, opened: MediaLibrary) {
+    files = [...files.filter(({ id }) => id !== file.id), file];
+    changed({ media: { ...state.get().media, ...opened } });
+  }
+
   async function attach(
     key: string,
-    captured: CapturedFile,
+    captured: CachedFile,
     toAnswer: (mediaId: string, newest: QuestionView) => AnswerWithFile,
   ) {
     const asked = question(key);
     if (!asked) throw new Error(`${key} is no longer on the page`);
-    const { sourceUri, contentType, waveform } = captured;
-    const { id: questionId, round } = asked;
     const file = await interviewStore.adopt({
-      sourceUri,
-      contentType,
-      waveform,
-      questionId,
-      round: pathText(round),
+      ...captured,
+      questionId: asked.id,
+      round: pathText(asked.round),
     });
     const opened = await interviewStore.open([file]);
 
     const { value, ...details } = toAnswer(file.id, question(key) ?? asked);
     if (!run.answer(key, value, details)) throw new Error(`${key} cannot take the file`);
-    files = [...files, file];
-    changed({ media: { ...state.get().media, ...opened } });
+    addFile(file, opened);
     await saves.flush();
   }
 
-  function setPaused(value: boolean) {
-    paused = value;
-    run.setPaused(value);
+  function setPaused(paused: boolean) {
+    run.setPaused(paused);
+    publish({ paused });
   }
 
-  return { state, publish, changed, question, attach, setPaused, saved: saves.flush };
+  return { state, publish, changed, question, addFile, attach, setPaused, saved: saves.flush };
 }

@@ -4,6 +4,7 @@ import type { Signal } from "@/utils/signal";
 import { autosaveRun, type EarlierWork, type AutosavedRun } from "./autosave-run";
 import type { InterviewStore, LiveState } from "./live-interview.types";
 import { createPageTurns } from "./page-turns";
+import { createSpokenAnswers } from "./spoken-answers";
 
 export type LiveInterview = ReturnType<typeof createLiveInterview>;
 
@@ -38,11 +39,18 @@ export function createLiveInterview(
     attach,
     question: autosaved.question,
     saved: autosaved.saved,
+    spokenAnswer: createSpokenAnswers(run, autosaved, interviewStore),
     timeLeft: run.timeLeft,
     answer: answering(run.answer),
     setOther: answering(run.setOther),
     setMissing: answering(run.setMissing),
     setProgress: answering(run.setProgress),
+
+    /** Saves a change that was no answer. An interview that nobody has touched is still not stored. */
+    saveNow() {
+      if (state.get().begun) autosaved.changed();
+      return autosaved.saved();
+    },
 
     setLanguage(code: string) {
       run.setLanguage(code);

@@ -8,12 +8,7 @@ import type {
   Warned,
 } from "@/lib/engine";
 
-export interface CapturedFile {
-  /** Where the camera or the recorder left it. */
-  readonly sourceUri: string;
-  readonly contentType: string;
-  readonly waveform?: readonly number[];
-}
+import type { RecordingFiles } from "../recording/recording-files";
 
 export interface AnswerWithFile<Value = unknown> extends AnswerDetails {
   readonly value: Value;
@@ -34,7 +29,11 @@ export interface InterviewStore {
   save(content: InterviewContent, media: readonly MediaFile[], paused: boolean): Promise<void>;
   adopt(capture: Omit<Capture, "interviewId">): Promise<MediaFile>;
   open(media: readonly MediaFile[]): Promise<MediaLibrary>;
+  readonly recordings: RecordingFiles;
 }
+
+/** Finishes a question's work before its page is left. "stay" keeps Next from going on this time. */
+export type Finisher = () => Promise<"stay" | void> | "stay" | void;
 
 export interface LiveState {
   readonly page: PageView;
@@ -46,6 +45,8 @@ export interface LiveState {
   /** False until the first change. Only then is there an interview to keep. */
   readonly begun: boolean;
   readonly saveFailed: boolean;
+  /** After Pause, and while the app is in the background. */
+  readonly paused: boolean;
   /** A question keeps Next off while its stimulus runs. */
   readonly held: boolean;
   /** What brought this page, until something is answered on it. */

@@ -1,8 +1,11 @@
 import type { MediaFile } from "@/lib/db/interview.types";
 import type { DownloadedVersion } from "@/lib/db/project.types";
+import { ADTS_CONTENT_TYPE } from "@/lib/device/adts";
 import type { FileStore } from "@/lib/device/file-store.types";
 import { own } from "@/lib/engine";
+import { isAuditFile } from "@/lib/protocol/evidence";
 
+import { seekableCopy } from "../recording/seekable-copy";
 import type { MediaLibrary } from "./live-interview.types";
 
 /** Local addresses, by the name that the questionnaire gives each file. */
@@ -32,11 +35,17 @@ export function filmShapesByUri({ filmShapes = {} }: DownloadedVersion, stimuli:
   );
 }
 
+/** The audit's files are left out, since nobody may play them on the device. */
 export function openMedia(files: FileStore, media: readonly MediaFile[]): Promise<MediaLibrary> {
-  return openEach(media, async ({ id, localPath, contentType, waveform }) => [
-    id,
-    { uri: await files.uri(localPath), contentType, waveform },
-  ]);
+  const ofAnswers = media.filter((file) => !isAuditFile(file));
+  return openEach(ofAnswers, async ({ id, localPath, contentType, waveform }) => {
+    // Without room for the copy the recording still plays, though Android cannot seek in it.
+    const path =
+      contentType === ADTS_CONTENT_TYPE
+        ? await seekableCopy(files, localPath).catch(() => localPath)
+        : localPath;
+    return [id, { uri: await files.uri(path), contentType, waveform }];
+  });
 }
 
 /** Only TTF and OTF get an address, because loading another format can crash a phone. */

@@ -3,9 +3,7 @@ import pLimit from "p-limit";
 import type { InterviewRun, NextResult } from "@/lib/engine";
 
 import type { AutosavedRun } from "./autosave-run";
-import type { LiveState } from "./live-interview.types";
-
-type Finisher = () => Promise<void> | void;
+import type { Finisher, LiveState } from "./live-interview.types";
 
 /** Every way of leaving a page. Each first lets the page's questions finish what they are doing. */
 export function createPageTurns(run: InterviewRun, autosaved: AutosavedRun) {
@@ -13,16 +11,21 @@ export function createPageTurns(run: InterviewRun, autosaved: AutosavedRun) {
   const inTurn = pLimit(1);
   let holds = 0;
 
-  const finishQuestions = () => Promise.allSettled([...finishers].map(async (finish) => finish()));
+  /** Tells whether a question has asked to stay on the page. */
+  async function finishQuestions(): Promise<boolean> {
+    const results = await Promise.allSettled([...finishers].map(async (finish) => finish()));
+    return results.some((result) => result.status === "fulfilled" && result.value === "stay");
+  }
 
   /** A second tap while the first is still at work is dropped. */
-  async function leavePage(leave: () => Promise<void> | void) {
+  async function leavePage(leave: (askedToStay: boolean) => Promise<void> | void) {
     if (inTurn.activeCount + inTurn.pendingCount > 0) return;
     await inTurn(() => finishQuestions().then(leave));
   }
 
-  const goOn = (step: () => NextResult, turnedBy: LiveState["turnedBy"]) =>
-    leavePage(async () => {
+  const goOn = (step: () => NextResult, turnedBy: LiveState["turnedBy"], mayStay = true) =>
+    leavePage(async (askedToStay) => {
+      if (askedToStay && mayStay) return;
       if (!(await autosaved.saved()) || run.ending()) return;
       const result = step();
       if (result.status === "blocked")
@@ -43,7 +46,7 @@ export function createPageTurns(run: InterviewRun, autosaved: AutosavedRun) {
     settleRetyped: (keepAnswers: boolean) => goOn(() => run.next({ keepAnswers }), "tap"),
     dismissWarnings: () => autosaved.publish({ warnings: null }),
     advance: () => goOn(() => run.next(), "itself"),
-    timeUp: () => goOn(() => run.timeUp(), "itself"),
+    timeUp: () => goOn(() => run.timeUp(), "itself", false),
 
     back: () =>
       leavePage(() => {

@@ -15,6 +15,7 @@ import {
 import { shortHash } from "@/utils/short-hash";
 
 import type { ProjectService } from "../project.service";
+import { createRecordingFiles } from "../recording/recording-files";
 import { startBlock } from "../start-block";
 import { createDeviceMemory } from "./device-memory";
 import type { EarlierWork } from "./autosave-run";
@@ -24,7 +25,7 @@ import { filmShapesByUri, openFont, openMedia, openStimuli } from "./open-files"
 import type { NewInterview, OpenedReview, Opening } from "./runner.types";
 
 interface RunnerDependencies {
-  readonly device: Pick<DeviceCore, "clock" | "randomId">;
+  readonly device: DeviceCore;
   readonly scope: AccountScope;
   /** The user name, which a questionnaire may read. */
   readonly interviewer: string;
@@ -39,6 +40,7 @@ export function createRunnerService(dependencies: RunnerDependencies) {
   const { device, scope, interviews, projects, fullCells } = dependencies;
   const { files } = scope;
   const memory = createDeviceMemory(scope, () => interviews.overview.get().unsent);
+  void device.microphone.recover();
 
   /** Practice counts toward nothing, so no full quota stops it and no name is taken for it. */
   async function runInputs({ id, projectId, practice }: Identity): Promise<RunInputs> {
@@ -56,6 +58,7 @@ export function createRunnerService(dependencies: RunnerDependencies) {
     return {
       adopt: (capture) => interviews.addMedia({ ...capture, interviewId: id }),
       open: (media) => openMedia(files, media),
+      recordings: createRecordingFiles(device, interviews, id),
       async save(content, media, paused) {
         await interviews.save({ ...identity, content, media }, { paused });
         if (content.outcome === null || !toRemember) return;

@@ -44,7 +44,11 @@ export function createPlayback(player: MediaPlayer) {
   }
 
   function play() {
-    if (!attached || !soundFocus.takeSpeaker(pause)) return;
+    if (attached && soundFocus.takeSpeaker(pause)) soundFocus.whenMicrophoneClosed(start);
+  }
+
+  function start() {
+    if (!soundFocus.hasSpeaker(pause)) return;
     try {
       player.play();
     } catch {
@@ -59,7 +63,10 @@ export function createPlayback(player: MediaPlayer) {
     const deadline = setTimeout(() => isLoading() && become("failed"), LOAD_DEADLINE_MS);
     const stopWatching = player.watch({
       loaded: (durationMs) => become(isLoading() ? "ready" : state.get().status, durationMs),
-      failed: () => become("failed"),
+      failed() {
+        soundFocus.leaveSpeaker(pause);
+        become("failed");
+      },
       playing(isPlaying) {
         // Phones start again by themselves when the app comes back, with nobody ready to listen.
         if (isPlaying && !soundFocus.hasSpeaker(pause)) player.pause();

@@ -1,31 +1,67 @@
-import { createSignal } from "@/utils/signal";
+import { createSignal, mapSignal, type Signal } from "@/utils/signal";
 
 /** Just after a video stops, iOS goes back to playback only, which would end a new recording. */
-const HANDOVER_MS = 300;
+export const HANDOVER_MS = 300;
 
-const recording = createSignal(false);
-let pauseHolder: (() => void) | null = null;
+export type SoundUse = "spoken_answer" | "playback";
 
-/** A device has one speaker and one microphone: one sound at a time, and none while recording. */
+const use = createSignal<SoundUse | null>(null);
+let answerRecording = false;
+let pausePlayer: (() => void) | null = null;
+let stopBackgroundRecording: (() => Promise<void>) | null = null;
+
+function publishUse() {
+  const playback = pausePlayer && "playback";
+  use.set(answerRecording ? "spoken_answer" : playback);
+}
+
+/**
+ * A device has one speaker and one microphone: one sound at a time, and none while an answer is
+ * recorded. A background recording, which is the audit, gives way to both.
+ */
 export const soundFocus = {
-  recording: { get: recording.get, subscribe: recording.subscribe },
-  /** A player is known by its way to pause. False means that nothing may play now. */
+  /** What a question is using the sound for. A background recording does not count. */
+  use: use as Signal<SoundUse | null>,
+  recording: mapSignal(use, (now) => now === "spoken_answer"),
+
+  /** A player is identified by its pause function. False means that nothing may play now. */
   takeSpeaker(pause: () => void): boolean {
-    if (recording.get()) return false;
-    if (pauseHolder !== pause) pauseHolder?.();
-    pauseHolder = pause;
+    if (answerRecording) return false;
+    if (pausePlayer !== pause) pausePlayer?.();
+    pausePlayer = pause;
+    publishUse();
     return true;
   },
-  hasSpeaker: (pause: () => void) => pauseHolder === pause,
+  hasSpeaker: (pause: () => void) => pausePlayer === pause,
   leaveSpeaker(pause: () => void) {
-    if (pauseHolder === pause) pauseHolder = null;
+    if (pausePlayer !== pause) return;
+    pausePlayer = null;
+    publishUse();
   },
+
   /** Resolves once the microphone can be opened. */
   async takeMicrophone(): Promise<void> {
-    recording.set(true);
-    if (!pauseHolder) return;
-    pauseHolder();
-    await new Promise((resolve) => setTimeout(resolve, HANDOVER_MS));
+    answerRecording = true;
+    publishUse();
+    if (pausePlayer) {
+      pausePlayer();
+      await new Promise((resolve) => setTimeout(resolve, HANDOVER_MS));
+    }
+    await stopBackgroundRecording?.();
   },
-  leaveMicrophone: () => recording.set(false),
+  leaveMicrophone() {
+    answerRecording = false;
+    publishUse();
+  },
+
+  /** Call it before the microphone opens, and with null once it is closed again. */
+  setBackgroundRecording(stop: (() => Promise<void>) | null) {
+    stopBackgroundRecording = stop;
+  },
+  isMicrophoneOpen: () => answerRecording || stopBackgroundRecording !== null,
+  /** Runs `play` at once, or as soon as the background recording has closed the microphone. */
+  whenMicrophoneClosed(play: () => void) {
+    if (stopBackgroundRecording) void stopBackgroundRecording().then(play);
+    else play();
+  },
 };

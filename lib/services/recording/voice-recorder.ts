@@ -1,19 +1,24 @@
-import type { CachedFile, Microphone } from "@/lib/device/microphone.types";
+import type { Recording } from "@/lib/device/microphone.types";
 import { createSignal, type Signal } from "@/utils/signal";
 
 import { soundFocus } from "./sound-focus";
+import type { TakeEnding } from "./take-note";
 import { levelFromDecibels, storedWaveform } from "./waveform";
 
 const METER_INTERVAL_MS = 60;
 /** Enough to fill the widest meter, so that a tick costs the same however long the take is. */
 const METER_LEVELS = 160;
+/** Levels are stored about once a second. */
+const LEVELS_PER_NOTE = 16;
 /** Stop takes the place of Record, so the second half of a double tap lands on it. */
 export const SHORTEST_TAKE_MS = 400;
 
-/** An interrupted take may be continued; the other two are the respondent's whole answer. */
-type TakeEnding = "stopped" | "limit" | "interrupted";
+/** A file may differ this much from the time shown, which then counts toward `minSec`. */
+const ENCODER_DELAY_MS = 300;
 
-export interface Take extends CachedFile {
+export class NoRoomError extends Error {}
+
+export interface Take {
   readonly durationMs: number;
   readonly waveform: readonly number[];
   readonly ending: TakeEnding;
@@ -35,11 +40,23 @@ export interface Meter {
 
 const UNSTARTED: Meter = { elapsedMs: 0, levels: [], heardAtMs: 0 };
 
-interface TakePlan {
+export interface TakePlan {
   readonly limitMs: number;
-  hasRoom(): Promise<boolean>;
-  /** Stores the take, and rejects when its file is of no use. */
-  keep(take: Take): Promise<void>;
+  /** Rejects with `NoRoomError` on a full device. */
+  open(): Promise<Recording>;
+  /** Gets each input level once, while the take runs. */
+  noteLevels(levels: readonly number[]): Promise<void>;
+  /** Measures the closed file. */
+  lengthMs(): Promise<number>;
+  /** Stores the take. Null means that it was cancelled. */
+  keep(take: Take | null): Promise<void>;
+}
+
+interface OpenTake {
+  readonly plan: TakePlan;
+  readonly recording: Recording;
+  readonly levels: number[];
+  readonly timer: ReturnType<typeof setInterval>;
 }
 
 export interface VoiceRecorder {
@@ -50,27 +67,31 @@ export interface VoiceRecorder {
   pause(): void;
   resume(): void;
   /** Resolves once the microphone is free and the take is stored. Safe in any phase. */
-  stop(ending: TakeEnding): Promise<void>;
+  stop(ending: TakeEnding | "cancelled"): Promise<void>;
 }
 
-export function createVoiceRecorder(microphone: Microphone): VoiceRecorder {
+export function createVoiceRecorder(): VoiceRecorder {
   const state = createSignal<RecorderState>({ phase: "idle" });
   const meter = createSignal(UNSTARTED);
-  let take: { plan: TakePlan; levels: number[]; timer: ReturnType<typeof setInterval> } | undefined;
+  let take: OpenTake | undefined;
   let opening = Promise.resolve();
   let saving = Promise.resolve();
 
-  /** A recorder that the system has ended reads zero, so time is never taken back. */
-  function measure(levels: number[]) {
-    const reading = microphone.read();
-    if (reading.decibels !== undefined) levels.push(levelFromDecibels(reading.decibels));
+  /** A recorder that the system has ended reads zero, so the time shown never goes back. */
+  function measure({ plan, recording, levels }: OpenTake) {
+    const reading = recording.read();
+    if (reading.decibels !== undefined) {
+      levels.push(levelFromDecibels(reading.decibels));
+      if (levels.length % LEVELS_PER_NOTE === 0)
+        void plan.noteLevels(levels.slice(-LEVELS_PER_NOTE));
+    }
     const elapsedMs = Math.max(meter.get().elapsedMs, Math.round(reading.elapsedMs));
     const heardAtMs = levels.at(-1) ? elapsedMs : meter.get().heardAtMs;
     meter.set({ elapsedMs, levels: levels.slice(-METER_LEVELS), heardAtMs });
     return reading.capturing;
   }
 
-  function rest(fault?: RecorderFault) {
+  function becomeIdle(fault?: RecorderFault) {
     soundFocus.leaveMicrophone();
     state.set({ phase: "idle", fault });
   }
@@ -79,8 +100,8 @@ export function createVoiceRecorder(microphone: Microphone): VoiceRecorder {
     if (!take) return;
     if (state.get().phase === "paused") {
       // iOS restarts every paused recorder when a call ends.
-      if (microphone.read().capturing) microphone.pause();
-    } else if (!measure(take.levels)) void stop("interrupted");
+      if (take.recording.read().capturing) take.recording.pause();
+    } else if (!measure(take)) void stop("interrupted");
     else if (meter.get().elapsedMs >= take.plan.limitMs) void stop("limit");
   }
 
@@ -89,31 +110,39 @@ export function createVoiceRecorder(microphone: Microphone): VoiceRecorder {
     meter.set(UNSTARTED);
     try {
       await soundFocus.takeMicrophone();
-      if (!(await plan.hasRoom())) return rest("no-room");
-      await microphone.open();
-      take = { plan, levels: [], timer: setInterval(tick, METER_INTERVAL_MS) };
+      const recording = await plan.open();
+      take = { plan, recording, levels: [], timer: setInterval(tick, METER_INTERVAL_MS) };
       state.set({ phase: "recording" });
-    } catch {
-      rest("unavailable");
+    } catch (error) {
+      becomeIdle(error instanceof NoRoomError ? "no-room" : "unavailable");
     }
   }
 
-  async function save({ plan, levels, timer }: NonNullable<typeof take>, ending: TakeEnding) {
+  /** Closes the take and returns its length. */
+  async function close(closing: OpenTake): Promise<number> {
+    measure(closing);
+    // The file may play even if the recorder fails to stop, and it may be short even if it stops.
+    await closing.recording.close().catch(() => undefined);
+    const fileMs = await closing.plan.lengthMs();
+    const shownMs = meter.get().elapsedMs;
+    return Math.abs(shownMs - fileMs) < ENCODER_DELAY_MS ? shownMs : fileMs;
+  }
+
+  async function save(closing: OpenTake, ending: TakeEnding | "cancelled") {
     take = undefined;
-    clearInterval(timer);
+    clearInterval(closing.timer);
     state.set({ phase: "saving" });
     try {
-      measure(levels);
-      const durationMs = Math.min(meter.get().elapsedMs, plan.limitMs);
-      const file = await microphone.close();
-      await plan.keep({ ...file, durationMs, waveform: storedWaveform(levels), ending });
-      rest();
+      const durationMs = await close(closing);
+      const waveform = storedWaveform(closing.levels);
+      await closing.plan.keep(ending === "cancelled" ? null : { durationMs, waveform, ending });
+      becomeIdle();
     } catch {
-      rest("lost");
+      becomeIdle("lost");
     }
   }
 
-  async function stop(ending: TakeEnding) {
+  async function stop(ending: TakeEnding | "cancelled") {
     if (state.get().phase === "starting") await opening;
     const justBegun = state.get().phase === "recording" && meter.get().elapsedMs < SHORTEST_TAKE_MS;
     if (ending === "stopped" && justBegun) return;
@@ -121,10 +150,11 @@ export function createVoiceRecorder(microphone: Microphone): VoiceRecorder {
     await saving;
   }
 
-  function switchTo(phase: "paused" | "recording", change: () => void) {
+  function switchTo(phase: "paused" | "recording") {
     if (!take || state.get().phase === phase) return;
     try {
-      change();
+      if (phase === "paused") take.recording.pause();
+      else take.recording.resume();
       state.set({ phase });
     } catch {
       void stop("interrupted");
@@ -139,7 +169,7 @@ export function createVoiceRecorder(microphone: Microphone): VoiceRecorder {
       if (state.get().phase === "idle") opening = open(plan);
       return opening;
     },
-    pause: () => switchTo("paused", () => microphone.pause()),
-    resume: () => switchTo("recording", () => microphone.resume()),
+    pause: () => switchTo("paused"),
+    resume: () => switchTo("recording"),
   };
 }

@@ -1,3 +1,5 @@
+import { recordedMs } from "@/lib/engine/question-types/capture/audio-record";
+
 /** Levels run from 0, at this input level and below, to 1 at full scale. */
 const FLOOR_DB = -60;
 /** About -45 dBFS: louder than a quiet room, softer than any voice near the device. */
@@ -28,4 +30,14 @@ export function storedWaveform(levels: readonly number[]): number[] {
 
 export function isNearlySilent(waveform: readonly number[]): boolean {
   return waveform.filter((level) => level >= AUDIBLE_LEVEL).length <= STRAY_BARS;
+}
+
+/** One waveform for several parts, each as wide as its share of the time. */
+export function joinWaveforms(
+  parts: readonly { readonly durationMs: number; readonly waveform?: readonly number[] }[],
+): number[] {
+  const msPerBar = recordedMs(parts) / (STORED_BARS * parts.length);
+  return parts.flatMap(({ durationMs, waveform = [] }) =>
+    toBars(waveform, Math.round(durationMs / msPerBar)),
+  );
 }
