@@ -1,8 +1,10 @@
-import type { DocumentData, Firestore } from "firebase-admin/firestore";
+import type { DocumentData, DocumentSnapshot, Firestore } from "firebase-admin/firestore";
 import { z } from "zod";
 
 import { paths } from "@/lib/protocol/paths";
-import { filmShapesSchema, type FilmShapes } from "@/lib/protocol/project-progress";
+import { filmShapesSchema, type FilmShapes } from "@/lib/protocol/project-list";
+
+import { revisionOf } from "./grants";
 
 // The shapes have a document of their own. In the project's document they would change its content
 // hash, so publishing an unchanged questionnaire again would make a new version.
@@ -27,4 +29,11 @@ export async function readFilmShapes(
   const stored = await db.doc(paths.filmShapes(projectId)).get();
   const shapes = Object.entries(filmShapesSchema.parse(stored.data()));
   return Object.fromEntries(shapes.filter(([hash]) => films.some(({ sha256 }) => sha256 === hash)));
+}
+
+/** Shapes can be added while the project's document stays the same, so devices compare both. */
+export async function downloadRevisions(db: Firestore, projects: readonly DocumentSnapshot[]) {
+  const docs = projects.map(({ id }) => db.doc(paths.filmShapes(id)));
+  const shapes = docs.length > 0 ? await db.getAll(...docs) : [];
+  return projects.map((project, at) => `${revisionOf(project)}/${revisionOf(shapes[at])}`);
 }

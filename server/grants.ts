@@ -12,7 +12,7 @@ interface Grantee extends AccountName {
 }
 
 /** Changes with every edit of the document, also one in the console that keeps `version`. */
-export const revisionOf = (project: DocumentSnapshot) => project.updateTime?.valueOf() ?? "";
+export const revisionOf = (doc?: DocumentSnapshot) => doc?.updateTime?.valueOf() ?? "";
 
 const grantOf = ({ licensee, company }: Grantee, projectId: string) => ({
   projectId,

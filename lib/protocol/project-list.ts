@@ -45,11 +45,16 @@ export const listProjectsReplySchema = z.object({
 });
 export type ListProjectsReply = z.infer<typeof listProjectsReplySchema>;
 
+/** Each published film's displayed width divided by its height, by the file's SHA-256. */
+export const filmShapesSchema = z.record(z.string(), z.number().positive()).catch({});
+export type FilmShapes = z.infer<typeof filmShapesSchema>;
+
 /** The gzipped reply to a GET of `projectContent?projectId=…` with the user's ID token. */
 export const projectContentSchema = z.object({
   revision: z.string(),
   /** The name under which the server has archived it for the export. */
   contentHash: z.string(),
   document: fieldsSchema,
+  filmShapes: filmShapesSchema.optional(),
 });
 export type ProjectContent = z.infer<typeof projectContentSchema>;

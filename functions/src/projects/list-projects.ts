@@ -7,7 +7,7 @@ import {
   type ListProjectsReply,
   type ListProjectsRequest,
 } from "@/lib/protocol/project-list";
-import { revisionOf } from "@/server/grants";
+import { downloadRevisions } from "@/server/film-shapes";
 import { ACCESS_FIELDS, isAssigned, projectsOf } from "@/server/project-access";
 import { notesFor } from "@/server/project-notes";
 
@@ -62,15 +62,17 @@ export const listProjects = onCallerCall(async (caller, data): Promise<ListProje
     (project) => isAssigned(caller, project.data()) && (isOpen(project) || held.has(project.id)),
   );
   const wantedIds = new Set(wanted.map(({ id }) => id));
+  const [revisions, notes] = await Promise.all([
+    downloadRevisions(db, wanted),
+    newNotes(caller, wanted, held),
+  ]);
   return {
-    changed: wanted
-      .filter((project) => revisionOf(project) !== held.get(project.id)?.revision)
-      .map((project) => ({
-        id: project.id,
-        revision: revisionOf(project),
-        header: headerOf(project),
-      })),
+    changed: wanted.flatMap((project, at) => {
+      const { id } = project;
+      const revision = revisions[at] ?? "";
+      return revision === held.get(id)?.revision ? [] : { id, revision, header: headerOf(project) };
+    }),
     withdrawn: [...held.keys()].filter((id) => !wantedIds.has(id)),
-    notes: await newNotes(caller, wanted, held),
+    notes,
   };
 });

@@ -5,7 +5,8 @@ import { z } from "zod";
 import { documentIdSchema } from "@/lib/protocol/ids";
 import { paths } from "@/lib/protocol/paths";
 import type { ProjectContent } from "@/lib/protocol/project-list";
-import { handOut, revisionOf } from "@/server/grants";
+import { downloadRevisions, readFilmShapes } from "@/server/film-shapes";
+import { handOut } from "@/server/grants";
 import { asWritten, isAssigned } from "@/server/project-access";
 
 import { db } from "../admin";
@@ -24,10 +25,12 @@ export const projectContent = onCallerRequest(
     if (!isAssigned(caller, stored)) throw refusal({ reason: "not-found" });
 
     const { interviewers: _, ...document } = asWritten(stored);
+    const [revision = ""] = await downloadRevisions(db, [project]);
     const content: ProjectContent = {
-      revision: revisionOf(project),
+      revision,
       contentHash: await handOut(db, caller, project),
       document,
+      filmShapes: await readFilmShapes(db, projectId, stored),
     };
     const body = await promisify(gzip)(JSON.stringify(content));
     response.type("json").set("Content-Encoding", "gzip").send(body);
