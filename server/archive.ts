@@ -16,15 +16,30 @@ export async function archiveContent(
 ): Promise<string> {
   const hash = contentHash(document);
   const doc = db.doc(paths.archived(projectId, hash));
-  const [kept] = await db.getAll(doc, { fieldMask: ["archive"] });
+  const spare = db.collection(paths.spareCopies(projectId)).doc(hash);
+  const [kept, keptSpare] = await db.getAll(doc, spare, { fieldMask: ["archive"] });
+  const archivedAt = kept?.get("archive.archivedAt") ?? FieldValue.serverTimestamp();
+  const copy = { ...document, archive: { formatVersion: 1, archivedAt, fielded } };
 
-  if (!kept?.exists) {
-    const archive = { formatVersion: 1, archivedAt: FieldValue.serverTimestamp(), fielded };
-    await doc.set({ ...document, archive });
-  } else if (fielded && kept.get("archive.fielded") !== true) {
+  if (!kept?.exists) await doc.set(copy);
+  else if (fielded && kept.get("archive.fielded") !== true)
     await doc.update({ "archive.fielded": true });
-  }
+  // Deleting a project in the console also deletes its archive, while interviews may still arrive.
+  if (fielded && !keptSpare?.exists) await spare.set(copy);
   return hash;
+}
+
+/** Puts back the copies of fielded questionnaires that were deleted with their project. */
+export async function restoreArchive(db: Firestore, projectId: string): Promise<void> {
+  const archive = db.collection(paths.archive(projectId));
+  const [kept, spares] = await Promise.all([
+    archive.select().get(),
+    db.collection(paths.spareCopies(projectId)).select().get(),
+  ]);
+  const keptIds = new Set(kept.docs.map(({ id }) => id));
+  for (const { id, ref } of spares.docs) {
+    if (!keptIds.has(id)) await archive.doc(id).set((await ref.get()).data() ?? {});
+  }
 }
 
 /** A copy may date from when only its field period was mistyped. Its content still ran later. */

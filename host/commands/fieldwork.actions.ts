@@ -1,6 +1,7 @@
 import { describeFieldState } from "../fieldwork/field-state";
 import {
   closeProject,
+  listDeletedProjects,
   listProjects,
   openProject,
   retireProject,
@@ -13,7 +14,12 @@ const describeExposed = (id: string) =>
   `"${id}" has "interviewers" that were added in the console, so the whole company can still read it. Publish it with "interviewers" in its file.`;
 
 export async function projects(options: FirebaseOption) {
-  const found = await listProjects(await openHost(options));
+  const host = await openHost(options);
+  const found = await listProjects(host);
+  const deleted = await listDeletedProjects(
+    host,
+    found.map(({ id }) => id),
+  );
   const running = found.flatMap(({ id, checked, retired, completes }) => {
     if (!checked.ok) return [];
     const { title, licensee, company, version, fieldEnd, quotaTarget = "" } = checked.project;
@@ -42,6 +48,17 @@ export async function projects(options: FirebaseOption) {
       running,
     ),
     ...section("Projects that devices refuse", ["Id", "First problem"], broken),
+    ...section(
+      'Deleted projects with interviews, which "status" and "export" still read',
+      ["Id", "Title", "Licensee", "Company", "Interviews"],
+      deleted.map(({ id, title = "", licensee = "", company = "", interviews }) => [
+        id,
+        title,
+        licensee,
+        company,
+        interviews,
+      ]),
+    ),
     ...found.filter(({ exposed }) => exposed).map(({ id }) => describeExposed(id)),
   ];
   print(sections.join("\n\n") || 'No projects. Add one with "publish".');

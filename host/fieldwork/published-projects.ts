@@ -5,21 +5,18 @@ import { checkProject } from "@/lib/engine";
 import { nearMiss } from "@/lib/engine/check/near-miss";
 import { documentIdSchema } from "@/lib/protocol/ids";
 import { paths } from "@/lib/protocol/paths";
+import { restoreArchive } from "@/server/archive";
 import { asStored, asWritten, isRestricted, isRetired, ownerOf } from "@/server/project-access";
 import { countCompletes } from "@/server/quota-counts";
 
 import type { Host } from "../connection";
 import { HostError } from "../host-error";
+import { hasInterviews } from "../questionnaire/archived-questionnaires";
 import { recordEarlierGrants } from "../users/earlier-grants";
 
-export async function requireProjectDocument(
-  host: Host,
-  projectId: string,
-): Promise<DocumentSnapshot> {
-  if (documentIdSchema.safeParse(projectId).success) {
-    const doc = await host.db.doc(paths.project(projectId)).get();
-    if (doc.exists) return doc;
-  }
+type ProjectDocument = Pick<DocumentSnapshot, "id" | "data">;
+
+async function refuseUnknown(host: Host, projectId: string): Promise<never> {
   const { docs } = await host.db.collection(paths.projects).select().get();
   const near = nearMiss(
     projectId,
@@ -29,8 +26,39 @@ export async function requireProjectDocument(
   throw new HostError(`There is no project "${projectId}". ${hint}`);
 }
 
+async function readDocument(host: Host, projectId: string): Promise<DocumentSnapshot> {
+  if (!documentIdSchema.safeParse(projectId).success) return refuseUnknown(host, projectId);
+  return host.db.doc(paths.project(projectId)).get();
+}
+
+/** For commands that change the project. A deleted one is refused. */
+export async function requirePublishedDocument(host: Host, projectId: string) {
+  const doc = await readDocument(host, projectId);
+  if (doc.exists) return doc;
+  if (!(await hasInterviews(host, projectId))) return refuseUnknown(host, projectId);
+  throw new HostError(
+    `"${projectId}" was deleted. Its interviews can be exported, and "publish" brings it back.`,
+  );
+}
+
+/** For commands that read interviews. A deleted project that has some is read from its archive. */
+export async function requireProjectDocument(
+  host: Host,
+  projectId: string,
+): Promise<ProjectDocument> {
+  const doc = await readDocument(host, projectId);
+  if (doc.exists) return doc;
+  if (!(await hasInterviews(host, projectId))) return refuseUnknown(host, projectId);
+
+  await restoreArchive(host.db, projectId);
+  const archive = host.db.collection(paths.archive(projectId));
+  const [newest] = (await archive.orderBy("archive.archivedAt", "desc").limit(1).get()).docs;
+  const { archive: _, ...document } = newest?.data() ?? {};
+  return { id: projectId, data: () => ({ ...document, status: "closed" }) };
+}
+
 /** As a device checks it: the console may have changed it since it was published. */
-export const checkDocument = (doc: DocumentSnapshot) =>
+export const checkDocument = (doc: ProjectDocument) =>
   checkProject({ ...asWritten(doc.data() ?? {}), id: doc.id });
 
 export async function listProjects(host: Host) {
@@ -49,8 +77,23 @@ export async function listProjects(host: Host) {
   );
 }
 
+/** Projects whose document is gone, and which have interviews all the same. */
+export async function listDeletedProjects(host: Host, publishedIds: readonly string[]) {
+  const refs = await host.db.collection(paths.projects).listDocuments();
+  const deleted = [];
+  for (const { id } of refs.filter((ref) => !publishedIds.includes(ref.id))) {
+    const { count } = (await host.db.collection(paths.interviews(id)).count().get()).data();
+    if (count === 0) continue;
+    const { title, licensee, company } = asWritten(
+      (await requireProjectDocument(host, id)).data() ?? {},
+    );
+    deleted.push({ id, title, licensee, company, interviews: count });
+  }
+  return deleted;
+}
+
 export async function closeProject(host: Host, projectId: string): Promise<void> {
-  await (await requireProjectDocument(host, projectId)).ref.update({ status: "closed" });
+  await (await requirePublishedDocument(host, projectId)).ref.update({ status: "closed" });
 }
 
 function storeState({ ref }: DocumentSnapshot, state: { status: string; retired?: true }) {
@@ -61,11 +104,11 @@ function storeState({ ref }: DocumentSnapshot, state: { status: string; retired?
 }
 
 export async function openProject(host: Host, projectId: string): Promise<void> {
-  await storeState(await requireProjectDocument(host, projectId), { status: "open" });
+  await storeState(await requirePublishedDocument(host, projectId), { status: "open" });
 }
 
 export async function retireProject(host: Host, projectId: string): Promise<void> {
-  const project = await requireProjectDocument(host, projectId);
+  const project = await requirePublishedDocument(host, projectId);
   await recordEarlierGrants(host, ownerOf(project.data() ?? {}));
   await storeState(project, { status: "closed", retired: true });
 }

@@ -19,6 +19,7 @@ import type { ReportProgress } from "../terminal/progress";
 import { recordEarlierGrants } from "../users/earlier-grants";
 import { measureFilms } from "./measure-films";
 import { contentConcerns, fieldworkConcerns } from "./publishing-concerns";
+import { requireOwnId } from "./require-own-id";
 import { hashFiles, uploadFiles } from "./upload-files";
 
 /** Room for the document's path and for what its archived copy adds. */
@@ -92,8 +93,9 @@ export async function publishProject(host: Host, request: PublishRequest): Promi
   const hash = contentHash(document);
   const publishedHash = published ? contentHash(published) : null;
 
+  await requireOwnId(host, published, project);
   const concerns = [
-    ...(published ? await fieldworkConcerns(host, published, project) : []),
+    ...(published ? fieldworkConcerns(published, project) : []),
     ...(hash === publishedHash ? [] : await contentConcerns(host, publishedHash, project)),
   ];
   if (concerns.length > 0 && !(await request.confirm?.(concerns))) {

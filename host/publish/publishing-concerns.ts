@@ -4,24 +4,16 @@ import { projectSchema, type Project } from "@/lib/engine";
 import { isRestricted, isRetired, isSameOwner, ownerOf } from "@/server/project-access";
 
 import type { Host } from "../connection";
-import { HostError } from "../host-error";
-import { archivedQuestionnaires, hasInterviews } from "../questionnaire/archived-questionnaires";
+import { archivedQuestionnaires } from "../questionnaire/archived-questionnaires";
 import { meaningChanges } from "./meaning-changes";
 
 /** What replacing `published` does beside changing its content. */
-export async function fieldworkConcerns(
-  host: Host,
-  published: DocumentData,
-  next: Project,
-): Promise<string[]> {
+export function fieldworkConcerns(published: DocumentData, next: Project): string[] {
   const concerns: string[] = [];
   const before = ownerOf(published);
 
   if (!isSameOwner(before, next)) {
     const owner = `company "${before.company}" (licensee ${before.licensee})`;
-    if (await hasInterviews(host, next.id)) {
-      throw new HostError(`The id "${next.id}" holds interviews of ${owner}. Choose another id.`);
-    }
     concerns.push(`the project is taken away from ${owner}`);
   }
   if (

@@ -3,7 +3,7 @@ import pMap from "p-map";
 
 import { checkProject, readFieldedProject, type Project } from "@/lib/engine";
 import { paths } from "@/lib/protocol/paths";
-import { archivedContent } from "@/server/archive";
+import { archivedContent, restoreArchive } from "@/server/archive";
 
 import type { Host } from "../connection";
 
@@ -36,6 +36,7 @@ export async function archivedQuestionnaires(
   host: Host,
   projectId: string,
 ): Promise<ArchivedQuestionnaire[]> {
+  await restoreArchive(host.db, projectId);
   const copies = await host.db
     .collection(paths.archive(projectId))
     .orderBy("archive.archivedAt", "desc")

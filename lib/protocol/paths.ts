@@ -14,7 +14,6 @@ export const paths = {
   archived: (projectId: string, contentHash: string) =>
     `projects/${projectId}/archive/${contentHash}`,
 
-  spareArchives: "spareArchives",
   spareCopies: (projectId: string) => `spareArchives/${projectId}/spareCopies`,
   closures: (projectId: string) => `projects/${projectId}/closures`,
 
