@@ -9,6 +9,7 @@ import path from "node:path";
 import { madeUpInterview, randomInterview } from "@/dev/made-up-interviews";
 import { writeDataSet } from "@/host/export/data-set";
 import { createLayout } from "@/host/export/layout";
+import { withListedOrders } from "@/host/fieldwork/listed-orders";
 import { readJsonFile } from "@/host/questionnaire/read-json-file";
 import { requireValid } from "@/host/questionnaire/require-valid";
 import type { Project } from "@/lib/engine";
@@ -109,8 +110,10 @@ async function exportAs(
   const folder = mkdtempSync(path.join(scratch, "export-"));
   const layout = createLayout([{ contentHash: "hash", project }]);
   await writeDataSet({ layout, format, folder }, async (writer) => {
-    for (const interview of interviews)
-      assert.deepEqual(await writer.add({ ...interview, interviewer: "anna" }, null), []);
+    for (const interview of interviews) {
+      const answers = interview.answers.map((answer) => withListedOrders(answer, project));
+      assert.deepEqual(await writer.add({ ...interview, answers, interviewer: "anna" }, null), []);
+    }
   });
   const extension = format === "sav" ? "sav" : "sps";
   return layout.tables.map(({ name }) => path.join(folder, `${name}.${extension}`));

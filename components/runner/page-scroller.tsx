@@ -11,6 +11,7 @@ import { space } from "@/constants/tokens";
 import { PageControlsContext, type PageControls } from "@/contexts/page-controls-context";
 import { useLayout } from "@/hooks/use-layout";
 import type { Page } from "@/lib/engine";
+import { questionType } from "@/lib/engine/question-types";
 
 import { PageArea } from "./page-area";
 import { PageContent } from "./page-content";
@@ -30,7 +31,8 @@ const USUAL_BARS_HEIGHT = 150;
 const RankingScrollView =
   ScrollViewContainer as KeyboardAwareScrollViewProps["ScrollViewComponent"];
 
-const hasRanking = ({ questions }: Page) => questions.some(({ type }) => type === "ranking");
+const dragsRows = ({ questions }: Page) =>
+  questions.some(({ type }) => questionType(type).dragsRows);
 
 /** One scroll view serves every page, so that a page turn mounts only its questions. */
 export function PageScroller({ live, pages, footerHeight }: PageScrollerProps) {
@@ -47,7 +49,7 @@ export function PageScroller({ live, pages, footerHeight }: PageScrollerProps) {
     problemRef: scroll.problemRef,
   }));
   // A ranking takes over its scroll view's gesture and drops it on leaving, so it gets its own.
-  const rankingPages = new Set(pages.filter(hasRanking).map(({ id }) => id));
+  const rankingPages = new Set(pages.filter(dragsRows).map(({ id }) => id));
   const scrollViewKey = useLive(live, ({ page }) => (rankingPages.has(page.id) ? page.key : ""));
 
   return (

@@ -125,6 +125,7 @@ test("a changed answer takes everything that hung on it off the route, photo inc
   }
   await radio(page, "No").tap();
   await button(page, "Finish").tap();
+  await button(page, "End interview").tap();
   await button(page, "Back to project").tap();
   expect(await capturedFiles(page)).toEqual({});
   const [interview] = await send({ app, agency }, project);

@@ -1,9 +1,9 @@
 import type { ExportCell, ExportField } from "@/lib/engine";
 import { pathText } from "@/lib/engine/round-path";
 import { YES_NO_LABELS } from "@/lib/engine/question-types/toolkit";
-import type { AnswerEntry } from "@/lib/protocol/interview-document";
 
 import { clockErrorSec, fieldDay, type NamedInterview } from "../fieldwork/interview-facts";
+import type { ListedAnswer } from "../fieldwork/listed-orders";
 import type { FieldKind } from "./table.types";
 
 export interface FixedColumn<Source> extends Omit<ExportField, "kind"> {
@@ -81,7 +81,7 @@ export const PAGE_TIME_COLUMNS: readonly FixedColumn<PageTime>[] = [
   number("ms", "Milliseconds on the page", (page) => page.ms),
 ];
 
-export const ANSWER_DETAIL_COLUMNS: readonly FixedColumn<AnswerEntry>[] = [
+export const ANSWER_DETAIL_COLUMNS: readonly FixedColumn<ListedAnswer>[] = [
   text("interview_id", "Interview", (answer) => answer.interviewId),
   text("question", "Question", (answer) => answer.questionId),
   text("round", "Loop round", (answer) => pathText(answer.round)),

@@ -10,8 +10,8 @@ import { pathText } from "@/lib/engine/round-path";
 import { questionType } from "@/lib/engine/question-types";
 import { CHOSEN_LABELS } from "@/lib/engine/question-types/toolkit";
 import { sameJson } from "@/lib/engine/records";
-import type { AnswerEntry } from "@/lib/protocol/interview-document";
 
+import type { ListedAnswer } from "../fieldwork/listed-orders";
 import { codeCell } from "./numerals";
 import type { Slot, TableBuilder, VersionTag } from "./table-builder";
 import type { Cell, ResponseSet } from "./table.types";
@@ -27,11 +27,11 @@ export interface RowWriter {
 }
 
 /** Puts an answer into its columns. False when they cannot hold all of it. */
-export type AnswerReader = (answer: AnswerEntry, writer: RowWriter) => boolean;
+export type AnswerReader = (answer: ListedAnswer, writer: RowWriter) => boolean;
 
 interface AnswerColumn extends Omit<ExportColumn, "read" | "applies"> {
-  applies?(value: unknown, answer: AnswerEntry): boolean;
-  read(value: unknown, answer: AnswerEntry): ExportCell;
+  applies?(value: unknown, answer: ListedAnswer): boolean;
+  read(value: unknown, answer: ListedAnswer): ExportCell;
 }
 
 interface Place {
@@ -43,8 +43,15 @@ interface Place {
 const joined = (separator: string, ...parts: (string | undefined)[]) =>
   parts.filter(Boolean).join(separator);
 
-const wasOffered = (code: string | undefined, shown: readonly string[] | undefined) =>
-  code === undefined || !shown || shown.includes(code);
+/** A question may have a column for each of thousands of options, and each column asks. */
+const shownSets = new WeakMap<readonly string[], ReadonlySet<string>>();
+
+function wasOffered(code: string | undefined, shown: readonly string[] | undefined): boolean {
+  if (code === undefined || !shown) return true;
+  const codes = shownSets.get(shown) ?? new Set(shown);
+  shownSets.set(shown, codes);
+  return codes.has(code);
+}
 
 function cellOf(value: ExportCell, kind: ExportField["kind"], fileCell: FileCell): Cell {
   if (typeof value !== "string") return value;
@@ -65,7 +72,7 @@ function otherTextColumn({ code, label }: OptionView): AnswerColumn {
 
 function answerCell(
   column: AnswerColumn,
-  answer: AnswerEntry,
+  answer: ListedAnswer,
   value: unknown,
   fileCell: FileCell,
 ): Cell {
@@ -108,7 +115,7 @@ function wideReader(table: TableBuilder, place: Place) {
     }),
   }));
 
-  return (answer: AnswerEntry, value: unknown, { row, fileCell }: RowWriter) => {
+  return (answer: ListedAnswer, value: unknown, { row, fileCell }: RowWriter) => {
     for (const { column, slot } of placed)
       row[slot.index] = answerCell(column, answer, value, fileCell);
   };
@@ -131,7 +138,7 @@ function longReader(
     slot: table.slot({ ...field, group: "values", question: { id, type }, version }),
   }));
 
-  return (answer: AnswerEntry, value: unknown, writer: RowWriter) => {
+  return (answer: ListedAnswer, value: unknown, writer: RowWriter) => {
     for (const values of exportTable.rows(value)) {
       const row = writer.addRow(table);
       row[interviewSlot.index] = answer.interviewId;
@@ -145,7 +152,7 @@ function longReader(
 
 function usesOnlyKnownCodes(
   question: DescribedQuestion,
-  { other = {} }: AnswerEntry,
+  { other = {} }: ListedAnswer,
   value: unknown,
 ) {
   const type = questionType(question.type);

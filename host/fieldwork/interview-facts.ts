@@ -1,6 +1,9 @@
 import type { InterviewDocument } from "@/lib/protocol/interview-document";
 
+import type { ListedAnswer } from "./listed-orders";
+
 export interface NamedInterview extends InterviewDocument {
+  readonly answers: ListedAnswer[];
   /** The user name, or the account's id when it has been deleted. */
   readonly interviewer: string;
 }

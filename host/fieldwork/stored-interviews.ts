@@ -1,3 +1,4 @@
+import { once } from "es-toolkit/function";
 import type { DocumentData } from "firebase-admin/firestore";
 import { z } from "zod";
 
@@ -6,9 +7,15 @@ import { interviewDocumentSchema } from "@/lib/protocol/interview-document";
 import { paths } from "@/lib/protocol/paths";
 
 import type { Host } from "../connection";
+import { messageOf } from "../host-error";
+import {
+  archivedQuestionnaires,
+  type ArchivedQuestionnaire,
+} from "../questionnaire/archived-questionnaires";
 import type { ReportProgress } from "../terminal/progress";
 import { allDocuments, type ReadDocument } from "./all-documents";
 import type { NamedInterview } from "./interview-facts";
+import { isListed, withListedOrders } from "./listed-orders";
 
 const MINUTES_A_DAY = 24 * 60;
 
@@ -34,10 +41,11 @@ async function userNames(host: Host): Promise<Map<string, string>> {
   return new Map(docs.map((doc) => [doc.id, String(doc.get("userName"))]));
 }
 
-function readInterview(
+async function readInterview(
   { id, data: document }: ReadDocument,
   names: ReadonlyMap<string, string>,
-): NamedInterview | MalformedInterview {
+  archived: () => Promise<readonly ArchivedQuestionnaire[]>,
+): Promise<NamedInterview | MalformedInterview> {
   const { data, error } = documentSchema.safeParse(document);
   if (!data) {
     const causes = error.issues.map(({ path, message }) => `${path.join(".")}: ${message}`);
@@ -45,7 +53,19 @@ function readInterview(
   }
   // An answer that named another interview would be joined to that one in the export.
   for (const answer of data.answers) answer.interviewId = id;
-  return { ...data, id, interviewer: names.get(data.interviewerId) ?? data.interviewerId };
+  const copies = data.answers.every(isListed) ? [] : await archived();
+  const project = copies.find((copy) => copy.contentHash === data.contentHash)?.project;
+  try {
+    const answers = data.answers.map((answer) => withListedOrders(answer, project));
+    return {
+      ...data,
+      id,
+      answers,
+      interviewer: names.get(data.interviewerId) ?? data.interviewerId,
+    };
+  } catch (error) {
+    return { id, cause: messageOf(error), document };
+  }
 }
 
 /** Every interview of a project as its device sent it, one at a time, in the order of their ids. */
@@ -56,9 +76,14 @@ export async function* storedInterviews(
 ): AsyncGenerator<NamedInterview | MalformedInterview> {
   const all = host.db.collection(paths.interviews(projectId));
   const names = await userNames(host);
+  const archived = once(() => archivedQuestionnaires(host, projectId));
   const documents = allDocuments(headersOnly ? all.select(...HEADER_FIELDS) : all, (read, total) =>
     report?.("Reading interviews", read, total),
   );
   for await (const { id, data } of documents)
-    yield readInterview({ id, data: headersOnly ? { ...data, ...NO_ANSWERS } : data }, names);
+    yield await readInterview(
+      { id, data: headersOnly ? { ...data, ...NO_ANSWERS } : data },
+      names,
+      archived,
+    );
 }

@@ -13,6 +13,7 @@ const timestamp = z
 
 const texts = z.array(z.string()).readonly();
 const roundPath = z.union([z.string(), texts]);
+const storedOrder = z.union([texts, z.object({ steps: z.string(), seed: z.int().optional() })]);
 const plainValue = z.union([z.string(), z.number(), z.boolean()]);
 
 const answerEntrySchema = z.object({
@@ -25,8 +26,8 @@ const answerEntrySchema = z.object({
   other: z.record(z.string(), z.string()).optional(),
   missing: z.enum(MISSING_REASONS).optional(),
   source: z.enum(["preset", "carried", "auto"]).optional(),
-  order: texts.optional(),
-  columnOrder: texts.optional(),
+  order: storedOrder.optional(),
+  columnOrder: storedOrder.optional(),
   changes: z.int().optional(),
   takenEarlier: texts.optional(),
   viewings: z.int().optional(),

@@ -17,3 +17,24 @@ export function operandsOf(expression: Expression): readonly Expression[] {
       return expression.args;
   }
 }
+
+/** The expression with each of its operands changed. */
+export function mapOperands(
+  node: Expression,
+  change: (operand: Expression) => Expression,
+): Expression {
+  switch (node.kind) {
+    case "literal":
+      return node;
+    case "reference":
+      return node.path.length === 0 ? node : { ...node, path: node.path.map(change) };
+    case "operation":
+      return { ...node, left: change(node.left), right: change(node.right) };
+    case "not":
+      return { ...node, operand: change(node.operand) };
+    case "list":
+      return { ...node, items: node.items.map(change) };
+    case "call":
+      return { ...node, args: node.args.map(change) };
+  }
+}

@@ -1,5 +1,5 @@
 import type { DrawOwner } from "../ordering/draws";
-import type { StoredOrder } from "../ordering/stored-order";
+import { shownCodes, type StoredOrder } from "../ordering/stored-order";
 import type { ParamResolver } from "../question-types/question-type.types";
 import type { Candidate } from "../questionnaire/candidates";
 import { createParamResolver } from "../questionnaire/param-resolver";
@@ -45,7 +45,7 @@ export function offeredItems(
 ): readonly Item[] {
   if (!selection && candidates.every(isPlain)) return candidates;
   const count = selection ? context.state.questionnaire.candidates.selected(selection).length : 0;
-  const kept = () => shownBefore;
+  const kept = () => shownCodes(shownBefore, candidates);
   return toItems(context, [
     ...(selection ? select(context, selection, candidates.slice(0, count), owner, kept) : []),
     ...candidates.slice(count).filter((item) => isOptionShown(context, item)),

@@ -25,16 +25,19 @@ function cellsEntered(session: Session, from: OpenPage, to: Destination): readon
   return cellsDecided(state, open, first, to.page?.part.first ?? Infinity);
 }
 
+const isOn = (page: OpenPage | undefined, key: string) =>
+  page?.slots.some((slot) => slot.key === key);
+
 /**
  * How many answered pages this ending would delete. At the questionnaire's own end, only later
  * pages count: the interviewer has seen the route pass over the earlier ones.
  */
 function pagesLost(state: InterviewState, from: OpenPage, to: Destination, isTurnedAway: boolean) {
   if (to.page && !isTurnedAway) return 0;
-  if (to.end === "no_consent")
-    return countAnsweredPages(state, ({ key }) => from.slots.every((slot) => slot.key !== key));
-  const first = to.by || isTurnedAway ? 0 : from.part.first;
-  return countAnsweredPages(state, ({ key, page }) => page.first >= first && !state.live.has(key));
+  if (to.end === "no_consent") return countAnsweredPages(state, ({ key }) => !isOn(from, key));
+  const first = to.by || isTurnedAway ? 0 : from.part.first + 1;
+  const stays = (key: string) => state.live.has(key) && !isOn(to.page, key);
+  return countAnsweredPages(state, ({ key, page }) => page.first >= first && !stays(key));
 }
 
 function warningsOnLeaving({ state, usedLabels }: Session, page: OpenPage): string[] {

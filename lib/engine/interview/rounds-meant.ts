@@ -1,7 +1,10 @@
 import { matches } from "../expressions/values";
+import { toNumber } from "../numbers";
 import { isRoster, type BlockPart } from "../questionnaire/outline";
+import type { Questionnaire } from "../questionnaire/questionnaire";
 import { NONE } from "../records";
 import { keyOf } from "../round-path";
+import type { Loop } from "../schema/block.schema";
 import { roundsAround, roundsEntered } from "./entered-rounds";
 import type { Context, Focus, InterviewState, Round } from "./state.types";
 
@@ -26,11 +29,20 @@ function codesFrom(
   return codes;
 }
 
-/** Removing a round leaves a gap in a roster's codes, so there a number means the position. */
+export const hasNumberCodes = ({ candidates }: Questionnaire, loop: Loop) =>
+  candidates.rounds(loop).some(({ code }) => toNumber(code) !== null);
+
+/**
+ * A number means the position where no code is a number. It does so in a roster too, since removing
+ * a round leaves a gap in the codes.
+ */
 function codeNamed(state: InterviewState, loop: BlockPart, outer: Codes, name: string | number) {
   if (typeof name === "string") return name;
+  const definition = loop.block.loop;
+  const isPosition =
+    isRoster(loop) || (definition && !hasNumberCodes(state.questionnaire, definition));
   const isNamed = ({ item, number }: Round) =>
-    isRoster(loop) ? number === name : matches(item.code, name);
+    isPosition ? number === name : matches(item.code, name);
   const loopKey = keyOf(loop.code, outer);
   const likeliest = state.rounds.get(loopKey)?.get(String(name));
   const round =

@@ -1,4 +1,5 @@
 import { balanceKey, type DrawOwner } from "../ordering/draws";
+import { shownCodes } from "../ordering/stored-order";
 import { blocksAround, findPart } from "../questionnaire/outline";
 import { openQuestionnaire, type Questionnaire } from "../questionnaire/questionnaire";
 import { NONE, own } from "../records";
@@ -11,7 +12,10 @@ export type SentInterview = Omit<InterviewContent, "working"> &
   Pick<WorkingState, "today" | "interviewer">;
 
 /** The keys of all that the interview was given: split groups, pages, blocks, rounds and items. */
-function drawnKeys({ outline, splits }: Questionnaire, sent: SentInterview): string[] {
+function drawnKeys(
+  { outline, splits, questions, candidates }: Questionnaire,
+  sent: SentInterview,
+): string[] {
   const keysOf = (owner: DrawOwner, codes: readonly unknown[] = NONE) =>
     codes.map((code) => balanceKey(owner, String(code)));
 
@@ -25,10 +29,14 @@ function drawnKeys({ outline, splits }: Questionnaire, sent: SentInterview): str
       ...(part.parent ? keysOf(`block:${part.parent.code}`, [part.code]) : []),
     ]);
   });
-  const items = sent.answers.flatMap(({ questionId, order, columnOrder }) => [
-    ...keysOf(`options:${questionId}`, order),
-    ...keysOf(`columns:${questionId}`, columnOrder),
-  ]);
+  const items = sent.answers.flatMap(({ questionId, order = NONE, columnOrder = NONE }) => {
+    const question = questions.get(questionId)?.question;
+    if (!question) return [];
+    return [
+      ...keysOf(`options:${questionId}`, shownCodes(order, candidates.options(question))),
+      ...keysOf(`columns:${questionId}`, shownCodes(columnOrder, candidates.columns(question))),
+    ];
+  });
   return [...groups, ...parts, ...items];
 }
 

@@ -1,5 +1,6 @@
 import { rotates, type Orderable } from "../ordering/arrange";
-import type { StoredOrder } from "../ordering/stored-order";
+import { seedFor } from "../ordering/random";
+import { storeOrder, type StoredOrder } from "../ordering/stored-order";
 import type { Rotation } from "../schema/fields.schema";
 import type { Question } from "../schema/question.schema";
 import type { InterviewState } from "./state.types";
@@ -12,14 +13,14 @@ const isAsWritten = (shown: Items, all: Items) =>
 
 /** Undefined if the list was neither rotated nor filtered. `name` is that of its rotation's seed. */
 function orderToStore(
-  _state: InterviewState,
+  { seed }: InterviewState,
   shown: Items,
   all: Items,
   rotation: Rotation | undefined,
-  _name: string,
+  name: string,
 ): StoredOrder | undefined {
   if (all.length === 0 || (!rotates(rotation) && isAsWritten(shown, all))) return undefined;
-  return shown.map((item) => item.code);
+  return storeOrder(shown, all, rotation === "random" ? seedFor(seed, name) : undefined);
 }
 
 export function storedOptionOrder(

@@ -11,25 +11,23 @@ export const leavingPhrases = {
   },
   endingDeletes: {
     en: {
-      one: "The answers on this page end the interview. 1 answered page will be deleted.",
-      other: "The answers on this page end the interview. {count} answered pages will be deleted.",
+      one: "With these answers the interview ends. 1 answered page will be deleted.",
+      other: "With these answers the interview ends. {count} answered pages will be deleted.",
     },
     de: {
-      one: "Die Antworten auf dieser Seite beenden das Interview. 1 beantwortete Seite wird gelöscht.",
+      one: "Mit diesen Antworten endet das Interview. 1 beantwortete Seite wird gelöscht.",
       other:
-        "Die Antworten auf dieser Seite beenden das Interview. {count} beantwortete Seiten werden gelöscht.",
+        "Mit diesen Antworten endet das Interview. {count} beantwortete Seiten werden gelöscht.",
     },
     es: {
-      one: "Las respuestas de esta página terminan la entrevista. Se borrará {count} página respondida.",
-      other:
-        "Las respuestas de esta página terminan la entrevista. Se borrarán {count} páginas respondidas.",
+      one: "Con estas respuestas termina la entrevista. Se borrará {count} página respondida.",
+      other: "Con estas respuestas termina la entrevista. Se borrarán {count} páginas respondidas.",
     },
     fr: {
-      one: "Les réponses de cette page mettent fin à l’entretien. {count} page remplie sera supprimée.",
-      other:
-        "Les réponses de cette page mettent fin à l’entretien. {count} pages remplies seront supprimées.",
+      one: "Ces réponses mettent fin à l’entretien. {count} page remplie sera supprimée.",
+      other: "Ces réponses mettent fin à l’entretien. {count} pages remplies seront supprimées.",
     },
-    ar: "إجابات هذه الصفحة تُنهي المقابلة. عدد الصفحات المُجاب عنها التي ستُحذف: {count}.",
+    ar: "هذه الإجابات تُنهي المقابلة. عدد الصفحات المُجاب عنها التي ستُحذف: {count}.",
   },
   endingConfirm: {
     en: "End interview",

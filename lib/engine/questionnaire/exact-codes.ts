@@ -1,7 +1,8 @@
 import type { Expression } from "../expressions/expression.types";
 import { findFunction, FUNCTIONS } from "../expressions/functions";
-import { operandsOf } from "../expressions/operands";
+import { mapOperands } from "../expressions/operands";
 import { parseExpression } from "../expressions/parse";
+import { namesIn } from "../expressions/rounds";
 import { toNumber } from "../numbers";
 import { NONE } from "../records";
 import { dependenciesOf } from "./dependencies";
@@ -11,22 +12,22 @@ import type { PlacedQuestion, Questionnaire } from "./questionnaire";
 type Coded = readonly { readonly code: string }[];
 
 /** Only a code such as 01 or 1.10 can be the same number as another. */
-const SPARE_ZERO = /^0\d|\.\d*0$/;
+const SPARE_ZERO = /^(0\d+(\.\d+)?|\d+\.\d*0)$/;
 const TAKE_CODES = new Set<unknown>([FUNCTIONS.rank, FUNCTIONS.contains, FUNCTIONS.inRound]);
-const twinsByList = new WeakMap<Coded, readonly string[]>();
+const exactByList = new WeakMap<Coded, readonly string[]>();
 
-/** The codes that are the same number as another code of the list, as 1.1 and 1.10 are. */
-function twinsIn(list: Coded): readonly string[] {
-  if (!list.some(({ code }) => SPARE_ZERO.test(code))) return NONE;
-  let twins = twinsByList.get(list);
-  if (!twins) {
-    const counts = new Map<number | null, number>();
-    for (const { code } of list) counts.set(toNumber(code), (counts.get(toNumber(code)) ?? 0) + 1);
-    counts.delete(null);
-    twins = list.map(({ code }) => code).filter((code) => (counts.get(toNumber(code)) ?? 0) > 1);
-    twinsByList.set(list, twins);
+/** The codes with a spare zero, and those that are the same number, as 1.1 is beside 1.10. */
+function exactCodesIn(list: Coded): readonly string[] {
+  let exact = exactByList.get(list);
+  if (!exact) {
+    const padded = list.filter(({ code }) => SPARE_ZERO.test(code));
+    const numbers = padded.length > 0 && new Set(padded.map(({ code }) => toNumber(code)));
+    exact = numbers
+      ? list.map(({ code }) => code).filter((code) => numbers.has(toNumber(code)))
+      : NONE;
+    exactByList.set(list, exact);
   }
-  return twins;
+  return exact;
 }
 
 function tryParse(source: string): Expression | null {
@@ -37,9 +38,7 @@ function tryParse(source: string): Expression | null {
   }
 }
 
-const mentions = (node: Expression, word: string): boolean =>
-  (node.kind === "reference" && node.name === word) ||
-  operandsOf(node).some((operand) => mentions(operand, word));
+const mentions = (node: Expression, name: string) => namesIn(node).includes(name);
 
 /** The lists from which the codes in an expression may come. */
 function listsRead(questionnaire: Questionnaire, node: Expression): Coded[] {
@@ -57,23 +56,6 @@ function listsRead(questionnaire: Questionnaire, node: Expression): Coded[] {
     ...(hasOption ? Object.keys(project.lists ?? {}).map(candidates.selected) : NONE),
     ...(project.splits ?? NONE).filter(({ id }) => mentions(node, id)).map(({ groups }) => groups),
   ];
-}
-
-function mapOperands(node: Expression, change: (operand: Expression) => Expression): Expression {
-  switch (node.kind) {
-    case "literal":
-      return node;
-    case "reference":
-      return node.path.length === 0 ? node : { ...node, path: node.path.map(change) };
-    case "operation":
-      return { ...node, left: change(node.left), right: change(node.right) };
-    case "not":
-      return { ...node, operand: change(node.operand) };
-    case "list":
-      return { ...node, items: node.items.map(change) };
-    case "call":
-      return { ...node, args: node.args.map(change) };
-  }
 }
 
 function withTexts(node: Expression, codes: readonly string[]): Expression {
@@ -97,6 +79,6 @@ function matchesCodes(node: Expression): boolean {
  */
 export function withExactCodes(questionnaire: Questionnaire, written: Expression): Expression {
   const node = mapOperands(written, (operand) => withExactCodes(questionnaire, operand));
-  const twins = matchesCodes(node) ? listsRead(questionnaire, node).flatMap(twinsIn) : NONE;
-  return twins.length > 0 ? mapOperands(node, (operand) => withTexts(operand, twins)) : node;
+  const exact = matchesCodes(node) ? listsRead(questionnaire, node).flatMap(exactCodesIn) : NONE;
+  return exact.length > 0 ? mapOperands(node, (operand) => withTexts(operand, exact)) : node;
 }

@@ -9,9 +9,9 @@ import type { Random } from "../ordering/random";
 import { questionType } from "../question-types";
 import { dependenciesOf } from "../questionnaire/dependencies";
 import type { Questionnaire } from "../questionnaire/questionnaire";
-import { isRecord } from "../records";
 
 const LONGEST_GUESS = 500;
+const MOST_COMBINED = 4;
 
 const literalsOf = (expression: Expression): Scalar[] =>
   expression.kind === "literal" ? [expression.value] : operandsOf(expression).flatMap(literalsOf);
@@ -26,6 +26,7 @@ function cluesFor(questionnaire: Questionnaire, id: string, content: InterviewCo
   return rules.flatMap((rule) => {
     const { questions, variables } = dependenciesOf(questionnaire, rule);
     const ids = new Set([...questions].map(({ question }) => question.id));
+    ids.delete(id);
     const read = [
       ...content.answers.filter((entry) => ids.has(entry.questionId)).map(({ value }) => value),
       ...[...variables].map((name) => content.variables[name]),
@@ -34,45 +35,55 @@ function cluesFor(questionnaire: Questionnaire, id: string, content: InterviewCo
   });
 }
 
-function guessNumber(clues: readonly Scalar[], random: Random): number {
-  const numbers = [0, ...clues.filter((clue) => typeof clue === "number")];
-  const [a, b] = [random.pick(numbers), random.pick(numbers)];
-  return roundTo(random.pick([0, a, a, a + 1, a - 1, a + b, a - b, a * b, (a + b) / 2]), 2);
+/** Each number, its neighbours, and what two of them give together. The plainest come first. */
+function numbersFrom(clues: readonly Scalar[], random: Random): number[] {
+  const numbers = random.shuffle([...new Set(clues)].filter((clue) => typeof clue === "number"));
+  const some = numbers.slice(0, MOST_COMBINED);
+  const combined = some.flatMap((a) =>
+    some.flatMap((b) => (a === b ? [] : [(a + b) / 2, a + b, a - b, a * b, a / (b || 1)])),
+  );
+  const near = [...numbers, 0, ...combined].flatMap((number) => [number, number + 1, number - 1]);
+  return [...new Set(near)].map((number) => roundTo(number, 2));
 }
 
-function guessDay(clues: readonly Scalar[], today: string, random: Random) {
-  const day = random.pick([today, ...clues.flatMap((clue) => toDay(clue) ?? [])]);
-  return addDays(day, guessNumber(clues, random) * random.pick([0, 1, -1, -366]));
+function daysFrom(clues: readonly Scalar[], today: string, numbers: readonly number[]) {
+  const days = [today, ...clues.flatMap((clue) => toDay(clue) ?? [])];
+  const shifts = [0, ...numbers].flatMap((number) => [number, -number, -366 * number]);
+  return shifts.flatMap((shift) => days.flatMap((day) => addDays(day, shift) ?? []));
 }
 
-function guessText(clues: readonly Scalar[], random: Random): string {
-  const length = Math.min(guessNumber(clues, random), LONGEST_GUESS);
-  const clue = String(random.pick([...clues, guessNumber(clues, random)]));
-  return random.pick([clue, clue.padEnd(length, "1")]);
+function textsFrom(clues: readonly Scalar[], numbers: readonly number[]): string[] {
+  const texts = clues.filter((clue) => typeof clue === "string");
+  const padded = numbers.flatMap((length) =>
+    [...texts, "1"].map((text) => text.padEnd(Math.min(length, LONGEST_GUESS), "1")),
+  );
+  return [...texts, ...numbers.map(String), ...padded];
 }
 
-/** Replaces some of the numbers in the rows of a grid or a board. */
-function guessRows(value: unknown, clues: readonly Scalar[], random: Random): unknown {
-  if (typeof value === "number") return random.pick([value, guessNumber(clues, random)]);
-  if (!isRecord(value)) return value;
-  const rows = Object.entries(value).map(([code, row]) => [code, guessRows(row, clues, random)]);
-  return Object.fromEntries(rows);
+/** The rows of a grid with one number replaced, and the others kept or set to 0. */
+function withNumber(value: unknown, number: number, random: Random): unknown {
+  let left = random.int(1, scalarsOf(value).filter((part) => typeof part === "number").length);
+  const keepsOthers = random.int(0, 1) === 1;
+  return JSON.parse(JSON.stringify(value), (_key, part: unknown) => {
+    if (typeof part !== "number") return part;
+    return --left === 0 ? number : part * Number(keepsOthers);
+  });
 }
 
-/** An answer made from what the page's rules mention. Undefined if they give nothing to go on. */
-export function guessAnswer(
+/** Answers to try, made from what the page's rules mention. */
+export function guessAnswers(
   questionnaire: Questionnaire,
-  question: QuestionView,
+  { id, type, value }: QuestionView,
   content: InterviewContent,
   random: Random,
-): unknown {
-  const clues = cluesFor(questionnaire, question.id, content);
-  if (clues.length === 0) return undefined;
-  const { kind } = questionType(question.type);
-  if ("min" in question.params && question.params.min) clues.push(question.params.min);
-  if (kind === "number") return guessNumber(clues, random);
-  if (kind === "day") return guessDay(clues, content.working.today, random);
-  if (kind === "text") return guessText(clues, random);
-  const hasNumbers = scalarsOf(question.value).some((part) => typeof part === "number");
-  return kind === "byOption" && hasNumbers ? guessRows(question.value, clues, random) : undefined;
+): unknown[] {
+  const clues = cluesFor(questionnaire, id, content);
+  const numbers = numbersFrom(clues, random);
+  const { kind } = questionType(type);
+  if (kind === "number") return numbers;
+  if (kind === "day") return daysFrom(clues, content.working.today, numbers);
+  if (kind === "text") return textsFrom(clues, numbers);
+  const hasNumbers =
+    kind === "byOption" && scalarsOf(value).some((part) => typeof part === "number");
+  return hasNumbers ? numbers.map((number) => withNumber(value, number, random)) : [];
 }

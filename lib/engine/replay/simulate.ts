@@ -5,11 +5,15 @@ import { questionType } from "../question-types";
 import { openQuestionnaire, type Questionnaire } from "../questionnaire/questionnaire";
 import { isRecord } from "../records";
 import type { Project } from "../schema/project.schema";
-import { guessAnswer } from "./guesses";
+import { guessAnswers } from "./guesses";
 import { playThrough, type PlayedInterview, type Playing, type Respondent } from "./play-through";
 
 /** How often a respondent gives a page new answers before it counts as a dead end. */
-const ATTEMPTS = 300;
+const ATTEMPTS = 500;
+/** Random answers come first and last. In between, the respondent guesses from the rules. */
+const RANDOM_ATTEMPTS = 20;
+const LAST_RANDOM_ATTEMPTS = 200;
+const MOST_GUESSES = 90;
 const ONE_IN = 15;
 const MOST_EXTRA_ROUNDS = 4;
 
@@ -31,17 +35,35 @@ export function answerAtRandom(question: QuestionView, run: InterviewRun, random
 
 /** Tries again as a person would, so that a rule such as `Q6 + Q7 = Q5` is no false dead end. */
 function randomRespondent(questionnaire: Questionnaire, random: Random): Respondent {
-  const answered = new Set<string>();
-  function answer(question: QuestionView, run: InterviewRun): void {
-    const { key, error } = question;
-    const isRetry = answered.has(key);
-    answered.add(key);
-    if (isRetry && !error && random.int(1, 3) > 1) return;
+  const attempts = new Map<string, number>();
+  /** The answers still to be tried for a refused question. Meanwhile the page's others stay. */
+  let search: { readonly key: string; readonly guesses: unknown[] } | undefined;
 
-    const guesses = isRetry && random.int(1, 4) > 1;
-    const guess = guesses ? guessAnswer(questionnaire, question, run.content(), random) : undefined;
-    if (guess === undefined) answerAtRandom(question, run, random);
-    else run.answer(key, guess);
+  function guess(question: QuestionView, run: InterviewRun): void {
+    const { key } = question;
+    search ??= {
+      key,
+      guesses: guessAnswers(questionnaire, question, run.content(), random).slice(0, MOST_GUESSES),
+    };
+    if (search.guesses.length > 0) run.answer(key, search.guesses.shift());
+    else answerAtRandom(question, run, random);
+    if (search.guesses.length === 0) search = undefined;
+  }
+
+  function answer(question: QuestionView, run: InterviewRun): void {
+    const { key, error, params } = question;
+    const attempt = attempts.get(key) ?? 0;
+    attempts.set(key, attempt + 1);
+    if (attempt === 0) return answerAtRandom(question, run, random);
+    const isRefused = (other: QuestionView) => other.key === search?.key && other.error;
+    if (search && !run.page().questions.some(isRefused)) search = undefined;
+    if (search && search.key !== key) return;
+
+    const isGuessing = attempt > RANDOM_ATTEMPTS && attempt < ATTEMPTS - LAST_RANDOM_ATTEMPTS;
+    const isNumber = questionType(question.type).kind === "number";
+    if (error && (isGuessing || search)) guess(question, run);
+    else if (isGuessing && isNumber) run.answer(key, ("min" in params && params.min) || 0);
+    else if (error || random.int(1, 3) === 1) answerAtRandom(question, run, random);
   }
 
   const sizes = new Map<string, number>();

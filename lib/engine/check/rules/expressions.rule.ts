@@ -7,6 +7,7 @@ import { dependenciesOf, hasPoints, isScoreCall } from "../../questionnaire/depe
 import { loopOf, questionsNamed } from "../../questionnaire/questionnaire";
 import type { Checker, Site } from "../checker";
 import { checkOperation } from "./comparisons.rule";
+import { checkCallInLoop, withoutEarlierRounds } from "./earlier-rounds.rule";
 import { checkArguments, checkOperand, type Wanted } from "./operands.rule";
 import { checkIsEarlier, checkLoopIsEarlier } from "./order.rule";
 import { checkCodes, checkReference, literalsIn } from "./references.rule";
@@ -87,6 +88,7 @@ function checkCall(checker: Checker, site: Site, call: Call): void {
 
   if (called.format) checker.formats.add(called.format);
   checkArguments(checker, site, call);
+  if (site.loop) checkCallInLoop(checker, site, call);
 
   const [first, second] = args;
   const placed = first?.kind === "reference" ? questionnaire.questions.get(first.name) : undefined;
@@ -162,7 +164,14 @@ export function checkExpression(
   if (wanted) checkOperand(checker, site, expression, wanted);
   if (site.before === Infinity) return;
 
-  const read = dependenciesOf(checker.questionnaire, expression, checker.tryParse);
+  const readBy = (part: Expression) =>
+    dependenciesOf(checker.questionnaire, part, checker.tryParse);
+  let read = readBy(expression);
+  if (site.loop && [...read.questions].some(({ ordinal }) => ordinal >= site.before)) {
+    // Apps of format 1 refuse a later question even in an earlier round.
+    checker.formats.add(2);
+    read = readBy(withoutEarlierRounds(checker, site, expression));
+  }
   for (const placed of read.questions) checkIsEarlier(checker, site, placed);
   for (const loop of read.loops) checkLoopIsEarlier(checker, site, loop);
   if (site.loop) for (const id of read.variables) checkVariableInLoop(checker, site, id);

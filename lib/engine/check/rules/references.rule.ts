@@ -169,8 +169,15 @@ export function checkCodes(
 ): void {
   if (!items?.length) return;
   for (const value of values) {
-    if (items.some((item) => matches(item.code, value))) continue;
     const written = String(value);
+    if (items.some((item) => item.code === written)) continue;
+    const sameNumber = codesOf(items).filter((code) => matches(code, value));
+    if (sameNumber.length > 0) {
+      const codes = sameNumber.map((code) => `'${code}'`).join(" and ");
+      if (typeof value === "number")
+        report.warning(site.path, `${owner} has no code ${written}, so it is read as ${codes}`);
+      continue;
+    }
     const isMeant = ({ label }: Coded[number]) =>
       typeof label === "string" && label.toLowerCase() === written.toLowerCase();
     const suggestion = items.find(isMeant)?.code ?? report.suggest(written, codesOf(items));

@@ -1,0 +1,54 @@
+import fc from "fast-check";
+
+import { LIMITS, storedSize } from "..";
+import { shownCodes, storeOrder } from "../ordering/stored-order";
+import { fractionFor } from "../ordering/random";
+import { interview, seeds, single } from "./scenario";
+
+const products = seeds(5000).map((number) => ({
+  code: `P${number}`,
+  label: `Product ${number}`,
+  attributes: { stocked: fractionFor(number, "stocked") < 0.5 },
+}));
+const STOCKED = { list: "products", where: "option.stocked" };
+
+function inRounds(times, more) {
+  const blocks = [{ id: "b", pages: ["Q"], loop: { times } }];
+  return interview([single("Q", { options: [], ...more }), { id: "end", text: "End" }], {
+    lists: { products },
+    blocks,
+  });
+}
+
+test("a list that is shown as it is stores no order", () => {
+  expect(inRounds(1, { optionsFrom: "products" }).entry("Q[1]")).not.toHaveProperty("order");
+});
+
+test.each(["none", "random", "reverse", "cyclic"])(
+  "half of 5,000 items, rotated by %s, are stored exactly in 3 kB",
+  (rotate) => {
+    const i = inRounds(1, { optionsFrom: STOCKED, rotate });
+    const { order } = i.entry("Q[1]");
+    expect(shownCodes(order, products)).toEqual(i.codes());
+    expect(storedSize(order)).toBeLessThan(3000);
+  },
+);
+
+test("100 rounds over a filtered list of 5,000 items fit in an interview", () => {
+  const i = inRounds(100, { optionsFrom: STOCKED });
+  expect(i.remainingPages()).toHaveLength(101);
+  expect(storedSize(i.content().answers)).toBeLessThan(LIMITS.interviewBytes / 3);
+});
+
+test("any part of a list, in any order, is read back as it was shown", () => {
+  const all = products.slice(0, 200);
+  const part = fc.oneof(
+    fc.subarray(all, { minLength: 45 }),
+    fc.shuffledSubarray(all, { minLength: 45 }),
+  );
+  const property = fc.property(part, fc.option(fc.nat(), { nil: undefined }), (shown, seed) => {
+    expect(shownCodes(storeOrder(shown, all, seed), all)).toEqual(shown.map(({ code }) => code));
+  });
+  fc.assert(property, { seed: 1 });
+  expect(() => shownCodes(storeOrder(products, products), all)).toThrow(RangeError);
+});
