@@ -12,6 +12,8 @@ import {
 import { useTheme } from "@/contexts/theme-context";
 import { useLayout } from "@/hooks/use-layout";
 import { usePageMargins } from "@/hooks/use-page-margins";
+import { roundTrail } from "@/lib/engine/interview/page-view";
+import { keyOf } from "@/lib/engine/round-path";
 import type { OpenedReview } from "@/lib/services/interview/runner.types";
 
 import { ReviewSummary } from "./review-summary";
@@ -26,10 +28,9 @@ function questionsOf({ pages, interview }: OpenedReview): ReviewedQuestionProps[
   return pages.flatMap((page) =>
     page.questions.map((question) => ({
       question,
-      roundLabel: page.round?.label,
-      changes: changed.find(
-        ({ questionId, round }) => questionId === question.id && round === question.round,
-      )?.changes,
+      roundLabel: roundTrail(page),
+      changes: changed.find(({ questionId, round }) => keyOf(questionId, round) === question.key)
+        ?.changes,
       straightLined: interview.content.flags.includes(`straight_line:${question.key}`),
     })),
   );

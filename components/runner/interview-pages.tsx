@@ -10,6 +10,7 @@ import type { OpenedInterview } from "@/lib/services/interview/runner.types";
 
 import { HeaderActions } from "./header-actions";
 import { PageScroller } from "./page-scroller";
+import { RoundLine } from "./round-line";
 import { RunnerFooter } from "./runner-footer";
 import { RunnerHeader } from "./runner-header";
 import { useLive, type LiveProps } from "./use-live";
@@ -30,7 +31,12 @@ export function InterviewPages({ interview, onPause }: InterviewPagesProps) {
       <RunnerHeader
         interview={interview}
         actions={<HeaderActions interview={interview} onPause={onPause} />}
-        progress={<RouteProgress live={live} />}
+        progress={
+          <>
+            <RoundLine live={live} />
+            <RouteProgress live={live} />
+          </>
+        }
       />
       <PageScroller
         live={live}

@@ -10,6 +10,7 @@ import { firstScreenful } from "./first-screenful";
 import { LiveQuestion } from "./live-question";
 import { hasIntro, PageIntro } from "./page-intro";
 import type { PageScroll } from "./page-scroll";
+import { RosterCards } from "./roster-cards";
 import { useLive, type LiveProps } from "./use-live";
 import { useRunnerMargins } from "./use-runner-margins";
 
@@ -49,6 +50,7 @@ export function PageContent({ live, scroll, height }: PageContentProps) {
           <PageIntro key={page.key} page={page} />
         </RoomContext>
       )}
+      {page.roster && <RosterCards key={`cards of ${page.key}`} live={live} roster={page.roster} />}
       {drawn.map((question) => (
         <LiveQuestion
           key={question.key}

@@ -3,36 +3,25 @@ import { StyleSheet, View } from "react-native";
 import { Illustrations } from "@/components/survey/illustrations";
 import { Instruction } from "@/components/survey/instruction";
 import { RichText } from "@/components/survey/rich-text";
-import { Pill, Text } from "@/components/ui";
+import { Text } from "@/components/ui";
 import { space, typography } from "@/constants/tokens";
-import { usePhrases, useRoom } from "@/contexts/survey-context";
+import { useRoom } from "@/contexts/survey-context";
 import { useTheme } from "@/contexts/theme-context";
-import type { PageContentView } from "@/lib/engine";
+import type { PageView } from "@/lib/engine";
 
 const SHARE_OF_EMPTY_PAGE = 0.7;
 
-export const hasIntro = ({ round, title, text, instruction, illustrations }: PageContentView) =>
-  Boolean(round ?? title ?? text ?? instruction ?? illustrations[0]);
+export const hasIntro = ({ title, text, instruction, illustrations }: PageView) =>
+  Boolean(title ?? text ?? instruction ?? illustrations[0]);
 
 /** What stands above a page's questions, or is all that the page has. */
-export function PageIntro({ page }: { readonly page: PageContentView }) {
-  const { round, title, text, instruction, illustrations } = page;
+export function PageIntro({ page }: { readonly page: PageView }) {
+  const { title, text, instruction, illustrations } = page;
   const { colors } = useTheme();
-  const phrases = usePhrases();
   const room = useRoom();
-  const standsAlone = page.questions.length === 0;
+  const standsAlone = page.questions.length === 0 && !page.roster;
   return (
     <View style={[styles.intro, !standsAlone && styles.leading, { width: room.width }]}>
-      {round && (
-        <Pill
-          icon="layers-outline"
-          label={
-            round.count && round.count > 1
-              ? phrases("roundOf", { label: round.label, number: round.number, total: round.count })
-              : round.label
-          }
-        />
-      )}
       {title ? (
         <Text role="heading" variant={standsAlone ? "title" : "heading"} color={colors.link}>
           {title}

@@ -45,6 +45,10 @@ function roundView(context: Context): PageContentView["round"] {
   return { code: item.code, label: roundName(context, context.round), number, count };
 }
 
+/** The names of all the rounds that a page is in, as one line. */
+export const roundTrail = ({ round, outerRounds }: PageContentView, innermost = round?.label) =>
+  round ? [...outerRounds, innermost].join(" › ") : undefined;
+
 export function pageContentView(open: OpenPage, include: (slot: Slot) => boolean): PageContentView {
   const { context } = open;
   const { page } = open.part;

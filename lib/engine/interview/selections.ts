@@ -1,4 +1,5 @@
 import { matches } from "../expressions/values";
+import { LIMITS } from "../limits";
 import { memoize } from "../memoize";
 import { toNumber } from "../numbers";
 import { shuffle } from "../ordering/arrange";
@@ -68,7 +69,7 @@ function typedFor(code: string, sources: readonly LiveQuestion[]): string | unde
 export const isOptionShown = (context: Context, option: Candidate) =>
   !option.showIf || holds({ ...context, option }, option.showIf);
 
-/** Items that stand for rounds take their rounds' names. Those that have no round are left out. */
+/** Items that stand for rounds take their names and order. Those that have no round are left out. */
 function withRounds(context: Context, items: readonly Candidate[]): readonly Selected[] {
   const { state } = context;
   if (!items.some((item) => item.fromLoop)) return items;
@@ -76,12 +77,14 @@ function withRounds(context: Context, items: readonly Candidate[]): readonly Sel
     const loop = state.questionnaire.outline.blocksById.get(id);
     return { loopKey: loop && loopKeyMeant(context, loop) };
   });
-  return items.flatMap((item) => {
+  const present = items.flatMap((item): Selected | [] => {
     if (!item.fromLoop) return item;
     const placed = { ...item, ...loopKeyOf(item.fromLoop) };
     const round = roundBehind(state, placed);
     return round ? { ...placed, typed: roundName(context, round) } : [];
   });
+  const placeOf = (item: Selected) => roundBehind(state, item)?.number ?? LIMITS.loopRounds + 1;
+  return present.sort((a, b) => placeOf(a) - placeOf(b));
 }
 
 function judging(context: Context, option: Selected): Context {

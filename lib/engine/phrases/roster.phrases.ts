@@ -1,7 +1,14 @@
 import type { Catalogue } from "../text/catalogue.types";
 
-/** A roster's page of cards. */
+/** The names of numbered rounds, and a roster's page of cards. */
 export const rosterPhrases = {
+  roundNumbered: {
+    en: "Round {number} of {total}",
+    de: "Runde {number} von {total}",
+    es: "Ronda {number} de {total}",
+    fr: "Tour {number} sur {total}",
+    ar: "الجولة {number} من {total}",
+  },
   rosterEntry: { en: "Entry", de: "Eintrag", es: "Registro", fr: "Fiche", ar: "سجل" },
   rosterAdd: {
     en: "Add an entry",

@@ -34,6 +34,13 @@ export function createPageTurns(run: InterviewRun, autosaved: AutosavedRun) {
       else autosaved.changed({ warnings: null, refusal: null, turnedBy });
     });
 
+  /** A move that checks no answer. One that fails may leave a message on the page. */
+  const move = (step: () => boolean) =>
+    leavePage(() => {
+      if (step()) autosaved.changed({ refusal: null, turnedBy: "tap" });
+      else autosaved.publish();
+    });
+
   function addHolds(count: number) {
     holds += count;
     autosaved.publish({ held: holds > 0 });
@@ -48,10 +55,10 @@ export function createPageTurns(run: InterviewRun, autosaved: AutosavedRun) {
     advance: () => goOn(() => run.next(), "itself"),
     timeUp: () => goOn(() => run.timeUp(), "itself", false),
 
-    back: () =>
-      leavePage(() => {
-        if (run.back()) autosaved.changed({ refusal: null, turnedBy: "tap" });
-      }),
+    back: () => move(run.back),
+    addRound: () => move(run.addRound),
+    openRound: (code: string) => move(() => run.openRound(code)),
+    removeRound: (code: string) => move(() => run.removeRound(code)),
 
     breakOff: (reason: string) =>
       inTurn(async () => {
