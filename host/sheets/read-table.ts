@@ -15,6 +15,8 @@ export interface TableRequest {
   readonly required: readonly string[];
   /** Without it, the first visible sheet that has the header is read. */
   readonly sheet?: string;
+  /** Other headers that people use, each with the column that it stands for. */
+  readonly aliases?: Readonly<Record<string, string>>;
 }
 
 const quoteAll = (names: readonly string[]) => names.map((name) => `"${name}"`).join(", ");
@@ -54,12 +56,18 @@ function tableUnder(header: SheetRow, sheet: Sheet, source: string): Table {
   return table;
 }
 
+function withAliases(row: SheetRow, { aliases = {} }: TableRequest): SheetRow {
+  const columns = new Map(Object.entries(aliases).map(([alias, name]) => [headerKey(alias), name]));
+  return { ...row, cells: row.cells.map((cell) => columns.get(headerKey(cellText(cell))) ?? cell) };
+}
+
 /** Finds a table in an XLSX or CSV file. It throws if the file cannot be read or has no header. */
 export async function readTable(file: string, request: TableRequest): Promise<Table> {
   let nearest = { missing: Infinity, message: `${file}: is empty` };
   for await (const sheet of eachSheet(file, chooseSheets(request.sheet))) {
     const source = sheet.name ? `${file}, sheet "${sheet.name}"` : file;
-    for (const row of sheet.rows.slice(0, MOST_TITLE_ROWS)) {
+    for (const written of sheet.rows.slice(0, MOST_TITLE_ROWS)) {
+      const row = withAliases(written, request);
       const names = row.cells.map(cellText).filter((name) => name !== "");
       const keys = new Set(names.map(headerKey));
       const missing = request.required.filter((column) => !keys.has(headerKey(column)));

@@ -5,6 +5,9 @@ export const paths = {
   interviewAllowance: (userId: string) => `users/${userId}/allowances/interviews`,
   fileAllowance: (userId: string) => `users/${userId}/allowances/files`,
   grant: (userId: string, projectId: string) => `users/${userId}/grants/${projectId}`,
+  notices: (userId: string) => `users/${userId}/notices`,
+  notice: (userId: string, interviewId: string) => `users/${userId}/notices/${interviewId}`,
+  deviceReports: (userId: string) => `users/${userId}/reports/devices`,
   loginFailures: (key: string) => `loginFailures/${key}`,
 
   projects: "projects",
@@ -24,6 +27,12 @@ export const paths = {
   recounts: (projectId: string) => `projects/${projectId}/recounts`,
   recount: (projectId: string, interviewId: string) =>
     `projects/${projectId}/recounts/${interviewId}`,
+  reviews: (projectId: string) => `projects/${projectId}/reviews`,
+  review: (projectId: string, interviewId: string) =>
+    `projects/${projectId}/reviews/${interviewId}`,
+  erasures: (projectId: string) => `projects/${projectId}/erasures`,
+  erasure: (projectId: string, interviewId: string) =>
+    `projects/${projectId}/erasures/${interviewId}`,
   mediaRecords: (projectId: string, interviewId: string) =>
     `projects/${projectId}/interviews/${interviewId}/media`,
   mediaRecord: (projectId: string, interviewId: string, mediaId: string) =>
