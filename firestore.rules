@@ -125,7 +125,7 @@ service cloud.firestore {
           return 'formatVersion id projectId projectVersion contentHash interviewerId state outcome'
             + ' endReason practice cells startedAt completedAt durationMs currentPageId rotationSeed'
             + ' language answers variables mediaIds pageTimes flags label note deviceId appVersion'
-            + ' utcOffsetMin sentAt receivedAt';
+            + ' utcOffsetMin sentAt receivedAt location audit';
         }
 
         // lib/protocol/accepted-interview.ts has the same bounds. Read an optional field with get().
@@ -154,6 +154,8 @@ service cloud.firestore {
             && isTextOrNull(data.label, 400)
             && isTextOrNull(data.note, 8000)
             && isText(data.appVersion, 100)
+            && data.get('location', {}).keys().size() <= 2
+            && data.get('audit', {}).keys().size() <= 4
             && data.utcOffsetMin is int
             && isWithin(data.utcOffsetMin, 1440);
         }

@@ -31,9 +31,13 @@ function watchMicrophone(page) {
     const { start } = MediaRecorder.prototype;
     MediaRecorder.prototype.start = function (chunkMs) {
       microphone.started = new Promise((done) => this.addEventListener("start", () => done(null)));
-      this.addEventListener("dataavailable", (event) => {
-        if (microphone.givesNoBytes) Object.defineProperty(event, "data", { value: new Blob() });
-      });
+      this.addEventListener(
+        "dataavailable",
+        (event) => {
+          if (microphone.givesNoBytes) Object.defineProperty(event, "data", { value: new Blob() });
+        },
+        { capture: true },
+      );
       start.call(this, chunkMs);
     };
     const open = navigator.mediaDevices.getUserMedia.bind(navigator.mediaDevices);

@@ -117,7 +117,8 @@ describe("Interviews", () => {
     await tablet.show(InterviewsScreen);
 
     await tap(/^Resume A, In progress/);
-    await tap(/^Review B, Unsent, Quota full, Straight-lined/);
+    expect(screen.queryByText(/straight/i)).toBeNull();
+    await tap(/^Review B, Unsent, Quota full/);
     await tap(/^Sent/, "radio");
     await tap(/^Review C, Sent, Complete/);
     expect(tablet.navigation.navigate.mock.calls).toEqual([

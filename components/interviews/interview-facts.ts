@@ -8,6 +8,7 @@ import {
 } from "@/constants/wording/interviews";
 import type { InterviewState, InterviewSummary } from "@/lib/db/interview.types";
 import type { Outcome } from "@/lib/engine";
+import { isAuditFile } from "@/lib/protocol/evidence";
 
 export const STATE_LOOKS: Record<InterviewState, { icon: IconName; tone: Tone }> = {
   in_progress: { icon: "play", tone: "info" },
@@ -32,10 +33,12 @@ export function interviewName({ label, startedAt }: InterviewSummary, now: numbe
 
 export function interviewDetails(interview: InterviewSummary, now: number): string {
   const { label, startedAt, answerCount, durationMs, media } = interview;
+  // Counting the audit's files would tell the interviewer which interviews were recorded.
+  const fileCount = media.filter((file) => !isAuditFile(file)).length;
   return [
     label !== null && formatMoment(startedAt, now),
     wording.answers({ count: answerCount }),
-    media.length > 0 && wording.files({ count: media.length }),
+    fileCount > 0 && wording.files({ count: fileCount }),
     formatDuration(durationMs),
   ]
     .filter(Boolean)
@@ -52,16 +55,11 @@ export function kindPills({ outcome, practice }: InterviewSummary): PillProps[] 
 
 /** Where the interview stands in sending, how it ended, and what is special about it. */
 export function interviewPills(interview: InterviewSummary): PillProps[] {
-  const { state, flags, hasNote } = interview;
+  const { state, hasNote } = interview;
   const pills: PillProps[] = [
     { label: stateLabels[state], tone: STATE_LOOKS[state].tone },
     ...kindPills(interview),
   ];
-  if (flags.includes("too_fast"))
-    pills.push({ label: wording.tooFast, icon: "flag", tone: "brand" });
-  if (flags.some((flag) => flag.startsWith("straight_line"))) {
-    pills.push({ label: wording.straightLine, icon: "flag", tone: "brand" });
-  }
   if (hasNote) pills.push({ label: wording.note, icon: "create-outline" });
   return pills;
 }

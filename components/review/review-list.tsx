@@ -31,7 +31,6 @@ function questionsOf({ pages, interview }: OpenedReview): ReviewedQuestionProps[
       roundLabel: roundTrail(page),
       changes: changed.find(({ questionId, round }) => keyOf(questionId, round) === question.key)
         ?.changes,
-      straightLined: interview.content.flags.includes(`straight_line:${question.key}`),
     })),
   );
 }

@@ -4,7 +4,6 @@ import { componentsOf } from "@/components/survey/question-table";
 import { RichText } from "@/components/survey/rich-text";
 import { Card, Pill, PillRow } from "@/components/ui";
 import { space } from "@/constants/tokens";
-import { interviewsWording } from "@/constants/wording/interviews";
 import { missingLabels, reviewWording, sourceLabels } from "@/constants/wording/review";
 import type { QuestionTypeName, QuestionView } from "@/lib/engine";
 
@@ -13,11 +12,10 @@ export interface ReviewedQuestionProps<T extends QuestionTypeName = QuestionType
   /** In a loop, the item that it was asked about. */
   readonly roundLabel: string | undefined;
   readonly changes: number | undefined;
-  readonly straightLined: boolean;
 }
 
 export function ReviewedQuestion<T extends QuestionTypeName>(props: ReviewedQuestionProps<T>) {
-  const { question, roundLabel, changes, straightLined } = props;
+  const { question, roundLabel, changes } = props;
   const { id, value, missing, source } = question;
   const { Review } = componentsOf(question.type);
   return (
@@ -30,7 +28,6 @@ export function ReviewedQuestion<T extends QuestionTypeName>(props: ReviewedQues
           {changes !== undefined && (
             <Pill icon="pencil" label={reviewWording.changes({ count: changes })} />
           )}
-          {straightLined && <Pill icon="flag" label={interviewsWording.straightLine} />}
         </PillRow>
         <RichText muted role="heading" runs={question.text} />
       </View>

@@ -8,6 +8,7 @@ import { space } from "@/constants/tokens";
 import { usePhrases } from "@/contexts/survey-context";
 import type { OpenedInterview } from "@/lib/services/interview/runner.types";
 
+import { EvidenceNotice } from "./evidence-notice";
 import { HeaderActions } from "./header-actions";
 import { PageScroller } from "./page-scroller";
 import { RoundLine } from "./round-line";
@@ -23,14 +24,19 @@ interface InterviewPagesProps {
 
 /** The frame of a running interview. Each part follows the interview by itself, so this never redraws. */
 export function InterviewPages({ interview, onPause }: InterviewPagesProps) {
-  const { live } = interview;
+  const { live, evidence } = interview;
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
   return (
     <>
       <RunnerHeader
         interview={interview}
-        actions={<HeaderActions interview={interview} onPause={onPause} />}
+        actions={
+          <>
+            {evidence && <EvidenceNotice evidence={evidence} live={live} />}
+            <HeaderActions interview={interview} onPause={onPause} />
+          </>
+        }
         progress={
           <>
             <RoundLine live={live} />

@@ -2,8 +2,10 @@ import { ScrollView, StyleSheet } from "react-native";
 
 import { Button, EmptyState, Spinner } from "@/components/ui";
 import { iconSize } from "@/constants/tokens";
+import { evidenceWording } from "@/constants/wording/evidence";
 import { runnerWording } from "@/constants/wording/runner";
 import { describeStartBlock } from "@/constants/wording/start-blocks";
+import { useDevice } from "@/contexts/device-context";
 import type { FailedOpening } from "@/lib/services/interview/runner.types";
 
 interface OpeningStateProps {
@@ -13,17 +15,33 @@ interface OpeningStateProps {
 }
 
 function describe(failure: FailedOpening) {
+  if (failure.status === "needs-location") {
+    return { title: evidenceWording.locationNeededTitle, message: evidenceWording.locationNeeded };
+  }
   return failure.status === "blocked"
     ? { title: runnerWording.blockedTitle, message: describeStartBlock(failure.block) }
     : runnerWording[failure.status];
 }
 
 export function OpeningState({ failure, onLeave }: OpeningStateProps) {
+  const { openSettings } = useDevice();
+  const needsSettings = failure?.status === "needs-location";
   return (
     <ScrollView contentContainerStyle={styles.centred}>
       {failure ? (
         <EmptyState icon="alert-circle-outline" tone="warning" {...describe(failure)}>
-          <Button label={runnerWording.backToProject} onPress={onLeave} />
+          {needsSettings && (
+            <Button
+              icon="settings-outline"
+              label={evidenceWording.openSettings}
+              onPress={() => void openSettings()}
+            />
+          )}
+          <Button
+            variant={needsSettings ? "plain" : "filled"}
+            label={runnerWording.backToProject}
+            onPress={onLeave}
+          />
         </EmptyState>
       ) : (
         <Spinner size={iconSize.tile} label={runnerWording.opening} />

@@ -34,9 +34,9 @@ export function browserMicrophone(files: FileStore): Microphone {
     const meter = createLevelMeter(stream);
     const stopped = new Promise((resolve) => recorder.addEventListener("stop", resolve));
     let written = Promise.resolve();
-    recorder.addEventListener("dataavailable", (event) => {
+    recorder.addEventListener("dataavailable", ({ data }) => {
       written = written.then(async () =>
-        files.append(path, new Uint8Array(await event.data.arrayBuffer())),
+        files.append(path, new Uint8Array(await data.arrayBuffer())),
       );
     });
     recorder.start(CHUNK_MS);

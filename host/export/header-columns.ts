@@ -1,30 +1,31 @@
-import type { ExportCell, ExportField } from "@/lib/engine";
+import type { ExportField } from "@/lib/engine";
 import { pathText } from "@/lib/engine/round-path";
 import { YES_NO_LABELS } from "@/lib/engine/question-types/toolkit";
 
 import { clockErrorSec, fieldDay, type NamedInterview } from "../fieldwork/interview-facts";
 import type { ListedAnswer } from "../fieldwork/listed-orders";
-import type { FieldKind } from "./table.types";
+import type { Cell, FieldKind } from "./table.types";
 
 export interface FixedColumn<Source> extends Omit<ExportField, "kind"> {
   readonly kind: FieldKind;
   /** Stands in the table of personal answers, and not in the data set. */
   readonly personal?: boolean;
-  read(source: Source): ExportCell;
+  read(source: Source): Cell;
 }
 
-const columnOf =
+export const columnOf =
   (kind: FieldKind) =>
   <Source>(
     name: string,
     label: string,
-    read: (source: Source) => ExportCell | undefined,
+    read: (source: Source) => Cell | undefined,
   ): FixedColumn<Source> => ({ name, label, kind, read: (source) => read(source) ?? null });
-const text = columnOf("text");
-const number = columnOf("number");
-const moment = columnOf("moment");
+export const text = columnOf("text");
+export const number = columnOf("number");
+export const moment = columnOf("moment");
 
-const listed = (items: readonly string[] | undefined) => (items?.length ? items.join(" | ") : null);
+export const listed = (items: readonly string[] | undefined) =>
+  items?.length ? items.join(" | ") : null;
 
 export const HEADER_COLUMNS: readonly FixedColumn<NamedInterview>[] = [
   text("interview_id", "Interview", (it) => it.id),

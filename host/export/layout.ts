@@ -4,6 +4,7 @@ import { keyOf } from "@/lib/engine/round-path";
 import type { NamedInterview } from "../fieldwork/interview-facts";
 import { entryOf } from "../maps";
 import type { ArchivedQuestionnaire } from "../questionnaire/archived-questionnaires";
+import { AUDIT_COLUMNS, auditEvents, evidenceColumns } from "./evidence-columns";
 import {
   ANSWER_DETAIL_COLUMNS,
   HEADER_COLUMNS,
@@ -91,12 +92,15 @@ function layOutPart(
     for (const column of columns) table.slot({ ...column, group: "fixed" });
     return table;
   }
-  const headerColumns = HEADER_COLUMNS.filter(({ name, personal }) =>
-    isData ? !personal : personal || NAMING_COLUMNS.includes(name),
+  const projects = questionnaires.map(({ project }) => project);
+  const headerColumns = [...HEADER_COLUMNS, ...evidenceColumns(projects)].filter(
+    ({ name, personal }) => (isData ? !personal : personal || NAMING_COLUMNS.includes(name)),
   );
   const main = fixedTable("interviews", headerColumns);
   const answerDetails = isData && fixedTable("answer_details", ANSWER_DETAIL_COLUMNS);
   const pageTimes = isData && fixedTable("page_times", PAGE_TIME_COLUMNS);
+  const audit =
+    isData && projects.some(({ audioAudit }) => audioAudit) && fixedTable("audit", AUDIT_COLUMNS);
 
   const versions = new Map<string, VersionReader>();
   for (const [age, { contentHash, project, unused }] of questionnaires.entries()) {
@@ -155,6 +159,10 @@ function layOutPart(
         position: index + 1,
       });
     });
+    if (audit) {
+      for (const event of auditEvents(interview, fileCell))
+        fill(addRow(audit), AUDIT_COLUMNS, event);
+    }
     const version = versions.get(interview.contentHash);
     if (!version) return { rows, unplaced: ["its questionnaire is not in the archive"] };
 

@@ -15,7 +15,7 @@ import { mediaIdsIn, type Part } from "./personal";
 import { safeName } from "./unique-names";
 
 /** `label_interview_question_round_number`, for each media id. */
-function fileStems({ id, label, answers, mediaIds }: NamedInterview): Map<string, string> {
+function fileStems({ id, label, answers, audit, mediaIds }: NamedInterview): Map<string, string> {
   const stems = new Map<string, string>();
   const taken = new Set<string>();
 
@@ -34,6 +34,8 @@ function fileStems({ id, label, answers, mediaIds }: NamedInterview): Map<string
     for (const mediaId of mediaIdsIn(answer, mediaIds))
       name(mediaId, answer.questionId, ...codesOfPath(answer.round));
   }
+  for (const { mediaId } of audit?.parts ?? [])
+    if (mediaIds.includes(mediaId)) name(mediaId, "audit");
   for (const mediaId of mediaIds) if (!stems.has(mediaId)) name(mediaId);
   return stems;
 }

@@ -104,7 +104,6 @@ export interface InterviewSummary extends InterviewIdentity, SendState {
   readonly outcome: Outcome | null;
   readonly label: string | null;
   readonly cells: readonly string[];
-  readonly flags: readonly string[];
   readonly answerCount: number;
   readonly durationMs: number;
   readonly hasNote: boolean;

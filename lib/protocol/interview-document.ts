@@ -2,6 +2,7 @@ import { z } from "zod";
 
 import { MISSING_REASONS, OUTCOMES } from "@/lib/engine/interview/content.types";
 
+import { interviewAuditSchema, interviewLocationSchema } from "./evidence";
 import { MEDIA_KINDS } from "./media-upload";
 
 export const INTERVIEW_FORMAT_VERSION = 1;
@@ -38,7 +39,10 @@ export type AnswerEntry = z.output<typeof answerEntrySchema>;
  * Fields added after the first release, whose phones still send documents without them. Each is
  * `.optional()`, and is left out where it does not apply. See docs/stored-interview.md.
  */
-const laterFields = {};
+const laterFields = {
+  location: interviewLocationSchema.optional(),
+  audit: interviewAuditSchema.optional(),
+};
 
 /** `projects/{projectId}/interviews/{id}`. */
 export const interviewDocumentSchema = z.object({

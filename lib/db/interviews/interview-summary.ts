@@ -8,7 +8,6 @@ export function summarise(interview: Interview): InterviewSummary {
     outcome: content.outcome,
     label: content.label,
     cells: content.cells,
-    flags: content.flags,
     answerCount: content.answers.filter(({ value, missing }) => value !== null || missing).length,
     durationMs: content.durationMs,
     hasNote: content.note !== null,

@@ -28,6 +28,7 @@ export function autosaveRun(
   earlier?: EarlierWork,
 ) {
   let files = earlier?.files ?? [];
+  let paused = false;
   const state = createSignal<LiveState>({
     page: run.page(),
     language: run.language(),
@@ -49,7 +50,7 @@ export function autosaveRun(
   function write() {
     const content = run.content();
     files = files.filter(({ id }) => content.mediaIds.includes(id));
-    return interviewStore.save(content, files, state.get().paused);
+    return interviewStore.save(content, files, paused);
   }
   const saves = createSaveQueue(write, (saved) =>
     publish(saved ? { saveFailed: false, ending: run.ending() } : { saveFailed: true }),
@@ -88,9 +89,9 @@ export function autosaveRun(
     await saves.flush();
   }
 
-  function setPaused(paused: boolean) {
-    run.setPaused(paused);
-    publish({ paused });
+  function setPaused(value: boolean) {
+    paused = value;
+    run.setPaused(value);
   }
 
   return { state, publish, changed, question, addFile, attach, setPaused, saved: saves.flush };

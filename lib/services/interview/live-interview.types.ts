@@ -45,7 +45,7 @@ export interface LiveState {
   /** False until the first change. Only then is there an interview to keep. */
   readonly begun: boolean;
   readonly saveFailed: boolean;
-  /** After Pause, and while the app is in the background. */
+  /** Pause was tapped, and the runner is about to close. */
   readonly paused: boolean;
   /** A question keeps Next off while its stimulus runs. */
   readonly held: boolean;

@@ -72,9 +72,12 @@ export function createPageTurns(run: InterviewRun, autosaved: AutosavedRun) {
       inTurn(async () => {
         await finishQuestions();
         autosaved.setPaused(true);
-        autosaved.changed();
+        autosaved.changed({ paused: true });
         const saved = await autosaved.saved();
-        if (!saved) autosaved.setPaused(false);
+        if (!saved) {
+          autosaved.setPaused(false);
+          autosaved.publish({ paused: false });
+        }
         return saved;
       }),
 

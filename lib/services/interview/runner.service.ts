@@ -5,6 +5,7 @@ import type { InterviewRepository } from "@/lib/db/interview.repository";
 import type { InterviewDraft } from "@/lib/db/interview.types";
 import type { DownloadedVersion } from "@/lib/db/project.types";
 import type { DeviceCore } from "@/lib/device/device.types";
+import { askIfNeeded } from "@/lib/device/permission";
 import {
   resumeInterview,
   reviewInterview,
@@ -14,6 +15,7 @@ import {
 } from "@/lib/engine";
 import { shortHash } from "@/utils/short-hash";
 
+import { createEvidence, type Evidence } from "../evidence/evidence";
 import type { ProjectService } from "../project.service";
 import { createRecordingFiles } from "../recording/recording-files";
 import { startBlock } from "../start-block";
@@ -52,7 +54,11 @@ export function createRunnerService(dependencies: RunnerDependencies) {
     };
   }
 
-  function interviewStoreOf(identity: Identity, run: InterviewRun): InterviewStore {
+  function interviewStoreOf(
+    identity: Identity,
+    run: InterviewRun,
+    withEvidence: (draft: InterviewDraft) => Promise<InterviewDraft> | undefined,
+  ): InterviewStore {
     const { id, projectId, practice } = identity;
     let toRemember = !practice;
     return {
@@ -60,7 +66,8 @@ export function createRunnerService(dependencies: RunnerDependencies) {
       open: (media) => openMedia(files, media),
       recordings: createRecordingFiles(device, interviews, id),
       async save(content, media, paused) {
-        await interviews.save({ ...identity, content, media }, { paused });
+        const draft = { ...identity, content, media };
+        await interviews.save((await withEvidence(draft)) ?? draft, { paused });
         if (content.outcome === null || !toRemember) return;
         toRemember = false;
         // The interview is safe by now, and a balance count that is one short harms nothing.
@@ -79,11 +86,21 @@ export function createRunnerService(dependencies: RunnerDependencies) {
       openStimuli(files, version),
       openFont(files, version),
     ]);
-    const live = createLiveInterview(run, interviewStoreOf(identity, run), earlier);
+    const store = interviewStoreOf(identity, run, (draft) => evidence?.addTo(draft));
+    const live = createLiveInterview(run, store, earlier);
     const { id, practice } = identity;
     const { project } = version;
+    const { recordings } = store;
+    const evidence: Evidence | null = createEvidence({
+      device,
+      project,
+      run,
+      live,
+      recordings,
+      stored: identity,
+    });
     const filmShapes = filmShapesByUri(version, stimuli);
-    return { status: "open", id, practice, project, stimuli, filmShapes, fontUri, live };
+    return { status: "open", id, practice, project, stimuli, filmShapes, fontUri, live, evidence };
   }
 
   return {
@@ -98,6 +115,9 @@ export function createRunnerService(dependencies: RunnerDependencies) {
       if (block && !(practice && block.kind === "not-started")) return { status: "blocked", block };
 
       const version = await projects.openVersion(card.snapshot.id);
+      if (version.project.location?.required && !(await askIfNeeded(device.locator.permission))) {
+        return { status: "needs-location" };
+      }
       const identity = {
         id: device.randomId(),
         projectId,

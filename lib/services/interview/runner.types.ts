@@ -1,6 +1,7 @@
 import type { Interview } from "@/lib/db/interview.types";
 import type { Project, ReviewView } from "@/lib/engine";
 
+import type { Evidence } from "../evidence/evidence";
 import type { StartBlock } from "../start-block";
 import type { LiveInterview } from "./live-interview";
 import type { MediaLibrary } from "./live-interview.types";
@@ -24,10 +25,12 @@ export interface OpenedInterview {
   readonly filmShapes: Readonly<Record<string, number>>;
   readonly fontUri: string | null;
   readonly live: LiveInterview;
+  readonly evidence: Evidence | null;
 }
 
 export type FailedOpening =
   | { readonly status: "blocked"; readonly block: StartBlock }
+  | { readonly status: "needs-location" }
   | { readonly status: "ended" }
   | { readonly status: "unreadable" };
 

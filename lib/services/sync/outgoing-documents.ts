@@ -1,11 +1,16 @@
 import type { OutgoingInterview } from "@/lib/api/interviews.api";
 import type { Interview, MediaFile } from "@/lib/db/interview.types";
+import { LIMITS, storedSize } from "@/lib/engine";
 import type { PageTime, StoredAnswer } from "@/lib/engine/interview/content.types";
 import {
   INTERVIEW_FORMAT_VERSION,
   type AnswerEntry,
   type MediaDocument,
 } from "@/lib/protocol/interview-document";
+
+/** What the document adds to the interview's content: its header, and its id in every answer. */
+const HEADER_BYTES = 4096;
+const ANSWER_ID_BYTES = 50;
 
 export interface Sender {
   readonly interviewerId: string;
@@ -55,6 +60,17 @@ function pageTimeEntry({ pageId, round, ms }: PageTime) {
   return fields<OutgoingInterview["pageTimes"][number]>({ pageId, round, ms });
 }
 
+/** The answers may fill the document, so the audit's lists of pages and gaps give way to them. */
+function auditEntry({ audit, content }: Interview): OutgoingInterview["audit"] {
+  if (!audit) return undefined;
+  const { drawn, withdrawn, parts, gaps } = audit;
+  const bytes =
+    storedSize([audit, { ...content, working: null }]) + content.answers.length * ANSWER_ID_BYTES;
+  return bytes < LIMITS.interviewBytes - HEADER_BYTES
+    ? { drawn, withdrawn, parts, gaps }
+    : { drawn, withdrawn, parts: parts.map((part) => ({ ...part, pages: [] })), gaps: [] };
+}
+
 /** Only what is named here leaves the device. */
 export function interviewDocument(
   stored: Interview,
@@ -92,6 +108,8 @@ export function interviewDocument(
     appVersion: interview.appVersion,
     utcOffsetMin: interview.utcOffsetMin,
     sentAt: new Date(sentAt),
+    location: interview.location,
+    audit: auditEntry(interview),
   });
 }
 

@@ -1,0 +1,123 @@
+import type { InterviewDraft } from "@/lib/db/interview.types";
+import type { DeviceCore } from "@/lib/device/device.types";
+import type { InterviewRun, Project } from "@/lib/engine";
+import { NO_CONSENT } from "@/lib/engine/interview/content";
+import { CONSENT_WITHDRAWN_FLAG, isAuditFile } from "@/lib/protocol/evidence";
+
+import type { LiveInterview } from "../interview/live-interview";
+import type { RecordingFiles } from "../recording/recording-files";
+import { soundFocus } from "../recording/sound-focus";
+import { createAudioAudit, type Absence } from "./audio-audit";
+import { createLocationLog } from "./location-log";
+
+/** A recorder that does not stop must not keep an interview from being paused or completed. */
+const STOP_DEADLINE_MS = 3000;
+
+interface EvidenceOptions {
+  readonly device: Pick<DeviceCore, "microphone" | "locator" | "clock">;
+  readonly project: Project;
+  readonly run: InterviewRun;
+  readonly live: Pick<LiveInterview, "state" | "saveNow">;
+  readonly recordings: RecordingFiles;
+  /** The interview as it was stored. A new one has only its start. */
+  readonly stored: Pick<InterviewDraft, "startedAt"> & Partial<InterviewDraft>;
+}
+
+export type Evidence = NonNullable<ReturnType<typeof createEvidence>>;
+
+function withinDeadline(work: Promise<void>): Promise<void> {
+  return new Promise((resolve) => {
+    const deadline = setTimeout(resolve, STOP_DEADLINE_MS);
+    void work.then(resolve, resolve).finally(() => clearTimeout(deadline));
+  });
+}
+
+/** The location and the audit recording of one interview. Null if its project asks for neither. */
+export function createEvidence({
+  device,
+  project,
+  run,
+  live,
+  recordings,
+  stored,
+}: EvidenceOptions) {
+  if (!project.location && !project.audioAudit) return null;
+  let onScreen = false;
+  let inFront = true;
+  /** Fixed at the end, because a complete interview can be saved again and must not change. */
+  let final: ReturnType<typeof collect> | undefined;
+
+  const save = async () => Boolean(run.ending()) || live.saveNow();
+  const storedFiles = stored.media?.filter(isAuditFile) ?? [];
+  const audit =
+    project.audioAudit &&
+    createAudioAudit({ device, run, recordings, stored: stored.audit, storedFiles, save });
+  const location =
+    project.location &&
+    createLocationLog({ device, startedAt: stored.startedAt, stored: stored.location });
+
+  function absence(): Absence | null {
+    if (!inFront || !onScreen) return "background";
+    return live.state.get().paused ? "paused" : null;
+  }
+
+  function update() {
+    audit?.update(absence());
+    location?.setWatching(!absence() && !run.ending());
+  }
+
+  const collect = () => ({
+    location: location?.read(),
+    audit: undefined,
+    files: [],
+    ...audit?.read(),
+  });
+
+  return {
+    audit,
+    startFix: location?.start,
+
+    /** Collects for as long as the interview is on the screen. Returns the way to stop. */
+    start() {
+      const subscriptions = [
+        live.state.subscribe(update),
+        soundFocus.use.subscribe(update),
+        location?.start.subscribe(() => void save()),
+      ];
+      onScreen = true;
+      update();
+      return () => {
+        subscriptions.forEach((unsubscribe) => unsubscribe?.());
+        onScreen = false;
+        update();
+      };
+    },
+
+    setInFront(value: boolean) {
+      inFront = value;
+      update();
+    },
+
+    /** Adds what was collected to an interview that is about to be saved. */
+    async addTo(draft: InterviewDraft): Promise<InterviewDraft> {
+      const { content } = draft;
+      if (audit && (content.outcome || absence())) await withinDeadline(audit.finish());
+      const { files, ...collected } = content.outcome ? (final ??= collect()) : collect();
+
+      const wasWithdrawn =
+        collected.audit?.withdrawn ||
+        collected.audit?.gaps.some(({ reason }) => reason === "withdrawn");
+      const flags = wasWithdrawn ? [...content.flags, CONSENT_WITHDRAWN_FLAG] : content.flags;
+      if (content.outcome === "screened_out" && content.endReason === NO_CONSENT) {
+        return { ...draft, content: { ...content, flags }, audit: undefined, location: undefined };
+      }
+      const mediaIds = [...content.mediaIds, ...files.map(({ id }) => id)];
+      return {
+        ...draft,
+        ...collected,
+        content: { ...content, flags, mediaIds },
+        media: [...draft.media, ...files],
+      };
+    },
+  };
+}
