@@ -1,14 +1,9 @@
-import { parse } from "csv-parse/sync";
-import { execFile } from "node:child_process";
 import { readFileSync } from "node:fs";
 import path from "node:path";
-import { promisify } from "node:util";
-
-import { EMULATOR_PROJECT_ID } from "@/dev/emulator-settings";
-import { ROOT } from "@/dev/tools/environment";
 
 import { checkbox, field, heading, next, radio, row } from "./runner/respondent";
 import { SAMPLES } from "./support/agency";
+import { exportOf } from "./support/export";
 import { expect, test } from "./support/fixtures";
 import { capturedFiles } from "./support/media";
 import { respondent } from "./touch/respondent";
@@ -149,21 +144,7 @@ function chosen(id, offered, taken) {
 
 /** The one row of an export. `answers` has every cell after the header that is not empty. */
 async function exportRow(project, folder) {
-  const command = [
-    "host/start.js",
-    "export",
-    project.id,
-    "--firebase",
-    EMULATOR_PROJECT_ID,
-    "--out",
-    folder,
-  ];
-  await promisify(execFile)(process.execPath, command, { cwd: ROOT });
-  const rows = parse(readFileSync(path.join(folder, "interviews.csv")), {
-    bom: true,
-    columns: true,
-    cast: true,
-  });
+  const rows = (await exportOf(project, folder)).table("interviews");
   expect(rows).toHaveLength(1);
 
   const cells = Object.entries(rows[0]);

@@ -13,16 +13,12 @@ import {
   TONE_HZ,
   toneFlag,
 } from "./support/media";
+import { analyse, recordUntil } from "./support/sound";
 
 test.use({ launchOptions: launchOptions([toneFlag()]), permissions: ["microphone"] });
 
 const voice = (params) => ({ id: "voice", type: "audio_record", required: true, params });
 const JINGLE = { id: "jingle", type: "media_play", mediaRefs: ["media/jingle.mp3"] };
-
-async function recordUntil(page, seconds) {
-  const shown = async () => Number((await page.getByRole("timer").innerText()).split(":")[1]);
-  await expect.poll(shown, { intervals: [100] }).toBeGreaterThanOrEqual(seconds);
-}
 
 /** Lets a test see the microphone's tracks, and spoil the next takes. */
 function watchMicrophone(page) {
@@ -51,27 +47,6 @@ function watchMicrophone(page) {
     };
     return microphone;
   });
-}
-
-/** Runs in the page: the length of a sound file, and its strongest pitch up to 2 kHz. */
-async function analyse(bytes) {
-  const rate = 8000;
-  const sound = await new OfflineAudioContext(1, 1, rate).decodeAudioData(bytes.buffer);
-  const samples = sound.getChannelData(0);
-  const strength = (hertz) => {
-    let total = 0;
-    for (let from = 0; from + 400 <= samples.length; from += 400) {
-      let [sines, cosines] = [0, 0];
-      for (let at = from; at < from + 400; at++) {
-        sines += samples[at] * Math.sin((2 * Math.PI * hertz * at) / rate);
-        cosines += samples[at] * Math.cos((2 * Math.PI * hertz * at) / rate);
-      }
-      total += sines ** 2 + cosines ** 2;
-    }
-    return total;
-  };
-  const strengths = Array.from({ length: 100 }, (_, step) => strength(step * 20));
-  return { ms: sound.duration * 1000, hertz: strengths.indexOf(Math.max(...strengths)) * 20 };
 }
 
 test("a tone is recorded, outlasts a relaunch, plays and is sent @capture @layout", async ({

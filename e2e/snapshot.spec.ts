@@ -8,6 +8,7 @@ import {
   setInFront,
   startOffline,
 } from "./support/media";
+import { coloursAt } from "./support/picture";
 
 /** An EXIF block that says "turn by 90°" and holds a location tag. */
 const EXIF = Buffer.from(
@@ -99,6 +100,28 @@ test("photos are stored upright, small and untagged, and an earlier one is marke
   await openReview(page, app, project);
   await expect(page.getByText("Taken earlier")).toBeVisible();
   await expectSoundOnBothSizes(page, "the review of photos");
+});
+
+test("a transparent picture is stored on white @capture", async ({ page, app, agency }) => {
+  await startOffline({ app, agency }, [[{ id: "logo", type: "snapshot" }]]);
+  const address = await page.evaluate(() => {
+    const canvas = Object.assign(document.createElement("canvas"), { width: 301, height: 200 });
+    Object.assign(canvas.getContext("2d"), { fillStyle: "red" }).fillRect(0, 0, 301, 100);
+    return canvas.toDataURL("image/png");
+  });
+  await pick(page, app.button("Take photo"), Buffer.from(address.split(",")[1], "base64"));
+  await expect(app.button("Remove: Photo 1")).toBeEnabled();
+
+  const [jpeg] = Object.values(await capturedFiles(page));
+  const spots = [
+    [0.9, 0.2],
+    [0.9, 0.8],
+  ];
+  expect(await coloursAt(page, jpeg, spots)).toEqual({
+    width: 301,
+    height: 200,
+    colours: ["f00", "fff"],
+  });
 });
 
 test("check 8: with the camera denied, a required snapshot says so and blocks Next @acceptance @capture", async ({

@@ -4,9 +4,9 @@ import { haptics } from "@/components/ui";
 import { useDevice } from "@/contexts/device-context";
 import { useBeforeLeaving } from "@/contexts/page-controls-context";
 import { CameraRefused, CameraStuck, type PhotoSource } from "@/lib/device/camera.types";
+import { discardCached } from "@/lib/device/discard-cached";
 import { encodePhoto } from "@/lib/device/photo-encoder";
 import { withPhoto } from "@/lib/engine/question-types/capture/snapshot";
-import { discardCached } from "@/lib/services/recording/discard-cached";
 
 import type { InputProps } from "../question.types";
 import { usePermission } from "./use-permission";
@@ -56,7 +56,7 @@ export function usePhotoCapture({ question, actions }: InputProps<"snapshot">) {
 
   async function keep(uri: string | null, earlier: boolean, replaces: string) {
     if (uri === null) return;
-    const file = await encodePhoto(uri).finally(() => discardCached(files, uri));
+    const file = await encodePhoto(uri, files).finally(() => discardCached(files, uri));
     await actions.attach(file, (id, newest) => withPhoto(newest, { id, earlier, replaces }));
     haptics.success();
   }

@@ -1,8 +1,8 @@
-import type { FileStore } from "@/lib/device/file-store.types";
+import type { FileStore } from "./file-store.types";
 
 const DISCARDED = "discarded-capture";
 
-/** What the camera or the microphone left in the cache would otherwise outlive the interview. */
+/** A picture that stays in the cache would outlive the interview. */
 export async function discardCached(files: FileStore, uri: string): Promise<void> {
   await files
     .adopt(uri, DISCARDED)
