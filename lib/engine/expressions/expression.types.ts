@@ -52,6 +52,10 @@ export interface Scope {
   isShown(name: string, path: readonly string[]): boolean;
   /** Over these questions, pages and blocks, or over all. Null when no question applied. */
   score(names: readonly string[]): Score | null;
+  /** Takes the name of a list, the code of an item and an attribute. */
+  lookUp(keys: readonly unknown[]): unknown;
+  /** A number from 0 up to 1, which is the same for this name throughout the interview. */
+  draw(name: string): number;
   inRound(codes: readonly unknown[]): Scope;
   /** One scope for each round in which these were asked, or this one if none is in a finished loop. */
   eachRound(names: readonly string[]): readonly Scope[];
@@ -59,4 +63,27 @@ export interface Scope {
   allRounds(names: readonly string[]): readonly Scope[];
   /** Works a call over rounds out once for each change of the answers. */
   once(call: Call, compute: (scope: Scope) => unknown): unknown;
+}
+
+/** A call's arguments, worked out only as far as the function asks for them. */
+export interface Arguments {
+  readonly scope: Scope;
+  value(index: number, scope?: Scope): unknown;
+  values(from?: number): unknown[];
+  /** Reduces the values that the arguments have in each round below this one. */
+  overRounds(reduce: (values: unknown[]) => unknown): unknown;
+  /** Reduces the values that the arguments have in all rounds of the loop around them. */
+  inAllRounds(reduce: (values: unknown[]) => unknown): unknown;
+  /** The names themselves, as `Q5.row` gives `{ name: "Q5", path: ["row"] }`. */
+  references(): { readonly name: string; readonly path: readonly string[] }[];
+}
+
+export interface ExpressionFunction {
+  /** The fewest and the most arguments. */
+  readonly takes: readonly [number, number];
+  /** The first questionnaire format that has it. Left out for format 1. */
+  readonly format?: number;
+  /** Sums up many values. After a loop, each argument is worked out once for every round. */
+  readonly gathers?: true;
+  call(args: Arguments): unknown;
 }

@@ -76,6 +76,9 @@ function convert(written: jsep.Expression | null, depth: number): Expression {
       const { name } = node.callee;
       if (typeof name !== "string") throw new SyntaxError('an operator is missing before "("');
       const args = node.arguments.map((arg, index) => {
+        // The name of a list is no answer, so nothing that follows references must see it.
+        if (index === 0 && name.toLowerCase() === "lookup" && typeof arg.name === "string")
+          return { kind: "literal", value: arg.name } as const;
         const isPattern =
           index === 1 && name.toLowerCase() === "matches" && typeof arg.value === "string";
         return isPattern ? toPattern(String(arg.raw)) : convert(arg, depth);

@@ -3,11 +3,13 @@ import type { Scope } from "../expressions/expression.types";
 import { isTrue } from "../expressions/values";
 import { wordOf } from "../expressions/words";
 import { drawGroup } from "../ordering/draws";
+import { fractionFor } from "../ordering/random";
 import type { Candidate } from "../questionnaire/candidates";
 import type { BlockPart } from "../questionnaire/outline";
 import type { PlacedQuestion, PlacedVariable } from "../questionnaire/questionnaire";
 import { aggregate, allRounds, eachRound, untilNextChange, withFocus } from "./aggregates";
 import { liveQuestions } from "./live-questions";
+import { lookUp } from "./look-up";
 import { answeredOnes, attributeOf, readAnswer } from "./read-answer";
 import { contextsBehind } from "./round-references";
 import { meansOneRound, roundsMeant } from "./rounds-meant";
@@ -116,6 +118,8 @@ export function scopeOf(context: Context): Scope {
     read: (name, path) => read(context, name, path),
     isShown: (name, path) => isShown(context, name, path[0]),
     score: (names) => scoreOf(context, names),
+    lookUp: (keys) => lookUp(context.state, keys),
+    draw: (name) => fractionFor(context.state.seed, `random ${name}`),
     inRound: (codes) => scopeOf(inRound(context, codes)),
     eachRound: (names) => eachRound(context, names).map(scopeOf),
     allRounds: (names) => allRounds(context, names).map(scopeOf),

@@ -37,6 +37,15 @@ function answerProblem(live: LiveQuestion): AnswerProblem | null {
   return asked.type.unanswered?.(asked) ?? (asked.required ? { phrase: "required" } : null);
 }
 
+const LIMIT_PHRASE =
+  /^(number(Between|TooSmall|TooLarge)|dayToo|textToo|too(Few|Many)Choices|timeToo)/;
+
+/** What the host has written for this problem in place of the app's message. */
+function hostMessage({ asked: { question }, draft }: LiveQuestion, { phrase }: AnswerProblem) {
+  if (isBlank(draft) || phrase === "required") return question.requiredMessage;
+  return LIMIT_PHRASE.test(phrase) ? question.limitMessage : undefined;
+}
+
 function brokenRules(
   context: Context,
   { asked, value }: LiveQuestion,
@@ -53,6 +62,8 @@ export function errorOf(context: Context, slot: Slot): Message | null {
   const { live } = slot;
   if (!live || !isSlotShown(slot) || live.given?.missing) return null;
   const problem = answerProblem(live);
+  const ownMessage = problem && hostMessage(live, problem);
+  if (ownMessage) return { text: plainWording(context, ownMessage), codes: problem.codes ?? NONE };
   if (problem) return toMessage(context.state, problem);
   const text = brokenRules(context, live, false)[0];
   return text === undefined ? null : { text, codes: NONE };

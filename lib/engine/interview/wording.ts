@@ -13,6 +13,7 @@ import { formatDay, formatList, formatNumber } from "../text/formats";
 import { firstLanguage, translate } from "../text/languages";
 import { asTemplate, fillPipes, hasPipes, toRichText } from "../text/template";
 import { chosenItems, liveQuestions } from "./live-questions";
+import { lookUp } from "./look-up";
 import { readAnswer } from "./read-answer";
 import { contextsBehind } from "./round-references";
 import { roundsMeant } from "./rounds-meant";
@@ -104,6 +105,14 @@ function inWords(context: Context, expression: Expression | undefined): string[]
     const [first, second, third] = expression.args;
     const called = findFunction(expression.name);
     if (called === FUNCTIONS.if) return inWords(context, isTrue(valueOf(first)) ? second : third);
+    if (called === FUNCTIONS.lookup) {
+      const found = lookUp(
+        context.state,
+        expression.args.map(valueOf),
+        context.state.language.code,
+      );
+      return spellCalculated(context.state, found, expression);
+    }
     if (called === FUNCTIONS.inRound)
       return inWords(inRound(context, expression.args.slice(1).map(valueOf)), first);
   }

@@ -9,6 +9,14 @@ export const checksPhrases = {
     fr: "Veuillez répondre à cette question",
     ar: "يرجى الإجابة عن هذا السؤال",
   },
+  cannotGoOn: {
+    en: "The interview cannot go on with these answers. Please correct them.",
+    de: "Mit diesen Antworten kann das Interview nicht weitergehen. Bitte korrigieren Sie sie.",
+    es: "La entrevista no puede continuar con estas respuestas. Corríjalas.",
+    fr: "L’entretien ne peut pas continuer avec ces réponses. Veuillez les corriger.",
+    ar: "لا يمكن متابعة المقابلة بهذه الإجابات. يرجى تصحيحها.",
+  },
+  otherOption: { en: "Other", de: "Sonstiges", es: "Otro", fr: "Autre", ar: "أخرى" },
   invalidAnswer: {
     en: "This answer does not fit the question",
     de: "Diese Antwort passt nicht zur Frage",

@@ -24,6 +24,8 @@ export type Candidate = Column & {
 export interface Candidates {
   rules(selection: Selection): SelectionRules;
   selected(selection: Selection): readonly Candidate[];
+  /** The items of a named list. */
+  byCode(list: string): ReadonlyMap<string, Candidate>;
   options(question: Question): readonly Candidate[];
   columns(question: Question): readonly Candidate[];
   rounds(loop: Loop): readonly Candidate[];
@@ -158,6 +160,9 @@ export function createCandidates(
   return {
     rules,
     selected,
+    byCode: memoize(
+      (list: string) => new Map(own(project.lists, list)?.map((item) => [item.code, item])),
+    ),
     options,
     mostTimes,
     columns: (question) => withSelected(question.columnsFrom, question.params.columns ?? NONE),

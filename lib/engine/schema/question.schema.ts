@@ -10,7 +10,7 @@ import {
   text,
   wording,
 } from "./fields.schema";
-import { hostOnly } from "./formats";
+import { format2, hostOnly } from "./formats";
 import { exportLabel, labelledSchema, optionSchema } from "./option.schema";
 import { selectionSchema } from "./selection.schema";
 
@@ -32,6 +32,10 @@ const sharedFields = z.strictObject({
   help: wording("Opens on a tap."),
   required: z.boolean().default(false).describe("Next is refused until it is answered."),
   requiredIf: condition("Required only while this holds."),
+  requiredMessage: format2(wording("Replaces the message for a required answer that is missing.")),
+  limitMessage: format2(
+    wording("Replaces the message for an answer outside the limits in params."),
+  ),
   showIf: condition("Asked only while this holds, such as Q3 in [1,2] and Q5 > 10."),
   options: z.array(optionSchema).default([]).describe("The choices, rows or products."),
   optionsFrom: selectionSchema

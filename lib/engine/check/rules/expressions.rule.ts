@@ -1,5 +1,5 @@
-import type { Call, Expression } from "../../expressions/expression.types";
-import { findFunction, FUNCTIONS, type ExpressionFunction } from "../../expressions/functions";
+import type { Call, Expression, ExpressionFunction } from "../../expressions/expression.types";
+import { findFunction, FUNCTIONS } from "../../expressions/functions";
 import { operandsOf } from "../../expressions/operands";
 import { patternFault } from "../../expressions/patterns";
 import { choosesRounds, namesByRound } from "../../expressions/rounds";
@@ -8,6 +8,7 @@ import { loopOf, questionsNamed } from "../../questionnaire/questionnaire";
 import type { Checker, Site } from "../checker";
 import { checkOperation } from "./comparisons.rule";
 import { checkCallInLoop, withoutEarlierRounds } from "./earlier-rounds.rule";
+import { checkLookup } from "./lookup.rule";
 import { checkArguments, checkOperand, type Wanted } from "./operands.rule";
 import { checkIsEarlier, checkLoopIsEarlier } from "./order.rule";
 import { checkCodes, checkReference, literalsIn } from "./references.rule";
@@ -95,6 +96,7 @@ function checkCall(checker: Checker, site: Site, call: Call): void {
   if (called === FUNCTIONS.shown && first?.kind !== "reference") {
     report.error(site.path, `${name}() takes a question, or an option such as Q4.2`);
   }
+  if (called === FUNCTIONS.lookup) checkLookup(checker, site, call);
   if (called === FUNCTIONS.matches) checkPattern(checker, site, second);
   if (called === FUNCTIONS.rank && placed) {
     const options = questionnaire.candidates.options(placed.question);

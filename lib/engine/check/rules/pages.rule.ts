@@ -24,7 +24,7 @@ function checkQuestion(
   for (const key of ["showIf", "requiredIf", "presetFrom"] as const) {
     if (question[key]) checkCondition(checker, at(site, key), question[key]);
   }
-  for (const key of ["text", "instruction", "help"] as const) {
+  for (const key of ["text", "instruction", "help", "requiredMessage", "limitMessage"] as const) {
     if (question[key]) checkText(checker, at(site, key), question[key]);
   }
   checkImageFrom(checker, site, question.imageFrom);
