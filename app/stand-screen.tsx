@@ -35,6 +35,8 @@ export default function StandScreen({ navigation, route }: ScreenProps<"Stand">)
   async function start(language: string) {
     const opening = await stand.begin(projectId, language);
     if (opening.status === "open") setInterview(opening);
+    // A block needs no error, because the welcome page then says that the survey has ended.
+    else if (opening.status !== "blocked") throw new Error(opening.status);
   }
 
   function showWelcome() {

@@ -13,6 +13,7 @@ import { useInterval } from "@/hooks/use-interval";
 import { useInterviewing } from "@/hooks/use-interviewing";
 import { DEFAULT_IDLE_SEC } from "@/lib/engine/schema/self-completion.schema";
 import { ASKING_SEC, watchPresence, type Presence } from "@/lib/services/lock/presence";
+import { soundFocus } from "@/lib/services/recording/sound-focus";
 
 interface UnattendedInterviewProps extends ComponentProps<typeof RunningInterview> {
   /** The respondent has gone, and what they gave is saved. */
@@ -33,7 +34,7 @@ export function UnattendedInterview({ onFinished, ...running }: UnattendedInterv
       state: live.state,
       idleSec: project.selfCompletion?.idleSec ?? DEFAULT_IDLE_SEC,
       clock,
-      isBusy: () => false,
+      isBusy: () => soundFocus.use.get() !== null,
     }),
   );
   useInterviewing();

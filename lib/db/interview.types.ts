@@ -62,6 +62,8 @@ interface InterviewIdentity {
   /** The questionnaire with its stimuli on this device. */
   readonly snapshotId: string;
   readonly practice: boolean;
+  /** A respondent began it on a stand, with no interviewer there. */
+  readonly unattended?: boolean;
   readonly startedAt: number;
 }
 

@@ -19,8 +19,12 @@ export function createDeviceMemory(scope: AccountScope, unsent: () => readonly I
       return { ...memory, labels: [...memory.labels, ...unsentNames] };
     },
 
-    remember: async (projectId: string, ended: InterviewRun) =>
-      save(projectId, ended.remember(await read(projectId))),
+    /** What a respondent answered unattended is never carried into the next interview. */
+    async remember(projectId: string, ended: InterviewRun, unattended: boolean) {
+      const before = await read(projectId);
+      const after = ended.remember(before);
+      await save(projectId, unattended ? { ...after, carried: before.carried } : after);
+    },
 
     /** A deleted interview gives up its name, so that doing it again raises no warning. */
     async forget(deleted: InterviewSummary) {

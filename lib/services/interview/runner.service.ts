@@ -25,6 +25,7 @@ import { createLiveInterview } from "./live-interview";
 import type { InterviewStore } from "./live-interview.types";
 import { filmShapesByUri, openFont, openMedia, openStimuli } from "./open-files";
 import type { NewInterview, OpenedReview, Opening } from "./runner.types";
+import { unattendedInputs } from "./unattended-inputs";
 
 interface RunnerDependencies {
   readonly device: DeviceCore;
@@ -59,7 +60,7 @@ export function createRunnerService(dependencies: RunnerDependencies) {
     run: InterviewRun,
     withEvidence: (draft: InterviewDraft) => Promise<InterviewDraft> | undefined,
   ): InterviewStore {
-    const { id, projectId, practice } = identity;
+    const { id, projectId, practice, unattended = false } = identity;
     let toRemember = !practice;
     return {
       adopt: (capture) => interviews.addMedia({ ...capture, interviewId: id }),
@@ -71,7 +72,7 @@ export function createRunnerService(dependencies: RunnerDependencies) {
         if (content.outcome === null || !toRemember) return;
         toRemember = false;
         // The interview is safe by now, and a balance count that is one short harms nothing.
-        await memory.remember(projectId, run).catch(() => undefined);
+        await memory.remember(projectId, run, unattended).catch(() => undefined);
       },
     };
   }
@@ -106,7 +107,8 @@ export function createRunnerService(dependencies: RunnerDependencies) {
   return {
     forget: memory.forget,
 
-    async start({ projectId, practice = false, language }: NewInterview): Promise<Opening> {
+    async start(request: NewInterview): Promise<Opening> {
+      const { projectId, practice = false, language, unattended } = request;
       const startedAt = device.clock.now();
       const card = projects.card(projectId);
       const block = card ? startBlock(card, startedAt) : null;
@@ -126,10 +128,12 @@ export function createRunnerService(dependencies: RunnerDependencies) {
         snapshotId: version.id,
         contentHash: version.contentHash,
         practice,
+        ...(unattended && { unattended }),
         startedAt,
       };
+      const inputs = await runInputs(identity);
       const run = startInterview(version.project, {
-        ...(await runInputs(identity)),
+        ...(unattended ? unattendedInputs(inputs, version.project) : inputs),
         rotationSeed: parseInt(shortHash(identity.id).slice(0, 7), 16),
         today: lightFormat(startedAt, "yyyy-MM-dd"),
         interviewer: dependencies.interviewer,
