@@ -9,7 +9,7 @@ export const INTERVIEW_FORMAT_VERSION = 1;
 
 /** Written as a `Date`, stored as a Firestore timestamp, and read back with either SDK. */
 const timestamp = z
-  .custom<{ toDate(): Date }>((value) => value instanceof Object && "toDate" in value)
+  .custom<{ toDate(): Date }>((value) => typeof Object(value).toDate === "function")
   .transform((value) => value.toDate());
 
 const texts = z.array(z.string()).readonly();
