@@ -1,16 +1,20 @@
 import type { QuestionTypeName, QuestionView } from "@/lib/engine";
 
 import { basicComponents } from "./basic";
+import { TimeQuestion, TimeReview } from "./basic/time-question";
 import { captureComponents } from "./capture";
 import type { QuestionComponents, QuestionTable } from "./question.types";
 import { stimuliComponents } from "./stimuli";
 import { touchComponents } from "./touch";
+import { tradeOffComponents } from "./trade-offs";
 
 const table: QuestionTable<QuestionTypeName> = {
   ...basicComponents,
+  time: { Input: TimeQuestion, Review: TimeReview },
   ...captureComponents,
   ...stimuliComponents,
   ...touchComponents,
+  ...tradeOffComponents,
 };
 
 export function componentsOf<T extends QuestionTypeName>(type: T): QuestionComponents<T> {

@@ -4,7 +4,7 @@ export function BrowserDatePicker(props: DatePickerProps) {
   const { label, value, min, max, accentColor, dark, onPick } = props;
   return (
     <input
-      type="date"
+      type={props.mode}
       aria-label={label}
       defaultValue={value ?? ""}
       min={min}

@@ -40,15 +40,17 @@ export interface DeviceCore {
 
 /** Days are "2027-03-28". */
 export interface DatePickerProps {
+  /** Values and limits are written as `2027-03-28`, or as `14:05`. */
+  readonly mode: "date" | "time";
   readonly label: string;
   readonly value: string | null;
   readonly min?: string;
   readonly max?: string;
   readonly accentColor: string;
   readonly dark: boolean;
-  readonly onPick: (day: string) => void;
-  /** Drawn under a calendar that has no confirming button of its own. */
-  readonly renderConfirm: (highlightedDay: string) => ReactNode;
+  readonly onPick: (value: string) => void;
+  /** Drawn under a picker that has no confirming button of its own. */
+  readonly renderConfirm: (highlighted: string) => ReactNode;
   /** The picker has gone away by itself, as Android's dialog does. */
   readonly onClose: () => void;
 }

@@ -8,6 +8,7 @@ import { format2, formatMarks, hostOnly, wrappedSchemas } from "../schema/format
 import FORMAT_1 from "./format-1.json";
 import { checked, numeric, single } from "./scenario";
 
+const TYPE = "project.pages[].questions[].type";
 const TYPED_PARAMS = "project.pages[].questions[].params";
 
 /** Each property and function that has no format mark, with the kinds and keywords that it takes. */
@@ -30,6 +31,7 @@ function unmarkedFeatures() {
   for (const name of QUESTION_TYPE_NAMES) {
     if (!questionType(name).format) visit(questionType(name).params, name);
   }
+  found[TYPE] = found[TYPE].filter((name) => !questionType(name).format);
   return { ...found, functions: Object.keys(FUNCTIONS).filter((name) => !FUNCTIONS[name].format) };
 }
 

@@ -1,5 +1,6 @@
 import { tidy } from "../numbers";
 import type { StoredOrder } from "../ordering/stored-order";
+import { seedFor } from "../ordering/random";
 import { questionType, type AnyQuestionType } from "../question-types";
 import type { ParamResolver } from "../question-types/question-type.types";
 import type { Candidate } from "../questionnaire/candidates";
@@ -28,7 +29,7 @@ function calculatedPreset(context: Context, asked: AskedQuestion, source: string
   let value = calculate(context, source);
   if (typeof value === "number") value = type.fromNumber?.(value, params) ?? tidy(value);
   const preset = parsePreset(value, type);
-  const hasLimits = type.kind === "number" || type.kind === "day";
+  const hasLimits = type.kind === "number" || type.kind === "day" || type.kind === "time";
   return hasLimits && preset !== undefined && type.check(preset, asked) ? undefined : preset;
 }
 
@@ -105,6 +106,10 @@ export function ask(
     params,
     standing: undefined,
   };
+  if (type.design) {
+    asked.params = type.design(asked, seedFor(state.seed, keyOf(id, context.round?.path)));
+    if (asked.params === null) return null;
+  }
   const standing = standingAnswer(context, asked);
   return standing ? { ...asked, standing } : asked;
 }

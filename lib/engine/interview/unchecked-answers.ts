@@ -5,7 +5,12 @@ import { holds } from "./scope";
 import type { LiveQuestion, OpenPage, Slot } from "./state.types";
 
 /** Next asks for more, or for marks in the passage's new language, but what is there is true. */
-const TRUE_SO_FAR = new Set<PhraseKey>(["tooFewChoices", "pinCommentNeeded", "notInPassage"]);
+const TRUE_SO_FAR = new Set<PhraseKey>([
+  "tooFewChoices",
+  "pinCommentNeeded",
+  "notInPassage",
+  "setsLeft",
+]);
 
 /** A text is worth keeping unfinished, but 90 of 100 points would falsify the data. */
 function breaksItsType({ asked, value }: LiveQuestion): boolean {

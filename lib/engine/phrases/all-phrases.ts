@@ -12,10 +12,12 @@ import { recordingPhrases } from "./recording.phrases";
 import { rosterPhrases } from "./roster.phrases";
 import { runnerPhrases } from "./runner.phrases";
 import { stimuliPhrases } from "./stimuli.phrases";
+import { timePhrases } from "./time.phrases";
 import { timedPhrases } from "./timed.phrases";
 import { touchControlsPhrases } from "./touch-controls.phrases";
 import { touchHintsPhrases } from "./touch-hints.phrases";
 import { touchStatusPhrases } from "./touch-status.phrases";
+import { tradeOffPhrases } from "./trade-off.phrases";
 
 export const PHRASES = {
   ...basicPhrases,
@@ -32,8 +34,10 @@ export const PHRASES = {
   ...rosterPhrases,
   ...runnerPhrases,
   ...stimuliPhrases,
+  ...timePhrases,
   ...timedPhrases,
   ...touchControlsPhrases,
   ...touchHintsPhrases,
   ...touchStatusPhrases,
+  ...tradeOffPhrases,
 };

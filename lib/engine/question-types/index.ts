@@ -1,10 +1,12 @@
 import type { z } from "zod";
 import type { Column } from "../schema/option.schema";
 import { basicTypes } from "./basic";
+import { time } from "./basic/time";
 import { captureTypes } from "./capture";
 import type { QuestionType } from "./question-type.types";
 import { stimuliTypes } from "./stimuli";
 import { touchTypes } from "./touch";
+import { tradeOffTypes } from "./trade-offs";
 
 export const QUESTION_TYPE_NAMES = [
   "single",
@@ -35,14 +37,19 @@ export const QUESTION_TYPE_NAMES = [
   "rotate360",
   "video_rating",
   "flip_page",
+  "time",
+  "best_worst",
+  "conjoint",
 ] as const;
 export type QuestionTypeName = (typeof QUESTION_TYPE_NAMES)[number];
 
 const questionTypes = {
   ...basicTypes,
+  time,
   ...captureTypes,
   ...stimuliTypes,
   ...touchTypes,
+  ...tradeOffTypes,
 } satisfies Record<QuestionTypeName, AnyQuestionType>;
 
 type QuestionTypes = typeof questionTypes;

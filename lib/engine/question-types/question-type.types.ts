@@ -52,6 +52,7 @@ export interface ParamResolver {
   /** Undefined also when it is taken from an answer that is not there. */
   number(limit: NumberLimit | undefined): number | undefined;
   day(limit: string | undefined): string | undefined;
+  time(limit: string | undefined): string | undefined;
   file(ref: string | undefined): string | undefined;
 }
 
@@ -119,6 +120,7 @@ export type ValueKind =
   | "number"
   | "text"
   | "day"
+  | "time"
   | "byOption"
   | "list"
   | { readonly fields: readonly string[] };
@@ -138,9 +140,11 @@ export interface QuestionType<Written, Params, Value> {
     readonly media?: number;
   };
   /** Limits that nothing can meet. It sees all options, and no limit that an answer sets. */
-  checkDefinition?(question: Asked<Params>): readonly DefinitionProblem[];
+  checkDefinition?(question: Asked<Params>, isFiltered: boolean): readonly DefinitionProblem[];
   /** Earlier answers have set limits that nothing can meet, so the question is skipped. */
   allowsNoAnswer?(params: Params): boolean;
+  /** Adds what this respondent is shown to the params, drawn from the seed. Null skips the question. */
+  design?(question: Asked<Params>, seed: number): Params | null;
 
   /** The shape of a value, unfinished ones included, since every answer is saved as given. */
   readonly value: z.ZodType<Value>;
@@ -161,6 +165,8 @@ export interface QuestionType<Written, Params, Value> {
   readonly dragsRows?: boolean;
   /** The valid value that is nearest to a number from `presetFrom`. */
   fromNumber?(number: number, params: Params): Value;
+  /** Spells out the short form in which a `replay` case may give the answer. */
+  fromScript?(scripted: unknown, question: Asked<Params>): unknown;
   /** Tidies a value as it is given. */
   accept?(value: Value, question: Asked<Params>): Value;
   /** Leaves out the options and columns that are no longer offered. */

@@ -2,11 +2,12 @@ import { DAY_PATTERN } from "../days";
 import { tidy, toNumber } from "../numbers";
 import type { ParamResolver } from "../question-types/question-type.types";
 import type { Text } from "../schema/fields.schema";
+import { toTime } from "../times";
 
 interface ParamReaders {
   text(text: Text): string;
   /** Left out, a limit that depends on answers is no limit. */
-  calculate?(expression: string, wanted: "number" | "day"): unknown;
+  calculate?(expression: string, wanted: "number" | "day" | "time"): unknown;
   onFile?(ref: string): void;
 }
 
@@ -27,6 +28,7 @@ export function createParamResolver({ text, calculate, onFile }: ParamReaders): 
       const value = !limit || DAY_PATTERN.test(limit) ? limit : calculate?.(limit, "day");
       return typeof value === "string" && DAY_PATTERN.test(value) ? value : undefined;
     },
+    time: (limit) => toTime(limit) ?? toTime(limit && calculate?.(limit, "time")) ?? undefined,
     file(ref) {
       if (ref) onFile?.(ref);
       return ref;

@@ -1,6 +1,7 @@
 import type { DeviceMemory, InterviewContent, StoredAnswer } from "../interview/content.types";
 import type { InterviewRun } from "../interview/run.types";
 import type { QuestionView } from "../interview/view.types";
+import { questionType } from "../question-types";
 import { isBlank } from "../question-types/toolkit";
 import { keyOf, parseKey } from "../round-path";
 import { fullCells } from "../quotas";
@@ -36,8 +37,10 @@ function scripted<Value>(
   return path.length > 0 ? scripted(byKey, keyOf(id, path.slice(0, -1))) : undefined;
 }
 
-function followScript(script: ReplayCase, { key }: QuestionView, run: InterviewRun): void {
-  const value = scripted(script.answers, key);
+function followScript(script: ReplayCase, question: QuestionView, run: InterviewRun): void {
+  const { key } = question;
+  const written = scripted(script.answers, key);
+  const value = questionType(question.type).fromScript?.(written, question) ?? written;
   const missing = scripted(script.missing, key);
   if (missing && own(script.answers, key) === undefined) run.setMissing(key, missing);
   else if (

@@ -2,6 +2,7 @@ import { toDay } from "../../days";
 import type { Expression, Operation } from "../../expressions/expression.types";
 import { toNumber } from "../../numbers";
 import { questionType } from "../../question-types";
+import { toTime } from "../../times";
 import type { Checker, Site } from "../checker";
 import { checkMisleadingOperation } from "./misleading.rule";
 import { checkCodes, literalsIn, possibleCodes } from "./references.rule";
@@ -33,6 +34,8 @@ function checkSide(checker: Checker, site: Site, node: Operation, answer: Expres
 
   if (kind === "day" && (isDashedNumbers(other) || !written.every(toDay))) {
     error(`${answer.name} is a day; compare it with a day in quotes, such as '2027-03-28'`);
+  } else if (kind === "time" && !written.every(toTime)) {
+    error(`${answer.name} is a time; compare it with a time in quotes, such as '09:30'`);
   } else if (other.kind === "list" && other.items.some(isDashedNumbers)) {
     error("a list takes no range; write each value, as in [1,2,3]");
   } else if (kind === "number" && written.some((value) => toNumber(value) === null)) {

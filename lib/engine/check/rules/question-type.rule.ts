@@ -9,6 +9,8 @@ import { at, type Checker, type Site } from "../checker";
 import { checkExpression } from "./expressions.rule";
 import { checkText } from "./texts.rule";
 
+const EXAMPLES = { day: "2027-03-28", time: "09:30" };
+
 function checkParams(checker: Checker, site: Site, { type, params }: Question): void {
   const siteOf = (value: unknown) =>
     at(
@@ -25,8 +27,11 @@ function checkParams(checker: Checker, site: Site, { type, params }: Question): 
     },
     calculate(source, wanted) {
       // "2027-3-28" would pass for a subtraction.
-      if (wanted === "day" && /^\d/.test(source)) {
-        checker.report.error(siteOf(source).path, `"${source}" must be a day such as "2027-03-28"`);
+      if (wanted !== "number" && /^\d/.test(source)) {
+        checker.report.error(
+          siteOf(source).path,
+          `"${source}" must be a ${wanted} such as "${EXAMPLES[wanted]}"`,
+        );
       } else checkExpression(checker, siteOf(source), source, wanted);
     },
   });
@@ -62,7 +67,10 @@ function unfitProperties(question: Question, { kind, measured, mediaIds }: AnyQu
     ["presetFrom", isEntered],
     ["carry", isEntered],
     ["autoAnswer", isChoice],
-    ["namesInterview", isChoice || kind === "text" || kind === "number" || kind === "day"],
+    [
+      "namesInterview",
+      isChoice || kind === "text" || kind === "number" || kind === "day" || kind === "time",
+    ],
     ["flagStraightLine", kind === "byOption"],
   ] as const;
   return fits.filter(([key, isFit]) => question[key] && !isFit).map(([key]) => key);
@@ -81,9 +89,10 @@ export function checkQuestionType(checker: Checker, site: Site, placed: PlacedQu
   if (!checkNeeds(checker, site, question, asked)) return;
 
   // How many rows a filter will leave to be answered cannot be known here.
-  const isFiltered = question.optionsFrom || question.options.some((option) => option.showIf);
+  const isFiltered =
+    Boolean(question.optionsFrom) || question.options.some((option) => option.showIf);
   const problems =
-    type.checkDefinition?.({ ...asked, required: asked.required && !isFiltered }) ?? [];
+    type.checkDefinition?.({ ...asked, required: asked.required && !isFiltered }, isFiltered) ?? [];
   for (const { property, cause, isWarning } of problems)
     checker.report.add(isWarning ? "warning" : "error", [...site.path, property], cause);
   if (question.preset !== undefined && !isValidPreset(question.preset, type, asked)) {

@@ -1,0 +1,136 @@
+import { lightFormat } from "date-fns/lightFormat";
+import { useState } from "react";
+import { Keyboard, StyleSheet, View } from "react-native";
+
+import { Button, Icon, IconButton, Text, Touchable } from "@/components/ui";
+import { maxWidth, radius, space, stroke, target } from "@/constants/tokens";
+import { useDevice } from "@/contexts/device-context";
+import { usePhrases } from "@/contexts/survey-context";
+import { useTheme } from "@/contexts/theme-context";
+import type { QuestionView } from "@/lib/engine";
+
+import { choiceLook } from "../choice-mark";
+import { rangeText } from "./range-text";
+
+const MODES = {
+  date: {
+    icon: "calendar-outline",
+    format: "yyyy-MM-dd",
+    choose: "chooseDate",
+    clear: "clearDate",
+    now: "dateToday",
+    confirm: "dateConfirm",
+  },
+  time: {
+    icon: "time-outline",
+    format: "HH:mm",
+    choose: "chooseTime",
+    clear: "clearTime",
+    now: "timeNow",
+    confirm: "timeConfirm",
+  },
+} as const;
+
+interface PickerFieldProps {
+  readonly question: QuestionView<"date" | "time">;
+  readonly write: (value: string) => string;
+  readonly onAnswer: (value: string | null) => void;
+}
+
+/** A day or a time of day, chosen with the system's own picker. */
+export function PickerField({ question, write, onAnswer }: PickerFieldProps) {
+  const mode = MODES[question.type];
+  const { colors } = useTheme();
+  const { DatePicker, clock } = useDevice();
+  const phrases = usePhrases();
+  const [picking, setPicking] = useState(false);
+  const now = () => lightFormat(clock.now(), mode.format);
+  const [opened] = useState(now);
+  const { value } = question;
+  const { min, max } = question.params;
+  const range = rangeText({ min, max }, write, phrases);
+  const edge = question.error === null ? colors.controlOutline : colors.danger.ink;
+
+  function settle(picked: string | null) {
+    setPicking(false);
+    onAnswer(picked);
+  }
+
+  return (
+    <View style={styles.picker}>
+      <View style={styles.row}>
+        <Touchable
+          aria-expanded={picking}
+          onPress={() => {
+            Keyboard.dismiss();
+            setPicking(!picking);
+          }}
+          style={[styles.field, choiceLook(colors, value !== null, edge)]}
+        >
+          <Icon name={mode.icon} color={value ? colors.onSelected : colors.textMuted} />
+          <Text
+            variant={value ? "strong" : "body"}
+            color={value ? colors.onSelected : colors.textMuted}
+            style={styles.value}
+          >
+            {value ? write(value) : phrases(mode.choose)}
+          </Text>
+        </Touchable>
+        {value !== null && (
+          <IconButton icon="close" label={phrases(mode.clear)} onPress={() => settle(null)} />
+        )}
+        {value === null && opened >= (min ?? opened) && opened <= (max ?? opened) && (
+          <Button
+            variant="tonal"
+            label={phrases(mode.now)}
+            onPress={() => settle(now())}
+            style={styles.now}
+          />
+        )}
+      </View>
+      {picking && (
+        <DatePicker
+          mode={question.type}
+          label={question.plainText}
+          value={value}
+          min={min}
+          max={max}
+          accentColor={colors.accent}
+          dark={colors.dark}
+          onPick={onAnswer}
+          renderConfirm={(picked) => (
+            <Button
+              icon="checkmark"
+              label={phrases(mode.confirm, { day: write(picked), time: write(picked) })}
+              onPress={() => settle(picked)}
+            />
+          )}
+          onClose={() => setPicking(false)}
+        />
+      )}
+      {range !== undefined && (
+        <Text variant="caption" muted>
+          {range}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  picker: { gap: space.sm, maxWidth: maxWidth.form },
+  row: { flexDirection: "row", alignItems: "center", gap: space.sm },
+  field: {
+    flex: 1,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: space.md,
+    minHeight: target.option,
+    paddingHorizontal: 14,
+    paddingVertical: space.sm,
+    borderRadius: radius.field,
+    borderWidth: stroke.control,
+  },
+  value: { flexShrink: 1 },
+  now: { alignSelf: "stretch" },
+});

@@ -1,0 +1,11 @@
+import type { InputProps, ReviewProps } from "../question.types";
+import { GivenAnswer } from "./given-answer";
+import { PickerField } from "./picker-field";
+
+export function TimeQuestion({ question, actions }: InputProps<"time">) {
+  return <PickerField question={question} write={String} onAnswer={actions.answer} />;
+}
+
+export function TimeReview({ value }: ReviewProps<"time">) {
+  return <GivenAnswer text={value} />;
+}
