@@ -1,9 +1,13 @@
+import path from "node:path";
+
 import type { Role } from "@/lib/protocol/login";
 import type { AccountName } from "@/server/account";
+import { countOf } from "@/utils/format";
 
 import { note, print } from "../terminal/output";
 import { askNewPassword } from "../terminal/prompts";
 import { table } from "../terminal/table";
+import { importUsers, readUserNames } from "../users/import-users";
 import {
   addUser,
   describeUser,
@@ -21,6 +25,16 @@ export async function add(userName: string, options: UserOptions & { readonly ro
   const user = { ...options, userName, password: await askNewPassword() };
   await addUser(host, user);
   print(`Added ${describeUser(user)}.`);
+}
+
+export async function importSheet(file: string, options: UserOptions & { readonly out?: string }) {
+  const userNames = await readUserNames(file);
+  const { dir, name } = path.parse(file);
+  const passwordFile = options.out ?? path.join(dir, `${name}-passwords.csv`);
+  const added = await importUsers(await openHost(options), options, userNames, passwordFile);
+  const kept = userNames.length - added;
+  print(`Added ${countOf(added, "user")}.${kept > 0 ? ` ${kept} already existed.` : ""}`);
+  if (added > 0) print(`Their passwords are in ${passwordFile}. Hand them out, then delete it.`);
 }
 
 export async function disable(userName: string, options: UserOptions) {

@@ -7,7 +7,7 @@ const actions = () => import("./user.actions");
 export function addUserCommands(program: Command): void {
   const user = program
     .command("user")
-    .description("add, disable, enable or list users, or set a password");
+    .description("add, import, disable, enable or list users, or set a password");
   const onUser = (name: string, description: string) =>
     user
       .command(name)
@@ -24,6 +24,15 @@ export function addUserCommands(program: Command): void {
         .default("interviewer" as const),
     )
     .action(async (name, options) => (await actions()).add(name, options));
+  user
+    .command("import")
+    .description("create the users of a sheet that do not exist yet")
+    .argument("<file>", 'an XLSX or CSV file with a column "user"')
+    .requiredOption("--licensee <number>", "the licensee number", licenseeNumber)
+    .requiredOption("--company <name>", "the company")
+    .option("-o, --out <file>", "where to add their passwords (default: <file>-passwords.csv)")
+    .addOption(firebaseOption())
+    .action(async (file, options) => (await actions()).importSheet(file, options));
   onUser("disable", "lock an account at once").action(async (name, options) =>
     (await actions()).disable(name, options),
   );
