@@ -50,6 +50,7 @@ export function createPersonalFilter(versions: readonly Project[]): PersonalFilt
     );
     return {
       ...interview,
+      ...(part === "personal" && { location: undefined, audit: undefined }),
       label: isLabelPersonal && part === "data" ? null : label,
       answers: answers.filter(({ questionId }) => partOf(questionId) === part),
       variables: Object.fromEntries(

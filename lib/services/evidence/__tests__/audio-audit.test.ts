@@ -194,6 +194,8 @@ test("an ending of no_consent discards the recording", async () => {
   await answerPages(live, { REC: "1" });
   await speak(3200);
   await answerPages(live, { A: "2" });
+  await live.confirmWarnings();
+  await live.saved();
 
   expect(await stored()).not.toHaveProperty("audit");
   expect([(await stored()).content.mediaIds, filesOnDisk()]).toEqual([[], []]);
