@@ -50,7 +50,7 @@ function SignInPage(form: ComponentProps<typeof LoginForm>) {
             styles.content,
             {
               paddingHorizontal: gutter,
-              paddingTop: insets.top + space.xl,
+              paddingTop: insets.top + target.min,
               paddingBottom: insets.bottom + space.xl,
             },
           ]}

@@ -3,6 +3,7 @@ import useLatestCallback from "use-latest-callback";
 
 import { useCanBeSeen } from "@/components/ui";
 import { WatchedAreaContext } from "@/contexts/watched-area-context";
+import { useRunningMedia } from "@/hooks/use-running-media";
 import { useSignal } from "@/hooks/use-signal";
 import { useStayAwake } from "@/hooks/use-stay-awake";
 import type { MediaPlayer } from "@/lib/device/media-player.types";
@@ -16,6 +17,7 @@ export function usePlayback(openPlayer: () => MediaPlayer): Playback {
   const { status, durationMs } = useSignal(state);
 
   useEffect(() => attach(), [attach]);
+  useRunningMedia(status === "playing");
   useStayAwake(status === "playing");
 
   const seen = useCanBeSeen();

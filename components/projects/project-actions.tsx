@@ -104,7 +104,12 @@ export function ProjectActions({ status, onStart, onInterviews, children }: Proj
 const styles = StyleSheet.create({
   actions: { gap: space.md },
   row: { flexDirection: "row" },
-  tile: { gap: space.lg, borderRadius: radius.tile, paddingEnd: space.sm },
+  tile: {
+    alignItems: "flex-start",
+    gap: space.lg,
+    borderRadius: radius.tile,
+    paddingEnd: space.sm,
+  },
   roomy: { gap: space.xxxl },
   half: { flex: 1 },
 });

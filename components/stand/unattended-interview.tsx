@@ -11,9 +11,9 @@ import { usePhrases } from "@/contexts/survey-context";
 import { useAttempt } from "@/hooks/use-attempt";
 import { useInterval } from "@/hooks/use-interval";
 import { useInterviewing } from "@/hooks/use-interviewing";
+import { isMediaRunning } from "@/hooks/use-running-media";
 import { DEFAULT_IDLE_SEC } from "@/lib/engine/schema/self-completion.schema";
 import { ASKING_SEC, watchPresence, type Presence } from "@/lib/services/lock/presence";
-import { soundFocus } from "@/lib/services/recording/sound-focus";
 
 interface UnattendedInterviewProps extends ComponentProps<typeof RunningInterview> {
   /** The respondent has gone, and what they gave is saved. */
@@ -34,7 +34,7 @@ export function UnattendedInterview({ onFinished, ...running }: UnattendedInterv
       state: live.state,
       idleSec: project.selfCompletion?.idleSec ?? DEFAULT_IDLE_SEC,
       clock,
-      isBusy: () => soundFocus.use.get() !== null,
+      isBusy: isMediaRunning,
     }),
   );
   useInterviewing();

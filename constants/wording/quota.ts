@@ -47,7 +47,7 @@ export const quotaWording = defineWording({
   },
   asOf: {
     en: "Team figures synced {ago}",
-    de: "Teamzahlen abgeglichen {ago}",
+    de: "Teamzahlen {ago} abgeglichen",
     es: "Cifras del equipo sincronizadas {ago}",
     fr: "Chiffres de l’équipe reçus {ago}",
     ar: "مزامنة أرقام الفريق {ago}",

@@ -76,7 +76,7 @@ export const signInWording = defineWording({
   },
   companyMissing: {
     en: "Enter your company",
-    de: "Geben Sie Ihre Firma ein",
+    de: "Firma fehlt",
     es: "Escriba su empresa",
     fr: "Saisissez votre société",
     ar: "أدخل اسم شركتك",

@@ -4,6 +4,7 @@ import { haptics } from "@/components/ui";
 import { useDevice } from "@/contexts/device-context";
 import { useBeforeLeaving } from "@/contexts/page-controls-context";
 import { useForegroundChange } from "@/hooks/use-foreground-change";
+import { useRunningMedia } from "@/hooks/use-running-media";
 import { useSignal } from "@/hooks/use-signal";
 import { useStayAwake } from "@/hooks/use-stay-awake";
 import { recordedMs } from "@/lib/engine/question-types/capture/audio-record";
@@ -20,6 +21,7 @@ export function useRecording({ question, actions }: InputProps<"audio_record">) 
   const state = useSignal(recorder.state);
   const [take, setTake] = useState({ isRetake: false, earlierMs: 0 });
 
+  useRunningMedia(state.phase === "recording");
   useStayAwake(state.phase !== "idle");
   useEffect(() => void spoken.recover(), [spoken]);
   useBeforeLeaving(async () => {

@@ -33,7 +33,7 @@ export function watchPresence({ state, idleSec, clock, isBusy }: PresenceSetting
   }
 
   function noteBusy() {
-    if (isBusy() || state.get().held) busyAt = clock.monotonic();
+    if (isBusy()) busyAt = clock.monotonic();
   }
 
   // A keyboard or a screen reader changes answers without a touch on the page.

@@ -2,6 +2,7 @@ import { useEffect, useEffectEvent, useState } from "react";
 
 import { useCanBeSeen } from "@/components/ui";
 import { useBeforeLeaving } from "@/contexts/page-controls-context";
+import { useRunningMedia } from "@/hooks/use-running-media";
 import { useSignal } from "@/hooks/use-signal";
 import { useStayAwake } from "@/hooks/use-stay-awake";
 import type { AnswerDetails, QuestionTypeName, QuestionView, ValueOf } from "@/lib/engine";
@@ -80,6 +81,7 @@ export function useOneShot<T extends QuestionTypeName>({ question, actions }: In
     if (withoutResult) actions.setMissing("interrupted");
   }, [withoutResult, actions]);
 
+  useRunningMedia(underWay);
   useStayAwake(underWay);
   useBeforeLeaving(cutOff);
   const interrupt = useEffectEvent(cutOff);
