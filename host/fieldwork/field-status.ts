@@ -8,11 +8,8 @@ import { readRecounts } from "@/server/recount";
 import type { Host } from "../connection";
 import { countUp, entryOf, type Counts } from "../maps";
 import type { ReportProgress } from "../terminal/progress";
-import { clockErrorSec, fieldDay, type NamedInterview } from "./interview-facts";
+import { clockErrorSec, fieldDay, hasWrongClock, type NamedInterview } from "./interview-facts";
 import { storedInterviews, type MalformedInterview } from "./stored-interviews";
-
-/** Well above what a slow upload adds to the difference. */
-const CLOCK_TOLERANCE_SEC = 300;
 
 type InterviewName = Pick<NamedInterview, "id" | "label" | "interviewer">;
 
@@ -39,7 +36,7 @@ function add(status: FieldStatus, interview: NamedInterview, missing: number): v
   countUp(status.outcomes, practice ? "practice" : interview.outcome);
 
   const errorSec = clockErrorSec(interview);
-  if (Math.abs(errorSec) > CLOCK_TOLERANCE_SEC) {
+  if (hasWrongClock(interview)) {
     const clock = entryOf(status.wrongClocks, interview.deviceId, () => ({
       interviewer,
       errorSec,

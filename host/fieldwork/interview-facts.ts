@@ -8,12 +8,21 @@ export interface NamedInterview extends InterviewDocument {
   readonly interviewer: string;
 }
 
-/** The calendar day on which it ended, where it was held. */
-export function fieldDay({ completedAt, utcOffsetMin }: InterviewDocument): string {
-  return new Date(completedAt.getTime() + utcOffsetMin * 60_000).toISOString().slice(0, 10);
+/** Well above what a slow upload adds to the difference between the clocks. */
+const CLOCK_TOLERANCE_SEC = 300;
+
+/** The calendar day of a time, where the interview was held. */
+export function localDay(time: Date, { utcOffsetMin }: InterviewDocument): string {
+  return new Date(time.getTime() + utcOffsetMin * 60_000).toISOString().slice(0, 10);
 }
+
+export const fieldDay = (interview: InterviewDocument) =>
+  localDay(interview.completedAt, interview);
 
 /** Positive when the device's clock is ahead. It includes the time that sending took. */
 export function clockErrorSec({ sentAt, receivedAt }: InterviewDocument): number {
   return Math.round((sentAt.getTime() - receivedAt.getTime()) / 1000);
 }
+
+export const hasWrongClock = (interview: InterviewDocument) =>
+  Math.abs(clockErrorSec(interview)) > CLOCK_TOLERANCE_SEC;

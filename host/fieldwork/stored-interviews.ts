@@ -16,6 +16,7 @@ import type { ReportProgress } from "../terminal/progress";
 import { allDocuments, type ReadDocument } from "./all-documents";
 import type { NamedInterview } from "./interview-facts";
 import { isListed, withListedOrders } from "./listed-orders";
+import { openStartFlags } from "./start-flags";
 
 const MINUTES_A_DAY = 24 * 60;
 
@@ -80,10 +81,10 @@ export async function* storedInterviews(
   const documents = allDocuments(headersOnly ? all.select(...HEADER_FIELDS) : all, (read, total) =>
     report?.("Reading interviews", read, total),
   );
-  for await (const { id, data } of documents)
-    yield await readInterview(
-      { id, data: headersOnly ? { ...data, ...NO_ANSWERS } : data },
-      names,
-      archived,
-    );
+  const startFlagsOf = await openStartFlags(host, projectId);
+  for await (const { id, data } of documents) {
+    const document = { id, data: headersOnly ? { ...data, ...NO_ANSWERS } : data };
+    const read = await readInterview(document, names, archived);
+    yield "cause" in read ? read : { ...read, flags: [...read.flags, ...startFlagsOf(read)] };
+  }
 }

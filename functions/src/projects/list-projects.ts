@@ -7,6 +7,7 @@ import {
   type ListProjectsReply,
   type ListProjectsRequest,
 } from "@/lib/protocol/project-list";
+import { recordClosure } from "@/server/closures";
 import { downloadRevisions } from "@/server/film-shapes";
 import { ACCESS_FIELDS, isAssigned, projectsOf } from "@/server/project-access";
 import { notesFor } from "@/server/project-notes";
@@ -66,12 +67,21 @@ export const listProjects = onCallerCall(async (caller, data): Promise<ListProje
     downloadRevisions(db, wanted),
     newNotes(caller, wanted, held),
   ]);
+  const changed = wanted
+    .map((project, at) => ({ project, revision: revisions[at] ?? "" }))
+    .filter(({ project, revision }) => revision !== held.get(project.id)?.revision);
+  if (caller.role !== "demo") {
+    const device = { interviewerId: caller.userId, deviceId: request.deviceId };
+    await Promise.all(
+      changed.map(({ project }) => recordClosure(db, device, project, isOpen(project))),
+    );
+  }
   return {
-    changed: wanted.flatMap((project, at) => {
-      const { id } = project;
-      const revision = revisions[at] ?? "";
-      return revision === held.get(id)?.revision ? [] : { id, revision, header: headerOf(project) };
-    }),
+    changed: changed.map(({ project, revision }) => ({
+      id: project.id,
+      revision,
+      header: headerOf(project),
+    })),
     withdrawn: [...held.keys()].filter((id) => !wantedIds.has(id)),
     notes,
   };
