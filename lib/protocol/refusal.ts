@@ -28,6 +28,8 @@ const refusalSchema = z.object({
     "server-fault",
   ]),
   retryAfterSec: z.number().optional(),
+  /** Comes with `login-refused`, which app 1.0 understands, and only for the right password. */
+  disabled: z.boolean().optional(),
 });
 
 /**

@@ -76,7 +76,10 @@ test("disabling in the console stops a signed-in user at once, and enabling lets
 
   await host.db.doc(`users/${userId}`).update({ disabled: true });
   expect(await reasonFor(idToken)).toBe("account-disabled");
-  expect((await call("issueToken", login)).error.details.reason).toBe("login-refused");
+  const replyTo = async (password) =>
+    (await call("issueToken", { ...login, password })).error.details;
+  expect(await replyTo(login.password)).toEqual({ reason: "login-refused", disabled: true });
+  expect(await replyTo(TEST_PASSWORDS.wrong)).toEqual({ reason: "login-refused" });
 
   await enableUser(host, login);
   expect(await reasonFor(idToken)).toBeUndefined();

@@ -44,9 +44,10 @@ export const issueToken = onCall(
 
       const account = stored.exists ? accountSchema.parse(stored.data()) : null;
       const matches = await verifyPassword(login.password, account?.passwordHash ?? DECOY_HASH);
-      const accepted = account !== null && matches && !account.disabled;
+      const accepted = account !== null && matches;
       refuseWhileWaiting(await throttle.record(accepted ? "accepted" : "refused"));
       if (!accepted) throw refusal({ reason: "login-refused" });
+      if (account.disabled) throw refusal({ reason: "login-refused", disabled: true });
 
       const { licensee, company, userName, role, passwordVersion } = account;
       const claims = { licensee, company: nameKey(company), userId, passwordVersion };
