@@ -220,6 +220,21 @@ describe("simulate", () => {
     expect(out).toContain("Dead ends: none");
   });
 
+  test("counts a page as reached that answers itself or only routes", async () => {
+    const only = question("ONLY", "single", {
+      autoAnswer: true,
+      options: [{ code: 1, label: "A" }],
+    });
+    const pages = [
+      ...SURVEY.pages,
+      { id: "auto", questions: [only] },
+      { id: "gate", endIf: "ONLY = 1" },
+    ];
+
+    const { out } = await run(["simulate", fileWith({ ...SURVEY, pages }), "-n", "20"]);
+    expect(out).toContain("Pages never reached: none");
+  });
+
   test("fails on a page that nobody can leave", async () => {
     const checks = [{ rule: "Q1 > 10", message: "Too few" }];
     const file = fileWith(

@@ -11,17 +11,21 @@ interface GivenAnswer {
 }
 
 /** What was given in this interview, on the route or not. Carried answers belong to an earlier one. */
-function givenAnswers({ given, questionnaire }: InterviewState): GivenAnswer[] {
-  return [...given].flatMap(([key, entry]) => {
-    const page = questionnaire.questions.get(entry.questionId)?.page;
-    return page && entry.source !== "carried" ? { key, entry, page } : [];
+function givenAnswers(state: InterviewState, isWanted: (answer: GivenAnswer) => unknown) {
+  const answers: GivenAnswer[] = [];
+  state.given.forEach((entry, key) => {
+    const page = state.questionnaire.questions.get(entry.questionId)?.page;
+    const answer = page && entry.source !== "carried" && { key, entry, page };
+    if (answer && isWanted(answer)) answers.push(answer);
   });
+  return answers;
 }
 
 /** What was given in a block, within the round in which `context` stands. */
 function givenWithin({ state, round }: Context, part: BlockPart): GivenAnswer[] {
   const outer = codesOfPath(round?.path);
-  return givenAnswers(state).filter(
+  return givenAnswers(
+    state,
     ({ entry, page }) =>
       isWithin(page, part) && outer.every((code, at) => codesOfPath(entry.round)[at] === code),
   );
@@ -46,8 +50,9 @@ export function countAnsweredPages(
   state: InterviewState,
   isLost: (answer: GivenAnswer) => boolean,
 ): number {
-  const lost = givenAnswers(state).filter(
-    (answer) => (answer.entry.missing || !isBlank(answer.entry.value)) && isLost(answer),
+  const lost = givenAnswers(
+    state,
+    (answer) => isLost(answer) && (answer.entry.missing ?? !isBlank(answer.entry.value)),
   );
   return new Set(lost.map(({ entry, page }) => keyOf(page.code, entry.round))).size;
 }

@@ -44,12 +44,12 @@ function carries(
 
 const loopsAround = (placed: PlacedQuestion | undefined) => placed?.loop?.loops ?? [];
 
-/** An answer without what it says about the option. Undefined if it is all about the option. */
+/** An answer without what it says about the option. The same entry if it says nothing. */
 function withoutOption(
   questionnaire: Questionnaire,
   entry: StoredAnswer,
   option: OtherOption,
-): StoredAnswer | undefined {
+): StoredAnswer {
   const placed = questionnaire.questions.get(entry.questionId);
   const [codes, sourceCodes] = [codesOfPath(entry.round), codesOfPath(option.source.round)];
   const sourceLoops = loopsAround(questionnaire.questions.get(option.source.questionId));
@@ -60,8 +60,11 @@ function withoutOption(
   if (!placed || isInOtherRound) return entry;
 
   const isCarried = (selection: Selection | undefined) => carries(questionnaire, selection, option);
-  if (loops.some(({ block }, at) => codes[at] === option.code && isCarried(block.loop?.over)))
-    return undefined;
+  if (loops.some(({ block }, at) => codes[at] === option.code && isCarried(block.loop?.over))) {
+    // The emptied entry keeps the round's place in a loop that has a `max`.
+    const { questionId, round, answeredAt, value, missing } = entry;
+    return value === null && !missing ? entry : { questionId, round, answeredAt, value: null };
+  }
 
   const { question } = placed;
   const [inOptions, inColumns] = [question.optionsFrom, question.columnsFrom].map(isCarried);
@@ -110,8 +113,8 @@ export function settleRetyped(page: OpenPage, keep: boolean): void {
   for (const option of keep ? [] : retypedOthers(page)) {
     for (const [key, entry] of given) {
       const left = withoutOption(questionnaire, entry, option);
-      if (left) given.set(key, left);
-      else for (const byKey of [given, progress]) byKey.delete(key);
+      given.set(key, left);
+      if (left !== entry && left.value === null) progress.delete(key);
     }
   }
   for (const slot of page.slots) {

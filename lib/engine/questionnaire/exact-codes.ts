@@ -1,8 +1,7 @@
 import type { Expression } from "../expressions/expression.types";
 import { findFunction, FUNCTIONS } from "../expressions/functions";
-import { mapOperands } from "../expressions/operands";
+import { mapOperands, operandsOf } from "../expressions/operands";
 import { parseExpression } from "../expressions/parse";
-import { namesIn } from "../expressions/rounds";
 import { toNumber } from "../numbers";
 import { NONE } from "../records";
 import { dependenciesOf } from "./dependencies";
@@ -38,23 +37,33 @@ function tryParse(source: string): Expression | null {
   }
 }
 
-const mentions = (node: Expression, name: string) => namesIn(node).includes(name);
+function listsOf({ candidates }: Questionnaire, { question }: PlacedQuestion): Coded[] {
+  const options = candidates.options(question);
+  const columns = candidates.columns(question);
+  return columns.length === 0
+    ? [options]
+    : [options, columns, ...columns.map((column) => column.options ?? NONE)];
+}
 
 /** The lists from which the codes in an expression may come. */
-function listsRead(questionnaire: Questionnaire, node: Expression): Coded[] {
+function listsRead(questionnaire: Questionnaire, node: Expression): readonly Coded[] {
   const { candidates, project, outline, questions } = questionnaire;
-  const listsOf = ({ question }: PlacedQuestion) => {
-    const columns = candidates.columns(question);
-    return [candidates.options(question), columns, ...columns.map(({ options = NONE }) => options)];
-  };
-  const roundsOf = ({ block }: BlockPart) => (block.loop ? candidates.rounds(block.loop) : NONE);
+  if (node.kind === "literal") return NONE;
+  const placed = node.kind === "reference" && node.path.length === 0 && questions.get(node.name);
+  if (placed) return listsOf(questionnaire, placed);
+  if (node.kind !== "reference")
+    return operandsOf(node).flatMap((operand) => listsRead(questionnaire, operand));
+
+  const { name } = node;
   const read = dependenciesOf(questionnaire, node, tryParse);
-  const hasOption = mentions(node, "option");
+  const roundsOf = ({ block }: BlockPart) => (block.loop ? candidates.rounds(block.loop) : NONE);
   return [
-    ...[...(hasOption ? questions.values() : read.questions)].flatMap(listsOf),
-    ...[...(mentions(node, "item") ? outline.blocksById.values() : read.loops)].map(roundsOf),
-    ...(hasOption ? Object.keys(project.lists ?? {}).map(candidates.selected) : NONE),
-    ...(project.splits ?? NONE).filter(({ id }) => mentions(node, id)).map(({ groups }) => groups),
+    ...[...(name === "option" ? questions.values() : read.questions)].flatMap((each) =>
+      listsOf(questionnaire, each),
+    ),
+    ...[...(name === "item" ? outline.blocksById.values() : read.loops)].map(roundsOf),
+    ...(name === "option" ? Object.keys(project.lists ?? {}).map(candidates.selected) : NONE),
+    questionnaire.splits.get(name)?.groups ?? NONE,
   ];
 }
 
@@ -77,8 +86,14 @@ function matchesCodes(node: Expression): boolean {
  * A number matches any code of the same value. Where a list has two such codes, this turns the
  * number into the code that is written like it, so that `S = 1.1` does not hold for 1.10.
  */
-export function withExactCodes(questionnaire: Questionnaire, written: Expression): Expression {
-  const node = mapOperands(written, (operand) => withExactCodes(questionnaire, operand));
-  const exact = matchesCodes(node) ? listsRead(questionnaire, node).flatMap(exactCodesIn) : NONE;
-  return exact.length > 0 ? mapOperands(node, (operand) => withTexts(operand, exact)) : node;
+export function withExactCodes(questionnaire: Questionnaire, node: Expression): Expression {
+  let exact: readonly string[] = NONE;
+  if (matchesCodes(node)) {
+    for (const part of node.kind === "reference" ? [node] : operandsOf(node)) {
+      for (const list of listsRead(questionnaire, part)) exact = exact.concat(exactCodesIn(list));
+    }
+  }
+  return mapOperands(node, (operand) =>
+    withExactCodes(questionnaire, exact.length > 0 ? withTexts(operand, exact) : operand),
+  );
 }
