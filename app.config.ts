@@ -42,6 +42,7 @@ const config: ExpoConfig = {
     "expo-asset",
     // Built with Xcode 27, an app without a scene manifest stops at launch.
     ["expo-build-properties", { ios: { enableSceneSupport: true } }],
+    "expo-background-task",
     "expo-font",
     "expo-image",
     // The app mirrors each screen by its own language, which need not be the system's.

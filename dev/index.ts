@@ -7,7 +7,9 @@ import { Platform } from "react-native";
 import { FieldlarkApp } from "@/app/fieldlark-app";
 import { MirrorsTextAlignContext } from "@/contexts/theme-context";
 import { phoneAuthPersistence } from "@/lib/device/auth-persistence";
+import { expoBackground } from "@/lib/device/expo-background";
 import { expoDevice } from "@/lib/device/expo-device";
+import { sendInBackground } from "@/lib/services/sync/background-sending";
 import { createRuntime } from "@/store/create-runtime";
 
 import { emulatorBackend, EMULATORS } from "./emulator-settings";
@@ -27,6 +29,7 @@ const settings = inBrowser
     };
 
 const runtime = createRuntime(settings);
+sendInBackground(expoBackground, runtime.start);
 
 registerRootComponent(() =>
   createElement(

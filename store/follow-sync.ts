@@ -4,14 +4,14 @@ import { interviewsChanged } from "./interviews.slice";
 import type { AccountLink } from "./link-account";
 import { selectInterviewing } from "./session.slice";
 import { settingsChanged } from "./settings.slice";
-import { sendProgressed } from "./sync.slice";
+import { sendProgressed, tracesFailed } from "./sync.slice";
 
 const WATCHED_PACE_MS = 150;
 
 /** A run changes many times a second, so the store gets it paced, and not at all in an interview. */
 export function followSync({ account, mirror, watch }: AccountLink, dispatch: Dispatch): void {
   const { overview } = account.interviews;
-  const { sending, settings, deviceId } = account.sync;
+  const { sending, outbox, settings, deviceId } = account.sync;
   let timer: ReturnType<typeof setTimeout> | undefined;
   let shownRunning = false;
   let interviewing = false;
@@ -32,6 +32,9 @@ export function followSync({ account, mirror, watch }: AccountLink, dispatch: Di
   }
 
   mirror(settings, (chosen) => settingsChanged({ ...chosen, deviceId }));
+  mirror(outbox.state, ({ waiting }) =>
+    tracesFailed(waiting.some(({ cause }) => cause) ? waiting.length : 0),
+  );
   watch(selectInterviewing, (value) => {
     interviewing = value;
     sending.setInterviewing(value);

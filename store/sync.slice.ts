@@ -9,31 +9,36 @@ import { selectWaiting } from "./interviews.slice";
 
 interface SyncState {
   readonly progress: SendProgress;
+  /** Traces of deleted interviews that an attempt has left unsent. */
+  readonly failedTraces: number;
   readonly sheetOpen: boolean;
 }
 
-const initialState: SyncState = { progress: NOT_SENDING, sheetOpen: false };
+const initialState: SyncState = { progress: NOT_SENDING, failedTraces: 0, sheetOpen: false };
 
 export const syncSlice = createSlice({
   name: "sync",
   initialState,
   reducers: {
-    sendProgressed: ({ sheetOpen }, { payload }: PayloadAction<SendProgress>): SyncState => ({
-      sheetOpen,
+    sendProgressed: (state, { payload }: PayloadAction<SendProgress>): SyncState => ({
+      ...state,
       progress: payload,
     }),
+    tracesFailed: (state, { payload }: PayloadAction<number>) =>
+      void (state.failedTraces = payload),
     syncSheetOpened: (state) => void (state.sheetOpen = true),
     syncSheetClosed: (state) => void (state.sheetOpen = false),
   },
   extraReducers: (builder) => builder.addCase(accountClosed, () => initialState),
   selectors: {
     selectSendProgress: (state) => state.progress,
+    selectFailedTraces: (state) => state.failedTraces,
     selectSyncSheetOpen: (state) => state.sheetOpen,
   },
 });
 
-export const { sendProgressed, syncSheetOpened, syncSheetClosed } = syncSlice.actions;
-export const { selectSyncSheetOpen } = syncSlice.selectors;
+export const { sendProgressed, tracesFailed, syncSheetOpened, syncSheetClosed } = syncSlice.actions;
+export const { selectFailedTraces, selectSyncSheetOpen } = syncSlice.selectors;
 export const selectSendReport = createSelector(
   [selectWaiting, syncSlice.selectors.selectSendProgress],
   sendReport,

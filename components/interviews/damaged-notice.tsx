@@ -10,6 +10,7 @@ export function DamagedNotice() {
   if (damaged.length === 0) return null;
 
   const restorable = damaged.filter(({ hasCopy }) => hasCopy);
+  const advice = damaged.some(({ newer }) => newer) ? wording.newer : wording.kept;
   const restore = () =>
     Promise.all(restorable.map(({ id }) => dispatch(recoverInterview(id)))).catch(() =>
       showToast(wording.failed, "danger"),
@@ -19,7 +20,7 @@ export function DamagedNotice() {
     <Notice
       tone="warning"
       title={wording.title({ count: damaged.length })}
-      message={restorable.length > 0 ? wording.hasCopy : wording.kept}
+      message={restorable.length > 0 ? wording.hasCopy : advice}
       action={restorable.length > 0 ? { label: wording.restore, onPress: restore } : undefined}
     />
   );

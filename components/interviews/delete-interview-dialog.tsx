@@ -53,6 +53,7 @@ export function DeleteInterviewDialog({ interview, onClosed }: DeleteInterviewDi
       {mayBeOnServer(shown) && (
         <Notice tone="warning" title={wording.onServerTitle} message={wording.onServer} />
       )}
+      {!shown.practice && <Notice icon="eye-outline" message={wording.trace} />}
       {attempt.failed && <Notice tone="danger" message={wording.failed} />}
     </ConfirmDialog>
   );

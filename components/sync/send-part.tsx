@@ -3,13 +3,13 @@ import { StyleSheet, View } from "react-native";
 import { Icon, ProgressBar, Text } from "@/components/ui";
 import type { IconName } from "@/components/ui/icon";
 import { iconSize, space } from "@/constants/tokens";
-import { SEND_PROBLEMS } from "@/constants/wording/send-problems";
 import { syncWording } from "@/constants/wording/sync";
 import { useTheme } from "@/contexts/theme-context";
 import type { SendCause } from "@/lib/db/interview.types";
 import type { SendStatus } from "@/lib/services/sync/send-report";
 
 import { STATUS_LOOK } from "./status-look";
+import { useProblemTitle } from "./use-problem-title";
 
 interface SendPartProps {
   readonly icon: IconName;
@@ -24,9 +24,10 @@ interface SendPartProps {
 /** An interview's answers, or one of its files. */
 export function SendPart({ icon, name, amount, status, cause, fraction }: SendPartProps) {
   const { colors } = useTheme();
+  const problemTitle = useProblemTitle();
   const look = STATUS_LOOK[status];
   const ink = status === "waiting" ? colors.textMuted : colors[look.tone].ink;
-  const problem = status === "failed" && cause ? SEND_PROBLEMS[cause].title : null;
+  const problem = status === "failed" && cause ? problemTitle(cause) : null;
 
   return (
     <View

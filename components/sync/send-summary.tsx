@@ -10,7 +10,7 @@ import { useAnnouncement } from "@/hooks/use-announcement";
 import type { SendReport } from "@/lib/services/sync/send-report";
 import { useAppDispatch, useAppSelector } from "@/store/hooks";
 import { selectPausedCount } from "@/store/interviews.slice";
-import { sendData } from "@/store/sync.slice";
+import { selectFailedTraces, sendData } from "@/store/sync.slice";
 
 import { ProgressRing } from "./progress-ring";
 import { useSendHeadline } from "./use-send-headline";
@@ -23,6 +23,7 @@ export function SendSummary({ report }: { readonly report: SendReport }) {
   const { tone, icon, title, detail } = useSendHeadline(report);
   const { ink } = useTheme().colors[tone];
   const paused = useAppSelector(selectPausedCount);
+  const failedTraces = useAppSelector(selectFailedTraces);
   const percent = Math.floor(report.fraction * 100);
   useAnnouncement(title);
 
@@ -61,6 +62,13 @@ export function SendSummary({ report }: { readonly report: SendReport }) {
           icon="pause"
           title={syncWording.paused({ count: paused })}
           message={syncWording.pausedAdvice}
+        />
+      )}
+      {failedTraces > 0 && (
+        <Notice
+          tone="warning"
+          icon="trash-outline"
+          message={syncWording.tracesWaiting({ count: failedTraces })}
         />
       )}
       <LapsedSignIn onRenewed={() => dispatch(sendData())} />

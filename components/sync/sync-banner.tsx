@@ -2,7 +2,6 @@ import { StyleSheet, View } from "react-native";
 
 import { Icon, Text, Touchable } from "@/components/ui";
 import { iconSize, radius, space, stroke } from "@/constants/tokens";
-import { SEND_PROBLEMS } from "@/constants/wording/send-problems";
 import { syncWording } from "@/constants/wording/sync";
 import { useTheme } from "@/contexts/theme-context";
 import { selectOnline } from "@/store/connection.slice";
@@ -10,6 +9,7 @@ import { useAppDispatch, useAppSelector } from "@/store/hooks";
 import { selectSendReport, sendData, syncSheetOpened } from "@/store/sync.slice";
 
 import { ProgressRing } from "./progress-ring";
+import { useProblemTitle } from "./use-problem-title";
 import { useSendHeadline } from "./use-send-headline";
 
 const RING_SIZE = 40;
@@ -21,10 +21,11 @@ export function SyncBanner() {
   const report = useAppSelector(selectSendReport);
   const { tone, icon, title, ...headline } = useSendHeadline(report);
   const { ink, fill } = useTheme().colors[tone];
+  const problemTitle = useProblemTitle();
   if (report.status === "empty" || report.status === "sent") return null;
 
   const tapSends = report.status === "waiting" && online;
-  const causes = report.causes.map((cause) => SEND_PROBLEMS[cause].title).join(" · ");
+  const causes = report.causes.map(problemTitle).join(" · ");
   return (
     <Touchable
       testID="sync-banner"

@@ -146,6 +146,13 @@ export const deleteWording = defineWording({
     fr: "« {name} » sera définitivement supprimé de cet appareil.",
     ar: "ستُحذف «{name}» من هذا الجهاز نهائيًا.",
   },
+  trace: {
+    en: "Your project host will see who deleted it, when, and how far it had come.",
+    de: "Die Projektleitung sieht, wer es wann gelöscht hat und wie weit es war.",
+    es: "El responsable del proyecto verá quién la eliminó, cuándo y hasta dónde había llegado.",
+    fr: "Le responsable du projet verra qui l’a supprimé, quand, et où il en était.",
+    ar: "سيرى مسؤول المشروع من حذفها ومتى وإلى أين وصلت.",
+  },
   onServerTitle: {
     en: "Part of it may already be on the server",
     de: "Ein Teil kann schon auf dem Server sein",
@@ -216,12 +223,19 @@ export const damagedWording = defineWording({
     fr: "Rien n’a été supprimé, et les autres ne sont pas touchés. Veuillez prévenir le responsable du projet.",
     ar: "لم يُحذف شيء، ولم تتأثر المقابلات الأخرى. يرجى إبلاغ مسؤول المشروع.",
   },
+  newer: {
+    en: "A newer version of Fieldlark stored this work. Nothing was deleted. Update the app to open and send it.",
+    de: "Eine neuere Version von Fieldlark hat diese Daten gespeichert. Nichts wurde gelöscht. Aktualisieren Sie die App, um sie zu öffnen und zu senden.",
+    es: "Una versión más reciente de Fieldlark guardó este trabajo. No se ha borrado nada. Actualice la aplicación para abrirlo y enviarlo.",
+    fr: "Une version plus récente de Fieldlark a enregistré ce travail. Rien n’a été supprimé. Mettez l’application à jour pour l’ouvrir et l’envoyer.",
+    ar: "حفظ إصدار أحدث من Fieldlark هذا العمل. لم يُحذف شيء. حدّث التطبيق لفتحه وإرساله.",
+  },
   hasCopy: {
-    en: "A backup from the last pause, or from the end of the interview, can be restored.",
-    de: "Eine Sicherung von der letzten Pause oder vom Ende des Interviews lässt sich wiederherstellen.",
-    es: "Se puede restaurar una copia de la última pausa o del final de la entrevista.",
-    fr: "Une sauvegarde de la dernière pause ou de la fin de l’entretien peut être restaurée.",
-    ar: "يمكن استعادة نسخة احتياطية من آخر توقف أو من نهاية المقابلة.",
+    en: "A backup from the last page turn, or from the end of the interview, can be restored.",
+    de: "Eine Sicherung vom letzten Seitenwechsel oder vom Ende des Interviews lässt sich wiederherstellen.",
+    es: "Se puede restaurar una copia del último cambio de página o del final de la entrevista.",
+    fr: "Une sauvegarde du dernier changement de page ou de la fin de l’entretien peut être restaurée.",
+    ar: "يمكن استعادة نسخة احتياطية من آخر انتقال بين الصفحات أو من نهاية المقابلة.",
   },
   restore: {
     en: "Restore from backup",

@@ -25,11 +25,11 @@ export const settingsWording = defineWording({
     ar: "الإرسال تلقائيًا",
   },
   autoSendOn: {
-    en: "Finished interviews go by themselves after two minutes, when there is a connection.",
-    de: "Beendete Interviews werden nach zwei Minuten gesendet, wenn eine Verbindung besteht.",
-    es: "Las entrevistas terminadas se envían solas a los dos minutos, si hay conexión.",
-    fr: "Les entretiens terminés partent d’eux-mêmes après deux minutes, s’il y a une connexion.",
-    ar: "تُرسل المقابلات المنتهية تلقائيًا بعد دقيقتين عند توفر اتصال.",
+    en: "Your finished interviews are sent after two minutes, or when you leave the app, if there is a connection.",
+    de: "Ihre beendeten Interviews werden nach zwei Minuten oder beim Verlassen der App gesendet, wenn eine Verbindung besteht.",
+    es: "Sus entrevistas terminadas se envían a los dos minutos o al salir de la aplicación, si hay conexión.",
+    fr: "Vos entretiens terminés sont envoyés après deux minutes ou quand vous quittez l’application, s’il y a une connexion.",
+    ar: "تُرسل مقابلاتك المنتهية بعد دقيقتين أو عند مغادرة التطبيق، إذا توفر اتصال.",
   },
   autoSendOff: {
     en: "Interviews stay on this device until you use Send data.",

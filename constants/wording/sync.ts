@@ -229,6 +229,32 @@ export const syncWording = defineWording({
       other: "{count} ملف",
     },
   },
+  notReached: {
+    en: "Server not reached",
+    de: "Server nicht erreicht",
+    es: "Servidor no disponible",
+    fr: "Serveur injoignable",
+    ar: "تعذّر الوصول إلى الخادم",
+  },
+  tracesWaiting: {
+    en: {
+      one: "Your project host has not yet been told of {count} deleted interview.",
+      other: "Your project host has not yet been told of {count} deleted interviews.",
+    },
+    de: {
+      one: "{count} gelöschtes Interview wurde der Projektleitung noch nicht gemeldet.",
+      other: "{count} gelöschte Interviews wurden der Projektleitung noch nicht gemeldet.",
+    },
+    es: {
+      one: "Aún no se ha avisado al responsable de {count} entrevista eliminada.",
+      other: "Aún no se ha avisado al responsable de {count} entrevistas eliminadas.",
+    },
+    fr: {
+      one: "{count} entretien supprimé n’a pas encore été signalé au responsable.",
+      other: "{count} entretiens supprimés n’ont pas encore été signalés au responsable.",
+    },
+    ar: "المقابلات المحذوفة التي لم يُبلَّغ بها مسؤول المشروع بعد: {count}",
+  },
   nothingToSend: {
     en: "Nothing to send",
     de: "Nichts zu senden",

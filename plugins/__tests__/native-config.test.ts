@@ -65,6 +65,7 @@ test("the app asks only for what it uses, and stays out of backups", () => {
 
   const purposes = Object.entries(ios.infoPlist).filter(([key]) => /Usage|Background/.test(key));
   expect(Object.fromEntries(purposes)).toEqual({
+    UIBackgroundModes: ["fetch", "processing"],
     NSCameraUsageDescription: expect.stringContaining("survey"),
     NSLocationWhenInUseUsageDescription: expect.stringContaining("survey"),
     NSMicrophoneUsageDescription: expect.stringMatching(/tap Record.*respondent agrees/),

@@ -18,10 +18,12 @@ function overLine(line, sizeBytes) {
       if ((transfer.left -= share) <= 0 && transfers.delete(transfer)) transfer.arrive();
     }
   }, TICK_MS);
+  if (line.dropEveryMs)
+    setInterval(() => transfers.forEach(({ drop }) => drop()), line.dropEveryMs);
 
   jest.spyOn(globalThis, "fetch").mockImplementation(async (url, { body, signal }) => {
-    await new Promise((arrive) => {
-      const transfer = { left: body.length + 1500, arrive };
+    await new Promise((arrive, drop) => {
+      const transfer = { left: body.length + 1500, arrive, drop };
       transfers.add(transfer);
       signal.addEventListener("abort", () => transfers.delete(transfer));
     });
@@ -74,4 +76,11 @@ it("adapts after one failed run when a fast line turns slow", async () => {
   line.bitsPerSecond = 30_000;
   expect(await send(tenFiles("b"))).toBe(10);
   expect(await send(tenFiles("b"))).toBe(0);
+});
+
+it("makes its parts smaller until they fit between two drops", async () => {
+  const send = overLine({ bitsPerSecond: 100_000, dropEveryMs: 4000 }, 200_000);
+  let attempts = 1;
+  while (attempts < 50 && (await send(["a"])) > 0) attempts += 1;
+  expect(attempts).toBeLessThan(20);
 });

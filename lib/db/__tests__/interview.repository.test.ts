@@ -92,6 +92,38 @@ describe("saving", () => {
 });
 
 describe("start-up", () => {
+  it("restores a running interview as of its last page turn, which never waited for the copy", async () => {
+    const { interviews } = await launch();
+    const { writeText } = device.files;
+    let letThrough;
+    const slowDisk = new Promise((resolve) => (letThrough = resolve));
+    const writes = jest
+      .spyOn(device.files, "writeText")
+      .mockImplementation((...file) => slowDisk.then(() => writeText(...file)));
+    for (const [Q1, currentPageId] of Object.entries({ a: "p1", b: "p2", c: "p3", d: "p3" })) {
+      await interviews.save(
+        draftOf({ id: "one", outcome: null, values: { Q1 }, content: { currentPageId } }),
+      );
+    }
+    letThrough();
+    await new Promise(setImmediate);
+    expect(writes).toHaveBeenCalledTimes(2);
+
+    device.store.values.clear();
+    const { content } = await (await launch()).interviews.get("one");
+    expect(content).toMatchObject({ currentPageId: "p3", answers: [{ value: "c" }] });
+  });
+
+  it("reports a newer app's interview, and does not replace it with an older copy", async () => {
+    const { id } = await storeInterview(await launch());
+    const newer = JSON.stringify({ formatVersion: 99, record: {} });
+    device.store.values.set(keyOf(id), newer);
+    const { interviews, overview } = await launch();
+    await interviews.recover(id);
+    expect(overview().damaged).toEqual([{ id, hasCopy: false, newer: true }]);
+    expect(device.store.values.get(keyOf(id))).toBe(newer);
+  });
+
   it("opens 299 of 300, and reports the damaged one and leaves it in place", async () => {
     const app = await launch();
     await device.store.setItem("a project", "p".repeat(900_000));

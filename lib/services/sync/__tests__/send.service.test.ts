@@ -135,6 +135,39 @@ describe("sending", () => {
     expect(await rig.stateOf({ id })).toBe("sent");
   });
 
+  it.each([
+    [false, "unsent"],
+    [true, "unconfirmed"],
+  ])(
+    "after a failure while online was %s, knows the answers to be %s",
+    async (online, delivery) => {
+      await storeInterview(rig);
+      rig.device.setOnline(online);
+      rig.reply.mockRejectedValue(new Failure("connection"));
+      await rig.sending.sendData();
+      expect(unsent()).toMatchObject([{ cause: "offline", delivery }]);
+
+      rig.device.setOnline(false);
+      await rig.sending.sendData();
+      rig.device.setOnline(true);
+      await pass(0);
+      expect(unsent()).toMatchObject([{ state: "complete", cause: null, delivery }]);
+    },
+  );
+
+  it("does not report the last run again when nothing waits, or after a purge", async () => {
+    for (const next of [rig.sending.sendData, rig.storage.deleteSent]) {
+      await storeInterview(rig);
+      await rig.sending.sendData();
+      expect(rig.sending.progress.get().sent).toHaveLength(1);
+      await next();
+      expect(rig.sending.progress.get().sent).toEqual([]);
+    }
+    await storeInterview(rig);
+    await rig.sending.sendData();
+    expect(rig.interviews.overview.get().sent.survey).toMatchObject({ count: 1, purged: 2 });
+  });
+
   it("sends from a device whose store is full", async () => {
     const interview = await threePhotos();
     jest.spyOn(rig.device.store, "setItem").mockRejectedValue(new Error("No space left"));
