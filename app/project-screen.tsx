@@ -1,5 +1,6 @@
 import { ScrollView } from "react-native";
 
+import { UnreadNotes } from "@/components/projects/host-notes";
 import { PausedInterviews } from "@/components/projects/paused-interviews";
 import { ProjectAbout } from "@/components/projects/project-about";
 import { ProjectActions } from "@/components/projects/project-actions";
@@ -37,6 +38,7 @@ function ProjectDetail({ project, navigation }: ProjectDetailProps) {
         first={
           <>
             <ProjectProblemNotice project={project} />
+            <UnreadNotes project={project} />
             {project.terms && <ProjectProgress terms={project.terms} status={status} />}
             <ProjectActions
               status={status}

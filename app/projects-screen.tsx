@@ -4,6 +4,7 @@ import { RefreshControl } from "react-native";
 import { FieldworkSummary } from "@/components/projects/fieldwork-summary";
 import { ProjectListCard } from "@/components/projects/project-list-card";
 import { SignOutDialog } from "@/components/projects/sign-out-dialog";
+import { UnseenChanges } from "@/components/projects/unseen-changes";
 import { UpdateSheet } from "@/components/projects/update-sheet";
 import { CardList } from "@/components/shared/card-list";
 import { Lark } from "@/components/shared/lark";
@@ -82,6 +83,7 @@ export default function ProjectsScreen({ navigation }: ScreenProps<"Projects">) 
             <LapsedSignIn />
             {projects.length > 0 && <FieldworkSummary />}
             <SyncBanner />
+            <UnseenChanges hidden={shown === "update"} />
           </>
         }
         empty={

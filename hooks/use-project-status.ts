@@ -1,9 +1,10 @@
 import type { ProjectCard } from "@/lib/db/project.types";
 import { quotaProgress } from "@/lib/services/quota/quota-progress";
 import { startBlock } from "@/lib/services/start-block";
+import { projectSyncedAt } from "@/lib/services/update/sync-times";
 import { useAppSelector } from "@/store/hooks";
 import { selectInterviewCounts, selectLastSentAt, selectUnsentIn } from "@/store/interviews.slice";
-import { selectLedgers } from "@/store/projects.slice";
+import { selectLedgers, selectUpdateTimes } from "@/store/projects.slice";
 
 import { useNow } from "./use-now";
 
@@ -13,6 +14,7 @@ export type ProjectStatus = ReturnType<typeof useProjectStatus>;
 export function useProjectStatus(project: ProjectCard) {
   const now = useNow();
   const ledgers = useAppSelector(selectLedgers);
+  const times = useAppSelector(selectUpdateTimes);
   const unsent = useAppSelector((state) => selectUnsentIn(state, project.id));
   const counts = useAppSelector((state) => selectInterviewCounts(state, project.id));
   const lastSentAt = useAppSelector((state) => selectLastSentAt(state, project.id));
@@ -21,6 +23,6 @@ export function useProjectStatus(project: ProjectCard) {
     counts,
     block: startBlock(project, now),
     quota: quotaProgress(project.id, project.terms, ledgers, unsent),
-    lastSyncAt: Math.max(project.checkedAt, lastSentAt ?? 0),
+    lastSyncAt: Math.max(projectSyncedAt(project, times), lastSentAt ?? 0) || null,
   };
 }

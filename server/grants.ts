@@ -5,7 +5,7 @@ import { paths } from "@/lib/protocol/paths";
 
 import type { AccountName } from "./account";
 import { archiveContent } from "./archive";
-import { ACCESS_FIELDS, isAssigned, ownerOf, type Owner } from "./project-access";
+import { ACCESS_FIELDS, isAssigned } from "./project-access";
 
 interface Grantee extends AccountName {
   readonly userId: string;
@@ -60,10 +60,4 @@ export async function maySend(db: Firestore, user: Grantee, projectId: string): 
     { fieldMask: ACCESS_FIELDS },
   );
   return grant?.exists || isAssigned(user, project?.data() ?? {});
-}
-
-/** The company of each user who was given this project id, also after the project is deleted. */
-export async function grantOwners(db: Firestore, projectId: string): Promise<Owner[]> {
-  const { docs } = await db.collectionGroup("grants").where("projectId", "==", projectId).get();
-  return docs.map((grant) => ownerOf(grant.data()));
 }

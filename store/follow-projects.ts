@@ -7,6 +7,8 @@ import { lapseChanged, selectInterviewing } from "./session.slice";
 export function followProjects({ account, mirror, watch }: AccountLink): void {
   mirror(account.backend.lapsed, lapseChanged);
   mirror(account.projects.cards, (cards) => projectsChanged({ cards }));
+  mirror(account.projects.unseen, (unseen) => projectsChanged({ unseen }));
+  mirror(account.updates.times, (times) => projectsChanged({ times }));
   mirror(account.quotas.ledgers, (ledgers) => projectsChanged({ ledgers }));
   mirror(account.updates.state, (update) => projectsChanged({ update }));
 

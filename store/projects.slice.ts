@@ -2,6 +2,7 @@ import { createSelector, createSlice, type PayloadAction } from "@reduxjs/toolki
 
 import type { ProjectCard } from "@/lib/db/project.types";
 import type { QuotaLedgers } from "@/lib/db/quota.repository";
+import { NEVER_UPDATED, type UpdateTimes } from "@/lib/db/update-times.repository";
 import { NO_UPDATE } from "@/lib/services/update/update.service";
 import type { UpdateState } from "@/lib/services/update/update.types";
 
@@ -9,11 +10,19 @@ import { accountClosed } from "./account-actions";
 
 interface ProjectsState {
   readonly cards: readonly ProjectCard[];
+  readonly unseen: readonly ProjectCard[];
+  readonly times: UpdateTimes;
   readonly ledgers: QuotaLedgers;
   readonly update: UpdateState;
 }
 
-const initialState: ProjectsState = { cards: [], ledgers: {}, update: NO_UPDATE };
+const initialState: ProjectsState = {
+  cards: [],
+  unseen: [],
+  times: NEVER_UPDATED,
+  ledgers: {},
+  update: NO_UPDATE,
+};
 
 const isOpen = (card: ProjectCard) => card.snapshot !== null && card.terms?.status === "open";
 
@@ -40,6 +49,8 @@ export const projectsSlice = createSlice({
         ),
     ),
     selectProject: (state, id: string) => state.cards.find((card) => card.id === id),
+    selectUnseen: (state) => state.unseen,
+    selectUpdateTimes: (state) => state.times,
     selectLedgers: (state) => state.ledgers,
     selectUpdate: (state) => state.update,
     selectUpdating: ({ update }) => update.phase === "listing" || update.phase === "downloading",
@@ -47,5 +58,12 @@ export const projectsSlice = createSlice({
 });
 
 export const { projectsChanged } = projectsSlice.actions;
-export const { selectProjects, selectProject, selectLedgers, selectUpdate, selectUpdating } =
-  projectsSlice.selectors;
+export const {
+  selectProjects,
+  selectProject,
+  selectUnseen,
+  selectUpdateTimes,
+  selectLedgers,
+  selectUpdate,
+  selectUpdating,
+} = projectsSlice.selectors;

@@ -9,3 +9,19 @@ export const updateProjects =
 
 export const cancelUpdate = (): AppThunk<void> => (_dispatch, _getState, services) =>
   void services.account().updates.cancel();
+
+// If either of these cannot be saved, the change or the note is shown again.
+
+export const markChangesSeen = (): AppThunk<Promise<void>> => (_dispatch, _getState, services) =>
+  services
+    .account()
+    .projects.markChangesSeen()
+    .catch(() => undefined);
+
+export const markNoteRead =
+  (projectId: string, noteAt: number): AppThunk<Promise<void>> =>
+  (_dispatch, _getState, services) =>
+    services
+      .account()
+      .projects.markNoteRead(projectId, noteAt)
+      .catch(() => undefined);

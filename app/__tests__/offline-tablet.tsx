@@ -50,7 +50,7 @@ export async function offlineTablet(card = projectCard()) {
   const device = nodeDevice();
   device.setOnline(false);
   await createSessionRepository(device.store).save(ANNA);
-  await createProjectCardRepository(accountScope(device, ANNA.userId)).save([card]);
+  await createProjectCardRepository(accountScope(device, ANNA.userId)).save(card.id, card);
   const runtime = createRuntime({ device, backend: emulatorBackend(inMemoryPersistence) });
   const { services, store } = runtime;
   await runtime.start();

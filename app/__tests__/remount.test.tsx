@@ -4,7 +4,7 @@ import { storeInterview } from "@/lib/db/__tests__/interview-fixtures";
 import { createVersionRepository } from "@/lib/db/version.repository";
 
 import { FieldlarkApp } from "../fieldlark-app";
-import { offlineTablet, projectCard } from "./offline-tablet";
+import { offlineTablet } from "./offline-tablet";
 
 const mockMounted = jest.fn();
 jest.mock("../root-navigator", () => ({
@@ -33,7 +33,10 @@ test("a clean-up from before a remount keeps the questionnaire of an interview p
   const versions = createVersionRepository(after.scope);
   await versions.save({ id: "snapshot-1", contentHash: "hash", project: {}, files: {} });
   await storeInterview(after, { outcome: null, snapshotId: "snapshot-1" });
-  await before.projects.saveCards([{ ...projectCard(), snapshot: { id: "snapshot-2" } }]);
+  await before.projects.changeCard("survey", (card) => ({
+    ...card,
+    snapshot: { id: "snapshot-2" },
+  }));
   await before.updates.cleanUp();
 
   expect(await versions.ids()).toEqual(["snapshot-1"]);

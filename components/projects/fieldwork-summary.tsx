@@ -5,13 +5,15 @@ import { Text } from "@/components/ui";
 import type { Tone } from "@/constants/palette.types";
 import { radius, space } from "@/constants/tokens";
 import { formatAgo } from "@/constants/wording/formats";
+import { newsWording } from "@/constants/wording/project-news";
 import { projectsWording as wording } from "@/constants/wording/projects";
 import { useTheme } from "@/contexts/theme-context";
 import { useLayout } from "@/hooks/use-layout";
 import { useNow } from "@/hooks/use-now";
+import { accountSyncedAt } from "@/lib/services/update/sync-times";
 import { useAppSelector } from "@/store/hooks";
 import { interviewsSlice, selectWaiting } from "@/store/interviews.slice";
-import { selectProjects, selectUpdating } from "@/store/projects.slice";
+import { selectProjects, selectUpdateTimes, selectUpdating } from "@/store/projects.slice";
 import { formatNumber } from "@/utils/app-language";
 
 interface CounterProps {
@@ -43,16 +45,20 @@ export function FieldworkSummary() {
   const { isTablet } = useLayout();
   const now = useNow();
   const projects = useAppSelector(selectProjects);
+  const times = useAppSelector(selectUpdateTimes);
   const updating = useAppSelector(selectUpdating);
   const waiting = useAppSelector(selectWaiting).length;
   const { unsent, sent } = useAppSelector(interviewsSlice.selectSlice);
 
   const sentTotals = Object.values(sent);
-  const sentCount = sentTotals.reduce((sum, { count }) => sum + count, 0);
+  const sentCount = sentTotals.reduce((sum, { count, purged = 0 }) => sum + count + purged, 0);
   const lastSyncAt = Math.max(
-    ...projects.map(({ checkedAt }) => checkedAt),
+    accountSyncedAt(projects, times),
     ...sentTotals.map(({ lastSentAt }) => lastSentAt),
   );
+  const lastSync = lastSyncAt
+    ? wording.lastSync({ ago: formatAgo(lastSyncAt, now) })
+    : newsWording.neverSynced;
 
   return (
     <SummaryCard style={isTablet && styles.wide}>
@@ -61,7 +67,7 @@ export function FieldworkSummary() {
           {wording.summary}
         </Text>
         <Text variant="support" muted>
-          {updating ? wording.updating : wording.lastSync({ ago: formatAgo(lastSyncAt, now) })}
+          {updating ? wording.updating : lastSync}
         </Text>
       </View>
       <View style={[styles.counters, isTablet && styles.equal]}>

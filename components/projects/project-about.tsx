@@ -5,6 +5,7 @@ import { Section } from "@/components/shared/section";
 import { Card, Text } from "@/components/ui";
 import { formatDay, formatMoment } from "@/constants/wording/formats";
 import { projectWording as wording } from "@/constants/wording/project";
+import { newsWording } from "@/constants/wording/project-news";
 import { projectsWording } from "@/constants/wording/projects";
 import type { ProjectStatus } from "@/hooks/use-project-status";
 import type { ProjectCard } from "@/lib/db/project.types";
@@ -45,7 +46,11 @@ export function ProjectAbout({ project, status }: ProjectAboutProps) {
         <FactRow
           icon="sync-outline"
           label={wording.lastSync}
-          value={formatMoment(status.lastSyncAt, status.now)}
+          value={
+            status.lastSyncAt
+              ? formatMoment(status.lastSyncAt, status.now)
+              : newsWording.neverSynced
+          }
         />
       </Card>
     </Section>

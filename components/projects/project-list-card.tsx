@@ -4,6 +4,7 @@ import { Monogram } from "@/components/shared/monogram";
 import { Card, Icon, Pill, PillRow, Text, type PillProps } from "@/components/ui";
 import { iconSize, space } from "@/constants/tokens";
 import { formatAgo } from "@/constants/wording/formats";
+import { newsWording } from "@/constants/wording/project-news";
 import { describeProjectProblem } from "@/constants/wording/project-problems";
 import { describeFigure, projectsWording as wording } from "@/constants/wording/projects";
 import { quotaWording } from "@/constants/wording/quota";
@@ -20,7 +21,7 @@ interface ProjectListCardProps {
   readonly onOpen: (projectId: string) => void;
 }
 
-function factsOf({ snapshot }: ProjectCard, status: ProjectStatus): PillProps[] {
+function factsOf({ snapshot, unreadNotes }: ProjectCard, status: ProjectStatus): PillProps[] {
   const { block, counts, lastSyncAt, now } = status;
   const facts: PillProps[] = [];
   if (block) facts.push({ label: startBlockLabel(block), icon: "lock-closed", tone: "brand" });
@@ -37,7 +38,15 @@ function factsOf({ snapshot }: ProjectCard, status: ProjectStatus): PillProps[] 
       tone: "info",
     });
   }
-  facts.push({ label: wording.synced({ ago: formatAgo(lastSyncAt, now) }), icon: "sync-outline" });
+  if (unreadNotes?.length) {
+    facts.push({ label: newsWording.unreadNote, icon: "megaphone-outline", tone: "info" });
+  }
+  if (lastSyncAt) {
+    facts.push({
+      label: wording.synced({ ago: formatAgo(lastSyncAt, now) }),
+      icon: "sync-outline",
+    });
+  }
   return facts;
 }
 

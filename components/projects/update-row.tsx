@@ -17,6 +17,8 @@ import type {
   ProjectUpdate,
 } from "@/lib/services/update/update.types";
 
+import { HostNote } from "./host-notes";
+
 const CHANGE_LOOKS: Record<ProjectChange, Omit<PillProps, "label">> = {
   new: { tone: "success", icon: "add-circle" },
   updated: { tone: "info", icon: "arrow-up-circle" },
@@ -52,7 +54,7 @@ function shareDone({ filesDone, filesTotal, active }: DownloadProgress): number 
   return begun.reduce((sum, share) => sum + share, filesDone) / filesTotal;
 }
 
-export function UpdateRow({ project, running }: UpdateRowProps) {
+function UpdateRow({ project, running }: UpdateRowProps) {
   const { colors } = useTheme();
   const { title, download, outcome } = project;
   const status = statusOf(project, running);
@@ -73,6 +75,9 @@ export function UpdateRow({ project, running }: UpdateRowProps) {
           {remark}
         </Text>
       ) : null}
+      {outcome?.notes.map((note) => (
+        <HostNote key={note.at} note={note} />
+      ))}
       {running && !outcome && download && download.filesTotal > 0 && (
         <>
           <ProgressBar label={title} value={shareDone(download)} />
@@ -99,7 +104,32 @@ export function UpdateRow({ project, running }: UpdateRowProps) {
   );
 }
 
+function needOfAttention({ outcome }: ProjectUpdate): number {
+  if (outcome?.problem) return 0;
+  return outcome?.change === "unchanged" && outcome.notes.length === 0 ? 2 : 1;
+}
+
+interface UpdateRowsProps {
+  readonly projects: readonly ProjectUpdate[];
+  readonly running?: boolean;
+}
+
+/** Rows keep their places while an update runs. Afterwards failures lead and unchanged rows follow. */
+export function UpdateRows({ projects, running = false }: UpdateRowsProps) {
+  if (projects.length === 0) return null;
+  const rank = running ? () => 0 : needOfAttention;
+  const sorted = [...projects].sort((a, b) => rank(a) - rank(b) || a.title.localeCompare(b.title));
+  return (
+    <View role="list" style={styles.rows}>
+      {sorted.map((project) => (
+        <UpdateRow key={project.id} project={project} running={running} />
+      ))}
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
+  rows: { gap: space.sm },
   card: { gap: 6, padding: space.md },
   // As high as a pill, so that the row does not jump when its outcome comes.
   status: {

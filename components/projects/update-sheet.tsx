@@ -5,17 +5,18 @@ import { LapsedSignIn } from "@/components/sign-in/lapsed-sign-in";
 import { Button, Notice, Sheet, showToast, Spinner, Text } from "@/components/ui";
 import { radius, space } from "@/constants/tokens";
 import { commonWording } from "@/constants/wording/common";
-import { describeChanges, updateWording as wording } from "@/constants/wording/update";
+import { updateWording as wording } from "@/constants/wording/update";
+import { useLocked } from "@/contexts/locked-context";
 import { useTheme } from "@/contexts/theme-context";
 import { useAnnouncement } from "@/hooks/use-announcement";
 import { useStayAwake } from "@/hooks/use-stay-awake";
-import type { ProjectUpdate, UpdateState } from "@/lib/services/update/update.types";
+import type { UpdateState } from "@/lib/services/update/update.types";
 import { useAppDispatch, useAppSelector } from "@/store/hooks";
 import { selectUpdate } from "@/store/projects.slice";
-import { cancelUpdate, updateProjects } from "@/store/projects.thunks";
+import { cancelUpdate, markChangesSeen, updateProjects } from "@/store/projects.thunks";
 import { selectInterviewing, selectLapsed } from "@/store/session.slice";
 
-import { UpdateRow } from "./update-row";
+import { UpdateRows } from "./update-row";
 import { updateVerdict } from "./update-verdict";
 
 interface UpdateSheetProps {
@@ -23,26 +24,18 @@ interface UpdateSheetProps {
   readonly onClose: () => void;
 }
 
-/** An update that ends unwatched says so in a toast, but never in front of a respondent. */
+/** A manual update that ends after its sheet was closed says so in a toast, but never in front of a respondent. */
 function useUpdateToast(ended: UpdateState | null, watched: boolean) {
   const interviewing = useAppSelector(selectInterviewing);
+  const locked = useLocked();
   const tell = useEffectEvent((update: UpdateState) => {
-    if (watched || interviewing) return;
+    if (watched || interviewing || locked || update.automatic) return;
     const { tone, title } = updateVerdict(update);
-    const changes = update.stop ? "" : describeChanges(update.projects);
-    if (changes) showToast(wording.news({ changes }), tone);
-    else if (!update.automatic) showToast(title, tone);
+    showToast(title, tone);
   });
   useEffect(() => {
     if (ended) tell(ended);
   }, [ended]);
-}
-
-/** Once it has ended, failures lead and what did not change comes last. */
-function byNeedOfAttention(projects: readonly ProjectUpdate[]): ProjectUpdate[] {
-  const rank = ({ outcome }: ProjectUpdate) =>
-    outcome?.problem ? 0 : outcome?.change === "unchanged" ? 2 : 1;
-  return [...projects].sort((a, b) => rank(a) - rank(b) || a.title.localeCompare(b.title));
 }
 
 /** Closing it stops nothing; Cancel does. */
@@ -55,6 +48,12 @@ export function UpdateSheet({ visible, onClose }: UpdateSheetProps) {
   const verdict = phase === "ended" ? updateVerdict(update) : null;
   const ready = projects.filter(({ outcome }) => outcome).length;
   const again = () => void dispatch(updateProjects());
+
+  function close() {
+    // An update that stopped early has not shown every change.
+    if (verdict && !update.stop) void dispatch(markChangesSeen());
+    onClose();
+  }
 
   // A locked screen suspends the app, and its downloads with it.
   useStayAwake(visible && !verdict);
@@ -71,7 +70,7 @@ export function UpdateSheet({ visible, onClose }: UpdateSheetProps) {
           style={styles.action}
         />
       )}
-      <Button label={wording.done} onPress={onClose} style={styles.action} />
+      <Button label={wording.done} onPress={close} style={styles.action} />
     </View>
   ) : (
     <Button
@@ -82,7 +81,7 @@ export function UpdateSheet({ visible, onClose }: UpdateSheetProps) {
   );
 
   return (
-    <Sheet visible={visible} title={wording.title} onClose={onClose} footer={footer}>
+    <Sheet visible={visible} title={wording.title} onClose={close} footer={footer}>
       <LapsedSignIn onRenewed={again} />
       {verdict && !lapsed && (
         <Notice tone={verdict.tone} title={verdict.title} message={verdict.message} />
@@ -97,13 +96,7 @@ export function UpdateSheet({ visible, onClose }: UpdateSheetProps) {
           </Text>
         </View>
       )}
-      {projects.length > 0 && (
-        <View role="list" style={styles.rows}>
-          {(verdict ? byNeedOfAttention(projects) : projects).map((project) => (
-            <UpdateRow key={project.id} project={project} running={!verdict} />
-          ))}
-        </View>
-      )}
+      <UpdateRows projects={projects} running={!verdict} />
     </Sheet>
   );
 }
@@ -118,7 +111,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.field,
   },
   workingText: { flex: 1 },
-  rows: { gap: space.sm },
   actions: { flexDirection: "row", gap: space.md },
   action: { flex: 1 },
 });

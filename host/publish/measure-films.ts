@@ -1,6 +1,6 @@
 import { ALL_FORMATS, FilePathSource, Input } from "mediabunny";
 
-import type { FilmShapes } from "@/lib/protocol/project-progress";
+import type { FilmShapes } from "@/lib/protocol/project-list";
 import { isFilm } from "@/server/film-shapes";
 
 import type { HashedFile } from "./upload-files";

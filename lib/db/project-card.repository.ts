@@ -1,19 +1,20 @@
 import type { AccountScope } from "./account-scope";
+import { createProjectRecords } from "./project-records";
 import type { ProjectCard } from "./project.types";
-import { DAMAGED, recordKind, storedRecord } from "./record";
+import { recordKind } from "./record";
 
-const CARDS_RECORD = recordKind<readonly ProjectCard[]>();
+/** Release 1.0 set `checkedAt` after a failure too. */
+function fromFirstRelease(card: ProjectCard): ProjectCard {
+  if (!card.problem) return card;
+  return { ...card, behind: true, checkedAt: card.snapshot?.downloadedAt ?? 0 };
+}
 
-/** All cards share one small value, so a launch needs one read and no walk over the keys. */
-export function createProjectCardRepository({ store, key }: AccountScope) {
-  const cards = storedRecord(CARDS_RECORD, store, key("projects"));
-
-  return {
-    /** Null when the value is damaged or newer. The next update replaces a damaged one. */
-    async read(): Promise<readonly ProjectCard[] | null> {
-      const { status, record } = await cards.read().catch(() => DAMAGED);
-      return status === "missing" ? [] : record;
-    },
-    save: cards.write,
-  };
+export function createProjectCardRepository(scope: AccountScope) {
+  return createProjectRecords<ProjectCard>(scope, {
+    name: "projects",
+    kind: recordKind(),
+    sharedKind: recordKind([
+      (cards: ProjectCard[]) => cards.map((card) => [card.id, fromFirstRelease(card)]),
+    ]),
+  });
 }

@@ -1,4 +1,5 @@
 import type { Project, Quota } from "@/lib/engine";
+import type { ProjectNote } from "@/lib/protocol/project-list";
 
 export type CellTargets = Pick<Quota, "id" | "label" | "target" | "interviewerTarget">;
 
@@ -38,9 +39,13 @@ export interface CurrentVersion {
   readonly backgroundColor: string | null;
   /** For `files.uri()`. */
   readonly logoPath: string | null;
+  /** It has files at web addresses, or lacks its font, so every update checks its files. */
+  readonly checkFiles?: boolean;
   /** The device may be left on a stand. */
   readonly selfCompletion?: boolean;
 }
+
+export type UnseenChange = "new" | "updated" | "closed" | "reopened" | "withdrawn";
 
 /** All that Projects and Project detail show, so that a launch reads no questionnaire. */
 export interface ProjectCard {
@@ -54,8 +59,18 @@ export interface ProjectCard {
   readonly problem: ProjectProblem | null;
   /** The host no longer assigns it. It stays, closed, while it has unsent interviews. */
   readonly withdrawn: boolean;
-  /** When an update last heard of it. Times are milliseconds since 1970. */
+  /** It was withdrawn and has left the list. The card stays only to report that. */
+  readonly removed?: boolean;
+  /** A time at which it was up to date, or 0. `projectSyncedAt` gives the latest such time. */
   readonly checkedAt: number;
+  /** The last update failed for this project. */
+  readonly behind?: boolean;
+  /** The server's document that the card was made from, and the app that made it. */
+  readonly source?: { readonly revision: string; readonly appVersion: string };
+  readonly unseenChange?: UnseenChange;
+  readonly unreadNotes?: readonly ProjectNote[];
+  /** The time of the newest note that has arrived, whether or not it was read. */
+  readonly lastNoteAt?: number;
 }
 
 /** One questionnaire with one set of stimuli. It never changes. */

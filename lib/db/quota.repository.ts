@@ -1,7 +1,8 @@
 import type { QuotaTally } from "@/lib/protocol/project-progress";
 
 import type { AccountScope } from "./account-scope";
-import { recordKind, storedRecord } from "./record";
+import { createProjectRecords } from "./project-records";
+import { recordKind } from "./record";
 
 export interface CountedInterview {
   readonly id: string;
@@ -22,9 +23,29 @@ export interface QuotaLedger {
 
 export type QuotaLedgers = Readonly<Record<string, QuotaLedger>>;
 
-const LEDGERS_RECORD = recordKind<QuotaLedgers>();
+export function createQuotaRepository(scope: AccountScope) {
+  const records = createProjectRecords<QuotaLedger>(scope, {
+    name: "quotas",
+    kind: recordKind(),
+    sharedKind: recordKind([(ledgers: QuotaLedgers) => Object.entries(ledgers)]),
+  });
+  let saved = new Map<string, QuotaLedger>();
 
-export function createQuotaRepository({ store, key }: AccountScope) {
-  const ledgers = storedRecord(LEDGERS_RECORD, store, key("quotas"));
-  return { read: async () => (await ledgers.read()).record ?? {}, save: ledgers.write };
+  return {
+    async read(): Promise<QuotaLedgers> {
+      saved = (await records.readAll()).records;
+      return Object.fromEntries(saved);
+    },
+
+    /** Writes only the ledgers that have changed since they were last saved. */
+    async save(ledgers: QuotaLedgers) {
+      const next = new Map(Object.entries(ledgers));
+      for (const [projectId, ledger] of next) {
+        if (saved.get(projectId) !== ledger) await records.save(projectId, ledger);
+      }
+      for (const projectId of saved.keys())
+        if (!next.has(projectId)) await records.remove(projectId);
+      saved = next;
+    },
+  };
 }

@@ -52,8 +52,11 @@ export function createStimulusRepository({ files, path }: AccountScope) {
     },
 
     /** Keeps these downloads through clean-ups, so that an interrupted update carries on. */
-    want: (projectId: string, keys: readonly string[]) =>
-      wantedBy(shortHash(projectId)).write(keys),
+    async want(projectId: string, keys: readonly string[]) {
+      const wanted = wantedBy(shortHash(projectId));
+      const sorted = [...keys].sort();
+      if (((await wanted.read()).record ?? []).join() !== sorted.join()) await wanted.write(sorted);
+    },
 
     async wantOnlyFor(projectIds: readonly string[]) {
       const projects = new Set(projectIds.map(shortHash));

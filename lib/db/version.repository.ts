@@ -3,10 +3,10 @@ import type { DownloadedVersion } from "./project.types";
 import { recordFile, recordKind } from "./record";
 
 type Files = DownloadedVersion["files"];
-type Questionnaire = Pick<DownloadedVersion, "contentHash" | "project" | "filmShapes">;
+export type Questionnaire = Pick<DownloadedVersion, "contentHash" | "project" | "filmShapes">;
 
 const FILES_RECORD = recordKind<Files>();
-const QUESTIONNAIRE_RECORD = recordKind<Questionnaire>();
+export const QUESTIONNAIRE_RECORD = recordKind<Questionnaire>();
 
 export type VersionRepository = ReturnType<typeof createVersionRepository>;
 

@@ -22,21 +22,16 @@ export type ProjectProgressRequest = z.infer<typeof projectProgressRequestSchema
 const quotaTallySchema = z.object({ total: z.int(), cells: z.record(z.string(), z.int()) });
 export type QuotaTally = z.infer<typeof quotaTallySchema>;
 
-/** Each published film's displayed width divided by its height, by the file's SHA-256. */
-export const filmShapesSchema = z.record(z.string(), z.number().positive()).catch({});
-export type FilmShapes = z.infer<typeof filmShapesSchema>;
-
 /** One project's figures, all read at the same instant. */
 const projectProgressSchema = z.object({
   projectId: z.string(),
-  /** The content that is now archived, or null when it could not be. */
+  /** The content that is now archived, or null if that failed. App 1.0 takes no other. */
   contentHash: z.string().nullable(),
   team: quotaTallySchema,
-  /** The caller's share of `team`. */
+  /** The caller's share of `team`. It has only the cells with an `interviewerTarget`. */
   own: quotaTallySchema,
   /** Those of `unconfirmedIds` that the tallies hold. */
   countedIds: z.array(z.string()),
-  filmShapes: filmShapesSchema.optional(),
 });
 export type ProjectProgress = z.infer<typeof projectProgressSchema>;
 

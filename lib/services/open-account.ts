@@ -43,7 +43,7 @@ export async function openAccount({ device, session, backend, mediaStore }: Acco
     fetchProgress: (asked, signal) => fetchProjectProgress(backend, asked, signal),
   });
   const work = { unsent, versionsInUse: interviews.versionsInUse };
-  const updates = createUpdateService({ session, scope, backend, clock, projects, quotas, work });
+  const updates = createUpdateService({ device, scope, backend, projects, quotas, work });
   const fullCells = (projectId: string) => quotas.progress(projectId).fullCells;
   const runner = createRunnerService({
     device,
@@ -65,7 +65,13 @@ export async function openAccount({ device, session, backend, mediaStore }: Acco
     return Promise.all([deleted && runner.forget(deleted), updates.cleanUp()]);
   }
 
-  await Promise.all([interviews.load(), projects.load(), quotas.load(), lock.load()]);
+  await Promise.all([
+    interviews.load(),
+    projects.load(),
+    quotas.load(),
+    updates.load(),
+    lock.load(),
+  ]);
   const sync = await openSync({
     device,
     scope,

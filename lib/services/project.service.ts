@@ -2,55 +2,103 @@ import pLimit from "p-limit";
 
 import type { AccountScope } from "@/lib/db/account-scope";
 import { createProjectCardRepository } from "@/lib/db/project-card.repository";
-import type { ProjectCard, DownloadedVersion } from "@/lib/db/project.types";
+import type { DownloadedVersion, ProjectCard } from "@/lib/db/project.types";
 import { createVersionRepository } from "@/lib/db/version.repository";
 import { createSignal } from "@/utils/signal";
 
 export type ProjectService = ReturnType<typeof createProjectService>;
+
+/** Undefined stands for a project that has no card. */
+type CardChange = (card: ProjectCard | undefined) => ProjectCard | undefined;
 
 /** The projects on this device. */
 export function createProjectService(scope: AccountScope) {
   const repository = createProjectCardRepository(scope);
   const versions = createVersionRepository(scope);
   const cards = createSignal<readonly ProjectCard[]>([]);
+  const unseen = createSignal<readonly ProjectCard[]>([]);
+  const seen = new WeakSet<ProjectCard>();
   const inTurn = pLimit(1);
-  let readable = false;
+  let stored = new Map<string, ProjectCard>();
+  let allReadable = false;
   let lastOpened: { id: string; version?: DownloadedVersion } | undefined;
 
-  function replaceCards(
-    ids: readonly string[],
-    replacement: readonly ProjectCard[],
-  ): Promise<void> {
-    return inTurn(async () => {
-      const next = [...cards.get().filter((card) => !ids.includes(card.id)), ...replacement];
-      await repository.save(next);
-      readable = true;
-      cards.set(next);
+  function publish() {
+    cards.set([...stored.values()].filter(({ removed }) => !removed));
+    unseen.set([...stored.values()].filter((card) => card.unseenChange && !seen.has(card)));
+  }
+
+  async function load() {
+    ({ records: stored, complete: allReadable } = await repository.readAll());
+    publish();
+  }
+
+  /** Writes only if the card differs afterwards. */
+  const changeCard = (id: string, change: CardChange): Promise<void> =>
+    inTurn(async () => {
+      const before = stored.get(id);
+      const after = change(before);
+      if (after === before || JSON.stringify(after) === JSON.stringify(before)) return;
+      await (after ? repository.save(id, after) : repository.remove(id));
+      if (after) stored.set(id, after);
+      else stored.delete(id);
+      publish();
     });
+
+  /** Makes the next update download a questionnaire that could not be read. */
+  async function forgetSource(versionId: string) {
+    const owner = cards.get().find(({ snapshot }) => snapshot?.id === versionId);
+    if (owner) await changeCard(owner.id, (card) => card && { ...card, source: undefined });
   }
 
   return {
     cards,
-    card: (id: string) => cards.get().find((card) => card.id === id),
-    saveCards: (changed: readonly ProjectCard[]) =>
-      replaceCards(
-        changed.map(({ id }) => id),
-        changed,
-      ),
-    removeCard: (id: string) => replaceCards([id], []),
+    /** The cards with a change that the interviewer has not seen, also of removed projects. */
+    unseen,
+    changeCard,
+    load: () => inTurn(load),
 
-    async load() {
-      const stored = await repository.read();
-      readable = stored !== null;
-      cards.set(stored ?? []);
+    card(id: string) {
+      const card = stored.get(id);
+      return card?.removed ? undefined : card;
     },
+
+    /** Call this after a whole update, which has replaced every damaged card that is still needed. */
+    removeDamagedCards: () =>
+      inTurn(async () => {
+        if (allReadable) return;
+        await repository.removeDamaged();
+        await load();
+      }),
+
+    async markChangesSeen() {
+      const shown = unseen.get();
+      // The banner goes at once, not after the last write.
+      shown.forEach((card) => seen.add(card));
+      unseen.set([]);
+      const asSeen: CardChange = (card) => {
+        if (!card || !seen.has(card)) return card;
+        return card.removed ? undefined : { ...card, unseenChange: undefined };
+      };
+      await Promise.all(shown.map(({ id }) => changeCard(id, asSeen)));
+    },
+
+    markNoteRead: (id: string, noteAt: number) =>
+      changeCard(
+        id,
+        (card) =>
+          card && { ...card, unreadNotes: card.unreadNotes?.filter(({ at }) => at !== noteAt) },
+      ),
 
     /** The same object comes back while the id stays the same, so the engine's caches hold. */
     async openVersion(id: string): Promise<DownloadedVersion> {
       const opening = lastOpened?.id === id ? lastOpened : { id };
       lastOpened = opening;
       const version = opening.version ?? (await versions.read(id));
-      if (!version) throw new Error(`The questionnaire ${id} cannot be read`);
+      if (!version) {
+        await forgetSource(id);
+        throw new Error(`The questionnaire ${id} cannot be read`);
+      }
       opening.version = version;
       return version;
     },
@@ -61,7 +109,7 @@ export function createProjectService(scope: AccountScope) {
      */
     currentVersionIds(): string[] | null {
       const current = [...cards.get().map((card) => card.snapshot), lastOpened];
-      return readable ? current.flatMap((version) => version?.id ?? []) : null;
+      return allReadable ? current.flatMap((version) => version?.id ?? []) : null;
     },
   };
 }

@@ -11,7 +11,6 @@ import {
   type ProjectProgressReply,
   type ProjectProgressRequest,
 } from "@/lib/protocol/project-progress";
-import { readFilmShapes } from "@/server/film-shapes";
 import { handOut, revisionOf } from "@/server/grants";
 import { ACCESS_FIELDS, isAssigned } from "@/server/project-access";
 import { countQuotas } from "@/server/quota-counts";
@@ -49,7 +48,7 @@ async function progressOf(
   { projectId, unconfirmedIds }: ProjectProgressRequest["projects"][number],
   recountTime: AbortSignal,
 ): Promise<ProjectProgress | null> {
-  const fieldMask = [...ACCESS_FIELDS, "quotas", "files"];
+  const fieldMask = [...ACCESS_FIELDS, "quotas"];
   const [header] = await db.getAll(db.doc(paths.project(projectId)), { fieldMask });
   if (!header || !isAssigned(caller, header.data() ?? {})) return null;
 
@@ -60,8 +59,7 @@ async function progressOf(
 
   const cells = cellsSchema.parse(header.get("quotas"));
   const contentHash = await handedOutHash(caller, header).catch(carryOn);
-  const filmShapes = await readFilmShapes(db, projectId, header.data() ?? {});
-  const facts = { projectId, contentHash, ...(filmShapes && { filmShapes }) };
+  const facts = { projectId, contentHash };
   // Strangers share the demonstration account, so each of its devices counts only its own work.
   if (caller.role === "demo") return { ...facts, team: NO_TALLY, own: NO_TALLY, countedIds: [] };
 

@@ -9,7 +9,7 @@ import { startFaultyProxy } from "@/dev/faulty-proxy";
 import { nodeDevice } from "@/dev/stand-ins/node-device";
 import { resumeInterview, startInterview } from "@/lib/engine";
 import { createRuntime } from "@/store/create-runtime";
-import { updateProjects } from "@/store/projects.thunks";
+import { markChangesSeen, updateProjects } from "@/store/projects.thunks";
 import { signIn } from "@/store/session.thunks";
 
 // Every transfer of an update listens to one signal, and Node warns above ten.
@@ -58,7 +58,12 @@ export async function openTablet() {
     state: () => store.getState(),
     dispatch: (action) => store.dispatch(action),
     signIn: (login) => store.dispatch(signIn(login)),
-    update: () => store.dispatch(updateProjects()),
+    /** Update projects, and then Done in its sheet. */
+    async update() {
+      const ended = await store.dispatch(updateProjects());
+      if (!ended.stop) await store.dispatch(markChangesSeen());
+      return ended;
+    },
     send: () => account().sync.sending.retry(),
     card: ({ id }) => account().projects.card(id),
     stored: (folder) => device.files.list(account().scope.path(folder)),

@@ -42,9 +42,10 @@ export function createQuotaService(dependencies: QuotaDependencies) {
   const newestAnswered = new Map<string, number>();
   let questionsAsked = 0;
 
-  function change(changed: () => QuotaLedgers): Promise<void> {
+  function change(changed: () => QuotaLedgers, removedIds: readonly string[] = []): Promise<void> {
     return inTurn(async () => {
-      ledgers.set({ ...ledgers.get(), ...changed() });
+      const kept = Object.entries(ledgers.get()).filter(([id]) => !removedIds.includes(id));
+      ledgers.set({ ...Object.fromEntries(kept), ...changed() });
       // A full device must still be able to send. The next save that works catches up.
       await repository.save(ledgers.get()).catch(() => undefined);
     });
@@ -73,7 +74,7 @@ export function createQuotaService(dependencies: QuotaDependencies) {
     const answers = await fetchProgress(asked, signal);
     await change(() => {
       const entries = answers.filter(isUsable).map((answer) => {
-        const { projectId, contentHash: _hash, filmShapes: _shapes, ...counts } = answer;
+        const { projectId, contentHash: _, ...counts } = answer;
         newestAnswered.set(projectId, question);
         const sentSince = ledgerOf(projectId).sentSince.filter(
           ({ id }) => countsAlone || !arrived.has(id),
@@ -88,6 +89,7 @@ export function createQuotaService(dependencies: QuotaDependencies) {
   return {
     ledgers,
     refresh,
+    forget: (projectIds: readonly string[]) => change(() => ({}), projectIds),
     load: () => inTurn(async () => ledgers.set(await repository.read())),
 
     progress: (projectId: string) =>

@@ -1,22 +1,18 @@
 import type { DeviceCore } from "@/lib/device/device.types";
 
 import { createBackOff, SETTLE_MS } from "../back-off";
+import { lostConnection } from "./sync-times";
 import type { UpdateService } from "./update.service";
-import type { UpdateState } from "./update.types";
 
 /** The waits grow to minutes, because someone may be filling in a Wi-Fi login page. */
 const WAITS_MS = [30_000, 120_000, 600_000];
 /** The app cannot see a connection return while it is closed, so an older list counts as that. */
 const STALE_AFTER_MS = 3_600_000;
 
-type Updates = Pick<UpdateService, "state" | "run" | "cancel" | "lastListedAt">;
+/** However often the connection comes and goes, automatic updates stay this far apart. */
+const REST_MS = 300_000;
 
-function lostConnection({ stop, projects }: UpdateState): boolean {
-  const fileLost = projects.some(
-    ({ outcome }) => outcome?.problem?.kind === "file" && outcome.problem.trouble === "connection",
-  );
-  return fileLost || stop === "connection" || stop === "timeout";
-}
+type Updates = Pick<UpdateService, "state" | "run" | "cancel" | "times">;
 
 /** After the first manual update, updates whenever a connection returns, between interviews. */
 export function startAutoUpdate(
@@ -25,28 +21,37 @@ export function startAutoUpdate(
 ) {
   const backOff = createBackOff({ device, waitAfter: (tries) => WAITS_MS[tries - 1] ?? Infinity });
   let held = false;
+  let failures = 0;
+  let restsUntil = 0;
   let due: "if-stale" | "yes" | "no" = "if-stale";
   let timer: ReturnType<typeof setTimeout> | undefined;
 
   async function run() {
-    const listedAt = await updates.lastListedAt().catch(() => null);
-    if (held) return;
-    const stale = Math.abs(device.clock.now() - (listedAt ?? 0)) > STALE_AFTER_MS;
-    const wanted = listedAt !== null && (due === "yes" || stale);
+    const { listedAt } = updates.times.get();
+    const stale = Math.abs(device.clock.now() - listedAt) > STALE_AFTER_MS;
+    const wanted = listedAt > 0 && (due === "yes" || stale);
     due = "no";
     if (!wanted) return;
 
     const ended = await updates.run({ automatic: true });
-    if (lostConnection(ended)) {
+    failures = lostConnection(ended) ? failures + 1 : 0;
+    if (failures > 0) {
       due = "yes";
       backOff.lengthen();
+    }
+    if (ended.stop !== "cancelled") {
+      restsUntil = device.clock.monotonic() + Math.min(REST_MS, WAITS_MS[failures - 1] ?? REST_MS);
     }
     schedule();
   }
 
   function schedule() {
     clearTimeout(timer);
-    const waitMs = Math.max(SETTLE_MS, backOff.remainingMs());
+    const waitMs = Math.max(
+      SETTLE_MS,
+      backOff.remainingMs(),
+      restsUntil - device.clock.monotonic(),
+    );
     if (!held && due !== "no" && waitMs < Infinity) timer = setTimeout(run, waitMs);
   }
 
@@ -63,7 +68,7 @@ export function startAutoUpdate(
   });
 
   return {
-    /** Checking a questionnaire keeps the thread busy, which a timed stimulus cannot afford. */
+    /** Checking a questionnaire blocks the thread, which would spoil a timed stimulus. */
     hold(interviewing: boolean) {
       held = interviewing;
       const { phase, automatic } = updates.state.get();

@@ -12,14 +12,16 @@ interface CleanUpContext {
 }
 
 /**
- * Removes the versions and stimuli that nothing points to. While any record is unreadable it may
- * be the one that points, so then nothing goes.
+ * Removes the versions and stimuli that nothing points to. An unreadable record might point to any
+ * of them, so nothing is removed while there is one.
  */
 export async function cleanUp({ scope, projects, work }: CleanUpContext): Promise<void> {
   const versions = createVersionRepository(scope);
   const isCurrent = (id: string) => projects.currentVersionIds()?.includes(id) ?? true;
 
-  const superseded = (await versions.ids()).filter((id) => !isCurrent(id));
+  const stored = await versions.ids();
+  const current = new Set(projects.currentVersionIds() ?? stored);
+  const superseded = stored.filter((id) => !current.has(id));
   if (superseded.length > 0) {
     const inUse = await work.versionsInUse();
     if (!inUse.complete) return;

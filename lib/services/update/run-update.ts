@@ -1,74 +1,136 @@
 import type { AccountBackend } from "@/lib/api/account-backend";
-import { pause } from "@/lib/api/deadline";
-import { queryProjects } from "@/lib/api/project-query";
+import { listProjects } from "@/lib/api/projects.api";
 import type { AccountScope } from "@/lib/db/account-scope";
-import type { Session } from "@/lib/db/session.repository";
-import { createVersionRepository } from "@/lib/db/version.repository";
+import { readDeviceId } from "@/lib/db/device-id.repository";
 import { createStimulusRepository } from "@/lib/db/stimulus.repository";
-import type { Clock } from "@/lib/device/device.types";
+import type { UpdateTimes } from "@/lib/db/update-times.repository";
+import { createVersionRepository } from "@/lib/db/version.repository";
+import { createWaitingQuestionnaireRepository } from "@/lib/db/waiting-questionnaire.repository";
+import type { DeviceCore } from "@/lib/device/device.types";
+import type { ListProjectsReply, ListProjectsRequest } from "@/lib/protocol/project-list";
 
 import type { ProjectService } from "../project.service";
 import type { QuotaService } from "../quota/quota.service";
+import { changedCard, emptyCard, isClosed } from "./card-changes";
+import { createQuestionnaireFetcher } from "./fetch-questionnaire";
 import { createStimulusFetcher } from "./fetch-stimuli";
-import { listedProject, type ListedProject } from "./listed-project";
-import { updateProject } from "./update-project";
+import { factsOfHeader } from "./project-terms";
+import { updateProject, type ListedProject } from "./update-project";
 import type { UpdateReport } from "./update-report";
 import type { LocalWork } from "./update.types";
 import { withdrawProjects } from "./withdraw-projects";
 
+const CLOSED_COUNTED = 10;
+
 export interface UpdateDependencies {
-  readonly session: Session;
+  readonly device: DeviceCore;
   readonly scope: AccountScope;
   readonly backend: AccountBackend;
-  readonly clock: Clock;
   readonly projects: ProjectService;
   readonly quotas: QuotaService;
   readonly work: LocalWork;
 }
 
+/** Another release of the app may judge a questionnaire differently, so it fetches each again. */
+function heldProjects({ device, projects, work }: UpdateDependencies): ListProjectsRequest["held"] {
+  const withCard = projects.cards.get().map(({ id }) => id);
+  const withWork = work.unsent().map(({ projectId }) => projectId);
+  return [...new Set([...withCard, ...withWork])].map((id) => {
+    const { source, lastNoteAt } = projects.card(id) ?? {};
+    const isCurrent = source?.appVersion === device.appVersion;
+    return {
+      id,
+      ...(isCurrent && { revision: source.revision }),
+      ...(lastNoteAt && { lastNoteAt }),
+    };
+  });
+}
+
+function assignedProjects(list: ListProjectsReply, projects: ProjectService): ListedProject[] {
+  const notesOf = (id: string) => list.notes.filter(({ projectId }) => projectId === id);
+  const named = new Set([...list.withdrawn, ...list.changed.map(({ id }) => id)]);
+  const unchanged = projects.cards.get().filter(({ id }) => !named.has(id));
+  return [
+    ...list.changed.map((entry) => {
+      const known = projects.card(entry.id);
+      const facts = factsOfHeader(entry, known);
+      const card = known ?? emptyCard(entry.id, facts.title);
+      return { card, changed: { ...entry, facts }, notes: notesOf(entry.id) };
+    }),
+    ...unchanged.map((card) => ({ card, notes: notesOf(card.id) })),
+  ];
+}
+
+/** Every open project is counted. Of the closed ones, only the latest still get interviews. */
+function projectsToCount(assigned: readonly ListedProject[]): string[] {
+  const all = assigned.map(({ card, changed }) => ({
+    id: card.id,
+    terms: (changed?.facts ?? card).terms,
+  }));
+  const open = all.filter((project) => !isClosed(project));
+  const closed = all
+    .filter(isClosed)
+    .sort((a, b) => ((a.terms?.fieldEnd ?? "") < (b.terms?.fieldEnd ?? "") ? 1 : -1))
+    .slice(0, CLOSED_COUNTED);
+  return [...open, ...closed].map(({ id }) => id);
+}
+
 /** One Update projects. Nothing on the device changes before the whole list has arrived. */
 export async function runUpdate(
-  { session, scope, backend, clock, projects, quotas, work }: UpdateDependencies,
-  report: UpdateReport,
-  signal: AbortSignal,
+  dependencies: UpdateDependencies,
+  { report, signal, times }: { report: UpdateReport; signal: AbortSignal; times: UpdateTimes },
 ): Promise<void> {
-  const documents = await queryProjects(backend, session, { clock, signal });
-  const ids = documents.map(({ id }) => id);
-  const assigned: ListedProject[] = [];
-  for (const document of documents) {
-    // Checking a long questionnaire holds the thread, so let Cancel get a word in between two.
-    await pause(0, signal);
-    assigned.push(listedProject(document, projects.card(document.id)));
-  }
+  const { device, scope, backend, projects, quotas, work } = dependencies;
+  const request = { deviceId: await readDeviceId(device), held: heldProjects(dependencies) };
+  const list = await listProjects(backend, request, signal);
+  const assigned = assignedProjects(list, projects);
 
-  // A project that the host has closed is closed from now on, whatever fails after this.
-  await projects.saveCards(
-    assigned.flatMap(({ before, facts }) => (before ? { ...before, terms: facts.terms } : [])),
-  );
-  const withdrawn = await withdrawProjects(ids, { projects, work, clock });
-  await createStimulusRepository(scope).wantOnlyFor(ids);
+  // Status, field period and targets apply from now on, whatever fails after this.
+  for (const { card, changed } of assigned) {
+    if (!changed || !card.snapshot) continue;
+    const { terms } = changed.facts;
+    await projects.changeCard(
+      card.id,
+      (held) => held && changedCard(held, { terms, withdrawn: false }),
+    );
+  }
+  const withdrawn = await withdrawProjects(list.withdrawn, projects, work.unsent);
   report.listed([
-    ...assigned.map(({ id, facts: { title } }) => ({ id, title, download: null, outcome: null })),
     ...withdrawn,
+    ...assigned.map(({ card, changed }) => {
+      return { id: card.id, title: (changed?.facts ?? card).title, download: null, outcome: null };
+    }),
   ]);
 
-  const progress = await quotas.refresh(ids, signal);
-  const versions = createVersionRepository(scope);
+  const waiting = createWaitingQuestionnaireRepository(scope);
+  await waiting.keepOnly(list.changed);
+  if (list.withdrawn.length > 0) {
+    await createStimulusRepository(scope).wantOnlyFor(assigned.map(({ card }) => card.id));
+    await quotas.forget(list.withdrawn.filter((id) => !projects.card(id)));
+  }
+
   const fetchStimuli = createStimulusFetcher(scope, backend, signal);
-  const updates = assigned.map(async (listed) => {
-    const { id } = listed;
-    const fromServer = progress.find(({ projectId }) => projectId === id);
-    const outcome = await updateProject(listed, {
-      projects,
-      versions,
-      clock,
-      archivedHash: fromServer?.contentHash ?? null,
-      filmShapes: fromServer?.filmShapes ?? {},
-      fetchStimuli: (project) => fetchStimuli(project, (meter) => report.downloading(id, meter)),
-    });
-    report.finished(id, outcome);
-  });
-  // The clean-up that follows must not meet a download that is still winding down.
-  await Promise.allSettled(updates);
-  await Promise.all(updates);
+  const context = {
+    projects,
+    waiting,
+    times,
+    clock: device.clock,
+    appVersion: device.appVersion,
+    versions: createVersionRepository(scope),
+    fetchQuestionnaire: createQuestionnaireFetcher(backend, signal),
+  };
+  const steps = [
+    quotas.refresh(projectsToCount(assigned), signal),
+    ...assigned.map(async (listed) => {
+      const { id } = listed.card;
+      const outcome = await updateProject(listed, {
+        ...context,
+        fetchStimuli: (project) => fetchStimuli(project, (meter) => report.downloading(id, meter)),
+      });
+      report.finished(id, outcome);
+    }),
+  ];
+  // One failure stops no other step, and the clean-up must not meet a download that still runs.
+  await Promise.allSettled(steps);
+  await Promise.all(steps);
 }

@@ -1,105 +1,93 @@
 import { toFailure } from "@/lib/api/failure";
-import type { CurrentVersion, ProjectCard, ProjectProblem } from "@/lib/db/project.types";
-import type { VersionRepository } from "@/lib/db/version.repository";
-import type { Clock } from "@/lib/device/device.types";
-import { contentHash, own, type Project } from "@/lib/engine";
-import type { FilmShapes } from "@/lib/protocol/project-progress";
-import { shortHash } from "@/utils/short-hash";
+import type { ProjectCard, ProjectProblem } from "@/lib/db/project.types";
+import type { UpdateTimes } from "@/lib/db/update-times.repository";
+import type { createWaitingQuestionnaireRepository } from "@/lib/db/waiting-questionnaire.repository";
+import type { ChangedProject, ProjectNote } from "@/lib/protocol/project-list";
 
 import type { ProjectService } from "../project.service";
-import type { Stimuli } from "./fetch-stimuli";
-import type { ListedProject } from "./listed-project";
-import type { ProjectChange, ProjectOutcome } from "./update.types";
+import { addedNotes, changedCard, isClosed, outcomeOf } from "./card-changes";
+import type { Fetched } from "./fetch-questionnaire";
+import { factsOfProject, type CardFacts } from "./project-terms";
+import { storeVersion, type Stored, type VersionContext } from "./store-version";
+import { isConnectionProblem, projectSyncedAt } from "./sync-times";
+import type { ProjectOutcome } from "./update.types";
 
-interface ProjectContext {
+export interface ListedProject {
+  /** An empty card if the project is new to the device. */
+  readonly card: ProjectCard;
+  /** Left out if the server's document is the one that the device has. */
+  readonly changed?: ChangedProject & { readonly facts: CardFacts };
+  readonly notes: readonly ProjectNote[];
+}
+
+interface ProjectContext extends VersionContext {
   readonly projects: ProjectService;
-  readonly versions: VersionRepository;
-  readonly clock: Clock;
-  /** The content that the server has archived for the export. */
-  readonly archivedHash: string | null;
-  readonly filmShapes: FilmShapes;
-  fetchStimuli(project: Project): Promise<Stimuli>;
+  readonly waiting: ReturnType<typeof createWaitingQuestionnaireRepository>;
+  readonly appVersion: string;
+  readonly times: UpdateTimes;
+  fetchQuestionnaire(id: string): Promise<Fetched>;
 }
 
-type Arrival =
-  | { readonly snapshot: CurrentVersion; readonly fontMissing: boolean }
-  /** `outdated` is false when, for all that is known, the device still holds the newest version. */
-  | { readonly problem: ProjectProblem; readonly outdated?: boolean };
-
-async function storeVersion(
-  project: Project,
-  hash: string,
-  { projects, versions, clock, filmShapes, fetchStimuli }: ProjectContext,
-): Promise<Arrival> {
-  const { paths, problem } = await fetchStimuli(project);
-  const current = projects.card(project.id)?.snapshot;
-  if (problem) {
-    const unreached = problem.kind === "file" && problem.trouble === "connection";
-    return { problem, outdated: !unreached || current?.contentHash !== hash };
-  }
-
-  const { fontUrl, logoUrl, primaryColor, backgroundColor } = project.theme ?? {};
-  if (fontUrl && current && !paths.has(fontUrl)) {
-    const earlierFont = own((await versions.readFiles(current.id)) ?? {}, fontUrl);
-    if (earlierFont) paths.set(fontUrl, earlierFont);
-  }
-
-  const files = [...paths].sort(([a], [b]) => (a < b ? -1 : 1));
-  const shapes = (project.files ?? []).flatMap(({ ref, sha256 }) => {
-    const shape = own(filmShapes, sha256);
-    return shape ? [[ref, shape] as const] : [];
-  });
-  const id = shortHash(
-    JSON.stringify([project.id, project.version, project.title, hash, files, ...shapes]),
-  );
-  await versions.save({
-    id,
-    contentHash: hash,
-    project,
-    files: Object.fromEntries(files),
-    filmShapes: Object.fromEntries(shapes),
-  });
-  const snapshot = {
-    id,
-    version: project.version,
-    contentHash: hash,
-    downloadedAt: current?.id === id ? current.downloadedAt : clock.now(),
-    primaryColor: primaryColor ?? null,
-    backgroundColor: backgroundColor ?? null,
-    logoPath: (logoUrl && paths.get(logoUrl)) || null,
-  };
-  return { snapshot, fontMissing: Boolean(fontUrl && !paths.has(fontUrl)) };
+interface Result {
+  readonly stored?: Stored;
+  readonly facts?: CardFacts;
+  /** The device already runs this questionnaire, whatever became of its files. */
+  readonly isHeld?: boolean;
+  /** The revision that need not be fetched again. */
+  readonly revision?: string;
 }
 
-async function bringIn(
-  { checked, data }: ListedProject,
+function notSaved(error: unknown): { problem: ProjectProblem } {
+  if (toFailure(error).kind !== "device") throw error;
+  return { problem: { kind: "not-saved" } };
+}
+
+async function download(
+  card: ProjectCard,
+  listed: string,
   context: ProjectContext,
-): Promise<Arrival> {
-  if (!checked.ok) {
-    if (checked.needsNewerApp) return { problem: { kind: "needs-newer-app" } };
-    const errors = checked.problems.filter(({ severity }) => severity === "error");
-    const firstError = errors[0]?.message ?? "";
-    return { problem: { kind: "invalid", firstError, errorCount: errors.length } };
-  }
+): Promise<Result> {
+  const { id } = card;
+  const { waiting } = context;
+  const kept = await waiting.read({ id, revision: listed });
+  const fetched = kept
+    ? { revision: listed, questionnaire: kept }
+    : await context.fetchQuestionnaire(id);
+  if ("problem" in fetched) return { stored: fetched, revision: fetched.revision };
 
-  const hash = contentHash(data);
-  if (hash !== context.archivedHash) return { problem: { kind: "being-edited" } };
+  const { questionnaire, revision } = fetched;
+  const facts = factsOfProject(questionnaire.project);
+  let isWhole = false;
   try {
-    return await storeVersion(checked.project, hash, context);
-  } catch (error) {
-    if (toFailure(error).kind !== "device") throw error;
-    return { problem: { kind: "not-saved" } };
+    const stored = await storeVersion(questionnaire, card.snapshot, context).catch(notSaved);
+    isWhole = "snapshot" in stored;
+    const isHeld = questionnaire.contentHash === card.snapshot?.contentHash;
+    return { stored, facts, isHeld, ...(isWhole && { revision }) };
+  } finally {
+    // Without this copy, the next update only has to download the questionnaire again.
+    if (!isWhole && !kept) await waiting.save({ id, revision }, questionnaire).catch(() => null);
+    if (isWhole && kept) await waiting.remove({ id, revision });
   }
 }
 
-function changeBetween(before: ProjectCard | undefined, after: ProjectCard): ProjectChange {
-  if (!before?.snapshot) return "new";
-  if (before.terms?.status !== after.terms?.status) {
-    return after.terms?.status === "closed" ? "closed" : "reopened";
+/** The document is unchanged, but a file at a web address may have been replaced. */
+async function checkUnchanged(card: ProjectCard, context: ProjectContext): Promise<Result> {
+  const { problem, snapshot } = card;
+  if (problem?.kind === "invalid" || problem?.kind === "needs-newer-app") {
+    return { stored: { problem } };
   }
-  const shown = ({ description, terms, snapshot }: ProjectCard) =>
-    JSON.stringify([description, terms, snapshot?.id]);
-  return shown(before) === shown(after) ? "unchanged" : "updated";
+  if (!snapshot?.checkFiles || isClosed(card)) return {};
+  const held = await context.versions.read(snapshot.id);
+  if (!held) return download(card, "", context);
+  return { stored: await storeVersion(held, snapshot, context).catch(notSaved), isHeld: true };
+}
+
+async function bringUpToDate({ card, changed }: ListedProject, context: ProjectContext) {
+  if (!changed) return checkUnchanged(card, context);
+  const { facts, revision } = changed;
+  // No interview can start on a closed project. Opening it changes its revision again.
+  if (isClosed(facts)) return { facts, revision };
+  return { facts, ...(await download(card, revision, context)) };
 }
 
 /** The new version is written whole, and then one write of the card switches to it. */
@@ -107,25 +95,30 @@ export async function updateProject(
   listed: ListedProject,
   context: ProjectContext,
 ): Promise<ProjectOutcome> {
-  const { id, before, facts } = listed;
-  const arrival = await bringIn(listed, context);
-  const arrived = "snapshot" in arrival;
-  const after: ProjectCard = {
-    id,
-    ...facts,
-    snapshot: arrived ? arrival.snapshot : (before?.snapshot ?? null),
-    problem: arrived || arrival.outdated === false ? null : arrival.problem,
-    withdrawn: false,
-    checkedAt: context.clock.now(),
-  };
-  await context.projects.saveCards([after]);
+  const { projects, appVersion, clock, times } = context;
+  const { stored, facts, isHeld, revision }: Result = await bringUpToDate(listed, context);
+  const problem = stored && "problem" in stored ? stored.problem : null;
+  const version = stored && "snapshot" in stored ? stored : undefined;
+  let after = listed.card;
 
-  return {
-    change: arrived ? changeBetween(before, after) : "failed",
-    version: after.snapshot?.version ?? null,
-    closed: after.terms?.status === "closed",
-    problem: arrived ? null : arrival.problem,
-    fontMissing: arrived && arrival.fontMissing,
-    unsentCount: 0,
-  };
+  await projects.changeCard(listed.card.id, (card) => {
+    const before = card && !card.removed ? card : listed.card;
+    if (!stored && !facts && listed.notes.length === 0) return (after = before);
+    after = changedCard(before, {
+      ...facts,
+      ...addedNotes(before, listed.notes),
+      ...(version && { snapshot: version.snapshot }),
+      ...(revision && { source: { revision, appVersion } }),
+      // A file that could not be checked is reported, but leaves no warning on the card.
+      problem: isHeld && isConnectionProblem(problem) ? before.problem : problem,
+      withdrawn: false,
+      behind: problem !== null,
+      ...(listed.changed && { checkedAt: clock.now() }),
+      ...(problem && { checkedAt: projectSyncedAt(before, times) }),
+    });
+    return after;
+  });
+
+  const outcome = { ...outcomeOf(after), problem, fontMissing: version?.fontMissing ?? false };
+  return problem ? { ...outcome, change: "failed" } : outcome;
 }

@@ -12,15 +12,20 @@ export function createUpdateReport(automatic: boolean, publish: (state: UpdateSt
   let phase: UpdateState["phase"] = "listing";
   let timer: ReturnType<typeof setTimeout> | undefined;
 
+  function state(stop: UpdateStop | null): UpdateState {
+    const projects = [...rows.values()].map((row) => ({
+      ...row,
+      download: meters.get(row.id)?.read() ?? null,
+    }));
+    return { phase, automatic, projects, stop };
+  }
+
   function publishNow(stop: UpdateStop | null = null): UpdateState {
     clearTimeout(timer);
     timer = undefined;
-    const projects = [...rows.values()]
-      .map((row) => ({ ...row, download: meters.get(row.id)?.read() ?? null }))
-      .sort((a, b) => a.title.localeCompare(b.title));
-    const state = { phase, automatic, projects, stop };
-    publish(state);
-    return state;
+    const now = state(stop);
+    publish(now);
+    return now;
   }
 
   function publishSoon() {
@@ -29,6 +34,7 @@ export function createUpdateReport(automatic: boolean, publish: (state: UpdateSt
 
   publishNow();
   return {
+    state,
     hasListed: () => phase !== "listing",
 
     listed(projects: readonly ProjectUpdate[]) {

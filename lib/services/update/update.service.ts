@@ -1,10 +1,12 @@
 import pLimit from "p-limit";
 
 import { toFailure } from "@/lib/api/failure";
+import { createUpdateTimesRepository, NEVER_UPDATED } from "@/lib/db/update-times.repository";
 import { createSignal } from "@/utils/signal";
 
 import { cleanUp } from "./clean-up";
 import { runUpdate, type UpdateDependencies } from "./run-update";
+import { lostConnection } from "./sync-times";
 import { createUpdateReport } from "./update-report";
 import type { UpdateState, UpdateStop } from "./update.types";
 
@@ -25,15 +27,28 @@ function stopOf(error: unknown): UpdateStop {
 }
 
 export function createUpdateService(dependencies: UpdateDependencies) {
-  const { scope, clock } = dependencies;
-  const lastListedKey = scope.key("last-update");
+  const { scope, device, projects } = dependencies;
+  const storedTimes = createUpdateTimesRepository(scope);
   const state = createSignal(NO_UPDATE);
+  const times = createSignal(NEVER_UPDATED);
   const inTurn = pLimit(1);
   let newest: AbortController | undefined;
   let running: Run | undefined;
+  let cardsAtLastCleanUp: unknown;
 
   // A clean-up that fails has only left files for the next one.
   const tidy = () => cleanUp(dependencies).catch(() => undefined);
+
+  async function recordTimes(ended: UpdateState) {
+    const now = device.clock.now();
+    times.set({
+      ...times.get(),
+      listedAt: now,
+      ...(!ended.stop && { endedAt: now }),
+      ...(!ended.stop && !lostConnection(ended) && { syncedAt: now }),
+    });
+    await storedTimes.save(times.get()).catch(() => undefined);
+  }
 
   function start(automatic: boolean): Run {
     const controller = new AbortController();
@@ -42,13 +57,17 @@ export function createUpdateService(dependencies: UpdateDependencies) {
       if (newest === controller) state.set(next);
     });
     const ended = inTurn(async () => {
-      const stop = await runUpdate(dependencies, report, controller.signal).then(
-        () => null,
-        stopOf,
-      );
+      const stop = await runUpdate(dependencies, {
+        report,
+        signal: controller.signal,
+        times: times.get(),
+      })
+        .then(projects.removeDamagedCards)
+        .then(() => null, stopOf);
       if (report.hasListed()) {
-        await scope.store.setItem(lastListedKey, String(clock.now())).catch(() => undefined);
-        await tidy();
+        await recordTimes(report.state(stop));
+        if (projects.cards.get() !== cardsAtLastCleanUp) await tidy();
+        cardsAtLastCleanUp = projects.cards.get();
       }
       if (newest === controller) running = undefined;
       return report.end(stop);
@@ -58,8 +77,10 @@ export function createUpdateService(dependencies: UpdateDependencies) {
 
   return {
     state,
+    times,
+    load: async () => times.set(await storedTimes.read().catch(() => NEVER_UPDATED)),
 
-    /** Behind a running update it takes its turn without making the caller wait. */
+    /** During an update it is queued, and the caller does not wait for it. */
     async cleanUp() {
       const done = inTurn(tidy);
       if (!running) await done;
@@ -77,11 +98,6 @@ export function createUpdateService(dependencies: UpdateDependencies) {
     async cancel() {
       running?.controller.abort();
       await running?.ended;
-    },
-
-    /** When an update last got the list of projects. Null before the first. */
-    async lastListedAt(): Promise<number | null> {
-      return Number(await scope.store.getItem(lastListedKey)) || null;
     },
   };
 }

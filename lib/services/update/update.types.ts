@@ -1,16 +1,16 @@
-import type { ProjectProblem } from "@/lib/db/project.types";
+import type { ProjectProblem, UnseenChange } from "@/lib/db/project.types";
+import type { ProjectNote } from "@/lib/protocol/project-list";
 
 import type { LocalInterview } from "../quota/quota-counts";
 
-/** What an update has to know of the interviews on the device, so as to harm none. */
+/** What an update must know of the interviews on the device, so that it harms none. */
 export interface LocalWork {
   unsent(): readonly LocalInterview[];
   /** Of sent interviews too. Not `complete` while any record is unreadable. */
   versionsInUse(): Promise<{ readonly ids: ReadonlySet<string>; readonly complete: boolean }>;
 }
 
-export type ProjectChange =
-  "new" | "updated" | "unchanged" | "closed" | "reopened" | "withdrawn" | "failed";
+export type ProjectChange = UnseenChange | "unchanged" | "failed";
 
 export interface FileProgress {
   /** The name or web address in the questionnaire. */
@@ -41,6 +41,8 @@ export interface ProjectOutcome {
   readonly fontMissing: boolean;
   /** A withdrawn project stays on the device while this is above 0. */
   readonly unsentCount: number;
+  /** The host's notes that the interviewer has not read. */
+  readonly notes: readonly ProjectNote[];
 }
 
 export interface ProjectUpdate {

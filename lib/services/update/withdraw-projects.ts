@@ -1,58 +1,32 @@
 import type { ProjectCard } from "@/lib/db/project.types";
-import type { Clock } from "@/lib/device/device.types";
 
 import type { ProjectService } from "../project.service";
 import type { LocalInterview } from "../quota/quota-counts";
-import type { LocalWork, ProjectUpdate } from "./update.types";
+import { emptyCard, rowOf } from "./card-changes";
+import type { ProjectUpdate } from "./update.types";
 
-interface WithdrawalContext {
-  readonly projects: ProjectService;
-  readonly work: LocalWork;
-  readonly clock: Clock;
-}
-
-/** An interview can outlive its card, as when it is restored after the loss of the store. */
-function cardFor({ projectId: id, projectTitle: title }: LocalInterview): ProjectCard {
-  const nothing = { terms: null, snapshot: null, problem: null };
-  return { id, title, description: "", ...nothing, withdrawn: false, checkedAt: 0 };
+function withdrawnCard(card: ProjectCard, hasUnsent: boolean): ProjectCard {
+  const withdrawal = { withdrawn: true, unseenChange: "withdrawn" } as const;
+  if (!hasUnsent) return { ...emptyCard(card.id, card.title), ...withdrawal, removed: true };
+  if (card.withdrawn && !card.removed) return card;
+  const terms = card.terms && { ...card.terms, status: "closed" as const };
+  return { ...card, ...withdrawal, terms, problem: null, source: undefined, removed: undefined };
 }
 
 /** Takes away the projects that are no longer assigned. One with unsent work stays, closed. */
 export async function withdrawProjects(
-  assignedIds: readonly string[],
-  context: WithdrawalContext,
+  ids: readonly string[],
+  projects: ProjectService,
+  unsent: () => readonly LocalInterview[],
 ): Promise<ProjectUpdate[]> {
-  const { projects, work, clock } = context;
-  const unsent = work.unsent().filter(({ projectId }) => !assignedIds.includes(projectId));
-  const gone = projects.cards.get().filter(({ id }) => !assignedIds.includes(id));
-  for (const interview of unsent) {
-    if (!gone.some(({ id }) => id === interview.projectId)) gone.push(cardFor(interview));
-  }
-
-  const news: ProjectUpdate[] = [];
-  for (const card of gone) {
-    const unsentCount = unsent.filter(({ projectId }) => projectId === card.id).length;
-    if (unsentCount === 0) {
-      await projects.removeCard(card.id);
-    } else {
-      const terms = card.terms && { ...card.terms, status: "closed" as const };
-      const checkedAt = clock.now();
-      await projects.saveCards([{ ...card, terms, problem: null, withdrawn: true, checkedAt }]);
-    }
-    if (card.withdrawn && unsentCount > 0) continue;
-    news.push({
-      id: card.id,
-      title: card.title,
-      download: null,
-      outcome: {
-        change: "withdrawn",
-        version: card.snapshot?.version ?? null,
-        closed: true,
-        problem: null,
-        fontMissing: false,
-        unsentCount,
-      },
+  for (const id of ids) {
+    await projects.changeCard(id, (card) => {
+      const interview = unsent().find(({ projectId }) => projectId === id);
+      // An interview has no card when it was restored after the loss of the store.
+      const known = card ?? (interview && emptyCard(id, interview.projectTitle));
+      return known && withdrawnCard(known, interview !== undefined);
     });
   }
-  return news;
+  const unseen = projects.unseen.get();
+  return unseen.filter((card) => card.withdrawn).map((card) => rowOf(card, unsent()));
 }

@@ -12,7 +12,7 @@ function launch({ listedAgoMs = MINUTE, stop = null } = {}) {
   let setOnline, end;
   const updates = {
     state,
-    lastListedAt: async () => (listedAgoMs === null ? null : Date.now() - listedAgoMs),
+    times: createSignal({ listedAt: listedAgoMs === null ? 0 : Date.now() - listedAgoMs }),
     cancel: jest.fn(async () => end("cancelled")),
     run: jest.fn(async ({ automatic = false } = {}) => {
       state.set({ ...state.get(), phase: "listing", automatic });
@@ -61,6 +61,21 @@ test.each([
   await wait(60 * MINUTE);
   expect(app.run).toHaveBeenCalledTimes(times);
 });
+
+test.each([
+  [null, 12],
+  ["connection", 14],
+])(
+  "a connection that returns every 10 s for an hour, with the stop %s, starts %i updates",
+  async (stop, times) => {
+    const app = launch({ stop });
+    for (let flap = 0; flap < 360; flap++) {
+      app.reconnect();
+      await wait(10_000);
+    }
+    expect(app.run).toHaveBeenCalledTimes(times);
+  },
+);
 
 test("it waits for the interview to end", async () => {
   const app = launch();

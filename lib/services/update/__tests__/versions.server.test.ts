@@ -163,7 +163,7 @@ test("nothing is cleaned up while a record is unreadable", async () => {
       '{"formatVer',
     );
 
-  damage("/projects");
+  damage(`/projects/${project.id}`);
   await tablet.launch();
   await tablet.account().updates.cleanUp();
   damage(id);

@@ -1,0 +1,52 @@
+import { concatBytes } from "@noble/hashes/utils.js";
+import { httpsCallable } from "firebase/functions";
+
+import { FUNCTION_NAMES } from "@/lib/protocol/functions";
+import {
+  listProjectsReplySchema,
+  projectContentSchema,
+  type ListProjectsReply,
+  type ListProjectsRequest,
+  type ProjectContent,
+} from "@/lib/protocol/project-list";
+
+import type { AccountBackend } from "./account-backend";
+import { fetchOrFail, overNetwork, readReply } from "./http";
+
+export async function listProjects(
+  backend: AccountBackend,
+  request: ListProjectsRequest,
+  signal: AbortSignal,
+): Promise<ListProjectsReply> {
+  const call = httpsCallable(backend.functions, FUNCTION_NAMES.listProjects);
+  const reply = await backend.request(() => call(request), { signal });
+  return readReply(listProjectsReplySchema, reply.data);
+}
+
+async function readJson(response: Response, onBytes: () => void): Promise<unknown> {
+  const reader = response.body?.getReader();
+  const chunks: Uint8Array[] = [];
+  for (let chunk = await reader?.read(); chunk?.value; chunk = await reader?.read()) {
+    chunks.push(chunk.value);
+    onBytes();
+  }
+  return JSON.parse(new TextDecoder().decode(concatBytes(...chunks)));
+}
+
+/** The deadline applies to each pause in the bytes, so a slow network still finishes. */
+export function fetchProjectContent(
+  backend: AccountBackend,
+  projectId: string,
+  signal: AbortSignal,
+): Promise<ProjectContent> {
+  const url = `${backend.functionUrl(FUNCTION_NAMES.projectContent)}?projectId=${encodeURIComponent(projectId)}`;
+  return backend.request(
+    async ({ token, ...attempt }) => {
+      const headers = { Authorization: `Bearer ${token}` };
+      const response = await fetchOrFail(url, { headers, signal: attempt.signal });
+      const reply = await overNetwork(readJson(response, attempt.keepAlive));
+      return readReply(projectContentSchema, reply);
+    },
+    { signal },
+  );
+}
