@@ -1,7 +1,9 @@
 import { deburr } from "es-toolkit/string";
+import { memoize } from "../memoize";
 import { withLatinDigits } from "./digits";
 
 const ASCII = /^[ -~]*$/;
+const NOT_ASCII = /[^ -~]/gu;
 const APOSTROPHES = /[‘’ʻʼ´]/g;
 
 /** Hebrew and Arabic vowel marks and the Arabic stretch sign, which writers may leave out. */
@@ -10,17 +12,19 @@ const OPTIONAL_MARKS = /[\u0591-\u05c7\u064b-\u065f\u0670]|\u0640/g;
 /** What parts two words. Between two digits it belongs to the number: 1.5 is not 15. */
 const WORD_GAP = /(?<!\d)[\s'.-]+|[\s'.-]+(?!\d)/;
 
+/** Even a very long list has few different characters, so each is folded only once. */
+const foldCharacter = memoize((character: string) => {
+  const decomposed = withLatinDigits(character).replace(APOSTROPHES, "'").normalize("NFKD");
+  return { folded: deburr(decomposed.toLowerCase()).replace(OPTIONAL_MARKS, "").replace("ς", "σ") };
+});
+
 /**
  * The text without what differs between ordinary spellings: case, accents, the width of letters,
  * the script of digits, and the shapes of dashes and apostrophes.
  */
 export function fold(text: string): string {
-  if (ASCII.test(text)) return text.toLowerCase();
-  const decomposed = withLatinDigits(text).replace(APOSTROPHES, "'").normalize("NFKD");
-  return deburr(decomposed.toLowerCase())
-    .replace(OPTIONAL_MARKS, "")
-    .replaceAll("ς", "σ")
-    .normalize("NFC");
+  const folded = text.replace(NOT_ASCII, (character) => foldCharacter(character).folded);
+  return (ASCII.test(folded) ? folded : folded.normalize("NFC")).toLowerCase();
 }
 
 function hasWordsSpelling(words: readonly string[], joined: string): boolean {
