@@ -3,6 +3,7 @@ import { Divider } from "react-native-paper";
 import { FactRow } from "@/components/shared/fact-row";
 import { Section } from "@/components/shared/section";
 import { Card, Text } from "@/components/ui";
+import { evidenceWording } from "@/constants/wording/evidence";
 import { formatDay, formatMoment } from "@/constants/wording/formats";
 import { projectWording as wording } from "@/constants/wording/project";
 import { newsWording } from "@/constants/wording/project-news";
@@ -26,6 +27,20 @@ export function ProjectAbout({ project, status }: ProjectAboutProps) {
             <Divider bold />
           </>
         ) : null}
+        {snapshot?.location && (
+          <FactRow
+            icon="location-outline"
+            label={evidenceWording.location}
+            value={evidenceWording.locationUse}
+          />
+        )}
+        {snapshot?.audioAudit && (
+          <FactRow
+            icon="mic-outline"
+            label={evidenceWording.audit}
+            value={evidenceWording.auditUse}
+          />
+        )}
         {terms && (
           <FactRow
             icon="calendar-outline"

@@ -91,20 +91,6 @@ export const interviewsWording = defineWording({
   },
   practice: { en: "Practice", de: "Übung", es: "Práctica", fr: "Essai", ar: "تدريب" },
   note: { en: "Note", de: "Notiz", es: "Nota", fr: "Note", ar: "ملاحظة" },
-  tooFast: {
-    en: "Too fast",
-    de: "Zu schnell",
-    es: "Demasiado rápida",
-    fr: "Trop rapide",
-    ar: "سريعة جدًا",
-  },
-  straightLine: {
-    en: "Straight-lined",
-    de: "Gleichförmig",
-    es: "Respuestas idénticas",
-    fr: "Réponses identiques",
-    ar: "إجابات متطابقة",
-  },
   resume: { en: "Resume", de: "Fortsetzen", es: "Reanudar", fr: "Reprendre", ar: "استئناف" },
   review: { en: "Review", de: "Ansehen", es: "Revisar", fr: "Relire", ar: "مراجعة" },
   retry: {

@@ -43,6 +43,9 @@ export interface CurrentVersion {
   readonly checkFiles?: boolean;
   /** The device may be left on a stand. */
   readonly selfCompletion?: boolean;
+  /** What its interviews collect beside the answers. */
+  readonly location?: boolean;
+  readonly audioAudit?: boolean;
 }
 
 export type UnseenChange = "new" | "updated" | "closed" | "reopened" | "withdrawn";

@@ -1,9 +1,11 @@
 import { StyleSheet, View } from "react-native";
 
-import { Icon, Spinner, Text, Touchable } from "@/components/ui";
-import { iconSize, radius, space, stroke } from "@/constants/tokens";
+import { Spinner, Text } from "@/components/ui";
+import { iconSize, space } from "@/constants/tokens";
 import { usePhrases } from "@/contexts/survey-context";
 import { useTheme } from "@/contexts/theme-context";
+
+import { captureBlockStyle, CaptureButton } from "./capture-button";
 
 interface CameraBlockProps {
   readonly taken: number;
@@ -14,29 +16,19 @@ interface CameraBlockProps {
 /** Solid while the question has no photo, and an empty frame for each further one. */
 export function CameraBlock({ taken, maxPhotos, onPress }: CameraBlockProps) {
   const phrases = usePhrases();
-  const { colors } = useTheme();
   const first = taken === 0;
-  const label = phrases(first ? "photoTake" : "photoAdd");
-  const ink = first ? colors.onFill : colors.link;
-  const look = first
-    ? { backgroundColor: colors.fill, borderColor: colors.fillOutline }
-    : [styles.further, { backgroundColor: colors.card, borderColor: colors.accent }];
   return (
-    <Touchable aria-label={label} onPress={() => onPress()} style={[styles.block, look]}>
-      <Icon
-        name={first ? "camera" : "camera-outline"}
-        size={first ? iconSize.hero : iconSize.tile}
-        color={ink}
-      />
-      <Text variant={first ? "heading" : "strong"} center color={ink}>
-        {label}
-      </Text>
-      <Text variant="support" center color={ink}>
-        {first
+    <CaptureButton
+      solid={first}
+      icon={first ? "camera" : "camera-outline"}
+      label={phrases(first ? "photoTake" : "photoAdd")}
+      hint={
+        first
           ? phrases("photoTakeHint", { count: maxPhotos })
-          : phrases("photoCount", { number: taken, total: maxPhotos })}
-      </Text>
-    </Touchable>
+          : phrases("photoCount", { number: taken, total: maxPhotos })
+      }
+      onPress={onPress}
+    />
   );
 }
 
@@ -46,7 +38,7 @@ export function CameraBusy() {
   return (
     <View
       style={[
-        styles.block,
+        captureBlockStyle,
         styles.busy,
         { backgroundColor: colors.cardTint, borderColor: colors.outline },
       ]}
@@ -60,16 +52,5 @@ export function CameraBusy() {
 }
 
 const styles = StyleSheet.create({
-  block: {
-    flexGrow: 1,
-    alignItems: "center",
-    justifyContent: "center",
-    gap: space.xs,
-    minHeight: 168,
-    padding: space.xl,
-    borderRadius: radius.dialog,
-    borderWidth: stroke.control,
-  },
-  further: { minHeight: 0, padding: space.lg, borderStyle: "dashed" },
   busy: { gap: space.md },
 });

@@ -4,17 +4,23 @@ import { useLocked } from "@/contexts/locked-context";
 import { usePhrases } from "@/contexts/survey-context";
 import { useAnnouncement } from "@/hooks/use-announcement";
 
-export function PermissionNotice({ to }: { readonly to: "camera" | "microphone" }) {
+const NEEDS = {
+  camera: { icon: "camera-outline", advice: "permissionCamera" },
+  microphone: { icon: "mic-off-outline", advice: "permissionMicrophone" },
+  location: { icon: "location-outline", advice: "permissionLocation" },
+} as const;
+
+export function PermissionNotice({ to }: { readonly to: keyof typeof NEEDS }) {
   const phrases = usePhrases();
   const device = useDevice();
   const locked = useLocked();
-  const advice = to === "camera" ? "permissionCamera" : "permissionMicrophone";
+  const { icon, advice } = NEEDS[to];
   useAnnouncement(phrases("permissionNeeded"));
   return (
     <Card>
       <EmptyState
         tone="warning"
-        icon={to === "camera" ? "camera-outline" : "mic-off-outline"}
+        icon={icon}
         title={phrases("permissionNeeded")}
         message={phrases(locked ? "permissionLocked" : advice)}
       >

@@ -2,6 +2,7 @@ import { basicPhrases } from "./basic.phrases";
 import { capturePhrases } from "./capture.phrases";
 import { checksPhrases } from "./checks.phrases";
 import { enginePhrases } from "./engine.phrases";
+import { evidencePhrases } from "./evidence.phrases";
 import { fieldworkPhrases } from "./fieldwork.phrases";
 import { leavingPhrases } from "./leaving.phrases";
 import { lockPhrases } from "./lock.phrases";
@@ -24,6 +25,7 @@ export const PHRASES = {
   ...capturePhrases,
   ...checksPhrases,
   ...enginePhrases,
+  ...evidencePhrases,
   ...fieldworkPhrases,
   ...leavingPhrases,
   ...lockPhrases,

@@ -37,6 +37,8 @@ export const QUESTION_TYPE_NAMES = [
   "rotate360",
   "video_rating",
   "flip_page",
+  "location",
+  "signature",
   "time",
   "best_worst",
   "conjoint",

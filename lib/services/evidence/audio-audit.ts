@@ -45,6 +45,7 @@ export function createAudioAudit(options: AudioAuditOptions) {
   const { device, run, stored, save } = options;
   const recorder = createAuditRecorder(options);
   const consent = createSignal<ConsentState>(stored && !stored.withdrawn ? "given" : "none");
+  const drawn = Boolean(run.auditStatus()?.drawn);
   let withdrawn = stored?.withdrawn ?? false;
   let everGiven = stored !== undefined;
   let permissionAsked = false;
@@ -100,7 +101,7 @@ export function createAudioAudit(options: AudioAuditOptions) {
     }
     soundWasInUse = soundUse !== null;
 
-    const isWanted = mayRecord && status.drawn && status.coversPage;
+    const isWanted = mayRecord && drawn && status.coversPage;
     const obstacle = absence ?? soundUse;
     if (isWanted && !obstacle && !handover) recorder.record(auditPageOf(run.page()));
     else if (recorder.isOn()) void recorder.stop((isWanted && obstacle) || undefined);
@@ -134,7 +135,6 @@ export function createAudioAudit(options: AudioAuditOptions) {
 
     read(): { audit: StoredAudit | undefined; files: readonly MediaFile[] } {
       const { track, files } = recorder.read();
-      const drawn = Boolean(run.auditStatus()?.drawn);
       if (!everGiven) return { audit: undefined, files: [] };
       // Nothing of a withdrawn audit is listed, even while its files are still being deleted.
       return withdrawn

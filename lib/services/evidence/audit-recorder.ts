@@ -152,7 +152,7 @@ export function createAuditRecorder(options: AuditRecorderOptions) {
       if (!page) checks = setInterval(() => void inTurn(keepRecording), CHECK_INTERVAL_MS);
       page = shown;
       markPage();
-      void inTurn(keepRecording);
+      if (!recording) void inTurn(keepRecording);
     },
 
     /** Deletes all that was recorded. Only the fact of the withdrawal remains. */

@@ -48,6 +48,8 @@ export async function storeVersion(
     backgroundColor: backgroundColor ?? null,
     logoPath: (logoUrl && paths.get(logoUrl)) || null,
     selfCompletion: project.selfCompletion !== undefined,
+    location: project.location && true,
+    audioAudit: project.audioAudit && true,
     checkFiles: fontFailed || files.some(([ref]) => isWebAddress(ref)),
   };
   return { snapshot, fontMissing: fontFailed && !paths.has(fontUrl) };

@@ -1,4 +1,6 @@
 import { audioRecord } from "./audio-record";
+import { location } from "./location";
+import { signature } from "./signature";
 import { snapshot } from "./snapshot";
 
-export const captureTypes = { snapshot, audio_record: audioRecord };
+export const captureTypes = { snapshot, audio_record: audioRecord, location, signature };

@@ -1,4 +1,5 @@
 import { checkProject } from "@/lib/engine";
+import { personalData } from "@/lib/engine/questionnaire/personal";
 
 import { ask, definitionOf } from "../../touch/__tests__/one-question";
 import { snapshot, withoutPhoto, withPhoto } from "../snapshot";
@@ -40,4 +41,18 @@ describe("snapshot", () => {
     give(withoutPhoto(view(), "b"));
     expect(stored()).not.toHaveProperty("takenEarlier");
   });
+});
+
+describe("location", () => {
+  it("takes a position that is worse than the aim, but none that was not measured", () => {
+    const position = { latitude: 52.5, longitude: 13.4, accuracyM: 300, mocked: true };
+    expect(ask("location").give(position)).toEqual({ sent: position });
+    const { problems } = checkProject(definitionOf("location", { carry: true }));
+    expect(problems).toMatchObject([{ cause: "does not work with location" }]);
+  });
+});
+
+it("a signature is personal without being marked", () => {
+  const { project } = checkProject(definitionOf("signature"));
+  expect(personalData(project).questions).toEqual(new Set(["Q"]));
 });
