@@ -3,6 +3,8 @@ import { useWindowDimensions } from "react-native";
 import { breakpoint, space } from "@/constants/tokens";
 
 const LARGE_TEXT_SCALE = 1.3;
+const LOW_SCREEN = 760;
+const SHORT_SCREEN = 480;
 
 interface Layout {
   readonly width: number;
@@ -11,6 +13,10 @@ interface Layout {
   readonly hasLargeText: boolean;
   /** A small phone, or text so large that things side by side should be stacked. */
   readonly isNarrow: boolean;
+  /** An ordinary phone, or any phone on its side: height is too scarce for generous spacing. */
+  readonly isLow: boolean;
+  /** A phone on its side. */
+  readonly isShort: boolean;
   /** The side margin of forms and questions. */
   readonly gutter: number;
 }
@@ -21,5 +27,15 @@ export function useLayout(): Layout {
   const hasLargeText = fontScale >= LARGE_TEXT_SCALE;
   const isNarrow = width < breakpoint.narrow || (!isTablet && hasLargeText);
   const gutter = isNarrow ? space.lg : space.xl;
-  return { width, height, isTablet, hasLargeText, isNarrow, gutter };
+  const isShort = height < SHORT_SCREEN && width > height;
+  return {
+    width,
+    height,
+    isTablet,
+    hasLargeText,
+    isNarrow,
+    isLow: height < LOW_SCREEN,
+    isShort,
+    gutter,
+  };
 }

@@ -98,7 +98,8 @@ interface ActionProps {
 
 function Action({ icon, label, onPress }: ActionProps) {
   const { colors } = useTheme();
-  return useLayout().isTablet ? (
+  const { isTablet, isShort } = useLayout();
+  return isTablet && !isShort ? (
     <Button compact variant="plain" icon={icon} label={label} onPress={onPress} />
   ) : (
     <IconButton icon={icon} label={label} color={colors.link} onPress={() => onPress()} />

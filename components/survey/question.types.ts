@@ -54,6 +54,8 @@ export interface QuestionComponents<T extends QuestionTypeName> {
   readonly Review: ComponentType<ReviewProps<T>>;
   /** Fills a tablet, where other questions keep to a reading width. */
   readonly wide?: boolean | ((question: QuestionView<T>) => boolean);
+  /** Its text never stands beside it, since the control needs all of a low screen's width. */
+  readonly fullWidth?: boolean;
   /** While this holds, the control is alone on the page, and Next and Back wait. */
   readonly takesPage?: (question: QuestionView<T>) => boolean;
 }

@@ -23,5 +23,5 @@ export const basicComponents: QuestionTable<keyof typeof basicTypes> = {
   numeric: { Input: NumericQuestion, Review: NumericReview },
   date: { Input: DateQuestion, Review: DateReview },
   scale: { Input: ScaleQuestion, Review: ScaleReview },
-  matrix: { Input: MatrixQuestion, Review: MatrixReview, wide: true },
+  matrix: { Input: MatrixQuestion, Review: MatrixReview, wide: true, fullWidth: true },
 };

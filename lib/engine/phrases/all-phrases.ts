@@ -4,6 +4,7 @@ import { checksPhrases } from "./checks.phrases";
 import { enginePhrases } from "./engine.phrases";
 import { evidencePhrases } from "./evidence.phrases";
 import { fieldworkPhrases } from "./fieldwork.phrases";
+import { layoutPhrases } from "./layout.phrases";
 import { leavingPhrases } from "./leaving.phrases";
 import { lockPhrases } from "./lock.phrases";
 import { photoPhrases } from "./photo.phrases";
@@ -27,6 +28,7 @@ export const PHRASES = {
   ...enginePhrases,
   ...evidencePhrases,
   ...fieldworkPhrases,
+  ...layoutPhrases,
   ...leavingPhrases,
   ...lockPhrases,
   ...photoPhrases,
