@@ -4,6 +4,7 @@ import { addExportCommand } from "./commands/export.command";
 import { addFieldworkCommands } from "./commands/fieldwork.command";
 import { addDemoCommand, addPublishCommand } from "./commands/publish.command";
 import { addQuestionnaireCommands } from "./commands/questionnaire.command";
+import { addReviewCommands } from "./commands/review.command";
 import { addSimulateCommand } from "./commands/simulate.command";
 import { addStatusCommand } from "./commands/status.command";
 import { addUserCommands } from "./commands/user.command";
@@ -27,6 +28,7 @@ export function createProgram(): Command {
   addStatusCommand(program);
 
   program.commandsGroup("Review and deliver:");
+  addReviewCommands(program);
   addExportCommand(program);
 
   program.commandsGroup("Accounts (passwords are typed at a prompt or piped in):");

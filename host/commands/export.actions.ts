@@ -14,6 +14,7 @@ interface ExportOptions extends FirebaseOption {
   readonly format: ExportFormat;
   readonly out?: string;
   readonly practice?: boolean;
+  readonly rejected?: boolean;
   readonly personal?: boolean;
   readonly media: boolean;
 }
@@ -35,10 +36,10 @@ export async function exportData(projectId: string, options: ExportOptions) {
   const files = summary.savedFiles > 0 ? ` and ${countOf(summary.savedFiles, "media file")}` : "";
   print(`Exported ${countOf(summary.interviews, "interview")}${files} to ${folder}`);
   for (const name of summary.written) print(`  ${name}`);
-  if (summary.practiceLeftOut > 0) {
-    print(
-      `Left out ${countOf(summary.practiceLeftOut, "practice interview")}; --practice includes them.`,
-    );
+  const leftOut = { practice: summary.practiceLeftOut, rejected: summary.rejectedLeftOut };
+  for (const [kind, count] of Object.entries(leftOut)) {
+    if (count > 0)
+      print(`Left out ${countOf(count, `${kind} interview`)}; --${kind} includes them.`);
   }
   if (summary.hasPersonalAnswers && !options.personal)
     print("Left out the personal answers; --personal writes them to files of their own.");

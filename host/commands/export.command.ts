@@ -14,6 +14,7 @@ export function addExportCommand(program: Command): void {
     )
     .option("-o, --out <folder>", "where to write (default: exports/<project>)")
     .option("--practice", "include practice interviews")
+    .option("--rejected", "include rejected interviews")
     .option("--personal", "also write the personal answers, to files of their own")
     .option("--no-media", "leave photos and recordings on the server")
     .action(async (id, options) => (await actions()).exportData(id, options));

@@ -1,12 +1,24 @@
-import { fieldStatus } from "../fieldwork/field-status";
+import { countOf } from "@/utils/format";
+
+import { safeName } from "../export/unique-names";
 import { checkDocument, requireProjectDocument } from "../fieldwork/published-projects";
-import { statusReport } from "../fieldwork/status-report";
 import { HostError } from "../host-error";
+import { unfinishedErasures } from "../review/erase-interviews";
+import { createBackCheck } from "../status/back-check";
+import { readFieldStatus } from "../status/read-field-status";
+import { statusReport } from "../status/status-report";
 import { print } from "../terminal/output";
 import { withProgressBar } from "../terminal/progress";
 import { openHost, type FirebaseOption } from "./open-host";
 
-export async function status(projectId: string, options: FirebaseOption) {
+interface StatusOptions extends FirebaseOption {
+  readonly all?: boolean;
+  readonly backCheck?: number;
+  readonly out?: string;
+  readonly personal?: boolean;
+}
+
+export async function status(projectId: string, options: StatusOptions) {
   const host = await openHost(options);
   const checked = checkDocument(await requireProjectDocument(host, projectId));
   if (!checked.ok) {
@@ -14,10 +26,17 @@ export async function status(projectId: string, options: FirebaseOption) {
       `"${projectId}" has to be fixed or published again: ${checked.problems[0]?.message}`,
     );
   }
-  print(
-    statusReport(
-      checked.project,
-      await withProgressBar((report) => fieldStatus(host, projectId, report)),
-    ),
+  const { project } = checked;
+  const draw = options.backCheck ? createBackCheck(project, options.backCheck, options) : undefined;
+  const figures = await withProgressBar((report) =>
+    readFieldStatus(host, project, { report, onInterview: draw?.add }),
   );
+  print(statusReport(project, figures, options));
+
+  for (const { id } of (await unfinishedErasures(host.db, projectId).select().get()).docs)
+    print(`\nThe erasure of ${id} was cut off. Run "erase" again to finish it.`);
+  if (!draw) return;
+  const file = options.out ?? `back-check-${safeName(projectId, 80, "-")}.xlsx`;
+  const drawn = countOf(await draw.write(file), "interview");
+  print(`\nDrew ${drawn} into ${file}. Fill in the decisions, then give it to "review".`);
 }

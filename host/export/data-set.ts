@@ -1,6 +1,7 @@
 import path from "node:path";
 
 import type { NamedInterview } from "../fieldwork/interview-facts";
+import type { ReviewLog } from "../review/reviewed-interviews";
 import { codebookOf } from "./codebook";
 import { addToProfiles, withProfile } from "./column-profile";
 import { writeExportFolder, type ExportFolder } from "./export-folder";
@@ -13,7 +14,8 @@ import { jsonLinesFile } from "./json-lines-file";
 import type { ExportLayout, Layout } from "./layout";
 import type { Part } from "./personal";
 import type { FileCell } from "./question-reader";
-import type { Row, WriteTables } from "./table.types";
+import { reviewLogTable } from "./review-log";
+import type { FilledTable, Row, WriteTables } from "./table.types";
 
 export const SET_ASIDE_FILE = "set_aside.jsonl";
 
@@ -25,7 +27,8 @@ type SavedFiles = ReadonlyMap<string, string> | null;
 interface PartWriter {
   /** Returns what found no column. */
   add(interview: NamedInterview, files: SavedFiles): Promise<readonly string[]>;
-  finish(): Promise<void>;
+  /** `more` are tables that do not come from the interviews. */
+  finish(more: readonly FilledTable[]): Promise<void>;
 }
 
 export interface DataSetWriter extends Pick<PartWriter, "add"> {
@@ -41,6 +44,7 @@ interface DataSetRequest {
   readonly folder: string;
   /** Also writes the personal answers, to files of their own. */
   readonly personal?: boolean;
+  readonly log?: ReviewLog;
 }
 
 /** Rows wait on disk until all have been seen, so memory stays flat. */
@@ -63,8 +67,11 @@ function tableWriter(layout: Layout, write: WriteTables, folder: ExportFolder): 
       }
       return unplaced;
     },
-    finish: () =>
-      write({ tables, codebook: codebookOf(layout.fileName("codebook"), tables) }, folder.finished),
+    finish(more) {
+      const all = [...tables, ...more];
+      const codebook = codebookOf(layout.fileName("codebook"), all);
+      return write({ tables: all, codebook }, folder.finished);
+    },
   };
 }
 
@@ -80,11 +87,19 @@ function documentWriter(
       await documents.add({ ...interview, files: Object.fromEntries(files) });
       return [];
     },
-    finish: documents.flush,
+    async finish(more) {
+      await documents.flush();
+      for (const { name, fields, rows } of more) {
+        const lines = jsonLinesFile<object>(path.join(path.dirname(file), `${name}.jsonl`));
+        for await (const row of rows())
+          await lines.add(Object.fromEntries(fields.map((field, at) => [field.name, row[at]])));
+        await lines.flush();
+      }
+    },
   };
 }
 
-function openPart({ layout, format }: DataSetRequest, part: Part, folder: ExportFolder) {
+function openPart({ layout, format, log }: DataSetRequest, part: Part, folder: ExportFolder) {
   const own = part === "data" ? layout : layout.personal();
   if (format === "xlsx") requireRoomInSheets(own.tables);
   const fileOf = (name: string) => path.join(folder.finished, own.fileName(name));
@@ -100,7 +115,8 @@ function openPart({ layout, format }: DataSetRequest, part: Part, folder: Export
     await aside.add({ id, cause, ...(mayHoldDocuments && { document }) });
     await aside.flush();
   }
-  return { ...writer, setAside };
+  const reviews = log && reviewLogTable(own.fileName("review_log"), log, layout.filter, part);
+  return { ...writer, setAside, finish: () => writer.finish(reviews?.rowCount ? [reviews] : []) };
 }
 
 /** Returns the names of the files that were written, without the media files. */

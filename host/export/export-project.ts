@@ -6,8 +6,8 @@ import { createChunkStore } from "@/server/chunk-store";
 import type { Host } from "../connection";
 import type { NamedInterview } from "../fieldwork/interview-facts";
 import { checkDocument, requireProjectDocument } from "../fieldwork/published-projects";
-import { storedInterviews } from "../fieldwork/stored-interviews";
 import { archivedQuestionnaires } from "../questionnaire/archived-questionnaires";
+import { isRejected, readReviewLog, reviewedInterviews } from "../review/reviewed-interviews";
 import type { ReportProgress } from "../terminal/progress";
 import { writeDataSet, type DataSetWriter } from "./data-set";
 import type { ExportFormat } from "./export-format";
@@ -22,6 +22,8 @@ interface ExportRequest {
   readonly folder: string;
   /** Includes practice interviews. */
   readonly practice?: boolean;
+  /** Includes rejected interviews. */
+  readonly rejected?: boolean;
   /** Also writes the personal answers, to files of their own. */
   readonly personal?: boolean;
   /** False leaves photos and recordings on the server; their cells then hold media ids. */
@@ -32,6 +34,7 @@ interface ExportRequest {
 interface ExportSummary {
   interviews: number;
   practiceLeftOut: number;
+  rejectedLeftOut: number;
   savedFiles: number;
   missingFiles: number;
   readonly hasPersonalAnswers: boolean;
@@ -56,13 +59,15 @@ async function layoutOf(host: Host, projectId: string): Promise<ExportLayout> {
 
 export async function exportProject(
   host: Host,
-  { projectId, format, folder, practice = false, personal, media = true, report }: ExportRequest,
+  { projectId, format, folder, practice, rejected, personal, media = true, report }: ExportRequest,
 ): Promise<ExportSummary & { readonly written: readonly string[] }> {
   const layout = await layoutOf(host, projectId);
+  const log = await readReviewLog(host, projectId);
   const store = createChunkStore(host.db);
   const summary: ExportSummary = {
     interviews: 0,
     practiceLeftOut: 0,
+    rejectedLeftOut: 0,
     savedFiles: 0,
     missingFiles: 0,
     hasPersonalAnswers: !layout.filter.isEmpty,
@@ -70,9 +75,10 @@ export async function exportProject(
   };
 
   async function* wanted() {
-    for await (const stored of storedInterviews(host, projectId, { report })) {
+    for await (const stored of reviewedInterviews(host, projectId, { log, report })) {
       const isPractice = "cause" in stored ? stored.document.practice === true : stored.practice;
       if (isPractice && !practice) summary.practiceLeftOut++;
+      else if (isRejected(stored) && !rejected) summary.rejectedLeftOut++;
       else yield stored;
     }
   }
@@ -89,7 +95,8 @@ export async function exportProject(
     return new Map(results.flatMap(({ saved }) => [...saved]));
   }
 
-  const written = await writeDataSet({ layout, format, folder, personal }, async (writer) => {
+  const request = { layout, format, folder, personal, log };
+  const written = await writeDataSet(request, async (writer) => {
     const withFiles = pMapIterable(
       wanted(),
       async (stored) => ({

@@ -61,6 +61,10 @@ export const HEADER_COLUMNS: readonly FixedColumn<NamedInterview>[] = [
   text("interview_language", "Language", (it) => it.language),
   text("quota_cells", "Quota cells", (it) => listed(it.cells)),
   text("quality_flags", "Quality flags", (it) => listed(it.flags)),
+  text("review_decision", "The host's decision", (it) => it.review?.decision),
+  text("corrected_answers", "Answers that the host corrected", (it) =>
+    listed(it.review?.corrected),
+  ),
   text("interviewer_note", "The interviewer's note", (it) => it.note),
   number("project_version", "Questionnaire version", (it) => it.projectVersion),
   text("content_hash", "The exact questionnaire", (it) => it.contentHash),

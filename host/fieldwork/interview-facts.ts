@@ -1,11 +1,14 @@
 import type { InterviewDocument } from "@/lib/protocol/interview-document";
 
+import type { ReviewState } from "../review/review-steps";
 import type { ListedAnswer } from "./listed-orders";
 
 export interface NamedInterview extends InterviewDocument {
   readonly answers: ListedAnswer[];
   /** The user name, or the account's id when it has been deleted. */
   readonly interviewer: string;
+  /** Absent until the host has reviewed it. */
+  readonly review?: ReviewState;
 }
 
 /** Well above what a slow upload adds to the difference between the clocks. */

@@ -27,17 +27,13 @@ const documentSchema = interviewDocumentSchema.extend({
   utcOffsetMin: z.int().min(-MINUTES_A_DAY).max(MINUTES_A_DAY),
 });
 
-/** These make up most of a document, so counting is several times as fast without them. */
-const NO_ANSWERS = { answers: [], pageTimes: [], variables: {} };
-const HEADER_FIELDS = Object.keys(documentSchema.shape).filter((field) => !(field in NO_ANSWERS));
-
-export interface MalformedInterview {
+export interface MalformedInterview extends Pick<NamedInterview, "review"> {
   readonly id: string;
   readonly cause: string;
   readonly document: DocumentData;
 }
 
-async function userNames(host: Host): Promise<Map<string, string>> {
+export async function userNames(host: Host): Promise<Map<string, string>> {
   const { docs } = await host.db.collection(paths.users).select("userName").get();
   return new Map(docs.map((doc) => [doc.id, String(doc.get("userName"))]));
 }
@@ -69,21 +65,25 @@ async function readInterview(
   }
 }
 
-/** Every interview of a project as its device sent it, one at a time, in the order of their ids. */
+interface ReadOptions {
+  readonly report?: ReportProgress;
+  /** Gives the fields to read in place of the stored ones. */
+  replacedFields(id: string): Promise<DocumentData> | undefined;
+}
+
+/** Every interview of a project, one at a time, in the order of their ids. */
 export async function* storedInterviews(
   host: Host,
   projectId: string,
-  { report, headersOnly }: { readonly report?: ReportProgress; readonly headersOnly?: boolean },
+  { report, replacedFields }: ReadOptions,
 ): AsyncGenerator<NamedInterview | MalformedInterview> {
   const all = host.db.collection(paths.interviews(projectId));
   const names = await userNames(host);
   const archived = once(() => archivedQuestionnaires(host, projectId));
-  const documents = allDocuments(headersOnly ? all.select(...HEADER_FIELDS) : all, (read, total) =>
-    report?.("Reading interviews", read, total),
-  );
+  const documents = allDocuments(all, (read, total) => report?.("Reading interviews", read, total));
   const startFlagsOf = await openStartFlags(host, projectId);
   for await (const { id, data } of documents) {
-    const document = { id, data: headersOnly ? { ...data, ...NO_ANSWERS } : data };
+    const document = { id, data: { ...data, ...(await replacedFields(id)) } };
     const read = await readInterview(document, names, archived);
     yield "cause" in read ? read : { ...read, flags: [...read.flags, ...startFlagsOf(read)] };
   }

@@ -6,6 +6,11 @@ const BORDERS = ["top", "bottom", "left", "right", "mid"].flatMap((edge) =>
   ["", "-mid", "-left", "-right"].map((joint) => [edge + joint, ""] as const),
 );
 
+const LONGEST_CELL = 300;
+
+const shortened = (text: string) =>
+  text.length > LONGEST_CELL ? `${text.slice(0, LONGEST_CELL)}…` : text;
+
 export function table(head: string[], rows: readonly (readonly (string | number)[])[]): string {
   const layout = new Table({
     head,
@@ -15,7 +20,7 @@ export function table(head: string[], rows: readonly (readonly (string | number)
       rows.some((row) => typeof row[column] === "number") ? "right" : "left",
     ),
   });
-  for (const row of rows) layout.push(row.map((cell) => oneLine(String(cell))));
+  for (const row of rows) layout.push(row.map((cell) => shortened(oneLine(String(cell)))));
   return layout.toString().replace(/ +$/gm, "");
 }
 

@@ -1,6 +1,7 @@
 import { madeUpInterview } from "@/dev/made-up-interviews";
 import { createAgency } from "@/e2e/support/agency";
-import { fieldStatus } from "@/host/fieldwork/field-status";
+import { checkDocument, requireProjectDocument } from "@/host/fieldwork/published-projects";
+import { readFieldStatus } from "@/host/status/read-field-status";
 import { contentHash } from "@/lib/engine";
 import { paths } from "@/lib/protocol/paths";
 import { openRecounter } from "@/server/recount";
@@ -68,7 +69,8 @@ test("a new or changed cell counts the interviews that are there, and those that
   expect(await field.counts()).toEqual({ total: 5, young: 3, own: 2 });
 
   await field.receive("late", 22);
-  expect((await fieldStatus(host, field.project.id)).byCell.get("young")).toBe(4);
+  const { project } = checkDocument(await requireProjectDocument(host, field.project.id));
+  expect((await readFieldStatus(host, project)).byCell.get("young")).toBe(4);
   await field.receive("later", 23);
   expect(await Promise.all([field.counts(), field.counts()])).toMatchObject([
     { young: 5 },

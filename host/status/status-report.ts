@@ -3,16 +3,40 @@ import { formatDistanceStrict } from "date-fns/formatDistanceStrict";
 import type { Project } from "@/lib/engine";
 import { countOf } from "@/utils/format";
 
+import { describeFieldState } from "../fieldwork/field-state";
 import { section } from "../terminal/table";
-import { describeFieldState } from "./field-state";
-import type { FieldStatus } from "./field-status";
+import type { FieldStatus, InterviewerStatus } from "./field-status.types";
 
 const LISTED_AT_MOST = 25;
+const OTHER_OUTCOMES = {
+  screened_out: "Screened out",
+  quota_full: "Quota full",
+  broken_off: "Broken off",
+};
 
 const against = (count: number, target: number | undefined) =>
   target === undefined ? count : `${count} of ${target}`;
 
-function headline(project: Project, { outcomes }: FieldStatus): string {
+function inMinutes(ms: number): string {
+  const seconds = Math.round(ms / 1000);
+  return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, "0")} min`;
+}
+
+function deviceRow({ name, disabled, lastContact, appVersion, unsent }: InterviewerStatus) {
+  const work = Object.entries(unsent ?? {}).flatMap(([state, count]) =>
+    count > 0 ? `${count} ${state}` : [],
+  );
+  return [
+    disabled ? `${name} (disabled)` : name,
+    lastContact
+      ? `${formatDistanceStrict(lastContact, Math.max(lastContact, Date.now()))} ago`
+      : "never",
+    appVersion ?? "",
+    unsent ? work.join(", ") || "nothing" : "not reported",
+  ];
+}
+
+function headline(project: Project, { outcomes, review }: FieldStatus): string {
   const { title, id, version, fieldStart, fieldEnd, quotaTarget } = project;
   const completes = outcomes.get("complete") ?? 0;
   const share = quotaTarget ? ` (${Math.floor((completes * 100) / quotaTarget)}%)` : "";
@@ -23,6 +47,9 @@ function headline(project: Project, { outcomes }: FieldStatus): string {
     `${title} (${id}), version ${version}: ${describeFieldState(project)}, ${fieldStart} to ${fieldEnd}`,
     `Completes: ${against(completes, quotaTarget)}${share}`,
     ...(others.length > 0 ? [`Not counted: ${others.join(", ")}`] : []),
+    ...(review.accepted + review.corrected > 0
+      ? [`Reviewed: ${review.accepted} accepted, ${review.corrected} corrected`]
+      : []),
   ].join("\n");
 }
 
@@ -41,15 +68,15 @@ function progress({ quotas = [], interviewerTarget }: Project, status: FieldStat
     .map(([id, count]) => [`${id} (removed)`, count, "", ""]);
 
   const ownCells = quotas.filter((cell) => cell.interviewerTarget !== undefined);
-  const interviewerRows = [...status.byInterviewer]
-    .sort(([a], [b]) => a.localeCompare(b))
-    .map(([name, count]) => [
-      name,
-      against(count, interviewerTarget),
-      ...ownCells.map((cell) =>
-        against(status.byInterviewerAndCell.get(name)?.get(cell.id) ?? 0, cell.interviewerTarget),
-      ),
-    ]);
+  const interviewerRows = status.interviewers.map(({ name, outcomes, byCell, ...work }) => [
+    name,
+    against(outcomes.get("complete") ?? 0, interviewerTarget),
+    ...ownCells.map((cell) => against(byCell.get(cell.id) ?? 0, cell.interviewerTarget)),
+    ...Object.keys(OTHER_OUTCOMES).map((outcome) => outcomes.get(outcome) ?? 0),
+    work.rejections,
+    work.deletions,
+    work.medianDurationMs === null ? "" : inMinutes(work.medianDurationMs),
+  ]);
 
   return [
     ...section(
@@ -59,8 +86,21 @@ function progress({ quotas = [], interviewerTarget }: Project, status: FieldStat
     ),
     ...section(
       "By interviewer",
-      ["Interviewer", "Completes", ...ownCells.map(({ id }) => id)],
+      [
+        "Interviewer",
+        "Completes",
+        ...ownCells.map(({ id }) => id),
+        ...Object.values(OTHER_OUTCOMES),
+        "Rejected",
+        "Deleted",
+        "Median",
+      ],
       interviewerRows,
+    ),
+    ...section(
+      "Devices",
+      ["Interviewer", "Last contact", "App", "Unsent"],
+      status.interviewers.map(deviceRow),
     ),
     ...section(
       "By day",
@@ -70,23 +110,22 @@ function progress({ quotas = [], interviewerTarget }: Project, status: FieldStat
   ];
 }
 
-function findings(title: string, head: string[], rows: (string | number)[][]): string[] {
-  const shown = rows.length > LISTED_AT_MOST ? `, of which the first ${LISTED_AT_MOST}` : "";
-  return section(title + shown, head, rows.slice(0, LISTED_AT_MOST));
-}
+function troubles(status: FieldStatus, listedAtMost: number): string[] {
+  const { wrongClocks, missingFiles, malformed } = status;
+  function findings(title: string, head: string[], rows: (string | number)[][]): string[] {
+    const shown = rows.length > listedAtMost ? ` (${listedAtMost} rows; --all shows the rest)` : "";
+    return section(title + shown, head, rows.slice(0, listedAtMost));
+  }
 
-function troubles({ flagged, wrongClocks, missingFiles, malformed }: FieldStatus): string[] {
+  const undecided = status.flagged.filter(({ decision }) => decision === null);
   const files = missingFiles.reduce((sum, { missing }) => sum + missing, 0);
   const found = [
     ...findings(
-      countOf(flagged.length, "flagged interview"),
-      ["Interview", "Label", "Interviewer", "Flags"],
-      flagged.map(({ id, label, interviewer, flags }) => [
-        id,
-        label ?? "",
-        interviewer,
-        flags.join(", "),
-      ]),
+      `${countOf(undecided.length, "flagged interview")} to accept or reject`,
+      ["Interview", "Label", "Interviewer", "Flag", "Why"],
+      undecided.flatMap(({ id, label, interviewer, flags }) =>
+        flags.map(({ code, why }) => [id, label ?? "", interviewer, code, why]),
+      ),
     ),
     ...findings(
       countOf(wrongClocks.size, "wrong device clock"),
@@ -117,8 +156,10 @@ function troubles({ flagged, wrongClocks, missingFiles, malformed }: FieldStatus
   return found.length > 0 ? found : ["No flagged interview, wrong device clock or missing file."];
 }
 
-export function statusReport(project: Project, status: FieldStatus): string {
-  return [headline(project, status), ...progress(project, status), ...troubles(status)].join(
-    "\n\n",
-  );
+export function statusReport(project: Project, status: FieldStatus, { all = false } = {}): string {
+  return [
+    headline(project, status),
+    ...progress(project, status),
+    ...troubles(status, all ? Infinity : LISTED_AT_MOST),
+  ].join("\n\n");
 }
