@@ -220,15 +220,21 @@ test("every answer of every type in the samples reaches a column", async () => {
     for (let seed = 1; seed <= 12; seed++) {
       const interview = { ...randomInterview(project, seed), interviewer: "anna" };
       const { rows, unplaced } = layout.read(interview, (mediaId) => mediaId);
-      const filled = layout.tables[0].fields
-        .filter((_, index) => typeof rows[0][1][index] !== "object")
-        .flatMap((field) => field.question ?? []);
+      const filled = rows.flatMap(([table, row]) =>
+        layout.tables
+          .find(({ name }) => name === table)
+          .fields.filter((_, index) => typeof row[index] !== "object")
+          .flatMap((field) => field.question ?? []),
+      );
 
       expect(unplaced).toEqual([]);
       expect(filled.map(({ id }) => id)).toEqual(
         expect.arrayContaining(
           interview.answers
-            .filter(({ value }) => value !== null)
+            .filter(
+              ({ value, questionId }) =>
+                value !== null && layout.filter.partOf(questionId) === "data",
+            )
             .map(({ questionId }) => questionId),
         ),
       );

@@ -13,7 +13,7 @@ import { requireRoomInSheets, writeXlsx } from "./formats/xlsx";
 import { jsonLinesFile } from "./json-lines-file";
 import type { ExportLayout, Layout } from "./layout";
 import type { Part } from "./personal";
-import type { FileCell } from "./question-reader";
+import type { FileCell } from "./column-places";
 import { reviewLogTable } from "./review-log";
 import type { FilledTable, Row, WriteTables } from "./table.types";
 

@@ -5,7 +5,7 @@ import { fixOf, type AuditGapReason, type AuditPage } from "@/lib/protocol/evide
 
 import type { NamedInterview } from "../fieldwork/interview-facts";
 import { columnOf, listed, moment, number, text, type FixedColumn } from "./header-columns";
-import type { FileCell } from "./question-reader";
+import type { FileCell } from "./column-places";
 import type { Cell } from "./table.types";
 
 type HeaderColumn = FixedColumn<NamedInterview>;

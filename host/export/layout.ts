@@ -1,9 +1,10 @@
-import { describeProject, type VariableValue } from "@/lib/engine";
-import { keyOf } from "@/lib/engine/round-path";
+import { describeProject } from "@/lib/engine";
+import { codesOfPath, keyOf, parseKey } from "@/lib/engine/round-path";
 
 import type { NamedInterview } from "../fieldwork/interview-facts";
 import { entryOf } from "../maps";
 import type { ArchivedQuestionnaire } from "../questionnaire/archived-questionnaires";
+import type { FileCell, RowWriter } from "./column-places";
 import { AUDIT_COLUMNS, auditEvents, evidenceColumns } from "./evidence-columns";
 import {
   ANSWER_DETAIL_COLUMNS,
@@ -11,17 +12,13 @@ import {
   PAGE_TIME_COLUMNS,
   type FixedColumn,
 } from "./header-columns";
-import { codeCell } from "./numerals";
+import { createLoopTable, createRoundRows, loopsAroundPages, type LoopTable } from "./loop-tables";
 import { createPersonalFilter, type Part, type PersonalFilter } from "./personal";
-import {
-  createAnswerReader,
-  type AnswerReader,
-  type FileCell,
-  type RowWriter,
-} from "./question-reader";
-import { createTableBuilder, type Slot, type TableBuilder } from "./table-builder";
+import { createAnswerReader, type AnswerReader } from "./question-reader";
+import { createTableBuilder, type TableBuilder } from "./table-builder";
 import type { Cell, Row, Table } from "./table.types";
 import { createNamer } from "./unique-names";
+import { createVariableReader, type VariableReader } from "./variable-reader";
 
 export interface LayoutVersion extends Pick<ArchivedQuestionnaire, "contentHash" | "project"> {
   /** A device may hold this version, but no interview on it has arrived. */
@@ -53,13 +50,8 @@ const NAMING_COLUMNS = ["interview_id", "interview_label"];
 
 interface VersionReader {
   readonly answers: ReadonlyMap<string, AnswerReader>;
-  readonly variables: ReadonlyMap<string, Slot>;
-}
-
-function variableCell(value: VariableValue): Cell {
-  if (typeof value === "boolean") return Number(value);
-  if (typeof value === "string") return codeCell(value);
-  return value === null || typeof value === "number" ? value : value.join(" | ");
+  readonly variables: ReadonlyMap<string, VariableReader>;
+  loopsAround(pageId: string): readonly LoopTable[];
 }
 
 /** Fixed columns come first in their table, so their places are those in the list. */
@@ -104,37 +96,24 @@ function layOutPart(
 
   const versions = new Map<string, VersionReader>();
   for (const [age, { contentHash, project, unused }] of questionnaires.entries()) {
-    const { questions, variables } = describeProject(project);
+    const described = describeProject(project);
+    const [questions, variables] = [
+      described.questions.filter(belongs),
+      described.variables.filter(belongs),
+    ];
     const version = { number: project.version, age, unused };
-    const answers = questions
-      .filter(belongs)
-      .flatMap((question) =>
-        (question.rounds ?? [undefined]).map(
-          (round) =>
-            [
-              keyOf(question.id, round?.code),
-              createAnswerReader(main, tableNamed, { question, round, version }),
-            ] as const,
-        ),
-      );
-    const slots = variables.filter(belongs).map(({ id, label, valueLabels }) => {
-      const question = { id, type: "variable" };
-      return [
-        id,
-        main.slot({
-          name: id,
-          label,
-          valueLabels,
-          // Labels that are added later must not give the variable a new column.
-          kind: "number",
-          group: "variables",
-          question,
-          version,
-        }),
-      ] as const;
-    });
-    if (!unused)
-      versions.set(contentHash, { answers: new Map(answers), variables: new Map(slots) });
+    const loops = new Map(
+      described.loops
+        .filter(({ id }) => isData || [...questions, ...variables].some(({ loop }) => loop === id))
+        .map((loop) => [loop.id, createLoopTable(tableNamed(`${loop.id}_rounds`), loop, version)]),
+    );
+    const tables = { version, main, loops, named: tableNamed };
+    const reader: VersionReader = {
+      answers: new Map(questions.map((each) => [each.id, createAnswerReader(tables, each)])),
+      variables: new Map(variables.map((each) => [each.id, createVariableReader(tables, each)])),
+      loopsAround: loopsAroundPages(project, loops),
+    };
+    if (!unused) versions.set(contentHash, reader);
   }
 
   const read: Layout["read"] = (interview, fileCell) => {
@@ -149,6 +128,7 @@ function layOutPart(
       row: fill(addRow(main), headerColumns, interview),
       fileCell,
       addRow,
+      roundRow: createRoundRows(interview.id, addRow),
     };
 
     interview.pageTimes.forEach((page, index) => {
@@ -166,19 +146,24 @@ function layOutPart(
     const version = versions.get(interview.contentHash);
     if (!version) return { rows, unplaced: ["its questionnaire is not in the archive"] };
 
+    // The pages give the rounds their order, and a row even where this part has no answer.
+    for (const { pageId, round } of interview.pageTimes) {
+      for (const loop of version.loopsAround(pageId))
+        writer.roundRow(loop, codesOfPath(round).slice(0, loop.outer.length + 1));
+    }
     const seen = new Set<string>();
     for (const answer of interview.answers) {
       const key = keyOf(answer.questionId, answer.round);
       if (answerDetails) fill(addRow(answerDetails), ANSWER_DETAIL_COLUMNS, answer);
-      if (seen.has(key) || !version.answers.get(key)?.(answer, writer)) {
+      if (seen.has(key) || !version.answers.get(answer.questionId)?.(answer, writer)) {
         unplaced.push(`its answer to ${answer.questionId} does not fit the questionnaire`);
       }
       seen.add(key);
     }
-    for (const [id, value] of Object.entries(interview.variables)) {
-      const slot = version.variables.get(id);
-      if (slot) writer.row[slot.index] = variableCell(value);
-      else unplaced.push(`its variable ${id} is not in the questionnaire`);
+    for (const [key, value] of Object.entries(interview.variables)) {
+      const { id, path } = version.variables.has(key) ? { id: key, path: [] } : parseKey(key);
+      if (!version.variables.get(id)?.(path, value, writer))
+        unplaced.push(`its variable ${key} is not in the questionnaire`);
     }
     return { rows, unplaced };
   };

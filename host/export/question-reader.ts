@@ -6,25 +6,22 @@ import {
   type ExportField,
   type OptionView,
 } from "@/lib/engine";
-import { pathText } from "@/lib/engine/round-path";
+import { codesOfPath, pathText } from "@/lib/engine/round-path";
 import { questionType } from "@/lib/engine/question-types";
 import { CHOSEN_LABELS } from "@/lib/engine/question-types/toolkit";
 import { sameJson } from "@/lib/engine/records";
 
 import type { ListedAnswer } from "../fieldwork/listed-orders";
+import {
+  claimPlaces,
+  joined,
+  type FileCell,
+  type RowWriter,
+  type VersionTables,
+} from "./column-places";
 import { codeCell } from "./numerals";
 import type { Slot, TableBuilder, VersionTag } from "./table-builder";
 import type { Cell, ResponseSet } from "./table.types";
-
-/** The cell for a media id: the name of its file, or why there is none. */
-export type FileCell = (mediaId: string) => Cell;
-
-export interface RowWriter {
-  /** The interview's own row. */
-  readonly row: Cell[];
-  readonly fileCell: FileCell;
-  addRow(table: TableBuilder): Cell[];
-}
 
 /** Puts an answer into its columns. False when they cannot hold all of it. */
 export type AnswerReader = (answer: ListedAnswer, writer: RowWriter) => boolean;
@@ -39,9 +36,6 @@ interface Place {
   readonly round: OptionView | undefined;
   readonly version: VersionTag;
 }
-
-const joined = (separator: string, ...parts: (string | undefined)[]) =>
-  parts.filter(Boolean).join(separator);
 
 /** A question may have a column for each of thousands of options, and each column asks. */
 const shownSets = new WeakMap<readonly string[], ReadonlySet<string>>();
@@ -115,24 +109,21 @@ function wideReader(table: TableBuilder, place: Place) {
     }),
   }));
 
-  return (answer: ListedAnswer, value: unknown, { row, fileCell }: RowWriter) => {
+  return (row: Cell[], [answer, value]: [ListedAnswer, unknown], { fileCell }: RowWriter) => {
     for (const { column, slot } of placed)
       row[slot.index] = answerCell(column, answer, value, fileCell);
   };
 }
 
-function longReader(
-  tableNamed: (name: string) => TableBuilder,
-  { question, round, version }: Place,
-) {
+function longReader({ named, version }: VersionTables, question: DescribedQuestion) {
   const { id, type, exportTable } = question;
   if (!exportTable) return undefined;
 
-  const table = tableNamed(`${id}_${exportTable.name}`);
+  const table = named(`${id}_${exportTable.name}`);
   const key = (name: string, label: string): Slot =>
     table.slot({ name, label, kind: "text", group: "key", version });
   const interviewSlot = key("interview_id", "Interview");
-  const roundSlot = round && key("round", "Loop round");
+  const roundSlot = question.loop && key("round", "Loop round");
   const placed = exportTable.fields.map((field) => ({
     kind: field.kind,
     slot: table.slot({ ...field, group: "values", question: { id, type }, version }),
@@ -162,21 +153,23 @@ function usesOnlyKnownCodes(
   return sameJson(pruned, value) && Object.keys(other).every(takesText);
 }
 
-/** Claims the columns of one question, in one round of one version. */
+/** Claims the columns of one question in one version. */
 export function createAnswerReader(
-  main: TableBuilder,
-  tableNamed: (name: string) => TableBuilder,
-  place: Place,
+  tables: VersionTables,
+  question: DescribedQuestion,
 ): AnswerReader {
-  const shape = questionType(place.question.type).value.nullable();
-  const readWide = wideReader(main, place);
-  const readLong = longReader(tableNamed, place);
+  const { version } = tables;
+  const shape = questionType(question.type).value.nullable();
+  const readWide = claimPlaces(tables, question, (table, round) =>
+    wideReader(table, { question, round, version }),
+  );
+  const readLong = longReader(tables, question);
 
   return (answer, writer) => {
     const parsed = shape.safeParse(answer.value);
-    if (!parsed.success) return false;
-    readWide(answer, parsed.data, writer);
+    if (!parsed.success || !readWide(codesOfPath(answer.round), [answer, parsed.data], writer))
+      return false;
     if (parsed.data !== null) readLong?.(answer, parsed.data, writer);
-    return usesOnlyKnownCodes(place.question, answer, parsed.data);
+    return usesOnlyKnownCodes(question, answer, parsed.data);
   };
 }

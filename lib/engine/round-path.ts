@@ -25,6 +25,6 @@ export function parseKey(key: string): { id: string; path: readonly string[] } {
   return { id, path: codes?.split("][") ?? NONE };
 }
 
-/** A path where only text fits, as in a table's cell: `acme`, or `2/1`. */
+/** A path as text: `acme`, or `2_1`, which no spreadsheet takes for a date. */
 export const pathText = (path: RoundPath | undefined) =>
-  typeof path === "object" ? path.join("/") : path;
+  typeof path === "object" ? path.join("_") : path;

@@ -35,7 +35,7 @@ export const AUDIT_GAP_REASONS = [
 ] as const;
 export type AuditGapReason = (typeof AUDIT_GAP_REASONS)[number];
 
-/** In a loop, `round` is the round's code, and in nested loops the codes as in `2/1`. */
+/** In a loop, `round` is the round's code, and in nested loops the codes as in `2_1`. */
 const auditPageSchema = z.object({ pageId: z.string(), round: z.string().optional() });
 export type AuditPage = z.output<typeof auditPageSchema>;
 

@@ -90,7 +90,7 @@ export const mediaDocumentSchema = z.object({
   interviewId: z.string(),
   interviewerId: z.string(),
   questionId: z.string(),
-  /** In a loop, the round's code. In nested loops, the codes as in `2/1`. */
+  /** In a loop, the round's code. In nested loops, the codes as in `2_1`. */
   round: z.string().nullable(),
   kind: z.enum(MEDIA_KINDS),
   contentType: z.string(),

@@ -1,8 +1,9 @@
 import type { Expression, Reference } from "../expressions/expression.types";
 import { findFunction, FUNCTIONS } from "../expressions/functions";
 import { operandsOf } from "../expressions/operands";
+import { own } from "../records";
 import type { BlockPart } from "./outline";
-import { questionsNamed, type PlacedQuestion, type Questionnaire } from "./questionnaire";
+import { loopOf, questionsNamed, type PlacedQuestion, type Questionnaire } from "./questionnaire";
 
 export function isScoreCall(expression: Expression): boolean {
   const called = expression.kind === "call" && findFunction(expression.name);
@@ -21,6 +22,16 @@ interface Dependencies {
   readonly loops: ReadonlySet<BlockPart>;
 }
 
+function isAttribute(questionnaire: Questionnaire, key: string): boolean {
+  if (!loopOf(questionnaire, key)) return true;
+  const { project, questions } = questionnaire;
+  const lists = [
+    ...Object.values(project.lists ?? {}),
+    ...[...questions.values()].map(({ question }) => question.options),
+  ];
+  return lists.some((items) => items.some(({ attributes }) => own(attributes, key) !== undefined));
+}
+
 /** In `WHO.AGE`, where WHO stands for a round, the reference to AGE. */
 function referenceInRound(
   questionnaire: Questionnaire,
@@ -31,7 +42,8 @@ function referenceInRound(
   const question = questions.get(name)?.question;
   const isRound = question
     ? question.optionsFrom && candidates.origin(candidates.options(question))
-    : loops.has(name);
+    : loops.has(name) ||
+      ((name === "item" || name === "option") && !isAttribute(questionnaire, String(key.value)));
   return isRound ? [{ kind: "reference", name: String(key.value), path }] : [];
 }
 

@@ -1,3 +1,4 @@
+import { memoize } from "../memoize";
 import { questionType, type QuestionTypeName } from "../question-types";
 import type {
   Asked,
@@ -12,24 +13,38 @@ import { firstLanguage, translate } from "../text/languages";
 import { fillPipes, plainTextOf, toRichText } from "../text/template";
 import type { Candidate } from "./candidates";
 import { toItem, type Item } from "./item";
+import { isRoster, type BlockPart } from "./outline";
 import { createParamResolver } from "./param-resolver";
 import { openQuestionnaire, type Questionnaire } from "./questionnaire";
 
+export interface DescribedLoop {
+  readonly id: string;
+  /** The ids of the loops around it, outermost first. */
+  readonly outer: readonly string[];
+  /** What its rounds may be about. Null if they are only numbered. */
+  readonly items: readonly OptionView[] | null;
+}
+
+export interface Repeated {
+  /** The id of the innermost loop around it. */
+  readonly loop: string | null;
+  /** The rounds that have columns of their own: none in rosters and inner loops, and null outside a loop. */
+  readonly rounds: readonly OptionView[] | null;
+}
+
 /** A question with all that it may offer anyone, in the project's first language. */
-export interface DescribedQuestion extends Asked {
+export interface DescribedQuestion extends Asked, Repeated {
   readonly type: QuestionTypeName;
   readonly options: readonly Item[];
   readonly columns: readonly Item[];
   /** Without markup. */
   readonly text: string;
-  /** The rounds that its loop may have, or null outside a loop. */
-  readonly rounds: readonly OptionView[] | null;
   readonly exportColumns: readonly ExportColumn[];
   readonly exportTable: ExportTable | undefined;
 }
 
 /** A split or a calculated variable. */
-interface DescribedVariable extends Pick<ExportField, "label" | "valueLabels"> {
+export interface DescribedVariable extends Pick<ExportField, "label" | "valueLabels">, Repeated {
   readonly id: string;
 }
 
@@ -84,20 +99,31 @@ export function describeProject(
 ): {
   questions: DescribedQuestion[];
   variables: DescribedVariable[];
+  loops: DescribedLoop[];
 } {
   const questionnaire = openQuestionnaire(project);
   const { resolver, itemOf, textOf } = fixedWording(project, wording);
+
+  const { candidates, outline } = questionnaire;
+  const itemsOf = memoize(({ block }: BlockPart) =>
+    block.loop ? candidates.rounds(block.loop).map(itemOf) : [],
+  );
+  function repeatedBy(loop: BlockPart | undefined): Repeated {
+    if (!loop) return { loop: null, rounds: null };
+    const hasColumns =
+      loop.loops.length === 1 && !isRoster(candidates.origin(itemsOf(loop)) ?? loop);
+    return { loop: loop.code, rounds: hasColumns ? itemsOf(loop) : [] };
+  }
 
   const questions = [...questionnaire.questions.values()].map(
     ({ question, loop }): DescribedQuestion => {
       const asked = askInFull(questionnaire, question, wording);
       const type = questionType(question.type);
-      const rounds = loop?.block.loop && questionnaire.candidates.rounds(loop.block.loop);
       return {
         ...asked,
         type: question.type,
         text: textOf(question),
-        rounds: rounds?.map(itemOf) ?? null,
+        ...repeatedBy(loop),
         exportColumns: type.exportColumns(asked),
         exportTable: type.exportTable?.(asked),
       };
@@ -106,15 +132,29 @@ export function describeProject(
   const splits = (project.splits ?? []).map(({ id, label = id, groups }) => ({
     id,
     label,
+    ...repeatedBy(undefined),
     valueLabels: groups.map((group) => ({
       code: group.code,
       label: resolver.text(group.label ?? group.code),
     })),
   }));
-  const variables = (project.variables ?? []).map(({ id, label = id, labels }) => ({
-    id,
-    label,
-    valueLabels: labels?.map((value) => ({ code: value.code, label: resolver.text(value.label) })),
-  }));
-  return { questions, variables: [...splits, ...variables] };
+  const variables = [...questionnaire.variables.values()].map(
+    ({ id, label = id, labels, loop }) => ({
+      id,
+      label,
+      ...repeatedBy(loop),
+      valueLabels: labels?.map((value) => ({
+        code: value.code,
+        label: resolver.text(value.label),
+      })),
+    }),
+  );
+  const loops = [...outline.blocksById.values()]
+    .filter(({ block }) => block.loop)
+    .map((part) => ({
+      id: part.code,
+      outer: part.loops.slice(0, -1).map(({ code }) => code),
+      items: part.block.loop?.over ? itemsOf(part) : null,
+    }));
+  return { questions, variables: [...splits, ...variables], loops };
 }
