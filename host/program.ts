@@ -1,5 +1,6 @@
 import { Command } from "@commander-js/extra-typings";
 
+import { addConvertCommand } from "./commands/convert.command";
 import { addExportCommand } from "./commands/export.command";
 import { addFieldworkCommands } from "./commands/fieldwork.command";
 import { addDemoCommand, addPublishCommand } from "./commands/publish.command";
@@ -21,6 +22,7 @@ export function createProgram(): Command {
   program.commandsGroup("Write and try (no Firebase needed):");
   addQuestionnaireCommands(program);
   addSimulateCommand(program);
+  addConvertCommand(program);
 
   program.commandsGroup("Run:");
   addPublishCommand(program);

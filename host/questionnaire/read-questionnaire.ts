@@ -12,7 +12,10 @@ export interface QuestionnaireFile {
   cellAt?(path: Path): string | undefined;
 }
 
+export const isWorkbook = (file: string) => /\.xls[xm]?$/i.test(file);
+
 /** Every command reads its questionnaire through this. */
 export async function readQuestionnaire(file: string): Promise<QuestionnaireFile> {
-  return { definition: await readJsonFile(file), findings: [] };
+  if (!isWorkbook(file)) return { definition: await readJsonFile(file), findings: [] };
+  return (await import("../xlsform/convert-form")).convertForm(file);
 }

@@ -23,5 +23,6 @@ export const basicComponents: QuestionTable<keyof typeof basicTypes> = {
   numeric: { Input: NumericQuestion, Review: NumericReview },
   date: { Input: DateQuestion, Review: DateReview },
   scale: { Input: ScaleQuestion, Review: ScaleReview },
+  note: { Input: () => null, Review: () => null },
   matrix: { Input: MatrixQuestion, Review: MatrixReview, wide: true, fullWidth: true },
 };

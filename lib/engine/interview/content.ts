@@ -18,7 +18,8 @@ function answersOf({ state, clock }: Session): StoredAnswer[] {
   let shownAt: string | undefined;
   for (const page of state.route) {
     shownAt = clock.shownAt(page) ?? shownAt ?? clock.timestamp();
-    for (const { live } of page.shownOrder) if (live) answers.push(toEntry(live, shownAt));
+    for (const { live } of page.shownOrder)
+      if (live && !live.asked.type.takesNoAnswer) answers.push(toEntry(live, shownAt));
   }
   return answers;
 }

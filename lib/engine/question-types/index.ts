@@ -42,6 +42,7 @@ export const QUESTION_TYPE_NAMES = [
   "time",
   "best_worst",
   "conjoint",
+  "note",
 ] as const;
 export type QuestionTypeName = (typeof QUESTION_TYPE_NAMES)[number];
 

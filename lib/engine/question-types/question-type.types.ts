@@ -149,6 +149,8 @@ export interface QuestionType<Written, Params, Value> {
   /** The shape of a value, unfinished ones included, since every answer is saved as given. */
   readonly value: z.ZodType<Value>;
   readonly kind: ValueKind;
+  /** It only shows its text, so an interview stores nothing for it. */
+  readonly takesNoAnswer?: boolean;
   /** A measurement: its value cannot be cleared, preset or carried. */
   readonly measured?: boolean;
   /** Every answer of this type identifies the respondent, as if the question were `personal`. */

@@ -1,0 +1,43 @@
+import { EXTERNAL, type ChoiceList, type ChoiceLists } from "./choice-lists";
+import type { FormNode, FormTree } from "./form-tree";
+import { parametersOf } from "./parameters";
+import { Unconvertible } from "./xpath/unconvertible";
+
+/** `select_one ${name}` chooses among the answers to a question in a repeat. */
+export type ChoiceSource =
+  | { readonly list: ChoiceList; readonly answersTo?: undefined }
+  | { readonly list?: undefined; readonly answersTo: FormNode; readonly repeat: FormNode };
+
+export function nodeNamed({ byName }: FormTree, name: string): FormNode {
+  const [node, other] = byName.get(name) ?? [];
+  if (!node) throw new Unconvertible(`no row has the name ${name}`);
+  if (other)
+    throw new Unconvertible(
+      `rows ${node.row.source.number} and ${other.row.source.number} both have the name ${name}`,
+    );
+  return node;
+}
+
+export function choiceSourceOf(
+  { type, row }: FormNode,
+  tree: FormTree,
+  lists: ChoiceLists,
+): ChoiceSource | undefined {
+  const [source] = type.lists;
+  if (!source) return undefined;
+  const [, name] = /^\$\{(.+)\}$/.exec(source) ?? [];
+  if (!name) {
+    const parameters = parametersOf(row);
+    return {
+      list: lists.get(
+        type.choicesIn === "external_choices" ? EXTERNAL + source : source,
+        parameters.get("value"),
+        parameters.get("label"),
+      ),
+    };
+  }
+  const answersTo = nodeNamed(tree, name);
+  const repeat = answersTo.repeats.at(-1);
+  if (!repeat) throw new Unconvertible(`${name} is not in a repeat`);
+  return { answersTo, repeat };
+}

@@ -1,0 +1,53 @@
+import { HostError } from "../host-error";
+import type { QuestionnaireFile } from "../questionnaire/read-questionnaire";
+import { createChoiceLists } from "./choice-lists";
+import type { Conversion } from "./conversion.types";
+import { createExpressions } from "./expressions";
+import { createFindings } from "./findings";
+import { buildTree } from "./form-tree";
+import { readLanguages } from "./languages";
+import { optionsOf } from "./options";
+import { readPages } from "./pages";
+import { createPlaces } from "./places";
+import { readForm } from "./read-form";
+import { readQuotas, readSettings } from "./settings";
+
+/** An XLSForm as a questionnaire, with each row that was changed or left out. */
+export async function convertForm(file: string): Promise<QuestionnaireFile> {
+  const form = await readForm(file);
+  const findings = createFindings();
+  const tree = buildTree(form.rows("survey"), findings);
+  const lists = createChoiceLists(form, tree, findings);
+  const conversion: Conversion = {
+    form,
+    findings,
+    tree,
+    lists,
+    languages: readLanguages(form, findings),
+    expressions: createExpressions(tree, lists, findings),
+    places: createPlaces(),
+  };
+
+  const [settings, quotas, content] = [
+    readSettings(conversion),
+    readQuotas(conversion),
+    readPages(conversion),
+  ];
+  const usedLists = Object.fromEntries(
+    lists.used().map((list) => [list.id, optionsOf(conversion, list)]),
+  );
+  const definition = conversion.places.from(form.rows("settings")[0], {
+    ...settings,
+    quotas,
+    lists: usedLists,
+    ...content,
+  });
+
+  const unreadableCells = form.tables.flatMap((table) => table.problems());
+  if (unreadableCells.length > 0) throw new HostError(unreadableCells.join("\n"));
+  return {
+    definition,
+    findings: findings.list(),
+    cellAt: (path) => conversion.places.cellAt(definition, path),
+  };
+}

@@ -1,0 +1,148 @@
+import { optionSchema } from "@/lib/engine/schema/option.schema";
+import { translate as inLanguage } from "@/lib/engine/text/languages";
+
+import { headerKey } from "../sheets/cells";
+import type { ChoiceList } from "./choice-lists";
+import { choiceSourceOf } from "./choice-source";
+import type { Conversion, Written } from "./conversion.types";
+import type { FormRow } from "./form-row";
+import type { FormNode } from "./form-tree";
+import { propertiesOf, withOwnProperties } from "./own-properties";
+import { mapText, readFile, readText, usualText } from "./texts";
+import { and, BLANK, FALSE, literal, or, TRUE, when, type Formula } from "./xpath/formula";
+import { listName } from "./xpath/list-values";
+import { parseXPath } from "./xpath/parse-xpath";
+import { only } from "./xpath/paths";
+import type { Site } from "./xpath/site.types";
+import { translateCondition } from "./xpath/translate";
+import { isGiven } from "./xpath/values";
+
+const CHOICE_COLUMNS = new Set([
+  "listname",
+  "name",
+  "label",
+  "image",
+  "bigimage",
+  "audio",
+  "video",
+]);
+
+export const conditionText = (condition: Formula | undefined) =>
+  condition === TRUE ? undefined : condition?.text;
+
+function optionOf(conversion: Conversion, list: ChoiceList, code: string, row: FormRow): Written {
+  const isRead = (key: string) => list.readColumns.has(row.header(key));
+  const isProperty = (key: string) =>
+    propertiesOf(optionSchema).has(key) &&
+    !CHOICE_COLUMNS.has(key) &&
+    key !== "code" &&
+    !isRead(key);
+  const isOwnColumn = (key: string) =>
+    CHOICE_COLUMNS.has(key) || [list.codeColumn, list.labelColumn].map(headerKey).includes(key);
+  const attributes = row.columns.filter(
+    ({ key, language }) => isRead(key) || (!language && !isProperty(key) && !isOwnColumn(key)),
+  );
+  for (const column of ["audio", "video"]) {
+    if (row.text(column))
+      conversion.findings.warning(row, column, "left out: a choice can have a picture only");
+  }
+  const option = {
+    code,
+    label: readText(conversion, row, list.labelColumn, { isLabel: true }) ?? code,
+    imageRef: readFile(conversion, row, "image")[0],
+    attributes: Object.fromEntries(
+      attributes.map(({ header }) => [header, row.table.text(row.source, header)]),
+    ),
+  };
+  return withOwnProperties(conversion, { row }, optionSchema, option, (key) => !isProperty(key));
+}
+
+export const optionsOf = (conversion: Conversion, list: ChoiceList) =>
+  [...list.rowsByCode].map(([code, [row]]) => optionOf(conversion, list, code, row));
+
+/** A code that several rows share is offered when any of them passes the filter, under that row's label. */
+function sharedCodeOptions(
+  conversion: Conversion,
+  list: ChoiceList,
+  passes: (row: FormRow) => Formula,
+) {
+  const first = conversion.languages.all[0] ?? "";
+  return [...list.rowsByCode].flatMap(([code, rows]) => {
+    const tests = rows.map((row) => ({
+      test: passes(row),
+      label: readText(conversion, row, list.labelColumn, { isLabel: true }) ?? code,
+    }));
+    const showIf = or(...tests.map(({ test }) => test));
+    const label = mapText(tests[0]?.label ?? code, (own, language = first) => {
+      const labels = tests.map((one) => ({
+        ...one,
+        label: inLanguage(one.label, language, first),
+      }));
+      if (labels.every((one) => one.label === own)) return own;
+      return `{{${labels.reduceRight((rest, one) => when(one.test, literal(one.label), rest), BLANK).text}}}`;
+    });
+    const option = Object.assign(
+      optionOf(conversion, list, code, rows[0]),
+      { label },
+      showIf !== TRUE && { showIf: showIf.text },
+    );
+    return showIf === FALSE ? [] : [option];
+  });
+}
+
+function offered(
+  conversion: Conversion,
+  node: FormNode,
+): { optionsFrom?: unknown; options: Written[] } | undefined {
+  const { expressions, findings, tree, lists, places } = conversion;
+  const { row } = node;
+  const source = expressions.attempt(row, "type", "routing", () =>
+    choiceSourceOf(node, tree, lists),
+  );
+  const site = expressions.siteAt(row, "choice_filter", node);
+  const written = row.text("choice_filter");
+  const filter = (judged: Partial<Site>) =>
+    written ? translateCondition(parseXPath(written), { ...site, ...judged }) : TRUE;
+
+  return expressions.attempt(row, "choice_filter", "routing", () => {
+    if (!source) return { options: [] };
+    if (source.answersTo) {
+      const { answersTo, repeat } = source;
+      const where = and(
+        isGiven(site.rowValue(answersTo, { ...site, before: Infinity })),
+        filter({ here: only(repeat), judging: repeat }),
+      );
+      return {
+        optionsFrom: places.from(undefined, { roundsOf: repeat.id, where: conditionText(where) }),
+        options: [],
+      };
+    }
+
+    const { list } = source;
+    const other =
+      node.type.orOther && !list.codes.has("other")
+        ? [{ code: "other", label: usualText(conversion, "otherOption"), anchor: true }]
+        : [];
+    if (list.repeatsCodes && written) {
+      const passes = (choice: FormRow) => filter({ choice: { list, row: choice }, warn() {} });
+      return { options: [...sharedCodeOptions(conversion, list, passes), ...other] };
+    }
+    for (const [code, [, ...repeated]] of list.repeatsCodes ? list.rowsByCode : []) {
+      for (const again of repeated)
+        findings.warning(
+          again,
+          list.codeColumn,
+          `left out: the list already has the choice ${code}`,
+        );
+    }
+    const [name, where] = [listName(list).text, conditionText(filter({ choice: { list } }))];
+    return { optionsFrom: where ? { list: name, where } : name, options: other };
+  });
+}
+
+/** The properties that give a question its options. */
+export function readOptions(conversion: Conversion, node: FormNode): Written {
+  if (node.type.choicesIn === "none")
+    return { options: [{ code: "OK", label: mapText(usualText(conversion, "next"), () => "OK") }] };
+  return offered(conversion, node) ?? {};
+}

@@ -1,0 +1,121 @@
+import { parse, type ParseError } from "jsonc-parser";
+import { z } from "zod";
+
+import { memoize } from "@/lib/engine/memoize";
+import { wrappedSchemas } from "@/lib/engine/schema/formats";
+
+import { headerKey } from "../sheets/cells";
+import type { Conversion, Written } from "./conversion.types";
+import type { FormRow } from "./form-row";
+import { isNo, isYes, type FormNode } from "./form-tree";
+import { readText } from "./texts";
+import { parseXPath } from "./xpath/parse-xpath";
+import { translate } from "./xpath/translate";
+import { single } from "./xpath/values";
+
+type Schema = z.core.$ZodType;
+export type Properties = ReadonlyMap<string, { readonly name: string; readonly schema: Schema }>;
+
+function shapeOf(schema: Schema): z.core.$ZodShape | undefined {
+  if (schema instanceof z.ZodObject) return schema.shape;
+  const inner = schema instanceof z.ZodUnion ? schema.options : wrappedSchemas(schema);
+  return inner.map(shapeOf).find(Boolean);
+}
+
+/** The properties of an object's schema, by the header that names each. */
+export const propertiesOf = memoize(
+  (schema: Schema): Properties =>
+    new Map(
+      Object.entries(shapeOf(schema) ?? {}).map(([name, inner]) => [
+        headerKey(name),
+        { name, schema: inner },
+      ]),
+    ),
+);
+
+const takes = (schema: Schema, value: unknown) => z.safeParse(schema, value).success;
+const natureOf = memoize((schema: Schema) => ({
+  isWording: takes(schema, { en: "" }) && takes(schema, "") && !takes(schema, true),
+  isDay: takes(schema, "2027-03-28") && !takes(schema, "day"),
+}));
+
+function jsonIn(cell: string): unknown {
+  const errors: ParseError[] = [];
+  const value: unknown = /^[[{]/.test(cell)
+    ? parse(cell.replace(/[“”„]/g, '"'), errors)
+    : undefined;
+  return errors.length === 0 ? value : undefined;
+}
+
+export interface Cell {
+  readonly row: FormRow;
+  readonly column: string;
+  readonly node?: FormNode;
+}
+
+/** The first reading of a text that the schema takes. If it takes none, `check` will say why. */
+export function readValue(
+  { expressions }: Conversion,
+  { row, column, node }: Cell,
+  schema: Schema,
+  written: string,
+): unknown {
+  if (written.includes("${")) {
+    const site = expressions.siteAt(row, column, node, Infinity);
+    return expressions.attempt(
+      row,
+      column,
+      "routing",
+      () => single(translate(parseXPath(written), site)).formula.text,
+    );
+  }
+  const number = /^-?(0|[1-9]\d*)([.]\d+|,\d\d?)?$/.test(written)
+    ? Number(written.replace(",", "."))
+    : undefined;
+  const flag = isYes(written) || (isNo(written) ? false : undefined);
+  const list = written.split(/\s*[,;\n]\s*/).filter(Boolean);
+  const readings = [jsonIn(written), number, written, flag, list];
+  return (
+    readings.find((value) => value !== undefined && takes(schema, value)) ?? readings.find(Boolean)
+  );
+}
+
+function readCell(conversion: Conversion, cell: Cell, schema: Schema): unknown {
+  const { row, column, node } = cell;
+  if (natureOf(schema).isWording) return readText(conversion, row, column, { node });
+  if (natureOf(schema).isDay) return row.table.date(row.source, row.header(column)) ?? undefined;
+  const written = row.text(column);
+  return written ? readValue(conversion, cell, schema, written) : undefined;
+}
+
+/** Adds the columns that have the name of one of our own properties, such as `dontKnow` or `theme.logoUrl`. */
+export function withOwnProperties(
+  conversion: Conversion,
+  { row, node }: Omit<Cell, "column">,
+  schema: Schema,
+  converted: Written,
+  isReadElsewhere: (key: string) => boolean = () => false,
+): Written {
+  const written = { ...converted };
+  for (const column of new Set(row.columns.map(({ key }) => key))) {
+    const [outerKey = "", innerKey] = column.split(".");
+    const outer = propertiesOf(schema).get(outerKey);
+    if (!outer || isReadElsewhere(outerKey)) continue;
+    const inner = innerKey === undefined ? undefined : propertiesOf(outer.schema).get(innerKey);
+    if (innerKey !== undefined && !inner)
+      conversion.findings.error(row, column, `is not among the ${outer.name} here`);
+    else {
+      const value = readCell(conversion, { row, column, node }, (inner ?? outer).schema);
+      const before = written[outer.name];
+      if (value === undefined) continue;
+      if (inner)
+        written[outer.name] = Object.assign({}, before instanceof Object ? before : {}, {
+          [inner.name]: value,
+        });
+      else
+        written[outer.name] =
+          outer.name === "showIf" && before ? `(${before}) and (${value})` : value;
+    }
+  }
+  return conversion.places.from(row, written);
+}

@@ -1,0 +1,134 @@
+import { own } from "@/lib/engine";
+
+import { choiceSourceOf, nodeNamed } from "../choice-source";
+import { and, call, literal, member, or, word, type Formula } from "./formula";
+import { ODK_FUNCTIONS } from "./functions";
+import { choiceValue, instanceValue, listName, lookUp } from "./list-values";
+import { calculate, compareValues, isComparison } from "./operators";
+import type { XPath } from "./parse-xpath";
+import { only, positionIn, select, valueOfPath, valueOfSelection } from "./paths";
+import type { Site } from "./site.types";
+import { Unconvertible } from "./unconvertible";
+import { asCondition, condition, constant, tally, type Value } from "./values";
+
+type Arguments = readonly XPath[];
+
+/** A question with the id `today` would hide the word, but not the function. */
+export const todayAt = ({ tree }: Site) =>
+  ["today", "Today", "TODAY"].some((name) => tree.byName.get(name)?.some(({ id }) => id))
+    ? call("today")
+    : word("today");
+
+export function translateCondition(expression: XPath, site: Site): Formula {
+  const value = translate(expression, site);
+  if (value.row && !value.rounds && !value.isAbsentWhenBlank)
+    site.warn(
+      `${value.row} alone holds for everybody, as it does in ODK Web Forms; compare it with a value`,
+    );
+  return asCondition(value);
+}
+
+/** The functions that need to know how their arguments are written. */
+const PATH_FUNCTIONS: Record<string, (args: Arguments, site: Site) => Value | undefined> = {
+  position([path = { kind: "here" }], site) {
+    const { node, open } = select(path, site);
+    if (node?.role !== "repeat" || open.length > 0 || (site.choice && path.kind === "here"))
+      return undefined;
+    return tally(member(node.id, "roundNumber"));
+  },
+
+  "indexed-repeat"([path, ...pairs], site) {
+    const node = path && select(path, site).node;
+    const repeats = pairs
+      .filter((_, at) => at % 2 === 0)
+      .map((repeat) => select(repeat, site).node);
+    const picks = pairs
+      .filter((_, at) => at % 2 === 1)
+      .map((index) => positionIn(translate(index, site)));
+    const innermost = node?.repeats.slice(-repeats.length);
+    const isSound =
+      picks.length > 0 &&
+      picks.length === repeats.length &&
+      repeats.every((repeat, at) => repeat === innermost?.[at]);
+    return isSound ? valueOfSelection({ ...only(node), picks }, site) : undefined;
+  },
+
+  pulldata(args, site) {
+    const values = args.map((arg) => translate(arg, site));
+    const [file, column, keyColumn] = values.map((value) => value.constant?.toString());
+    return file && column && keyColumn && values[3]
+      ? lookUp(file, column, keyColumn, values[3], site)
+      : undefined;
+  },
+
+  once([inner], site) {
+    const reach = { order: -1 };
+    const value = inner && translate(inner, { ...site, reach });
+    if (reach.order >= 0) site.warn("changed: once() follows an answer that is changed later");
+    site.reach.order = Math.max(site.reach.order, reach.order);
+    return value;
+  },
+};
+
+function translateCall(name: string, written: Arguments, site: Site): Value {
+  const misused = () => new Unconvertible(`${name}() cannot be converted with these arguments`);
+  const onPaths = own(PATH_FUNCTIONS, name);
+  if (onPaths) {
+    const value = onPaths(written, site);
+    if (!value) throw misused();
+    return value;
+  }
+
+  const onValues = own(ODK_FUNCTIONS, name);
+  if (!onValues) throw new Unconvertible(`the function ${name}() has no counterpart`);
+  const takesOwnValue =
+    written.length === 0 && ["string-length", "string", "number"].includes(name);
+  const args = (takesOwnValue ? [{ kind: "here" } as const] : written).map((arg, index) =>
+    index === 0 && ["if", "not", "boolean"].includes(name)
+      ? condition(translateCondition(arg, site))
+      : translate(arg, site),
+  );
+  return onValues({
+    args,
+    arg(index) {
+      const value = args[index];
+      if (!value) throw misused();
+      return value;
+    },
+    today: todayAt(site),
+    random: () =>
+      call(
+        "random",
+        literal(site.nextDraw()),
+        ...(site.node?.repeats ?? []).map(({ id }) => word(id)),
+      ),
+    listOf(row) {
+      const list = choiceSourceOf(nodeNamed(site.tree, row), site.tree, site.lists)?.list;
+      if (!list) throw misused();
+      return listName(list);
+    },
+    warn: site.warn,
+  });
+}
+
+export function translate(expression: XPath, site: Site): Value {
+  if (expression.kind === "constant") return constant(expression.value);
+  if (expression.kind === "call" && expression.name !== "current")
+    return translateCall(expression.name, expression.args, site);
+  if (expression.kind !== "operation")
+    return (
+      choiceValue(expression, site) ??
+      instanceValue(expression, site) ??
+      valueOfPath(expression, site)
+    );
+
+  const { operator, left, right } = expression;
+  if (operator === "and" || operator === "or")
+    return condition(
+      { and, or }[operator](translateCondition(left, site), translateCondition(right, site)),
+    );
+  const [a, b] = [translate(left, site), translate(right, site)];
+  return isComparison(operator)
+    ? condition(compareValues(operator, a, b, site.warn))
+    : calculate(operator, a, b);
+}
