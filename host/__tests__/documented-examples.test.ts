@@ -8,6 +8,7 @@ import { questionnaireJsonSchema } from "../questionnaire/json-schema";
 import { simulateFieldwork } from "../simulate/simulate-fieldwork";
 
 const TOPICS = "questionnaire-functions";
+const TRADE_OFFS = "question-types-trade-offs.md";
 const WRITTEN_BY_TOOLS =
   "$schema formatVersion downloadedAt files ref sha256 md5 sizeBytes contentType".split(" ");
 const read = (...names) => readFileSync(path.join(ROOT, "docs", ...names), "utf8");
@@ -41,15 +42,16 @@ function withExample(parts) {
   };
 }
 
-test("each of the 119 functions has a section with an example", () => {
+test("each of the 128 functions has a section with an example", () => {
   const numbers = FUNCTIONS.filter((text) => text.includes("```")).map((text) => parseInt(text));
-  expect(numbers).toEqual(Array.from({ length: 119 }, (_, at) => at + 1));
+  expect(numbers).toEqual(Array.from({ length: 128 }, (_, at) => at + 1));
 });
 
 test.each(
-  [...read("questionnaire-format.md").split(/^## /m), ...FUNCTIONS].flatMap((text) =>
-    examplesIn(text).map((example) => [text.split("\n")[0], example]),
-  ),
+  [
+    ...["questionnaire-format.md", TRADE_OFFS].flatMap((name) => read(name).split(/^## /m)),
+    ...FUNCTIONS,
+  ].flatMap((text) => examplesIn(text).map((example) => [text.split("\n")[0], example])),
 )("the example passes check, and respondents reach all of it: %s", (_, example) => {
   const { problems, project } = checkProject(withExample(example), { reportUnknownKeys: true });
   expect(problems).toEqual([]);
@@ -68,7 +70,12 @@ test("the phrases are quoted as the app words them", () => {
 });
 
 test("every property that a host can write is documented", () => {
-  const pages = ["questionnaire-format.md", "question-types-touch.md", "question-types-media.md"];
+  const pages = [
+    "questionnaire-format.md",
+    "question-types-touch.md",
+    "question-types-media.md",
+    TRADE_OFFS,
+  ];
   const manual = [...pages.map((name) => read(name)), ...FUNCTIONS].join();
   const propertiesIn = (node) =>
     typeof node === "object" && node
