@@ -112,7 +112,8 @@ export interface ExportTable<Value = unknown> {
 /**
  * What a value is to conditions, texts and selections.
  * `codes` are chosen options, `byOption` is keyed by option code (`Q5.rowCode`), `list` can only
- * be counted, and `{ fields }` is an object with those keys (`Q5.recognized`).
+ * be counted, and `{ fields }` is an object with those keys (`Q5.recognized`). With `holdMarks`,
+ * each field is a list of marks that is counted by itself.
  */
 export type ValueKind =
   | "code"
@@ -123,7 +124,7 @@ export type ValueKind =
   | "time"
   | "byOption"
   | "list"
-  | { readonly fields: readonly string[] };
+  | { readonly fields: readonly string[]; readonly holdMarks?: boolean };
 
 export interface QuestionType<Written, Params, Value> {
   /** One line for the host's editor. */

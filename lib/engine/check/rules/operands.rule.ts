@@ -87,9 +87,10 @@ export function checkArguments(checker: Checker, site: Site, { name, args }: Cal
     if (wanted) checkOperand(checker, site, arg, wanted);
     if (called !== FUNCTIONS.count) continue;
     if (args.length === 1) checkLoneCondition(checker, site, arg);
-    const { id, kind, placed } = questionOf(checker, arg) ?? {};
-    if (kind && placed?.question.type === "marker") {
-      checker.report.error(site.path, `to count marks, write count(${id}.passages, ${id}.areas)`);
+    const { id, kind } = questionOf(checker, arg) ?? {};
+    if (typeof kind === "object" && kind.holdMarks) {
+      const lists = kind.fields.map((field) => `${id}.${field}`).join(", ");
+      checker.report.error(site.path, `to count marks, write count(${lists})`);
     }
   }
 }

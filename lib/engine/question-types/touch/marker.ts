@@ -40,7 +40,7 @@ export const marker = defineQuestionType({
     passages: z.array(passageMark).default([]),
     areas: z.array(areaMark).default([]),
   }),
-  kind: { fields: ["passages", "areas"] },
+  kind: { fields: ["passages", "areas"], holdMarks: true },
   needs: { media: 0 },
   checkDefinition(question) {
     if (question.params.passage.trim() || question.mediaRefs[0]) return unknownColorCodes(question);
