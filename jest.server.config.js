@@ -6,8 +6,7 @@ module.exports = {
   testTimeout: 120_000,
   // They mostly wait for the emulators, so even two cores carry two.
   maxWorkers: 2,
-  // Firebase Auth leaves a 30 s timer running after each request.
-  forceExit: true,
+  setupFiles: ["<rootDir>/dev/jest/unref-auth-timers.js"],
   globalSetup: "<rootDir>/dev/jest/start-emulators.js",
   globalTeardown: "<rootDir>/dev/jest/stop-emulators.js",
 };

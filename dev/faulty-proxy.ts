@@ -33,6 +33,8 @@ interface Conditions {
   readonly roundTripMs?: number;
   /** Shared by all requests in flight, in each direction. */
   readonly bitsPerSecond?: number;
+  /** Every connection breaks this often. */
+  readonly dropEveryMs?: number;
   /** Asked once for each request. A slow answer delays that request. */
   readonly fault?: (request: ProxiedRequest) => Fault | undefined | Promise<Fault | undefined>;
 }
@@ -79,6 +81,7 @@ export async function startFaultyProxy(
 ): Promise<FaultyProxy> {
   let conditions = initial;
   let traffic: Traffic = { requests: 0, bytesUp: 0, bytesDown: 0 };
+  let drops: ReturnType<typeof setInterval> | undefined;
   const agent = new Agent({ keepAlive: false });
   const up = createLine(() => conditions.bitsPerSecond);
   const down = createLine(() => conditions.bitsPerSecond);
@@ -133,6 +136,8 @@ export async function startFaultyProxy(
     return (server.address() as AddressInfo).port;
   }
 
+  const dropAll = () => servers.forEach((server) => server.closeAllConnections());
+
   return {
     emulators: {
       host: LOOPBACK,
@@ -142,13 +147,16 @@ export async function startFaultyProxy(
     },
     set(next) {
       conditions = next;
+      clearInterval(drops);
+      if (next.dropEveryMs) drops = setInterval(dropAll, next.dropEveryMs);
       traffic = { requests: 0, bytesUp: 0, bytesDown: 0 };
     },
     traffic: () => ({ ...traffic }),
     async close() {
+      clearInterval(drops);
       agent.destroy();
       const closed = servers.map((server) => once(server.close(), "close"));
-      servers.forEach((server) => server.closeAllConnections());
+      dropAll();
       await Promise.all(closed);
     },
   };
