@@ -28,7 +28,7 @@ const settings = inBrowser
       backend: emulatorBackend(phoneAuthPersistence(), { ...EMULATORS, host: computer }),
     };
 
-const runtime = createRuntime(settings);
+const runtime = createRuntime({ ...settings, demoLogin: DEMO_LOGIN });
 sendInBackground(expoBackground, runtime.start);
 
 registerRootComponent(() =>

@@ -1,7 +1,8 @@
 import { TEST_PASSWORDS } from "@/dev/test-logins";
-import { setPassword } from "@/host/users/user-accounts";
+import { disableUser, setPassword } from "@/host/users/user-accounts";
 
 import { expect, test } from "./support/fixtures";
+import { expectSoundLayout } from "./support/layout";
 
 const pages = [
   { id: "p1", questions: [{ id: "Q1", type: "open", text: "What brought you here?" }] },
@@ -44,7 +45,7 @@ test(
 );
 
 test(
-  "unsent work outlasts a colleague's turn on the tablet and a changed password",
+  "unsent work outlasts a colleague's turn, an offline sign-in, a changed password and a disabled account",
   { tag: "@update" },
   async ({ page, app, agency }) => {
     const [project, ana, ben] = await Promise.all([
@@ -57,7 +58,7 @@ test(
     await completeInterview(page, app);
 
     await app.menu("Sign out");
-    await expect(dialog).toContainText("Signing in again needs a connection");
+    await expect(dialog).toContainText("also without a connection");
     await expect(dialog).toContainText("1 interview has not been sent");
     await app.closeSheet("Sign out");
 
@@ -69,11 +70,17 @@ test(
     await app.menu("Sign out");
     await app.closeSheet("Sign out");
 
+    await app.goOffline();
+    await app.submitLogin({ ...ana, password: `${ana.password} ` });
+    await expect(page.getByText("The password begins or ends with a space")).toBeVisible();
+    await expectSoundLayout(page, "hint");
     await app.signIn(ana);
     await expect(app.projectCard(project)).toContainText("1 unsent");
 
     await setPassword(agency.host, ana, TEST_PASSWORDS.changed);
+    await app.goOnline();
     await app.menu("Update projects");
+    await expect(dialog).toContainText("Your project host may have set a new one");
     await dialog.getByRole("button", { name: "Enter password" }).tap();
     await page.getByLabel("Password", { exact: true }).fill(TEST_PASSWORDS.changed);
     await app.button("Sign in").tap();
@@ -81,5 +88,13 @@ test(
     await app.closeSheet("Done");
     await expect(app.projectCard(project)).toContainText("1 unsent");
     await expect(page.getByText("Your sign-in has lapsed")).toHaveCount(0);
+
+    await disableUser(agency.host, ana);
+    await app.relaunch();
+    await app.button("Enter password").tap();
+    await page.getByLabel("Password", { exact: true }).fill(TEST_PASSWORDS.changed);
+    await app.button("Sign in").tap();
+    await expect(dialog).toContainText("This account is disabled. Ask your project host");
+    await expectSoundLayout(page, "disabled");
   },
 );

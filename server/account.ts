@@ -1,7 +1,7 @@
 import { createHash } from "node:crypto";
 import { z } from "zod";
 
-import { nameKey, ROLES } from "@/lib/protocol/login";
+import { accountKey, ROLES } from "@/lib/protocol/login";
 
 /** The document `users/{userId}`. */
 export const accountSchema = z.object({
@@ -23,9 +23,6 @@ export type Account = z.infer<typeof accountSchema>;
 export type AccountName = Pick<Account, "licensee" | "company" | "userName">;
 
 /** Derived from the name, so sign-in needs no query and one name can never exist twice. */
-export function userIdOf({ licensee, company, userName }: AccountName): string {
-  return createHash("sha256")
-    .update(JSON.stringify([licensee, nameKey(company), nameKey(userName)]))
-    .digest("hex")
-    .slice(0, 32);
+export function userIdOf(name: AccountName): string {
+  return createHash("sha256").update(accountKey(name)).digest("hex").slice(0, 32);
 }

@@ -19,18 +19,22 @@ export const startUp =
 export const signIn =
   (login: Login): SignInThunk =>
   (dispatch, _getState, services) =>
-    services.signIn(login).then(({ session }) => {
-      dispatch(accountOpened(session));
-      return null;
-    }, signInProblem);
+    services.signIn(login).then(
+      ({ session }) => {
+        dispatch(accountOpened(session));
+        return null;
+      },
+      (error: unknown) => signInProblem(error, login.password),
+    );
 
 export const renewSignIn =
   (password: string): SignInThunk =>
   (_dispatch, _getState, services) => {
     const { licensee, company, userName } = services.account().session;
-    return services
-      .signIn({ licensee, company, userName, password })
-      .then(() => null, signInProblem);
+    return services.signIn({ licensee, company, userName, password }).then(
+      () => null,
+      (error: unknown) => signInProblem(error, password),
+    );
   };
 
 export const signOut = (): AppThunk<Promise<void>> => async (dispatch, _getState, services) => {

@@ -1,12 +1,16 @@
+import { useEffect, useState } from "react";
+
 import { ConfirmDialog, Notice } from "@/components/ui";
 import {
   describeUnsent,
   menuWording,
   signOutWording as wording,
 } from "@/constants/wording/projects";
+import { useServices } from "@/contexts/services-context";
 import { useAttempt } from "@/hooks/use-attempt";
 import { useAppDispatch, useAppSelector } from "@/store/hooks";
 import { selectUnsent, selectWaiting } from "@/store/interviews.slice";
+import { selectLapsed } from "@/store/session.slice";
 import { signOut } from "@/store/session.thunks";
 
 interface SignOutDialogProps {
@@ -20,12 +24,20 @@ export function SignOutDialog({ visible, userName, onCancel }: SignOutDialogProp
   const unsentCount = useAppSelector((state) => selectUnsent(state).length);
   const finishedCount = useAppSelector((state) => selectWaiting(state).length);
   const attempt = useAttempt();
+  const services = useServices();
+  const lapsed = useAppSelector(selectLapsed);
+  const [worksOffline, setWorksOffline] = useState(false);
+  useEffect(
+    () => void services.canSignInOffline().then(setWorksOffline),
+    [services, visible, lapsed],
+  );
+
   return (
     <ConfirmDialog
       visible={visible}
       icon="log-out-outline"
       title={wording.title}
-      message={wording.message}
+      message={worksOffline ? wording.messageOffline : wording.message}
       confirmLabel={menuWording.signOut}
       busy={attempt.busy}
       onConfirm={() => attempt.run(() => dispatch(signOut()))}

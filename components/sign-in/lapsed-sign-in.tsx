@@ -9,7 +9,7 @@ import { renewSignIn } from "@/store/session.thunks";
 
 import { PasswordField } from "./password-field";
 
-/** Asks for the password again, without standing in the way of offline work. */
+/** Asks for the password again, without blocking offline work. */
 export function LapsedSignIn({ onRenewed }: { readonly onRenewed?: () => void }) {
   const dispatch = useAppDispatch();
   const session = useAppSelector(selectSession);
@@ -32,7 +32,10 @@ export function LapsedSignIn({ onRenewed }: { readonly onRenewed?: () => void })
     setBusy(false);
     if (problem) {
       haptics.error();
-      return setError(describeSignInProblem(problem, { again: true }));
+      // A changed password is the usual cause of a lapse.
+      const hinted =
+        problem.kind === "refused" ? { ...problem, hint: problem.hint ?? "outdated" } : problem;
+      return setError(describeSignInProblem(hinted, { again: true }));
     }
     setAsking(false);
     if (onRenewed) onRenewed();

@@ -124,6 +124,13 @@ export const signOutWording = defineWording({
     fr: "Il faudra un réseau pour vous reconnecter.",
     ar: "يلزم اتصال لتسجيل الدخول مجددًا.",
   },
+  messageOffline: {
+    en: "You can sign in again on this device with your password, also without a connection.",
+    de: "Sie können sich auf diesem Gerät mit Ihrem Passwort wieder anmelden, auch ohne Verbindung.",
+    es: "Puede volver a iniciar sesión en este dispositivo con su contraseña, incluso sin conexión.",
+    fr: "Vous pourrez vous reconnecter sur cet appareil avec votre mot de passe, même sans réseau.",
+    ar: "يمكنك تسجيل الدخول مجددًا على هذا الجهاز بكلمة مرورك، حتى دون اتصال.",
+  },
   unsentTitle: {
     en: {
       one: "{count} interview has not been sent",

@@ -50,11 +50,25 @@ const wording = defineWording({
     },
   },
   server: {
-    en: "The server has a fault and could not check your login data. Try again in a moment.",
-    de: "Der Server hat eine Störung und konnte Ihre Zugangsdaten nicht prüfen. Versuchen Sie es gleich noch einmal.",
-    es: "El servidor tiene un fallo y no pudo comprobar sus datos. Vuelva a intentarlo en un momento.",
-    fr: "Le serveur est en panne et n’a pas pu vérifier vos identifiants. Réessayez dans un instant.",
-    ar: "في الخادم عطل ولم يتمكن من التحقق من بياناتك. حاول مجددًا بعد قليل.",
+    en: "The server is busy or has a fault, and could not check your login data. Try again in a moment.",
+    de: "Der Server ist überlastet oder gestört und konnte Ihre Zugangsdaten nicht prüfen. Versuchen Sie es gleich noch einmal.",
+    es: "El servidor está ocupado o tiene un fallo y no pudo comprobar sus datos. Vuelva a intentarlo en un momento.",
+    fr: "Le serveur est surchargé ou en panne et n’a pas pu vérifier vos identifiants. Réessayez dans un instant.",
+    ar: "الخادم مشغول أو فيه عطل ولم يتمكن من التحقق من بياناتك. حاول مجددًا بعد قليل.",
+  },
+  "not-deployed": {
+    en: "The server is not set up for this app. Please tell your project host.",
+    de: "Der Server ist für diese App nicht eingerichtet. Bitte informieren Sie die Projektleitung.",
+    es: "El servidor no está preparado para esta aplicación. Avise al responsable del proyecto.",
+    fr: "Le serveur n’est pas configuré pour cette application. Veuillez prévenir le responsable du projet.",
+    ar: "الخادم غير مهيأ لهذا التطبيق. يرجى إبلاغ مسؤول المشروع.",
+  },
+  disabled: {
+    en: "This account is disabled. Ask your project host to enable it.",
+    de: "Dieses Konto ist gesperrt. Bitten Sie die Projektleitung, es freizugeben.",
+    es: "Esta cuenta está desactivada. Pida al responsable del proyecto que la active.",
+    fr: "Ce compte est désactivé. Demandez au responsable du projet de l’activer.",
+    ar: "هذا الحساب معطّل. اطلب من مسؤول المشروع تفعيله.",
   },
   device: {
     en: "This device could not save the sign-in. Free some space and try again.",
@@ -65,8 +79,34 @@ const wording = defineWording({
   },
 });
 
+const hints = defineWording({
+  spaces: {
+    en: "The password begins or ends with a space. Remove it and try again.",
+    de: "Das Passwort beginnt oder endet mit einem Leerzeichen. Entfernen Sie es und versuchen Sie es erneut.",
+    es: "La contraseña empieza o termina con un espacio. Quítelo y vuelva a intentarlo.",
+    fr: "Le mot de passe commence ou finit par un espace. Retirez-le et réessayez.",
+    ar: "تبدأ كلمة المرور بمسافة أو تنتهي بها. احذفها وحاول مجددًا.",
+  },
+  outdated: {
+    en: "Your project host may have set a new password. Ask them for it.",
+    de: "Die Projektleitung hat vielleicht ein neues Passwort vergeben. Fragen Sie danach.",
+    es: "Puede que el responsable del proyecto haya puesto una contraseña nueva. Pídasela.",
+    fr: "Le responsable du projet a peut-être défini un nouveau mot de passe. Demandez-le-lui.",
+    ar: "ربما عيّن مسؤول المشروع كلمة مرور جديدة. اطلبها منه.",
+  },
+  offline: {
+    en: "With no connection, only the password that you last used on this device works.",
+    de: "Ohne Verbindung gilt nur das Passwort, das Sie zuletzt auf diesem Gerät verwendet haben.",
+    es: "Sin conexión solo sirve la última contraseña que usó en este dispositivo.",
+    fr: "Sans réseau, seul le dernier mot de passe utilisé sur cet appareil fonctionne.",
+    ar: "دون اتصال، لا تعمل إلا آخر كلمة مرور استخدمتها على هذا الجهاز.",
+  },
+});
+
 /** `again` is for an account that is signed in and has to renew its sign-in. */
 export function describeSignInProblem(problem: SignInProblem, { again = false } = {}): string {
   if (problem.kind === "throttled") return wording.throttled({ count: problem.retryAfterSec });
+  if (problem.kind === "refused" && problem.hint)
+    return `${wording.refused}\n${hints[problem.hint]}`;
   return problem.kind === "connection" && again ? wording.connectionAgain : wording[problem.kind];
 }

@@ -156,11 +156,11 @@ export const renewWording = defineWording({
     ar: "انتهت صلاحية تسجيل دخولك",
   },
   notice: {
-    en: "You can carry on interviewing. To send data or update projects, enter your password.",
-    de: "Sie können weiter befragen. Zum Senden oder Aktualisieren geben Sie Ihr Passwort ein.",
-    es: "Puede seguir entrevistando. Para enviar datos o actualizar proyectos, escriba su contraseña.",
-    fr: "Vous pouvez poursuivre les entretiens. Pour envoyer les données ou actualiser les projets, saisissez votre mot de passe.",
-    ar: "يمكنك متابعة المقابلات. لإرسال البيانات أو تحديث المشاريع، أدخل كلمة المرور.",
+    en: "You can carry on interviewing. To send data or update projects, enter your password. Your project host may have set a new one.",
+    de: "Sie können weiter befragen. Zum Senden oder Aktualisieren geben Sie Ihr Passwort ein. Die Projektleitung hat vielleicht ein neues vergeben.",
+    es: "Puede seguir entrevistando. Para enviar datos o actualizar proyectos, escriba su contraseña. Puede que el responsable haya puesto una nueva.",
+    fr: "Vous pouvez poursuivre les entretiens. Pour envoyer les données ou actualiser les projets, saisissez votre mot de passe. Le responsable en a peut-être défini un nouveau.",
+    ar: "يمكنك متابعة المقابلات. لإرسال البيانات أو تحديث المشاريع، أدخل كلمة المرور. ربما عيّن مسؤول المشروع كلمة جديدة.",
   },
   open: {
     en: "Enter password",

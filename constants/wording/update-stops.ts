@@ -84,11 +84,11 @@ export const updateStopWording = defineWording({
   },
   server: {
     title: {
-      en: "The server has a fault",
-      de: "Der Server hat eine Störung",
-      es: "El servidor tiene un fallo",
-      fr: "Le serveur est en panne",
-      ar: "في الخادم عطل",
+      en: "The server is busy or has a fault",
+      de: "Der Server ist überlastet oder gestört",
+      es: "El servidor está ocupado o tiene un fallo",
+      fr: "Le serveur est surchargé ou en panne",
+      ar: "الخادم مشغول أو فيه عطل",
     },
     message: {
       en: "Try again later. Projects on this device still work.",
@@ -96,6 +96,22 @@ export const updateStopWording = defineWording({
       es: "Vuelva a intentarlo más tarde. Los proyectos de este dispositivo siguen funcionando.",
       fr: "Réessayez plus tard. Les projets de cet appareil fonctionnent toujours.",
       ar: "حاول لاحقًا. المشاريع الموجودة على هذا الجهاز ما زالت تعمل.",
+    },
+  },
+  "not-deployed": {
+    title: {
+      en: "The server is not set up for this app",
+      de: "Der Server ist für diese App nicht eingerichtet",
+      es: "El servidor no está preparado para esta aplicación",
+      fr: "Le serveur n’est pas configuré pour cette application",
+      ar: "الخادم غير مهيأ لهذا التطبيق",
+    },
+    message: {
+      en: "Please tell your project host. Projects on this device still work.",
+      de: "Bitte informieren Sie die Projektleitung. Die Projekte auf diesem Gerät funktionieren weiter.",
+      es: "Avise al responsable del proyecto. Los proyectos de este dispositivo siguen funcionando.",
+      fr: "Veuillez prévenir le responsable du projet. Les projets de cet appareil fonctionnent toujours.",
+      ar: "يرجى إبلاغ مسؤول المشروع. المشاريع الموجودة على هذا الجهاز ما زالت تعمل.",
     },
   },
   device: {

@@ -13,6 +13,7 @@ export function browserDevice(): Device {
   return {
     ...expoDevice,
     files,
+    secrets: expoDevice.store,
     camera: browserCamera,
     microphone: browserMicrophone(files),
     locator: browserLocator,

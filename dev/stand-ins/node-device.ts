@@ -28,6 +28,7 @@ export function nodeDevice(): NodeDevice {
   let online = true;
   return {
     store: memoryStore(),
+    secrets: memoryStore(),
     files,
     microphone: nodeMicrophone(files),
     locator: nodeLocator(),

@@ -16,6 +16,13 @@ export interface SignedAttempt extends Attempt {
   readonly token: string;
 }
 
+interface Renewal {
+  /** `next-request` runs until it has succeeded once. `every-lapse` stays for good. */
+  readonly when: "next-request" | "every-lapse";
+  /** It calls `signIn`. A `lapsed` failure means that it can never succeed. */
+  run(): Promise<void>;
+}
+
 /** One account's own Firebase app, which never holds the token of another. */
 export interface AccountBackend {
   readonly userId: string;
@@ -24,6 +31,8 @@ export interface AccountBackend {
   readonly deadlineMs: number;
   /** True from the moment that the sign-in proves to have lapsed until the next one. */
   readonly lapsed: Signal<boolean>;
+  /** True while the last word from the server was that the account is disabled. */
+  readonly disabled: Signal<boolean>;
   functionUrl(name: FunctionName): string;
   /**
    * Runs one call to the server with a valid sign-in and a deadline, and throws only `Failure`.
@@ -33,6 +42,8 @@ export interface AccountBackend {
   /** The smallest signed call that there is. It has no deadline of its own. */
   ping(): Promise<unknown>;
   signIn(customToken: string): Promise<void>;
+  /** Sets how the account signs in to the server without asking for its password. */
+  renewWith(renewal: Renewal): void;
   signOut(): void;
   /** Frees the Firebase app. The stored sign-in stays. */
   close(): Promise<void>;
@@ -55,12 +66,15 @@ export function openAccountBackend(settings: BackendSettings, userId: string): A
   const functions = openFunctions(app, settings);
   const { deadlineMs = DEADLINE_MS } = settings;
   const lapsed = createSignal(false);
-  auth.onAuthStateChanged((user) => lapsed.set(user === null));
+  const disabled = createSignal(false);
+  let renewal: Renewal | undefined;
+  let renewing: Promise<void> | undefined;
+  auth.onAuthStateChanged((user) => lapsed.set(user === null && !renewal));
 
-  async function idToken(renew: boolean): Promise<string> {
+  async function idToken(refresh: boolean): Promise<string> {
     await auth.authStateReady();
     if (!auth.currentUser) throw new Failure("lapsed");
-    return auth.currentUser.getIdToken(renew);
+    return auth.currentUser.getIdToken(refresh);
   }
 
   const ping = () => httpsCallable(functions, FUNCTION_NAMES.projectProgress)({ projects: [] });
@@ -71,18 +85,41 @@ export function openAccountBackend(settings: BackendSettings, userId: string): A
     return answer.kind === "lapsed" || answer.kind === "refused" ? answer : denial;
   }
 
-  async function signed<T>(work: (token: string) => Promise<T>, renew = false): Promise<T> {
+  async function signed<T>(work: (token: string) => Promise<T>, refresh = false): Promise<T> {
     try {
-      return await work(await idToken(renew));
+      return await work(await idToken(refresh));
     } catch (error) {
       let failure = toFailure(error);
       if (failure.reason === "denied") failure = await explain(failure);
       if (failure.reason === "not-signed-in") {
         // After the clock was set, a token can look valid here and not there.
-        if (!renew) return signed(work, true);
+        if (!refresh) return signed(work, true);
         failure = new Failure("lapsed", { cause: failure });
       }
-      if (failure.kind === "lapsed") lapsed.set(true);
+      throw failure;
+    }
+  }
+
+  /** Requests that need a renewal at the same time share one. */
+  const renew = ({ run }: Renewal) => (renewing ??= run().finally(() => (renewing = undefined)));
+
+  async function signedOrRenewed<T>(work: (token: string) => Promise<T>): Promise<T> {
+    try {
+      if (renewal?.when === "next-request") await renew(renewal);
+      const result = await signed(work).catch(async (error: unknown) => {
+        if (toFailure(error).kind !== "lapsed" || !renewal) throw error;
+        await renew(renewal);
+        return signed(work);
+      });
+      if (disabled.get()) disabled.set(false);
+      return result;
+    } catch (error) {
+      const failure = toFailure(error);
+      if (failure.reason === "account-disabled") disabled.set(true);
+      if (failure.kind === "lapsed") {
+        renewal = undefined;
+        lapsed.set(true);
+      }
       throw failure;
     }
   }
@@ -92,6 +129,7 @@ export function openAccountBackend(settings: BackendSettings, userId: string): A
     db,
     deadlineMs,
     lapsed,
+    disabled,
     functions,
     ping,
     functionUrl: (name) => functionUrl(settings, name),
@@ -99,7 +137,7 @@ export function openAccountBackend(settings: BackendSettings, userId: string): A
     request: (work, options) =>
       withDeadline(
         (attempt) =>
-          signed((token) => {
+          signedOrRenewed((token) => {
             // The token came after the caller was told of a timeout, so nothing may go out now.
             if (attempt.signal.aborted) throw new Failure("cancelled");
             return work({ ...attempt, token });
@@ -109,6 +147,13 @@ export function openAccountBackend(settings: BackendSettings, userId: string): A
 
     async signIn(customToken) {
       await withDeadline(() => signInWithCustomToken(auth, customToken), { deadlineMs });
+      if (renewal?.when === "next-request") renewal = undefined;
+      disabled.set(false);
+      lapsed.set(false);
+    },
+
+    renewWith(next) {
+      renewal = next;
       lapsed.set(false);
     },
 

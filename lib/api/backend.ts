@@ -10,7 +10,7 @@ import { withDeadline } from "./deadline";
 import { openApp, openFunctions } from "./firebase-app";
 import { readReply } from "./http";
 
-interface Backend {
+export interface Backend {
   issueToken(login: Login): Promise<IssueTokenReply>;
   forAccount(userId: string): AccountBackend;
 }

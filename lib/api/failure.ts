@@ -18,7 +18,16 @@ type FailureKind =
 
 /** Our functions' own word for a refusal, or `denied` from the rules, which give no reason. */
 export type FailureReason =
-  Refusal["reason"] | "denied" | "timeout" | "web-page" | "too-large" | "damaged" | "not-https";
+  | Refusal["reason"]
+  | "denied"
+  | "timeout"
+  | "web-page"
+  | "too-large"
+  | "damaged"
+  | "not-https"
+  | "not-deployed"
+  | "password-outdated"
+  | "wrong-offline";
 
 interface FailureDetails {
   readonly reason?: FailureReason;
@@ -56,13 +65,21 @@ const SDK_CODES: Readonly<Record<string, readonly [FailureKind, FailureReason?]>
   "not-found": ["refused", "not-found"],
 };
 
-/**
- * A function's status is the same for no network, a proxy and a crash. Only the marker in
- * `details` shows that our server was reached.
- */
-export function failureOfReply(details: unknown, cause?: unknown): Failure {
+/** Status 511 is left out, because a Wi-Fi network asks for its login with it. */
+export const isServerTrouble = (status: number) =>
+  status === 429 || (status >= 500 && status !== 511);
+
+/** Google answers with a page of its own for a function that is missing, has crashed or is busy. */
+export function failureOfGooglePage(status: number, cause?: unknown): Failure | undefined {
+  if (status === 404) return new Failure("server", { reason: "not-deployed", cause });
+  return isServerTrouble(status) ? new Failure("server", { cause }) : undefined;
+}
+
+/** Only the marker in `details` shows that one of our functions wrote the reply. */
+export function failureOfReply(status: number, details: unknown, cause?: unknown): Failure {
   const refusal = readRefusal(details);
-  if (!refusal) return new Failure("connection", { cause });
+  if (!refusal) return failureOfGooglePage(status, cause) ?? new Failure("connection", { cause });
+  if (refusal.disabled) return new Failure("refused", { reason: "account-disabled", cause });
   if (refusal.reason === "server-fault") return new Failure("server", { ...refusal, cause });
   if (refusal.reason === "sign-in-lapsed") return new Failure("lapsed", { ...refusal, cause });
   return new Failure("refused", { ...refusal, cause });
@@ -73,7 +90,9 @@ export function toFailure(cause: unknown): Failure {
   if (cause instanceof FunctionsError) {
     // Firebase turns a bad token down before our function runs, so that reply has no marker.
     const badToken = cause.code === "functions/unauthenticated" && { reason: "not-signed-in" };
-    return failureOfReply(cause.details ?? badToken, cause);
+    // The code is the same for a 500 and for no network. The SDK puts the status in the message.
+    const status = Number(/\[(\d+)\]$/.exec(cause.message)?.[1]);
+    return failureOfReply(status, cause.details ?? badToken, cause);
   }
   if (cause instanceof FirebaseError) {
     const [kind, reason] = SDK_CODES[cause.code] ?? ["server"];

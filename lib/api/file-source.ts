@@ -4,8 +4,8 @@ import { projectFileQuery } from "@/lib/protocol/project-file";
 
 import type { AccountBackend } from "./account-backend";
 import { withDeadline, type Attempt } from "./deadline";
-import { Failure } from "./failure";
-import { contentTypeOf, fetchOrFail, isServerTrouble, overNetwork } from "./http";
+import { Failure, isServerTrouble } from "./failure";
+import { contentTypeOf, fetchOrFail, overNetwork } from "./http";
 
 export interface FileFacts {
   /** The same text means the same bytes. Null when the server gives no way to tell. */

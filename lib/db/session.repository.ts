@@ -4,9 +4,13 @@ import type { IssueTokenReply } from "@/lib/protocol/login";
 import { deviceKey } from "./account-scope";
 import { recordKind, storedRecord } from "./record";
 
+export type Identity = Readonly<Omit<IssueTokenReply, "token">>;
+
 /** Who is signed in on this device. It holds neither password nor token. */
-export interface Session extends Readonly<Omit<IssueTokenReply, "token">> {
+export interface Session extends Identity {
   readonly signedInAt: number;
+  /** The user signed in offline, and the server has not accepted them since. */
+  readonly unconfirmed?: boolean;
 }
 
 const SESSION_RECORD = recordKind<Session>();

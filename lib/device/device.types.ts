@@ -27,6 +27,8 @@ export interface Clock {
 /** What services need of a device. Tests in Node hand in this much. */
 export interface DeviceCore {
   readonly store: KeyValueStore;
+  /** The system's keychain, for short values that may be lost. Keys hold letters, digits and "-". */
+  readonly secrets: Omit<KeyValueStore, "getAllKeys">;
   readonly files: FileStore;
   readonly connectivity: Connectivity;
   readonly clock: Clock;

@@ -5,6 +5,12 @@ import { getAndroidId, getIosIdForVendorAsync } from "expo-application";
 import Constants from "expo-constants";
 import { randomUUID } from "expo-crypto";
 import { openSettings } from "expo-linking";
+import {
+  AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
+  deleteItemAsync,
+  getItemAsync,
+  setItemAsync,
+} from "expo-secure-store";
 import { AppState, Platform } from "react-native";
 
 import type { Device } from "./device.types";
@@ -22,6 +28,12 @@ AppState.addEventListener("change", (state) => state === "active" && void NetInf
 
 export const expoDevice: Device = {
   store: AsyncStorage,
+  secrets: {
+    getItem: (key) => getItemAsync(key),
+    setItem: (key, value) =>
+      setItemAsync(key, value, { keychainAccessible: AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY }),
+    removeItem: (key) => deleteItemAsync(key),
+  },
   files: expoFileStore,
   connectivity: {
     watch: (listener) => NetInfo.addEventListener((state) => listener(state.isConnected !== false)),

@@ -29,6 +29,13 @@ export function nameKey(name: string): string {
   return name.trim().normalize("NFC").toLowerCase();
 }
 
+/** One text for all the spellings of an account's name. */
+export function accountKey(
+  name: Pick<IssueTokenReply, "licensee" | "company" | "userName">,
+): string {
+  return JSON.stringify([name.licensee, nameKey(name.company), nameKey(name.userName)]);
+}
+
 /**
  * The values of a project's `company` that the rules let this account query: the published form,
  * and the host's own spelling, which is what they type into the console.

@@ -1,13 +1,25 @@
 import { toFailure } from "@/lib/api/failure";
 
+/** `spaces`: it has one at either end. `outdated`: it used to be right. `offline`: no server saw it. */
+export type PasswordHint = "spaces" | "outdated" | "offline";
+
 export type SignInProblem =
-  | { readonly kind: "refused" | "connection" | "server" | "device" }
+  | { readonly kind: "refused"; readonly hint?: PasswordHint }
+  | { readonly kind: "disabled" | "connection" | "server" | "not-deployed" | "device" }
   | { readonly kind: "throttled"; readonly retryAfterSec: number };
 
-/** Only the server's own word makes it wrong login data; any other refusal is its fault. */
-export function signInProblem(error: unknown): SignInProblem {
+/** Only a refusal of the login itself is called wrong login data. Any other is the server's fault. */
+export function signInProblem(error: unknown, password: string): SignInProblem {
   const { kind, reason, retryAfterSec = 1 } = toFailure(error);
-  if (reason === "login-refused") return { kind: "refused" };
+  const refused = (hint?: PasswordHint): SignInProblem => ({
+    kind: "refused",
+    hint: password === password.trim() ? hint : "spaces",
+  });
+  if (reason === "login-refused") return refused();
+  if (reason === "password-outdated") return refused("outdated");
+  if (reason === "wrong-offline") return refused("offline");
+  if (reason === "account-disabled") return { kind: "disabled" };
   if (reason === "login-throttled") return { kind: "throttled", retryAfterSec };
+  if (reason === "not-deployed") return { kind: reason };
   return { kind: kind === "connection" || kind === "device" ? kind : "server" };
 }

@@ -31,9 +31,9 @@ export async function openTablet() {
   let runtime, services, store;
   const account = () => services.account();
 
-  async function launch({ deadlineMs = undefined } = {}) {
+  async function launch({ deadlineMs = undefined, demoLogin = undefined } = {}) {
     await services?.close();
-    runtime = createRuntime({ device, backend: { ...backend, deadlineMs } });
+    runtime = createRuntime({ device, backend: { ...backend, deadlineMs }, demoLogin });
     ({ services, store } = runtime);
     await runtime.start();
   }

@@ -22,7 +22,8 @@ interface Run {
 
 function stopOf(error: unknown): UpdateStop {
   const { kind, reason } = toFailure(error);
-  if (reason === "timeout" || reason === "account-disabled") return reason;
+  if (reason === "timeout" || reason === "account-disabled" || reason === "not-deployed")
+    return reason;
   return kind === "refused" ? "server" : kind;
 }
 

@@ -55,7 +55,14 @@ export interface ProjectUpdate {
 
 /** Why an update as a whole did not run to its end. */
 export type UpdateStop =
-  "cancelled" | "connection" | "timeout" | "lapsed" | "account-disabled" | "server" | "device";
+  | "cancelled"
+  | "connection"
+  | "timeout"
+  | "lapsed"
+  | "account-disabled"
+  | "server"
+  | "not-deployed"
+  | "device";
 
 export interface UpdateState {
   /** While "listing", the projects are not known yet. */
