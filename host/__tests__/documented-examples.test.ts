@@ -42,9 +42,9 @@ function withExample(parts) {
   };
 }
 
-test("each of the 128 functions has a section with an example", () => {
+test("each of the 134 functions has a section with an example", () => {
   const numbers = FUNCTIONS.filter((text) => text.includes("```")).map((text) => parseInt(text));
-  expect(numbers).toEqual(Array.from({ length: 128 }, (_, at) => at + 1));
+  expect(numbers).toEqual(Array.from({ length: 134 }, (_, at) => at + 1));
 });
 
 test.each(

@@ -139,7 +139,7 @@ export function createExpressions(tree: FormTree, lists: ChoiceLists, findings: 
       kind,
       isWhole,
       formula: word(node.id),
-      codes: codes && node.type.orOther ? new Set([...codes, "other"]) : codes,
+      codes: codes && tree.offersOther(node) ? new Set([...codes, "other"]) : codes,
     };
   }
 

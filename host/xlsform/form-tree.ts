@@ -179,5 +179,17 @@ export function buildTree(rows: readonly FormRow[], findings: Findings) {
   const chosenFrom = new Set(
     nodes.map(({ type }) => /^\$\{(.+)\}$/.exec(type.lists[0] ?? "")?.[1]),
   );
-  return { nodes, chosenFrom, top: nodes.filter(({ parent }) => !parent), byName, ids };
+  // ODK adds "other" to the list itself, so every question with that list offers it.
+  const withOther = new Set(
+    nodes.filter(({ type }) => type.orOther).map(({ type }) => type.lists[0]),
+  );
+  const offersOther = ({ type }: FormNode) => withOther.has(type.lists[0]);
+  return {
+    nodes,
+    chosenFrom,
+    offersOther,
+    top: nodes.filter(({ parent }) => !parent),
+    byName,
+    ids,
+  };
 }

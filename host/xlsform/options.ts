@@ -120,7 +120,7 @@ function offered(
 
     const { list } = source;
     const other =
-      node.type.orOther && !list.codes.has("other")
+      tree.offersOther(node) && !list.codes.has("other")
         ? [{ code: "other", label: usualText(conversion, "otherOption"), anchor: true }]
         : [];
     if (list.repeatsCodes && written) {

@@ -144,7 +144,7 @@ export function readPages(conversion: Conversion) {
       if (!repeats) return;
       // A loop that only calculates needs a page, which is never shown.
       inner.pages.push(tree.ids.take(`${id}_page`));
-      pages.push({ id: inner.pages[0] });
+      pages.push(places.from(row, { id: inner.pages[0] }));
     }
     let showIf = conditionText(relevanceOf(node));
     if (repeats && showIf?.includes(`${id}.round`)) {

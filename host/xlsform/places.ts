@@ -53,7 +53,7 @@ export function createPlaces() {
       for (const key of path) {
         part = childAt(part, key);
         const partRow = part instanceof Object ? rows.get(part) : undefined;
-        [row, keys] = partRow ? [partRow, []] : [row, [...keys, String(key)]];
+        [row, keys] = partRow ? [partRow, []] : [row, [...keys, ...String(key).split(".")]];
       }
       const columns = [
         keys.slice(0, 2).join("."),

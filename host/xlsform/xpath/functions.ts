@@ -64,13 +64,10 @@ function writtenText({ constant: written }: Value, what: string): string {
   return written;
 }
 
-const ofNumbers =
+const ofNumber =
   (name: string, isWhole = false): OdkFunction =>
-  ({ arg, args }) =>
-    number(
-      calculated(name, ...[arg(0), ...args.slice(1)].map(numberOf)),
-      isWhole && args.length === 1,
-    );
+  ({ arg }) =>
+    number(calculated(name, numberOf(arg(0))), isWhole);
 
 /** Our own aggregates pass over a blank. In ODK one blank leaves them without a result. */
 const aggregate =
@@ -164,7 +161,9 @@ export const ODK_FUNCTIONS: Readonly<Record<string, OdkFunction>> = {
   },
   "jr:choice-name"({ arg, listOf }) {
     const row = arg(1).row ?? writtenText(arg(1), "the question").replace(/^.*[{/]|[}\s]/g, "");
-    return text(calculated("lookup", listOf(row), asText(arg(0)), literal("label")));
+    const label = calculated("lookup", listOf(row), asText(arg(0)), literal("label"));
+    // The choice that `or_other` adds is in no list.
+    return text(arg(0).codes?.has("other") ? orElse(label, asText(arg(0))) : label);
   },
   "jr:itext": ({ arg }) => text(asText(arg(0))),
 
@@ -178,11 +177,15 @@ export const ODK_FUNCTIONS: Readonly<Record<string, OdkFunction>> = {
   min: aggregate("min"),
   max: aggregate("max"),
 
-  ...Object.fromEntries(SAME_NAME.map((name) => [name, ofNumbers(name)])),
-  int: ofNumbers("trunc", true),
-  floor: ofNumbers("floor", true),
-  ceiling: ofNumbers("ceil", true),
-  round: ofNumbers("round", true),
+  ...Object.fromEntries(SAME_NAME.map((name) => [name, ofNumber(name)])),
+  int: ofNumber("trunc", true),
+  floor: ofNumber("floor", true),
+  ceiling: ofNumber("ceil", true),
+  round: ({ arg, args: [, decimals] }) =>
+    number(
+      calculated("round", numberOf(arg(0)), ...(decimals ? [numberOf(decimals)] : [])),
+      !decimals,
+    ),
   pow: ({ arg }) => number(calculated("power", numberOf(arg(0)), numberOf(arg(1)))),
   log10: ({ arg }) =>
     number(arithmetic("/", calculated("log", numberOf(arg(0))), call("log", literal(10)))),

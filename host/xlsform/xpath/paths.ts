@@ -49,10 +49,7 @@ function named(name: string, site: Site): Selection {
 
 function childOf(selection: Selection, name: string, { tree }: Site): Selection {
   const node = (selection.node?.children ?? tree.top).find((child) => child.name === name);
-  if (!node)
-    throw new Unconvertible(
-      `"${name}" is no row here; write a row as \${${name}}, and a text in quotes`,
-    );
+  if (!node) throw new Unconvertible(`the path leads to no row "${name}"`);
   return {
     ...selection,
     node,
@@ -163,6 +160,11 @@ export function valueOfSelection(selection: Selection, site: Site): Value {
   if (open.length > 0 && picks.length > 0)
     throw new Unconvertible("it takes one round of a repeat, and all rounds of another");
   const current = repeatsOf(site.node);
+  for (const repeat of repeatsOf(node).filter((one) => !current.includes(one))) {
+    if (repeat.order >= site.before)
+      throw new Unconvertible(`the repeat ${repeat.name} comes later`);
+    site.reach.order = Math.max(site.reach.order, repeat.order);
+  }
   const isInside = open.some((repeat) => current.includes(repeat));
   // Earlier rounds have answered the questions that are still to come in this one.
   const readsOtherRounds =
@@ -187,6 +189,17 @@ export function valueOfSelection(selection: Selection, site: Site): Value {
 const startOf = (path: XPath): XPath => ("of" in path ? startOf(path.of) : path);
 
 export function valueOfPath(path: XPath, site: Site): Value {
+  const rowsHere = (site.here ?? site).node?.children ?? site.tree.top;
+  if (
+    path.kind === "child" &&
+    path.of.kind === "here" &&
+    !rowsHere.some(({ name }) => name === path.name)
+  ) {
+    site.warn(
+      `${path.name} alone stands for nothing; write a row as \${${path.name}}, and a text in quotes`,
+    );
+    return { kind: "text", formula: BLANK, isAbsentWhenBlank: true };
+  }
   const selection = select(path, site);
   const value = valueOfSelection(selection, site);
   const { judging, node } = site;
