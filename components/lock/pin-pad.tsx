@@ -54,7 +54,7 @@ export function PinPad({ prompt, error, disabled, onEntered, footer }: PinPadPro
   );
 
   return (
-    <View style={[styles.pad, sideBySide && styles.row]}>
+    <View style={[styles.pad, sideBySide && styles.sideBySide]}>
       <View style={[styles.status, sideBySide && styles.half]}>
         <View
           accessible
@@ -113,6 +113,7 @@ export function PinPad({ prompt, error, disabled, onEntered, footer }: PinPadPro
 const styles = StyleSheet.create({
   pad: { alignItems: "center", gap: space.sm },
   row: { flexDirection: "row", gap: space.sm },
+  sideBySide: { flexDirection: "row", gap: space.xl },
   half: { flex: 1 },
   status: { alignItems: "center", gap: space.md },
   dots: { flexDirection: "row", gap: space.lg, paddingTop: space.sm },

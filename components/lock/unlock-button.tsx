@@ -13,7 +13,7 @@ import { PinPad } from "./pin-pad";
 import { PinSheet } from "./pin-sheet";
 
 /** The only way out of a locked screen. */
-export function UnlockButton({ disabled }: { readonly disabled?: boolean }) {
+export function UnlockButton() {
   const { colors } = useTheme();
   const { lock } = useServices().account();
   const [step, setStep] = useState<"closed" | "asking" | "accepted">("closed");
@@ -43,7 +43,6 @@ export function UnlockButton({ disabled }: { readonly disabled?: boolean }) {
         icon="lock-closed"
         label={wording.unlock}
         color={colors.textMuted}
-        disabled={disabled}
         onPress={open}
       />
       <PinSheet

@@ -48,7 +48,7 @@ export function HeaderActions({ interview, onPause }: HeaderActionsProps) {
         <Action icon="language" label={phrases("language")} onPress={() => open("language")} />
       )}
       {locked ? (
-        <UnlockButton disabled={taken} />
+        <UnlockButton />
       ) : (
         <>
           <Action icon="pause-circle-outline" label={phrases("pause")} onPress={onPause} />

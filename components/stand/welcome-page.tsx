@@ -18,6 +18,9 @@ import { languageName } from "@/utils/language-name";
 
 import type { ProjectDesign } from "./use-project-design";
 
+/** More languages than this stand in two columns. */
+const ONE_COLUMN = 3;
+
 interface WelcomePageProps {
   readonly design: ProjectDesign;
   /** No further interview can start. */
@@ -81,14 +84,18 @@ function Welcome(props: WelcomePageProps & { readonly onChooseLanguage: (code: s
           {languages.length > 1 && (
             <View role="radiogroup" aria-label={phrases("language")} style={styles.languages}>
               {languages.map((code) => (
-                <OptionRow
-                  compact
+                <View
                   key={code}
-                  code={code}
-                  label={languageName(code)}
-                  chosen={code === language}
-                  onChoose={onChooseLanguage}
-                />
+                  style={languages.length > ONE_COLUMN ? styles.halfRow : styles.wholeRow}
+                >
+                  <OptionRow
+                    compact
+                    code={code}
+                    label={languageName(code)}
+                    chosen={code === language}
+                    onChoose={onChooseLanguage}
+                  />
+                </View>
               ))}
             </View>
           )}
@@ -119,5 +126,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.round,
   },
   actions: { gap: space.lg, width: "100%", maxWidth: maxWidth.form },
+  wholeRow: { width: "100%" },
+  halfRow: { flexGrow: 1, flexBasis: "40%" },
   languages: { flexDirection: "row", flexWrap: "wrap", gap: space.sm },
 });
