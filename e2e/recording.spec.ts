@@ -27,15 +27,14 @@ function watchMicrophone(page) {
     const { start } = MediaRecorder.prototype;
     MediaRecorder.prototype.start = function (chunkMs) {
       microphone.started = new Promise((done) => this.addEventListener("start", () => done(null)));
-      this.addEventListener(
-        "dataavailable",
-        (event) => {
-          if (microphone.givesNoBytes) Object.defineProperty(event, "data", { value: new Blob() });
-        },
-        { capture: true },
-      );
       start.call(this, chunkMs);
     };
+    const data = Object.getOwnPropertyDescriptor(BlobEvent.prototype, "data");
+    Object.defineProperty(BlobEvent.prototype, "data", {
+      get() {
+        return microphone.givesNoBytes ? new Blob() : data.get.call(this);
+      },
+    });
     const open = navigator.mediaDevices.getUserMedia.bind(navigator.mediaDevices);
     navigator.mediaDevices.getUserMedia = async (wanted) => {
       const stream = await open(wanted);

@@ -11,7 +11,8 @@ export const browserLocator: Locator = {
       ({ coords: { latitude, longitude, accuracy } }) =>
         listener({ latitude, longitude, accuracyM: accuracy, mocked: false, at: Date.now() }),
       null,
-      { enableHighAccuracy: true },
+      // Otherwise a second watch would get nothing until the position changes.
+      { enableHighAccuracy: true, maximumAge: Infinity },
     );
     return () => navigator.geolocation.clearWatch(watch);
   },

@@ -25,6 +25,9 @@ function createLevelMeter(stream: MediaStream) {
 
 /** Appends WebM to the file in timed chunks. expo-audio's web recorder gives nothing until it stops. */
 export function browserMicrophone(files: FileStore): Microphone {
+  /** Decoding is slow, so only a file that was cut short is measured that way. */
+  const closedLengths = new Map<string, number>();
+
   async function open(path: string, { bitRate }: RecordingQuality): Promise<Recording> {
     const stream = await navigator.mediaDevices.getUserMedia({ audio: true });
     const recorder = new MediaRecorder(stream, {
@@ -58,10 +61,12 @@ export function browserMicrophone(files: FileStore): Microphone {
       },
       async close() {
         recorder.stop();
+        stopwatch.pause();
         await stopped;
         stream.getTracks().forEach((track) => track.stop());
         void meter.close();
         await written;
+        closedLengths.set(path, Math.round(stopwatch.elapsedMs()));
       },
     };
   }
@@ -79,6 +84,6 @@ export function browserMicrophone(files: FileStore): Microphone {
     contentType: CONTENT_TYPE,
     open,
     recover: async () => undefined,
-    lengthMs: (path) => lengthMs(path).catch(() => 0),
+    lengthMs: async (path) => closedLengths.get(path) ?? lengthMs(path).catch(() => 0),
   };
 }

@@ -216,25 +216,25 @@ test("every answer of every type in the samples reaches a column", async () => {
       JSON.parse(readFileSync(path.join(ROOT, "samples", name, "questionnaire.json"), "utf8")),
     );
     const layout = createLayout([{ contentHash: "hash", project }]);
+    const parts = [layout, layout.personal()];
 
     for (let seed = 1; seed <= 12; seed++) {
       const interview = { ...randomInterview(project, seed), interviewer: "anna" };
-      const { rows, unplaced } = layout.read(interview, (mediaId) => mediaId);
-      const filled = rows.flatMap(([table, row]) =>
-        layout.tables
-          .find(({ name }) => name === table)
-          .fields.filter((_, index) => typeof row[index] !== "object")
-          .flatMap((field) => field.question ?? []),
-      );
+      const filled = parts.flatMap(({ read, tables }) => {
+        const { rows, unplaced } = read(interview, (mediaId) => mediaId);
+        expect(unplaced).toEqual([]);
+        return rows.flatMap(([table, row]) =>
+          tables
+            .find(({ name }) => name === table)
+            .fields.filter((_, index) => typeof row[index] !== "object")
+            .flatMap((field) => field.question ?? []),
+        );
+      });
 
-      expect(unplaced).toEqual([]);
       expect(filled.map(({ id }) => id)).toEqual(
         expect.arrayContaining(
           interview.answers
-            .filter(
-              ({ value, questionId }) =>
-                value !== null && layout.filter.partOf(questionId) === "data",
-            )
+            .filter(({ value }) => value !== null)
             .map(({ questionId }) => questionId),
         ),
       );

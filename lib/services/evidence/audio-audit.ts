@@ -47,6 +47,8 @@ export function createAudioAudit(options: AudioAuditOptions) {
   const consent = createSignal<ConsentState>(stored && !stored.withdrawn ? "given" : "none");
   const drawn = Boolean(run.auditStatus()?.drawn);
   let withdrawn = stored?.withdrawn ?? false;
+  /** After a withdrawal the old answer is no consent. Only a new answer is. */
+  let answerCounts = !withdrawn;
   let everGiven = stored !== undefined;
   let permissionAsked = false;
   let absence: Absence | null = "paused";
@@ -58,6 +60,7 @@ export function createAudioAudit(options: AudioAuditOptions) {
 
   function withdraw() {
     withdrawn = true;
+    answerCounts = false;
     consentingPage = null;
     consent.set("none");
     void recorder.erase(auditPageOf(run.page()));
@@ -67,7 +70,7 @@ export function createAudioAudit(options: AudioAuditOptions) {
     const page = run.page();
     // Going back also makes the condition false, but only an answer changes the consent.
     const changedByAnswer = page.key === before.page.key && consents !== before.consents;
-    if (changedByAnswer && consents) withdrawn = false;
+    if (changedByAnswer && consents) answerCounts = true;
     if (changedByAnswer && !consents && consent.get() === "given") {
       consentingPage = before.page;
       consent.set("withdrawing");
@@ -76,8 +79,9 @@ export function createAudioAudit(options: AudioAuditOptions) {
 
     const isFinal = pastConsent || run.ending() !== null;
     if (isFinal && !consents && consent.get() !== "none") withdraw();
-    if (pastConsent && consents && !withdrawn && consent.get() === "none") {
+    if (pastConsent && consents && answerCounts && consent.get() === "none") {
       everGiven = true;
+      withdrawn = false;
       consent.set("given");
     }
   }
