@@ -160,8 +160,14 @@ service cloud.firestore {
             && isWithin(data.utcOffsetMin, 1440);
         }
 
+        function wasErased() {
+          return exists(/databases/$(database)/documents/projects/$(projectId)/erasures/$(interviewId));
+        }
+
         allow create, update: if isSentByOwner(request.resource.data, interviewId)
-          && (resource == null ? isInterview(request.resource.data) : isRepeat(request.resource.data));
+          && (resource == null
+            ? isInterview(request.resource.data) && !wasErased()
+            : isRepeat(request.resource.data));
 
         match /media/{mediaId} {
           function belongsToMyInterview() {

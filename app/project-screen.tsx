@@ -8,6 +8,7 @@ import { ProjectCover } from "@/components/projects/project-cover";
 import { ProjectProblemNotice } from "@/components/projects/project-problem-notice";
 import { ProjectProgress } from "@/components/projects/project-progress";
 import { QuotaCells } from "@/components/projects/quota-cells";
+import { RejectedInterviews } from "@/components/projects/rejected-interviews";
 import { Screen } from "@/components/shared/screen";
 import { TwoPanes } from "@/components/shared/two-panes";
 import { SelfCompletionButton } from "@/components/stand/self-completion-button";
@@ -56,6 +57,7 @@ function ProjectDetail({ project, navigation }: ProjectDetailProps) {
               projectId={projectId}
               onResume={(interviewId) => navigation.navigate("Runner", { projectId, interviewId })}
             />
+            <RejectedInterviews projectId={projectId} />
           </>
         }
         second={

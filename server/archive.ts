@@ -18,12 +18,15 @@ export async function archiveContent(
   const doc = db.doc(paths.archived(projectId, hash));
   const spare = db.collection(paths.spareCopies(projectId)).doc(hash);
   const [kept, keptSpare] = await db.getAll(doc, spare, { fieldMask: ["archive"] });
-  const archivedAt = kept?.get("archive.archivedAt") ?? FieldValue.serverTimestamp();
+  // The export names its columns in the order in which versions first reached the field.
+  const isFirstFielded = fielded && kept?.get("archive.fielded") !== true;
+  const earlier = isFirstFielded ? undefined : kept?.get("archive.archivedAt");
+  const archivedAt = earlier ?? FieldValue.serverTimestamp();
   const copy = { ...document, archive: { formatVersion: 1, archivedAt, fielded } };
 
   if (!kept?.exists) await doc.set(copy);
-  else if (fielded && kept.get("archive.fielded") !== true)
-    await doc.update({ "archive.fielded": true });
+  else if (isFirstFielded)
+    await doc.update({ "archive.fielded": true, "archive.archivedAt": archivedAt });
   // Deleting a project in the console also deletes its archive, while interviews may still arrive.
   if (fielded && !keptSpare?.exists) await spare.set(copy);
   return hash;

@@ -16,6 +16,7 @@ import { interviewsSlice } from "./interviews.slice";
 import { linkAccount } from "./link-account";
 import { lockChanged, lockSlice } from "./lock.slice";
 import { projectsSlice } from "./projects.slice";
+import { rejectionsChanged, rejectionsSlice } from "./rejections.slice";
 import { sessionSlice } from "./session.slice";
 import { settingsSlice } from "./settings.slice";
 import { syncSlice } from "./sync.slice";
@@ -25,6 +26,7 @@ const reducer = combineSlices(
   sessionSlice,
   projectsSlice,
   interviewsSlice,
+  rejectionsSlice,
   syncSlice,
   settingsSlice,
   lockSlice,
@@ -56,6 +58,7 @@ export function createStore(services: Services) {
     effect() {
       const link = linkAccount(store, services.account());
       link.mirror(link.account.lock.state, lockChanged);
+      link.mirror(link.account.notices.rejections, rejectionsChanged);
       followProjects(link);
       followSync(link, store.dispatch);
     },

@@ -16,8 +16,16 @@ import { interviewsWording as wording } from "@/constants/wording/interviews";
 import { SEND_PROBLEMS } from "@/constants/wording/send-problems";
 import { useTheme } from "@/contexts/theme-context";
 import type { InterviewSummary } from "@/lib/db/interview.types";
+import { useAppSelector } from "@/store/hooks";
+import { selectRejection } from "@/store/rejections.slice";
 
-import { interviewDetails, interviewName, interviewPills, STATE_LOOKS } from "./interview-facts";
+import {
+  interviewDetails,
+  interviewName,
+  interviewPills,
+  REJECTED_LOOK,
+  STATE_LOOKS,
+} from "./interview-facts";
 import { SwipeToDelete } from "./swipe-to-delete";
 
 interface InterviewCardProps {
@@ -35,18 +43,26 @@ export function InterviewCard({ interview, now, onOpen, onDelete, onRetry }: Int
   const { state, cause } = interview;
   const name = interviewName(interview, now);
   const details = interviewDetails(interview, now);
-  const pills = interviewPills(interview);
+  const rejection = useAppSelector((root) => selectRejection(root, interview.id));
+  const pills = interviewPills(interview, Boolean(rejection));
   const verb = state === "in_progress" ? wording.resume : wording.review;
 
   const card = (
     <Card testID="interview-card" style={styles.card}>
       <Touchable
-        aria-label={[`${verb} ${name}`, ...pills.map(({ label }) => label), details].join(", ")}
+        aria-label={[
+          `${verb} ${name}`,
+          ...pills.map(({ label }) => label),
+          details,
+          rejection?.reason,
+        ]
+          .filter(Boolean)
+          .join(", ")}
         onPressIn={() => (swiped.current = false)}
         onPress={() => swiped.current || onOpen(interview)}
         style={styles.main}
       >
-        <IconBadge {...STATE_LOOKS[state]} />
+        <IconBadge {...(rejection ? REJECTED_LOOK : STATE_LOOKS[state])} />
         <View style={styles.body}>
           <View style={state !== "sent" && styles.besideDelete}>
             <Text variant="strong" numberOfLines={3}>
@@ -61,6 +77,11 @@ export function InterviewCard({ interview, now, onOpen, onDelete, onRetry }: Int
               <Pill key={pill.label} {...pill} />
             ))}
           </PillRow>
+          {rejection && (
+            <Text variant="support" color={colors.danger.ink} numberOfLines={3}>
+              {rejection.reason}
+            </Text>
+          )}
         </View>
       </Touchable>
       {state === "error" && cause ? (

@@ -6,6 +6,7 @@ import {
   outcomeLabels,
   stateLabels,
 } from "@/constants/wording/interviews";
+import { rejectionWording } from "@/constants/wording/rejections";
 import type { InterviewState, InterviewSummary } from "@/lib/db/interview.types";
 import type { Outcome } from "@/lib/engine";
 import { isAuditFile } from "@/lib/protocol/evidence";
@@ -18,6 +19,7 @@ export const STATE_LOOKS: Record<InterviewState, { icon: IconName; tone: Tone }>
 };
 
 export const PRACTICE_LOOK = { icon: "school-outline", tone: "brand" } as const;
+export const REJECTED_LOOK = { icon: "close-circle", tone: "danger" } as const;
 
 const OUTCOME_ICONS: Record<Outcome, IconName> = {
   complete: "checkmark",
@@ -27,7 +29,10 @@ const OUTCOME_ICONS: Record<Outcome, IconName> = {
 };
 
 /** The answer that names the interview, or else when it began. */
-export function interviewName({ label, startedAt }: InterviewSummary, now: number): string {
+export function interviewName(
+  { label, startedAt }: Pick<InterviewSummary, "label" | "startedAt">,
+  now: number,
+): string {
   return label ?? formatMoment(startedAt, now);
 }
 
@@ -54,12 +59,13 @@ export function kindPills({ outcome, practice }: InterviewSummary): PillProps[] 
 }
 
 /** Where the interview stands in sending, how it ended, and what is special about it. */
-export function interviewPills(interview: InterviewSummary): PillProps[] {
+export function interviewPills(interview: InterviewSummary, isRejected: boolean): PillProps[] {
   const { state, hasNote } = interview;
   const pills: PillProps[] = [
     { label: stateLabels[state], tone: STATE_LOOKS[state].tone },
     ...kindPills(interview),
   ];
+  if (isRejected) pills.unshift({ label: rejectionWording.rejected, tone: REJECTED_LOOK.tone });
   if (hasNote) pills.push({ label: wording.note, icon: "create-outline" });
   return pills;
 }

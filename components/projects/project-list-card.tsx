@@ -1,5 +1,6 @@
 import { StyleSheet, View } from "react-native";
 
+import { REJECTED_LOOK } from "@/components/interviews/interview-facts";
 import { Monogram } from "@/components/shared/monogram";
 import { Card, Icon, Pill, PillRow, Text, type PillProps } from "@/components/ui";
 import { iconSize, space } from "@/constants/tokens";
@@ -8,10 +9,13 @@ import { newsWording } from "@/constants/wording/project-news";
 import { describeProjectProblem } from "@/constants/wording/project-problems";
 import { describeFigure, projectsWording as wording } from "@/constants/wording/projects";
 import { quotaWording } from "@/constants/wording/quota";
+import { rejectionWording } from "@/constants/wording/rejections";
 import { startBlockLabel } from "@/constants/wording/start-blocks";
 import { useTheme } from "@/contexts/theme-context";
 import { useProjectStatus, type ProjectStatus } from "@/hooks/use-project-status";
 import type { ProjectCard } from "@/lib/db/project.types";
+import { useAppSelector } from "@/store/hooks";
+import { selectRejectionsIn } from "@/store/rejections.slice";
 
 import { ProjectProblemNotice } from "./project-problem-notice";
 import { QuotaBar } from "./quota-bar";
@@ -21,7 +25,11 @@ interface ProjectListCardProps {
   readonly onOpen: (projectId: string) => void;
 }
 
-function factsOf({ snapshot, unreadNotes }: ProjectCard, status: ProjectStatus): PillProps[] {
+function factsOf(
+  { snapshot, unreadNotes }: ProjectCard,
+  status: ProjectStatus,
+  rejected: number,
+): PillProps[] {
   const { block, counts, lastSyncAt, now } = status;
   const facts: PillProps[] = [];
   if (block) facts.push({ label: startBlockLabel(block), icon: "lock-closed", tone: "brand" });
@@ -37,6 +45,9 @@ function factsOf({ snapshot, unreadNotes }: ProjectCard, status: ProjectStatus):
       icon: "pause",
       tone: "info",
     });
+  }
+  if (rejected > 0) {
+    facts.push({ label: rejectionWording.count({ count: rejected }), ...REJECTED_LOOK });
   }
   if (unreadNotes?.length) {
     facts.push({ label: newsWording.unreadNote, icon: "megaphone-outline", tone: "info" });
@@ -55,7 +66,8 @@ export function ProjectListCard({ project, onOpen }: ProjectListCardProps) {
   const status = useProjectStatus(project);
   const { title, description, snapshot, problem } = project;
   const { team } = status.quota;
-  const facts = factsOf(project, status);
+  const rejected = useAppSelector((state) => selectRejectionsIn(state, project.id).length);
+  const facts = factsOf(project, status, rejected);
   const spoken = [title, ...facts.map(({ label }) => label)];
   if (problem) spoken.push(describeProjectProblem(problem));
 

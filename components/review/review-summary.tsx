@@ -1,13 +1,16 @@
 import { StyleSheet, View } from "react-native";
 
-import { interviewPills } from "@/components/interviews/interview-facts";
+import { interviewPills, REJECTED_LOOK } from "@/components/interviews/interview-facts";
 import { SummaryCard } from "@/components/shared/summary-card";
-import { Pill, PillRow, Text } from "@/components/ui";
+import { Notice, Pill, PillRow, Text } from "@/components/ui";
 import { space, stroke } from "@/constants/tokens";
+import { rejectionWording } from "@/constants/wording/rejections";
 import { useTheme } from "@/contexts/theme-context";
 import { useNow } from "@/hooks/use-now";
 import { summarise } from "@/lib/db/interviews/interview-summary";
 import type { OpenedReview } from "@/lib/services/interview/runner.types";
+import { useAppSelector } from "@/store/hooks";
+import { selectRejection } from "@/store/rejections.slice";
 
 import { headerFacts, variableFacts, type Fact } from "./review-facts";
 
@@ -16,16 +19,20 @@ export function ReviewSummary({ review }: { readonly review: OpenedReview }) {
   const { colors } = useTheme();
   const now = useNow();
   const variables = variableFacts(review);
+  const rejection = useAppSelector((state) => selectRejection(state, interview.id));
   return (
     <SummaryCard>
       <Text role="heading" variant="heading">
         {interview.content.label ?? interview.projectTitle}
       </Text>
       <PillRow>
-        {interviewPills(summarise(interview)).map((pill) => (
+        {interviewPills(summarise(interview), Boolean(rejection)).map((pill) => (
           <Pill key={pill.label} {...pill} />
         ))}
       </PillRow>
+      {rejection && (
+        <Notice {...REJECTED_LOOK} title={rejectionWording.title} message={rejection.reason} />
+      )}
       <Facts facts={headerFacts(review, now)} />
       {variables.length > 0 && (
         <View style={[styles.variables, { borderColor: colors.outline }]}>

@@ -4,25 +4,29 @@ import { FUNCTION_NAMES } from "@/lib/protocol/functions";
 import {
   MAX_PROGRESS_PROJECTS,
   projectProgressReplySchema,
-  type ProjectProgress,
+  type ProjectProgressReply,
   type ProjectProgressRequest,
 } from "@/lib/protocol/project-progress";
 
 import type { AccountBackend } from "./account-backend";
 import { readReply } from "./http";
 
-/** Gets quota counts. The server also archives each questionnaire, for the export. */
+/** Gets quota counts and the host's notices. It makes one request even for no projects. */
 export async function fetchProjectProgress(
   backend: AccountBackend,
-  asked: ProjectProgressRequest["projects"],
+  { projects: asked, device, noticesSince }: Required<ProjectProgressRequest>,
   signal?: AbortSignal,
-): Promise<ProjectProgress[]> {
+): Promise<ProjectProgressReply> {
   const call = httpsCallable(backend.functions, FUNCTION_NAMES.projectProgress);
-  const progress: ProjectProgress[] = [];
-  for (let from = 0; from < asked.length; from += MAX_PROGRESS_PROJECTS) {
+  async function fetchFrom(from: number) {
     const projects = asked.slice(from, from + MAX_PROGRESS_PROJECTS);
-    const reply = await backend.request(() => call({ projects }), { signal });
-    progress.push(...readReply(projectProgressReplySchema, reply.data).projects);
+    const request = { projects, device, ...(from === 0 && { noticesSince }) };
+    const reply = await backend.request(() => call(request), { signal });
+    return readReply(projectProgressReplySchema, reply.data);
   }
-  return progress;
+
+  const reply = await fetchFrom(0);
+  for (let from = MAX_PROGRESS_PROJECTS; from < asked.length; from += MAX_PROGRESS_PROJECTS)
+    reply.projects.push(...(await fetchFrom(from)).projects);
+  return reply;
 }

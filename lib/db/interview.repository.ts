@@ -147,6 +147,14 @@ export function createInterviewRepository(scope: AccountScope, device: DeviceFac
     /** For the deleting service alone, which first makes sure that nothing is sending it. */
     remove: (id: string) => inTurn(id, () => erase(id)),
 
+    /** Removes all that the device holds of an interview, sent or not. Nothing may be sending it. */
+    removeErased: (projectId: string, id: string) =>
+      inArchiveTurn(async () => {
+        await inTurn(id, () => erase(id));
+        await archive.remove(projectId, id);
+        index.publish();
+      }),
+
     /** Replaces a damaged record with its copy from the last page turn, Pause or its end. */
     recover: (id: string) =>
       inTurn(id, async () => {

@@ -1,5 +1,7 @@
 import { z } from "zod";
 
+import { deviceReportSchema } from "./device-report";
+import { noticePageSchema } from "./host-notice";
 import { documentIdSchema } from "./ids";
 
 export const MAX_PROGRESS_PROJECTS = 50;
@@ -15,6 +17,9 @@ export const projectProgressRequestSchema = z.object({
       }),
     )
     .max(MAX_PROGRESS_PROJECTS),
+  /** App 1.0 sends neither of these. They travel here so that they cost no request of their own. */
+  device: deviceReportSchema.optional(),
+  noticesSince: z.number().min(0).max(Date.UTC(9999, 0)).optional(),
 });
 export type ProjectProgressRequest = z.infer<typeof projectProgressRequestSchema>;
 
@@ -36,5 +41,8 @@ const projectProgressSchema = z.object({
 export type ProjectProgress = z.infer<typeof projectProgressSchema>;
 
 /** A project that is gone, or is not the caller's, is left out. */
-export const projectProgressReplySchema = z.object({ projects: z.array(projectProgressSchema) });
+export const projectProgressReplySchema = z.object({
+  projects: z.array(projectProgressSchema),
+  noticePage: noticePageSchema.optional(),
+});
 export type ProjectProgressReply = z.infer<typeof projectProgressReplySchema>;

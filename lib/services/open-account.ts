@@ -10,9 +10,12 @@ import type { DeviceCore } from "@/lib/device/device.types";
 import { createRunnerService } from "./interview/runner.service";
 import { createLockService } from "./lock/lock.service";
 import { createStandService } from "./lock/stand.service";
+import { createNoticeService } from "./notices.service";
 import { createProjectService } from "./project.service";
 import { createQuotaService } from "./quota/quota.service";
+import { deviceReport } from "./sync/device-report";
 import { openSync } from "./sync/open-sync";
+import { isClosed } from "./update/card-changes";
 import { createUpdateService } from "./update/update.service";
 
 interface AccountSettings {
@@ -34,13 +37,24 @@ export async function openAccount({ device, session, backend, mediaStore }: Acco
   const unsent = () => interviews.overview.get().unsent;
 
   const projects = createProjectService(scope);
+  const notices = createNoticeService({
+    scope,
+    interviews,
+    stopSending: (interviewId): Promise<void> => sync.sending.forget(interviewId),
+  });
   const quotas = createQuotaService({
     scope,
     clock,
     countsAlone: session.role === "demo",
     unsent,
     termsOf: (projectId) => projects.card(projectId)?.terms ?? null,
-    fetchProgress: (asked, signal) => fetchProjectProgress(backend, asked, signal),
+    async fetchProgress(asked, signal) {
+      const report = await deviceReport(device, unsent());
+      const request = { projects: asked, device: report, noticesSince: notices.appliedUntil() };
+      const reply = await fetchProjectProgress(backend, request, signal);
+      if (reply.noticePage) await notices.apply(reply.noticePage);
+      return reply.projects;
+    },
   });
   const work = { unsent, versionsInUse: interviews.versionsInUse };
   const updates = createUpdateService({ device, scope, backend, projects, quotas, work });
@@ -69,6 +83,7 @@ export async function openAccount({ device, session, backend, mediaStore }: Acco
     interviews.load(),
     projects.load(),
     quotas.load(),
+    notices.load(),
     updates.load(),
     lock.load(),
   ]);
@@ -80,7 +95,10 @@ export async function openAccount({ device, session, backend, mediaStore }: Acco
     interviews,
     mediaStore,
     beforeSent: quotas.noteSent,
-    afterSending: (projectIds) => quotas.refresh(projectIds, lifetime.signal),
+    afterSending(sentTo) {
+      const open = projects.cards.get().filter((card) => !card.withdrawn && !isClosed(card));
+      return quotas.refresh(sentTo.length > 0 ? sentTo : open.map(({ id }) => id), lifetime.signal);
+    },
     afterDeleting,
   });
   stops.push(
@@ -101,6 +119,7 @@ export async function openAccount({ device, session, backend, mediaStore }: Acco
     interviews,
     projects,
     quotas,
+    notices,
     updates,
     runner,
     lock,

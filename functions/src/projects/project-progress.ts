@@ -11,7 +11,9 @@ import {
   type ProjectProgressReply,
   type ProjectProgressRequest,
 } from "@/lib/protocol/project-progress";
+import { recordContact } from "@/server/device-reports";
 import { handOut, revisionOf } from "@/server/grants";
+import { noticesSince } from "@/server/notices";
 import { ACCESS_FIELDS, isAssigned } from "@/server/project-access";
 import { countQuotas } from "@/server/quota-counts";
 import { openRecounter } from "@/server/recount";
@@ -80,16 +82,27 @@ async function progressOf(
   return { ...facts, ...counts };
 }
 
-/** Counts the quotas of the user's projects, after an update and after sending. */
+/** Each sync ends here. It counts the quotas, takes the device's report and gives the host's notices. */
 export const projectProgress = onCallerCall(async (caller, data): Promise<ProjectProgressReply> => {
   if (caller.role === "demo") {
     await renewInterviewAllowance(db, caller.userId, new Date());
     await removeExpired(db, caller.userId, new Date()).catch(logError);
   }
-  const { projects } = parseRequest(projectProgressRequestSchema, data);
+  const {
+    projects,
+    device,
+    noticesSince: since,
+  } = parseRequest(projectProgressRequestSchema, data);
   const recountTime = AbortSignal.timeout(RECOUNT_MS);
-  const found = await pMap(projects, (project) => progressOf(caller, project, recountTime), {
-    concurrency: 10,
-  });
-  return { projects: found.filter((progress) => progress !== null) };
+  // Strangers share the demonstration account, so it has neither notices nor device reports.
+  const isPerson = caller.role !== "demo";
+  const [found, noticePage] = await Promise.all([
+    pMap(projects, (project) => progressOf(caller, project, recountTime), { concurrency: 10 }),
+    isPerson && since !== undefined && noticesSince(db, caller.userId, since),
+    isPerson && recordContact(db, caller.userId, device).catch(logError),
+  ]);
+  return {
+    projects: found.filter((progress) => progress !== null),
+    ...(noticePage && { noticePage }),
+  };
 });

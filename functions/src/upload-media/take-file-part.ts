@@ -5,6 +5,7 @@ import {
   type UploadReply,
 } from "@/lib/protocol/media-upload";
 import { paths } from "@/lib/protocol/paths";
+import { isErased } from "@/server/notices";
 
 import { db } from "../admin";
 import type { Caller } from "../auth/caller";
@@ -47,5 +48,9 @@ export function takeFilePart(
     offset,
     bytes,
     admit: () => checkOwner(caller, part),
+  }).catch(async (error: unknown) => {
+    // The file of an erased interview is dropped, so that the app does not go on trying to send it.
+    if (await isErased(db, caller.userId, interviewId)) return { status: "complete", md5 };
+    throw error;
   });
 }

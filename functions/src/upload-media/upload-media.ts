@@ -8,6 +8,7 @@ import {
 } from "@/lib/protocol/media-upload";
 import { paths } from "@/lib/protocol/paths";
 import { sentPath, sentPlaceSchema } from "@/lib/protocol/sent-documents";
+import { isErased } from "@/server/notices";
 
 import { db } from "../admin";
 import type { Caller } from "../auth/caller";
@@ -28,10 +29,11 @@ function takePart(caller: Caller, request: Request): Promise<UploadReply> {
     : takeFilePart(caller, parseRequest(uploadPartQuerySchema, request.query), bytes);
 }
 
-async function hasSent(caller: Caller, request: Request): Promise<boolean> {
-  const doc = db.doc(sentPath(parseRequest(sentPlaceSchema, request.query)));
-  const [found] = await db.getAll(doc, { fieldMask: ["interviewerId"] });
-  return found?.get("interviewerId") === caller.userId;
+/** An erased interview did arrive once. The app stops sending it, and its notice then removes it. */
+async function hasSent({ userId }: Caller, request: Request): Promise<boolean> {
+  const place = parseRequest(sentPlaceSchema, request.query);
+  const [found] = await db.getAll(db.doc(sentPath(place)), { fieldMask: ["interviewerId"] });
+  return found?.get("interviewerId") === userId || isErased(db, userId, place.id);
 }
 
 async function serveFile(caller: Caller, request: Request, response: Response) {

@@ -30,7 +30,9 @@ export async function writeInterview(
 
   const doc = db.doc(paths.interview(projectId, interviewId));
   const writing = db.runTransaction(async (transaction) => {
-    const stored = (await transaction.get(doc)).data();
+    const erasure = db.doc(paths.erasure(projectId, interviewId));
+    const [stored, erased] = (await transaction.getAll(doc, erasure)).map((found) => found.data());
+    if (erased) throw refusal({ reason: "bad-request" });
     if (stored && !isDeepStrictEqual(finalPart(stored), finalPart(fields))) {
       throw refusal({ reason: "bad-request" });
     }

@@ -4,6 +4,7 @@ import { createHash, randomUUID } from "node:crypto";
 import { madeUpInterview } from "@/dev/made-up-interviews";
 import { createAgency } from "@/e2e/support/agency";
 import { LATER_FIELDS } from "@/functions/src/__tests__/later-fields";
+import { eraseInterviews } from "@/host/review/erase-interviews";
 import { paths } from "@/lib/protocol/paths";
 import { pageAsking } from "@/lib/services/__tests__/tablet";
 import { simulatedTablet } from "@/soak/simulated-tablet";
@@ -144,6 +145,15 @@ describe.each(Object.keys(WAYS))("an interview sent by %s", (way) => {
     const second = await stored(interview);
     expect(second.sentAt.toDate()).toEqual(sentAt);
     expect({ ...second, sentAt: first.sentAt, receivedAt: first.receivedAt }).toEqual(first);
+  });
+
+  test("cannot come back once it is erased", async () => {
+    const interview = interviewWith();
+    await send(way, interview);
+    await eraseInterviews(agency.host, { projectId, reviewer: "Hana", reason: "" }, [interview.id]);
+
+    expect(await send(way, interview)).toBe("refused");
+    expect(await stored(interview)).toBeUndefined();
   });
 
   test("needs an active account, a grant or an assigned project, and an id that is free", async () => {

@@ -12,6 +12,8 @@ interface Shelf extends SentTotals {
   /** Names its folder, since a project id need not be a valid file name. */
   readonly number: number;
   readonly snapshotIds: readonly string[];
+  /** These are still in `count`, because the pages are named by it. */
+  readonly erasedIds?: readonly string[];
 }
 
 interface Ledger {
@@ -19,6 +21,15 @@ interface Ledger {
   readonly lastId: string | null;
   readonly shelves: Readonly<Record<string, Shelf>>;
 }
+
+const totalsOf = ({ erasedIds = [], ...shelf }: Shelf): SentTotals =>
+  erasedIds.length === 0
+    ? shelf
+    : {
+        ...shelf,
+        count: shelf.count - erasedIds.length,
+        purged: (shelf.purged ?? 0) + erasedIds.length,
+      };
 
 const LEDGER_RECORD = recordKind<Ledger>();
 const PAGE_RECORD = recordKind<readonly InterviewSummary[]>();
@@ -50,7 +61,10 @@ export function createSentArchive({ store, files, key, path }: AccountScope) {
   }
 
   return {
-    totals: (): Readonly<Record<string, SentTotals>> => ledger.shelves,
+    totals: (): Readonly<Record<string, SentTotals>> =>
+      Object.fromEntries(
+        Object.entries(ledger.shelves).map(([id, shelf]) => [id, totalsOf(shelf)]),
+      ),
     lastId: () => ledger.lastId,
     snapshotIds: () => Object.values(ledger.shelves).flatMap((shelf) => shelf.snapshotIds),
     sizeBytes: () => files.folderSize(root),
@@ -91,11 +105,31 @@ export function createSentArchive({ store, files, key, path }: AccountScope) {
       if (pageHasRoom) await files.remove(pagePath(shelf, shelf.count));
     },
 
+    /** The record goes last, so that a second call finishes what a kill cut off. */
+    async remove(projectId: string, id: string) {
+      if ((await files.size(recordPath(id))) === null) return;
+      if (isNewer) throw new NewerRecordError();
+      const shelf = shelfOf(projectId);
+      for (let upTo = shelf.count; upTo > 0; upTo -= upTo % PAGE_SIZE || PAGE_SIZE) {
+        const page = (await readPage(shelf, upTo)).record ?? [];
+        const others = page.filter((summary) => summary.id !== id);
+        if (others.length === page.length) continue;
+        const erasedIds = [...new Set([...(shelf.erasedIds ?? []), id])];
+        await switchTo({
+          ...ledger,
+          shelves: { ...ledger.shelves, [projectId]: { ...shelf, erasedIds } },
+        });
+        await files.writeText(pagePath(shelf, upTo), PAGE_RECORD.encode(others));
+        break;
+      }
+      await files.remove(recordPath(id));
+    },
+
     /** A project's newest `limit`, newest first. */
     async list(projectId: string, limit: number): Promise<InterviewSummary[]> {
       const shelf = shelfOf(projectId);
       const pages: Promise<readonly InterviewSummary[]>[] = [];
-      const oldest = Math.max(0, shelf.count - limit);
+      const oldest = Math.max(0, shelf.count - limit - (shelf.erasedIds?.length ?? 0));
       for (let upTo = shelf.count; upTo > oldest; upTo -= upTo % PAGE_SIZE || PAGE_SIZE) {
         pages.push(readPage(shelf, upTo).then(({ record }) => record ?? []));
       }
@@ -115,7 +149,7 @@ export function createSentArchive({ store, files, key, path }: AccountScope) {
       }
       const emptied = Object.entries(shelves).map(([projectId, shelf]) => {
         const purged = (shelf.purged ?? 0) + shelf.count;
-        return [projectId, { ...shelf, count: 0, purged, snapshotIds: [] }] as const;
+        return [projectId, { ...shelf, count: 0, purged, snapshotIds: [], erasedIds: [] }] as const;
       });
       await switchTo({ lastId: null, shelves: Object.fromEntries(emptied) });
       await files.remove(root);

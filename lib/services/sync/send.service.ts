@@ -18,6 +18,7 @@ interface Dependencies {
   readonly sendInterview: SendInterview;
   readonly deadlineMs: number;
   readonly outbox: Pick<OutboxService, "send">;
+  /** The list is empty after a Send data that sent nothing. */
   afterSending(projectIds: string[]): Promise<unknown>;
 }
 
@@ -201,10 +202,22 @@ export function createSendService(dependencies: Dependencies) {
     withdraw,
     forgetLastRun,
 
+    /** Takes an interview out of the run and out of its report. */
+    async forget(id: string) {
+      await withdraw(id);
+      const { sent, ...run } = progress.get();
+      if (sent.some((each) => each.id === id))
+        progress.set({ ...run, sent: sent.filter((each) => each.id !== id) });
+    },
+
     /** Tries everything that waits, whatever went wrong with it before. */
-    sendData() {
-      if (!interviews.overview.get().unsent.some(isWaiting)) forgetLastRun();
-      return retry();
+    async sendData() {
+      const waiting = interviews.overview.get().unsent.filter(isWaiting);
+      if (waiting.length === 0) forgetLastRun();
+      await retry();
+      const sentIds = new Set(progress.get().sent.map(({ id }) => id));
+      if (!closed && !waiting.some(({ id }) => sentIds.has(id)))
+        void afterSending([]).catch(() => undefined);
     },
 
     /** Moves failed interviews back to complete without sending them. */
