@@ -1,42 +1,57 @@
+import { Fragment } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { Icon, Text } from "@/components/ui";
 import { iconSize, space } from "@/constants/tokens";
 import { usePhrases } from "@/contexts/survey-context";
 import { useTheme } from "@/contexts/theme-context";
-import { roundTrail } from "@/lib/engine/interview/page-view";
+import { ROUND_SEPARATOR } from "@/lib/engine/interview/page-view";
 
 import { useLive, type LiveProps } from "./use-live";
+
+/** A name of at most this many characters is never cut short for a longer one. */
+const SHORT_NAME = 12;
 
 /** Says which round of which loops the interview is in, such as "Maria › Trip 2". */
 export function RoundLine({ live }: LiveProps) {
   const { colors } = useTheme();
   const phrases = usePhrases();
-  const line = useLive(live, ({ page }) => {
-    if (!page.round) return undefined;
-    const { label, number, count: total } = page.round;
-    const phrase = label === String(number) ? "roundNumbered" : "roundOf";
-    const isCounted = total !== null && (total > 1 || phrase === "roundNumbered");
-    return roundTrail(page, isCounted ? phrases(phrase, { label, number, total }) : label);
-  });
-  if (line === undefined) return null;
+  const round = useLive(live, ({ page }) => page.round);
+  const outerRounds = useLive(live, ({ page }) => page.round && page.outerRounds);
+  if (!round || !outerRounds) return null;
+
+  const { label, number, count: total } = round;
+  const phrase = label === String(number) ? "roundNumbered" : "roundOf";
+  const isCounted = total !== null && (total > 1 || phrase === "roundNumbered");
+  const names = [...outerRounds, isCounted ? phrases(phrase, { label, number, total }) : label];
   return (
-    <View testID="round-line" style={styles.line}>
-      <Icon name="layers-outline" size={iconSize.pill} color={colors.link} />
-      <Text
-        variant="label"
-        color={colors.link}
-        numberOfLines={1}
-        ellipsizeMode="middle"
-        style={styles.text}
-      >
-        {line}
-      </Text>
+    <View testID="round-line" accessible style={styles.line}>
+      <View style={styles.icon}>
+        <Icon name="layers-outline" size={iconSize.pill} color={colors.link} />
+      </View>
+      {names.map((name, level) => (
+        <Fragment key={level}>
+          {level > 0 && (
+            <Text variant="label" muted>
+              {ROUND_SEPARATOR}
+            </Text>
+          )}
+          <Text
+            variant="label"
+            color={colors.link}
+            numberOfLines={1}
+            style={name.length > SHORT_NAME && styles.long}
+          >
+            {name}
+          </Text>
+        </Fragment>
+      ))}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  line: { flexDirection: "row", alignItems: "center", gap: space.xs + space.xxs },
-  text: { flexShrink: 1 },
+  line: { flexDirection: "row", alignItems: "center", overflow: "hidden" },
+  icon: { marginEnd: space.xs + space.xxs },
+  long: { flexShrink: 1 },
 });

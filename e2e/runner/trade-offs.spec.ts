@@ -1,6 +1,6 @@
 import clinic from "@/samples/car-clinic/questionnaire.json";
 
-import { valuesOf } from "../support/agency";
+import { SAMPLES, valuesOf } from "../support/agency";
 import { TABLET } from "../support/browser";
 import { expect, test } from "../support/fixtures";
 import { expectSoundLayout } from "../support/layout";
@@ -30,10 +30,8 @@ test("the car clinic's trade-offs go set by set, and store what was shown @funct
       id,
       questions: [{ ...asked, params: { ...asked.params, sets: 3 } }],
     }));
-  const project = await begin(
-    { app, agency },
-    await agency.publishSample("car-clinic", { pages, blocks: [] }),
-  );
+  const published = await agency.publish({ theme: clinic.theme, pages }, `${SAMPLES}/car-clinic`);
+  const project = await begin({ app, agency }, published);
   const [most, least] = [radio(page, /^Most: /), radio(page, /^Least: /)];
   const showsSet = (number) => expect(page.getByText(`Set ${number} of 3`)).toBeVisible();
 

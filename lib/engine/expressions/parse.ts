@@ -5,7 +5,7 @@ import { assertDepth, NOTHING, readSyntax } from "./syntax";
 import { isLongNumber } from "./values";
 
 const ORDERINGS = new Set(["<", "<=", ">", ">="]);
-const NEGATED = new Set(["!=", "<>", "not_in"]);
+const NEGATED = new Set(["!=", "<>", "!in"]);
 const ZERO: Expression = { kind: "literal", value: 0 };
 
 function toLiteral({ value, raw }: jsep.Literal): Literal {

@@ -1,11 +1,12 @@
 import jsep from "jsep";
 import { LIMITS } from "../limits";
 
+// jsep tries every length up to its longest operator, so `not in` is shortened to `!in`.
 const PRECEDENCE = [
   ["or"],
   ["and"],
   ["not"],
-  ["=", "==", "!=", "<>", "<", "<=", ">", ">=", "in", "not_in"],
+  ["=", "==", "!=", "<>", "<", "<=", ">", ">=", "in", "!in"],
   ["+", "-"],
   ["*", "/"],
 ];
@@ -50,7 +51,11 @@ jsep.hooks.add("after-expression", function () {
 function normalise(source: string): string {
   let depth = 0;
   return source.replace(PIECES, (piece, quoted?: string, keyword?: string) => {
-    if (keyword) return keyword.toLowerCase().replace(/\s+/, "_").padEnd(keyword.length);
+    if (keyword)
+      return keyword
+        .toLowerCase()
+        .replace(/not\s+/, "!")
+        .padEnd(keyword.length);
     if (quoted !== undefined) return `"${quoted}"`;
     if (piece === ")" || piece === "]") depth -= 1;
     if (piece === "(" || piece === "[") assertDepth(++depth);

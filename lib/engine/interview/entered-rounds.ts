@@ -9,13 +9,20 @@ const bytesOf = ({ questionnaire }: InterviewState, { loop, key }: Round) =>
   questionnaire.variablesOf(loop).length * (key.length + VARIABLE_BYTES);
 
 /** The round and the rounds around it, outermost first. */
-export const roundsAround = (round: Round | undefined): readonly Round[] =>
-  round ? [...roundsAround(round.outer), round] : NONE;
+export function roundsAround(round: Round | undefined): readonly Round[] {
+  const rounds: Round[] = [];
+  for (let each = round; each; each = each.outer) rounds.unshift(each);
+  return rounds;
+}
 
 /** The rounds of one loop that the route has entered, in the order asked. */
 export const roundsEntered = (state: InterviewState, loopKey: string): Round[] => [
   ...(state.rounds.get(loopKey)?.values() ?? NONE),
 ];
+
+/** The place on the route where a round begins. */
+export const placeOf = (state: InterviewState, round: Round) =>
+  state.entered.findLast((entry) => entry.round === round)?.place ?? 0;
 
 /** The route passes through a roster's closed rounds without showing their pages. */
 export function closedRoundsAround(

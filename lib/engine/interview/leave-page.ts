@@ -35,7 +35,7 @@ const isOn = (page: OpenPage | undefined, key: string) =>
 function pagesLost(state: InterviewState, from: OpenPage, to: Destination, isTurnedAway: boolean) {
   if (to.page && !isTurnedAway) return 0;
   if (to.end === "no_consent") return countAnsweredPages(state, ({ key }) => !isOn(from, key));
-  const first = to.by || isTurnedAway ? 0 : from.part.first + 1;
+  const first = to.by || isTurnedAway ? 0 : from.part.last + 1;
   const stays = (key: string) => state.live.has(key) && !isOn(to.page, key);
   return countAnsweredPages(state, ({ key, page }) => page.first >= first && !stays(key));
 }

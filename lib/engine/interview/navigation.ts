@@ -2,7 +2,7 @@ import { LIMITS } from "../limits";
 import { cleanText } from "../text/clean-text";
 import { buildContent, NO_CONSENT } from "./content";
 import { ROUTE_BYTES } from "./editing";
-import { roundsAround } from "./entered-rounds";
+import { placeOf, roundsAround, roundsEntered } from "./entered-rounds";
 import { closePagesAbove, hideQuestions, isPageShown } from "./pages";
 import { undoRetyping } from "./retyped-others";
 import { isInUnfinishedRound, markRosterPage } from "./roster-status";
@@ -99,12 +99,17 @@ export function breakOff(session: Session, reason: string): void {
 
 /** The place on the route of the page that Back leads to, or -1. */
 export function previousPlace(session: Session): number {
-  const { route, entered } = session.state;
+  const { state } = session;
+  const { route } = state;
   if (session.ending) return -1;
   // From a roster's page of cards, Back passes over the roster's rounds.
   const cards = session.page?.part.roster && session.page.key;
-  const firstRound = cards && entered.find(({ round }) => round.loopKey === cards);
-  for (let place = (firstRound ? firstRound.place : route.length - 1) - 1; place >= 0; place--) {
+  const [firstRound] = cards ? roundsEntered(state, cards) : [];
+  for (
+    let place = (firstRound ? placeOf(state, firstRound) : route.length - 1) - 1;
+    place >= 0;
+    place--
+  ) {
     const page = route[place];
     if (!page || !isPageShown(page)) continue;
     const { noReturn, maxSec } = page.part.page;

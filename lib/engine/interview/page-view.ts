@@ -3,7 +3,7 @@ import { roundsAround } from "./entered-rounds";
 import { closePagesAbove, isSlotShown } from "./pages";
 import { questionView } from "./question-view";
 import { canGoBack, rosterView } from "./roster";
-import { rosterRoundAround } from "./roster-status";
+import { rosterProblem, rosterRoundAround } from "./roster-status";
 import { goOn, mayLeaveTheOrder } from "./routing";
 import type { Session } from "./session.types";
 import type { Context, OpenPage, Slot } from "./state.types";
@@ -45,9 +45,11 @@ function roundView(context: Context): PageContentView["round"] {
   return { code: item.code, label: roundName(context, context.round), number, count };
 }
 
+export const ROUND_SEPARATOR = " › ";
+
 /** The names of all the rounds that a page is in, as one line. */
-export const roundTrail = ({ round, outerRounds }: PageContentView, innermost = round?.label) =>
-  round ? [...outerRounds, innermost].join(" › ") : undefined;
+export const roundTrail = ({ round, outerRounds }: PageContentView) =>
+  round ? [...outerRounds, round.label].join(ROUND_SEPARATOR) : undefined;
 
 export function pageContentView(open: OpenPage, include: (slot: Slot) => boolean): PageContentView {
   const { context } = open;
@@ -74,7 +76,7 @@ function isLast({ state, ending }: Session, page: OpenPage): boolean {
   if (ending) return ending.outcome === "complete";
   const hasPageAhead =
     page.part.last < state.questionnaire.lastCertainPage || rosterRoundAround(page);
-  if (hasPageAhead && !mayLeaveTheOrder(page)) return false;
+  if ((hasPageAhead && !mayLeaveTheOrder(page)) || rosterProblem(page)) return false;
   const { length } = state.route;
   const { end } = goOn(state);
   closePagesAbove(state, length);
@@ -89,13 +91,14 @@ export function pageView(session: Session): PageView {
   // A page's own wording reads only earlier pages, so it stands while the page is open.
   const content = earlier ?? pageContentView(page, isSlotShown);
   const last = isLast(session, page);
-  const { progress } = page.cursor;
+  const { progress, round } = page.cursor;
+  const hasLabel = round?.loop.block.loop?.label;
   session.viewIsStale = false;
   session.view = {
     id: content.id,
     key: content.key,
     // The round's name may come from an answer on this page.
-    round: earlier?.round ? sameOr(earlier.round, roundView(page.context)) : content.round,
+    round: earlier && hasLabel ? sameOr(earlier.round, roundView(page.context)) : content.round,
     outerRounds: content.outerRounds,
     roster: earlier ? earlier.roster : rosterView(page),
     title: content.title,
@@ -105,7 +108,7 @@ export function pageView(session: Session): PageView {
     zoom: content.zoom,
     questions: earlier ? questionsOf(page, isSlotShown) : content.questions,
     progress: last ? Math.max(progress, 1 - 1 / state.route.length) : progress,
-    canGoBack: canGoBack(session, page),
+    canGoBack: earlier && !session.ending ? earlier.canGoBack : canGoBack(session, page),
     isLast: last,
     advance: session.advance && !last,
     timed: Boolean(page.part.page.minSec ?? page.part.page.maxSec),

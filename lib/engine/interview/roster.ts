@@ -2,7 +2,7 @@ import { LIMITS } from "../limits";
 import { NONE } from "../records";
 import { keyOf } from "../round-path";
 import { ROUTE_BYTES } from "./editing";
-import { roundsEntered } from "./entered-rounds";
+import { placeOf, roundsEntered } from "./entered-rounds";
 import { forgetRound, hasAnswers } from "./forget-round";
 import { arrive, back, previousPlace } from "./navigation";
 import { closePagesAbove } from "./pages";
@@ -17,9 +17,6 @@ import { plainWording, roundName } from "./wording";
 const cardsPage = ({ page, ending }: Session) => (page?.part.roster && !ending ? page : undefined);
 
 const mostRounds = ({ part }: OpenPage) => part.roster?.block.loop?.max ?? LIMITS.loopRounds;
-
-const placeOf = (state: InterviewState, round: Round) =>
-  state.entered.findLast((entry) => entry.round === round)?.place ?? 0;
 
 function roundOnCard(session: Session, code: string): Round | undefined {
   const page = cardsPage(session);

@@ -18,11 +18,21 @@ export type Destination =
 
 const steers = (item: Item) => item.goTo !== undefined || item.end !== undefined;
 
+const steeringLists = new WeakMap<readonly Item[], boolean>();
+
+/** Every tap asks this of each list on the page. */
+function canSteer(options: readonly Item[]): boolean {
+  let found = steeringLists.get(options);
+  if (found === undefined) steeringLists.set(options, (found = options.some(steers)));
+  return found;
+}
+
 /** The chosen options of a page that end the interview or jump. */
 function steeringChoices({ slots }: OpenPage): Item[] {
   const choices: Item[] = [];
   for (const { live } of slots) {
-    if (live?.asked.options.some(steers)) choices.push(...chosenItems(live).filter(steers));
+    if (live?.value && canSteer(live.asked.options))
+      choices.push(...chosenItems(live).filter(steers));
   }
   return choices;
 }

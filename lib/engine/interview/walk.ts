@@ -51,14 +51,12 @@ function enter(parent: Cursor, steps: readonly Step[], round = parent.round): Cu
   return { parent, steps, index: 0, round, progress: parent.progress, scale };
 }
 
-/**
- * A roster's page of cards follows its rounds on the route, and the walk puts them ahead of it one
- * by one. The progress stands still there, since nobody knows how many rounds will be added.
- */
+/** A roster's page of cards follows its rounds, which the walk puts ahead of it one by one. */
 function enterBlock(context: Context, cursor: Cursor, part: BlockPart): Cursor {
   const { loop } = part.block;
-  if (loop?.open) return { ...enter(cursor, [rosterPageOf(part)]), scale: 0 };
-  return enter(cursor, loop ? roundsOf(context, part, loop) : partsOf(context, part));
+  if (!loop?.open)
+    return enter(cursor, loop ? roundsOf(context, part, loop) : partsOf(context, part));
+  return enter(cursor, [rosterPageOf(part)]);
 }
 
 function stepOver({ parent, steps, index, round, progress, scale }: Cursor): Cursor {
@@ -107,7 +105,9 @@ export function openNextPage(state: InterviewState, jumpTo?: Part): OpenPage | n
     }
     const round = step.kind === "page" && step.roster && nextRosterRound(context, step.roster);
     if (round) {
-      cursor = { ...cursor, steps: [round, step], index: 0 };
+      // Nobody knows how many rounds will be added, so each takes a third of the progress left.
+      const scale = cursor.scale * (round.number === 1 ? 1 / 3 : 2 / 3);
+      cursor = { ...cursor, steps: [round, step], index: 0, scale };
       continue;
     }
     if (isShown && step.kind === "page") {

@@ -29,6 +29,13 @@ test("a roster adds rounds, and names each card by its answers", () => {
   expect([i.back().page().id, i.back().page().id]).toEqual(["members", "FIRST"]);
 });
 
+test("the progress grows with each round, and a roster that lacks rounds is not the last page", () => {
+  const i = interview([PERSON], { blocks: [members({ min: 4 })] });
+  const progress = FAMILY.map((person) => Math.round(100 * add(i, person).page().progress));
+  expect([...progress, i.page().isLast]).toEqual([33, 56, 70, false]);
+  expect(add(i, FAMILY[0]).page().isLast).toBe(true);
+});
+
 test("Back leaves a round unfinished, and drops one that has no answer", () => {
   const i = roster();
   i.run.addRound();

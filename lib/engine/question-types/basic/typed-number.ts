@@ -8,6 +8,7 @@ export const DEFAULT_DECIMALS = 2;
 
 /** Beyond this a number would not be stored as it was typed. */
 const MOST_DIGITS = 15;
+const PLAIN_WHOLE = /^\d{1,15}$/;
 const TYPED_NUMBER = /^([+-]?)(\d*)[.,]?(\d*)$/;
 const WITH_THOUSANDS = /^[+-]?\d{1,3}([\s.,'’]\d{3})+([.,]\d*)?$/;
 const LONGEST_TYPED = 40;
@@ -40,6 +41,7 @@ function outsideLimits(number: number, rules: NumberRules): AnswerProblem | null
 export function readNumber(given: number | string, rules: NumberRules): number | AnswerProblem {
   const { decimals = DEFAULT_DECIMALS } = rules;
   const typed = String(given).trim();
+  if (PLAIN_WHOLE.test(typed)) return outsideLimits(Number(typed), rules) ?? Number(typed);
   const digits =
     typed.length > LONGEST_TYPED ? "" : withoutUnit(withLatinDigits(typed).trim(), rules.unit);
   const parts = TYPED_NUMBER.exec(digits);
