@@ -9,7 +9,7 @@ import { closePagesAbove } from "./pages";
 import { markRosterPage, rosterRoundAround } from "./roster-status";
 import { goOn } from "./routing";
 import type { Session } from "./session.types";
-import type { InterviewState, OpenPage, Round } from "./state.types";
+import type { OpenPage, Round } from "./state.types";
 import { warningsOf } from "./validation";
 import type { RosterView } from "./view.types";
 import { plainWording, roundName } from "./wording";
@@ -83,7 +83,11 @@ export function goBack(session: Session): boolean {
   if (previousPlace(session) >= place) return back(session);
   if (!hasAnswers(state, round)) forgetRound(session, round);
   state.openRounds = state.openRounds.filter((key) => key !== round.key);
-  return walkAgainFrom(session, place);
+  walkAgainFrom(session, place);
+  // Only with the later rounds back on the route does it show whether this one has grown too much.
+  if (state.bytes > ROUTE_BYTES && openRound(session, round.item.code))
+    session.pageError = "interviewFull";
+  return true;
 }
 
 export const canGoBack = (session: Session, page: OpenPage) =>

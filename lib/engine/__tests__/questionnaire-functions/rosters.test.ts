@@ -116,6 +116,26 @@ test("breaking off in the first round keeps the later ones, without what Next wo
   expect(i.sent()).toMatchObject({ "AGE[1]": 41, "AGE[2]": 9, "NAME[3]": "Ines", "AGE[3]": null });
 });
 
+test("a reopened round cannot grow past what the interview can send", () => {
+  const i = interview([open("person", { params: { maxLength: 10_000 } })], {
+    blocks: [members({ label: undefined })],
+  });
+  const person = "語".repeat(10_000);
+  add(i, ...Array(9).fill({}), ...Array(29).fill({ person }));
+  for (let code = 1; i.run.openRound(String(code)); code++) i.give({ person }).back();
+  expect(i.page()).toMatchObject({ id: "person", error: expect.any(String) });
+  expect(cards(i.give({ person: "Short" }).back())).toHaveLength(38);
+});
+
+test("the cards follow a change of language", () => {
+  const i = interview([PERSON], {
+    languages: ["en", "es"],
+    blocks: [members({ label: undefined, itemName: undefined })],
+  });
+  add(i, ...FAMILY).run.setLanguage("es");
+  expect(cards(i)).toEqual(["Registro 1", "Registro 2", "Registro 3"]);
+});
+
 test("a round that would end the interview does so only when the interviewer goes through it", () => {
   const i = interview([{ ...PERSON, screenOutIf: "AGE > 90" }], { blocks: [members()] });
   add(i, FAMILY[0]).run.openRound("1");

@@ -3,7 +3,7 @@ import { isScalar } from "../../expressions/values";
 import { roundTo, sum } from "../../numbers";
 import { sameJson } from "../../records";
 import { code, wording } from "../../schema/fields.schema";
-import type { DefinitionProblem } from "../question-type.types";
+import type { DefinitionProblem, OptionView } from "../question-type.types";
 import { CHOSEN_LABELS, defineQuestionType, keepOffered } from "../toolkit";
 import { designSets, fewestSets } from "./best-worst-design";
 import { keepDesigned, SET_FIELD, setCount, setsLeft } from "./sets";
@@ -38,6 +38,9 @@ export function withChoice(
   return sets.some((each) => each.best !== null || each.worst !== null) ? sets : null;
 }
 
+/** A shared list may hold "Other" and "None of these", which no set shows. */
+const isComparable = ({ exclusive, other }: OptionView) => !exclusive && !other;
+
 const isPossible = ({ shown, best, worst }: BestWorstSet) =>
   [best, worst].every((chosen) => chosen === null || (shown.includes(chosen) && best !== worst));
 
@@ -69,7 +72,8 @@ export const bestWorst = defineQuestionType({
   kind: "list",
   needs: { options: 3 },
 
-  checkDefinition({ options: { length }, params: { perSet, sets } }, isFiltered) {
+  checkDefinition({ options, params: { perSet, sets } }, isFiltered) {
+    const { length } = options.filter(isComparable);
     const problems: DefinitionProblem[] = [];
     const fewest = fewestSets(length, Math.min(perSet ?? USUAL_PER_SET, length));
     if (perSet && perSet > length)
@@ -89,7 +93,8 @@ export const bestWorst = defineQuestionType({
       });
     return problems;
   },
-  design({ options, params }, seed) {
+  design({ options: offered, params }, seed) {
+    const options = offered.filter(isComparable);
     const { length } = options;
     if (length < 2) return null;
     const perSet = Math.min(params.perSet ?? USUAL_PER_SET, length);
@@ -130,7 +135,7 @@ export const bestWorst = defineQuestionType({
     }),
 
   exportColumns: ({ options }) =>
-    options.map((option) => ({
+    options.filter(isComparable).map((option) => ({
       name: option.code,
       label: `${option.label}: times best minus times worst, over times shown`,
       kind: "number",

@@ -3,6 +3,7 @@ import {
   checked,
   interview,
   multi,
+  NONE_OF_THESE,
   open,
   options,
   overSeeds,
@@ -88,6 +89,11 @@ describe("best_worst", () => {
     ).toBe("END");
     i.back().pass({ KNOWN: six }).relaunch().run.breakOff("");
     expect(i.sent().Q).toEqual(first);
+  });
+
+  test('no set shows "None of these"', () => {
+    const [sets] = designs(1, bestWorst(0, {}, { options: options(...seeds(5), NONE_OF_THESE) }));
+    expect(Object.keys(tally(sets.flat()))).toEqual(["1", "2", "3", "4", "5"]);
   });
 
   test("an option is never both the most and the least", () => {
