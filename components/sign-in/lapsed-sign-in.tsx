@@ -1,46 +1,31 @@
 import { useState } from "react";
 
-import { ConfirmDialog, haptics, Notice, showToast } from "@/components/ui";
+import { ConfirmDialog, Notice, showToast } from "@/components/ui";
 import { renewWording as wording, signInWording } from "@/constants/wording/sign-in";
-import { describeSignInProblem } from "@/constants/wording/sign-in-problems";
-import { useAppDispatch, useAppSelector } from "@/store/hooks";
+import type { SignInProblem } from "@/lib/services/sign-in-problem";
+import { useAppSelector } from "@/store/hooks";
 import { selectLapsed, selectSession } from "@/store/session.slice";
-import { renewSignIn } from "@/store/session.thunks";
 
 import { PasswordField } from "./password-field";
+import { usePasswordPrompt } from "./use-password-prompt";
+
+/** A changed password is the usual cause of a lapse. */
+const withOutdatedHint = (problem: SignInProblem): SignInProblem =>
+  problem.kind === "refused" ? { ...problem, hint: problem.hint ?? "outdated" } : problem;
 
 /** Asks for the password again, without blocking offline work. */
 export function LapsedSignIn({ onRenewed }: { readonly onRenewed?: () => void }) {
-  const dispatch = useAppDispatch();
   const session = useAppSelector(selectSession);
   const lapsed = useAppSelector(selectLapsed);
   const [asking, setAsking] = useState(false);
-  const [busy, setBusy] = useState(false);
-  const [password, setPassword] = useState("");
-  const [error, setError] = useState<string>();
 
-  function type(text: string) {
-    setPassword(text);
-    setError(undefined);
-  }
-
-  async function renew() {
-    if (busy) return;
-    if (!password) return setError(signInWording.passwordMissing);
-    setBusy(true);
-    const problem = await dispatch(renewSignIn(password));
-    setBusy(false);
-    if (problem) {
-      haptics.error();
-      // A changed password is the usual cause of a lapse.
-      const hinted =
-        problem.kind === "refused" ? { ...problem, hint: problem.hint ?? "outdated" } : problem;
-      return setError(describeSignInProblem(hinted, { again: true }));
-    }
+  function finish() {
     setAsking(false);
     if (onRenewed) onRenewed();
     else showToast(wording.done);
   }
+
+  const prompt = usePasswordPrompt(finish, withOutdatedHint);
 
   if (!session) return null;
   return (
@@ -60,18 +45,12 @@ export function LapsedSignIn({ onRenewed }: { readonly onRenewed?: () => void })
         message={wording.message({ userName: session.userName, company: session.company })}
         confirmLabel={signInWording.submit}
         cancelLabel={wording.later}
-        busy={busy}
-        onConfirm={() => void renew()}
+        busy={prompt.busy}
+        onConfirm={prompt.submit}
         onCancel={() => setAsking(false)}
-        onHidden={() => type("")}
+        onHidden={prompt.clear}
       >
-        <PasswordField
-          autoFocus
-          value={password}
-          error={error}
-          onChangeText={type}
-          onSubmitEditing={() => void renew()}
-        />
+        <PasswordField autoFocus {...prompt.field} />
       </ConfirmDialog>
     </>
   );
