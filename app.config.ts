@@ -5,6 +5,8 @@ import permissionTexts from "./plugins/permission-texts.json";
 
 const BUNDLE_ID = "app.fieldlark.interviewer";
 const BRAND_PINK = "#FF1B8D";
+const CAMERA_PURPOSE =
+  "Fieldlark uses the camera when a survey question asks for a photo or a barcode.";
 const MICROPHONE_PURPOSE =
   "Fieldlark records spoken answers when you tap Record. If a survey asks for it and the respondent agrees, it also records the interview for quality checks.";
 
@@ -43,6 +45,7 @@ const config: ExpoConfig = {
     // Built with Xcode 27, an app without a scene manifest stops at launch.
     ["expo-build-properties", { ios: { enableSceneSupport: true } }],
     "expo-background-task",
+    ["expo-camera", { cameraPermission: CAMERA_PURPOSE, microphonePermission: MICROPHONE_PURPOSE }],
     "expo-font",
     "expo-image",
     // The app mirrors each screen by its own language, which need not be the system's.
@@ -56,7 +59,7 @@ const config: ExpoConfig = {
     [
       "expo-image-picker",
       {
-        cameraPermission: "Fieldlark uses the camera when a survey question asks for a photo.",
+        cameraPermission: CAMERA_PURPOSE,
         photosPermission: "Fieldlark adds only the photo that you choose to a survey answer.",
         microphonePermission: MICROPHONE_PURPOSE,
       },

@@ -11,6 +11,9 @@ export const LIMITS = {
   blocks: 2_000,
   variableChain: 100,
   stimulusBytes: 100_000_000,
+  /** The rows of a list from a file. With `assignmentColumn`, those of one assignment. */
+  listRows: 100_000,
+  assignedListRows: 1_000_000,
   /** Firestore's limits for a field name and for maps and arrays inside one another. */
   keyBytes: 1_500,
   nesting: 20,

@@ -12,3 +12,18 @@ export function memoize<Key, Result extends object | number>(
     return result;
   };
 }
+
+/** As `memoize`, but a result is dropped together with its key. */
+export function memoizeWeakly<Key extends object, Result>(
+  compute: (key: Key) => Result,
+): (key: Key) => Result {
+  const results = new WeakMap<Key, Result>();
+  return (key) => {
+    let result = results.get(key);
+    if (result === undefined) {
+      result = compute(key);
+      results.set(key, result);
+    }
+    return result;
+  };
+}

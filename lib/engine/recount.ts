@@ -1,10 +1,16 @@
+import { mapValues } from "es-toolkit/object";
+import type { Expression } from "./expressions/expression.types";
+import { findFunction, FUNCTIONS } from "./expressions/functions";
+import { operandsOf } from "./expressions/operands";
 import { goOn } from "./interview/routing";
 import { holds } from "./interview/scope";
 import { contentOfSent, type SentInterview } from "./interview/sent-content";
 import { restoreState } from "./interview/state";
+import { isFileList, listItems, type ListRows } from "./lists/file-lists";
+import type { Candidate } from "./questionnaire/candidates";
 import { dependenciesOf } from "./questionnaire/dependencies";
 import { openQuestionnaire } from "./questionnaire/questionnaire";
-import { NONE, own } from "./records";
+import { NONE } from "./records";
 import type { Option } from "./schema/option.schema";
 import type { Project } from "./schema/project.schema";
 import type { Question } from "./schema/question.schema";
@@ -16,9 +22,20 @@ function factsOf({ code, points, notApplicable, attributes = {} }: Option): unkn
   return hasFacts ? [code, points, notApplicable, named] : [];
 }
 
+function listsLookedUp(node: Expression): string[] {
+  const operands = operandsOf(node);
+  const [list] =
+    node.kind === "call" && findFunction(node.name) === FUNCTIONS.lookup ? operands : [];
+  return [
+    ...(list?.kind === "literal" ? [String(list.value)] : []),
+    ...operands.flatMap(listsLookedUp),
+  ];
+}
+
 /** For each quota cell, a text that changes when anything changes that decides who falls in it. */
 export function cellDefinitions(project: Project): Map<string, string> {
-  const questionnaire = openQuestionnaire(project);
+  // A list from a file counts by its checksum, so that its rows need not be loaded for this.
+  const questionnaire = openQuestionnaire({ ...project, listRows: undefined });
   const { candidates, parse } = questionnaire;
   return new Map(
     project.quotas?.map(({ id, when }) => {
@@ -27,17 +44,36 @@ export function cellDefinitions(project: Project): Map<string, string> {
       const facts = [...questions].flatMap(({ question }) =>
         [...candidates.options(question), ...candidates.columns(question)].flatMap(factsOf),
       );
-      return [id, JSON.stringify([id, when, formulas, facts])];
+      const lookedUp = [when, ...formulas]
+        .flatMap((source) => (source ? listsLookedUp(parse(source)) : []))
+        .flatMap((name) => listItems(questionnaire.project, name).flatMap(factsOf));
+      return [id, JSON.stringify([id, when, formulas, [...facts, ...lookedUp]])];
     }),
   );
 }
 
-function withFacts<Item extends Option>(items: readonly Item[], newer: readonly Option[] = NONE) {
+function withFacts<Item extends Option>(
+  items: readonly Item[],
+  newer: readonly Candidate[] = NONE,
+) {
   const byCode = new Map(newer.map((item) => [item.code, item]));
   return items.map((item): Item => {
-    const { points, notApplicable, attributes } = byCode.get(item.code) ?? item;
-    return { ...item, points, notApplicable, attributes: { ...item.attributes, ...attributes } };
+    const { points, notApplicable, attributes, fromFile }: Candidate =
+      byCode.get(item.code) ?? item;
+    const facts = { points, notApplicable, attributes: { ...item.attributes, ...attributes } };
+    return { fromFile, ...item, ...facts };
   });
+}
+
+function rowsWithFacts({ items, byAssignment }: ListRows, newer: ListRows): ListRows {
+  const newerOf = (id: string) => newer.byAssignment?.items(id) ?? newer.items;
+  return {
+    items: withFacts(items, newer.items),
+    byAssignment: byAssignment && {
+      ids: byAssignment.ids,
+      items: (id) => withFacts(byAssignment.items(id), newerOf(id)),
+    },
+  };
 }
 
 /** A new cell may read points or attributes that the options were given only later. */
@@ -53,12 +89,17 @@ function withFactsOf(current: Project, fielded: Project): Project {
       params: { ...params, ...(columns && { columns }) },
     };
   }
-  const lists = Object.entries(fielded.lists ?? {}).map(
-    ([name, items]) => [name, withFacts(items, own(current.lists, name))] as const,
+  const newerRows = (name: string) =>
+    current.listRows?.get(name) ?? { items: listItems(current, name) };
+  const listRows = [...(fielded.listRows ?? [])].map(
+    ([name, rows]) => [name, rowsWithFacts(rows, newerRows(name))] as const,
   );
   return {
     ...fielded,
-    lists: Object.fromEntries(lists),
+    lists: mapValues(fielded.lists ?? {}, (list, name) =>
+      isFileList(list) ? list : withFacts(list, newerRows(name).items),
+    ),
+    listRows: new Map(listRows),
     pages: fielded.pages.map((page) => ({ ...page, questions: page.questions.map(updated) })),
   };
 }

@@ -5,14 +5,14 @@ import { askIfNeeded, type Permission } from "@/lib/device/permission";
 
 /** Asks when the question opens, and looks again, without asking, on each return to the app. */
 export function usePermission(permission: Permission) {
-  const [denied, setDenied] = useState(false);
+  const [granted, setGranted] = useState<boolean>();
 
   useEffect(() => {
-    void askIfNeeded(permission).then((granted) => setDenied(!granted));
+    void askIfNeeded(permission).then(setGranted);
   }, [permission]);
 
-  const recheck = async () => setDenied(!(await permission.isGranted().catch(() => false)));
+  const recheck = async () => setGranted(await permission.isGranted().catch(() => false));
   useForegroundChange((inFront) => inFront && void recheck());
 
-  return { denied, recheck };
+  return { granted: granted === true, denied: granted === false, recheck };
 }

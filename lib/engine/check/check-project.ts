@@ -55,11 +55,11 @@ export function checkProject(written: unknown, options: CheckOptions = {}): Chec
   const shape = readShape(input, report, options);
   if (!shape) return refusal(report);
 
-  runRules(shape, report);
+  const { listRows } = options;
+  const project = listRows ? { ...shape.project, listRows } : shape.project;
+  runRules({ ...shape, project }, report);
   const problems = report.problems();
-  return problems[0]?.severity === "error"
-    ? refusal(report)
-    : { ok: true, project: shape.project, problems };
+  return problems[0]?.severity === "error" ? refusal(report) : { ok: true, project, problems };
 }
 
 /** Reads a project that an app has already run. No rule is applied, so no later rule refuses it. */

@@ -1,4 +1,5 @@
 import type { Expression } from "../expressions/expression.types";
+import { fileListsOf, hasUnloadedRows } from "../lists/file-lists";
 import type { Candidate } from "../questionnaire/candidates";
 import { loopAround, type BlockPart, type Part } from "../questionnaire/outline";
 import {
@@ -21,6 +22,8 @@ export interface Site {
   readonly byRound?: boolean;
   /** What `option` may stand for. */
   readonly options?: readonly Candidate[];
+  /** In a row check, the typed columns that `row` has. */
+  readonly rowFields?: string[];
 }
 
 export const at = (site: Site, ...keys: Path): Site => ({ ...site, path: [...site.path, ...keys] });
@@ -34,6 +37,7 @@ export interface Checker {
   readonly formats: Set<number>;
   /** Null for a faulty expression, which is reported where it is written. */
   tryParse(source: string): Expression | null;
+  /** Little can be said of its answers: a part of it is faulty, or its list is not loaded. */
   isPatched(placed: PlacedQuestion): boolean;
   /** On arriving at a page or block, and on leaving it. */
   siteBefore(part: Part, path: Path): Site;
@@ -51,6 +55,9 @@ export function createChecker({ project, isPatched }: Shape, report: Report): Ch
     loop: loopAround(part),
   });
 
+  const { options, columns } = questionnaire.candidates;
+  const lacksRows = !project.listRows && fileListsOf(project).length > 0;
+
   return {
     questionnaire,
     report,
@@ -63,7 +70,8 @@ export function createChecker({ project, isPatched }: Shape, report: Report): Ch
         return null;
       }
     },
-    isPatched: ({ page, ordinal }) =>
+    isPatched: ({ question, page, ordinal }) =>
+      (lacksRows && [options(question), columns(question)].some(hasUnloadedRows)) ||
       isPatched(["pages", page.first, "questions", ordinal - (askedBefore[page.first] ?? 0)]),
     siteBefore: (part, path) => siteAt(part.first, part, path),
     siteAfter: (part, path) => siteAt(part.last + 1, part, path),

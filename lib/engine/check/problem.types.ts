@@ -26,4 +26,6 @@ export type CheckResult =
 export interface CheckOptions {
   /** For the host tool. A misspelt key is then an error, and any other unknown key a warning. */
   readonly reportUnknownKeys?: boolean;
+  /** Without the rows of its lists from files, their codes and attributes are not checked. */
+  readonly listRows?: Project["listRows"];
 }

@@ -8,6 +8,7 @@ import type { Item } from "../questionnaire/item";
 import { NONE } from "../records";
 import { keyOf } from "../round-path";
 import type { Question } from "../schema/question.schema";
+import type { Selection } from "../schema/selection.schema";
 import { orderColumns, orderOptions } from "./item-order";
 import { offeredItems } from "./items";
 import { calculate, holds } from "./scope";
@@ -21,6 +22,12 @@ const isRealChoice = (item: Pick<Item, "exclusive" | "other">) => !item.exclusiv
 function hasNothingLeft(offered: readonly Item[], candidates: readonly Candidate[]): boolean {
   if (offered.length === candidates.length) return false;
   return candidates.some(isRealChoice) ? !offered.some(isRealChoice) : offered.length === 0;
+}
+
+/** A list may have no rows for this interview's assignment. */
+function hasNoRows({ state }: Context, selection: Selection | undefined, offered: readonly Item[]) {
+  const isEmpty = selection && state.questionnaire.candidates.selected(selection).length === 0;
+  return isEmpty && !offered.some(isRealChoice);
 }
 
 /** A calculated number is rounded to what the question takes. Outside its limits it is left out. */
@@ -72,7 +79,8 @@ export function ask(
   if (question.optionsFrom || question.options.length > 0) {
     const all = candidates.options(question);
     options = offeredItems(context, all, question.optionsFrom, `options:${id}`, earlier?.order);
-    if (hasNothingLeft(options, all)) return null;
+    if (hasNothingLeft(options, all) || hasNoRows(context, question.optionsFrom, options))
+      return null;
     options = orderOptions(context, options, question);
     order = storedOptionOrder(state, options, all, question);
   }
@@ -88,7 +96,8 @@ export function ask(
       `columns:${id}`,
       earlier?.columnOrder,
     );
-    if (hasNothingLeft(columns, all)) return null;
+    if (hasNothingLeft(columns, all) || hasNoRows(context, question.columnsFrom, columns))
+      return null;
     columns = orderColumns(context, columns, question);
     columnOrder = storedColumnOrder(state, columns, all, question);
   }

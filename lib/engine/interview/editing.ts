@@ -1,3 +1,4 @@
+import { mapValues, omitBy } from "es-toolkit/object";
 import { scalarsOf } from "../expressions/values";
 import { LIMITS } from "../limits";
 import type { PhraseKey } from "../phrases";
@@ -118,8 +119,17 @@ const leafCount = (value: unknown) => scalarsOf(value).filter((leaf) => leaf !==
 /** Checking a value copies it. Rows that are the same keep their identity, so they do not redraw. */
 function withSameRows(value: unknown, before: unknown): unknown {
   if (!isRecord(value) || !isRecord(before)) return value;
-  const rows = Object.entries(value).map(([code, row]) => [code, sameOr(own(before, code), row)]);
-  return Object.fromEntries(rows);
+  return mapValues(value, (row, code) => sameOr(own(before, code), row));
+}
+
+/** Of a value with a row for each option, only the rows that have changed need checking. */
+function parseValue({ asked: { type }, draft }: LiveQuestion, given: unknown) {
+  if (type.kind !== "byOption" || !isRecord(given) || !isRecord(draft))
+    return type.value.safeParse(given);
+  const parsed = type.value.safeParse(
+    omitBy(given, (row, code) => row !== undefined && row === own(draft, code)),
+  );
+  return isRecord(parsed.data) ? { success: true, data: { ...given, ...parsed.data } } : parsed;
 }
 
 export function answer(target: Target, given: unknown, details?: AnswerDetails): boolean {
@@ -127,7 +137,7 @@ export function answer(target: Target, given: unknown, details?: AnswerDetails):
   const { type } = asked;
   let value: unknown = null;
   if (given !== null && given !== undefined && given !== "") {
-    const parsed = type.value.safeParse(given);
+    const parsed = parseValue(target.live, given);
     if (!parsed.success || hasUnknownCodes(target.page.context, asked, parsed.data)) {
       return refuse(target, "invalidAnswer");
     }

@@ -1,3 +1,4 @@
+import { memoizeWeakly } from "../memoize";
 import type { DrawOwner } from "../ordering/draws";
 import { shownCodes, type StoredOrder } from "../ordering/stored-order";
 import type { ParamResolver } from "../question-types/question-type.types";
@@ -21,12 +22,20 @@ export function resolverFor(context: Context): ParamResolver {
 
 /** Most options read the same for everyone, and are then shown as they were written. */
 function isPlain(item: Selected): item is Selected & Item {
-  const { label } = item;
-  return (
-    typeof label === "string" &&
-    !hasPipes(label) &&
-    !(item.showIf || item.heading || item.oppositeLabel || item.type || item.typed)
-  );
+  const { label, heading } = item;
+  if (typeof label !== "string" || item.typed) return false;
+  // A file's cells hold no piped text, but the question may give its groups other headings.
+  if (item.fromFile) return heading === item.group;
+  return !(hasPipes(label) || item.showIf || heading || item.oppositeLabel || item.type);
+}
+
+const ifAllPlain = memoizeWeakly((items: readonly Candidate[]) =>
+  items.every(isPlain) ? items : null,
+);
+
+function isWholeList({ state }: Context, selection: Selection): boolean {
+  const { list, ...filters } = state.questionnaire.candidates.rules(selection);
+  return list !== undefined && Object.keys(filters).length === 0;
 }
 
 export function toItems(context: Context, candidates: readonly Selected[]): readonly Item[] {
@@ -44,6 +53,9 @@ export function offeredItems(
   shownBefore: StoredOrder = NONE,
 ): readonly Item[] {
   if (!selection && candidates.every(isPlain)) return candidates;
+  // A long list keeps its identity, and with it the indexes that find and search its items.
+  const whole = selection && isWholeList(context, selection) && ifAllPlain(candidates);
+  if (whole) return whole;
   const count = selection ? context.state.questionnaire.candidates.selected(selection).length : 0;
   const kept = () => shownCodes(shownBefore, candidates);
   return toItems(context, [

@@ -1,3 +1,4 @@
+import { findByCode } from "../lists/find-item";
 import type { Item } from "../questionnaire/item";
 import { isRecord, NONE } from "../records";
 import { keyOf } from "../round-path";
@@ -32,5 +33,5 @@ export function chosenCodes({
 
 export function chosenItems(live: Pick<LiveQuestion, "asked" | "value">): Item[] {
   const { options } = live.asked;
-  return chosenCodes(live).flatMap((code) => options.find((item) => item.code === code) ?? []);
+  return chosenCodes(live).flatMap((code) => findByCode(options, code) ?? []);
 }

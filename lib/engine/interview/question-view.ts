@@ -3,6 +3,7 @@ import { NONE, sameOr } from "../records";
 import type { Question } from "../schema/question.schema";
 import { plainTextOf } from "../text/template";
 import { sourceOf } from "./answers";
+import { rowNotesOf } from "./row-checks";
 import type { AskedQuestion, Context, LiveQuestion, Slot } from "./state.types";
 import type { QuestionView } from "./view.types";
 import { richWording } from "./wording";
@@ -43,13 +44,12 @@ function settingOf(context: Context, { question, key }: Slot, asked: AskedQuesti
   };
 }
 
-function viewOf(
-  { state }: Context,
-  slot: Slot,
-  live: LiveQuestion,
-  setting: Setting,
-): QuestionView {
+function viewOf(context: Context, slot: Slot, live: LiveQuestion, setting: Setting): QuestionView {
   const { asked, given, key } = live;
+  const { state } = context;
+  const { reads } = state;
+  const rowNotes = rowNotesOf(context, live);
+  slot.dependent ||= state.reads !== reads;
   const message = slot.refusal ?? slot.error;
   return {
     id: asked.id,
@@ -79,6 +79,7 @@ function viewOf(
     progress: state.progress.get(key) ?? EMPTY,
     error: message?.text ?? null,
     errorCodes: message?.codes ?? NONE,
+    rowNotes,
   };
 }
 

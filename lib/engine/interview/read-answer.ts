@@ -1,6 +1,7 @@
 import { rankOf } from "../expressions/functions";
+import { findAttribute, type Attributed } from "../lists/attributes";
+import { findByCode } from "../lists/find-item";
 import { isBlank } from "../question-types/toolkit";
-import type { Candidate } from "../questionnaire/candidates";
 import { isRecord, own } from "../records";
 import { firstLanguage, translate } from "../text/languages";
 import { chosenItems } from "./live-questions";
@@ -15,13 +16,14 @@ export const ANSWER_DETAILS: Readonly<Record<string, (live: LiveQuestion) => unk
 
 /** In a condition an attribute reads in the first language, so that language never reroutes. */
 export function attributeOf(
-  item: Pick<Candidate, "attributes">,
+  item: Attributed,
   name: string,
   state: InterviewState,
   language?: string,
 ) {
   const first = firstLanguage(state.questionnaire.project);
-  const attribute = own(item.attributes, name) ?? null;
+  const attribute = findAttribute(item, name) ?? null;
+  if (attribute === "" && item.fromFile) return null;
   return isRecord(attribute) ? translate(attribute, language ?? first, first) : attribute;
 }
 
@@ -33,7 +35,7 @@ export const answeredOnes = (values: readonly unknown[]) => {
 function readChoice(live: LiveQuestion, key: string, state: InterviewState, language?: string) {
   const { asked, value } = live;
   if (value === null) return null;
-  if (asked.options.some((item) => item.code === key)) {
+  if (findByCode(asked.options, key)) {
     const place = rankOf([value].flat(), key);
     return asked.type.ranksOptions ? place : place !== null;
   }
@@ -42,7 +44,7 @@ function readChoice(live: LiveQuestion, key: string, state: InterviewState, lang
 }
 
 /** A row; or, of a grid or a list of marks, that field of every row. */
-function readField(value: unknown, key: string): unknown {
+export function readField(value: unknown, key: string): unknown {
   if (typeof value !== "object" || value === null) return null;
   const field = isRecord(value) ? own(value, key) : undefined;
   return (
@@ -59,7 +61,7 @@ export function readAnswer(
   const key = path[0];
   if (key === undefined) return live.value;
   const { type, options } = live.asked;
-  if (type.kind === "byOption" && options.some((item) => item.code === key)) {
+  if (type.kind === "byOption" && findByCode(options, key)) {
     const row = isRecord(live.value) ? (own(live.value, key) ?? type.emptyRow ?? null) : null;
     return path.slice(1).reduce(readField, row);
   }

@@ -1,3 +1,4 @@
+import { hasAttribute } from "../lists/attributes";
 import type { Selected } from "../questionnaire/item";
 import { loopOf } from "../questionnaire/questionnaire";
 import { NONE } from "../records";
@@ -33,11 +34,15 @@ export function contextsBehind(context: Context, name: string, key: string): rea
   const { state, page, naming } = context;
   if (key !== "roundNumber" && !loopOf(state.questionnaire, key)) return NONE;
   return roundsNamed(context, name)
-    .filter(({ loop }) => !hasAttribute(state, loop, key))
+    .filter(({ loop }) => !itemsHaveAttribute(state, loop, key))
     .map((round) => ({ state, page, naming, round }));
 }
 
-function hasAttribute({ questionnaire }: InterviewState, { block }: Round["loop"], key: string) {
+function itemsHaveAttribute(
+  { questionnaire }: InterviewState,
+  { block }: Round["loop"],
+  key: string,
+) {
   const items = block.loop?.over ? questionnaire.candidates.rounds(block.loop) : NONE;
-  return items.some(({ attributes }) => attributes && Object.hasOwn(attributes, key));
+  return hasAttribute(items, key);
 }

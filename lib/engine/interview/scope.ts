@@ -10,7 +10,7 @@ import type { PlacedQuestion, PlacedVariable } from "../questionnaire/questionna
 import { aggregate, allRounds, eachRound, untilNextChange, withFocus } from "./aggregates";
 import { liveQuestions } from "./live-questions";
 import { lookUp } from "./look-up";
-import { answeredOnes, attributeOf, readAnswer } from "./read-answer";
+import { answeredOnes, attributeOf, readAnswer, readField } from "./read-answer";
 import { contextsBehind } from "./round-references";
 import { meansOneRound, roundsMeant } from "./rounds-meant";
 import { scoreOf } from "./score";
@@ -51,7 +51,7 @@ export function variableValue(
 
 function readItem(
   state: InterviewState,
-  item: Pick<Candidate, "code" | "attributes"> | undefined,
+  item: Pick<Candidate, "code" | "attributes" | "fromFile"> | undefined,
   [key]: Keys,
   language?: string,
 ) {
@@ -60,7 +60,7 @@ function readItem(
 }
 
 function readWord(
-  { state, round, focus, option }: Context,
+  { state, round, focus, option, row }: Context,
   name: string,
   path: Keys,
   language?: string,
@@ -72,6 +72,8 @@ function readWord(
       return state.interviewer ?? null;
     case "roundNumber":
       return (focus?.findLast((each) => each.kind === "judged")?.round ?? round)?.number ?? null;
+    case "row":
+      return path.reduce(readField, row?.answer ?? null);
     case "item":
       return readItem(state, round?.item, path, language);
     default:

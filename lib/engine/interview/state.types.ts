@@ -151,6 +151,8 @@ export interface Context {
   readonly focus?: readonly Focus[];
   /** The loops whose `label` is being worked out, so that a label cannot ask for itself. */
   readonly naming?: readonly BlockPart[];
-  /** The item that a selection's `where`, or an option's `showIf`, is deciding on. */
-  readonly option?: Candidate;
+  /** The item that a selection's `where`, an option's `showIf` or a row check is deciding on. */
+  readonly option?: Omit<Candidate, "options">;
+  /** In a row check, the grid and what was answered in the row. */
+  readonly row?: { readonly grid: LiveQuestion; readonly answer: unknown };
 }

@@ -1,6 +1,7 @@
 import type { PhraseKey } from "../phrases";
 import { dependenciesOf } from "../questionnaire/dependencies";
 import { isSlotShown, refreshFrom } from "./pages";
+import { brokenRows } from "./row-checks";
 import { holds } from "./scope";
 import type { LiveQuestion, OpenPage, Slot } from "./state.types";
 
@@ -20,7 +21,8 @@ function breaksItsType({ asked, value }: LiveQuestion): boolean {
 }
 
 /** A rule that still waits for another answer on the page has refused nothing yet. */
-function breaksHardRule({ context, slots }: OpenPage, { question }: Slot): boolean {
+function breaksHardRule({ context, slots }: OpenPage, { question, live }: Slot): boolean {
+  if (live && brokenRows(context, live, false).length > 0) return true;
   const { questionnaire } = context.state;
   const isOpen = (slot: Slot) =>
     isSlotShown(slot) && slot.live?.value === null && !slot.live.given?.missing;

@@ -4,6 +4,7 @@ import { isBlank } from "../question-types/toolkit";
 import { NONE, own, sameJson } from "../records";
 import { formatDay, formatNumber } from "../text/formats";
 import { chosenItems } from "./live-questions";
+import { brokenRows } from "./row-checks";
 import { holds } from "./scope";
 import type { Context, InterviewState, LiveQuestion, Message, OpenPage, Slot } from "./state.types";
 import { isSlotShown } from "./pages";
@@ -61,6 +62,8 @@ function brokenRules(
 export function errorOf(context: Context, slot: Slot): Message | null {
   const { live } = slot;
   if (!live || !isSlotShown(slot) || live.given?.missing) return null;
+  const rows = live.asked.question.rowChecks ? brokenRows(context, live, false) : NONE;
+  if (rows[0]) return { text: rows[0].text, codes: rows.map(({ code }) => code) };
   const problem = answerProblem(live);
   const ownMessage = problem && hostMessage(live, problem);
   if (ownMessage) return { text: plainWording(context, ownMessage), codes: problem.codes ?? NONE };
@@ -69,12 +72,22 @@ export function errorOf(context: Context, slot: Slot): Message | null {
   return text === undefined ? null : { text, codes: NONE };
 }
 
+const MOST_ROW_WARNINGS = 5;
+
+function rowWarnings(context: Context, live: LiveQuestion): string[] {
+  const texts = brokenRows(context, live, true).map(({ text }) => text);
+  const count = texts.length - MOST_ROW_WARNINGS;
+  if (count <= 1) return texts;
+  const more = context.state.language.phrases("moreRowsQueried", { count });
+  return [...texts.slice(0, MOST_ROW_WARNINGS), more];
+}
+
 export function warningsOf({ context, shownOrder }: OpenPage): string[] {
   const warnings: string[] = [];
   for (const slot of shownOrder) {
-    if (slot.question.checks && slot.live && isSlotShown(slot)) {
-      warnings.push(...brokenRules(context, slot.live, true));
-    }
+    if (!slot.live || !isSlotShown(slot)) continue;
+    if (slot.question.checks) warnings.push(...brokenRules(context, slot.live, true));
+    if (slot.question.rowChecks) warnings.push(...rowWarnings(context, slot.live));
   }
   return warnings;
 }

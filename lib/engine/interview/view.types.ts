@@ -1,6 +1,6 @@
 import type { Phrases } from "../phrases";
 import type { ParamsOf, QuestionTypeName, ValueOf } from "../question-types";
-import type { Asked } from "../question-types/question-type.types";
+import type { Asked, RowNotes } from "../question-types/question-type.types";
 import type { RoundPath } from "../round-path";
 import type {
   AnswerDetails,
@@ -49,6 +49,8 @@ export interface QuestionView<T extends QuestionTypeName = QuestionTypeName>
   readonly error: string | null;
   /** The options or rows that the error is about. */
   readonly errorCodes: readonly string[];
+  /** What `rowChecks` say about the rows as they are now. It does not wait for Next. */
+  readonly rowNotes: RowNotes;
 }
 
 export interface PageContentView {

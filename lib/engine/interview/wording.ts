@@ -48,11 +48,14 @@ function decimalsRead({ questionnaire }: InterviewState, expression: Expression)
 }
 
 /** A whole result may be a count, so only a fraction is written like the prices it comes from. */
-function spellCalculated(state: InterviewState, value: unknown, from: Expression): string[] {
+function spellCalculated({ state, row }: Context, value: unknown, from: Expression): string[] {
+  const source: Expression = row
+    ? { kind: "reference", name: row.grid.asked.id, path: NONE }
+    : from;
   return scalarsOf(value).map((one) => {
     if (typeof one !== "number") return spell(state, one);
     const rounded = roundTo(one, CALCULATED_DECIMALS);
-    return spell(state, rounded, Number.isInteger(rounded) ? 0 : decimalsRead(state, from));
+    return spell(state, rounded, Number.isInteger(rounded) ? 0 : decimalsRead(state, source));
   });
 }
 
@@ -74,7 +77,7 @@ function answerInWords(
 }
 
 function referenceInWords(context: Context, name: string, path: readonly string[]): string[] {
-  const { state, round } = context;
+  const { state, round, row, option } = context;
   const key = path[0];
   const behind = key === undefined ? NONE : contextsBehind(context, name, key);
   if (key && behind.length > 0)
@@ -88,8 +91,11 @@ function referenceInWords(context: Context, name: string, path: readonly string[
   const loop = state.questionnaire.loops.get(name);
   if (loop && !key) return roundsMeant(context, loop).map((each) => roundName(context, each));
   if (name === "item" && round && !key) return [roundName(context, round)];
+  if (row && option && name === "row")
+    return answerInWords(row.grid, [option.code, ...path], state);
+  if (row && option && name === "option" && !key) return [inLanguage(state, option.label)];
   const value = read(context, name, path, state.language.code);
-  return spellCalculated(state, value, { kind: "reference", name, path: NONE });
+  return spellCalculated(context, value, { kind: "reference", name, path: NONE });
 }
 
 /** A code reads as its label, also when it comes out of `if` or `inRound`. */
@@ -111,12 +117,12 @@ function inWords(context: Context, expression: Expression | undefined): string[]
         expression.args.map(valueOf),
         context.state.language.code,
       );
-      return spellCalculated(context.state, found, expression);
+      return spellCalculated(context, found, expression);
     }
     if (called === FUNCTIONS.inRound)
       return inWords(inRound(context, expression.args.slice(1).map(valueOf)), first);
   }
-  return spellCalculated(context.state, valueOf(expression), expression);
+  return spellCalculated(context, valueOf(expression), expression);
 }
 
 function piped(context: Context, source: string): string {

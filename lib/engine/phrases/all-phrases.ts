@@ -6,6 +6,7 @@ import { evidencePhrases } from "./evidence.phrases";
 import { fieldworkPhrases } from "./fieldwork.phrases";
 import { layoutPhrases } from "./layout.phrases";
 import { leavingPhrases } from "./leaving.phrases";
+import { listPhrases } from "./list.phrases";
 import { lockPhrases } from "./lock.phrases";
 import { photoPhrases } from "./photo.phrases";
 import { playerPhrases } from "./player.phrases";
@@ -30,6 +31,7 @@ export const PHRASES = {
   ...fieldworkPhrases,
   ...layoutPhrases,
   ...leavingPhrases,
+  ...listPhrases,
   ...lockPhrases,
   ...photoPhrases,
   ...playerPhrases,

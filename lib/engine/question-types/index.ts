@@ -43,6 +43,7 @@ export const QUESTION_TYPE_NAMES = [
   "best_worst",
   "conjoint",
   "note",
+  "barcode",
 ] as const;
 export type QuestionTypeName = (typeof QUESTION_TYPE_NAMES)[number];
 

@@ -68,6 +68,9 @@ export interface AnswerProblem {
   readonly codes?: readonly string[];
 }
 
+/** The message of the check that each row breaks, by the row's code. A hard check wins over a soft one. */
+export type RowNotes = Readonly<Record<string, { readonly text: string; readonly warn: boolean }>>;
+
 /** Why no respondent could answer the question, such as `params.min`, `5 is above max 3`. */
 export interface DefinitionProblem {
   readonly property: string;
@@ -90,15 +93,14 @@ export interface ExportField {
   readonly valueLabels?: readonly { readonly code: string; readonly label: string }[];
 }
 
+type Shown = AnswerDetails & { readonly columnOrder?: readonly string[] };
+
 export interface ExportColumn<Value = unknown> extends ExportField {
   /** The option and the column that it tells of. It is "not asked" if either was not offered. */
   readonly option?: string;
   readonly column?: string;
   /** False where the rest of the answer meant that this part was not asked. */
-  applies?(
-    value: Value,
-    shown: AnswerDetails & { readonly columnOrder?: readonly string[] },
-  ): boolean;
+  applies?(value: Value, shown: Shown): boolean;
   read(value: Value, details: AnswerDetails): ExportCell;
 }
 
@@ -106,7 +108,7 @@ export interface ExportColumn<Value = unknown> extends ExportField {
 export interface ExportTable<Value = unknown> {
   readonly name: string;
   readonly fields: readonly ExportField[];
-  rows(value: Value): readonly (readonly ExportCell[])[];
+  rows(value: Value, shown?: Shown): readonly (readonly ExportCell[])[];
 }
 
 /**
@@ -166,6 +168,8 @@ export interface QuestionType<Written, Params, Value> {
   readonly takesOneTap?: boolean;
   /** Its rows are dragged along the page, which needs a scroll view of its own. */
   readonly dragsRows?: boolean;
+  /** It shows the messages of `rowChecks` in its rows. */
+  readonly checksRows?: boolean;
   /** The valid value that is nearest to a number from `presetFrom`. */
   fromNumber?(number: number, params: Params): Value;
   /** Spells out the short form in which a `replay` case may give the answer. */
@@ -189,4 +193,6 @@ export interface QuestionType<Written, Params, Value> {
   /** Sees all options, in the file's order. */
   exportColumns(question: Asked<Params>): readonly ExportColumn<Value>[];
   exportTable?(question: Asked<Params>): ExportTable<Value>;
+  /** Its options get a row each in a long table, in place of columns of their own. */
+  exportsLong?(params: Params): boolean;
 }

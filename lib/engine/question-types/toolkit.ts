@@ -1,3 +1,4 @@
+import { findByCode } from "../lists/find-item";
 import type {
   DefinitionProblem,
   ExportField,
@@ -13,7 +14,7 @@ export function defineQuestionType<Written, Params, Value>(
 }
 
 export function isOffered(code: string, options: readonly OptionView[]): boolean {
-  return options.some((option) => option.code === code);
+  return findByCode(options, code) !== undefined;
 }
 
 /** The same list when all of it is offered. */
@@ -62,6 +63,9 @@ export function crossedLimits<Low extends string, High extends string>(
   if (least === undefined || most === undefined || least <= most) return [];
   return [{ property: `params.${low}`, cause: `${low} ${least} is above ${high} ${most}` }];
 }
+
+/** A simulated respondent chooses or fills in no more of a long list than this, unless it must. */
+export const MOST_RANDOM_ITEMS = 200;
 
 export const CHOSEN_LABELS: ExportField["valueLabels"] = [
   { code: "0", label: "Not chosen" },

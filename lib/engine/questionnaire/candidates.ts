@@ -1,4 +1,5 @@
 import { LIMITS } from "../limits";
+import { listItems } from "../lists/file-lists";
 import { memoize } from "../memoize";
 import { toNumber } from "../numbers";
 import { NONE, own } from "../records";
@@ -18,14 +19,14 @@ export type Candidate = Column & {
   readonly typedEarlier?: boolean;
   /** It stands for the round with the same code in the loop with this id. */
   readonly fromLoop?: string;
+  /** It is a row of a file that all interviews share, or one of an assignment's rows. */
+  readonly fromFile?: "shared" | "assigned" | "unloaded";
 };
 
 /** All that may be offered to anyone, in the file's order. */
 export interface Candidates {
   rules(selection: Selection): SelectionRules;
   selected(selection: Selection): readonly Candidate[];
-  /** The items of a named list. */
-  byCode(list: string): ReadonlyMap<string, Candidate>;
   options(question: Question): readonly Candidate[];
   columns(question: Question): readonly Candidate[];
   rounds(loop: Loop): readonly Candidate[];
@@ -97,13 +98,14 @@ export function createCandidates(
   const optionsOfSource = (id: string) => itemsOf(questions.get(id)?.question, options);
 
   function startingItems({ list, roundsOf }: SelectionRules): readonly Candidate[] | undefined {
-    if (!roundsOf) return list ? (own(project.lists, list) ?? NONE) : undefined;
+    if (!roundsOf) return list ? listItems(project, list) : undefined;
     return itemsOf(blocksById.get(roundsOf)?.block.loop, rounds).map(
-      ({ code, label, imageRef, attributes }) => ({
+      ({ code, label, imageRef, attributes, fromFile }) => ({
         code,
         label,
         imageRef,
         attributes,
+        fromFile,
         fromLoop: roundsOf,
       }),
     );
@@ -160,9 +162,6 @@ export function createCandidates(
   return {
     rules,
     selected,
-    byCode: memoize(
-      (list: string) => new Map(own(project.lists, list)?.map((item) => [item.code, item])),
-    ),
     options,
     mostTimes,
     columns: (question) => withSelected(question.columnsFrom, question.params.columns ?? NONE),

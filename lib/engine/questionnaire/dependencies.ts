@@ -1,7 +1,8 @@
 import type { Expression, Reference } from "../expressions/expression.types";
 import { findFunction, FUNCTIONS } from "../expressions/functions";
 import { operandsOf } from "../expressions/operands";
-import { own } from "../records";
+import { hasAttribute } from "../lists/attributes";
+import { listItems } from "../lists/file-lists";
 import type { BlockPart } from "./outline";
 import { loopOf, questionsNamed, type PlacedQuestion, type Questionnaire } from "./questionnaire";
 
@@ -26,10 +27,10 @@ function isAttribute(questionnaire: Questionnaire, key: string): boolean {
   if (!loopOf(questionnaire, key)) return true;
   const { project, questions } = questionnaire;
   const lists = [
-    ...Object.values(project.lists ?? {}),
+    ...Object.keys(project.lists ?? {}).map((name) => listItems(project, name)),
     ...[...questions.values()].map(({ question }) => question.options),
   ];
-  return lists.some((items) => items.some(({ attributes }) => own(attributes, key) !== undefined));
+  return lists.some((items) => hasAttribute(items, key));
 }
 
 /** In `WHO.AGE`, where WHO stands for a round, the reference to AGE. */

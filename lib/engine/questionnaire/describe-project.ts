@@ -1,18 +1,13 @@
 import { memoize } from "../memoize";
 import { questionType, type QuestionTypeName } from "../question-types";
-import type {
-  Asked,
-  ExportColumn,
-  ExportField,
-  ExportTable,
-  OptionView,
-} from "../question-types/question-type.types";
+import type { Asked, ExportField, OptionView } from "../question-types/question-type.types";
 import type { Project } from "../schema/project.schema";
 import type { Question } from "../schema/question.schema";
 import { firstLanguage, translate } from "../text/languages";
 import { fillPipes, plainTextOf, toRichText } from "../text/template";
 import type { Candidate } from "./candidates";
 import { toItem, type Item } from "./item";
+import { exportShapeOf, isLongFileList, type ExportShape } from "./item-table";
 import { isRoster, type BlockPart } from "./outline";
 import { createParamResolver } from "./param-resolver";
 import { openQuestionnaire, type Questionnaire } from "./questionnaire";
@@ -28,19 +23,17 @@ export interface DescribedLoop {
 export interface Repeated {
   /** The id of the innermost loop around it. */
   readonly loop: string | null;
-  /** The rounds that have columns of their own: none in rosters and inner loops, and null outside a loop. */
+  /** The rounds that have columns of their own: none in rosters, inner loops and long lists, and null outside a loop. */
   readonly rounds: readonly OptionView[] | null;
 }
 
 /** A question with all that it may offer anyone, in the project's first language. */
-export interface DescribedQuestion extends Asked, Repeated {
+export interface DescribedQuestion extends Asked, Repeated, ExportShape {
   readonly type: QuestionTypeName;
   readonly options: readonly Item[];
   readonly columns: readonly Item[];
   /** Without markup. */
   readonly text: string;
-  readonly exportColumns: readonly ExportColumn[];
-  readonly exportTable: ExportTable | undefined;
 }
 
 /** A split or a calculated variable. */
@@ -111,21 +104,21 @@ export function describeProject(
   function repeatedBy(loop: BlockPart | undefined): Repeated {
     if (!loop) return { loop: null, rounds: null };
     const hasColumns =
-      loop.loops.length === 1 && !isRoster(candidates.origin(itemsOf(loop)) ?? loop);
+      loop.loops.length === 1 &&
+      !isLongFileList(itemsOf(loop)) &&
+      !isRoster(candidates.origin(itemsOf(loop)) ?? loop);
     return { loop: loop.code, rounds: hasColumns ? itemsOf(loop) : [] };
   }
 
   const questions = [...questionnaire.questions.values()].map(
     ({ question, loop }): DescribedQuestion => {
       const asked = askInFull(questionnaire, question, wording);
-      const type = questionType(question.type);
       return {
         ...asked,
         type: question.type,
         text: textOf(question),
         ...repeatedBy(loop),
-        exportColumns: type.exportColumns(asked),
-        exportTable: type.exportTable?.(asked),
+        ...exportShapeOf(questionType(question.type), asked),
       };
     },
   );

@@ -1,3 +1,4 @@
+import { isFileList } from "../lists/file-lists";
 import { questionType } from "../question-types";
 import type { Project } from "../schema/project.schema";
 import { createParamResolver } from "./param-resolver";
@@ -19,7 +20,8 @@ export function referencedFiles(project: Project): ReferencedFile[] {
 
   add(project.theme?.fontUrl, "font");
   add(project.theme?.logoUrl, "logo");
-  for (const item of Object.values(project.lists ?? {}).flat()) add(item.imageRef);
+  for (const list of Object.values(project.lists ?? {}))
+    if (!isFileList(list)) for (const item of list) add(item.imageRef);
   for (const page of project.pages) {
     for (const ref of page.mediaRefs ?? []) add(ref);
     for (const { type, mediaRefs, options, params } of page.questions) {

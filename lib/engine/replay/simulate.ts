@@ -7,6 +7,7 @@ import { isRecord } from "../records";
 import type { Project } from "../schema/project.schema";
 import { guessAnswers } from "./guesses";
 import { playThrough, type PlayedInterview, type Playing, type Respondent } from "./play-through";
+import { redoRefusedRows } from "./redo-rows";
 
 /** How often a respondent gives a page new answers before it counts as a dead end. */
 const ATTEMPTS = 500;
@@ -55,6 +56,8 @@ function randomRespondent(questionnaire: Questionnaire, random: Random): Respond
     const attempt = attempts.get(key) ?? 0;
     attempts.set(key, attempt + 1);
     if (attempt === 0) return answerAtRandom(question, run, random);
+    const redone = error && redoRefusedRows(question, random);
+    if (redone) return void run.answer(key, redone);
     const isRefused = (other: QuestionView) => other.key === search?.key && other.error;
     if (search && !run.page().questions.some(isRefused)) search = undefined;
     if (search && search.key !== key) return;

@@ -1,5 +1,6 @@
 import { z } from "zod";
 import { LIMITS } from "../limits";
+import type { ListRows } from "../lists/file-lists";
 import { blockSchema } from "./block.schema";
 import { audioAuditSchema, projectLocationSchema } from "./evidence.schema";
 import {
@@ -14,6 +15,7 @@ import {
   text,
   wording,
 } from "./fields.schema";
+import { fileListSchema, publishedListSchema } from "./file-list.schema";
 import { format2, hostOnly } from "./formats";
 import { optionSchema } from "./option.schema";
 import { pageSchema } from "./page.schema";
@@ -125,7 +127,10 @@ export const projectSchema = z.strictObject({
     .array(z.string())
     .optional()
     .describe("Offered when an interview is broken off."),
-  lists: z.record(name, z.array(optionSchema)).optional().describe("Options shared by questions."),
+  lists: z
+    .record(name, z.union([z.array(optionSchema), format2(fileListSchema)]))
+    .optional()
+    .describe("Options shared by questions, written here or taken from a file."),
   variables: z
     .array(variableSchema)
     .optional()
@@ -139,7 +144,13 @@ export const projectSchema = z.strictObject({
   pages: z.array(pageSchema).min(1).describe("The pages, in the order in which they are asked."),
   downloadedAt: z.unknown().optional().describe("Set by the app. Leave it out."),
   files: z.array(publishedFileSchema).optional().describe("Written by publishing. Leave it out."),
+  listFiles: format2(z.record(name, publishedListSchema).optional()).describe(
+    "Written by publishing. Leave it out.",
+  ),
 });
 
-/** A checked project. It is plain JSON, and checking it again changes nothing. */
-export type Project = z.output<typeof projectSchema>;
+/** A checked project. Apart from `listRows` it is plain JSON, and checking it again changes nothing. */
+export type Project = z.output<typeof projectSchema> & {
+  /** The rows of its lists from files, by the list's name, once they have been loaded. */
+  readonly listRows?: ReadonlyMap<string, ListRows>;
+};

@@ -57,6 +57,9 @@ const sharedFields = z.strictObject({
   dontKnow: flag('Offers "Don\'t know", stored apart from real values.'),
   noAnswer: flag('Offers "No answer", stored apart from real values.'),
   checks: z.array(ruleSchema).optional().describe("Rules that Next checks once it is answered."),
+  rowChecks: format2(z.array(ruleSchema).optional()).describe(
+    "Rules for each answered row of a grid, such as row.price <= 2 * option.last_price.",
+  ),
   preset: z.unknown().optional().describe("An answer that is filled in and can be changed."),
   presetFrom: condition("As `preset`, calculated: today, or Q5 * 2."),
   carry: flag("The next interview on this device starts with the same answer."),

@@ -1,4 +1,6 @@
 import type { Call } from "../../expressions/expression.types";
+import { attributeNames, hasAttribute } from "../../lists/attributes";
+import { hasUnloadedRows, listItems } from "../../lists/file-lists";
 import { own } from "../../records";
 import type { Checker, Site } from "../checker";
 import { literalsIn } from "./references.rule";
@@ -8,14 +10,11 @@ export function checkLookup({ questionnaire, report }: Checker, site: Site, { ar
   const [name, , attribute] = args.map((arg) => literalsIn(arg)[0]?.toString());
   if (!name || !attribute)
     return report.error(site.path, "write it as lookup(LIST, CODE, 'attribute')");
-  const items = own(lists, name);
-  if (!items)
+  if (!own(lists, name))
     return report.unknown(site.path, `there is no list ${name}`, name, Object.keys(lists));
-  if (
-    ["label", "code"].includes(attribute) ||
-    items.some((item) => own(item.attributes, attribute) !== undefined)
-  )
-    return;
-  const known = new Set(items.flatMap((item) => Object.keys(item.attributes ?? {})));
-  report.unknown(site.path, `the list ${name} has no attribute ${attribute}`, attribute, known);
+  const items = listItems(questionnaire.project, name);
+  const isKnown = ["label", "code"].includes(attribute) || hasAttribute(items, attribute);
+  if (isKnown || hasUnloadedRows(items)) return;
+  const cause = `the list ${name} has no attribute ${attribute}`;
+  report.unknown(site.path, cause, attribute, attributeNames(items));
 }

@@ -1,3 +1,4 @@
+import { isFileList } from "../../lists/file-lists";
 import type { Checker } from "../checker";
 import { checkExpression } from "./expressions.rule";
 import { checkText, checkTranslations } from "./texts.rule";
@@ -12,6 +13,7 @@ export function checkProjectFields(checker: Checker): void {
   });
   checkText(checker, { path: ["closingText"], before: Infinity }, closingText);
   for (const [name, items] of Object.entries(lists ?? {})) {
+    if (isFileList(items)) continue;
     items.forEach((item, index) =>
       checkTranslations(checker, ["lists", name, index, "label"], item.label),
     );

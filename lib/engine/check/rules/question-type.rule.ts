@@ -38,6 +38,20 @@ function checkParams(checker: Checker, site: Site, { type, params }: Question): 
   questionType(type).resolve(params, resolver);
 }
 
+function checkRowChecks(checker: Checker, site: Site, question: Question): void {
+  const { candidates } = checker.questionnaire;
+  question.rowChecks?.forEach(({ rule, message }, index) => {
+    const inRow = {
+      ...at(site, "rowChecks", index),
+      before: site.before + 1,
+      options: candidates.options(question),
+      rowFields: candidates.columns(question).flatMap(({ type, code }) => (type ? code : [])),
+    };
+    checkExpression(checker, at(inRow, "rule"), rule);
+    checkText(checker, at(inRow, "message"), message);
+  });
+}
+
 function checkNeeds({ report }: Checker, site: Site, question: Question, asked: Asked): boolean {
   const { options = 0, columns = 0, media = 0 } = questionType(question.type).needs ?? {};
   const lacking = [
@@ -59,7 +73,10 @@ function isValidPreset(preset: unknown, type: AnyQuestionType, asked: Asked): bo
 }
 
 /** The properties that this question has and that its type can do nothing with. */
-function unfitProperties(question: Question, { kind, measured, mediaIds }: AnyQuestionType) {
+function unfitProperties(
+  question: Question,
+  { kind, measured, mediaIds, checksRows }: AnyQuestionType,
+) {
   const isEntered = !measured && !mediaIds;
   const isChoice = kind === "code" || kind === "codes";
   const fits = [
@@ -71,6 +88,7 @@ function unfitProperties(question: Question, { kind, measured, mediaIds }: AnyQu
       "namesInterview",
       isChoice || kind === "text" || kind === "number" || kind === "day" || kind === "time",
     ],
+    ["rowChecks", checksRows],
     ["flagStraightLine", kind === "byOption"],
   ] as const;
   return fits.filter(([key, isFit]) => question[key] && !isFit).map(([key]) => key);
@@ -80,6 +98,7 @@ export function checkQuestionType(checker: Checker, site: Site, placed: PlacedQu
   const { question } = placed;
   const error = (key: string, cause: string) => checker.report.error([...site.path, key], cause);
   checkParams(checker, site, question);
+  checkRowChecks(checker, site, question);
   if (checker.isPatched(placed)) return;
 
   const type = questionType(question.type);

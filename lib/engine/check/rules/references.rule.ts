@@ -3,6 +3,8 @@ import { matches } from "../../expressions/values";
 import { WORD_FORMATS, wordOf } from "../../expressions/words";
 import { MISSING_REASONS } from "../../interview/content.types";
 import { ANSWER_DETAILS } from "../../interview/read-answer";
+import { attributeNames, hasAttribute } from "../../lists/attributes";
+import { hasUnloadedRows } from "../../lists/file-lists";
 import { questionType } from "../../question-types";
 import { YES_NO_LABELS } from "../../question-types/toolkit";
 import type { Candidate } from "../../questionnaire/candidates";
@@ -20,12 +22,18 @@ const MISSING_CODES: Coded = [
 ];
 
 const codesOf = (items: Coded) => items.map((item) => item.code);
-const attributesOf = (items: readonly Candidate[]) =>
-  items.flatMap((item) => Object.keys(item.attributes ?? {}));
 
 /** Null stands for a key that is calculated, as in `Q9[item]`. */
 export const keysOf = ({ path }: Reference) =>
   path.map((key) => (key.kind === "literal" ? String(key.value) : null));
+
+/** The attribute that the reference names, if the items may have it, and else all that they have. */
+function attributesOf(items: readonly Candidate[], reference: Reference): string[] {
+  const [key] = keysOf(reference);
+  return key && (hasAttribute(items, key) || hasUnloadedRows(items))
+    ? [key]
+    : attributeNames(items);
+}
 
 const loopNamed = ({ questionnaire }: Checker, site: Site, name: string) =>
   name === "item" ? site.loop : questionnaire.loops.get(name);
@@ -46,11 +54,7 @@ function inRoundBehind(checker: Checker, site: Site, reference: Reference) {
   const items = question ? candidates.options(question) : itemsNamed(checker, site, reference.name);
   const loop =
     loopBehind(checker, items) ?? (question ? undefined : loopNamed(checker, site, reference.name));
-  if (
-    !loop ||
-    attributesOf(items ?? []).includes(key) ||
-    !namesInRound(checker, loop).includes(key)
-  )
+  if (!loop || hasAttribute(items ?? [], key) || !namesInRound(checker, loop).includes(key))
     return undefined;
   return {
     site: { ...site, loop, options: undefined },
@@ -59,13 +63,18 @@ function inRoundBehind(checker: Checker, site: Site, reference: Reference) {
 }
 
 /** The keys allowed at each step after a question's id. Undefined allows any. */
-function allowedKeys({ questionnaire: { candidates } }: Checker, question: Question) {
+function allowedKeys(
+  { questionnaire: { candidates } }: Checker,
+  question: Question,
+  reference: Reference,
+) {
   const { kind } = questionType(question.type);
   const options = candidates.options(question);
   const details = Object.keys(ANSWER_DETAILS);
   if (kind === "list") return undefined;
   if (typeof kind === "object") return [[...kind.fields, ...details], undefined];
-  if (kind !== "byOption") return [[...codesOf(options), ...attributesOf(options), ...details]];
+  if (kind !== "byOption")
+    return [[...codesOf(options), ...attributesOf(options, reference), ...details]];
 
   const columns = candidates.columns(question);
   const fields = columns[0]?.type ? codesOf(columns) : [];
@@ -97,7 +106,10 @@ function checkWord(checker: Checker, site: Site, reference: Reference, word: str
     checker.report.error(site.path, `${word} does not exist outside a loop`);
   } else if (word === "option" && !items) {
     checker.report.error(site.path, "option does not exist outside a condition on options");
-  } else checkKeys(checker, site, reference, items ? [attributesOf(items)] : []);
+  } else if (word === "row") {
+    if (site.rowFields) checkKeys(checker, site, reference, [site.rowFields]);
+    else checker.report.error(site.path, "row does not exist outside rowChecks");
+  } else checkKeys(checker, site, reference, items ? [attributesOf(items, reference)] : []);
 }
 
 export function checkReference(checker: Checker, site: Site, reference: Reference): void {
@@ -108,13 +120,13 @@ export function checkReference(checker: Checker, site: Site, reference: Referenc
   if (behind) return checkReference(checker, behind.site, behind.reference);
   if (loops.has(name))
     return checkKeys(checker, site, reference, [
-      attributesOf(itemsNamed(checker, site, name) ?? []),
+      attributesOf(itemsNamed(checker, site, name) ?? [], reference),
     ]);
 
   const placed = questions.get(name);
   if (placed) {
     if (reference.path.length === 0 || checker.isPatched(placed)) return;
-    return checkKeys(checker, site, reference, allowedKeys(checker, placed.question));
+    return checkKeys(checker, site, reference, allowedKeys(checker, placed.question, reference));
   }
   if (variables.has(name) || splits.has(name)) return checkKeys(checker, site, reference, []);
 
@@ -167,7 +179,7 @@ export function checkCodes(
   items: Coded | undefined,
   values: readonly unknown[],
 ): void {
-  if (!items?.length) return;
+  if (!items?.length || values.length === 0 || hasUnloadedRows(items)) return;
   for (const value of values) {
     const written = String(value);
     if (items.some((item) => item.code === written)) continue;

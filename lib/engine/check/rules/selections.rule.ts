@@ -87,7 +87,7 @@ export function checkSelection(
   checkCondition(checker, { ...at(site, "where"), options }, rules.where);
   // A list's conditions and piped labels are worked out wherever the list is used.
   const itemSite = { ...site, options };
-  for (const item of options.filter(({ fromLoop }) => !fromLoop)) {
+  for (const item of options.filter(({ fromLoop, fromFile }) => !fromLoop && !fromFile)) {
     checkCondition(checker, itemSite, item.showIf);
     for (const text of [item.label, item.oppositeLabel]) checkPipes(checker, itemSite, text);
   }

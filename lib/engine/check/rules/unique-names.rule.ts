@@ -1,5 +1,6 @@
 import type { Variable } from "../../schema/variable.schema";
 import { isReadableName } from "../../expressions/syntax";
+import { isFileList } from "../../lists/file-lists";
 import type { Checker } from "../checker";
 import type { Path } from "../place";
 import type { Report } from "../report";
@@ -58,5 +59,5 @@ export function checkUniqueNames({ questionnaire: { project }, report }: Checker
     checkUnique(report, ["splits", index, "groups"], split.groups, "code"),
   );
   for (const [name, items] of Object.entries(project.lists ?? {}))
-    checkUnique(report, ["lists", name], items, "code");
+    if (!isFileList(items)) checkUnique(report, ["lists", name], items, "code");
 }

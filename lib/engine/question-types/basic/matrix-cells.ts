@@ -1,3 +1,4 @@
+import { memoizeWeakly } from "../../memoize";
 import type { Random } from "../../ordering/random";
 import { own } from "../../records";
 import { cleanText } from "../../text/clean-text";
@@ -28,31 +29,41 @@ function readCell(cell: Cell | undefined, column: ColumnView): Cell | AnswerProb
   return isOffered(String(cell), column.options ?? []) ? String(cell) : INVALID;
 }
 
-export function settleTypedRow(row: TypedRow, columns: readonly ColumnView[]): TypedRow {
-  return keepEntries(row, (cell, code) => {
+/** A row keeps its identity until it is edited, so a keystroke in a large grid works on one row. */
+export function oncePerRow<Result>(
+  compute: (row: TypedRow, columns: readonly ColumnView[]) => Result,
+) {
+  const under = memoizeWeakly((columns: readonly ColumnView[]) =>
+    memoizeWeakly((row: TypedRow) => compute(row, columns)),
+  );
+  return (row: TypedRow, columns: readonly ColumnView[]) => under(columns)(row);
+}
+
+export const settleTypedRow = oncePerRow((row, columns): TypedRow =>
+  keepEntries(row, (cell, code) => {
     const column = columns.find((candidate) => candidate.code === code);
     const read = column && cellApplies(column, row) ? readCell(cell, column) : null;
     return typeof read === "object" ? null : read;
-  });
-}
+  }),
+);
 
 /** The first cell that is refused, with its column as `where`. */
-export function typedRowProblem(row: TypedRow, columns: readonly ColumnView[]) {
+export const typedRowProblem = oncePerRow((row, columns) => {
   for (const column of columns) {
     const read = cellApplies(column, row) ? readCell(own(row, column.code), column) : null;
     if (read && typeof read === "object") return { ...read, where: column.label };
   }
   return null;
-}
+});
 
-export function isTypedRowComplete(row: TypedRow | undefined, columns: readonly ColumnView[]) {
-  return columns.every(
+export const isTypedRowComplete = oncePerRow((row, columns) =>
+  columns.every(
     (column) =>
       column.optional ||
       !cellApplies(column, row) ||
       readCell(own(row, column.code), column) !== null,
-  );
-}
+  ),
+);
 
 function randomCell(column: ColumnView, random: Random): Cell {
   if (column.type === "yes_no") return random.int(0, 3) > 0;

@@ -1,7 +1,7 @@
 import { z } from "zod";
 import { own } from "../../records";
 import { code } from "../../schema/fields.schema";
-import type { AnswerProblem, Asked } from "../question-type.types";
+import type { AnswerProblem, Asked, RowNotes } from "../question-type.types";
 import { isBlank } from "../toolkit";
 import {
   hasTypedColumns,
@@ -15,7 +15,12 @@ export const matrixValue = z.record(z.string(), z.union([code, z.array(code), ty
 
 export type MatrixValue = z.output<typeof matrixValue>;
 export type MatrixRow = MatrixValue[string];
-export type AskedMatrix = Asked<{ readonly multiple: boolean; readonly eachColumnOnce: boolean }>;
+export type AskedMatrix = Asked<{
+  readonly multiple: boolean;
+  readonly eachColumnOnce: boolean;
+  readonly search?: boolean;
+  readonly scan?: boolean;
+}>;
 
 export function typedRowOf(row: MatrixRow | undefined): TypedRow | undefined {
   return typeof row === "object" && !Array.isArray(row) ? row : undefined;
@@ -59,8 +64,12 @@ function repeatedColumn(value: MatrixValue, { columns }: AskedMatrix): AnswerPro
   return null;
 }
 
+const NO_CELLS: TypedRow = {};
+
 const isRowFilled = (row: MatrixRow | undefined, columns: AskedMatrix["columns"]) =>
-  hasTypedColumns(columns) ? isTypedRowComplete(typedRowOf(row), columns) : !isBlank(row);
+  hasTypedColumns(columns)
+    ? isTypedRowComplete(typedRowOf(row) ?? NO_CELLS, columns)
+    : !isBlank(row);
 
 /** A row for "other" is there for those who have another, so it is never required. */
 export function openRows(value: MatrixValue, question: AskedMatrix): AnswerProblem | null {
@@ -83,15 +92,21 @@ export function roomForRows(
   return columns.filter(({ code }) => !taken.includes(code)).length;
 }
 
+type CheckedMatrix = AskedMatrix & { readonly rowNotes?: RowNotes };
+
+/** Whether the row is filled in, and neither its columns nor a hard check refuse it. */
+export function isRowDone(value: MatrixValue, code: string, question: CheckedMatrix): boolean {
+  const row = own(value, code);
+  if (row === undefined || own(question.rowNotes, code)?.warn === false) return false;
+  return isRowFilled(row, question.columns) && !rowProblem(row, question);
+}
+
 /** The rows that Next would accept, and the rows that can be answered. */
-export function rowProgress(value: MatrixValue, question: AskedMatrix) {
-  const { options, columns, params } = question;
+export function rowProgress(value: MatrixValue, question: CheckedMatrix) {
+  const { options, params } = question;
   const repeated = params.eachColumnOnce ? repeatedColumn(value, question)?.codes : undefined;
   const rows = options.filter((option) => !option.other).map((option) => option.code);
-  const accepted = rows.filter((code) => {
-    const row = own(value, code);
-    return row !== undefined && isRowFilled(row, columns) && !rowProblem(row, question);
-  });
+  const accepted = rows.filter((code) => isRowDone(value, code, question));
   return {
     done: accepted.filter((code) => !repeated?.includes(code)).length,
     total: Math.min(rows.length, accepted.length + roomForRows(value, question)),

@@ -1,6 +1,7 @@
 import { z } from "zod";
 import type { Random } from "../../ordering/random";
 import { flag } from "../../schema/fields.schema";
+import { format2 } from "../../schema/formats";
 import { typedColumnSchema } from "../../schema/option.schema";
 import type { ColumnView } from "../question-type.types";
 import {
@@ -9,8 +10,10 @@ import {
   keepEntries,
   keepOffered,
   keepOfferedKeys,
+  MOST_RANDOM_ITEMS,
 } from "../toolkit";
-import { hasTypedColumns, randomTypedRow, settleTypedRow } from "./matrix-cells";
+import { scan } from "./choice-display";
+import { hasTypedColumns, oncePerRow, randomTypedRow, settleTypedRow } from "./matrix-cells";
 import { matrixDefinitionProblems } from "./matrix-definition";
 import { matrixColumns } from "./matrix-export";
 import {
@@ -25,15 +28,20 @@ import {
 } from "./matrix-rows";
 import { applyExclusive } from "./multi";
 
+const pruneCells = oncePerRow((row, columns) => keepOfferedKeys(row, columns));
+
 function pruneRow(row: MatrixRow, columns: readonly ColumnView[]): MatrixRow | null {
   if (typeof row === "string") return isOffered(row, columns) ? row : null;
-  return Array.isArray(row) ? keepOffered(row, columns) : keepOfferedKeys(row, columns);
+  return Array.isArray(row) ? keepOffered(row, columns) : pruneCells(row, columns);
 }
 
-function randomMatrix({ options, columns, params }: AskedMatrix, random: Random): MatrixValue {
+function randomMatrix(
+  { options, columns, params, required }: AskedMatrix,
+  random: Random,
+): MatrixValue {
   const value: MatrixValue = {};
   let left = columns;
-  for (const row of options) {
+  for (const row of required ? options : options.slice(0, MOST_RANDOM_ITEMS)) {
     if (hasTypedColumns(columns)) value[row.code] = randomTypedRow(columns, random);
     else if (left.length > 0) {
       const chosen = random.pick(left);
@@ -54,11 +62,21 @@ export const matrix = defineQuestionType({
       .describe("The choices, or the typed fields, of every row."),
     multiple: flag("Allows several columns in a row."),
     eachColumnOnce: flag("Each column may be chosen in one row only."),
+    search: format2(
+      flag("For many rows: a search, a filter for open rows, and a long table in the export."),
+    ),
+    scan,
   }),
-  resolve: ({ multiple = false, eachColumnOnce = false }) => ({ multiple, eachColumnOnce }),
+  resolve: ({ multiple = false, eachColumnOnce = false, search, scan }) => ({
+    multiple,
+    eachColumnOnce,
+    search,
+    scan,
+  }),
   value: matrixValue,
   kind: "byOption",
   asksOther: true,
+  checksRows: true,
   needs: { options: 1, columns: 1 },
   checkDefinition: matrixDefinitionProblems,
   accept: (value, { columns, params }) =>
@@ -79,4 +97,5 @@ export const matrix = defineQuestionType({
     ),
   random: randomMatrix,
   exportColumns: matrixColumns,
+  exportsLong: (params) => Boolean(params.search || params.scan),
 });

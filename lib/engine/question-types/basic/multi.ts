@@ -1,11 +1,18 @@
 import { z } from "zod";
+import { findByCode } from "../../lists/find-item";
 import { code, countLimit } from "../../schema/fields.schema";
 import type { OptionView } from "../question-type.types";
-import { CHOSEN_LABELS, crossedLimits, defineQuestionType, keepOffered } from "../toolkit";
+import {
+  CHOSEN_LABELS,
+  crossedLimits,
+  defineQuestionType,
+  keepOffered,
+  MOST_RANDOM_ITEMS,
+} from "../toolkit";
 import { choiceDisplay } from "./choice-display";
 
 const isExclusive = (chosen: string | undefined, options: readonly OptionView[]) =>
-  options.some((option) => option.exclusive && option.code === chosen);
+  chosen !== undefined && findByCode(options, chosen)?.exclusive;
 
 const ordinary = (options: readonly OptionView[]) => options.filter((option) => !option.exclusive);
 
@@ -66,7 +73,10 @@ export const multi = defineQuestionType({
     const first = random.pick(options);
     if (first.exclusive) return [first.code];
     const codes = random.shuffle(ordinary(options)).map((option) => option.code);
-    const most = mostChoices(maxChoices, options);
+    const most = mostChoices(
+      Math.min(maxChoices, Math.max(minChoices, MOST_RANDOM_ITEMS)),
+      options,
+    );
     return codes.slice(0, Math.min(most, random.int(Math.max(1, Math.ceil(minChoices)), most)));
   },
   exportColumns: ({ options }) =>
