@@ -6,6 +6,7 @@ import {
   type Project,
 } from "@/lib/engine";
 import { hasOwnContent } from "@/lib/engine/interview/pages";
+import { questionType } from "@/lib/engine/question-types";
 
 import { countUp, entryOf, type Counts } from "../maps";
 import type { ReportProgress } from "../terminal/progress";
@@ -75,7 +76,10 @@ export function simulateFieldwork(
     longestRoute: null,
     pagesNeverReached: new Set(project.pages.map(({ id }) => id)),
     questionsNeverAsked: new Set(
-      project.pages.flatMap((page) => page.questions.map(({ id }) => id)),
+      project.pages
+        .flatMap((page) => page.questions)
+        .filter(({ type }) => !questionType(type).takesNoAnswer)
+        .map(({ id }) => id),
     ),
     deadEnds: new Map(),
     completesByCell: new Map(),

@@ -19,7 +19,7 @@ export function nodeNamed({ byName }: FormTree, name: string): FormNode {
 }
 
 export function choiceSourceOf(
-  { type, row }: FormNode,
+  { type, row, order }: FormNode,
   tree: FormTree,
   lists: ChoiceLists,
 ): ChoiceSource | undefined {
@@ -39,5 +39,6 @@ export function choiceSourceOf(
   const answersTo = nodeNamed(tree, name);
   const repeat = answersTo.repeats.at(-1);
   if (!repeat) throw new Unconvertible(`${name} is not in a repeat`);
+  if (answersTo.order >= order) throw new Unconvertible(`${name} must come before this row`);
   return { answersTo, repeat };
 }

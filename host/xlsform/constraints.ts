@@ -34,8 +34,8 @@ function boundIn(expression: XPath, shift: number, { type }: FormNode, site: Sit
   }
   if (typeof constant !== "number") return undefined;
   const isCount = type.type !== "numeric";
-  if (isCount && (!Number.isInteger(constant) || constant + shift < 1)) return undefined;
-  return shift === 0 || ((isCount || type.isWhole) && Number.isInteger(constant))
+  if (!isCount && !type.isWhole) return shift === 0 ? constant : undefined;
+  return Number.isInteger(constant) && (!isCount || constant + shift > 0)
     ? constant + shift
     : undefined;
 }

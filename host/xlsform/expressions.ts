@@ -20,7 +20,7 @@ export type Expressions = ReturnType<typeof createExpressions>;
 
 /** Gives each row of a form its value in our own expressions. */
 export function createExpressions(tree: FormTree, lists: ChoiceLists, findings: Findings) {
-  const calculations = new Map<FormNode, { value: Value; reach: number } | Unconvertible>();
+  const calculations = new Map<string, { value: Value; reach: number } | Unconvertible>();
   const unfinished = new Set<FormNode>();
 
   function siteAt(
@@ -77,20 +77,21 @@ export function createExpressions(tree: FormTree, lists: ChoiceLists, findings: 
     return { value, reach: site.reach.order };
   }
 
-  function calculationOf(node: FormNode) {
+  function calculationOf(node: FormNode, before = Infinity) {
     if (unfinished.size > LIMITS.variableChain)
       throw new Unconvertible("too many calculations depend on one another");
-    let result = calculations.get(node);
+    const key = `${node.order} ${before}`;
+    let result = calculations.get(key);
     try {
       unfinished.add(node);
-      result ??= workOut(node, Infinity);
+      result ??= workOut(node, before);
     } catch (error) {
       if (!(error instanceof Unconvertible)) throw error;
       result = error;
     } finally {
       unfinished.delete(node);
     }
-    calculations.set(node, result);
+    calculations.set(key, result);
     if (result instanceof Unconvertible) throw result;
     return result;
   }
@@ -104,7 +105,7 @@ export function createExpressions(tree: FormTree, lists: ChoiceLists, findings: 
     try {
       const whole = calculationOf(node);
       // Ahead of a question that it reads, it is worked out with that answer still missing.
-      const { value, reach } = whole.reach < site.before ? whole : workOut(node, site.before);
+      const { value, reach } = whole.reach < site.before ? whole : calculationOf(node, site.before);
       site.reach.order = Math.max(site.reach.order, reach);
       const isVariable =
         value === whole.value && value.formula !== BLANK && value.kind !== "moment";

@@ -8,6 +8,8 @@ export interface Formula {
   readonly text: string;
   /** How tightly it binds, which decides whether it needs brackets. */
   readonly level: number;
+  /** The value, if it is one that is written out. */
+  readonly constant?: string | number;
   /** A shorter way to say `not` of it. */
   readonly opposite?: () => Formula;
 }
@@ -29,8 +31,10 @@ const within = (level: number, { text, level: own }: Formula) => (own < level ? 
 
 export const word = (name: string) => formula(name);
 
-export const literal = (value: string | number) =>
-  formula(typeof value === "number" ? String(value) : `'${value.replace(/['\\]/g, "\\$&")}'`);
+export const literal = (value: string | number): Formula => ({
+  ...formula(typeof value === "number" ? String(value) : `'${value.replace(/['\\]/g, "\\$&")}'`),
+  constant: value,
+});
 
 export const member = (name: string, key: string) =>
   formula(isReadableName(key) ? `${name}.${key}` : `${name}[${literal(key).text}]`);

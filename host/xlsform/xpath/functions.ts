@@ -15,7 +15,7 @@ import {
   when,
   type Formula,
 } from "./formula";
-import { includes, type Warn } from "./operators";
+import { includes, sameText, type Warn } from "./operators";
 import { Unconvertible } from "./unconvertible";
 import {
   asDay,
@@ -101,7 +101,9 @@ function selected({ arg, warn }: Call): Value {
     return condition(compare(">", call("indexOf", padded(chosen), padded(code)), ZERO));
   }
   if (written) return condition(includes(chosen, written, warn));
-  return condition(or(compare("=", chosen.formula, asText(code)), bothBlank));
+  const isAmong =
+    chosen.kind === "codes" ? compare("=", chosen.formula, asText(code)) : sameText(chosen, code);
+  return condition(or(isAmong, bothBlank));
 }
 
 function codesOf(value: Value): Value {
@@ -146,7 +148,7 @@ export const ODK_FUNCTIONS: Readonly<Record<string, OdkFunction>> = {
   not: ({ arg }) => condition(not(arg(0).formula)),
   boolean: ({ arg }) => arg(0),
   "boolean-from-string": ({ arg }) =>
-    condition(or(...["true", "1"].map((yes) => compare("=", asText(arg(0)), literal(yes))))),
+    condition(or(...["true", "1"].map((yes) => includes(single(arg(0)), yes, () => {})))),
   if: ({ arg }) => either(arg(1), arg(2), (a, b) => when(arg(0).formula, a, b)),
   coalesce: ({ arg }) => ({
     ...either(arg(0), arg(1), orElse),
@@ -165,7 +167,7 @@ export const ODK_FUNCTIONS: Readonly<Record<string, OdkFunction>> = {
     // The choice that `or_other` adds is in no list.
     return text(arg(0).codes?.has("other") ? orElse(label, asText(arg(0))) : label);
   },
-  "jr:itext": ({ arg }) => text(asText(arg(0))),
+  "jr:itext": ({ arg }) => arg(0),
 
   count({ arg }) {
     const { rounds, isAbsentWhenBlank, formula } = arg(0);

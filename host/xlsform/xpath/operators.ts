@@ -84,6 +84,15 @@ export function includes(value: Value, written: string | number, warn: Warn): Fo
   return result;
 }
 
+/** Compares two values as texts. A number or a day becomes one first, or `check` would object. */
+export function sameText(left: Value, right: Value): Formula {
+  const read = (value: Value) =>
+    left.kind !== right.kind && ["number", "day", "time"].includes(value.kind)
+      ? calculated("concat", asText(value))
+      : asText(value);
+  return compare("=", read(left), read(right));
+}
+
 function equals(left: Value, right: Value, warn: Warn): Formula {
   if (left.kind === "boolean" || right.kind === "boolean") {
     const [a, b] = [asCondition(left), asCondition(right)];
@@ -100,8 +109,10 @@ function equals(left: Value, right: Value, warn: Warn): Formula {
     right.constant === undefined ||
     (left.kind === "codes" && /\s/.test(String(right.constant)))
   ) {
-    const read = (value: Value) => (comparesNumbers ? asNumber(value).formula : asText(value));
-    return or(compare("=", read(left), read(right)), bothBlank);
+    const same = comparesNumbers
+      ? compare("=", asNumber(left).formula, asNumber(right).formula)
+      : sameText(left, right);
+    return or(same, bothBlank);
   }
   const isAlone =
     left.kind === "codes" ? compare("=", call("count", left.formula), literal(1)) : TRUE;

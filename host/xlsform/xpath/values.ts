@@ -56,22 +56,24 @@ export const condition = (formula: Formula): Value => ({
   formula,
   isNeverBlank: true,
 });
-export const number = (formula: Formula, isWhole = false): Value => ({
-  kind: "number",
-  formula,
-  isWhole,
-});
+export const number = (formula: Formula, isWhole = false): Value =>
+  typeof formula.constant === "number"
+    ? constant(formula.constant)
+    : { kind: "number", formula, isWhole };
 export const tally = (formula: Formula): Value => ({
   ...number(formula, true),
   isNeverBlank: true,
 });
-export const text = (formula: Formula): Value => ({ kind: "text", formula });
+export const text = (formula: Formula): Value =>
+  formula.constant === undefined ? { kind: "text", formula } : constant(String(formula.constant));
 
 export function constant(value: string | number): Value {
   if (typeof value === "number") {
     if (!Number.isFinite(value)) return number(BLANK);
     return {
-      ...number(literal(value), Number.isInteger(value)),
+      kind: "number",
+      formula: literal(value),
+      isWhole: Number.isInteger(value),
       constant: value,
       isNeverBlank: true,
     };
@@ -156,6 +158,8 @@ export function either(
   choose: (a: Formula, b: Formula) => Formula,
 ): Value {
   const [a, b] = [single(one), single(other)];
+  const known = [a, b].find(({ formula }) => formula === choose(a.formula, b.formula));
+  if (known) return { ...known, row: undefined };
   const given = [a, b].filter(({ formula }) => formula !== BLANK);
   const isNeverBlank = a.isNeverBlank && b.isNeverBlank;
   const codes = a.codes && b.codes && new Set([...a.codes, ...b.codes]);
