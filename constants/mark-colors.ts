@@ -16,3 +16,13 @@ export const markColors = {
   purple: { solid: "#9333EA", ink: "#FFFFFF", wash: "rgba(168, 85, 247, 0.3)" },
   orange: { solid: "#FB923C", ink: "#1A1A2E", wash: "rgba(251, 146, 60, 0.34)" },
 } as const satisfies Record<string, MarkColor>;
+
+/** For the pens after the sixth. A host cannot name these. */
+export const furtherMarkColors: readonly MarkColor[] = [
+  { solid: "#22D3EE", ink: "#1A1A2E", wash: "rgba(34, 211, 238, 0.32)" },
+  { solid: "#F9A8D4", ink: "#1A1A2E", wash: "rgba(244, 114, 182, 0.32)" },
+  { solid: "#78350F", ink: "#FFFFFF", wash: "rgba(146, 64, 14, 0.32)" },
+  { solid: "#A3E635", ink: "#1A1A2E", wash: "rgba(163, 230, 53, 0.34)" },
+  { solid: "#475569", ink: "#FFFFFF", wash: "rgba(100, 116, 139, 0.34)" },
+  { solid: "#1E1B6E", ink: "#FFFFFF", wash: "rgba(67, 56, 202, 0.3)" },
+];

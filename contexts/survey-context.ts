@@ -5,11 +5,12 @@ import { DEFAULT_LANGUAGE } from "@/lib/engine/text/languages";
 import type { MediaLibrary, OpenedMedia } from "@/lib/services/interview/live-interview.types";
 import type { Stimuli } from "@/lib/services/interview/open-files";
 
+/** What a control can fill and still be in view together with its question's text. */
 export interface Room {
-  /** Of the question's own content. */
   readonly width: number;
-  /** Of the part of the screen that scrolls. */
   readonly height: number;
+  /** The text stands beside the control, as on a phone on its side. */
+  readonly besideText?: boolean;
 }
 
 export const LanguageContext = createContext<LanguageView>({

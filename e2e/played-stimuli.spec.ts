@@ -114,7 +114,7 @@ test("an object is turned and rated, and a leaflet is leafed through @stimuli @l
 
   await expect(app.button("Turn left")).toBeEnabled();
   await expect(slider).toBeDisabled();
-  // Waits out the shield that takes the second half of a double tap on New interview.
+  // Waits out the guard against the second half of a double tap on New interview.
   await object.hover();
   await drag(page, await pointIn(object, 0.2), await pointIn(object, 0.73), 16);
   await expect.poll(framesShown).toEqual([3]);

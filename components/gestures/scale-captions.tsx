@@ -2,23 +2,25 @@ import { StyleSheet, View } from "react-native";
 
 import { Text } from "@/components/ui";
 import { space } from "@/constants/tokens";
-import { useNumberText } from "@/hooks/use-number-text";
+import { useScaleText } from "@/hooks/use-number-text";
 
-import { shareOf, ticksAlong, type Scale } from "./scale-steps";
+import { clamp } from "./geometry";
+import { numberWidth, shareOf, ticksAlong, type Scale } from "./scale-steps";
 import { THUMB } from "./slider-parts";
-
-const NUMBER_WIDTH = 64;
 
 /** Round numbers under a slider, each where the thumb would stand for it. */
 export function ScaleNumbers({ scale, width }: { readonly scale: Scale; readonly width: number }) {
-  const numberText = useNumberText();
+  const numberText = useScaleText();
   const length = width - THUMB;
-  const startOf = (value: number) => (THUMB - NUMBER_WIDTH) / 2 + shareOf(value, scale) * length;
+  const inset = numberWidth(scale) / 2;
+  const box = 3 * inset;
+  const startOf = (value: number) =>
+    clamp(THUMB / 2 + shareOf(value, scale) * length, inset, width - inset) - box / 2;
   return (
     <View aria-hidden style={styles.numbers}>
       {length > 0 &&
         ticksAlong(length, scale).map((value) => (
-          <View key={value} style={[styles.number, { start: startOf(value) }]}>
+          <View key={value} style={[styles.number, { start: startOf(value), width: box }]}>
             <Text variant="pill" muted center tabular maxFontSizeMultiplier={1.2}>
               {numberText(value)}
             </Text>
@@ -44,7 +46,7 @@ export function ScaleEnds({ low, high }: { readonly low?: string; readonly high?
 
 const styles = StyleSheet.create({
   numbers: { height: space.xl, marginTop: -space.xs, pointerEvents: "none" },
-  number: { position: "absolute", width: NUMBER_WIDTH },
+  number: { position: "absolute" },
   ends: { flexDirection: "row", gap: space.lg },
   end: { flex: 1 },
 });

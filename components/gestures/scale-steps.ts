@@ -37,11 +37,24 @@ function tickValues({ min, max, step }: Scale, most: number): number[] {
 }
 
 const MOST_TICKS = 10;
-const DIGIT = { width: 7, gap: 8 };
+const DIGIT_WIDTH = 7.5;
+const NUMBER_GAP = 8;
+const END_OVERHANG = 20;
+
+/** The room for the scale's longest number, with the separators of its thousands. */
+export function numberWidth(scale: Scale): number {
+  const digits = Math.max(...tickValues(scale, MOST_TICKS).map((value) => String(value).length));
+  return (digits + Math.floor((digits - 1) / 3) / 2) * DIGIT_WIDTH;
+}
 
 /** The numbers that fit along a line of that length. */
 export function ticksAlong(length: number, scale: Scale): number[] {
-  const digits = Math.max(...tickValues(scale, MOST_TICKS).map((value) => String(value).length));
-  const fitting = Math.floor(length / (digits * DIGIT.width + DIGIT.gap));
-  return tickValues(scale, clamp(fitting, 1, MOST_TICKS));
+  const width = numberWidth(scale) + NUMBER_GAP;
+  const values = tickValues(scale, clamp(Math.floor(length / width), 1, MOST_TICKS));
+  // The numbers at the ends may be moved inward, so their neighbours keep further away.
+  const clearance = Math.max(width, 1.5 * width - END_OVERHANG) / length;
+  return values.filter((value) => {
+    const share = shareOf(value, scale);
+    return share === 0 || share === 1 || Math.min(share, 1 - share) >= clearance;
+  });
 }

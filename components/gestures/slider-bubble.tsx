@@ -3,7 +3,7 @@ import Animated, { useAnimatedStyle } from "react-native-reanimated";
 
 import { radius, space, stroke } from "@/constants/tokens";
 import { useTheme } from "@/contexts/theme-context";
-import { useNumberText } from "@/hooks/use-number-text";
+import { useScaleText } from "@/hooks/use-number-text";
 import { useSignal } from "@/hooks/use-signal";
 import { mapSignal, type Signal } from "@/utils/signal";
 
@@ -11,7 +11,7 @@ import { clamp } from "./geometry";
 import { LiveText } from "./live-text";
 import { THUMB, useForward, type Travel } from "./slider-parts";
 
-const BUBBLE = 120;
+const BUBBLE = 200;
 const DIGIT = 10;
 
 interface SliderBubbleProps extends Travel {
@@ -21,12 +21,15 @@ interface SliderBubbleProps extends Travel {
 }
 
 export function SliderBubble({ position, width, value, sliding }: SliderBubbleProps) {
-  const numberText = useNumberText();
-  const text = mapSignal(sliding, (reached) => numberText(reached ?? value ?? ""));
+  const numberText = useScaleText();
+  const text = mapSignal(sliding, (reached) => {
+    const shown = reached ?? value;
+    return shown === null ? "" : numberText(shown);
+  });
   const length = useSignal(mapSignal(text, (shown) => shown.length && Math.max(2, shown.length)));
   const { colors } = useTheme();
   const forward = useForward();
-  const overhang = (BUBBLE - length * DIGIT) / 2;
+  const overhang = (BUBBLE - length * DIGIT - space.lg) / 2;
   const placed = useAnimatedStyle(() => {
     const start = position.get() * (width - THUMB) + (THUMB - BUBBLE) / 2;
     const within = clamp(start, -overhang, width - BUBBLE + overhang);

@@ -7,7 +7,7 @@ import useLatestCallback from "use-latest-callback";
 import { haptics } from "@/components/ui";
 import { opacity } from "@/constants/tokens";
 import { useTheme } from "@/contexts/theme-context";
-import { useNumberText } from "@/hooks/use-number-text";
+import { useScaleText } from "@/hooks/use-number-text";
 import { snapToStep } from "@/lib/engine/question-types/number-scale";
 import { createSignal } from "@/utils/signal";
 
@@ -52,7 +52,7 @@ export function Slider(props: SliderProps) {
   const scale = { min, max, step };
   const ceiling = props.ceiling ?? max;
   const enabled = onChange !== undefined && !disabled;
-  const numberText = useNumberText();
+  const numberText = useScaleText();
   const mirrored = useTheme().direction === "rtl";
   const [width, setWidth] = useState(0);
   // Counted, so that the thumb settles even if the value stays the same.

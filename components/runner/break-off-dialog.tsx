@@ -5,6 +5,7 @@ import { OptionRow } from "@/components/survey/option-row";
 import { ConfirmDialog, TextField } from "@/components/ui";
 import { space } from "@/constants/tokens";
 import { usePhrases } from "@/contexts/survey-context";
+import { useLayout } from "@/hooks/use-layout";
 import { createPhrases, LIMITS } from "@/lib/engine";
 
 import type { LiveProps } from "./use-live";
@@ -50,7 +51,11 @@ export function BreakOffDialog({ live, reasons, visible, onClose }: BreakOffDial
       onCancel={onClose}
       onHidden={() => setTried(false)}
     >
-      <View role="radiogroup" aria-label={phrases("breakOffReason")} style={styles.list}>
+      <View
+        role="radiogroup"
+        aria-label={phrases("breakOffReason")}
+        style={[styles.list, useLayout().isShort && styles.abreast]}
+      >
         {offered.map(({ code, label }) => (
           <OptionRow
             compact
@@ -76,4 +81,7 @@ export function BreakOffDialog({ live, reasons, visible, onClose }: BreakOffDial
   );
 }
 
-const styles = StyleSheet.create({ list: { gap: space.sm } });
+const styles = StyleSheet.create({
+  list: { gap: space.sm },
+  abreast: { flexDirection: "row", flexWrap: "wrap" },
+});

@@ -2,7 +2,7 @@ import { space, target } from "@/constants/tokens";
 import type { QuestionView } from "@/lib/engine";
 
 /** With the gaps around them, and a heading of one line. */
-const HEIGHT = { frame: 86, requiredMark: 38, option: target.option + space.sm };
+const HEIGHT = { frame: 76, requiredMark: 26, option: target.min + space.sm };
 
 /** The questions that should reach into a screen of this height. One that is missed comes a frame late. */
 export function firstScreenful(questions: readonly QuestionView[], height: number) {

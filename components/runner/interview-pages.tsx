@@ -10,6 +10,7 @@ import type { OpenedInterview } from "@/lib/services/interview/runner.types";
 
 import { EvidenceNotice } from "./evidence-notice";
 import { HeaderActions } from "./header-actions";
+import { PageButtons } from "./page-buttons";
 import { PageScroller } from "./page-scroller";
 import { RoundLine } from "./round-line";
 import { RunnerFooter } from "./runner-footer";
@@ -37,6 +38,7 @@ export function InterviewPages({ interview, onPause }: InterviewPagesProps) {
             <HeaderActions interview={interview} onPause={onPause} />
           </>
         }
+        buttons={<PageButtons inHeader live={live} />}
         progress={
           <>
             <RoundLine live={live} />

@@ -1,6 +1,6 @@
 import { memo, useState } from "react";
 
-import { QuestionFrame } from "@/components/survey/question-frame";
+import { QuestionFrame, type FramePlace } from "@/components/survey/question-frame";
 import type { QuestionActions } from "@/components/survey/question.types";
 import { RoomContext, type Room } from "@/contexts/survey-context";
 import type { QuestionTypeName, QuestionView } from "@/lib/engine";
@@ -9,11 +9,9 @@ import type { LiveInterview } from "@/lib/services/interview/live-interview";
 import type { PageScroll } from "./page-scroll";
 import type { LiveProps } from "./use-live";
 
-interface LiveQuestionProps extends LiveProps, Room {
+interface LiveQuestionProps extends LiveProps, Room, FramePlace {
   readonly question: QuestionView;
   readonly scroll: PageScroll;
-  readonly bare: boolean;
-  readonly alone: boolean;
 }
 
 function actionsOf(live: LiveInterview, key: string): QuestionActions<QuestionTypeName> {
@@ -31,7 +29,7 @@ function actionsOf(live: LiveInterview, key: string): QuestionActions<QuestionTy
 
 /** The engine keeps the view of a question that has not changed, so only a changed one redraws. */
 export const LiveQuestion = memo(function LiveQuestion(props: LiveQuestionProps) {
-  const { live, scroll, question, width, height, bare, alone } = props;
+  const { live, scroll, question, width, height, bare, wholePage } = props;
   const { key } = question;
   const [actions] = useState(() => actionsOf(live, key));
   return (
@@ -41,7 +39,8 @@ export const LiveQuestion = memo(function LiveQuestion(props: LiveQuestionProps)
         question={question}
         actions={actions}
         bare={bare}
-        alone={alone}
+        wholePage={wholePage}
+        messageRef={scroll.messageRef(key)}
       />
     </RoomContext>
   );

@@ -8,7 +8,7 @@ import { useAnnouncement } from "@/hooks/use-announcement";
 
 import { firstScreenful } from "./first-screenful";
 import { LiveQuestion } from "./live-question";
-import { hasIntro, PageIntro } from "./page-intro";
+import { hasIntro, PageIntro, PageWords } from "./page-intro";
 import type { PageScroll } from "./page-scroll";
 import { RosterCards } from "./roster-cards";
 import { useLive, type LiveProps } from "./use-live";
@@ -19,10 +19,12 @@ interface PageContentProps extends LiveProps {
   readonly height: number;
 }
 
-export function PageContent({ live, scroll, height }: PageContentProps) {
+export function PageContent({ live, scroll, ...viewport }: PageContentProps) {
   const page = useLive(live, (state) => state.page);
-  const { contentWidth, isShort } = useRunnerMargins();
-  const readingWidth = Math.min(contentWidth, maxWidth.reading);
+  const { contentWidth, padding, isShort } = useRunnerMargins();
+  // The keyboard-aware scroll view adds one point under its content.
+  const height = viewport.height - 2 * padding - 1;
+  const readingWidth = isShort ? contentWidth : Math.min(contentWidth, maxWidth.reading);
   const fullWidth = Math.min(contentWidth, maxWidth.page);
 
   useLayoutEffect(() => {
@@ -36,16 +38,16 @@ export function PageContent({ live, scroll, height }: PageContentProps) {
   // What lies below the fold follows once the page is showing.
   const settled = useDeferredValue(page.key) === page.key;
   const drawn = settled ? shown : firstScreenful(shown, height);
-  const introduced = !taker && hasIntro(page);
+  const wholePage = shown.length === 1 ? { ...page, intro: <PageWords page={page} /> } : undefined;
   return (
     <View
       style={[
         styles.page,
-        isShort && styles.short,
+        { paddingTop: padding, paddingBottom: shown.length > 1 ? space.xl : padding },
         { width: shown.some(isWide) ? fullWidth : readingWidth },
       ]}
     >
-      {introduced && (
+      {!wholePage && hasIntro(page) && (
         <RoomContext value={{ width: readingWidth, height }}>
           <PageIntro key={page.key} page={page} />
         </RoomContext>
@@ -60,7 +62,7 @@ export function PageContent({ live, scroll, height }: PageContentProps) {
           width={isWide(question) ? fullWidth : readingWidth}
           height={height}
           bare={question === taker}
-          alone={shown.length === 1 && !page.text && page.illustrations.length === 0}
+          wholePage={wholePage}
         />
       ))}
     </View>
@@ -68,6 +70,5 @@ export function PageContent({ live, scroll, height }: PageContentProps) {
 }
 
 const styles = StyleSheet.create({
-  page: { alignSelf: "center", gap: 40, paddingTop: space.xl, paddingBottom: space.xxl },
-  short: { paddingTop: space.md },
+  page: { alignSelf: "center", gap: space.xxl },
 });

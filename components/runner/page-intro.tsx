@@ -1,41 +1,57 @@
 import { StyleSheet, View } from "react-native";
 
-import { Illustrations } from "@/components/survey/illustrations";
+import { Illustrations, picturesOf } from "@/components/survey/illustrations";
 import { Instruction } from "@/components/survey/instruction";
+import { QuestionLayout } from "@/components/survey/question-layout";
 import { RichText } from "@/components/survey/rich-text";
 import { Text } from "@/components/ui";
-import { space, typography } from "@/constants/tokens";
-import { useRoom } from "@/contexts/survey-context";
+import { maxWidth, space, typography } from "@/constants/tokens";
 import { useTheme } from "@/contexts/theme-context";
+import { useLayout } from "@/hooks/use-layout";
 import type { PageView } from "@/lib/engine";
-
-const SHARE_OF_EMPTY_PAGE = 0.7;
 
 export const hasIntro = ({ title, text, instruction, illustrations }: PageView) =>
   Boolean(title ?? text ?? instruction ?? illustrations[0]);
 
-/** What stands above a page's questions, or is all that the page has. */
-export function PageIntro({ page }: { readonly page: PageView }) {
-  const { title, text, instruction, illustrations } = page;
+const asksNothing = ({ questions, roster }: PageView) => questions.length === 0 && !roster;
+
+/** A page's own words. */
+export function PageWords({ page }: { readonly page: PageView }) {
+  const { title, text, instruction } = page;
   const { colors } = useTheme();
-  const room = useRoom();
-  const standsAlone = page.questions.length === 0 && !page.roster;
+  const { isLow } = useLayout();
+  const standsAlone = asksNothing(page);
   return (
-    <View style={[styles.intro, !standsAlone && styles.leading, { width: room.width }]}>
+    <>
       {title ? (
-        <Text role="heading" variant={standsAlone ? "title" : "heading"} color={colors.link}>
+        <Text
+          role="heading"
+          variant={standsAlone ? (isLow ? "figure" : "title") : isLow ? "strong" : "heading"}
+          color={colors.link}
+        >
           {title}
         </Text>
       ) : null}
       {instruction && <Instruction runs={instruction} />}
-      {text && <RichText runs={text} style={styles.text} />}
-      {illustrations.length > 0 && (
-        <Illustrations
-          fileRefs={illustrations}
-          zoom={page.zoom}
-          maxHeight={standsAlone ? room.height * SHARE_OF_EMPTY_PAGE : undefined}
-        />
-      )}
+      {text && <RichText runs={text} style={!isLow && styles.text} />}
+    </>
+  );
+}
+
+/** What stands above several questions, or is all that a page has. */
+export function PageIntro({ page }: { readonly page: PageView }) {
+  const pictures = picturesOf(page);
+  const words = (
+    <View style={styles.intro}>
+      <PageWords page={page} />
+    </View>
+  );
+  if (asksNothing(page))
+    return <QuestionLayout fits fullWidth={!pictures} head={words} pictures={pictures} />;
+  return (
+    <View style={[styles.intro, styles.leading]}>
+      <PageWords page={page} />
+      {pictures && <Illustrations {...pictures} />}
     </View>
   );
 }
@@ -43,6 +59,6 @@ export function PageIntro({ page }: { readonly page: PageView }) {
 const styles = StyleSheet.create({
   intro: { gap: space.md },
   // Nearer to the first question than questions are to each other.
-  leading: { marginBottom: -space.lg },
+  leading: { maxWidth: maxWidth.reading, marginBottom: -space.lg },
   text: { fontSize: typography.heading.fontSize, lineHeight: 27 },
 });

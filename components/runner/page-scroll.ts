@@ -1,6 +1,7 @@
 import type { ScrollView, View } from "react-native";
 
 import { space } from "@/constants/tokens";
+import { createSignal } from "@/utils/signal";
 
 export type PageScroll = ReturnType<typeof createPageScroll>;
 
@@ -23,6 +24,9 @@ export function createPageScroll(animated: boolean) {
   const parts = new Map<string, View>();
   const questions = new Map<string, View>();
   const problems = new Map<string, View>();
+  const messages = new Map<string, View>();
+  const extent = { offset: 0, height: Infinity, contentHeight: 0 };
+  const hasMore = createSignal(false);
   let scroller: Pick<ScrollView, "scrollTo" | "flashScrollIndicators"> | null = null;
 
   /** Where a view lies in the page, and which part of the page is in sight. */
@@ -46,38 +50,47 @@ export function createPageScroll(animated: boolean) {
     if (place) scrollTo(Math.min(place.top, Math.max(place.offset, place.bottom - place.inSight)));
   }
 
+  async function isInView(view: View | null | undefined): Promise<boolean> {
+    const place = await locate(view);
+    if (!place) return true;
+    const [top, bottom] = [place.top + MARGIN, place.bottom - MARGIN];
+    const shown = Math.min(bottom, place.offset + place.inSight) - Math.max(top, place.offset);
+    return shown >= Math.min(bottom - top, place.inSight) / 2;
+  }
+
+  /** Follows the scroll view, whose height is the one that it has with no strip under it. */
+  function track(change: Partial<typeof extent>) {
+    const { offset, height, contentHeight } = Object.assign(extent, change);
+    const more = contentHeight - offset - height > MARGIN;
+    if (more !== hasMore.get()) hasMore.set(more);
+  }
+
   return {
     setScroller: (view: typeof scroller) => void (scroller = view),
     setViewport: refInto(parts)("viewport"),
     setContent: refInto(parts)("content"),
     questionRef: refInto(questions),
+    messageRef: refInto(messages),
     problemRef: refInto(problems),
     reveal: (view: View | null) => void reveal(view),
     flashBar: () => scroller?.flashScrollIndicators(),
-    toTop: () => scroller?.scrollTo({ y: 0, animated: false }),
-
-    async isInView(view: View | null): Promise<boolean> {
-      const place = await locate(view);
-      if (!place) return true;
-      const [top, bottom] = [place.top + MARGIN, place.bottom - MARGIN];
-      const shown = Math.min(bottom, place.offset + place.inSight) - Math.max(top, place.offset);
-      return shown >= Math.min(bottom - top, place.inSight) / 2;
+    toTop() {
+      scroller?.scrollTo({ y: 0, animated: false });
+      track({ offset: 0 });
     },
+    isInView,
+    showsMessage: (questionKey: string) => isInView(messages.get(questionKey)),
 
-    /** Whether the message at the question's foot ends up in sight. */
-    async revealProblem(questionKey: string): Promise<boolean> {
+    hasMore,
+    track,
+
+    /** Shows the whole question, or else its start or the row that is at fault. */
+    async revealProblem(questionKey: string) {
       const question = questions.get(questionKey);
       const [whole, row] = await Promise.all([locate(question), locate(problems.get(questionKey))]);
-      if (!whole || whole.bottom - whole.top <= whole.inSight) {
-        await reveal(question);
-        return true;
-      }
-      const farDown = row && row.bottom - whole.top > whole.inSight - ROW_LEAD;
-      const top = farDown ? row.top - ROW_LEAD : whole.top;
-      const showingFoot = whole.bottom - whole.inSight;
-      const footIsNear = showingFoot <= top + ROW_LEAD;
-      scrollTo(footIsNear ? showingFoot : top);
-      return footIsNear;
+      if (!whole || whole.bottom - whole.top <= whole.inSight) return reveal(question);
+      const farDown = row && row.bottom - whole.top > whole.inSight;
+      scrollTo(farDown ? row.top - ROW_LEAD : whole.top);
     },
   };
 }

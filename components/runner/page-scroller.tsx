@@ -1,11 +1,12 @@
-import { useState } from "react";
+import { useEffect, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import {
   KeyboardAwareScrollView,
   type KeyboardAwareScrollViewProps,
 } from "react-native-keyboard-controller";
-import { useReducedMotion } from "react-native-reanimated";
+import { useAnimatedScrollHandler, useReducedMotion } from "react-native-reanimated";
 import { ScrollViewContainer } from "react-native-reorderable-list";
+import { scheduleOnRN } from "react-native-worklets";
 
 import { space } from "@/constants/tokens";
 import { PageControlsContext, type PageControls } from "@/contexts/page-controls-context";
@@ -15,8 +16,8 @@ import { questionType } from "@/lib/engine/question-types";
 
 import { PageArea } from "./page-area";
 import { PageContent } from "./page-content";
+import { PageEdge } from "./page-edge";
 import { createPageScroll } from "./page-scroll";
-import { ProblemPointer } from "./problem-pointer";
 import { useLive, type LiveProps } from "./use-live";
 
 interface PageScrollerProps extends LiveProps {
@@ -40,7 +41,11 @@ export function PageScroller({ live, pages, footerHeight }: PageScrollerProps) {
   const window = useLayout();
   const [height, setHeight] = useState(window.height - USUAL_BARS_HEIGHT);
   const [scroll] = useState(() => createPageScroll(!still));
-  const { setViewport, setScroller, setContent, flashBar } = scroll;
+  const { setViewport, setScroller, setContent, flashBar, track } = scroll;
+  const followScroll = useAnimatedScrollHandler(({ contentOffset }) =>
+    scheduleOnRN(track, { offset: contentOffset.y }),
+  );
+  useEffect(() => track({ height }), [track, height]);
   const [controls] = useState<PageControls>(() => ({
     holdNext: live.holdNext,
     beforeLeaving: live.beforeLeaving,
@@ -54,34 +59,38 @@ export function PageScroller({ live, pages, footerHeight }: PageScrollerProps) {
 
   return (
     <View
-      ref={setViewport}
-      onLayout={({ nativeEvent }) => setHeight(Math.round(nativeEvent.layout.height))}
+      onLayout={({ nativeEvent }) => setHeight(Math.floor(nativeEvent.layout.height))}
       style={styles.viewport}
     >
-      <KeyboardAwareScrollView
-        key={scrollViewKey}
-        ref={setScroller}
-        ScrollViewComponent={scrollViewKey ? RankingScrollView : undefined}
-        bottomOffset={footerHeight + space.xxl}
-        // By default a closing keyboard scrolls back, away from a new page's top or a problem.
-        mode="layout"
-        disableScrollOnKeyboardHide
-        keyboardShouldPersistTaps="handled"
-        // Next is always in sight, so only the bar tells that more questions follow below.
-        persistentScrollbar
-        onContentSizeChange={flashBar}
-        tabIndex={0}
-        testID="interview-page"
-      >
-        <View ref={setContent} collapsable={false}>
-          <PageControlsContext value={controls}>
-            <PageArea live={live}>
-              <PageContent live={live} scroll={scroll} height={height} />
-            </PageArea>
-          </PageControlsContext>
-        </View>
-      </KeyboardAwareScrollView>
-      <ProblemPointer live={live} scroll={scroll} />
+      <View ref={setViewport} collapsable={false} style={styles.viewport}>
+        <KeyboardAwareScrollView
+          key={scrollViewKey}
+          ref={setScroller}
+          ScrollViewComponent={scrollViewKey ? RankingScrollView : undefined}
+          bottomOffset={footerHeight + space.xxl}
+          // By default a closing keyboard scrolls back, away from a new page's top or a problem.
+          mode="layout"
+          disableScrollOnKeyboardHide
+          keyboardShouldPersistTaps="handled"
+          persistentScrollbar
+          onScroll={followScroll}
+          onContentSizeChange={(_width, contentHeight) => {
+            flashBar();
+            track({ contentHeight });
+          }}
+          tabIndex={0}
+          testID="interview-page"
+        >
+          <View ref={setContent} collapsable={false}>
+            <PageControlsContext value={controls}>
+              <PageArea live={live}>
+                <PageContent live={live} scroll={scroll} height={height} />
+              </PageArea>
+            </PageControlsContext>
+          </View>
+        </KeyboardAwareScrollView>
+      </View>
+      <PageEdge live={live} scroll={scroll} />
     </View>
   );
 }

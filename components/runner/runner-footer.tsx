@@ -1,12 +1,12 @@
 import { StyleSheet, View } from "react-native";
 
-import { Button, haptics, IconButton, Notice, Pill } from "@/components/ui";
+import { Notice, Pill } from "@/components/ui";
 import { maxWidth, space, stroke } from "@/constants/tokens";
 import { usePhrases } from "@/contexts/survey-context";
 import { useTheme } from "@/contexts/theme-context";
 import { useLayout } from "@/hooks/use-layout";
 
-import { isTaken, mayGoBack, mayGoOn } from "./page-state";
+import { PageButtons } from "./page-buttons";
 import { SaveFailure } from "./save-failure";
 import { useLive, type LiveProps } from "./use-live";
 import { useAutoAdvance, usePageClock } from "./use-page-clock";
@@ -17,26 +17,17 @@ const LAST_SECONDS = 5;
 export function RunnerFooter({ live }: LiveProps) {
   const { colors } = useTheme();
   const phrases = usePhrases();
-  const { isNarrow, hasLargeText } = useLayout();
-  // Large text on a phone leaves room for one word only.
-  const cramped = isNarrow && hasLargeText;
+  const { isLow } = useLayout();
   const { isShort, insets, contentWidth } = useRunnerMargins();
-  const bar = isShort ? space.xs : space.md;
-  const isLast = useLive(live, ({ page }) => page.isLast);
+  const bar = isShort ? space.xs : isLow ? space.sm : space.md;
   const pageError = useLive(live, ({ page }) => page.error);
-  const canGoBack = useLive(live, mayGoBack);
-  const canGoOn = useLive(live, mayGoOn);
+  const saveFailed = useLive(live, (state) => state.saveFailed);
   const { untilNext, untilTimeUp } = usePageClock(live);
   useAutoAdvance(live);
-  // On a phone on its side, two disabled buttons would cost a stimulus a quarter of its height.
-  const givesWay = useLive(live, (state) => isShort && isTaken(state) && !state.saveFailed);
 
-  function next() {
-    haptics.light();
-    void live.next();
-  }
-
-  if (givesWay) return <View style={{ height: insets.bottom }} />;
+  const timed = untilNext > 0 || untilTimeUp !== null;
+  const isEmpty = isShort && !timed && !saveFailed && pageError === null;
+  if (isEmpty) return <View style={{ height: insets.bottom }} />;
   return (
     <View
       style={[
@@ -48,7 +39,7 @@ export function RunnerFooter({ live }: LiveProps) {
       <View style={[styles.column, { width: Math.min(contentWidth, maxWidth.reading) }]}>
         <SaveFailure live={live} />
         {pageError !== null && <Notice tone="danger" message={pageError} />}
-        {(untilNext > 0 || untilTimeUp !== null) && (
+        {timed && (
           <View role="timer" style={styles.clock}>
             <Pill
               icon="timer-outline"
@@ -61,34 +52,7 @@ export function RunnerFooter({ live }: LiveProps) {
             />
           </View>
         )}
-        <View style={styles.buttons}>
-          {cramped ? (
-            <IconButton
-              variant="tonal"
-              icon="arrow-back"
-              label={phrases("back")}
-              disabled={!canGoBack}
-              onPress={live.back}
-              style={styles.arrow}
-            />
-          ) : (
-            <Button
-              variant="outlined"
-              icon={isNarrow ? undefined : "arrow-back"}
-              label={phrases("back")}
-              disabled={!canGoBack}
-              onPress={live.back}
-              style={styles.back}
-            />
-          )}
-          <Button
-            trailingIcon={cramped ? undefined : isLast ? "checkmark" : "arrow-forward"}
-            label={phrases(isLast ? "finish" : "next")}
-            disabled={!canGoOn || untilNext > 0}
-            onPress={next}
-            style={styles.next}
-          />
-        </View>
+        {!isShort && <PageButtons live={live} />}
       </View>
     </View>
   );
@@ -96,10 +60,6 @@ export function RunnerFooter({ live }: LiveProps) {
 
 const styles = StyleSheet.create({
   footer: { alignItems: "center", borderTopWidth: stroke.card },
-  column: { gap: space.md },
+  column: { gap: space.sm },
   clock: { alignSelf: "center" },
-  buttons: { flexDirection: "row", gap: space.md },
-  back: { minWidth: "32%", maxWidth: "50%" },
-  arrow: { alignSelf: "center" },
-  next: { flex: 1 },
 });

@@ -14,9 +14,11 @@ interface RunnerHeaderProps {
   readonly interview: OpenedInterview;
   readonly actions?: ReactNode;
   readonly progress?: ReactNode;
+  /** Shown only on a phone on its side, which has no footer. */
+  readonly buttons?: ReactNode;
 }
 
-export function RunnerHeader({ interview, actions, progress }: RunnerHeaderProps) {
+export function RunnerHeader({ interview, actions, progress, buttons }: RunnerHeaderProps) {
   const { colors } = useTheme();
   const phrases = usePhrases();
   const { side, isShort, insets } = useRunnerMargins();
@@ -28,9 +30,10 @@ export function RunnerHeader({ interview, actions, progress }: RunnerHeaderProps
           { paddingHorizontal: side, paddingTop: insets.top, borderColor: colors.outline },
         ]}
       >
-        <View style={[styles.bar, !isShort && styles.roomy]}>
+        <View style={[styles.bar, isShort ? styles.short : styles.roomy]}>
           <ProjectBrand project={interview.project} />
           {isShort && <View style={styles.beside}>{progress}</View>}
+          {isShort && buttons}
           <View style={styles.actions}>{actions}</View>
         </View>
         {!isShort && <View style={styles.below}>{progress}</View>}
@@ -56,7 +59,8 @@ const styles = StyleSheet.create({
   header: { borderBottomWidth: stroke.card },
   bar: { flexDirection: "row", alignItems: "center", gap: space.sm, minHeight: target.min },
   roomy: { marginTop: space.xs },
-  beside: { flex: 1 },
+  short: { marginVertical: space.xxs },
+  beside: { flex: 1, marginEnd: space.sm },
   below: { paddingBottom: 6 },
   // The last icon, not its touch target, lines up with the margin.
   actions: { flexDirection: "row", alignItems: "center", marginEnd: -space.lg },

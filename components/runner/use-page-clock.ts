@@ -11,8 +11,8 @@ const ADVANCE_DELAY_MS = 380;
 
 const inSeconds = (ms: number) => Math.max(0, Math.ceil(ms / 1000));
 
-/** Counts down a page's least and most time, and turns the page when the most is up. */
-export function usePageClock(live: LiveInterview) {
+/** The seconds until Next is allowed, or until the page turns by itself. Null when it never does. */
+export function useSecondsLeft(live: LiveInterview, until: "untilNext" | "untilTimeUp") {
   const timedPage = useLive(live, ({ page }) => (page.timed ? page.key : null));
 
   function subscribe(onTick: () => void) {
@@ -20,11 +20,17 @@ export function usePageClock(live: LiveInterview) {
     const timer = setInterval(onTick, TICK_MS);
     return () => clearInterval(timer);
   }
-  const untilNext = useSyncExternalStore(subscribe, () => inSeconds(live.timeLeft().untilNext));
-  const untilTimeUp = useSyncExternalStore(subscribe, () => {
-    const left = live.timeLeft().untilTimeUp;
+  return useSyncExternalStore(subscribe, () => {
+    const left = live.timeLeft()[until];
     return left === null ? null : inSeconds(left);
   });
+}
+
+/** Counts down a page's least and most time, and turns the page when the most is up. */
+export function usePageClock(live: LiveInterview) {
+  const timedPage = useLive(live, ({ page }) => (page.timed ? page.key : null));
+  const untilNext = useSecondsLeft(live, "untilNext") ?? 0;
+  const untilTimeUp = useSecondsLeft(live, "untilTimeUp");
 
   const saveFailed = useLive(live, (state) => state.saveFailed);
   // A Next that is under way as the time runs out takes the turn, and may then be refused.

@@ -1,42 +1,43 @@
-import { StyleSheet, View } from "react-native";
+import { createContext, use, useLayoutEffect, type ReactNode } from "react";
 
-import { Icon, Pill, Text, type IconName } from "@/components/ui";
-import { iconSize, space } from "@/constants/tokens";
-import { useTheme } from "@/contexts/theme-context";
+import type { IconName } from "@/components/ui";
+import { createSignal } from "@/utils/signal";
 
-interface HintProps {
+import type { LiveStatus } from "./status-pill";
+
+export interface HintProps extends Partial<LiveStatus> {
+  /** How to answer. */
   readonly text: string;
   readonly icon?: IconName;
-  /** How far the answer has got, such as "3 of 5". */
-  readonly status?: string;
-  /** Nothing is left to do. */
-  readonly done?: boolean;
+  /** A button at the end of the line, such as Undo. */
+  readonly button?: ReactNode;
+  /** Takes the place of the words for a while. The line keeps its height, so no control moves. */
+  readonly tools?: ReactNode;
 }
 
-/** One line above a control that says how to answer. */
-export function Hint({ text, icon, status, done }: HintProps) {
-  const { colors } = useTheme();
-  return (
-    <View style={styles.row}>
-      {icon && <Icon name={icon} size={iconSize.small} color={colors.textMuted} />}
-      <Text variant="support" muted style={styles.text}>
-        {text}
-      </Text>
-      {status ? (
-        <Pill
-          label={status}
-          tone={done ? "success" : "brand"}
-          icon={done ? "checkmark" : undefined}
-          style={styles.status}
-        />
-      ) : null}
-    </View>
-  );
-}
-
-const styles = StyleSheet.create({
-  // As high as the pill, so that nothing moves under a finger when the pill appears.
-  row: { flexDirection: "row", alignItems: "center", gap: space.sm, minHeight: 26 },
-  text: { flex: 1 },
-  status: { alignSelf: "center", maxWidth: "50%" },
+/** A control hands these parts to its frame, which draws them where the screen has room. */
+export const createFrameSlots = () => ({
+  hint: createSignal<HintProps | null>(null),
+  action: createSignal<ReactNode>(null),
 });
+
+export const FrameSlotsContext = createContext(createFrameSlots());
+
+function useFilled<Content>(slot: { set(content: Content | null): void }, content: Content) {
+  useLayoutEffect(() => {
+    slot.set(content);
+    return () => slot.set(null);
+  }, [slot, content]);
+}
+
+/** The line under the question's text. A control has at most one. */
+export function Hint(props: HintProps) {
+  useFilled(use(FrameSlotsContext).hint, props);
+  return null;
+}
+
+/** A button under the control, or under the text where that stands beside it. At most one. */
+export function SideAction({ children }: { readonly children: ReactNode }) {
+  useFilled(use(FrameSlotsContext).action, children);
+  return null;
+}

@@ -17,12 +17,9 @@ export function Instruction({ runs }: { readonly runs: TextRuns }) {
   return (
     <View role="note" style={[styles.box, { borderColor: colors.controlOutline }]}>
       <Icon name="clipboard-outline" size={iconSize.small} color={colors.textMuted} />
-      <View style={styles.words}>
-        <Text variant="pill" muted>
-          {phrases("forInterviewer")}
-        </Text>
-        <RichText variant="support" runs={runs} />
-      </View>
+      <Text variant="label" muted style={styles.words}>
+        {phrases("forInterviewer")} · <RichText variant="support" runs={runs} />
+      </Text>
     </View>
   );
 }
@@ -31,10 +28,12 @@ const styles = StyleSheet.create({
   box: {
     flexDirection: "row",
     gap: space.sm,
-    padding: space.md,
+    marginBottom: space.xxs,
+    paddingHorizontal: space.sm,
+    paddingVertical: 6,
     borderRadius: radius.field,
     borderWidth: stroke.card,
     borderStyle: "dashed",
   },
-  words: { flex: 1, gap: space.xxs, paddingTop: space.xxs },
+  words: { flex: 1 },
 });

@@ -30,7 +30,9 @@ export const OptionRow = memo(function OptionRow(props: OptionProps & { compact?
       style={[styles.row, compact && styles.compact, choiceLook(colors, chosen)]}
     >
       <ChoiceMark chosen={chosen} multiple={multiple} />
-      {imageRef !== undefined && <Thumbnail fileRef={imageRef} size={target.min} />}
+      {imageRef !== undefined && (
+        <Thumbnail fileRef={imageRef} size={compact ? space.xxl : target.min} />
+      )}
       <Text color={chosen ? colors.onSelected : colors.text} style={styles.label}>
         {label}
       </Text>
@@ -50,6 +52,11 @@ const styles = StyleSheet.create({
     borderRadius: radius.card,
     borderWidth: stroke.control,
   },
-  compact: { minHeight: target.min, paddingHorizontal: space.md, borderRadius: radius.field },
+  compact: {
+    minHeight: target.min,
+    paddingHorizontal: space.md,
+    paddingVertical: 6,
+    borderRadius: radius.field,
+  },
   label: { flexShrink: 1 },
 });

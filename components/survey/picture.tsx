@@ -16,14 +16,16 @@ interface PictureProps {
   readonly zoom?: boolean;
   readonly maxWidth?: number;
   readonly maxHeight?: number;
+  /** Tells its width divided by its height. */
+  readonly onShape?: (aspect: number) => void;
 }
 
-const USUAL_ASPECT = 3 / 2;
-const SHARE_OF_SCREEN = 0.5;
+export const USUAL_ASPECT = 3 / 2;
+const SHARE_OF_ROOM = 0.7;
 const LEAST_HEIGHT = 200;
 
 /** A whole picture in its own proportions, as large as its limits allow. */
-function Picture({ uri, label, zoom, maxWidth, maxHeight }: PictureProps) {
+function Picture({ uri, label, zoom, maxWidth, maxHeight, onShape }: PictureProps) {
   const phrases = usePhrases();
   const room = useRoom();
   const [aspect, setAspect] = useState(USUAL_ASPECT);
@@ -33,7 +35,7 @@ function Picture({ uri, label, zoom, maxWidth, maxHeight }: PictureProps) {
     return <Notice tone="warning" icon="image-outline" message={phrases("pictureUnavailable")} />;
   }
 
-  const tallest = maxHeight ?? Math.max(LEAST_HEIGHT, room.height * SHARE_OF_SCREEN);
+  const tallest = maxHeight ?? Math.max(LEAST_HEIGHT, room.height * SHARE_OF_ROOM);
   const width = Math.min(maxWidth ?? room.width, tallest * aspect);
   const image = (
     <Image
@@ -42,7 +44,11 @@ function Picture({ uri, label, zoom, maxWidth, maxHeight }: PictureProps) {
       accessibilityLabel={label}
       cachePolicy="memory"
       contentFit="contain"
-      onLoad={({ source }) => setAspect(source.width / source.height || USUAL_ASPECT)}
+      onLoad={({ source }) => {
+        const shape = source.width / source.height || USUAL_ASPECT;
+        setAspect(shape);
+        onShape?.(shape);
+      }}
       onError={() => setBrokenUri(uri)}
       style={[styles.picture, { width, height: width / aspect }]}
     />

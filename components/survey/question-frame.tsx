@@ -1,67 +1,78 @@
-import type { Ref } from "react";
+import { useState, type ReactNode, type Ref } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { Notice } from "@/components/ui";
 import { space } from "@/constants/tokens";
-import { useRoom } from "@/contexts/survey-context";
-import type { QuestionTypeName } from "@/lib/engine";
+import type { PageContentView, QuestionTypeName } from "@/lib/engine";
 
-import { Illustrations } from "./illustrations";
+import { GuideLine } from "./guide-line";
+import { createFrameSlots, FrameSlotsContext } from "./hint";
+import { picturesOf } from "./illustrations";
 import { Instruction } from "./instruction";
 import { MissingChoices } from "./missing-choices";
 import { QuestionHeading } from "./question-heading";
+import { QuestionLayout } from "./question-layout";
 import { componentsOf } from "./question-table";
 import type { InputProps } from "./question.types";
 
-interface QuestionFrameProps<T extends QuestionTypeName> extends InputProps<T> {
+export interface FramePlace {
   /** The control alone, while it takes the page. */
   readonly bare: boolean;
+  /** Set for a page's only question, whose frame also holds the page's own words and pictures. */
+  readonly wholePage?: PageContentView & { readonly intro: ReactNode };
+}
+
+interface QuestionFrameProps<T extends QuestionTypeName>
+  extends Omit<InputProps<T>, "alone">, FramePlace {
   readonly ref?: Ref<View>;
+  readonly messageRef?: Ref<View>;
 }
 
 /** What every question type has around its control. */
-export function QuestionFrame<T extends QuestionTypeName>({
-  question,
-  actions,
-  alone,
-  bare,
-  ref,
-}: QuestionFrameProps<T>) {
-  const { width } = useRoom();
-  const { Input } = componentsOf(question.type);
-  const { instruction, illustrations, required, source, error } = question;
-  return (
-    <View ref={ref} testID={`question-${question.id}`} style={[styles.frame, { width }]}>
-      {!bare && (
-        <View style={styles.asking}>
-          {instruction && <Instruction runs={instruction} />}
-          <QuestionHeading
-            text={question.text}
-            help={question.help}
-            required={required}
-            source={source}
-            refused={error !== null}
-          />
-        </View>
-      )}
-      {!bare && illustrations.length > 0 && (
-        <Illustrations fileRefs={illustrations} zoom={question.zoom} />
-      )}
-      <Input question={question} actions={actions} alone={alone && illustrations.length === 0} />
-      {!bare && question.missingChoices.length > 0 && (
-        <MissingChoices
-          question={question}
-          answered={question.value !== null}
-          onChoose={actions.setMissing}
-        />
-      )}
-      {/* Below the control, so that nothing moves under a finger when the error clears. */}
-      {error !== null && <Notice tone="danger" message={error} />}
+export function QuestionFrame<T extends QuestionTypeName>(props: QuestionFrameProps<T>) {
+  const { question, actions, bare, wholePage, ref, messageRef } = props;
+  const { Input, fullWidth } = componentsOf(question.type);
+  const { instruction, error } = question;
+  const [slots] = useState(createFrameSlots);
+  const pictures = wholePage ? picturesOf(wholePage, question) : picturesOf(question);
+  const alone = wholePage !== undefined && !wholePage.text && !pictures;
+
+  const head = !bare && (
+    <View style={styles.head}>
+      {wholePage?.intro}
+      {instruction && <Instruction runs={instruction} />}
+      <QuestionHeading text={question.text} help={question.help} source={question.source} />
+      <GuideLine required={question.required} refused={error !== null} />
     </View>
+  );
+  const foot = !bare && question.missingChoices.length > 0 && (
+    <MissingChoices
+      question={question}
+      answered={question.value !== null}
+      onChoose={actions.setMissing}
+    />
+  );
+  const message = error !== null && (
+    <View ref={messageRef} collapsable={false}>
+      <Notice tone="danger" message={error} style={styles.message} />
+    </View>
+  );
+  return (
+    <FrameSlotsContext value={slots}>
+      <QuestionLayout
+        ref={ref}
+        testID={`question-${question.id}`}
+        fits={wholePage !== undefined}
+        pictures={bare ? undefined : pictures}
+        {...{ fullWidth, head, foot, message }}
+      >
+        <Input question={question} actions={actions} alone={alone} />
+      </QuestionLayout>
+    </FrameSlotsContext>
   );
 }
 
 const styles = StyleSheet.create({
-  frame: { gap: space.lg },
-  asking: { gap: space.md },
+  head: { gap: 6 },
+  message: { paddingVertical: space.sm },
 });

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { maxWidth, radius, shadow, space, stroke } from "@/constants/tokens";
 import { commonWording } from "@/constants/wording/common";
 import { useTheme } from "@/contexts/theme-context";
+import { useLayout } from "@/hooks/use-layout";
 
 import { Button } from "./button";
 import type { IconName } from "./icon";
@@ -34,6 +35,7 @@ export function ConfirmDialog(props: ConfirmDialogProps) {
   const { title, message, icon, destructive, busy, onCancel } = props;
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const { isShort } = useLayout();
   return (
     <Overlay
       visible={props.visible}
@@ -45,43 +47,52 @@ export function ConfirmDialog(props: ConfirmDialogProps) {
         { paddingTop: insets.top + space.lg, paddingBottom: insets.bottom + space.lg },
       ]}
     >
-      <View style={[styles.dialog, { backgroundColor: colors.raised, borderColor: colors.track }]}>
+      <View
+        style={[
+          styles.dialog,
+          isShort && styles.wide,
+          { backgroundColor: colors.raised, borderColor: colors.track },
+        ]}
+      >
         <ScrollView
           keyboardShouldPersistTaps="handled"
           alwaysBounceVertical={false}
-          contentContainerStyle={styles.content}
+          contentContainerStyle={[styles.content, isShort && styles.shortContent]}
+          tabIndex={0}
+          persistentScrollbar
         >
-          {icon && <IconBadge icon={icon} tone={destructive ? "danger" : "brand"} />}
+          {icon && !isShort && <IconBadge icon={icon} tone={destructive ? "danger" : "brand"} />}
           <Text role="heading" variant="figure">
             {title}
           </Text>
           {message ? <Text muted>{message}</Text> : null}
           {props.children}
-          <View style={styles.actions}>
+        </ScrollView>
+        {/* Outside the scrolling part, so that a low screen never hides them. */}
+        <View style={[styles.actions, isShort && styles.shortActions]}>
+          <Button
+            variant="outlined"
+            label={props.cancelLabel ?? commonWording.cancel}
+            disabled={busy}
+            onPress={onCancel}
+            style={styles.action}
+          />
+          {props.alternative && (
             <Button
               variant="outlined"
-              label={props.cancelLabel ?? commonWording.cancel}
+              {...props.alternative}
               disabled={busy}
-              onPress={onCancel}
               style={styles.action}
             />
-            {props.alternative && (
-              <Button
-                variant="outlined"
-                {...props.alternative}
-                disabled={busy}
-                style={styles.action}
-              />
-            )}
-            <Button
-              variant={destructive ? "danger" : "filled"}
-              label={props.confirmLabel}
-              busy={busy}
-              onPress={props.onConfirm}
-              style={styles.action}
-            />
-          </View>
-        </ScrollView>
+          )}
+          <Button
+            variant={destructive ? "danger" : "filled"}
+            label={props.confirmLabel}
+            busy={busy}
+            onPress={props.onConfirm}
+            style={styles.action}
+          />
+        </View>
       </View>
     </Overlay>
   );
@@ -97,8 +108,17 @@ const styles = StyleSheet.create({
     borderWidth: stroke.card,
     boxShadow: shadow.high,
   },
-  content: { gap: space.md, padding: space.xl },
+  content: { gap: space.md, padding: space.xl, paddingBottom: space.xs },
+  wide: { maxWidth: maxWidth.reading },
+  shortContent: { gap: space.sm, paddingTop: space.md },
+  shortActions: { paddingTop: space.sm, paddingBottom: space.md },
   // Side by side while both labels fit; otherwise stacked, with the main action on top.
-  actions: { flexDirection: "row", flexWrap: "wrap-reverse", gap: space.md, marginTop: space.md },
+  actions: {
+    flexDirection: "row",
+    flexWrap: "wrap-reverse",
+    gap: space.md,
+    padding: space.xl,
+    paddingTop: 20,
+  },
   action: { flexGrow: 1, minWidth: "40%" },
 });

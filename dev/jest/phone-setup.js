@@ -11,4 +11,7 @@ jest.mock("expo-audio", () => require("./phone-media").expoAudio);
 jest.mock("expo-video", () => require("./phone-media").expoVideo);
 
 // The preset's views never answer. With no size, each one counts as scrolled into view.
-require("react-native").View.prototype.measureInWindow = (answer) => answer(0, 0, 0, 0);
+Object.assign(require("react-native").View.prototype, {
+  measureInWindow: (answer) => answer(0, 0, 0, 0),
+  getBoundingClientRect: () => ({ x: 0, y: 0, width: 0, height: 0 }),
+});

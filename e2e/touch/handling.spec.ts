@@ -55,7 +55,6 @@ const BY_TAPS = {
       await hand.tap(name);
       await hand.tapSpot(0.3, 0.3);
     }
-    // Grovana and Orchelle now lie wholly under Pulpino.
     await hand.tap("Grovana, placed");
     await hand.tapSpot(0.8, 0.8);
     await hand.tap("Orchelle, placed");
@@ -77,7 +76,7 @@ const BY_TAPS = {
 };
 
 test(
-  "taps alone answer, undo, and reach an item that lies under others",
+  "taps alone answer, undo, and part items that share a spot",
   { tag: "@touch" },
   async ({ app, agency, page }) => {
     const types = Object.keys(BY_TAPS);

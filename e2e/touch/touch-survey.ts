@@ -8,6 +8,23 @@ const PACKS = pictured(JUICES, (code) => `store-check/media/pack-${code}.jpg`);
 const WORLDS = pictured(["city", "coast"], (code) => `car-clinic/media/world-${code}.jpg`);
 const PENS = worded(["like", "dislike"]);
 
+const numbered = (labels) => labels.map((label, at) => ({ code: String(at + 1), label }));
+
+export const AGREEMENT = numbered([
+  "Disagree strongly",
+  "Disagree somewhat",
+  "Neither agree nor disagree",
+  "Agree somewhat",
+  "Agree strongly",
+]);
+export const CARS = numbered(["Compact", "SUV", "Saloon", "Estate"]).map((car, at) => ({
+  ...car,
+  imageRef: `car-clinic/media/car-${"abcd"[at]}.jpg`,
+}));
+export const LONG_NAMES = numbered(
+  Array.from({ length: 16 }, (_, at) => `Veltora Grand Tourer Long Range Edition ${at + 1}`),
+);
+
 export const PASSAGE = "Pressed today, in your glass tomorrow. Nothing added, nothing taken away.";
 
 const ENDS = { minLabel: "Poor", maxLabel: "Excellent" };

@@ -27,7 +27,7 @@ export function MultiQuestion({ question, actions }: InputProps<"multi">) {
     <>
       <Hint
         text={howMany(question.params, phrases)}
-        status={chosen.length > 0 ? phrases("chosenCount", { count: chosen.length }) : undefined}
+        status={phrases("chosenCount", { count: chosen.length })}
       />
       <Choices question={question} chosen={chosen} onChoose={toggle} onOther={actions.setOther} />
     </>

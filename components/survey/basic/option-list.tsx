@@ -1,7 +1,7 @@
 import { Fragment } from "react";
 import { useWindowDimensions } from "react-native";
 
-import { space } from "@/constants/tokens";
+import { space, target } from "@/constants/tokens";
 import { useRoom } from "@/contexts/survey-context";
 import { own, type OptionView, type QuestionView } from "@/lib/engine";
 
@@ -28,6 +28,9 @@ interface Stretch {
 const LEAST_ROW_WIDTH = 190;
 const LEAST_TILE_WIDTH = 130;
 const USUAL_TILE_WIDTH = 180;
+const LEAST_PICTURE = 56;
+/** A tile's name, its edges, and the gap to the next row. */
+const AROUND_PICTURE = 64;
 
 /** "Other" and "None of these", for those who find nothing in the list. */
 export const isWayOut = (option: OptionView) => Boolean(option.other || option.exclusive);
@@ -54,7 +57,9 @@ function stretchesOf(options: readonly OptionView[], asPictures: boolean): Stret
 export function OptionList(props: ChoicesProps & { readonly options: readonly OptionView[] }) {
   const { question, options, chosen, onChoose, onOther } = props;
   const { display, optionColumns } = question.params;
-  const width = useRoom().width / useWindowDimensions().fontScale;
+  const room = useRoom();
+  const compact = question.options.length * (target.option + space.sm) - space.sm > room.height;
+  const width = room.width / useWindowDimensions().fontScale;
   const multiple = question.type === "multi";
 
   function perRow(stretch: Stretch) {
@@ -62,8 +67,20 @@ export function OptionList(props: ChoicesProps & { readonly options: readonly Op
       const wanted = stretch.options.every(isWayOut) ? 1 : (optionColumns ?? 1);
       return Math.min(wanted, Math.floor(width / LEAST_ROW_WIDTH));
     }
-    const usual = balancedPerRow(stretch.options.length, width, USUAL_TILE_WIDTH, space.sm);
+    const usual = balancedPerRow(
+      stretch.options.length,
+      width,
+      room.besideText ? LEAST_TILE_WIDTH : USUAL_TILE_WIDTH,
+      space.sm,
+    );
     return Math.min(Math.max(2, optionColumns ?? usual), Math.floor(width / LEAST_TILE_WIDTH));
+  }
+
+  /** Pictures give way until all of them are in view, or until they would be too small to know. */
+  function pictureHeight(stretch: Stretch) {
+    const rows = Math.ceil(stretch.options.length / Math.max(1, perRow(stretch)));
+    const others = (options.length - stretch.options.length) * (target.option + space.sm);
+    return Math.max(LEAST_PICTURE, Math.floor((room.height - others) / rows) - AROUND_PICTURE);
   }
 
   return stretchesOf(options, display === "pictures").map((stretch, index) => {
@@ -81,9 +98,10 @@ export function OptionList(props: ChoicesProps & { readonly options: readonly Op
                 {...option}
                 chosen={chosen.includes(code)}
                 zoom={question.zoom}
+                maxPictureHeight={pictureHeight(stretch)}
               />
             ) : (
-              <OptionRow key={place} {...option} chosen={chosen.includes(code)} />
+              <OptionRow key={place} {...option} compact={compact} chosen={chosen.includes(code)} />
             );
           })}
         </EvenRows>

@@ -13,7 +13,9 @@ import { ZoomBadge } from "../picture";
 import { PictureViewer } from "../picture-viewer";
 
 /** An option in a grid of pictures. */
-export const OptionTile = memo(function OptionTile(props: OptionProps & { zoom: boolean }) {
+export const OptionTile = memo(function OptionTile(
+  props: OptionProps & { zoom: boolean; maxPictureHeight: number },
+) {
   const { code, label, imageRef, chosen, multiple, zoom, onChoose } = props;
   const { colors } = useTheme();
   const phrases = usePhrases();
@@ -28,7 +30,12 @@ export const OptionTile = memo(function OptionTile(props: OptionProps & { zoom: 
         onPress={() => onChoose(code)}
         style={[styles.tile, choiceLook(colors, chosen)]}
       >
-        <Image source={uri} accessibilityLabel="" contentFit="contain" style={styles.picture} />
+        <Image
+          source={uri}
+          accessibilityLabel=""
+          contentFit="contain"
+          style={[styles.picture, { maxHeight: props.maxPictureHeight }]}
+        />
         <View style={styles.caption}>
           <ChoiceMark chosen={chosen} multiple={multiple} />
           <Text

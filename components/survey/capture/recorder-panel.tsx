@@ -12,7 +12,8 @@ import { LiveMeter } from "./live-meter";
 
 const RING = 84;
 /** With less height than this, as on a phone held sideways, the buttons stand beside the meter. */
-const STACKED_HEIGHT = 340;
+const STACKED_HEIGHT = 350;
+const BESIDE_WIDTH = 420;
 
 interface RecorderPanelProps {
   readonly recorder: VoiceRecorder;
@@ -33,7 +34,7 @@ export function RecorderPanel(props: RecorderPanelProps) {
   const room = useRoom();
   const paused = meter.phase === "paused";
   const open = paused || meter.phase === "recording";
-  const beside = room.height < STACKED_HEIGHT && room.width > 2 * room.height;
+  const beside = room.height < STACKED_HEIGHT && room.width >= BESIDE_WIDTH;
   const slot = !hasLargeText && styles.slot;
 
   return (
@@ -41,7 +42,9 @@ export function RecorderPanel(props: RecorderPanelProps) {
       <View style={beside && styles.half}>
         <LiveMeter meter={recorder.meter} {...meter} />
       </View>
-      <View style={[styles.controls, hasLargeText && styles.wrapping, beside && styles.half]}>
+      <View
+        style={[styles.controls, hasLargeText && styles.wrapping, beside && styles.controlsBeside]}
+      >
         <View style={slot}>
           {open && canCancel && (
             <SideButton
@@ -114,6 +117,7 @@ const centred = { alignItems: "center", justifyContent: "center" } as const;
 
 const styles = StyleSheet.create({
   beside: { flexDirection: "row", alignItems: "center" },
+  controlsBeside: { flex: 1, minWidth: 216 },
   half: { flex: 1 },
   controls: { flexDirection: "row", justifyContent: "center" },
   wrapping: { flexWrap: "wrap", gap: space.md },

@@ -19,7 +19,7 @@ import { useLeafClock } from "./parts/use-leaf-clock";
 import { usePictureRef } from "./parts/watched-stimulus";
 
 const UPRIGHT_PAGE = 3 / 4;
-const BUTTONS = { controlsHeight: target.min, controlsWidth: 2 * target.min + space.xl };
+const BUTTONS = { controlsHeight: target.min, controlsWidth: 2 * target.min + space.lg };
 
 export function FlipPageInput(props: InputProps<"flip_page">) {
   return <Playable {...props} Stimulus={Leafing} />;
@@ -59,7 +59,7 @@ function Leafing({ question, actions, uris, uri, onFail }: StimulusProps<"flip_p
     />
   );
   return (
-    <View style={styles.question}>
+    <>
       <Hint icon="book-outline" text={phrases("leafHint")} status={position} done={atEnd} />
       <View ref={view} collapsable={false} style={[styles.stage, beside && styles.row]}>
         {beside && back}
@@ -100,13 +100,12 @@ function Leafing({ question, actions, uris, uri, onFail }: StimulusProps<"flip_p
         label={position}
         onClose={() => setEnlarged(false)}
       />
-    </View>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  question: { gap: space.md },
-  stage: { alignItems: "center", justifyContent: "center", gap: space.lg },
-  row: { flexDirection: "row", gap: space.xl },
+  stage: { alignItems: "center", justifyContent: "center", gap: space.sm },
+  row: { flexDirection: "row", gap: space.lg },
   zoom: { position: "absolute", top: 0, end: 0, padding: space.sm },
 });

@@ -1,16 +1,15 @@
-import { StyleSheet, View } from "react-native";
-
 import { clockLength } from "@/components/media/clock-time";
 import { PlayerBar } from "@/components/media/player-bar";
 import { useAudioPlayback } from "@/components/media/use-audio-playback";
 import { useVideoPlayback } from "@/components/media/use-video-playback";
 import { VideoSurface } from "@/components/media/video-surface";
-import { Card, Pill, PillRow } from "@/components/ui";
+import { Card } from "@/components/ui";
 import { space, target } from "@/constants/tokens";
 import { usePhrases } from "@/contexts/survey-context";
 import type { QuestionView } from "@/lib/engine";
 import { stimulusKind } from "@/lib/engine/question-types/stimuli/stimulus-files";
 
+import { Hint } from "../hint";
 import type { InputProps, ReviewProps } from "../question.types";
 import { Playable, type StimulusProps } from "./parts/playable";
 import { Result } from "./parts/result";
@@ -39,17 +38,17 @@ function Video(props: StimulusProps<"media_play">) {
   const video = useVideoPlayback(props.uri);
   const { playback, usedUp, seekable } = useCountedPlayback(video, props);
   return (
-    <View style={styles.video}>
+    <>
       <PlayFacts question={props.question} />
       <Stage
         aspect={video.aspectRatio}
-        controlsHeight={target.min}
+        controlsHeight={target.min + space.xs}
         inUse={video.status === "playing"}
         controls={<PlayerBar playback={playback} seekable={seekable} disabled={usedUp} />}
       >
         {() => <VideoSurface playback={video} onPlay={usedUp ? undefined : playback.play} />}
       </Stage>
-    </View>
+    </>
   );
 }
 
@@ -60,21 +59,17 @@ function PlayFacts({ question }: { readonly question: QuestionView<"media_play">
   const lastWords = progress.underWay ? "playLast" : "playsUsedUp";
   const video = isVideo(question);
   const invitation = video ? "playWatch" : "playListen";
+  const finished = value?.finished === true;
   return (
-    <PillRow>
-      {value?.finished ? (
-        <Pill tone="success" icon="checkmark-circle" label={phrases("playFinished")} />
-      ) : (
-        <Pill
-          tone="brand"
-          icon={video ? "film-outline" : "volume-medium-outline"}
-          label={phrases(params.mustFinish ? "playMustFinish" : invitation)}
-        />
-      )}
-      {params.maxPlays !== undefined && (
-        <Pill icon="repeat" label={phrases(count > 0 ? "playsLeft" : lastWords, { count })} />
-      )}
-    </PillRow>
+    <Hint
+      icon={finished ? "checkmark-circle" : video ? "film-outline" : "volume-medium-outline"}
+      text={phrases(finished ? "playFinished" : params.mustFinish ? "playMustFinish" : invitation)}
+      status={
+        params.maxPlays === undefined
+          ? undefined
+          : phrases(count > 0 ? "playsLeft" : lastWords, { count })
+      }
+    />
   );
 }
 
@@ -89,5 +84,3 @@ export function MediaPlayReview({ value }: ReviewProps<"media_play">) {
     />
   );
 }
-
-const styles = StyleSheet.create({ video: { gap: space.md } });

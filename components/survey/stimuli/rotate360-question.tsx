@@ -1,19 +1,16 @@
 import { useState } from "react";
-import { StyleSheet, View } from "react-native";
 
-import { space } from "@/constants/tokens";
 import { usePhrases } from "@/contexts/survey-context";
 
 import { Hint } from "../hint";
 import { StimulusPicture } from "../picture";
 import type { InputProps, ReviewProps } from "../question.types";
 import { Playable, type StimulusProps } from "./parts/playable";
-import { RatingSlider } from "./parts/rating-slider";
+import { RatingSlider, SLIDER_HEIGHT } from "./parts/rating-slider";
 import { Result } from "./parts/result";
 import { Stage } from "./parts/stage";
 import { Turntable } from "./parts/turntable";
 
-const SLIDER_HEIGHT = 110;
 const REVIEW_SIZE = 180;
 
 export function Rotate360Input(props: InputProps<"rotate360">) {
@@ -41,7 +38,7 @@ function TurnAndRate({ question, actions, uris, onFail }: StimulusProps<"rotate3
     />
   );
   return (
-    <View style={styles.question}>
+    <>
       <Hint icon="sync-outline" text={phrases("turnHint")} />
       <Stage
         aspect={aspect}
@@ -60,7 +57,7 @@ function TurnAndRate({ question, actions, uris, onFail }: StimulusProps<"rotate3
           />
         )}
       </Stage>
-    </View>
+    </>
   );
 }
 
@@ -82,5 +79,3 @@ export function Rotate360Review({ question, value }: ReviewProps<"rotate360">) {
     </Result>
   );
 }
-
-const styles = StyleSheet.create({ question: { gap: space.md } });

@@ -4,14 +4,13 @@ import Animated from "react-native-reanimated";
 
 import { Button, Text } from "@/components/ui";
 import { space } from "@/constants/tokens";
-import { usePhrases } from "@/contexts/survey-context";
+import { usePhrases, useRoom } from "@/contexts/survey-context";
 import { useTheme } from "@/contexts/theme-context";
 
 import type { InputProps, ReviewProps } from "../question.types";
 import { Outcome } from "./parts/outcome";
 import { Playable, type StimulusProps } from "./parts/playable";
 import { Result } from "./parts/result";
-import { useStageRoom } from "./parts/stage";
 import { StimulusImage } from "./parts/stimulus-image";
 import { useExposure } from "./parts/use-exposure";
 import { useOneShot } from "./parts/use-one-shot";
@@ -25,7 +24,7 @@ export function TachistoscopeInput(props: InputProps<"tachistoscope">) {
 function Flash({ question, actions, alone, uri, onFail }: StimulusProps<"tachistoscope">) {
   const phrases = usePhrases();
   const { colors } = useTheme();
-  const room = useStageRoom();
+  const room = useRoom();
   const [loaded, setLoaded] = useState(false);
   const { phase, begin, finish } = useOneShot({ question, actions });
   const exposure = useExposure(phase === "running", question.params.durationMs, (shownMs) =>

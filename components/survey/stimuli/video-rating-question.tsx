@@ -1,5 +1,4 @@
 import { useRef } from "react";
-import { StyleSheet, View } from "react-native";
 
 import { PlayerBar } from "@/components/media/player-bar";
 import {
@@ -11,9 +10,8 @@ import {
 import { useVideoPlayback } from "@/components/media/use-video-playback";
 import { VideoSurface } from "@/components/media/video-surface";
 import { Card, Notice } from "@/components/ui";
-import { space } from "@/constants/tokens";
 import { useBeforeLeaving, useHoldNext } from "@/contexts/page-controls-context";
-import { usePhrases } from "@/contexts/survey-context";
+import { usePhrases, useRoom } from "@/contexts/survey-context";
 import { useInterval } from "@/hooks/use-interval";
 import { useNumberText } from "@/hooks/use-number-text";
 import {
@@ -23,15 +21,15 @@ import {
   sampleUpTo,
 } from "@/lib/engine/question-types/stimuli/video-rating";
 
-import { Hint } from "../hint";
+import { Hint, SideAction } from "../hint";
 import type { InputProps, ReviewProps } from "../question.types";
 import { Playable, type StimulusProps } from "./parts/playable";
 import { RatingCurve } from "./parts/rating-curve";
-import { RatingSlider } from "./parts/rating-slider";
+import { RatingSlider, SLIDER_HEIGHT } from "./parts/rating-slider";
 import { Result } from "./parts/result";
 import { Stage } from "./parts/stage";
 
-const CONTROLS_HEIGHT = 170;
+const PLAYER_BAR_HEIGHT = 56;
 
 export function VideoRatingInput(props: InputProps<"video_rating">) {
   const phrases = usePhrases();
@@ -107,14 +105,17 @@ function Viewing({ question, actions, uri, onFail }: StimulusProps<"video_rating
   const mustGoOn = question.required && question.value !== null && question.missing === null;
   useHoldNext(playing || mustGoOn);
 
+  // Under the text, the player's bar leaves a low screen's height to the video and its slider.
+  const { besideText } = useRoom();
+  const bar = <PlayerBar playback={{ ...playback, play }} />;
   const controls = (
     <>
-      <PlayerBar playback={{ ...playback, play }} />
+      {besideText ? <SideAction>{bar}</SideAction> : bar}
       <RatingSlider scale={question.params} value={released} onSlide={slideTo} onChange={release} />
     </>
   );
   return (
-    <View style={styles.viewing}>
+    <>
       <Hint
         icon="options-outline"
         text={phrases("videoRateHint")}
@@ -123,12 +124,12 @@ function Viewing({ question, actions, uri, onFail }: StimulusProps<"video_rating
       <Stage
         aspect={playback.aspectRatio}
         controls={controls}
-        controlsHeight={CONTROLS_HEIGHT}
+        controlsHeight={SLIDER_HEIGHT + (besideText ? 0 : PLAYER_BAR_HEIGHT)}
         inUse={playing}
       >
         {() => <VideoSurface playback={playback} onPlay={play} />}
       </Stage>
-    </View>
+    </>
   );
 }
 
@@ -151,5 +152,3 @@ export function VideoRatingReview({ question, value }: ReviewProps<"video_rating
     </Result>
   );
 }
-
-const styles = StyleSheet.create({ viewing: { gap: space.md } });

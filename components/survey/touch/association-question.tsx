@@ -3,10 +3,8 @@ import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { DragBoard } from "@/components/gestures/drag-board";
 import type { DropTarget } from "@/components/gestures/drop-target";
-import { clamp } from "@/components/gestures/geometry";
 import { haptics, Pill, PillRow } from "@/components/ui";
-import { widthFor } from "@/components/ui/text-width";
-import { space, typography } from "@/constants/tokens";
+import { space } from "@/constants/tokens";
 import { usePhrases, useRoom } from "@/contexts/survey-context";
 import { own, type QuestionView } from "@/lib/engine";
 import { itemsWithout } from "@/lib/engine/question-types/touch/by-item";
@@ -14,6 +12,7 @@ import { withEntry } from "@/utils/with-entry";
 
 import type { InputProps, ReviewProps } from "../question.types";
 import { AssociationCard, zoneOf } from "./association/association-card";
+import { associationLayout } from "./association/association-layout";
 import { ItemRow } from "./parts/item-row";
 import { ItemToken } from "./parts/item-token";
 import { tokenSizes } from "./parts/token-size";
@@ -21,26 +20,8 @@ import { TouchFrame } from "./parts/touch-frame";
 import { useUndo } from "./parts/use-undo";
 import { Tray } from "./placing/tray";
 
-const CARD = { least: 136, roomy: 230, widest: 420, edges: 56 };
-/** Of the screen's height, so that a row of cards is always in sight with the brands. */
-const SHARE = { tray: 0.42, cardWidth: 0.55 };
-
 function brandsOn(card: string, { columns, value }: QuestionView<"association">) {
   return (own(value, card) ?? []).flatMap((code) => columns.filter((brand) => brand.code === code));
-}
-
-/** Rows as even as they can be, and at least two abreast unless that would break a word. */
-function useCardWidth({ options, columns }: QuestionView<"association">): number {
-  const { width, height } = useRoom();
-  const { fontScale } = useWindowDimensions();
-  const written = columns.filter((brand) => !brand.imageRef);
-  const words = widthFor(written, typography.label.fontSize * fontScale) + CARD.edges;
-  const fitting = (card: number) => Math.max(1, Math.floor((width + space.sm) / (card + space.sm)));
-  const fewest = Math.min(2, fitting(words));
-  const wanted = Math.max(words, clamp(height * SHARE.cardWidth, CARD.least, CARD.roomy));
-  const rows = Math.ceil(options.length / Math.max(fewest, fitting(wanted)));
-  const abreast = Math.max(fewest, Math.ceil(options.length / rows));
-  return Math.min(CARD.widest, height, Math.floor((width + space.sm) / abreast) - space.sm);
 }
 
 export function AssociationQuestion({ question, actions }: InputProps<"association">) {
@@ -52,7 +33,7 @@ export function AssociationQuestion({ question, actions }: InputProps<"associati
   const [used, setUsed] = useState(false);
   // A card may be tapped first, and its brand second.
   const [openCard, setOpenCard] = useState<string | null>(null);
-  const cardWidth = useCardWidth(question);
+  const layout = associationLayout(question, room, useWindowDimensions().fontScale);
   const left = itemsWithout(value, options).length;
 
   const toggle = (card: string, brand: string) => {
@@ -78,7 +59,9 @@ export function AssociationQuestion({ question, actions }: InputProps<"associati
   };
   const renderCarried = (code: string) => {
     const brand = columns.find((column) => column.code === code);
-    return brand && <ItemToken item={brand} size={tokenSizes([brand], room)(brand)} chosen />;
+    return (
+      brand && <ItemToken item={brand} size={tokenSizes([brand], room).tokenOf(brand)} chosen />
+    );
   };
 
   const prompts = openCard !== null || (chosen !== null && !used);
@@ -90,19 +73,14 @@ export function AssociationQuestion({ question, actions }: InputProps<"associati
       done={left === 0 && !prompts}
       undo={undo}
     >
-      <DragBoard revealsZones onDrop={drop} renderCarried={renderCarried} style={styles.rows}>
-        <Tray
-          items={columns}
-          room={{ width: room.width, height: room.height * SHARE.tray, beside: false }}
-          chosen={chosen}
-          onChoose={choose}
-        />
+      <DragBoard revealsZones onDrop={drop} renderCarried={renderCarried} style={styles.board}>
+        <Tray items={columns} layout={layout.tray} chosen={chosen} onChoose={choose} />
         <View style={styles.cards}>
           {options.map((card) => (
             <AssociationCard
               key={card.code}
               card={card}
-              width={cardWidth}
+              layout={layout.card}
               brands={brandsOn(card.code, question)}
               inHand={columns.find(({ code }) => code === chosen)}
               flagged={errorCodes.includes(card.code)}
@@ -135,5 +113,6 @@ export function AssociationReview({ question }: ReviewProps<"association">) {
 
 const styles = StyleSheet.create({
   rows: { gap: space.md },
+  board: { gap: space.sm },
   cards: { flexDirection: "row", flexWrap: "wrap", justifyContent: "center", gap: space.sm },
 });

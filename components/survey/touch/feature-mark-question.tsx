@@ -5,7 +5,8 @@ import { MarksReview } from "./marking/marked-picture";
 import { MarkingBoard } from "./marking/marking-board";
 import { marksStatus } from "./marking/marks-status";
 import { PenPicker, usePens } from "./marking/pens";
-import { useBoardRoom, useReviewRoom } from "./parts/board-layout";
+import { useMarkingRoom } from "./marking/use-marking-room";
+import { useReviewRoom } from "./parts/board-layout";
 import { CanvasFailure } from "./parts/canvas-failure";
 import { TouchFrame } from "./parts/touch-frame";
 import { useCanvas } from "./parts/use-canvas";
@@ -14,7 +15,8 @@ import { useUndo } from "./parts/use-undo";
 export function FeatureMarkQuestion({ question, actions }: InputProps<"feature_mark">) {
   const { maxMarks } = question.params;
   const phrases = usePhrases();
-  const canvas = useCanvas(question, useBoardRoom());
+  const room = useMarkingRoom(question.options);
+  const canvas = useCanvas(question, room);
   const pens = usePens(question);
   const { change, undo } = useUndo(question.value, actions.answer);
   const marks = question.value ?? [];
@@ -29,6 +31,7 @@ export function FeatureMarkQuestion({ question, actions }: InputProps<"feature_m
       undo={undo}
     >
       <MarkingBoard
+        room={room}
         canvas={canvas}
         marks={marks}
         lookOf={pens.lookOf}

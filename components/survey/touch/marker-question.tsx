@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { areaAround } from "@/components/gestures/geometry";
 import { haptics, IconButton } from "@/components/ui";
 import { space } from "@/constants/tokens";
-import { usePhrases, useRoom } from "@/contexts/survey-context";
+import { usePhrases } from "@/contexts/survey-context";
 import type { ValueOf } from "@/lib/engine";
 
 import type { InputProps, ReviewProps } from "../question.types";
@@ -14,7 +14,8 @@ import { applyStroke, liesIn, type Stroke } from "./marking/passage-marks";
 import { PassageReview, Quotes } from "./marking/passage-review";
 import { PenPicker, usePens } from "./marking/pens";
 import { scaledArea } from "./marking/picture-marks";
-import { useBoardRoom, useReviewRoom } from "./parts/board-layout";
+import { useMarkingRoom, useRoomUnderPens } from "./marking/use-marking-room";
+import { useReviewRoom } from "./parts/board-layout";
 import { CanvasFailure } from "./parts/canvas-failure";
 import { TouchFrame } from "./parts/touch-frame";
 import { useCanvas } from "./parts/use-canvas";
@@ -30,8 +31,9 @@ const RESIZES = [
 export function MarkerQuestion({ question, actions }: InputProps<"marker">) {
   const { passage } = question.params;
   const phrases = usePhrases();
-  const room = useRoom();
-  const canvas = useCanvas(question, useBoardRoom());
+  const passageRoom = useRoomUnderPens(question.options);
+  const room = useMarkingRoom(question.options);
+  const canvas = useCanvas(question, room);
   const pens = usePens(question);
   const { change, undo } = useUndo(question.value, actions.answer);
   const { passages, areas } = question.value ?? UNMARKED;
@@ -49,6 +51,7 @@ export function MarkerQuestion({ question, actions }: InputProps<"marker">) {
     mark({ passages: applyStroke(passage, passages, stroke, pens.held.stamp) });
   };
 
+  const picker = pens.all.length > 0 && <PenPicker pens={pens} icon="brush" />;
   const pictureHint = passage ? "markerBothHint" : "markerAreasHint";
   return (
     <TouchFrame
@@ -57,10 +60,11 @@ export function MarkerQuestion({ question, actions }: InputProps<"marker">) {
       done={count > 0}
       undo={undo}
     >
-      <PenPicker pens={pens} icon="brush" />
+      {passage !== "" && picker}
       {passage !== "" && (
         <Passage
-          key={`${room.width} ${passage}`}
+          key={`${passageRoom.width} ${passageRoom.height} ${passage}`}
+          room={passageRoom}
           passage={passage}
           marks={passages}
           pens={pens}
@@ -74,6 +78,8 @@ export function MarkerQuestion({ question, actions }: InputProps<"marker">) {
       />
       {canvas.picture && (
         <MarkingBoard
+          room={room}
+          supplies={passage === "" && picker}
           canvas={canvas}
           marks={areas}
           lookOf={pens.lookOf}

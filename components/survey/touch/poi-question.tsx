@@ -11,7 +11,8 @@ import { MarksReview } from "./marking/marked-picture";
 import { MarkingBoard } from "./marking/marking-board";
 import { marksStatus } from "./marking/marks-status";
 import { useProjectInk } from "./marking/pens";
-import { useBoardRoom, useReviewRoom } from "./parts/board-layout";
+import { useMarkingRoom } from "./marking/use-marking-room";
+import { useReviewRoom } from "./parts/board-layout";
 import { CanvasFailure } from "./parts/canvas-failure";
 import { TouchFrame } from "./parts/touch-frame";
 import { useCanvas, type Canvas } from "./parts/use-canvas";
@@ -35,7 +36,8 @@ function usePinLook({ size }: Canvas) {
 export function PoiQuestion({ question, actions }: InputProps<"poi">) {
   const { maxMarks } = question.params;
   const phrases = usePhrases();
-  const canvas = useCanvas(question, useBoardRoom());
+  const room = useMarkingRoom(question.options);
+  const canvas = useCanvas(question, room);
   const lookOf = usePinLook(canvas);
   const { change, undo } = useUndo(question.value, actions.answer);
   const pins = question.value ?? [];
@@ -50,6 +52,7 @@ export function PoiQuestion({ question, actions }: InputProps<"poi">) {
       undo={undo}
     >
       <MarkingBoard
+        room={room}
         canvas={canvas}
         marks={pins}
         lookOf={lookOf}

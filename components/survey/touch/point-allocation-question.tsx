@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { ProgressBar, Text } from "@/components/ui";
 import { space } from "@/constants/tokens";
 import { usePhrases, useRoom } from "@/contexts/survey-context";
-import { useNumberText } from "@/hooks/use-number-text";
+import { useScaleText } from "@/hooks/use-number-text";
 import { own } from "@/lib/engine";
 import { tidy } from "@/lib/engine/numbers";
 import { forEveryItem } from "@/lib/engine/question-types/touch/by-item";
@@ -13,14 +13,16 @@ import { createSignal } from "@/utils/signal";
 import { withEntry } from "@/utils/with-entry";
 
 import type { InputProps, ReviewProps } from "../question.types";
+import type { Status } from "../status-pill";
 import { AllocationRow } from "./allocation/allocation-row";
 import { remainderOf } from "./allocation/remainder";
 import { RowRemainder, useTouchedRow } from "./allocation/row-remainder";
-import { HEADING } from "./parts/board-layout";
 import { ItemRow } from "./parts/item-row";
-import type { Status } from "./parts/status-pill";
 import { TouchFrame } from "./parts/touch-frame";
 import { useUndo } from "./parts/use-undo";
+
+/** The height of a row that has a card of its own. */
+const ROOMY_ROW = 108;
 
 export function PointAllocationQuestion({ question, actions }: InputProps<"point_allocation">) {
   const { options, params, value } = question;
@@ -32,7 +34,8 @@ export function PointAllocationQuestion({ question, actions }: InputProps<"point
   const { rowsRef, top, touch, measure } = useTouchedRow();
   const left = pointsLeft(value, params.totalPoints);
   const remainder = { ...remainderOf(phrases, left, params.totalPoints), during };
-  const scrolls = height + HEADING / 2 > room.height;
+  const scrolls = height > room.height + space.lg;
+  const tight = options.length * ROOMY_ROW > room.height;
 
   const extras = useRef(new Map<string, number>());
   const reach = (code: string, extra: number | null) => {
@@ -58,7 +61,7 @@ export function PointAllocationQuestion({ question, actions }: InputProps<"point
     >
       <View
         ref={rowsRef}
-        style={styles.rows}
+        style={!tight && styles.rows}
         onLayout={({ nativeEvent }) => {
           setHeight(nativeEvent.layout.height);
           measure();
@@ -71,6 +74,7 @@ export function PointAllocationQuestion({ question, actions }: InputProps<"point
             params={params}
             points={value && (own(value, item.code) ?? 0)}
             left={left}
+            tight={tight}
             onTouch={touch}
             onChange={give}
             onReach={reach}
@@ -83,7 +87,7 @@ export function PointAllocationQuestion({ question, actions }: InputProps<"point
 }
 
 export function PointAllocationReview({ question, value }: ReviewProps<"point_allocation">) {
-  const numberText = useNumberText();
+  const numberText = useScaleText();
   return (
     <View style={styles.rows}>
       {question.options.map((item) => {

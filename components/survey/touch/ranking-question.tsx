@@ -3,14 +3,13 @@ import { reorderItems } from "react-native-reorderable-list";
 import useLatestCallback from "use-latest-callback";
 
 import { Button, haptics } from "@/components/ui";
-import { space, target } from "@/constants/tokens";
-import { usePageControls } from "@/contexts/page-controls-context";
+import { space } from "@/constants/tokens";
 import { usePhrases, useRoom } from "@/contexts/survey-context";
 import type { OptionView, QuestionView } from "@/lib/engine";
 
+import { SideAction } from "../hint";
 import type { InputProps, ReviewProps } from "../question.types";
 import { Badge } from "./parts/badge";
-import { HEADING } from "./parts/board-layout";
 import { ItemRow } from "./parts/item-row";
 import { TouchFrame } from "./parts/touch-frame";
 import { useUndo } from "./parts/use-undo";
@@ -28,9 +27,8 @@ function orderOf({ options, value }: QuestionView<"ranking">): OptionView[] {
 export function RankingQuestion({ question, actions, alone }: InputProps<"ranking">) {
   const phrases = usePhrases();
   const { change, undo } = useUndo(question.value, actions.answer);
-  const { problemRef } = usePageControls();
   const room = useRoom();
-  const freeHeight = alone ? room.height - HEADING - target.option : 0;
+  const freeHeight = alone ? room.height : 0;
   const order = orderOf(question);
   const codes = order.map(({ code }) => code);
   const ranked = question.value?.length === order.length;
@@ -51,14 +49,15 @@ export function RankingQuestion({ question, actions, alone }: InputProps<"rankin
     >
       <RankingList order={order} ranked={ranked} freeHeight={freeHeight} onMove={move} />
       {!ranked && (
-        <View ref={problemRef(question.key)} collapsable={false}>
+        <SideAction>
           <Button
+            compact
             variant="tonal"
             icon="checkmark"
             label={phrases("keepOrder")}
             onPress={() => change(codes)}
           />
-        </View>
+        </SideAction>
       )}
     </TouchFrame>
   );

@@ -1,7 +1,10 @@
+import { StyleSheet } from "react-native";
+
 import { Slider } from "@/components/gestures/slider";
 import { Card } from "@/components/ui";
+import { space } from "@/constants/tokens";
 import { usePhrases } from "@/contexts/survey-context";
-import { useNumberText } from "@/hooks/use-number-text";
+import { useScaleText } from "@/hooks/use-number-text";
 
 import type { InputProps, ReviewProps } from "../question.types";
 import { TouchFrame } from "./parts/touch-frame";
@@ -10,7 +13,7 @@ import { useUndo } from "./parts/use-undo";
 export function SlidebarQuestion({ question, actions }: InputProps<"slidebar">) {
   const { value, params, plainText } = question;
   const phrases = usePhrases();
-  const numberText = useNumberText();
+  const numberText = useScaleText();
   const { change, undo } = useUndo(value, actions.answer);
   const untouched = phrases("sliderUntouched");
   return (
@@ -20,7 +23,7 @@ export function SlidebarQuestion({ question, actions }: InputProps<"slidebar">) 
       done={value !== null}
       undo={undo}
     >
-      <Card>
+      <Card style={styles.card}>
         <Slider
           numbered
           {...params}
@@ -37,3 +40,5 @@ export function SlidebarQuestion({ question, actions }: InputProps<"slidebar">) 
 export function SlidebarReview({ question, value }: ReviewProps<"slidebar">) {
   return <Slider numbered {...question.params} label={question.plainText} value={value} />;
 }
+
+const styles = StyleSheet.create({ card: { paddingTop: space.xs, paddingBottom: space.md } });

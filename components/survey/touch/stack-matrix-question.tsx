@@ -2,17 +2,14 @@ import { StyleSheet, View } from "react-native";
 
 import { DragBoard } from "@/components/gestures/drag-board";
 import { DropZone } from "@/components/gestures/drop-zone";
-import { clamp } from "@/components/gestures/geometry";
 import { haptics, Pill } from "@/components/ui";
-import { space, target } from "@/constants/tokens";
+import { space } from "@/constants/tokens";
 import { usePhrases, useRoom } from "@/contexts/survey-context";
 import { useAnnouncement } from "@/hooks/use-announcement";
-import type { QuestionView } from "@/lib/engine";
 import { itemsWithout } from "@/lib/engine/question-types/touch/by-item";
 import { withEntry } from "@/utils/with-entry";
 
 import type { InputProps, ReviewProps } from "../question.types";
-import { HEADING } from "./parts/board-layout";
 import { ItemRow } from "./parts/item-row";
 import { ItemToken } from "./parts/item-token";
 import { tokenSizes } from "./parts/token-size";
@@ -20,31 +17,11 @@ import { TouchFrame } from "./parts/touch-frame";
 import { useUndo } from "./parts/use-undo";
 import { CardStack } from "./stack/card-stack";
 import { RatedCards, ratedCards } from "./stack/rated-cards";
-import { RatingPiles, usePilesInRow } from "./stack/rating-piles";
+import { RatingPiles } from "./stack/rating-piles";
+import { useStackLayout } from "./stack/use-stack-layout";
 
-const CARD_HEIGHT = { least: 150, most: 380, wordsOnly: 130 };
 /** A card that is let go over its stack stays there. No rating can have this code. */
 const STACK = "";
-const WIDEST_WORDS = 400;
-/** A screen lower than this has the stack beside its ratings, in this share of the width. */
-const LOW_SCREEN = { height: 420, stack: 0.32 };
-
-/** The card is as large as leaves the ratings in view. */
-function useStackLayout({ options, columns }: QuestionView<"stack_matrix">) {
-  const room = useRoom();
-  const beside = room.height < LOW_SCREEN.height && room.width > room.height;
-  const widest = beside ? room.width * LOW_SCREEN.stack : room.width - space.xl;
-  const pilesWidth = beside ? room.width - widest - space.xl : room.width;
-  const inRow = usePilesInRow(columns, pilesWidth);
-  const piles = (inRow ? 3 : columns.length) * target.option;
-  const free = beside ? room.height - space.xxxl : room.height - HEADING - space.xxl - piles;
-  const height = clamp(free, CARD_HEIGHT.least, Math.min(widest, CARD_HEIGHT.most));
-  const card = options.some((item) => item.imageRef)
-    ? { width: Math.min(widest, height * 1.2), height }
-    : { width: Math.min(widest, WIDEST_WORDS), height: CARD_HEIGHT.wordsOnly };
-  const pileWidth = inRow ? (pilesWidth + space.sm) / columns.length - space.sm : null;
-  return { beside, card, pileWidth };
-}
 
 export function StackMatrixQuestion({ question, actions }: InputProps<"stack_matrix">) {
   const { options, columns, value } = question;
@@ -74,11 +51,11 @@ export function StackMatrixQuestion({ question, actions }: InputProps<"stack_mat
         renderCarried={() =>
           top && (
             <View style={styles.aboveFinger}>
-              <ItemToken item={top} size={tokenSizes([top], room)(top)} chosen />
+              <ItemToken item={top} size={tokenSizes([top], room).tokenOf(top)} chosen />
             </View>
           )
         }
-        style={layout.beside ? styles.beside : styles.board}
+        style={layout.beside ? styles.beside : styles.piles}
       >
         <DropZone zone={STACK}>
           <CardStack cards={cards} size={layout.card} />
@@ -87,7 +64,8 @@ export function StackMatrixQuestion({ question, actions }: InputProps<"stack_mat
           <RatingPiles
             ratings={columns}
             given={Object.values(value ?? {})}
-            inRow={layout.pileWidth !== null}
+            perRow={layout.perRow}
+            height={layout.pileHeight}
             disabled={!top}
             onRate={(rating) => top && rate(top.code, rating)}
           />
@@ -116,9 +94,9 @@ export function StackMatrixReview({ question }: ReviewProps<"stack_matrix">) {
 
 const styles = StyleSheet.create({
   board: { gap: space.lg },
-  beside: { flexDirection: "row", gap: space.xl },
+  beside: { flexDirection: "row", gap: space.lg },
   piles: { gap: space.sm },
-  grow: { flex: 1, paddingTop: space.sm },
+  grow: { flex: 1 },
   // Leaves the rating under the finger readable.
   aboveFinger: { transform: [{ translateY: "-85%" }, { rotate: "-4deg" }] },
 });

@@ -3,6 +3,8 @@ import { usePhrases } from "@/contexts/survey-context";
 import type { ParamsOf } from "@/lib/engine";
 import { withSliderStep } from "@/lib/engine/question-types/stimuli/rating-scale";
 
+export const SLIDER_HEIGHT = 100;
+
 interface RatingSliderProps extends Pick<
   SliderProps,
   "value" | "onChange" | "onSlide" | "disabled"

@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 
 import type { Size } from "@/components/gestures/geometry";
 import { Button, Icon, Text, Touchable } from "@/components/ui";
@@ -57,7 +57,7 @@ export function RecognitionTrial(props: RecognitionTrialProps) {
   );
 
   return (
-    <View style={styles.trial}>
+    <>
       {ready && <Hint icon="stopwatch-outline" text={props.intro} />}
       <Stage
         aspect={props.aspect}
@@ -67,12 +67,11 @@ export function RecognitionTrial(props: RecognitionTrialProps) {
       >
         {props.children}
       </Stage>
-    </View>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  trial: { gap: space.md },
   button: {
     flexDirection: "row",
     alignItems: "center",

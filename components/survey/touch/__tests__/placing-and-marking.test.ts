@@ -7,11 +7,14 @@ import { touchTypes } from "@/lib/engine/question-types/touch";
 import { applyStroke, readsRightToLeft } from "../marking/passage-marks";
 import { movedTo, scaledArea } from "../marking/picture-marks";
 import { MOST_SELECTION_BOXES, selectionOf } from "../marking/word-frames";
+import { overlap, spreadMarks } from "../placing/crowd";
 import {
   boxesAbove,
   boxesBeside,
+  itemArea,
   nearestFree,
   pointOnLine,
+  rungSize,
   scaleLine,
   shareOnLine,
 } from "../placing/scale-layout";
@@ -25,30 +28,29 @@ describe("a scale", () => {
   const board = { width: 342, height: 300 };
   const token = { width: 72, height: 72 };
 
-  const places = fc.array(fc.constantFrom(0, 0.1, 0.5, 1), { maxLength: 20, size: "max" });
+  const places = fc.array(fc.oneof(fc.constantFrom(0, 0.1, 0.5, 1), share), {
+    maxLength: 50,
+    size: "max",
+  });
   const isOutside = ({ x, y, width, height }) =>
     x < 0 || y < 0 || x + width > board.width || y + height > board.height;
 
-  test("lying level, keeps every item on the board and none wholly under another", () => {
+  test("keeps every item on the board and clear of all others, as a token or else as a mark", () => {
     fc.assert(
-      fc.property(places, fc.boolean(), (shares, mirrored) => {
-        const line = scaleLine(board, false, mirrored);
-        const tokens = shares.map((at) => ({ ...token, foot: pointOnLine(at, line) }));
-        const boxes = boxesAbove(tokens, line, board);
-        expect(new Set(boxes.map(({ x, y }) => `${x} ${y}`)).size).toBe(shares.length);
-        expect(boxes.filter(isOutside)).toEqual([]);
-      }),
-      SEEDED,
-    );
-  });
-
-  test("standing upright, keeps every item on the board and clear of all others", () => {
-    const overlap = (a, b) => Math.abs(a.x - b.x) < a.width && Math.abs(a.y - b.y) < a.height;
-    fc.assert(
-      fc.property(places, fc.boolean(), (shares, mirrored) => {
-        const line = scaleLine(board, true, mirrored);
+      fc.property(places, fc.boolean(), fc.boolean(), (shares, upright, mirrored) => {
+        const line = scaleLine(board, upright, mirrored, 24);
+        const area = itemArea(line, board);
         const feet = shares.map((at) => pointOnLine(at, line));
-        const boxes = boxesBeside(feet, line, token.height, board);
+        const rung = rungSize(feet.length, token.height, area);
+        const named = upright
+          ? rung && boxesBeside(feet, rung, area)
+          : boxesAbove(
+              feet.map((foot) => ({ ...token, foot })),
+              line,
+              board,
+            );
+        const boxes = named ?? spreadMarks(feet, area);
+        expect(boxes).toHaveLength(shares.length);
         expect(boxes.filter((a) => boxes.some((b) => a !== b && overlap(a, b)))).toEqual([]);
         expect(boxes.filter(isOutside)).toEqual([]);
       }),
@@ -58,9 +60,9 @@ describe("a scale", () => {
 
   test("rises with the reading direction, or upward", () => {
     const topLeft = { x: 0, y: 0 };
-    expect(shareOnLine(topLeft, scaleLine(board, false, false))).toBe(0);
-    expect(shareOnLine(topLeft, scaleLine(board, false, true))).toBe(1);
-    expect(shareOnLine(topLeft, scaleLine(board, true, true))).toBe(1);
+    expect(shareOnLine(topLeft, scaleLine(board, false, false, 24))).toBe(0);
+    expect(shareOnLine(topLeft, scaleLine(board, false, true, 24))).toBe(1);
+    expect(shareOnLine(topLeft, scaleLine(board, true, true, 24))).toBe(1);
   });
 
   test("finds a free place while there is one", () => {
@@ -113,10 +115,10 @@ describe("a tray", () => {
     });
     fc.assert(
       fc.property(items, rooms, fc.constantFrom(1, 2), (offered, room, fontScale) => {
-        const { tileWidth, perPage } = trayLayout(offered, room, fontScale);
+        const { tile, perPage } = trayLayout(offered, room, fontScale);
         expect(perPage).toBeGreaterThanOrEqual(1);
-        expect(tileWidth).toBeGreaterThanOrEqual(48);
-        expect(tileWidth).toBeLessThan(room.width - (perPage < offered.length ? 48 : 0));
+        expect(tile.width).toBeGreaterThanOrEqual(48);
+        expect(tile.width).toBeLessThan(room.width - (perPage < offered.length ? 48 : 0));
       }),
       SEEDED,
     );

@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 
 import { Slider } from "@/components/gestures/slider";
 import { Card, haptics, IconButton, Text } from "@/components/ui";
+import { fixedColors } from "@/constants/palettes";
 import { space } from "@/constants/tokens";
 import { usePhrases, useRoom } from "@/contexts/survey-context";
 import type { OptionView, ParamsOf } from "@/lib/engine";
@@ -19,6 +20,8 @@ interface AllocationRowProps {
   readonly points: number | null;
   /** Not given to any item yet. */
   readonly left: number;
+  /** Without a card, so that more rows are in view. */
+  readonly tight: boolean;
   readonly onTouch: (row: View | null) => void;
   readonly onChange: (code: string, points: number) => void;
   /** How many more points than it has the row would take if the finger lifted now; then null. */
@@ -26,7 +29,7 @@ interface AllocationRowProps {
 }
 
 export function AllocationRow(props: AllocationRowProps) {
-  const { item, params, points, left, onTouch, onChange, onReach } = props;
+  const { item, params, points, left, tight, onTouch, onChange, onReach } = props;
   const { code, label } = item;
   const phrases = usePhrases();
   const oneRow = useRoom().width >= ONE_ROW_FROM;
@@ -45,62 +48,66 @@ export function AllocationRow(props: AllocationRowProps) {
     onChange(code, held + steps * params.step);
   };
 
-  const figure = <RowPoints held={held} sliding={sliding} />;
+  const figure = <RowPoints held={held} sliding={sliding} small={tight} />;
+  const name = (
+    <View style={[styles.row, oneRow ? styles.nameBeside : styles.nameAbove]}>
+      {item.imageRef ? (
+        <ItemPicture item={item} style={oneRow && !tight ? styles.large : styles.small} />
+      ) : null}
+      <Text variant={tight ? "label" : "strong"} style={styles.grow}>
+        {label}
+      </Text>
+      {!oneRow && figure}
+    </View>
+  );
   return (
-    <Card ref={card} style={[styles.card, oneRow && styles.row]}>
-      <View style={[styles.row, styles.name, oneRow && styles.nameBeside]}>
-        {item.imageRef ? (
-          <ItemPicture item={item} style={oneRow ? styles.large : styles.small} />
-        ) : null}
-        <Text variant="strong" style={styles.grow}>
-          {label}
-        </Text>
-        {!oneRow && figure}
-      </View>
-      <View style={[styles.row, oneRow && styles.grow]}>
-        <IconButton
-          icon="remove"
-          variant="tonal"
-          repeats
-          label={phrases("fewerPoints", { label })}
-          disabled={held < params.step}
-          onPress={() => stepBy(-1)}
+    <Card ref={card} style={[styles.row, tight ? styles.plain : styles.card]}>
+      {oneRow && name}
+      <IconButton
+        repeats
+        icon="remove"
+        variant="tonal"
+        label={phrases("fewerPoints", { label })}
+        disabled={held < params.step}
+        onPress={() => stepBy(-1)}
+      />
+      <View style={styles.grow}>
+        {!oneRow && name}
+        <Slider
+          bare
+          label={label}
+          min={0}
+          max={params.totalPoints}
+          step={params.step}
+          ceiling={held + Math.max(0, left)}
+          restsAt={0}
+          value={points}
+          untouchedText={phrases("sliderUntouched")}
+          onSlide={slide}
+          onChange={(given) => onChange(code, given)}
         />
-        <View style={styles.grow}>
-          <Slider
-            bare
-            label={label}
-            min={0}
-            max={params.totalPoints}
-            step={params.step}
-            ceiling={held + Math.max(0, left)}
-            restsAt={0}
-            value={points}
-            untouchedText={phrases("sliderUntouched")}
-            onSlide={slide}
-            onChange={(given) => onChange(code, given)}
-          />
-        </View>
-        <IconButton
-          icon="add"
-          variant="tonal"
-          repeats
-          label={phrases("morePoints", { label })}
-          disabled={left < params.step}
-          onPress={() => stepBy(1)}
-        />
-        {oneRow && figure}
       </View>
+      <IconButton
+        repeats
+        icon="add"
+        variant="tonal"
+        label={phrases("morePoints", { label })}
+        disabled={left < params.step}
+        onPress={() => stepBy(1)}
+      />
+      {oneRow && figure}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: space.xs, padding: space.sm },
+  card: { padding: space.sm },
+  plain: { padding: 0, borderWidth: 0, backgroundColor: fixedColors.clear },
   row: { flexDirection: "row", alignItems: "center", gap: space.sm },
   grow: { flex: 1 },
-  name: { paddingStart: space.xs },
-  nameBeside: { width: "30%" },
-  small: { width: 40, height: 40 },
+  // The name reaches into the slider's touch area, which is much higher than its track.
+  nameAbove: { marginBottom: -space.md },
+  nameBeside: { width: "30%", paddingStart: space.xs },
+  small: { width: 32, height: 32 },
   large: { width: 64, height: 64 },
 });

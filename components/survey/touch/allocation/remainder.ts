@@ -1,6 +1,6 @@
 import type { Phrases } from "@/lib/engine";
 
-import type { Status } from "../parts/status-pill";
+import type { Status } from "../../status-pill";
 
 export function remainderOf(phrases: Phrases, left: number, total: number): Status {
   if (left === 0) return { status: phrases("pointsDone", { count: total }), done: true };

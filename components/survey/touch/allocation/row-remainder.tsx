@@ -8,7 +8,7 @@ import Animated, {
 
 import { space } from "@/constants/tokens";
 
-import { StatusPill, type LiveStatus } from "../parts/status-pill";
+import { StatusPill, type LiveStatus } from "../../status-pill";
 
 /** How far down among the rows the one last touched is. */
 export function useTouchedRow() {

@@ -8,6 +8,7 @@ import { useTheme } from "@/contexts/theme-context";
 import type { OptionView } from "@/lib/engine";
 
 import { ItemPicture } from "../parts/item-picture";
+import type { CardLayout } from "./association-layout";
 
 const WIDEST_STICKER = 84;
 
@@ -16,7 +17,7 @@ export const zoneOf = (card: OptionView) => `card:${card.code}`;
 
 interface AssociationCardProps {
   readonly card: OptionView;
-  readonly width: number;
+  readonly layout: CardLayout;
   readonly brands: readonly OptionView[];
   /** The brand that a tap would put on or take off. */
   readonly inHand: OptionView | undefined;
@@ -28,7 +29,8 @@ interface AssociationCardProps {
 }
 
 export function AssociationCard(props: AssociationCardProps) {
-  const { card, width, brands, inHand, flagged, open, onOpen, onToggle } = props;
+  const { card, brands, inHand, flagged, open, onOpen, onToggle } = props;
+  const { width, pictureHeight } = props.layout;
   const phrases = usePhrases();
   const { colors } = useTheme();
   const inviting = open || inHand !== undefined;
@@ -53,11 +55,11 @@ export function AssociationCard(props: AssociationCardProps) {
       testID={`card-${card.code}`}
     >
       <Touchable {...tap}>
-        {card.imageRef ? <ItemPicture item={card} style={styles.picture} /> : null}
+        {card.imageRef ? <ItemPicture item={card} style={{ height: pictureHeight }} /> : null}
         <Text
           variant={card.imageRef ? "label" : "strong"}
           center
-          style={card.imageRef ? styles.name : styles.nameAlone}
+          style={!card.imageRef && styles.nameAlone}
         >
           {card.label}
         </Text>
@@ -94,7 +96,7 @@ interface BrandStickerProps {
 /** A picture stands for its name, so that several brands fit before the card has to grow. */
 function BrandSticker({ brand, cardWidth, label, onPress }: BrandStickerProps) {
   const { colors } = useTheme();
-  const width = Math.min(WIDEST_STICKER, Math.floor(cardWidth / 2) - 10);
+  const width = Math.min(WIDEST_STICKER, Math.floor(cardWidth / 2) - space.sm);
   return (
     <Touchable
       aria-label={label}
@@ -103,7 +105,7 @@ function BrandSticker({ brand, cardWidth, label, onPress }: BrandStickerProps) {
     >
       {brand.imageRef ? (
         <>
-          <ItemPicture item={brand} style={{ width, height: Math.max(target.min, width * 0.66) }} />
+          <ItemPicture item={brand} style={{ width, height: target.min }} />
           <View style={[styles.corner, { backgroundColor: colors.fill }]}>
             <Icon name="close" size={iconSize.pill} color={colors.onFill} />
           </View>
@@ -121,9 +123,7 @@ function BrandSticker({ brand, cardWidth, label, onPress }: BrandStickerProps) {
 }
 
 const styles = StyleSheet.create({
-  card: { padding: 6, borderRadius: radius.card, borderWidth: stroke.control },
-  picture: { aspectRatio: 4 / 3 },
-  name: { paddingVertical: 6 },
+  card: { padding: space.xs, borderRadius: radius.card, borderWidth: stroke.control },
   nameAlone: { paddingVertical: 13 },
   slot: {
     height: target.min,

@@ -11,7 +11,7 @@ import { boxStyle } from "../parts/box-style";
 import type { MarkLook, PictureMark } from "./mark.types";
 
 const SIDE = target.min;
-const NUMBER = 28;
+const HEAD = 28;
 
 /** Each outline in a box as large as a finger, with the point that marks the spot. */
 const SHAPES = {
@@ -32,13 +32,25 @@ const SHAPES = {
   },
 } as const;
 
-export const anchorOf = ({ shape }: MarkLook): Point => SHAPES[shape].anchor;
+/** Only a sign's round head takes touches, so that a tap right next to it sets another mark. */
+const headOf = ({ shape }: MarkLook): Point => ({
+  x: (SIDE - HEAD) / 2,
+  y: SHAPES[shape].numberY - HEAD / 2,
+});
+
+/** The marked spot, from the top left of the head. */
+export function anchorOf(look: MarkLook): Point {
+  const { anchor } = SHAPES[look.shape];
+  return { x: anchor.x - headOf(look).x, y: anchor.y - headOf(look).y };
+}
 
 export function signBox(mark: PictureMark, look: MarkLook, picture: Size): Rect {
   const point = fromSpot(mark, picture);
   const anchor = anchorOf(look);
-  return { x: point.x - anchor.x, y: point.y - anchor.y, width: SIDE, height: SIDE };
+  return { x: point.x - anchor.x, y: point.y - anchor.y, width: HEAD, height: HEAD };
 }
+
+export const signText = ({ letter = "" }: MarkLook, number: number) => `${letter}${number}`;
 
 interface MarkSignProps {
   readonly look: MarkLook;
@@ -50,42 +62,43 @@ interface MarkSignProps {
 
 /** Edged in white and black, so that it shows on any picture. */
 export function MarkSign({ look, number, chosen, carried }: MarkSignProps) {
-  const { outline, anchor, numberY } = SHAPES[look.shape];
+  const { outline } = SHAPES[look.shape];
   const { solid, ink } = look.color;
+  const head = headOf(look);
   return (
-    <View style={{ width: SIDE, height: SIDE, top: carried ? SIDE / 2 - anchor.y : 0 }}>
-      <Svg width={SIDE} height={SIDE}>
-        {chosen && (
-          <Circle
-            cx={24}
-            cy={24}
-            r={22}
-            fill={fixedColors.white}
-            fillOpacity={0.6}
-            stroke={solid}
-            strokeWidth={2}
+    <View style={[styles.head, carried && { top: HEAD / 2 - anchorOf(look).y }]}>
+      <View style={boxStyle({ x: -head.x, y: -head.y, width: SIDE, height: SIDE })}>
+        <Svg width={SIDE} height={SIDE}>
+          {chosen && (
+            <Circle
+              cx={24}
+              cy={24}
+              r={22}
+              fill={fixedColors.white}
+              fillOpacity={0.6}
+              stroke={solid}
+              strokeWidth={2}
+            />
+          )}
+          <Path
+            d={outline}
+            stroke={fixedColors.black}
+            strokeOpacity={0.45}
+            strokeWidth={5}
+            strokeLinejoin="round"
           />
-        )}
-        <Path
-          d={outline}
-          stroke={fixedColors.black}
-          strokeOpacity={0.45}
-          strokeWidth={5}
-          strokeLinejoin="round"
-        />
-        <Path
-          d={outline}
-          fill={solid}
-          stroke={fixedColors.white}
-          strokeWidth={2.5}
-          strokeLinejoin="round"
-        />
-      </Svg>
-      <View style={[styles.number, { top: numberY - NUMBER / 2 }]}>
-        <Text variant="label" center color={ink} maxFontSizeMultiplier={1.2}>
-          {number}
-        </Text>
+          <Path
+            d={outline}
+            fill={solid}
+            stroke={fixedColors.white}
+            strokeWidth={2.5}
+            strokeLinejoin="round"
+          />
+        </Svg>
       </View>
+      <Text variant={look.letter ? "pill" : "label"} center color={ink} maxFontSizeMultiplier={1.1}>
+        {signText(look, number)}
+      </Text>
     </View>
   );
 }
@@ -104,7 +117,7 @@ export function MarkArea({ mark, color, picture }: MarkAreaProps) {
 }
 
 const styles = StyleSheet.create({
-  number: { position: "absolute", width: SIDE, height: NUMBER, justifyContent: "center" },
+  head: { width: HEAD, height: HEAD, justifyContent: "center" },
   area: {
     borderRadius: radius.small,
     borderWidth: 3,

@@ -10,6 +10,8 @@ export interface PictureMark extends Point {
 export interface MarkLook {
   readonly shape: "pin" | "hangingPin" | "disc";
   readonly color: MarkColor;
+  /** Its pen's letter, where there are too many pens to tell by colour. */
+  readonly letter?: string;
   /** What the mark says: its kind, or its comment. */
   readonly caption: string | undefined;
 }

@@ -11,7 +11,7 @@ import { describeSpot } from "../parts/describe-spot";
 import type { Canvas } from "../parts/use-canvas";
 import { BlankBoard } from "../placing/area-backdrops";
 import { MarkEntry, MarkList } from "./mark-list";
-import { MarkArea, MarkSign, signBox } from "./mark-sign";
+import { MarkArea, MarkSign, signBox, signText } from "./mark-sign";
 import type { MarkLook, PictureMark } from "./mark.types";
 
 export interface MarkedPictureProps<Mark> {
@@ -80,7 +80,7 @@ export function MarksReview<Mark extends PictureMark>(props: MarkedPictureProps<
       </View>
       <MarkList>
         {named.map(({ number, look, text }) => (
-          <MarkEntry key={number} sign={String(number)} color={look.color} text={text} />
+          <MarkEntry key={number} sign={signText(look, number)} color={look.color} text={text} />
         ))}
       </MarkList>
     </View>

@@ -12,12 +12,13 @@ import { space } from "@/constants/tokens";
 import { usePhrases } from "@/contexts/survey-context";
 import { useAnnouncement } from "@/hooks/use-announcement";
 
+import { SideAction } from "../../hint";
 import { Badge } from "../parts/badge";
-import { BoardLayout } from "../parts/board-layout";
+import { BoardLayout, type BoardRoom } from "../parts/board-layout";
 import { boxStyle } from "../parts/box-style";
 import { NUDGE, NudgeBar } from "../parts/nudge-bar";
 import { MarkEntry, MarkList } from "./mark-list";
-import { anchorOf, MarkSign, signBox } from "./mark-sign";
+import { anchorOf, MarkSign, signBox, signText } from "./mark-sign";
 import type { PictureMark } from "./mark.types";
 import { MarkedPicture, useNamedMarks, type MarkedPictureProps } from "./marked-picture";
 import { movedTo } from "./picture-marks";
@@ -26,6 +27,7 @@ import { movedTo } from "./picture-marks";
 type Replace<Mark> = (mark: Mark, run?: string) => void;
 
 interface MarkingBoardProps<Mark> extends MarkedPictureProps<Mark> {
+  readonly room: BoardRoom;
   readonly most?: number;
   /** The pens, which stay in sight with the picture. */
   readonly supplies?: ReactNode;
@@ -40,7 +42,7 @@ interface MarkingBoardProps<Mark> extends MarkedPictureProps<Mark> {
 
 /** A picture that takes marks: tap to add one, drag or nudge to move it, tap it to change it. */
 export function MarkingBoard<Mark extends PictureMark>(props: MarkingBoardProps<Mark>) {
-  const { canvas, marks, lookOf, most = Infinity, onChange, markAt, drawing } = props;
+  const { room, canvas, marks, lookOf, most = Infinity, onChange, markAt, drawing } = props;
   const phrases = usePhrases();
   const named = useNamedMarks(marks, lookOf);
   const [chosenNumber, setChosenNumber] = useState<number | null>(null);
@@ -65,7 +67,7 @@ export function MarkingBoard<Mark extends PictureMark>(props: MarkingBoardProps<
   const editor = chosen && (
     <Card key={chosen.number} style={styles.editor}>
       <View style={styles.title}>
-        <Badge large text={String(chosen.number)} color={chosen.look.color} />
+        <Badge large text={signText(chosen.look, chosen.number)} color={chosen.look.color} />
         <Text variant="strong" style={styles.grow}>
           {props.renderField ? chosen.name : chosen.text}
         </Text>
@@ -94,7 +96,17 @@ export function MarkingBoard<Mark extends PictureMark>(props: MarkingBoardProps<
     </Card>
   );
 
-  const panel = (
+  const adder = !full && (
+    <Button
+      compact
+      variant="tonal"
+      icon="add"
+      label={phrases("addMark")}
+      onPress={() => add(markAt(MIDDLE), { choose: true })}
+    />
+  );
+  const beside = room.panelWidth !== null;
+  const panel = (beside || marks.length > 0) && (
     <>
       {editor}
       <MarkList>
@@ -103,7 +115,7 @@ export function MarkingBoard<Mark extends PictureMark>(props: MarkingBoardProps<
           .map(({ number, look, text, title }) => (
             <MarkEntry
               key={number}
-              sign={String(number)}
+              sign={signText(look, number)}
               color={look.color}
               text={text}
               action={{
@@ -114,15 +126,7 @@ export function MarkingBoard<Mark extends PictureMark>(props: MarkingBoardProps<
             />
           ))}
       </MarkList>
-      {!full && (
-        <Button
-          compact
-          variant="tonal"
-          icon="add"
-          label={phrases("addMark")}
-          onPress={() => add(markAt(MIDDLE), { choose: true })}
-        />
-      )}
+      {beside && adder}
     </>
   );
 
@@ -137,7 +141,7 @@ export function MarkingBoard<Mark extends PictureMark>(props: MarkingBoardProps<
         return entry && <MarkSign look={entry.look} number={entry.number} carried />;
       }}
     >
-      <BoardLayout board={canvas.size} supplies={props.supplies} details={panel}>
+      <BoardLayout room={room} supplies={props.supplies} details={panel}>
         <MarkedPicture canvas={canvas} marks={marks} lookOf={lookOf}>
           <DropZone zone="picture" style={StyleSheet.absoluteFill}>
             <TouchSurface
@@ -165,6 +169,7 @@ export function MarkingBoard<Mark extends PictureMark>(props: MarkingBoardProps<
           </DropZone>
         </MarkedPicture>
       </BoardLayout>
+      {!beside && <SideAction>{adder}</SideAction>}
     </DragBoard>
   );
 }

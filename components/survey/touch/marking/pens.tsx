@@ -3,20 +3,27 @@ import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { Icon, Text, Touchable, type IconName } from "@/components/ui";
-import { markColors, type MarkColor } from "@/constants/mark-colors";
+import { furtherMarkColors, markColors, type MarkColor } from "@/constants/mark-colors";
 import { iconSize, radius, space, stroke, target } from "@/constants/tokens";
 import { usePhrases } from "@/contexts/survey-context";
 import { useTheme } from "@/contexts/theme-context";
 import { own, type QuestionView } from "@/lib/engine";
 import { MARK_COLORS } from "@/lib/engine/question-types/touch/marks";
 
+import { letterSign } from "../parts/letter-sign";
 import type { MarkLook } from "./mark.types";
+
+export const PEN_GAP = 6;
+/** What a pen's button has beside its name. */
+export const PEN_EDGES = 52;
 
 interface Pen {
   /** What a mark stores of its pen. A question without options has one pen, with no code. */
   readonly stamp: { readonly code?: string };
   readonly label: string | undefined;
   readonly color: MarkColor;
+  /** More than six colours are hard to tell apart, so those pens have letters too. */
+  readonly letter?: string;
 }
 
 export function useProjectInk(): MarkColor {
@@ -29,11 +36,18 @@ export function usePens({ options, params: { colors } }: QuestionView<"feature_m
   const plain: Pen = { stamp: {}, label: undefined, color: useProjectInk() };
   const [heldCode, setHeldCode] = useState<string>();
   const unclaimed = MARK_COLORS.filter((name) => !Object.values(colors).includes(name));
+  const free = [...unclaimed.map((name) => markColors[name]), ...furtherMarkColors];
   const uncolored = options.filter(({ code }) => !own(colors, code));
-  const all = options.map((option): Pen => {
-    const free = unclaimed[uncolored.indexOf(option) % unclaimed.length];
-    const color = markColors[own(colors, option.code) ?? free ?? "blue"];
-    return { stamp: { code: option.code }, label: option.label, color };
+  const all = options.map((option, index): Pen => {
+    const named = own(colors, option.code);
+    return {
+      stamp: { code: option.code },
+      label: option.label,
+      color: named
+        ? markColors[named]
+        : (free[uncolored.indexOf(option) % free.length] ?? plain.color),
+      letter: options.length > MARK_COLORS.length ? letterSign(index) : undefined,
+    };
   });
   const penOf = (code: string | undefined) => all.find(({ stamp }) => stamp.code === code);
   const of = ({ code }: Pen["stamp"]) => penOf(code) ?? plain;
@@ -45,6 +59,7 @@ export function usePens({ options, params: { colors } }: QuestionView<"feature_m
     lookOf: (mark: Pen["stamp"]): MarkLook => ({
       shape: "disc",
       color: of(mark).color,
+      letter: of(mark).letter,
       caption: of(mark).label,
     }),
   };
@@ -55,7 +70,6 @@ export type Pens = ReturnType<typeof usePens>;
 export function PenPicker({ pens, icon }: { readonly pens: Pens; readonly icon: IconName }) {
   const phrases = usePhrases();
   const { colors } = useTheme();
-  if (pens.all.length === 0) return null;
   return (
     <View role="radiogroup" aria-label={phrases("markKinds")} style={styles.pens}>
       {pens.all.map((pen) => {
@@ -74,7 +88,13 @@ export function PenPicker({ pens, icon }: { readonly pens: Pens; readonly icon: 
             style={[styles.pen, paint]}
           >
             <View style={[styles.swatch, { backgroundColor: solid }]}>
-              {held && <Icon name={icon} size={iconSize.pill} color={ink} />}
+              {pen.letter ? (
+                <Text variant="pill" color={ink} maxFontSizeMultiplier={1.1}>
+                  {pen.letter}
+                </Text>
+              ) : (
+                held && <Icon name={icon} size={iconSize.pill} color={ink} />
+              )}
             </View>
             <Text variant="label" style={styles.label}>
               {pen.label}
@@ -87,15 +107,15 @@ export function PenPicker({ pens, icon }: { readonly pens: Pens; readonly icon: 
 }
 
 const styles = StyleSheet.create({
-  pens: { flexDirection: "row", flexWrap: "wrap", gap: space.sm, marginBottom: space.xs },
+  pens: { flexDirection: "row", flexWrap: "wrap", gap: PEN_GAP },
   pen: {
     flexDirection: "row",
     alignItems: "center",
-    gap: space.sm,
+    gap: 6,
     minHeight: target.min,
     maxWidth: "100%",
-    paddingStart: 10,
-    paddingEnd: space.lg,
+    paddingStart: space.sm,
+    paddingEnd: 10,
     borderRadius: radius.round,
     borderWidth: stroke.chosen,
   },

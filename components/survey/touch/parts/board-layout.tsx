@@ -5,45 +5,30 @@ import type { Size } from "@/components/gestures/geometry";
 import { space } from "@/constants/tokens";
 import { useRoom } from "@/contexts/survey-context";
 
-/** Kept free for the question's wording and hint. */
-export const HEADING = 220;
-/** Kept free for one row of a panel above the board. */
-const PANEL_ROW = { narrow: 110, wide: 175 };
-const PANEL_BESIDE = { least: 264, most: 520 };
-const BESIDE_FROM = 560;
-const LEAST_HEIGHT = 290;
+const LEAST_HEIGHT = 140;
 const REVIEW_HEIGHT = 440;
 
-/**
- * The room for a board that leaves its panel in view. A `level` board wants width, not height.
- * A `crowded` one needs height more than it needs the heading in sight.
- */
-export function useBoardRoom({ level = false, crowded = false } = {}): Size {
-  const { width, height } = useRoom();
-  const row = width >= BESIDE_FROM ? PANEL_ROW.wide : PANEL_ROW.narrow;
-  const below = height - row - (crowded ? row : HEADING);
-  const beside = width >= BESIDE_FROM && (level ? below < LEAST_HEIGHT : width > height);
-  const least = Math.min(LEAST_HEIGHT, height - space.lg);
-  return beside
-    ? { width: width - PANEL_BESIDE.least - space.lg, height: Math.max(height - HEADING, least) }
-    : { width, height: Math.max(below, least) };
+/** How a control's room is shared between a board and the tray or pens that are used on it. */
+export interface BoardRoom extends Size {
+  /** Of the panel beside the board. Null when the panel stands above it. */
+  readonly panelWidth: number | null;
+}
+
+export function roomBeside({ width, height }: Size, panelWidth: number): BoardRoom {
+  return { width: width - panelWidth - space.md, height, panelWidth };
+}
+
+export function roomUnder({ width, height }: Size, panelHeight: number): BoardRoom {
+  const free = panelHeight > 0 ? height - panelHeight - space.sm : height;
+  return { width, height: Math.max(LEAST_HEIGHT, free), panelWidth: null };
 }
 
 export function useReviewRoom(): Size {
   return { width: useRoom().width, height: REVIEW_HEIGHT };
 }
 
-/** The panel stands beside the board wherever the board leaves room for it. */
-export function usePanel(board: Size) {
-  const { width, height } = useRoom();
-  const spare = Math.round(width - board.width - space.lg);
-  return spare >= PANEL_BESIDE.least
-    ? { beside: true, width: Math.min(spare, PANEL_BESIDE.most), height: board.height }
-    : { beside: false, width, height: height - board.height - space.lg };
-}
-
 interface BoardLayoutProps {
-  readonly board: Size;
+  readonly room: BoardRoom;
   /** What is used on the board. It comes first, so that it is seen before any scrolling. */
   readonly supplies?: ReactNode;
   /** About what lies on the board. It comes last, so that it moves nothing when it grows. */
@@ -51,16 +36,19 @@ interface BoardLayoutProps {
   readonly children: ReactNode;
 }
 
-export function BoardLayout({ board, supplies, details, children }: BoardLayoutProps) {
-  const { beside, width } = usePanel(board);
+export function BoardLayout({ room, supplies, details, children }: BoardLayoutProps) {
+  const beside = room.panelWidth !== null;
+  const width = room.panelWidth ?? room.width;
   return (
     <View style={beside ? styles.beside : styles.stacked}>
       {!beside && supplies ? <View style={{ width }}>{supplies}</View> : null}
       {children}
-      <View style={[styles.panel, { width }]}>
-        {beside && supplies}
-        {details}
-      </View>
+      {beside || details ? (
+        <View style={[styles.panel, { width }]}>
+          {beside && supplies}
+          {details}
+        </View>
+      ) : null}
     </View>
   );
 }
@@ -70,7 +58,7 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     alignItems: "flex-start",
     justifyContent: "center",
-    gap: space.lg,
+    gap: space.md,
   },
   stacked: { alignItems: "center", gap: space.sm },
   panel: { gap: space.sm },

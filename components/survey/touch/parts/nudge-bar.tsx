@@ -3,7 +3,6 @@ import { StyleSheet, View } from "react-native";
 
 import type { Point } from "@/components/gestures/geometry";
 import { DirectionView, IconButton } from "@/components/ui";
-import { space } from "@/constants/tokens";
 import { usePhrases } from "@/contexts/survey-context";
 import { useTheme } from "@/contexts/theme-context";
 
@@ -62,7 +61,7 @@ export function NudgeBar({ label, axis, onNudge, onRemove, children }: NudgeBarP
 }
 
 const styles = StyleSheet.create({
-  bar: { flexGrow: 1, flexShrink: 1, flexDirection: "row", flexWrap: "wrap", rowGap: space.xs },
+  bar: { flexGrow: 1, flexShrink: 1, flexDirection: "row", flexWrap: "wrap" },
   arrows: { flexDirection: "row" },
   last: { marginStart: "auto" },
 });

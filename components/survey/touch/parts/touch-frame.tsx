@@ -1,54 +1,38 @@
 import { useState, type ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
 
-import { space, target } from "@/constants/tokens";
 import { useRoom } from "@/contexts/survey-context";
 import { useAnnouncement } from "@/hooks/use-announcement";
 
-import { Hint } from "../../hint";
-import { StatusPill, type LiveStatus } from "./status-pill";
+import { Hint, SideAction } from "../../hint";
+import type { LiveStatus } from "../../status-pill";
 import { UndoButton } from "./undo-button";
 import type { Undo } from "./use-undo";
-
-const ONE_ROW_FROM = 700;
 
 interface TouchFrameProps extends LiveStatus {
   readonly hint: string;
   readonly undo: Undo;
+  /** Buttons for the chosen item. */
+  readonly tools?: ReactNode;
   readonly children: ReactNode;
 }
 
-/** How to answer, what is left and the way back, above every touch question. */
-export function TouchFrame({ hint, undo, children, ...live }: TouchFrameProps) {
-  const { status } = live;
-  const oneRow = useRoom().width >= ONE_ROW_FROM;
+/** Gives a touch question its hint, its count and Undo. */
+export function TouchFrame({ hint, undo, tools, children, ...live }: TouchFrameProps) {
+  const { besideText } = useRoom();
   // On arrival a screen reader is busy with the question itself.
-  const [firstStatus] = useState(status);
-  useAnnouncement(status === firstStatus ? null : status);
+  const [firstStatus] = useState(live.status);
+  useAnnouncement(live.status === firstStatus ? null : live.status);
   return (
-    <View style={styles.frame}>
-      <View style={oneRow && styles.row}>
-        <View style={oneRow && styles.grow}>
-          <Hint icon="hand-left-outline" text={hint} />
-        </View>
-        <View style={styles.row}>
-          <StatusPill {...live} testID="status" />
-          <UndoButton {...undo} />
-        </View>
-      </View>
+    <>
+      <Hint
+        {...live}
+        icon="hand-left-outline"
+        text={hint}
+        button={<UndoButton {...undo} />}
+        tools={!besideText && tools}
+      />
+      {besideText && tools ? <SideAction>{tools}</SideAction> : null}
       {children}
-    </View>
+    </>
   );
 }
-
-const styles = StyleSheet.create({
-  frame: { gap: space.sm },
-  row: {
-    flexDirection: "row",
-    alignItems: "center",
-    justifyContent: "space-between",
-    gap: space.sm,
-    minHeight: target.min,
-  },
-  grow: { flex: 1 },
-});

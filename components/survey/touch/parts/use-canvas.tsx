@@ -20,16 +20,18 @@ export interface Canvas {
 
 export function useCanvas(
   question: Pick<QuestionView, "mediaRefs" | "plainText">,
-  room: Size,
+  /** The room to fill, or the size for a given shape. */
+  room: Size | ((aspect: number) => Size),
 ): Canvas {
   const { colors } = useTheme();
   const [fileRef] = question.mediaRefs;
   const uri = useStimulusUri(fileRef);
   const [aspect, setAspect] = useState<number | null>(null);
   const [broken, setBroken] = useState(false);
-  if (fileRef === undefined) return { size: fitInside(1, room), state: "ready", picture: null };
+  const sizeOf = typeof room === "function" ? room : (shape: number) => fitInside(shape, room);
+  if (fileRef === undefined) return { size: sizeOf(1), state: "ready", picture: null };
 
-  const size = fitInside(aspect ?? USUAL_ASPECT, room);
+  const size = sizeOf(aspect ?? USUAL_ASPECT);
   if (uri === null || broken) return { size, state: "failed", picture: null };
   return {
     size,

@@ -1,18 +1,25 @@
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import Svg, { Path } from "react-native-svg";
 
 import type { Size } from "@/components/gestures/geometry";
 import { Text } from "@/components/ui";
-import { radius, space, stroke } from "@/constants/tokens";
+import { linesOf } from "@/components/ui/text-width";
+import { space, stroke, typography } from "@/constants/tokens";
 import { useTheme } from "@/contexts/theme-context";
 
 import { boxStyle } from "../parts/box-style";
 import { TENTHS } from "./area-backdrops";
 
-/** The room beside each edge of the board for its words, where no item can cover them. */
-export const AXIS_MARGIN = 28;
 const TIP = 6;
-const SMALL_BOARD = 280;
+const LARGEST_TEXT = 1.3;
+
+/** The room that a label needs beside an edge of that length, so that it never lies on the board. */
+export function useLabelMargin() {
+  const scale = Math.min(useWindowDimensions().fontScale, LARGEST_TEXT);
+  const { fontSize, lineHeight } = typography.label;
+  return (text: string | undefined, length: number) =>
+    text ? linesOf(text, fontSize * scale, length) * lineHeight * scale + space.xs : 0;
+}
 
 interface AxesProps {
   readonly size: Size;
@@ -23,6 +30,7 @@ interface AxesProps {
 export function Axes({ size, left, right }: AxesProps) {
   const { colors } = useTheme();
   const { width, height } = size;
+  const labelMargin = useLabelMargin();
   const [midX, midY] = [width / 2, height / 2];
   const grid = TENTHS.map((at) => `M${at * width} 0V${height}M0 ${at * height}H${width}`);
   const cross = [
@@ -32,11 +40,18 @@ export function Axes({ size, left, right }: AxesProps) {
     `M${midX - TIP} ${2 * TIP}l${TIP} ${-TIP}l${TIP} ${TIP}`,
     `M${midX - TIP} ${height - 2 * TIP}l${TIP} ${TIP}l${TIP} ${-TIP}`,
   ];
-  // A square keeps its place when it is turned, and its top edge becomes a side.
-  const side = (x: number, rotate: string) => [
-    boxStyle({ x, y: 0, width: height, height }),
+  // Each label is laid out level around the middle of its margin, and then turned.
+  const side = (x: number, margin: number, rotate: string) => [
+    styles.side,
+    boxStyle({
+      x: x + (margin - height) / 2,
+      y: (height - margin) / 2,
+      width: height,
+      height: margin,
+    }),
     { transform: [{ rotate }] },
   ];
+  const [leftMargin, rightMargin] = [labelMargin(left, height), labelMargin(right, height)];
   return (
     <View style={[StyleSheet.absoluteFill, styles.inert]}>
       <Svg {...size}>
@@ -50,40 +65,27 @@ export function Axes({ size, left, right }: AxesProps) {
           strokeLinejoin="round"
         />
       </Svg>
-      <View style={side(-AXIS_MARGIN, "-90deg")}>
-        <AxisLabel text={left} board={size} />
+      <View style={side(-leftMargin, leftMargin, "-90deg")}>
+        <AxisLabel text={left} />
       </View>
-      <View style={side(width + AXIS_MARGIN - height, "90deg")}>
-        <AxisLabel text={right} board={size} />
+      <View style={side(width, rightMargin, "90deg")}>
+        <AxisLabel text={right} />
       </View>
     </View>
   );
 }
 
-export function AxisLabel({ text, board }: { readonly text?: string; readonly board: Size }) {
-  const { ink, fill } = useTheme().colors.brand;
+export function AxisLabel({ text }: { readonly text?: string }) {
+  const { link } = useTheme().colors;
   if (!text) return null;
   return (
-    <View style={[styles.label, { backgroundColor: fill }]}>
-      <Text
-        variant={board.width < SMALL_BOARD ? "pill" : "label"}
-        center
-        color={ink}
-        maxFontSizeMultiplier={1.3}
-      >
-        {text}
-      </Text>
-    </View>
+    <Text variant="label" center color={link} maxFontSizeMultiplier={LARGEST_TEXT}>
+      {text}
+    </Text>
   );
 }
 
 const styles = StyleSheet.create({
   inert: { pointerEvents: "none" },
-  label: {
-    alignSelf: "center",
-    maxWidth: "100%",
-    paddingHorizontal: space.md,
-    paddingVertical: space.xxs,
-    borderRadius: radius.field,
-  },
+  side: { justifyContent: "flex-end", paddingBottom: space.xs },
 });

@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { DragBoard } from "@/components/gestures/drag-board";
 import { Draggable } from "@/components/gestures/draggable";
@@ -7,26 +7,29 @@ import type { DropTarget } from "@/components/gestures/drop-target";
 import { DropZone } from "@/components/gestures/drop-zone";
 import { MIDDLE, type Point } from "@/components/gestures/geometry";
 import { TouchSurface } from "@/components/gestures/touch-surface";
-import { Button, Card, haptics, Text } from "@/components/ui";
-import { space } from "@/constants/tokens";
+import { haptics, IconButton } from "@/components/ui";
 import { usePhrases } from "@/contexts/survey-context";
 import { useAnnouncement } from "@/hooks/use-announcement";
 import { own, type QuestionView } from "@/lib/engine";
 import { withEntry } from "@/utils/with-entry";
 
-import { BoardLayout, usePanel } from "../parts/board-layout";
+import { StatusPill } from "../../status-pill";
+import { BoardLayout } from "../parts/board-layout";
 import { boxStyle } from "../parts/box-style";
 import { ItemToken } from "../parts/item-token";
 import { NudgeBar } from "../parts/nudge-bar";
 import { TouchFrame } from "../parts/touch-frame";
 import { useUndo } from "../parts/use-undo";
 import { AimLines, BOARD } from "./aim-lines";
-import { BoardSurface } from "./board-surface";
+import { BoardLegend, BoardSurface } from "./board-surface";
 import type { Board } from "./board.types";
+import { StandFace } from "./stand-face";
 import { Tray } from "./tray";
+import type { TrayAndBoard } from "./use-tray-room";
 
 interface BoardInputProps<Place> {
   readonly board: Board<Place>;
+  readonly room: TrayAndBoard;
   readonly hint: string;
   readonly question: Pick<QuestionView, "options" | "errorCodes"> & {
     readonly value: Record<string, Place> | null;
@@ -35,10 +38,15 @@ interface BoardInputProps<Place> {
 }
 
 /** Items go from a tray onto a board: dragged, or tapped and then their place tapped. */
-export function BoardInput<Place>({ board, hint, question, onChange }: BoardInputProps<Place>) {
+export function BoardInput<Place>({
+  board,
+  room,
+  hint,
+  question,
+  onChange,
+}: BoardInputProps<Place>) {
   const { options, value, errorCodes } = question;
   const phrases = usePhrases();
-  const trayRoom = usePanel(board.outerSize);
   const { change, undo } = useUndo(value, onChange);
   const [chosen, setChosen] = useState<string | null>(null);
   const [emptyHanded, setEmptyHanded] = useState(false);
@@ -82,35 +90,36 @@ export function BoardInput<Place>({ board, hint, question, onChange }: BoardInpu
   const tray = (
     <Tray
       items={options}
-      room={trayRoom}
+      layout={room.tray}
       chosen={chosen}
       onChoose={choose}
-      placed={placed}
+      placed={board.stands}
       flagged={errorCodes}
     />
   );
   const tools = chosenStand ? (
-    <Card style={styles.chosen}>
-      <Text variant="label" style={styles.chosenName}>
-        {chosenStand.item.label}
-      </Text>
-      <NudgeBar
-        label={chosenStand.item.label}
-        axis={board.axis}
-        onNudge={(direction) => nudge(chosenStand.item.code, direction)}
-        onRemove={() => remove(chosenStand.item.code)}
-      />
-    </Card>
+    <NudgeBar
+      label={chosenStand.item.label}
+      axis={board.axis}
+      onNudge={(direction) => nudge(chosenStand.item.code, direction)}
+      onRemove={() => remove(chosenStand.item.code)}
+    />
   ) : (
     chosen !== null && (
-      <Button
-        compact
-        variant="tonal"
-        icon="locate-outline"
-        label={phrases("placeInMiddle")}
-        onPress={() => set(chosen, board.placeAt(chosen, MIDDLE))}
-      />
+      <View style={styles.prompt}>
+        <StatusPill status={phrases("tapPlaceHint")} done={false} />
+        <IconButton
+          icon="locate-outline"
+          label={phrases("placeInMiddle")}
+          onPress={() => set(chosen, board.placeAt(chosen, MIDDLE))}
+        />
+      </View>
     )
+  );
+  // A tray that shows all its tiles explains the marks by itself.
+  const marks = board.stands.filter(({ letter }) => letter);
+  const legend = marks.length > 0 && room.tray.perPage < options.length && (
+    <BoardLegend stands={marks} />
   );
 
   const left = phrases(waiting.length > 0 ? "leftToPlace" : "allPlaced", { count: waiting.length });
@@ -123,9 +132,10 @@ export function BoardInput<Place>({ board, hint, question, onChange }: BoardInpu
       status={chosen === null ? idle : phrases("tapPlaceHint")}
       done={chosen === null && waiting.length === 0}
       undo={undo}
+      tools={tools}
     >
       <DragBoard onDrop={drop} renderCarried={renderCarried}>
-        <BoardLayout board={board.outerSize} supplies={tray} details={tools}>
+        <BoardLayout room={room} supplies={tray} details={legend}>
           <BoardSurface board={board}>
             <DropZone zone={BOARD} style={StyleSheet.absoluteFill}>
               {board.ready && (
@@ -134,23 +144,26 @@ export function BoardInput<Place>({ board, hint, question, onChange }: BoardInpu
                   onTap={(spot) => (chosen === null ? setEmptyHanded(true) : put(chosen, spot))}
                 />
               )}
-              {board.stands.map(({ item, box, point, badge, description }) => (
-                <Draggable
-                  key={item.code}
-                  item={item.code}
-                  label={description}
-                  anchor={{ x: point.x - box.x, y: point.y - box.y }}
-                  selected={item.code === chosen}
-                  onPress={() => choose(item.code)}
-                  style={[
-                    boxStyle(box),
-                    item.code === chosen && styles.raised,
-                    tapsReachBoard && styles.inert,
-                  ]}
-                >
-                  <ItemToken item={item} size={box} badge={badge} chosen={item.code === chosen} />
-                </Draggable>
-              ))}
+              {board.stands.map((stand) => {
+                const { item, box, point, description } = stand;
+                return (
+                  <Draggable
+                    key={item.code}
+                    item={item.code}
+                    label={description}
+                    anchor={{ x: point.x - box.x, y: point.y - box.y }}
+                    selected={item.code === chosen}
+                    onPress={() => choose(item.code)}
+                    style={[
+                      boxStyle(box),
+                      item.code === chosen && styles.raised,
+                      tapsReachBoard && styles.inert,
+                    ]}
+                  >
+                    <StandFace stand={stand} chosen={item.code === chosen} />
+                  </Draggable>
+                );
+              })}
               <AimLines size={board.size} axis={board.axis}>
                 {board.guide}
               </AimLines>
@@ -163,8 +176,13 @@ export function BoardInput<Place>({ board, hint, question, onChange }: BoardInpu
 }
 
 const styles = StyleSheet.create({
-  chosen: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: 0, padding: 0 },
-  chosenName: { flexShrink: 1, paddingHorizontal: space.md, paddingVertical: space.sm },
+  prompt: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "space-between",
+  },
   raised: { zIndex: 1 },
   inert: { pointerEvents: "none" },
 });

@@ -5,9 +5,9 @@ import { DirectionView, Text } from "@/components/ui";
 import { space } from "@/constants/tokens";
 
 import { boxStyle } from "../parts/box-style";
-import { ItemPicture } from "../parts/item-picture";
-import { ItemToken, NAME_BELOW_FROM } from "../parts/item-token";
-import type { Board } from "./board.types";
+import { ItemRow } from "../parts/item-row";
+import type { Board, Stand } from "./board.types";
+import { LetterBadge, StandFace } from "./stand-face";
 
 interface BoardProps<Place> {
   readonly board: Board<Place>;
@@ -23,6 +23,7 @@ export function BoardSurface<Place>({
       {board.above}
       <DirectionView direction="ltr" style={[board.size, styles.board]}>
         {board.backdrop}
+        {board.underlay}
         {children}
         {board.overlay}
       </DirectionView>
@@ -31,37 +32,38 @@ export function BoardSurface<Place>({
   );
 }
 
-export function BoardReview<Place>({ board }: BoardProps<Place>) {
-  const nameless = board.stands.filter(
-    ({ item, box }) => item.imageRef && box.height < NAME_BELOW_FROM,
+/** Each item with its place in words, and with the letter of its mark if it has one. */
+export function BoardLegend({ stands }: { readonly stands: readonly Stand[] }) {
+  return (
+    <View style={styles.legend} testID="legend">
+      {stands.map(({ item, letter, inWords }) => (
+        <ItemRow key={item.code} item={item} leading={letter && <LetterBadge letter={letter} />}>
+          <Text variant="support" muted>
+            {inWords}
+          </Text>
+        </ItemRow>
+      ))}
+    </View>
   );
+}
+
+export function BoardReview<Place>({ board }: BoardProps<Place>) {
   return (
     <View style={styles.centered}>
       <BoardSurface board={board}>
-        {board.stands.map(({ item, box, badge, description }) => (
+        {board.stands.map((stand) => (
           <View
-            key={item.code}
+            key={stand.item.code}
             accessible
             role="img"
-            aria-label={description}
-            style={boxStyle(box)}
+            aria-label={stand.description}
+            style={boxStyle(stand.box)}
           >
-            <ItemToken item={item} size={box} badge={badge} />
+            <StandFace stand={stand} />
           </View>
         ))}
       </BoardSurface>
-      {nameless.length > 0 && (
-        <View aria-hidden style={styles.legend}>
-          {nameless.map(({ item }) => (
-            <View key={item.code} style={styles.entry}>
-              <ItemPicture item={item} style={styles.picture} />
-              <Text variant="support" style={styles.name}>
-                {item.label}
-              </Text>
-            </View>
-          ))}
-        </View>
-      )}
+      <BoardLegend stands={board.stands} />
     </View>
   );
 }
@@ -70,14 +72,5 @@ const styles = StyleSheet.create({
   captioned: { gap: space.xs },
   board: { alignSelf: "center" },
   centered: { alignItems: "center", gap: space.md },
-  legend: {
-    alignSelf: "stretch",
-    flexDirection: "row",
-    flexWrap: "wrap",
-    columnGap: space.lg,
-    rowGap: space.xs,
-  },
-  entry: { flexDirection: "row", alignItems: "center", gap: space.sm, maxWidth: "100%" },
-  picture: { width: 36, height: 28 },
-  name: { flexShrink: 1 },
+  legend: { alignSelf: "stretch", gap: space.sm },
 });

@@ -11,7 +11,15 @@ export interface Stand {
   readonly point: Point;
   /** The item and its place, for a screen reader. */
   readonly description: string;
+  /** Its place alone, for the legend and the review. */
+  readonly inWords: string;
+  /** Its number on a scale, for its tile. */
+  readonly value?: string;
   readonly badge?: string;
+  /** Its picture and its name stand side by side. */
+  readonly inRow?: boolean;
+  /** Set when it is drawn as a small mark, because its name has no room. */
+  readonly letter?: string;
 }
 
 /** What differs between the types that place items: a `Place` is a number or a spot. */
@@ -28,6 +36,7 @@ export interface Board<Place> {
   readonly backdrop: ReactNode;
   readonly above?: ReactNode;
   readonly below?: ReactNode;
+  readonly underlay?: ReactNode;
   /** Drawn over the items. `guide` moves with the aim line of a drag. */
   readonly overlay?: ReactNode;
   readonly guide?: ReactNode;

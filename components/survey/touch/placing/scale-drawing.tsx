@@ -2,18 +2,18 @@ import { StyleSheet, View } from "react-native";
 import Svg, { Circle, Path } from "react-native-svg";
 
 import { centerOf, type Size } from "@/components/gestures/geometry";
-import { shareOf, ticksAlong, type Scale } from "@/components/gestures/scale-steps";
+import { numberWidth, shareOf, ticksAlong, type Scale } from "@/components/gestures/scale-steps";
 import { Text } from "@/components/ui";
-import { stroke } from "@/constants/tokens";
+import { space, stroke } from "@/constants/tokens";
 import { useTheme } from "@/contexts/theme-context";
-import { useNumberText } from "@/hooks/use-number-text";
+import { useScaleText } from "@/hooks/use-number-text";
 
 import { boxStyle } from "../parts/box-style";
 import { BlankBoard } from "./area-backdrops";
 import type { Stand } from "./board.types";
 import { pointOnLine, shareOnLine, type ScaleLine } from "./scale-layout";
 
-const NUMBER = { width: 48, height: 20 };
+const NUMBER_HEIGHT = 20;
 /** Half the thickness of the line at its ends: it widens toward "more". */
 const WEDGE = { low: 1.5, high: 6 };
 
@@ -42,7 +42,7 @@ export function ScaleDrawing({
   stands,
 }: ScaleProps & { stands: readonly Stand[] }) {
   const { colors } = useTheme();
-  const numberText = useNumberText();
+  const numberText = useScaleText();
   const { low, high, upright } = line;
   const length = Math.hypot(high.x - low.x, high.y - low.y);
   const ticks = ticksAlong(length, scale).map((value) => ({
@@ -56,15 +56,20 @@ export function ScaleDrawing({
     const far = upright ? `H${onLeft ? size.width : 0}V${next.y}` : `V0H${next.x}`;
     return `M${x} ${y}${far}L${next.x} ${next.y}Z`;
   });
-  const feet = stands.map(({ item, point, box }) => ({
+  const feet = stands.map(({ item, point, box, letter }) => ({
     code: item.code,
-    top: upright ? { x: onLeft ? box.x + 2 : box.x + box.width - 2, y: centerOf(box).y } : point,
+    top: upright
+      ? { x: onLeft ? box.x + 2 : box.x + box.width - 2, y: centerOf(box).y }
+      : letter
+        ? centerOf(box)
+        : point,
     ...pointOnLine(shareOnLine(point, line), line),
   }));
+  const number = { width: numberWidth(scale) + space.lg, height: NUMBER_HEIGHT };
   const numberAt = ({ x, y }: (typeof ticks)[number]) =>
     upright
-      ? { x: onLeft ? x - NUMBER.width - 6 : x + 6, y: y - NUMBER.height / 2 }
-      : { x: x - NUMBER.width / 2, y: y + 12 };
+      ? { x: onLeft ? x - number.width - 6 : x + 6, y: y - number.height / 2 }
+      : { x: x - number.width / 2, y: y + 10 };
 
   return (
     <>
@@ -102,9 +107,10 @@ export function ScaleDrawing({
         <View
           aria-hidden
           key={tick.value}
-          style={[boxStyle({ ...numberAt(tick), ...NUMBER }), styles.centered]}
+          testID="scale-number"
+          style={[boxStyle({ ...numberAt(tick), ...number }), styles.centered]}
         >
-          <Text variant="pill" muted center tabular numberOfLines={1} maxFontSizeMultiplier={1.2}>
+          <Text variant="pill" muted center tabular maxFontSizeMultiplier={1.2}>
             {numberText(tick.value)}
           </Text>
         </View>

@@ -9,7 +9,7 @@ import { scheduleOnRN } from "react-native-worklets";
 
 import { useDrag } from "@/components/gestures/drag-context";
 import { fromSpot, type Point, type Size } from "@/components/gestures/geometry";
-import { useNumberText } from "@/hooks/use-number-text";
+import { useScaleText } from "@/hooks/use-number-text";
 import { createSignal, mapSignal } from "@/utils/signal";
 
 import { Badge } from "../parts/badge";
@@ -40,10 +40,10 @@ interface ScaleGuideProps extends ScaleProps {
 /** Rides on the aim line during a drag, with the value that a drop would give. */
 export function ScaleGuide({ size, line, scale, taken }: ScaleGuideProps) {
   const { over, lifted } = useDrag();
-  const numberText = useNumberText();
+  const numberText = useScaleText();
   const [value] = useState(() => createSignal<number | null>(null));
   const show = value.set;
-  const text = mapSignal(value, (reached) => numberText(reached ?? ""));
+  const text = mapSignal(value, (reached) => (reached === null ? "" : numberText(reached)));
   const finger = useDerivedValue(() => {
     const target = over.get();
     return target?.zone === BOARD ? fromSpot(target.spot, size) : null;

@@ -1,16 +1,15 @@
 import { clamp, type Point, type Rect, type Size } from "@/components/gestures/geometry";
 import type { Scale } from "@/components/gestures/scale-steps";
-import { target } from "@/constants/tokens";
 import { snapToStep } from "@/lib/engine/question-types/number-scale";
 
 /** From the board's edge to the ends of the line, and to the line itself past its numbers. */
 const END_INSET = 28;
-const LINE_INSET = { level: 40, upright: 56 };
-const STEM = { level: 18, upright: 28 };
+const LINE_INSET = { level: 34, upright: 24 };
+const STEM = { level: 14, upright: 20 };
 const GAP = 6;
 /** A badge stands out over the top of an item. */
 const HEADROOM = 14;
-const RUNG = { lowest: target.min, widest: 300 };
+const RUNG = { lowest: 40, widest: 300 };
 
 export interface ScaleLine {
   readonly low: Point;
@@ -19,14 +18,20 @@ export interface ScaleLine {
 }
 
 /** A level line runs with the reading direction. An upright one rises on the side it starts on. */
-export function scaleLine({ width, height }: Size, upright: boolean, mirrored: boolean): ScaleLine {
+export function scaleLine(
+  { width, height }: Size,
+  upright: boolean,
+  mirrored: boolean,
+  numberWidth: number,
+): ScaleLine {
   const across = (x: number) => (mirrored ? width - x : x);
   if (upright) {
-    const x = across(LINE_INSET.upright);
+    const x = across(LINE_INSET.upright + numberWidth);
     return { low: { x, y: height - END_INSET }, high: { x, y: END_INSET }, upright };
   }
   const y = height - LINE_INSET.level;
-  return { low: { x: across(END_INSET), y }, high: { x: across(width - END_INSET), y }, upright };
+  const inset = Math.max(END_INSET, numberWidth / 2 + GAP);
+  return { low: { x: across(inset), y }, high: { x: across(width - inset), y }, upright };
 }
 
 export function pointOnLine(share: number, { low, high }: ScaleLine): Point {
@@ -38,6 +43,18 @@ export function shareOnLine(point: Point, { low, high, upright }: ScaleLine): nu
   "worklet";
   const axis = upright ? "y" : "x";
   return clamp((point[axis] - low[axis]) / (high[axis] - low[axis]), 0, 1);
+}
+
+/** The part of the board where items lie, clear of the line and its numbers. */
+export function itemArea({ low, upright }: ScaleLine, { width, height }: Size): Rect {
+  if (!upright) return { x: GAP, y: GAP, width: width - 2 * GAP, height: low.y - STEM.level - GAP };
+  const inset = Math.min(low.x, width - low.x) + STEM.upright;
+  return {
+    x: low.x < width / 2 ? inset : GAP,
+    y: GAP,
+    width: width - inset - GAP,
+    height: height - 2 * GAP,
+  };
 }
 
 /** For each stretch, the first lane in which it covers nothing else. */
@@ -53,12 +70,12 @@ function assignLanes(stretches: readonly Pick<Rect, "x" | "width">[]): number[] 
   return lanes;
 }
 
-/** A box above each foot on a level line. When the lanes run out they fan, so each keeps an edge. */
+/** A box above each foot on a level line. Null when they cannot all be clear of one another. */
 export function boxesAbove(
   tokens: readonly (Size & { readonly foot: Point })[],
   line: ScaleLine,
   board: Size,
-): Rect[] {
+): Rect[] | null {
   const boxes = tokens.map(({ foot, width, height }) => ({
     x: clamp(foot.x - width / 2, GAP, board.width - width - GAP),
     width,
@@ -67,7 +84,8 @@ export function boxesAbove(
   const lanes = assignLanes(boxes);
   const highest = Math.max(...boxes.map(({ height }) => height));
   const floor = line.low.y - STEM.level;
-  const pitch = Math.min(highest + HEADROOM, (floor - highest - HEADROOM) / Math.max(1, ...lanes));
+  const pitch = highest + HEADROOM;
+  if (lanes.some((lane) => (lane + 1) * pitch > floor)) return null;
   return boxes.map((box, at) => ({ ...box, y: floor - box.height - (lanes[at] ?? 0) * pitch }));
 }
 
@@ -81,33 +99,22 @@ function spreadOut(wanted: readonly number[], pitch: number, least: number, most
   });
 }
 
-/** A rung beside each foot on an upright line, in their order. A crowd takes several columns. */
-export function boxesBeside(
-  feet: readonly Point[],
-  line: ScaleLine,
-  highest: number,
-  board: Size,
-): Rect[] {
-  const length = board.height - GAP;
-  const columns = Math.ceil(feet.length / Math.max(1, Math.floor(length / (RUNG.lowest + GAP))));
-  const height = Math.min(highest, length / Math.ceil(feet.length / columns) - GAP);
-  const start = LINE_INSET.upright + STEM.upright;
-  const span = board.width - start - GAP;
-  const width = clamp((span + GAP) / columns - GAP, target.min, RUNG.widest);
-  const stride = Math.min(width + GAP, (span - width) / Math.max(1, columns - 1));
+/** The size of a row for each of that many items beside an upright line. Null when they do not fit. */
+export function rungSize(count: number, highest: number, area: Rect): Size | null {
+  const height = Math.min(highest, (area.height + GAP) / count - GAP);
+  return height < RUNG.lowest ? null : { width: Math.min(area.width, RUNG.widest), height };
+}
 
+/** A row beside each foot on an upright line, in their order. */
+export function boxesBeside(feet: readonly Point[], rung: Size, area: Rect): Rect[] {
   const falling = [...feet].sort((a, b) => a.y - b.y);
-  const tops = Array.from({ length: columns }, (_, column) => {
-    const own = falling.filter((_foot, rank) => rank % columns === column);
-    const wanted = own.map(({ y }) => y - height / 2);
-    return spreadOut(wanted, height + GAP, GAP, length - height);
-  });
-  return feet.map((foot) => {
-    const rank = falling.indexOf(foot);
-    const out = start + (rank % columns) * stride;
-    const x = line.low.x < board.width / 2 ? out : board.width - out - width;
-    return { x, y: tops[rank % columns]?.[Math.floor(rank / columns)] ?? 0, width, height };
-  });
+  const wanted = falling.map(({ y }) => y - rung.height / 2);
+  const tops = spreadOut(wanted, rung.height + GAP, area.y, area.y + area.height - rung.height);
+  return feet.map((foot) => ({
+    ...rung,
+    x: clamp(foot.x, area.x, area.x + area.width - rung.width),
+    y: tops[falling.indexOf(foot)] ?? 0,
+  }));
 }
 
 /** The nearest step that nobody has. It looks one way only when `heading` is 1 or -1. */

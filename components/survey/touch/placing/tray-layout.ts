@@ -1,74 +1,74 @@
 import { clamp, type Size } from "@/components/gestures/geometry";
-import { widthFor } from "@/components/ui/text-width";
+import { linesOf, widthFor } from "@/components/ui/text-width";
 import { space, target, typography } from "@/constants/tokens";
 import type { OptionView } from "@/lib/engine";
 
-const GAP = space.sm;
-const ROOMY_TRAY = 520;
-const PAGER = target.min + GAP;
-/** Under a picture. */
-const WIDEST_NAME = 124;
-/** What a tile without a picture has around its name. */
-const WORDED_EDGES = 44;
-const PICTURE = { shape: 0.7, lowest: 36, inRows: 52 };
+export const TRAY_GAP = 6;
+const PAGER = target.min + TRAY_GAP;
+/** What a tile has beside its name, and above and below it. */
+const EDGES = { pictured: 8, worded: 42, upright: 10 };
+const WIDEST_TILE = { pictured: 168, worded: 320 };
+const PICTURE = { shape: 0.7, lowest: 32 };
+const TWO_ROWS = 2 * (target.min + TRAY_GAP) + TRAY_GAP;
+const MOST_LINES = 3;
+const LONG_NAME = 24;
 
 export interface TrayRoom extends Size {
-  /** Beside a board, a tray may use all its height. Above one, every row pushes the board down. */
+  /** Beside a board, a tray may use all its height. Above one, every row makes the board lower. */
   readonly beside: boolean;
+  /** A tile without a picture keeps a line free for its item's value. */
+  readonly showsValues?: boolean;
 }
 
 export interface TrayLayout {
-  readonly tileWidth: number;
+  readonly tile: Size;
   /** 0 when no item has a picture. */
   readonly pictureHeight: number;
+  readonly text: "pill" | "label";
   readonly perPage: number;
+  readonly height: number;
 }
 
-function tileLimits(items: readonly OptionView[], room: Size, fontScale: number) {
-  const pictured = items.some((item) => item.imageRef);
-  const { fontSize, lineHeight } = typography[pictured ? "pill" : "label"];
-  const name = widthFor(items, fontSize * fontScale, 2);
-  const widestName = pictured ? WIDEST_NAME : room.width - PAGER - 2 * GAP - WORDED_EDGES;
-  const lines = Math.max(2, Math.ceil(widthFor(items, fontSize * fontScale, 1) / widestName));
-  const nameHeight = lines * lineHeight * fontScale + space.sm;
-  if (pictured) {
-    const least = clamp(name, target.min, WIDEST_NAME) + space.sm;
-    return { pictured, nameHeight, least, most: 168, rows: 2 };
-  }
-  const least = name + WORDED_EDGES;
-  return { pictured, nameHeight, least, most: Math.max(least, 200), rows: 3 };
-}
-
-/** Even rows of equal tiles. What would push the board out of sight goes onto further pages. */
+/** Even rows of equal tiles. What the room cannot hold goes onto further pages. */
 export function trayLayout(
   items: readonly OptionView[],
   room: TrayRoom,
   fontScale: number,
 ): TrayLayout {
-  const tile = tileLimits(items, room, fontScale);
-  const share = (length: number, parts: number) => Math.floor((length - GAP) / parts) - GAP;
+  const pictured = items.some((item) => item.imageRef);
+  const kind = pictured ? "pictured" : "worded";
+  const text = pictured || items.some(({ label }) => label.length > LONG_NAME) ? "pill" : "label";
+  const fontSize = typography[text].fontSize * fontScale;
+  const leastWidth = Math.max(
+    target.min,
+    widthFor(items, fontSize, MOST_LINES - 0.5) + EDGES[kind],
+  );
+  const valueHeight = room.showsValues && !pictured ? space.lg * fontScale : 0;
+  const share = (length: number, parts: number) =>
+    Math.floor((length - TRAY_GAP) / parts) - TRAY_GAP;
   const count = (length: number, part: number) =>
-    Math.max(1, Math.floor((length - GAP) / (part + GAP)));
+    Math.max(1, Math.floor((length - TRAY_GAP) / (part + TRAY_GAP)));
 
-  const fittingRows = count(room.height, tile.nameHeight + (tile.pictured ? PICTURE.lowest : 0));
-  const mostRows = room.beside
-    ? fittingRows
-    : Math.min(fittingRows, tile.rows + Number(room.width >= ROOMY_TRAY));
+  function grid(width: number, columns: number): TrayLayout {
+    const tileWidth = Math.min(Math.max(leastWidth, WIDEST_TILE[kind]), share(width, columns));
+    const lines = items.map(({ label }) => linesOf(label, fontSize, tileWidth - EDGES[kind]));
+    const words =
+      Math.max(1, ...lines) * typography[text].lineHeight * fontScale + valueHeight + EDGES.upright;
+    const lowest = Math.max(target.min, words + (pictured ? PICTURE.lowest : 0));
+    const rows = Math.min(
+      count(Math.max(room.height, TWO_ROWS), lowest),
+      Math.ceil(items.length / columns),
+    );
+    const spare = share(room.height, rows) - words;
+    const pictureHeight = pictured ? clamp(spare, PICTURE.lowest, tileWidth * PICTURE.shape) : 0;
+    const tile = { width: tileWidth, height: Math.max(lowest, words + pictureHeight) };
+    const height = rows * (tile.height + TRAY_GAP) + TRAY_GAP;
+    return { tile, pictureHeight, text, perPage: columns * rows, height };
+  }
 
-  const grid = (width: number, columns: number, rows: number): TrayLayout => {
-    const tileWidth = Math.min(tile.most, share(width, columns));
-    const highest =
-      rows > 1 && !room.beside ? PICTURE.inRows : share(room.height, rows) - tile.nameHeight;
-    const pictureHeight = clamp(highest, PICTURE.lowest, tileWidth * PICTURE.shape);
-    return { tileWidth, pictureHeight: tile.pictured ? pictureHeight : 0, perPage: columns * rows };
-  };
-
-  const whole = Array.from({ length: mostRows }, (_, index) => {
-    const columns = Math.max(1, Math.ceil(items.length / (index + 1)));
-    return columns <= count(room.width, tile.least) ? [grid(room.width, columns, index + 1)] : [];
-  }).flat();
-  if (room.beside) whole.sort((a, b) => b.pictureHeight - a.pictureHeight);
-
-  const pageWidth = room.width - PAGER;
-  return whole[0] ?? grid(pageWidth, count(pageWidth, tile.least), mostRows);
+  const mostColumns = Math.max(1, Math.min(items.length, count(room.width, leastWidth)));
+  const whole = Array.from({ length: mostColumns }, (_, at) => grid(room.width, at + 1))
+    .filter(({ perPage }) => perPage >= items.length)
+    .sort((a, b) => (room.beside ? b.pictureHeight - a.pictureHeight : a.height - b.height));
+  return whole[0] ?? grid(room.width - PAGER, count(room.width - PAGER, leastWidth));
 }

@@ -1,71 +1,86 @@
 import { StyleSheet, View } from "react-native";
 
 import { Icon, Text } from "@/components/ui";
-import { iconSize, opacity, radius, space, stroke, target } from "@/constants/tokens";
+import { iconSize, opacity, radius, space, stroke } from "@/constants/tokens";
 import { useTheme } from "@/contexts/theme-context";
 import type { OptionView } from "@/lib/engine";
 
+import { Badge } from "../parts/badge";
 import { ItemPicture } from "../parts/item-picture";
 import { useTilePaint } from "../parts/use-tile-paint";
+import type { Stand } from "./board.types";
+import { LetterBadge } from "./stand-face";
 import type { TrayLayout } from "./tray-layout";
-
-const LARGE_NAME_FROM = 140;
 
 interface TrayTileProps {
   readonly item: OptionView;
   readonly layout: TrayLayout;
-  readonly chosen?: boolean;
-  readonly placed?: boolean;
-  readonly flagged?: boolean;
+  readonly chosen: boolean;
+  /** Where it lies on the board. */
+  readonly stand: Stand | undefined;
+  readonly flagged: boolean;
 }
 
-export function TrayTile({ item, layout, chosen = false, placed, flagged }: TrayTileProps) {
-  const { tileWidth: width, pictureHeight: height } = layout;
+export function TrayTile({ item, layout, chosen, stand, flagged }: TrayTileProps) {
+  const { pictureHeight: height } = layout;
   const { colors } = useTheme();
   const { ink, tile } = useTilePaint(chosen, flagged);
-  const spent = placed && !chosen;
+  const spent = stand && !chosen;
   const paint = spent ? { backgroundColor: colors.card, borderColor: colors.card } : tile;
-  const tick = <Icon name="checkmark-circle" size={iconSize.small} color={colors.success.ink} />;
+  const size = { width: layout.tile.width, minHeight: layout.tile.height };
+  const sign = stand?.letter ? (
+    <LetterBadge letter={stand.letter} />
+  ) : (
+    <Icon name="checkmark-circle" size={iconSize.small} color={colors.success.ink} />
+  );
   const name = (
-    <Text
-      variant={height > 0 && width < LARGE_NAME_FROM ? "pill" : "label"}
-      center={height > 0}
-      color={spent ? colors.textMuted : ink}
-      style={styles.name}
-    >
+    <Text variant={layout.text} center={height > 0} color={spent ? colors.textMuted : ink}>
       {item.label}
     </Text>
   );
   return height > 0 ? (
-    <View style={[styles.tile, styles.pictured, paint, { width }]}>
+    <View style={[styles.tile, styles.pictured, paint, size]}>
       <ItemPicture item={item} style={[{ height }, spent && styles.faded]} />
       {name}
-      {placed && <View style={[styles.corner, { backgroundColor: colors.card }]}>{tick}</View>}
+      {stand && (
+        <View style={styles.corners}>
+          {sign}
+          {stand.value !== undefined && <Badge text={stand.value} />}
+        </View>
+      )}
     </View>
   ) : (
-    <View style={[styles.tile, styles.worded, paint, { width }]}>
-      {placed ? tick : <Icon name="move" size={iconSize.small} color={colors.accent} />}
-      {name}
+    <View style={[styles.tile, styles.worded, paint, size]}>
+      <View style={styles.sign}>
+        {stand ? sign : <Icon name="move" size={iconSize.small} color={colors.accent} />}
+      </View>
+      <View style={styles.words}>
+        {name}
+        {stand?.value !== undefined && (
+          <Text variant="pill" tabular color={colors.link}>
+            {stand.value}
+          </Text>
+        )}
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  tile: {
-    flexGrow: 1,
-    minHeight: target.min,
-    borderRadius: radius.field,
-    borderWidth: stroke.card,
-  },
+  tile: { flexGrow: 1, borderRadius: radius.field, borderWidth: stroke.card },
   pictured: { gap: space.xxs, padding: 3 },
-  worded: {
-    flexDirection: "row",
-    alignItems: "center",
-    gap: 6,
-    paddingHorizontal: space.sm,
-    paddingVertical: 3,
-  },
-  name: { flexShrink: 1 },
+  worded: { flexDirection: "row", alignItems: "center", gap: space.xs, paddingHorizontal: 6 },
+  sign: { minWidth: 22, alignItems: "center" },
+  words: { flex: 1 },
   faded: { opacity: opacity.disabled },
-  corner: { position: "absolute", top: space.xxs, end: space.xxs, borderRadius: radius.round },
+  corners: {
+    position: "absolute",
+    top: space.xxs,
+    start: space.xxs,
+    end: space.xxs,
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "flex-start",
+    justifyContent: "space-between",
+  },
 });

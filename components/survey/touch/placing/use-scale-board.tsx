@@ -1,32 +1,45 @@
 import { clamp, fromSpot, type Size } from "@/components/gestures/geometry";
 import { ScaleEnds } from "@/components/gestures/scale-captions";
-import { shareOf, strideOf } from "@/components/gestures/scale-steps";
-import { target } from "@/constants/tokens";
+import { numberWidth, shareOf, strideOf } from "@/components/gestures/scale-steps";
+import { linesOf } from "@/components/ui/text-width";
+import { space, target, typography } from "@/constants/tokens";
 import { usePhrases } from "@/contexts/survey-context";
 import { useTheme } from "@/contexts/theme-context";
-import { useNumberText } from "@/hooks/use-number-text";
-import { own, type QuestionView } from "@/lib/engine";
+import { useScaleText } from "@/hooks/use-number-text";
+import { own, type OptionView, type QuestionView } from "@/lib/engine";
+import { sum } from "@/lib/engine/numbers";
 import { stepOf } from "@/lib/engine/question-types/number-scale";
 import { withEntry } from "@/utils/with-entry";
 
-import { tokenSizes } from "../parts/token-size";
-import { AXIS_MARGIN, AxisLabel } from "./axes";
+import { letterSign } from "../parts/letter-sign";
+import { TOKEN_EDGES, tokenSizes, tokenText } from "../parts/token-size";
+import { AxisLabel, useLabelMargin } from "./axes";
 import type { Board } from "./board.types";
+import { spreadMarks } from "./crowd";
 import { ScaleDrawing } from "./scale-drawing";
 import { ScaleGuide } from "./scale-guide";
 import {
   boxesAbove,
   boxesBeside,
+  itemArea,
   nearestFree,
   pointOnLine,
+  rungSize,
   scaleLine,
   valueAtPoint,
 } from "./scale-layout";
 
 /** An upright scale leaves some of its length free, so that the gaps between items show. */
 const UPRIGHT = { widest: 490, filled: 0.75 };
+/** What a row on it needs beside its name. */
+const RUNG = { pictureShare: 0.3, badge: 34 };
 /** A level scale is as high as its line and numbers, and a few items on top of one another. */
 const LEVEL = { line: 90, fewestLanes: 3, mostLanes: 6 };
+
+function fitsRung({ label, imageRef }: OptionView, rung: Size): boolean {
+  const forName = rung.width * (imageRef ? 1 - RUNG.pictureShare : 1) - RUNG.badge - TOKEN_EDGES;
+  return linesOf(label, typography[tokenText(rung)].fontSize, forName) <= 2;
+}
 
 /** `product_compare` lies level and allows ties. `product_rank_scale` stands upright and has none. */
 export function useScaleBoard(
@@ -34,22 +47,28 @@ export function useScaleBoard(
   room: Size,
 ): Board<number> {
   const phrases = usePhrases();
-  const numberText = useNumberText();
+  const numberText = useScaleText();
+  const labelMargin = useLabelMargin();
   const mirrored = useTheme().direction === "rtl";
   const ranked = type === "product_rank_scale";
   const { min, max, minLabel = "", maxLabel = "" } = params;
   const scale = { min, max, step: stepOf(params) };
 
-  const tokenOf = tokenSizes(options, room);
+  const { tokenOf, named } = tokenSizes(options, room);
   const highest = Math.max(target.min, ...options.map((item) => tokenOf(item).height));
   const lanes = clamp(options.length, LEVEL.fewestLanes, LEVEL.mostLanes);
-  const captions = (ranked ? [minLabel, maxLabel] : [minLabel + maxLabel]).filter(Boolean).length;
-  const free = room.height - captions * AXIS_MARGIN;
-  const rungs = Math.min(options.length * target.option, room.height);
-  const size = ranked
-    ? { width: Math.min(room.width, UPRIGHT.widest), height: Math.max(free, rungs) }
-    : { width: room.width, height: Math.min(free, LEVEL.line + lanes * highest) };
-  const line = scaleLine(size, ranked, mirrored);
+  const width = ranked ? Math.min(room.width, UPRIGHT.widest) : room.width;
+  const margins = [minLabel, maxLabel].map((label) =>
+    labelMargin(label, ranked ? width : width / 2),
+  );
+  const captions = ranked ? sum(margins) : Math.max(...margins);
+  const free = room.height - captions;
+  const size = {
+    width,
+    height: ranked ? free : Math.min(free, LEVEL.line + lanes * (highest + space.lg)),
+  };
+  const line = scaleLine(size, ranked, mirrored, numberWidth(scale));
+  const area = itemArea(line, size);
 
   const placed = options.flatMap((item) => {
     const place = own(value, item.code);
@@ -57,10 +76,27 @@ export function useScaleBoard(
       ? []
       : { item, place, foot: pointOnLine(shareOf(place, scale), line) };
   });
-  const rung = clamp((UPRIGHT.filled * free) / options.length, target.min, highest);
-  const tokens = placed.map(({ item, foot }) => ({ ...tokenOf(item), foot }));
   const feet = placed.map(({ foot }) => foot);
-  const boxes = ranked ? boxesBeside(feet, line, rung, size) : boxesAbove(tokens, line, size);
+  function namedBoxes() {
+    if (!ranked)
+      return named
+        ? boxesAbove(
+            placed.map(({ item, foot }) => ({ ...tokenOf(item), foot })),
+            line,
+            size,
+          )
+        : null;
+    const rung = rungSize(
+      options.length,
+      clamp((UPRIGHT.filled * free) / options.length, target.min, highest),
+      area,
+    );
+    return rung && options.every((item) => fitsRung(item, rung))
+      ? boxesBeside(feet, rung, area)
+      : null;
+  }
+  const withNames = namedBoxes();
+  const boxes = withNames ?? spreadMarks(feet, area);
   const stands = placed.flatMap(({ item, place, foot }, index) => {
     const box = boxes[index];
     if (!box) return [];
@@ -73,6 +109,12 @@ export function useScaleBoard(
       point: ranked
         ? { ...foot, x: box.x + box.width / 2 }
         : { ...foot, y: box.y + box.height / 2 },
+      inRow: ranked,
+      letter: withNames ? undefined : letterSign(options.indexOf(item)),
+      value: numberText(place),
+      inWords: ranked
+        ? phrases("valueAndRank", { value: numberText(place), rank, count: placed.length })
+        : numberText(place),
       badge: numberText(ranked ? rank : place),
       description: phrases("itemAtValue", { label: name, value: numberText(place) }),
     };
@@ -82,19 +124,15 @@ export function useScaleBoard(
   const drawn = { size, line, scale };
   return {
     size,
-    outerSize: { ...size, height: size.height + captions * AXIS_MARGIN },
+    outerSize: { ...size, height: size.height + captions },
     tokenOf,
     stands,
     ready: true,
     axis: ranked ? "y" : "x",
     backdrop: <ScaleDrawing {...drawn} stands={stands} />,
     guide: <ScaleGuide {...drawn} taken={Object.entries((ranked && value) || {})} />,
-    above: ranked && <AxisLabel text={maxLabel} board={size} />,
-    below: ranked ? (
-      <AxisLabel text={minLabel} board={size} />
-    ) : (
-      <ScaleEnds low={minLabel} high={maxLabel} />
-    ),
+    above: ranked && <AxisLabel text={maxLabel} />,
+    below: ranked ? <AxisLabel text={minLabel} /> : <ScaleEnds low={minLabel} high={maxLabel} />,
     placeAt: (code, spot) => valueAtPoint(fromSpot(spot, size), line, takenBy(code), scale),
     nudged: (code, place, { x, y }) => {
       const heading = (mirrored ? -x : x) - y;

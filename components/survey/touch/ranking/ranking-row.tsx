@@ -2,6 +2,7 @@ import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import Animated, { useAnimatedStyle } from "react-native-reanimated";
 
+import { clamp } from "@/components/gestures/geometry";
 import { Icon, IconButton, Text, Touchable } from "@/components/ui";
 import { iconSize, radius, shadow, space, stroke, target } from "@/constants/tokens";
 import { usePhrases, useRoom } from "@/contexts/survey-context";
@@ -14,8 +15,8 @@ import { RowHandle, type ListGrip } from "./row-handle";
 
 /** In less room, only the row that was tapped has arrows. */
 const ARROWS_FROM = 520;
-const LARGE_PICTURES_FROM = 600;
-const GAP = space.xs;
+const ROW_HEIGHT = { words: target.option, picture: 68, largePicture: 92 };
+const GAP = 3;
 /** On a phone, Reanimated turns "none" into no value at all. */
 const NO_SHADOW = "0 0 0 transparent";
 
@@ -44,7 +45,9 @@ export const RankingRow = memo(function RankingRow(props: RankingRowProps) {
   const paint = useAnimatedStyle(() => ({ ...(liftedIndex.get() === index ? lifted : resting) }));
   const { width, height } = useRoom();
   const roomy = width >= ARROWS_FROM;
-  const large = Math.min(width, height) >= LARGE_PICTURES_FROM;
+  const usual = ROW_HEIGHT[item.imageRef ? (roomy ? "largePicture" : "picture") : "words"];
+  const minHeight = clamp(Math.floor(height / count) - 2 * GAP, target.min, usual);
+  const pictureHeight = minHeight - 2 * (space.xxs + stroke.card);
   const name = (
     <Touchable
       aria-label={phrases("rankedItem", { label, rank: index + 1, count })}
@@ -59,13 +62,16 @@ export const RankingRow = memo(function RankingRow(props: RankingRowProps) {
   );
   return (
     <Animated.View
-      style={[styles.row, paint]}
+      style={[styles.row, { minHeight }, paint]}
       onLayout={({ nativeEvent }) => onHeight(item.code, nativeEvent.layout.height + 2 * GAP)}
       testID={`row-${item.code}`}
     >
       {item.imageRef ? (
         <RowHandle aria-hidden grip={grip} style={styles.handle}>
-          <ItemPicture item={item} style={large ? styles.large : styles.small} />
+          <ItemPicture
+            item={item}
+            style={{ width: pictureHeight * (roomy ? 4 / 3 : 1), height: pictureHeight }}
+          />
         </RowHandle>
       ) : null}
       {props.liftsByName ? (
@@ -105,7 +111,6 @@ export const RankingRow = memo(function RankingRow(props: RankingRowProps) {
 const styles = StyleSheet.create({
   row: {
     flexDirection: "row",
-    minHeight: target.option,
     marginHorizontal: space.sm,
     marginVertical: GAP,
     borderRadius: radius.card,
@@ -116,12 +121,9 @@ const styles = StyleSheet.create({
     justifyContent: "center",
     minWidth: target.min,
     paddingHorizontal: 10,
-    paddingVertical: space.xs,
   },
   grow: { flex: 1 },
   name: { flexGrow: 1, justifyContent: "center", paddingVertical: space.xs },
   indented: { paddingStart: space.md },
-  arrows: { flexDirection: "row", alignItems: "center" },
-  small: { width: 60, height: 60 },
-  large: { width: 112, height: 84 },
+  arrows: { flexDirection: "row", alignItems: "center", marginVertical: -stroke.card },
 });

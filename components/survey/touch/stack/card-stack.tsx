@@ -14,6 +14,7 @@ import { ItemPicture } from "../parts/item-picture";
 /** How long a new card takes to come up. */
 const DEAL_MS = 280;
 
+const LARGE_NAME_FROM = 200;
 const TILTS = ["2.5deg", "-3deg"];
 const DEAL = {
   animationName: { from: { opacity: 0, transform: [{ scale: 0.9 }] } },
@@ -65,7 +66,10 @@ export function CardStack({ cards, size }: CardStackProps) {
           style={[styles.grow, styles.card, styles.face, paint, !still && DEAL]}
         >
           {top.imageRef ? <ItemPicture item={top} style={styles.picture} /> : null}
-          <Text variant={top.imageRef ? "strong" : "heading"} center>
+          <Text
+            variant={top.imageRef || size.width < LARGE_NAME_FROM ? "strong" : "heading"}
+            center
+          >
             {top.label}
           </Text>
         </Animated.View>
@@ -78,7 +82,7 @@ const styles = StyleSheet.create({
   stack: { alignSelf: "center", marginVertical: space.sm },
   grow: { flexGrow: 1 },
   card: { borderRadius: radius.tile, borderWidth: stroke.card },
-  face: { justifyContent: "center", gap: space.sm, padding: space.md, boxShadow: shadow.low },
+  face: { justifyContent: "center", gap: space.xs, padding: space.sm, boxShadow: shadow.low },
   empty: { alignItems: "center", justifyContent: "center", gap: space.sm, padding: space.sm },
-  picture: { flexGrow: 1, minHeight: 96 },
+  picture: { flexGrow: 1, minHeight: 64 },
 });

@@ -9,6 +9,7 @@ import { own, type OptionView, type QuestionView } from "@/lib/engine";
 
 import { ItemRow } from "../parts/item-row";
 import { ItemToken } from "../parts/item-token";
+import { PILE_GAP } from "./use-stack-layout";
 
 const HIGHEST_CARD = 108;
 
@@ -69,6 +70,6 @@ export function RatedCards({ question, pileWidth, onTakeBack }: RatedCardsProps)
 
 const styles = StyleSheet.create({
   listed: { paddingHorizontal: space.md, paddingVertical: space.sm },
-  piles: { flexDirection: "row", gap: space.sm },
+  piles: { flexDirection: "row", gap: PILE_GAP },
   pile: { flex: 1, gap: space.sm },
 });

@@ -4,6 +4,7 @@ import { LiveText } from "@/components/gestures/live-text";
 import { Icon } from "@/components/ui";
 import { iconSize, radius, space } from "@/constants/tokens";
 import { useTheme } from "@/contexts/theme-context";
+import { useLayout } from "@/hooks/use-layout";
 import { useSignal } from "@/hooks/use-signal";
 import { createSignal, mapSignal, type Signal } from "@/utils/signal";
 
@@ -27,8 +28,15 @@ export function StatusPill(props: LiveStatus & { readonly testID?: string }) {
   const { ink, fill } = useTheme().colors[done ? "success" : "brand"];
   return (
     <View style={[styles.pill, { backgroundColor: fill }]}>
-      {done && <Icon name="checkmark-circle" size={iconSize.small} color={ink} />}
-      <LiveText variant="label" color={ink} text={status} style={styles.text} testID={testID} />
+      {done && <Icon name="checkmark-circle" size={iconSize.pill} color={ink} />}
+      <LiveText
+        variant="label"
+        numberOfLines={useLayout().hasLargeText ? undefined : 1}
+        color={ink}
+        text={status}
+        style={styles.text}
+        testID={testID}
+      />
     </View>
   );
 }
@@ -39,8 +47,8 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     alignItems: "center",
     gap: space.xs,
-    paddingHorizontal: space.md,
-    paddingVertical: space.xs,
+    paddingHorizontal: 10,
+    paddingVertical: space.xxs,
     borderRadius: radius.card,
   },
   text: { flexShrink: 1 },

@@ -1,0 +1,31 @@
+import { useWindowDimensions } from "react-native";
+
+import { clamp } from "@/components/gestures/geometry";
+import { useRoom } from "@/contexts/survey-context";
+import type { OptionView } from "@/lib/engine";
+
+import { roomBeside, roomUnder, type BoardRoom } from "../parts/board-layout";
+import { trayLayout, type TrayLayout } from "./tray-layout";
+
+const BESIDE = { leastRoom: 420, leastAspect: 1.2, share: 0.3, least: 176, most: 340 };
+const SHARE_ABOVE = 0.36;
+
+export interface TrayAndBoard extends BoardRoom {
+  readonly tray: TrayLayout;
+}
+
+/** The tray's layout, and the room that it leaves. A `level` board wants width more than height. */
+export function useTrayRoom(
+  items: readonly OptionView[],
+  { level = false, showsValues = false } = {},
+): TrayAndBoard {
+  const room = useRoom();
+  const { width, height } = room;
+  const { fontScale } = useWindowDimensions();
+  const beside = !level && width >= BESIDE.leastRoom && width > height * BESIDE.leastAspect;
+  const size = beside
+    ? { width: clamp(width * BESIDE.share, BESIDE.least, BESIDE.most), height }
+    : { width, height: height * (level ? BESIDE.share : SHARE_ABOVE) };
+  const tray = trayLayout(items, { ...size, beside, showsValues }, fontScale);
+  return { tray, ...(beside ? roomBeside(room, size.width) : roomUnder(room, tray.height)) };
+}

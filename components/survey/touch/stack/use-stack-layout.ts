@@ -1,0 +1,48 @@
+import { useWindowDimensions } from "react-native";
+
+import { clamp } from "@/components/gestures/geometry";
+import { widthFor } from "@/components/ui/text-width";
+import { space, target, typography } from "@/constants/tokens";
+import { useRoom } from "@/contexts/survey-context";
+import type { QuestionView } from "@/lib/engine";
+
+import { balancedPerRow } from "../../basic/even-rows";
+
+export const PILE_GAP = 6;
+const PILE_HEIGHT = { inRow: 72, lowest: 36 };
+const PICTURE_CARD = { least: 130, most: 380 };
+const WORDS_CARD = { least: 64, most: 130, widest: 400 };
+/** Around the stack, for the tilted cards under the top one. */
+const STACK_EDGES = space.lg;
+const STACK_SHARE = 0.42;
+
+/** Every rating is in view, since a hidden end of a scale is never chosen. The card gets the rest. */
+export function useStackLayout({ options, columns }: QuestionView<"stack_matrix">) {
+  const room = useRoom();
+  const { fontScale } = useWindowDimensions();
+  const pictured = options.some((item) => item.imageRef);
+  const limits = pictured ? PICTURE_CARD : WORDS_CARD;
+
+  const word = widthFor(columns, typography.label.fontSize * fontScale) + space.md;
+  const fitting = balancedPerRow(columns.length, room.width, Math.max(target.min, word), PILE_GAP);
+  const inRow = fitting === columns.length;
+  // A long scale of mere numbers wraps, where ratings in words become a list.
+  const perRow = inRow || columns.every(({ label }) => label.length <= 2) ? fitting : 1;
+  const rows = Math.ceil(columns.length / perRow);
+  const usual = inRow ? PILE_HEIGHT.inRow : target.min;
+  const above = room.height - rows * (usual + PILE_GAP) - STACK_EDGES - space.md;
+
+  const beside = perRow === 1 && !inRow && above < limits.least;
+  const widest = (beside ? room.width * STACK_SHARE : room.width) - STACK_EDGES;
+  const free = beside ? room.height - STACK_EDGES : above;
+  const height = clamp(free, limits.least, Math.min(widest * 1.3, limits.most));
+  return {
+    beside,
+    perRow,
+    card: { width: Math.min(widest, pictured ? height * 1.2 : WORDS_CARD.widest), height },
+    pileHeight: beside
+      ? clamp((room.height + PILE_GAP) / rows - PILE_GAP, PILE_HEIGHT.lowest, usual)
+      : usual,
+    pileWidth: inRow ? (room.width + PILE_GAP) / perRow - PILE_GAP : null,
+  };
+}
