@@ -3,9 +3,12 @@ import { watchFile } from "node:fs";
 import { connectHost } from "@/host/connection";
 import { setUpDemo } from "@/host/demo/set-up-demo";
 import { messageOf } from "@/host/host-error";
+import { locationOf } from "@/host/lists/read-list";
 import { publishProject } from "@/host/publish/publish-project";
 import { readProject } from "@/host/questionnaire/check-file";
 import { addUser } from "@/host/users/user-accounts";
+import { fileListsOf } from "@/lib/engine/lists/file-lists";
+import { memoize } from "@/lib/engine/memoize";
 
 import { EMULATOR_PROJECT_ID } from "./emulator-settings";
 import { DEMO_LOGIN, INTERVIEWER_LOGIN } from "./test-logins";
@@ -20,18 +23,23 @@ export async function seedEmulators(): Promise<void> {
 /** A host's own questionnaire, moved to the test company so that the test logins see it. */
 export const readOwnQuestionnaire = (file: string) => readProject(file, INTERVIEWER_LOGIN);
 
-/** Publishes the file now, and again whenever it is saved. */
+/** Publishes the file now, and again whenever it or one of its lists is saved. */
 export async function keepPublished(file: string): Promise<void> {
-  const publish = async () =>
-    publishProject(emulatorHost(), {
-      ...(await readOwnQuestionnaire(file)),
-      confirm: async () => true,
-    });
-  await publish();
-  watchFile(file, { interval: 500 }, () => {
+  const watch = memoize((saved: string) => watchFile(saved, { interval: 500 }, publishAgain));
+
+  async function publish() {
+    const sound = await readOwnQuestionnaire(file);
+    watch(file);
+    for (const [, list] of fileListsOf(sound.project)) watch(locationOf(list, sound.folder));
+    return publishProject(emulatorHost(), { ...sound, confirm: async () => true });
+  }
+
+  function publishAgain() {
     publish().then(
       ({ version }) => console.log(`Published version ${version}. Tap Update projects to get it.`),
       (error: unknown) => console.error(messageOf(error)),
     );
-  });
+  }
+
+  await publish();
 }

@@ -4,6 +4,8 @@ import { z } from "zod";
 import { contentHash, contentOf, readFieldedProject } from "@/lib/engine";
 import { paths } from "@/lib/protocol/paths";
 
+import { withListRows } from "./list-files";
+
 /**
  * Keeps a project document as it is, under its content hash, which it returns. The export reads
  * each interview with that copy. `fielded` means that a device may hold it.
@@ -66,5 +68,6 @@ export function archivedContent(copy: DocumentData) {
 
 export async function readArchivedProject(db: Firestore, projectId: string, hash: string) {
   const copy = (await db.doc(paths.archived(projectId, hash)).get()).data();
-  return copy && readFieldedProject(archivedContent(copy));
+  const project = copy && readFieldedProject(archivedContent(copy));
+  return project && withListRows(db, projectId, project);
 }

@@ -46,7 +46,7 @@ async function noteWhyNobodyCanStart(host: Host, project: Project): Promise<void
 }
 
 export async function publish(
-  { definition, project, folder }: SoundFile,
+  { definition, project, folder, lists }: SoundFile,
   options: FirebaseOption & { readonly yes?: boolean; readonly note?: string },
 ) {
   const host = await openHost(options);
@@ -60,7 +60,7 @@ export async function publish(
   print(
     describe(
       await withProgressBar((report) =>
-        publishProject(host, { definition, folder, confirm, report, note: options.note }),
+        publishProject(host, { definition, folder, lists, confirm, report, note: options.note }),
       ),
     ),
   );

@@ -1,3 +1,4 @@
+import { withListRows } from "@/server/list-files";
 import { countOf } from "@/utils/format";
 
 import { safeName } from "../export/unique-names";
@@ -26,7 +27,7 @@ export async function status(projectId: string, options: StatusOptions) {
       `"${projectId}" has to be fixed or published again: ${checked.problems[0]?.message}`,
     );
   }
-  const { project } = checked;
+  const project = await withListRows(host.db, projectId, checked.project);
   const draw = options.backCheck ? createBackCheck(project, options.backCheck, options) : undefined;
   const figures = await withProgressBar((report) =>
     readFieldStatus(host, project, { report, onInterview: draw?.add }),

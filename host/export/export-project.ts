@@ -2,6 +2,7 @@ import { pMapIterable } from "p-map";
 
 import { contentHash } from "@/lib/engine";
 import { createChunkStore } from "@/server/chunk-store";
+import { withListRows } from "@/server/list-files";
 
 import type { Host } from "../connection";
 import type { NamedInterview } from "../fieldwork/interview-facts";
@@ -46,7 +47,12 @@ async function layoutOf(host: Host, projectId: string): Promise<ExportLayout> {
   const doc = await requireProjectDocument(host, projectId);
   const checked = checkDocument(doc);
   const versions: LayoutVersion[] = checked.ok
-    ? [{ contentHash: contentHash(doc.data() ?? {}), project: checked.project }]
+    ? [
+        {
+          contentHash: contentHash(doc.data() ?? {}),
+          project: await withListRows(host.db, projectId, checked.project),
+        },
+      ]
     : [];
 
   for (const copy of await archivedQuestionnaires(host, projectId)) {

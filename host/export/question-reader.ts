@@ -130,7 +130,7 @@ function longReader({ named, version }: VersionTables, question: DescribedQuesti
   }));
 
   return (answer: ListedAnswer, value: unknown, writer: RowWriter) => {
-    for (const values of exportTable.rows(value)) {
+    for (const values of exportTable.rows(value, answer)) {
       const row = writer.addRow(table);
       row[interviewSlot.index] = answer.interviewId;
       if (roundSlot) row[roundSlot.index] = pathText(answer.round) ?? null;

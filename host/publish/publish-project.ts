@@ -13,6 +13,7 @@ import { openRecounter } from "@/server/recount";
 
 import type { Host } from "../connection";
 import { HostError } from "../host-error";
+import { readLocalLists, type LocalLists } from "../lists/local-lists";
 import { findLocalFiles } from "../questionnaire/local-files";
 import { requireValid } from "../questionnaire/require-valid";
 import type { ReportProgress } from "../terminal/progress";
@@ -20,7 +21,7 @@ import { recordEarlierGrants } from "../users/earlier-grants";
 import { measureFilms } from "./measure-films";
 import { contentConcerns, fieldworkConcerns } from "./publishing-concerns";
 import { requireOwnId } from "./require-own-id";
-import { hashFiles, uploadFiles } from "./upload-files";
+import { hashFiles, listUploads, stimulusUpload, uploadFiles } from "./upload-files";
 
 /** Room for the document's path and for what its archived copy adds. */
 const OVERHEAD_BYTES = 1024;
@@ -30,6 +31,8 @@ interface PublishRequest {
   readonly definition: unknown;
   /** Where the files lie that it refers to. */
   readonly folder: string;
+  /** Its lists from files, if they have been read already. */
+  readonly lists?: LocalLists;
   /** Asked before a change that could spoil collected answers. Without it, the answer is no. */
   readonly confirm?: (concerns: readonly string[]) => Promise<boolean>;
   /** Tells interviewers what changed. */
@@ -45,8 +48,10 @@ export interface Published {
   readonly uploadedFiles: number;
 }
 
-async function prepare({ definition, folder }: PublishRequest) {
-  const project = requireValid(definition);
+async function prepare({ definition, folder, lists: read }: PublishRequest) {
+  const bare = requireValid(definition);
+  const localLists = read ?? (await readLocalLists(bare, folder));
+  const project = localLists.listRows ? requireValid(definition, localLists.listRows) : bare;
   if (!documentIdSchema.safeParse(project.id).success) throw new HostError("id: is too long");
   const local = await findLocalFiles(project, folder);
   if (local.problems.length > 0)
@@ -54,9 +59,12 @@ async function prepare({ definition, folder }: PublishRequest) {
 
   const hashed = await hashFiles(local.files);
   const files = hashed.map(({ location: _location, ...file }) => file);
+  const lists = listUploads(project, localLists);
+  const listFiles = Object.fromEntries(lists.map(({ name, published }) => [name, published]));
   const {
     $schema: _schema,
     files: _files,
+    listFiles: _listFiles,
     interviewers: _interviewers,
     ...written
   } = z.record(z.string(), z.unknown()).parse(JSON.parse(JSON.stringify(definition)));
@@ -71,11 +79,16 @@ async function prepare({ definition, folder }: PublishRequest) {
     // Format 1 is not written, so that an unchanged questionnaire keeps its content hash.
     ...(formatVersion > (project.formatVersion ?? FIRST_FORMAT) && { formatVersion }),
     ...(files.length > 0 && { files }),
+    ...(lists.length > 0 && { listFiles }),
   };
   if (storedSize(document) + OVERHEAD_BYTES > LIMITS.projectBytes) {
     throw new HostError("With its list of files, the project is over the limit of 1 MiB.");
   }
-  return { project: { ...project, files }, document, hashed };
+  const uploads = [
+    ...hashed.map((file) => stimulusUpload(project.id, file)),
+    ...lists.map(({ upload }) => upload),
+  ];
+  return { project: { ...project, files }, document, hashed, uploads };
 }
 
 /** Files go first and the project last, so that no device ever sees a version that is not whole. */
@@ -86,7 +99,7 @@ export async function publishProject(host: Host, request: PublishRequest): Promi
       `The note has ${note.length} characters, and the limit is ${MAX_NOTE_LENGTH}.`,
     );
   }
-  const { project, document, hashed } = await prepare(request);
+  const { project, document, hashed, uploads } = await prepare(request);
   const doc = host.db.doc(paths.project(project.id));
   const before = await doc.get();
   const published = before.data();
@@ -111,7 +124,7 @@ export async function publishProject(host: Host, request: PublishRequest): Promi
   const staysRetired = published && isRetired(published) && project.status === "closed";
   const next = asStored({ ...document, version, ...(staysRetired && { retired: true }) });
 
-  const uploadedFiles = await uploadFiles(host, project.id, hashed, request.report);
+  const uploadedFiles = await uploadFiles(host, uploads, request.report);
   await saveFilmShapes(host.db, project.id, await measureFilms(hashed));
   await archiveContent(host.db, project.id, next, { fielded: false });
   if (published) await recordEarlierGrants(host, ownerOf(published));

@@ -2,10 +2,14 @@ import type { DocumentData } from "firebase-admin/firestore";
 
 import { projectSchema, type Project } from "@/lib/engine";
 import { isRestricted, isRetired, isSameOwner, ownerOf } from "@/server/project-access";
+import { countOf } from "@/utils/format";
 
 import type { Host } from "../connection";
 import { archivedQuestionnaires } from "../questionnaire/archived-questionnaires";
 import { meaningChanges } from "./meaning-changes";
+
+/** A new sheet can change thousands of labels at once. */
+const MOST_LISTED = 100;
 
 /** What replacing `published` does beside changing its content. */
 export function fieldworkConcerns(published: DocumentData, next: Project): string[] {
@@ -45,5 +49,7 @@ export async function contentConcerns(
       if (!agreedBefore.has(change)) concerns.add(change);
     }
   }
-  return [...concerns];
+  const listed = [...concerns].slice(0, MOST_LISTED);
+  const more = concerns.size - listed.length;
+  return more > 0 ? [...listed, `and ${countOf(more, "more change")}`] : listed;
 }

@@ -3,11 +3,17 @@ import { createReadStream } from "node:fs";
 import { buffer } from "node:stream/consumers";
 import pMap from "p-map";
 
+import type { Project } from "@/lib/engine";
+import { fileListsOf } from "@/lib/engine/lists/file-lists";
 import { paths } from "@/lib/protocol/paths";
-import { createChunkStore, MAX_APPEND_BYTES } from "@/server/chunk-store";
+import { LIST_CONTENT_TYPE } from "@/lib/protocol/project-file";
+import { createChunkStore, MAX_APPEND_BYTES, type FileFacts } from "@/server/chunk-store";
+import { listPath } from "@/server/list-files";
+import { checksumsOf } from "@/server/list-packs";
 
 import type { Host } from "../connection";
 import { HostError } from "../host-error";
+import type { LocalLists } from "../lists/local-lists";
 import type { LocalFile } from "../questionnaire/local-files";
 import type { ReportProgress } from "../terminal/progress";
 
@@ -32,15 +38,41 @@ export function hashFiles(files: readonly LocalFile[]): Promise<HashedFile[]> {
   return pMap(files, hashFile, { concurrency: FILES_AT_ONCE });
 }
 
+interface Upload extends FileFacts {
+  readonly ref: string;
+  readonly path: string;
+  read(start: number, end: number): Promise<Uint8Array>;
+}
+
+export const stimulusUpload = (projectId: string, file: HashedFile): Upload => ({
+  ...file,
+  path: paths.publishedFile(projectId, file.sha256),
+  read: (start, end) => buffer(createReadStream(file.location, { start, end: end - 1 })),
+});
+
+export function listUploads(project: Project, { packs }: LocalLists) {
+  return fileListsOf(project).map(([name, list]) => {
+    const pack = packs.get(name) ?? new Uint8Array();
+    const published = checksumsOf(pack);
+    const upload: Upload = {
+      ...published,
+      ref: list.file,
+      contentType: LIST_CONTENT_TYPE,
+      path: listPath(project.id, list, published.sha256),
+      read: async (start, end) => pack.subarray(start, end),
+    };
+    return { name, published, upload };
+  });
+}
+
 /** Sends only the bytes that the project lacks. Returns how many files that concerned. */
 export async function uploadFiles(
   host: Host,
-  projectId: string,
-  files: readonly HashedFile[],
+  files: readonly Upload[],
   report?: ReportProgress,
 ): Promise<number> {
   const store = createChunkStore(host.db);
-  const distinct = [...new Map(files.map((file) => [file.sha256, file])).values()];
+  const distinct = [...new Map(files.map((file) => [file.path, file])).values()];
   const totalBytes = distinct.reduce((sum, file) => sum + file.sizeBytes, 0);
   let doneBytes = 0;
 
@@ -49,17 +81,15 @@ export async function uploadFiles(
     report?.("Uploading files", doneBytes, totalBytes);
   }
 
-  async function upload(file: HashedFile): Promise<boolean> {
-    const path = paths.publishedFile(projectId, file.sha256);
+  async function upload(file: Upload): Promise<boolean> {
+    const { path } = file;
     const stored = await store.stat(path);
     let offset = stored?.receivedBytes ?? 0;
     let complete = stored?.complete ?? false;
     advance(offset);
 
     while (!complete) {
-      const part = await buffer(
-        createReadStream(file.location, { start: offset, end: offset + MAX_APPEND_BYTES - 1 }),
-      );
+      const part = await file.read(offset, offset + MAX_APPEND_BYTES);
       const result = await store.append(path, file, offset, part);
       complete = result.status === "complete";
       const reached = result.status === "partial" ? result.receivedBytes : offset;

@@ -4,6 +4,7 @@ import pMap from "p-map";
 import { checkProject, readFieldedProject, type Project } from "@/lib/engine";
 import { paths } from "@/lib/protocol/paths";
 import { archivedContent, restoreArchive } from "@/server/archive";
+import { createListLoader } from "@/server/list-files";
 
 import type { Host } from "../connection";
 
@@ -42,7 +43,13 @@ export async function archivedQuestionnaires(
     .orderBy("archive.archivedAt", "desc")
     .get();
   const read = (copy: QueryDocumentSnapshot) => readCopy(host, projectId, copy);
-  return (await pMap(copies.docs, read, { concurrency: 10 })).flat();
+  const versions = (await pMap(copies.docs, read, { concurrency: 10 })).flat();
+  const withLists = createListLoader(host.db, projectId);
+  const load = async (copy: ArchivedQuestionnaire) => ({
+    ...copy,
+    project: await withLists(copy.project),
+  });
+  return pMap(versions, load, { concurrency: 2 });
 }
 
 export async function hasInterviews(

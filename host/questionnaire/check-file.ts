@@ -4,6 +4,7 @@ import { checkProject, type Problem, type Project } from "@/lib/engine";
 import { isRecord } from "@/lib/engine/records";
 
 import { HostError } from "../host-error";
+import { readLocalLists, type LocalLists } from "../lists/local-lists";
 import { note } from "../terminal/output";
 import { unsupportedFiles } from "./device-support";
 import { findLocalFiles } from "./local-files";
@@ -11,8 +12,10 @@ import { readQuestionnaire } from "./read-questionnaire";
 
 export interface SoundFile {
   readonly definition: unknown;
+  /** With the rows of its lists from files. */
   readonly project: Project;
   readonly folder: string;
+  readonly lists?: LocalLists;
 }
 
 /** Replaces what the file says. An XLSForm may say nothing, which matters only for publishing. */
@@ -33,6 +36,15 @@ const lineAt = (place: string, severity: Line["severity"], message: string): Lin
 const isError = ({ severity }: Line) => severity === "error";
 const textsOf = (lines: readonly Line[]) => lines.map(({ text }) => text);
 
+/** Codes and attributes can be checked only once the questionnaire has said where its lists are. */
+async function checkWithLists(definition: unknown, folder: string) {
+  const options = { reportUnknownKeys: true };
+  const checked = checkProject(definition, options);
+  const lists = checked.ok ? await readLocalLists(checked.project, folder) : undefined;
+  if (!lists?.listRows) return { checked };
+  return { checked: checkProject(definition, { ...options, listRows: lists.listRows }), lists };
+}
+
 async function checkDefinition(file: string, owner?: Owner) {
   const { findings, cellAt, definition: written } = await readQuestionnaire(file);
   const { licensee, company } = owner ?? {};
@@ -46,7 +58,7 @@ async function checkDefinition(file: string, owner?: Owner) {
 
   const ofReading = findings.map(({ place, severity, cause }) => lineAt(place, severity, cause));
   if (ofReading.some(isError)) return { definition, ofReading, lines: ofReading };
-  const checked = checkProject(definition, { reportUnknownKeys: true });
+  const { checked, lists } = await checkWithLists(definition, path.dirname(file));
   const problems = checked.problems.map(({ severity, message, place, path: keys }) => {
     if (cellAt && place in ANY_OWNER && /missing/.test(message))
       return lineAt(
@@ -63,6 +75,7 @@ async function checkDefinition(file: string, owner?: Owner) {
   });
   return {
     definition,
+    lists,
     ofReading,
     lines: [...ofReading, ...problems],
     project: checked.ok ? checked.project : undefined,
@@ -75,7 +88,7 @@ export async function checkFile(
   owner?: Owner,
 ): Promise<{ lines: string[]; sound?: SoundFile }> {
   try {
-    const { definition, project, lines: found } = await checkDefinition(file, owner);
+    const { definition, project, lists, lines: found } = await checkDefinition(file, owner);
     if (!project) return { lines: textsOf(found) };
     const folder = path.dirname(file);
     const stimuli = [
@@ -87,7 +100,7 @@ export async function checkFile(
       ...stimuli.map(({ severity, message }) => lineAt(file, severity, message)),
     ];
     const lines = textsOf(all);
-    return all.some(isError) ? { lines } : { lines, sound: { definition, project, folder } };
+    return all.some(isError) ? { lines } : { lines, sound: { definition, project, folder, lists } };
   } catch (error) {
     if (error instanceof HostError) return { lines: [error.message] };
     throw error;
@@ -104,8 +117,8 @@ export async function requireSound(file: string, owner?: Owner): Promise<SoundFi
 
 /** For commands that only run the questionnaire. It prints what a conversion changed, and no other warning. */
 export async function readProject(file: string, owner?: Owner): Promise<SoundFile> {
-  const { definition, project, ofReading, lines } = await checkDefinition(file, owner);
+  const { definition, project, lists, ofReading, lines } = await checkDefinition(file, owner);
   if (!project) throw new HostError(textsOf(lines.filter(isError)).join("\n"));
   for (const { text } of ofReading) note(text);
-  return { definition, project, folder: path.dirname(file) };
+  return { definition, project, folder: path.dirname(file), lists };
 }

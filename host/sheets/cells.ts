@@ -15,8 +15,7 @@ export function cellText(cell: Cell = ""): string {
 
 export const isEmptyCell = (cell: Cell) => typeof cell === "string" && cellText(cell) === "";
 
-/** Names of columns and sheets are compared in this form: "Last visit " equals "last_visit". */
-export const headerKey = (name: string) => name.toLowerCase().replace(/[\s_-]+/g, "");
+export { headerKey } from "@/lib/engine/lists/attributes";
 
 /** "A" for 0, "AA" for 26. */
 export function columnLetters(index: number): string {

@@ -8,6 +8,8 @@ const pattern = (decimal: string, thousands: string) =>
     "i",
   );
 const PATTERNS = { ".": pattern(".", ","), ",": pattern(",", ".") };
+/** A spreadsheet saves a price in a CSV file as it shows it, with its currency sign. */
+const CURRENCY_SIGN = /^\p{Sc}\s*|\s*\p{Sc}$/u;
 const MARKS = [".", ","] as const;
 
 export interface NumberReading {
@@ -17,7 +19,7 @@ export interface NumberReading {
 
 /** What the text means with a decimal point and with a decimal comma. "1,234" has two readings. */
 export function numberReadings(text: string): NumberReading[] {
-  const written = withLatinDigits(text);
+  const written = withLatinDigits(text).replace(CURRENCY_SIGN, "");
   return MARKS.filter((mark) => PATTERNS[mark].test(written)).map((mark) => {
     const digits = written.replace(mark === "." ? /[,\s'’]/g : /[.\s'’]/g, "");
     return { mark, value: Number(digits.replace(",", ".")) };

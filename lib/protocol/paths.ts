@@ -39,6 +39,10 @@ export const paths = {
     `projects/${projectId}/interviews/${interviewId}/media/${mediaId}`,
 
   publishedFile: (projectId: string, sha256: string) => `projects/${projectId}/files/${sha256}`,
+  // The export needs a project's lists also after the project was deleted in the console.
+  sharedList: (projectId: string, sha256: string) => `listFiles/${projectId}/sharedLists/${sha256}`,
+  assignedList: (projectId: string, sha256: string) =>
+    `listFiles/${projectId}/assignedLists/${sha256}`,
   filmShapes: (projectId: string) => `projects/${projectId}/fileFacts/filmShapes`,
   uploadedFiles: (userId: string) => `users/${userId}/uploads`,
   interviewParts: (userId: string, interviewId: string) =>

@@ -1,10 +1,13 @@
 import pLimit from "p-limit";
 
 import type { AccountScope } from "@/lib/db/account-scope";
+import { createListRepository } from "@/lib/db/list.repository";
 import { createProjectCardRepository } from "@/lib/db/project-card.repository";
 import type { DownloadedVersion, ProjectCard } from "@/lib/db/project.types";
 import { createVersionRepository } from "@/lib/db/version.repository";
 import { createSignal } from "@/utils/signal";
+
+import { createListOpener } from "./open-lists";
 
 export type ProjectService = ReturnType<typeof createProjectService>;
 
@@ -21,7 +24,7 @@ export function createProjectService(scope: AccountScope) {
   const inTurn = pLimit(1);
   let stored = new Map<string, ProjectCard>();
   let allReadable = false;
-  let lastOpened: { id: string; version?: DownloadedVersion } | undefined;
+  let lastOpened: { id: string; withLists?: ReturnType<typeof createListOpener> } | undefined;
 
   function publish() {
     cards.set([...stored.values()].filter(({ removed }) => !removed));
@@ -49,6 +52,12 @@ export function createProjectService(scope: AccountScope) {
   async function forgetSource(versionId: string) {
     const owner = cards.get().find(({ snapshot }) => snapshot?.id === versionId);
     if (owner) await changeCard(owner.id, (card) => card && { ...card, source: undefined });
+  }
+
+  async function readVersion(id: string): Promise<DownloadedVersion> {
+    const version = await versions.read(id);
+    if (!version) throw new Error(`The questionnaire ${id} cannot be read`);
+    return version;
   }
 
   return {
@@ -90,17 +99,17 @@ export function createProjectService(scope: AccountScope) {
           card && { ...card, unreadNotes: card.unreadNotes?.filter(({ at }) => at !== noteAt) },
       ),
 
-    /** The same object comes back while the id stays the same, so the engine's caches hold. */
-    async openVersion(id: string): Promise<DownloadedVersion> {
+    /** The same object comes back while the ids stay the same, so the engine's caches hold. */
+    async openVersion(id: string, assignmentId?: string): Promise<DownloadedVersion> {
       const opening = lastOpened?.id === id ? lastOpened : { id };
       lastOpened = opening;
-      const version = opening.version ?? (await versions.read(id));
-      if (!version) {
+      try {
+        opening.withLists ??= createListOpener(createListRepository(scope), await readVersion(id));
+        return await opening.withLists(assignmentId);
+      } catch (error) {
         await forgetSource(id);
-        throw new Error(`The questionnaire ${id} cannot be read`);
+        throw error;
       }
-      opening.version = version;
-      return version;
     },
 
     /**

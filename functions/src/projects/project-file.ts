@@ -13,16 +13,21 @@ import { parseRequest, refusal } from "../refuse";
 const querySchema = z.object({ projectId: documentIdSchema, sha256: sha256Schema });
 const store = createChunkStore(db);
 
-/** Serves one part of a picture, sound, video or font that the host published. */
+async function findFile(projectId: string, sha256: string) {
+  const at = async (path: string) => ({ path, file: await store.stat(path) });
+  const stimulus = await at(paths.publishedFile(projectId, sha256));
+  return stimulus.file ? stimulus : at(paths.sharedList(projectId, sha256));
+}
+
+/** Serves one part of a picture, sound, video, font or shared list that the host published. */
 export const projectFile = onCallerRequest(
   // Each request holds a few copies of its 4 MiB part.
   { memory: "1GiB", concurrency: 20, maxInstances: 20, timeoutSeconds: 60 },
   async (caller, request, response) => {
     const { projectId, sha256 } = parseRequest(querySchema, request.query);
-    const path = paths.publishedFile(projectId, sha256);
-    const [[project], file] = await Promise.all([
+    const [[project], { path, file }] = await Promise.all([
       db.getAll(db.doc(paths.project(projectId)), { fieldMask: ACCESS_FIELDS }),
-      store.stat(path),
+      findFile(projectId, sha256),
     ]);
     if (!isAssigned(caller, project?.data() ?? {}) || !file?.complete) {
       throw refusal({ reason: "not-found" });

@@ -1,4 +1,5 @@
 import type { MediaFile } from "@/lib/db/interview.types";
+import { LIST_PREFIX } from "@/lib/db/list.repository";
 import type { DownloadedVersion } from "@/lib/db/project.types";
 import { ADTS_CONTENT_TYPE } from "@/lib/device/adts";
 import type { FileStore } from "@/lib/device/file-store.types";
@@ -23,10 +24,8 @@ async function openEach<Item, Opened>(
 }
 
 export function openStimuli(files: FileStore, version: DownloadedVersion): Promise<Stimuli> {
-  return openEach(Object.entries(version.files), async ([ref, path]) => [
-    ref,
-    await files.uri(path),
-  ]);
+  const stimuli = Object.entries(version.files).filter(([ref]) => !ref.startsWith(LIST_PREFIX));
+  return openEach(stimuli, async ([ref, path]) => [ref, await files.uri(path)]);
 }
 
 export function filmShapesByUri({ filmShapes = {} }: DownloadedVersion, stimuli: Stimuli) {

@@ -1,4 +1,5 @@
 import type { AccountScope } from "@/lib/db/account-scope";
+import { createListRepository } from "@/lib/db/list.repository";
 import { createVersionRepository } from "@/lib/db/version.repository";
 import { createStimulusRepository } from "@/lib/db/stimulus.repository";
 
@@ -12,7 +13,7 @@ interface CleanUpContext {
 }
 
 /**
- * Removes the versions and stimuli that nothing points to. An unreadable record might point to any
+ * Removes the versions, stimuli and lists that nothing points to. An unreadable record might point to any
  * of them, so nothing is removed while there is one.
  */
 export async function cleanUp({ scope, projects, work }: CleanUpContext): Promise<void> {
@@ -34,4 +35,5 @@ export async function cleanUp({ scope, projects, work }: CleanUpContext): Promis
   if (fileLists.includes(null)) return;
   const pathsInUse = fileLists.flatMap((paths) => Object.values(paths ?? {}));
   await createStimulusRepository(scope).removeAllBut(pathsInUse);
+  await createListRepository(scope).removeAllBut(pathsInUse);
 }

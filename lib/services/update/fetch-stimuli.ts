@@ -4,12 +4,15 @@ import type { AccountBackend } from "@/lib/api/account-backend";
 import { Failure, toFailure, type FailureReason } from "@/lib/api/failure";
 import { isWebAddress, publishedSource, webSource, type FileSource } from "@/lib/api/file-source";
 import type { AccountScope } from "@/lib/db/account-scope";
+import { createListRepository, LIST_PREFIX } from "@/lib/db/list.repository";
 import type { FileTrouble, ProjectProblem } from "@/lib/db/project.types";
 import { createStimulusRepository } from "@/lib/db/stimulus.repository";
 import { referencedFiles, type Project, type ReferencedFile } from "@/lib/engine";
+import { fileListsOf } from "@/lib/engine/lists/file-lists";
 
 import { downloadFile, downloadKey, refuseOversize, type Download } from "./download-file";
 import { createDownloadMeter, type DownloadMeter } from "./download-meter";
+import { createListPlanner, type ListDownload } from "./list-downloads";
 import { createRetrying } from "./retries";
 
 const DOWNLOADS_AT_ONCE = 8;
@@ -32,7 +35,9 @@ export interface Stimuli {
   problem: ProjectProblem | null;
 }
 
-type Missing = ReferencedFile & Download & { readonly receivedBytes: number };
+type Needed = Pick<ReferencedFile, "ref"> &
+  Partial<Pick<ReferencedFile, "role"> & Pick<ListDownload, "unpack">>;
+type Missing = Needed & Download & { readonly receivedBytes: number };
 
 function problemOf(ref: string, { kind, reason }: Failure): ProjectProblem {
   if (kind === "device") return { kind: "not-saved" };
@@ -48,6 +53,7 @@ export function createStimulusFetcher(
 ) {
   const { files } = scope;
   const stimuli = createStimulusRepository(scope);
+  const planList = createListPlanner(createListRepository(scope), backend);
   const retrying = createRetrying(signal, backend.deadlineMs);
   const [checks, downloads] = [pLimit(CHECKS_AT_ONCE), pLimit(DOWNLOADS_AT_ONCE)];
   const started = new Map<string, Promise<string>>();
@@ -105,7 +111,7 @@ export function createStimulusFetcher(
     const wanted: string[] = [];
 
     /** One file's failure stops no other: whatever arrives is kept for the next update. */
-    async function forAll<File extends ReferencedFile>(
+    async function forAll<File extends Needed>(
       list: readonly File[],
       work: (file: File) => Promise<void>,
     ) {
@@ -118,18 +124,29 @@ export function createStimulusFetcher(
       });
     }
 
-    await forAll(referencedFiles(project), (file) =>
+    async function keep({ ref, unpack }: Needed, path: string) {
+      if (unpack) await unpack(path);
+      else result.paths.set(ref, path);
+    }
+
+    const look = (file: Needed, source: FileSource) =>
       checks(async () => {
-        const source = sourceOf(project, file.ref);
         const facts = await describe(source);
         const key = downloadKey({ source, facts });
         const path = facts.version && (await stimuli.find(key, facts.sizeBytes));
         wanted.push(key);
-        if (path) return void result.paths.set(file.ref, path);
+        if (path) return keep(file, path);
         const receivedBytes = (await files.size(stimuli.partialPath(key))) ?? 0;
         missing.push({ ...file, source, facts, receivedBytes });
-      }),
-    );
+      });
+
+    await forAll(referencedFiles(project), async (file) => look(file, sourceOf(project, file.ref)));
+    const lists = fileListsOf(project).map(([name, list]) => ({ ref: list.file, name, list }));
+    await forAll(lists, async ({ name, list }) => {
+      const { path, lacking } = await planList(project, name, list);
+      result.paths.set(LIST_PREFIX + name, path);
+      await forAll(lacking, (rows) => look(rows, rows.source));
+    });
     if (result.problem) return result;
 
     const missingBytes = missing.length > 0 ? await reserveRoom(missing) : 0;
@@ -144,11 +161,15 @@ export function createStimulusFetcher(
     });
     const meter = createDownloadMeter(expected, () => onProgress(meter));
     if (missing.length > 0) onProgress(meter);
-    await forAll(missing, (file) =>
-      download(file, meter)
-        .then((path) => void result.paths.set(file.ref, path))
-        .finally(() => meter.end(file.ref, result.paths.has(file.ref))),
-    );
+    await forAll(missing, async (file) => {
+      let hasArrived = false;
+      try {
+        await keep(file, await download(file, meter));
+        hasArrived = true;
+      } finally {
+        meter.end(file.ref, hasArrived);
+      }
+    });
     return result;
   };
 }
