@@ -4,7 +4,7 @@ import { RefreshControl } from "react-native";
 import { FieldworkSummary } from "@/components/projects/fieldwork-summary";
 import { ProjectListCard } from "@/components/projects/project-list-card";
 import { SignOutDialog } from "@/components/projects/sign-out-dialog";
-import { UnseenChanges } from "@/components/projects/unseen-changes";
+import { ChangesBanner, ChangesSheet } from "@/components/projects/unseen-changes";
 import { UpdateSheet } from "@/components/projects/update-sheet";
 import { CardList } from "@/components/shared/card-list";
 import { Lark } from "@/components/shared/lark";
@@ -39,7 +39,7 @@ export default function ProjectsScreen({ navigation }: ScreenProps<"Projects">) 
   const now = useNow();
   const session = useAppSelector(selectSession);
   const projects = useAppSelector(selectProjects);
-  const [shown, setShown] = useState<"update" | "sign-out" | null>(null);
+  const [shown, setShown] = useState<"update" | "changes" | "sign-out" | null>(null);
   if (!session) return null;
 
   const open = (projectId: string) => navigation.navigate("Project", { projectId });
@@ -83,7 +83,7 @@ export default function ProjectsScreen({ navigation }: ScreenProps<"Projects">) 
             <LapsedSignIn />
             {projects.length > 0 && <FieldworkSummary />}
             <SyncBanner />
-            <UnseenChanges hidden={shown === "update"} />
+            {shown !== "update" && <ChangesBanner onPress={() => setShown("changes")} />}
           </>
         }
         empty={
@@ -97,6 +97,7 @@ export default function ProjectsScreen({ navigation }: ScreenProps<"Projects">) 
         }
       />
       <UpdateSheet visible={shown === "update"} onClose={() => setShown(null)} />
+      <ChangesSheet visible={shown === "changes"} onClose={() => setShown(null)} />
       <SignOutDialog
         visible={shown === "sign-out"}
         userName={session.userName}

@@ -15,49 +15,60 @@ import { markChangesSeen } from "@/store/projects.thunks";
 
 import { UpdateRows } from "./update-row";
 
-/** A banner that reports changes to projects until the interviewer has looked at them. */
-export function UnseenChanges({ hidden }: { readonly hidden: boolean }) {
-  const dispatch = useAppDispatch();
-  const { ink, fill } = useTheme().colors.info;
+function useUnseenChanges(): ProjectUpdate[] {
   const unsent = useAppSelector(selectUnsent);
-  const changes = useAppSelector(selectUnseen).map((card) => rowOf(card, unsent));
-  const [open, setOpen] = useState(false);
+  return useAppSelector(selectUnseen).map((card) => rowOf(card, unsent));
+}
+
+/** Reports changes to projects until the interviewer has looked at them. */
+export function ChangesBanner({ onPress }: { readonly onPress: () => void }) {
+  const { ink, fill } = useTheme().colors.info;
+  const changes = useUnseenChanges();
+  if (changes.length === 0) return null;
+  return (
+    <Touchable onPress={onPress} style={[styles.banner, { backgroundColor: fill }]}>
+      <View style={styles.icon}>
+        <Icon name="cloud-download-outline" color={ink} />
+      </View>
+      <View style={styles.words}>
+        <Text variant="label" color={ink}>
+          {wording.banner}
+        </Text>
+        <Text variant="caption" color={ink}>
+          {describeChanges(changes)}
+        </Text>
+      </View>
+      <Icon name="chevron-forward" size={iconSize.small} color={ink} />
+    </Touchable>
+  );
+}
+
+interface ChangesSheetProps {
+  readonly visible: boolean;
+  readonly onClose: () => void;
+}
+
+export function ChangesSheet({ visible, onClose }: ChangesSheetProps) {
+  const dispatch = useAppDispatch();
+  const changes = useUnseenChanges();
   // The sheet keeps its rows while it slides away.
   const [seen, setSeen] = useState<readonly ProjectUpdate[]>([]);
 
   function close() {
     setSeen(changes);
-    setOpen(false);
+    onClose();
     void dispatch(markChangesSeen());
   }
 
   return (
-    <>
-      {changes.length > 0 && !hidden && (
-        <Touchable onPress={() => setOpen(true)} style={[styles.banner, { backgroundColor: fill }]}>
-          <View style={styles.icon}>
-            <Icon name="cloud-download-outline" color={ink} />
-          </View>
-          <View style={styles.words}>
-            <Text variant="label" color={ink}>
-              {updateWording.news({ changes: describeChanges(changes) })}
-            </Text>
-            <Text variant="caption" color={ink}>
-              {wording.open}
-            </Text>
-          </View>
-          <Icon name="chevron-forward" size={iconSize.small} color={ink} />
-        </Touchable>
-      )}
-      <Sheet
-        visible={open}
-        title={wording.title}
-        onClose={close}
-        footer={<Button label={updateWording.done} onPress={close} />}
-      >
-        <UpdateRows projects={open ? changes : seen} />
-      </Sheet>
-    </>
+    <Sheet
+      visible={visible}
+      title={wording.title}
+      onClose={close}
+      footer={<Button label={updateWording.done} onPress={close} />}
+    >
+      <UpdateRows projects={visible ? changes : seen} />
+    </Sheet>
   );
 }
 

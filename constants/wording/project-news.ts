@@ -8,12 +8,12 @@ export const newsWording = defineWording({
     fr: "Ce qui a changé",
     ar: "ما الذي تغيّر",
   },
-  open: {
-    en: "See what has changed",
-    de: "Änderungen ansehen",
-    es: "Ver qué ha cambiado",
-    fr: "Voir ce qui a changé",
-    ar: "اطّلع على التغييرات",
+  banner: {
+    en: "Your projects have changed",
+    de: "Ihre Projekte haben sich geändert",
+    es: "Sus proyectos han cambiado",
+    fr: "Vos projets ont changé",
+    ar: "تغيّرت مشاريعك",
   },
   note: {
     en: "Your host’s note on version {version}",

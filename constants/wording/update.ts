@@ -103,13 +103,6 @@ export const updateWording = defineWording({
     fr: "Contactez le responsable du projet, puis actualisez à nouveau.",
     ar: "راجع مسؤول المشروع ثم حدّث مجددًا.",
   },
-  news: {
-    en: "Projects: {changes}",
-    de: "Projekte: {changes}",
-    es: "Proyectos: {changes}",
-    fr: "Projets : {changes}",
-    ar: "المشاريع: {changes}",
-  },
   done: { en: "Done", de: "Fertig", es: "Listo", fr: "Terminé", ar: "تم" },
 });
 
