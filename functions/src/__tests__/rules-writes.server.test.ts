@@ -35,6 +35,20 @@ describe("an interview's shape", () => {
     expect(await ownerWrites(`${PATH}/media/m1`, media)).toBe(true);
   });
 
+  test("a location and an audit are maps, and an audit's file is its owner's alone", async () => {
+    const path = "projects/survey/interviews/audited";
+    for (const wrong of [{ location: "ab" }, { audit: [] }]) {
+      expect(await ownerWrites(path, interviewBy("owner", "audited", wrong))).toBe(false);
+    }
+    expect(await ownerWrites(path, interviewBy("owner", "audited", LATER_FIELDS))).toBe(true);
+
+    const fileBy = (user) => ({ ...mediaBy(user, "audited", "m1"), questionId: "" });
+    expect(
+      await isAllowed(setDoc(doc(world.as.colleague, `${path}/media/m1`), fileBy("colleague"))),
+    ).toBe(false);
+    expect(await ownerWrites(`${path}/media/m1`, fileBy("owner"))).toBe(true);
+  });
+
   test("an interview that lacks any field of the first release is refused", async () => {
     const whole = interviewBy("owner", "lacking");
     for (const field of Object.keys(whole)) {

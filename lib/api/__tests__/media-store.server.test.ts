@@ -2,6 +2,7 @@ import { createHash } from "node:crypto";
 import { readFileSync } from "node:fs";
 
 import { fakeMediaStore } from "@/dev/fake-media-store";
+import { silentAdts } from "@/dev/stand-ins/node-sensors";
 import { createAgency } from "@/e2e/support/agency";
 import { addUser } from "@/host/users/user-accounts";
 import { photoBytes, storeInterview } from "@/lib/db/__tests__/interview-fixtures";
@@ -103,6 +104,14 @@ describe("uploadMedia", () => {
     const replies = [fetchAs(anna, remoteUrl), fetchAs(colleague, remoteUrl), fetch(remoteUrl)];
     expect((await Promise.all(replies)).map(({ status }) => status)).toEqual([200, 404, 401]);
     await colleague.close();
+  });
+
+  it("takes an ADTS recording that was cut short, but only from its owner", async () => {
+    const recording = { ...(await announcedPhoto(anna)), bytes: silentAdts(2000).subarray(0, -3) };
+    const adts = { contentType: "audio/aac" };
+    expect(await post(demo, recording, adts)).toBe("not-found");
+    expect(await post(anna, { ...recording, bytes: photoBytes(900) }, adts)).toBe("file-kind");
+    expect(await post(anna, recording, adts)).toBe("complete");
   });
 
   it("refuses a wrong size, kind, id or checksum, and never replaces a stored file", async () => {
