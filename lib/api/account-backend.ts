@@ -39,8 +39,6 @@ export interface AccountBackend {
    * `work` runs a second time if the server turned the token down.
    */
   request<T>(work: (attempt: SignedAttempt) => Promise<T>, options?: DeadlineOptions): Promise<T>;
-  /** The smallest signed call that there is. It has no deadline of its own. */
-  ping(): Promise<unknown>;
   signIn(customToken: string): Promise<void>;
   /** Sets how the account signs in to the server without asking for its password. */
   renewWith(renewal: Renewal): void;
@@ -131,7 +129,6 @@ export function openAccountBackend(settings: BackendSettings, userId: string): A
     lapsed,
     disabled,
     functions,
-    ping,
     functionUrl: (name) => functionUrl(settings, name),
 
     request: (work, options) =>

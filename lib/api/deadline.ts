@@ -58,22 +58,3 @@ export function pause(ms: number, signal: AbortSignal): Promise<void> {
     });
   return withDeadline(wait, { signal });
 }
-
-/**
- * Firestore reports no progress, and one large document can outlast the deadline on a slow link.
- * This gives it a third of a deadline more, up to `pings` times, while a tiny request gets through.
- */
-export function extendWhileReachable(
-  server: { readonly deadlineMs: number; ping(): Promise<unknown> },
-  { signal, keepAlive }: Attempt,
-  pings: number,
-): void {
-  async function extend() {
-    for (let sent = 0; sent < pings; sent++) {
-      await pause(server.deadlineMs / 3, signal);
-      await server.ping();
-      if (!signal.aborted) keepAlive();
-    }
-  }
-  extend().catch(() => undefined);
-}
