@@ -8,7 +8,6 @@ import {
   capturedFiles,
   expectSoundOnBothSizes,
   killAndResume,
-  openReview,
   sendAndRead,
   startOffline,
   TONE_HZ,
@@ -96,8 +95,10 @@ test("a take and an audit that were killed, the location and a signature reach t
   await expect(page.getByText("What you said is kept")).toBeVisible();
   await app.button("Finish").tap();
   await sendAndRead({ app, agency }, project);
-  await openReview(page, app, project);
-  await expect(page.getByText("52.51630°")).toBeVisible();
+  await app.projectCard(project).tap();
+  await app.button("Interviews").tap();
+  await page.getByRole("button", { name: /^Review.*, Sent/ }).tap();
+  await expect(page.getByText("52.5163°")).toBeVisible();
   await expect(page.getByRole("img", { name: "Signature" })).toBeVisible();
   await expect(app.button("Play"), "the audit has no player").toHaveCount(1);
 

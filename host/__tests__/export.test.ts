@@ -241,7 +241,7 @@ test("every answer of every type in the samples reaches a column", async () => {
       for (const { type } of filled) typesSeen.add(type);
     }
   }
-  expect([...typesSeen]).toEqual(expect.arrayContaining(QUESTION_TYPE_NAMES));
+  expect(QUESTION_TYPE_NAMES.filter((type) => !typesSeen.has(type))).toEqual([]);
 });
 
 test("a failed export leaves the one before it as it was", async () => {

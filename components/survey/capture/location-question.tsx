@@ -14,9 +14,6 @@ import { LocationSearch } from "./location-search";
 import { PermissionNotice } from "./permission-notice";
 import { usePermission } from "./use-permission";
 
-/** About a metre. */
-const DECIMALS = 5;
-
 export function LocationInput({ question, actions }: InputProps<"location">) {
   const phrases = usePhrases();
   const { denied } = usePermission(useDevice().locator.permission);
@@ -99,10 +96,7 @@ export function LocationReview({ question, value }: ReviewProps<"location">) {
             <Text variant="caption" muted>
               {phrases(axis)}
             </Text>
-            <Text
-              variant="strong"
-              tabular
-            >{`${formatNumber(value[axis], language, DECIMALS)}°`}</Text>
+            <Text variant="strong" tabular>{`${formatNumber(value[axis], language)}°`}</Text>
           </View>
         ))}
       </View>

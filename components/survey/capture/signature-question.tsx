@@ -5,7 +5,7 @@ import { clamp } from "@/components/gestures/geometry";
 import { Button, Notice, Pill } from "@/components/ui";
 import { fixedColors } from "@/constants/palettes";
 import { maxWidth, radius, space, stroke } from "@/constants/tokens";
-import { useMediaFile, usePhrases, useRoom } from "@/contexts/survey-context";
+import { useMediaFile, usePhrases, useRoom, type Room } from "@/contexts/survey-context";
 import { useTheme } from "@/contexts/theme-context";
 
 import type { InputProps, ReviewProps } from "../question.types";
@@ -19,6 +19,14 @@ const BUTTONS_HEIGHT = 88;
 /** With this much room beside the pad, as on a phone held sideways, the buttons stand there. */
 const BUTTONS_WIDTH = 200;
 
+/** The widest pad that leaves room for the buttons, either under it or beside it. */
+function padWidth({ width, height }: Room): number {
+  const above = (height - BUTTONS_HEIGHT) * SHAPE;
+  const beside = Math.min(height * SHAPE, width - BUTTONS_WIDTH);
+  const widest = clamp(Math.max(above, beside), Math.min(NARROWEST_PAD, width), width);
+  return Math.floor(widest / SHAPE) * SHAPE;
+}
+
 export function SignatureInput({ question, actions }: InputProps<"signature">) {
   const phrases = usePhrases();
   const { colors } = useTheme();
@@ -26,14 +34,7 @@ export function SignatureInput({ question, actions }: InputProps<"signature">) {
   const { strokes, setStrokes, pictureRef, failed } = useSignature({ question, actions });
   const shown = question.missing ? [] : strokes;
   const signed = isSignature(shown) && !failed;
-  const width =
-    Math.floor(
-      clamp(
-        (room.height - BUTTONS_HEIGHT) * SHAPE,
-        Math.min(NARROWEST_PAD, room.width),
-        room.width,
-      ) / SHAPE,
-    ) * SHAPE;
+  const width = padWidth(room);
   const beside = room.width - width >= BUTTONS_WIDTH;
   const unsignedEdge = question.error ? colors.danger.ink : colors.controlOutline;
   const button = { compact: true, disabled: shown.length === 0, style: styles.button };
