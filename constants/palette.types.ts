@@ -40,4 +40,7 @@ export interface Palette extends Readonly<Record<Tone, ToneColors>> {
   readonly controlOutline: string;
   /** The empty part of a bar or a slider. */
   readonly track: string;
+
+  /** For the runner's header and footer, where a project's background is too strong to read on. */
+  readonly bars?: Palette;
 }

@@ -10,7 +10,7 @@ extend([a11yPlugin, mixPlugin]);
 // A little over WCAG's 4.5 and 3, because checkers round differently.
 const TEXT_CONTRAST = 4.6;
 const CONTROL_CONTRAST = 3.1;
-// A mid-tone page leaves no room for tints and muted text, so it is moved towards its own end.
+// A page with less contrast than this leaves no room for tints and muted text.
 const PAGE_CONTRAST = 10;
 const SURFACE_CONTRAST = 8;
 const LIGHTNESS_STEP = 1;
@@ -19,8 +19,8 @@ const LEAST_TINT_SATURATION = 40;
 const { black, white } = fixedColors;
 
 interface ProjectColors {
-  readonly primaryColor: string;
-  readonly backgroundColor: string;
+  readonly primaryColor?: string;
+  readonly backgroundColor?: string;
 }
 
 function contrast(one: string, other: string): number {
@@ -46,20 +46,49 @@ function shade(color: string, lighter: boolean, others: readonly string[], ratio
   return candidate;
 }
 
-/** White labels look right on strong colours, so those are deepened a little to carry one. */
+/** Black or white has 4.5:1 on any colour, so the colour itself never has to change. */
 export function solidColors(color: string): Pick<Palette, "fill" | "onFill"> {
-  const onFill = contrast(white, color) >= 3.5 ? white : black;
-  return { fill: shade(color, onFill === black, [onFill], TEXT_CONTRAST), onFill };
+  return { fill: color, onFill: inkOn(color) };
 }
 
-/** Every role of the app's palette from a host's two colours, readable whatever they are. */
-export function projectPalette({ primaryColor, backgroundColor }: ProjectColors): Palette {
-  const primary = colord(primaryColor).alpha(1).toHex();
-  const background = colord(backgroundColor).alpha(1).toHex();
+const opaque = (color: string) => colord(color).alpha(1).toHex();
+
+/** Every role of the app's palette from a host's two colours. Both appear exactly as given. */
+export function projectPalette(colors: ProjectColors): Palette {
+  const primary = opaque(colors.primaryColor ?? lightPalette.fill);
+  const background = opaque(colors.backgroundColor ?? lightPalette.page);
   const ink = inkOn(background);
+  if (contrast(ink, background) >= PAGE_CONTRAST) return paletteOn(background, primary);
+
+  // A strong background fills the bars, and the questions stand on white between them. A primary
+  // colour such as white or yellow would be lost there, so the background's colour takes its part.
+  const page = paletteOn(
+    white,
+    contrast(primary, white) >= CONTROL_CONTRAST ? primary : background,
+  );
+  const outline =
+    [primary, white].find((color) => contrast(color, background) >= CONTROL_CONTRAST) ?? ink;
+  const bars: Palette = {
+    ...page,
+    ...solidColors(primary),
+    dark: ink === white,
+    page: background,
+    text: ink,
+    textMuted: ink,
+    link: ink,
+    accent: outline,
+    fillOutline: outline,
+    controlOutline: ink,
+    outline: background,
+    track: mix(background, inkOn(outline), 0.3),
+  };
+  return { ...page, bars };
+}
+
+function paletteOn(page: string, primary: string): Palette {
+  const ink = inkOn(page);
   const dark = ink === white;
 
-  const page = shade(background, !dark, [ink], PAGE_CONTRAST);
   // A brand colour close to the page would give tints that nobody can see.
   const dye = shade(primary, dark, [page], dark ? CONTROL_CONTRAST : 1.6);
   const underInk = (color: string) => shade(color, !dark, [ink], SURFACE_CONTRAST);

@@ -13,7 +13,7 @@ import { PinPad } from "./pin-pad";
 import { PinSheet } from "./pin-sheet";
 
 /** The only way out of a locked screen. */
-export function UnlockButton() {
+export function UnlockButton({ color }: { readonly color?: string }) {
   const { colors } = useTheme();
   const { lock } = useServices().account();
   const [step, setStep] = useState<"closed" | "asking" | "accepted">("closed");
@@ -42,7 +42,7 @@ export function UnlockButton() {
       <IconButton
         icon="lock-closed"
         label={wording.unlock}
-        color={colors.textMuted}
+        color={color ?? colors.textMuted}
         onPress={open}
       />
       <PinSheet

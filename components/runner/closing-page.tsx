@@ -12,6 +12,7 @@ import { useAnnouncement } from "@/hooks/use-announcement";
 import type { EndingView } from "@/lib/engine";
 import type { OpenedInterview } from "@/lib/services/interview/runner.types";
 
+import { useBarColors } from "./bar-colors";
 import { ClosingNote } from "./closing-note";
 import { RunnerHeader } from "./runner-header";
 import { SaveFailure } from "./save-failure";
@@ -36,6 +37,7 @@ export function ClosingPage(props: ClosingPageProps) {
   const { interview, ending, onNextInterview, onLeave, onDone } = props;
   const { live, practice } = interview;
   const { colors } = useTheme();
+  const bars = useBarColors();
   const phrases = usePhrases();
   const { side, isShort, insets } = useRunnerMargins();
   const locked = useLocked();
@@ -45,7 +47,10 @@ export function ClosingPage(props: ClosingPageProps) {
 
   return (
     <>
-      <RunnerHeader interview={interview} actions={locked && <UnlockButton />} />
+      <RunnerHeader
+        interview={interview}
+        actions={locked && <UnlockButton color={bars.textMuted} />}
+      />
       <ScrollView
         contentContainerStyle={[
           styles.page,

@@ -4,12 +4,12 @@ import { StyleSheet } from "react-native";
 import { ConfirmDialog, Icon, Text, Touchable } from "@/components/ui";
 import { iconSize, space, target } from "@/constants/tokens";
 import { usePhrases } from "@/contexts/survey-context";
-import { useTheme } from "@/contexts/theme-context";
 import { useForegroundChange } from "@/hooks/use-foreground-change";
 import { useSignal } from "@/hooks/use-signal";
 import type { AudioAudit } from "@/lib/services/evidence/audio-audit";
 import type { Evidence } from "@/lib/services/evidence/evidence";
 
+import { useBarColors } from "./bar-colors";
 import type { LiveProps } from "./use-live";
 
 /** Collects the location and the audit while it is mounted, and says that the audit may run. */
@@ -22,7 +22,7 @@ export function EvidenceNotice({ evidence, live }: LiveProps & { readonly eviden
 /** It looks the same whether or not this interview is recorded. A tap offers to withdraw consent. */
 function AuditNotice({ audit, live }: LiveProps & { readonly audit: AudioAudit }) {
   const phrases = usePhrases();
-  const { colors } = useTheme();
+  const colors = useBarColors();
   const consent = useSignal(audit.consent);
   // A page that turns by itself must wait for the answer to the dialog.
   useEffect(

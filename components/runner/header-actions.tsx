@@ -7,10 +7,10 @@ import { useLocking } from "@/components/lock/use-locking";
 import { Button, IconButton, PopupMenu, type IconName } from "@/components/ui";
 import { useLocked } from "@/contexts/locked-context";
 import { usePhrases } from "@/contexts/survey-context";
-import { useTheme } from "@/contexts/theme-context";
 import { useLayout } from "@/hooks/use-layout";
 import type { OpenedInterview } from "@/lib/services/interview/runner.types";
 
+import { OnBar, useBarColors } from "./bar-colors";
 import { BreakOffDialog } from "./break-off-dialog";
 import { LanguageSheet } from "./language-sheet";
 import { NoteSheet } from "./note-sheet";
@@ -26,6 +26,7 @@ export function HeaderActions({ interview, onPause }: HeaderActionsProps) {
   const { live, project } = interview;
   const { languages = [] } = project;
   const phrases = usePhrases();
+  const { text, textMuted } = useBarColors();
   const [opened, setOpened] = useState<"language" | "note" | "break-off" | null>(null);
   // A sheet over a stimulus that is shown only once would falsify it.
   const taken = useLive(live, isTaken);
@@ -48,11 +49,12 @@ export function HeaderActions({ interview, onPause }: HeaderActionsProps) {
         <Action icon="language" label={phrases("language")} onPress={() => open("language")} />
       )}
       {locked ? (
-        <UnlockButton />
+        <UnlockButton color={textMuted} />
       ) : (
         <>
           <Action icon="pause-circle-outline" label={phrases("pause")} onPress={onPause} />
           <PopupMenu
+            color={text}
             disabled={taken}
             label={phrases("interviewOptions")}
             items={[
@@ -97,10 +99,12 @@ interface ActionProps {
 }
 
 function Action({ icon, label, onPress }: ActionProps) {
-  const { colors } = useTheme();
+  const colors = useBarColors();
   const { isTablet, isShort } = useLayout();
   return isTablet && !isShort ? (
-    <Button compact variant="plain" icon={icon} label={label} onPress={onPress} />
+    <OnBar>
+      <Button compact variant="plain" icon={icon} label={label} onPress={onPress} />
+    </OnBar>
   ) : (
     <IconButton icon={icon} label={label} color={colors.link} onPress={() => onPress()} />
   );

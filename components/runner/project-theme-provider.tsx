@@ -2,7 +2,6 @@ import { StatusBar } from "expo-status-bar";
 import type { ReactNode } from "react";
 
 import { ThemeProvider } from "@/components/ui";
-import { lightPalette } from "@/constants/palettes";
 import { projectPalette } from "@/constants/project-palette";
 import {
   FilmShapesContext,
@@ -23,12 +22,8 @@ interface ProjectThemeProviderProps {
   readonly children: ReactNode;
 }
 
-function paletteOf({ primaryColor, backgroundColor }: Theme = {}) {
-  if (!primaryColor && !backgroundColor) return undefined;
-  return projectPalette({
-    primaryColor: primaryColor ?? lightPalette.fill,
-    backgroundColor: backgroundColor ?? lightPalette.page,
-  });
+function paletteOf(theme: Theme = {}) {
+  return theme.primaryColor || theme.backgroundColor ? projectPalette(theme) : undefined;
 }
 
 interface ProjectDesignProviderProps {

@@ -3,9 +3,9 @@ import { StyleSheet, View } from "react-native";
 import { Notice, Pill } from "@/components/ui";
 import { maxWidth, space, stroke } from "@/constants/tokens";
 import { usePhrases } from "@/contexts/survey-context";
-import { useTheme } from "@/contexts/theme-context";
 import { useLayout } from "@/hooks/use-layout";
 
+import { OnBar, useBarColors } from "./bar-colors";
 import { PageButtons } from "./page-buttons";
 import { SaveFailure } from "./save-failure";
 import { useLive, type LiveProps } from "./use-live";
@@ -15,7 +15,7 @@ import { useRunnerMargins } from "./use-runner-margins";
 const LAST_SECONDS = 5;
 
 export function RunnerFooter({ live }: LiveProps) {
-  const { colors } = useTheme();
+  const colors = useBarColors();
   const phrases = usePhrases();
   const { isLow } = useLayout();
   const { isShort, insets, contentWidth } = useRunnerMargins();
@@ -52,7 +52,11 @@ export function RunnerFooter({ live }: LiveProps) {
             />
           </View>
         )}
-        {!isShort && <PageButtons live={live} />}
+        {!isShort && (
+          <OnBar>
+            <PageButtons live={live} />
+          </OnBar>
+        )}
       </View>
     </View>
   );

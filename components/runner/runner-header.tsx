@@ -1,12 +1,13 @@
+import { StatusBar } from "expo-status-bar";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { Icon, Text } from "@/components/ui";
 import { iconSize, space, stroke, target } from "@/constants/tokens";
 import { usePhrases } from "@/contexts/survey-context";
-import { useTheme } from "@/contexts/theme-context";
 import type { OpenedInterview } from "@/lib/services/interview/runner.types";
 
+import { OnBar, useBarColors } from "./bar-colors";
 import { ProjectBrand } from "./project-brand";
 import { useRunnerMargins } from "./use-runner-margins";
 
@@ -19,24 +20,32 @@ interface RunnerHeaderProps {
 }
 
 export function RunnerHeader({ interview, actions, progress, buttons }: RunnerHeaderProps) {
-  const { colors } = useTheme();
+  const colors = useBarColors();
   const phrases = usePhrases();
   const { side, isShort, insets } = useRunnerMargins();
   return (
     <>
+      <StatusBar style={colors.dark ? "light" : "dark"} />
       <View
         style={[
           styles.header,
-          { paddingHorizontal: side, paddingTop: insets.top, borderColor: colors.outline },
+          { paddingHorizontal: side, paddingTop: insets.top },
+          { backgroundColor: colors.page, borderColor: colors.outline },
         ]}
       >
         <View style={[styles.bar, isShort ? styles.short : styles.roomy]}>
-          <ProjectBrand project={interview.project} />
-          {isShort && <View style={styles.beside}>{progress}</View>}
-          {isShort && buttons}
+          <OnBar>
+            <ProjectBrand project={interview.project} />
+            {isShort && <View style={styles.beside}>{progress}</View>}
+            {isShort && buttons}
+          </OnBar>
           <View style={styles.actions}>{actions}</View>
         </View>
-        {!isShort && <View style={styles.below}>{progress}</View>}
+        {!isShort && (
+          <View style={styles.below}>
+            <OnBar>{progress}</OnBar>
+          </View>
+        )}
       </View>
       {interview.practice && (
         <View

@@ -61,12 +61,14 @@ function Welcome(props: WelcomePageProps & { readonly onChooseLanguage: (code: s
     <View style={[styles.page, isShort && styles.sideBySide]}>
       <View style={[styles.greeting, isShort && styles.half]}>
         {logo && (
-          <Image
-            source={logo}
-            accessibilityLabel=""
-            contentFit="contain"
-            style={isTablet && !isShort ? styles.largeLogo : styles.logo}
-          />
+          <View style={colors.bars && [styles.plate, { backgroundColor: colors.bars.page }]}>
+            <Image
+              source={logo}
+              accessibilityLabel=""
+              contentFit="contain"
+              style={isTablet && !isShort ? styles.largeLogo : styles.logo}
+            />
+          </View>
         )}
         <Text variant="strong" muted center>
           {title}
@@ -117,6 +119,8 @@ const styles = StyleSheet.create({
   sideBySide: { flexDirection: "row" },
   half: { flex: 1 },
   greeting: { alignItems: "center", gap: space.md, width: "100%", maxWidth: maxWidth.sheet },
+  // A logo is drawn for the client's background, so it keeps that behind it.
+  plate: { padding: space.lg, borderRadius: radius.tile },
   logo: { width: 220, height: 72 },
   largeLogo: { width: 400, height: 140 },
   rule: {

@@ -15,14 +15,24 @@ interface EmptyStateProps {
   readonly tone?: Tone;
   /** A drawing in place of the icon. */
   readonly picture?: ReactNode;
+  /** With no icon and little space around it, for a low room. */
+  readonly compact?: boolean;
   /** What to do next: usually a Button. */
   readonly children?: ReactNode;
 }
 
-export function EmptyState({ title, message, icon, tone, picture, children }: EmptyStateProps) {
+export function EmptyState({
+  title,
+  message,
+  icon,
+  tone,
+  picture,
+  compact,
+  children,
+}: EmptyStateProps) {
   return (
-    <View style={styles.state}>
-      {picture ?? (icon && <IconBadge large icon={icon} tone={tone} />)}
+    <View style={[styles.state, compact && styles.compact]}>
+      {picture ?? (icon && !compact && <IconBadge large icon={icon} tone={tone} />)}
       <View style={styles.words}>
         <Text role="heading" variant="heading" center>
           {title}
@@ -48,5 +58,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.lg,
     paddingVertical: space.xxl,
   },
+  compact: { gap: space.md, paddingHorizontal: 0, paddingVertical: space.xs },
   words: { alignSelf: "stretch", gap: space.sm },
 });

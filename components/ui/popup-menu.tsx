@@ -24,6 +24,8 @@ interface PopupMenuProps {
   readonly items: readonly MenuItem[];
   readonly label?: string;
   readonly variant?: "plain" | "tonal";
+  /** Of the button's icon. */
+  readonly color?: string;
   readonly disabled?: boolean;
   /** How far the button is from the end of the screen, when the top bar has wide margins. */
   readonly endOffset?: number;
@@ -33,7 +35,7 @@ interface PopupMenuProps {
  * The button at the end of a top bar, and the menu that drops from it. Paper's own Menu measures
  * itself in a race with its closing animation and sometimes stays shut; this one measures nothing.
  */
-export function PopupMenu({ items, label, variant, disabled, endOffset }: PopupMenuProps) {
+export function PopupMenu({ items, label, variant, color, disabled, endOffset }: PopupMenuProps) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const [open, setOpen] = useState(false);
@@ -51,6 +53,7 @@ export function PopupMenu({ items, label, variant, disabled, endOffset }: PopupM
         icon="ellipsis-vertical"
         label={name}
         variant={variant}
+        color={color}
         disabled={disabled}
         aria-expanded={open}
         onPress={() => setOpen(true)}

@@ -84,6 +84,29 @@ describe("a project's palette", () => {
     );
   });
 
+  it("shows any two colours exactly, behind the logo and on Next, with readable bars", () => {
+    fc.assert(
+      fc.property(anyColor, anyColor, (primaryColor, backgroundColor) => {
+        const palette = projectPalette({ primaryColor, backgroundColor });
+        const bars = palette.bars ?? palette;
+        expect(bars).toMatchObject({ page: backgroundColor, fill: primaryColor });
+        expect(
+          unreadablePairs(bars).filter(
+            (pair) => /^\w+ #\w+ on (page|fill) /.test(pair) && !pair.startsWith("onSelected"),
+          ),
+        ).toEqual([]);
+      }),
+      {
+        seed: 11,
+        numRuns: 200,
+        examples: [
+          ["#ffffff", "#e60000"],
+          ["#002b49", "#0082c3"],
+        ],
+      },
+    );
+  });
+
   it("leaves colours that already work exactly as the host chose them", () => {
     expect(projectPalette({ primaryColor: "#0b4f9e", backgroundColor: "#f7f5ef" })).toMatchObject({
       dark: false,

@@ -77,6 +77,14 @@ describe("check", () => {
     ]);
   });
 
+  test.each([
+    [{ primaryColor: "#111111", backgroundColor: "#E60000" }, /backgroundColor: #E60000 .* header/],
+    [{ primaryColor: "#FFD400" }, /primaryColor: #FFD400 .* text is #\w{6} and marks #\w{6}/],
+  ])("says where a colour of %j is adjusted", async (theme, warning) => {
+    const { out, exitCode } = await run(["check", fileWith({ ...SURVEY, theme })]);
+    expect([exitCode, ...out.trim().split("\n")]).toEqual([0, expect.stringMatching(warning)]);
+  });
+
   test("passes a file as Windows editors save it, and names a wrong encoding", async () => {
     const text = JSON.stringify(SURVEY, null, 2);
     const windows = `\ufeff// Spring wave\n${text.replace(/\n}$/, ",\n}")}`.replaceAll(

@@ -6,6 +6,7 @@ import { isRecord } from "@/lib/engine/records";
 import { HostError } from "../host-error";
 import { readLocalLists, type LocalLists } from "../lists/local-lists";
 import { note } from "../terminal/output";
+import { adjustedColors } from "./adjusted-colors";
 import { unsupportedFiles } from "./device-support";
 import { findLocalFiles } from "./local-files";
 import { readQuestionnaire } from "./read-questionnaire";
@@ -91,13 +92,14 @@ export async function checkFile(
     const { definition, project, lists, lines: found } = await checkDefinition(file, owner);
     if (!project) return { lines: textsOf(found) };
     const folder = path.dirname(file);
-    const stimuli = [
+    const onDevices = [
       ...(await findLocalFiles(project, folder)).problems,
       ...unsupportedFiles(project),
+      ...adjustedColors(project),
     ];
     const all = [
       ...found,
-      ...stimuli.map(({ severity, message }) => lineAt(file, severity, message)),
+      ...onDevices.map(({ severity, message }) => lineAt(file, severity, message)),
     ];
     const lines = textsOf(all);
     return all.some(isError) ? { lines } : { lines, sound: { definition, project, folder, lists } };
