@@ -14,6 +14,7 @@ const EMPTY = {};
 type Setting = Pick<
   QuestionView,
   | "text"
+  | "plainText"
   | "instruction"
   | "help"
   | "options"
@@ -30,8 +31,10 @@ export function missingChoicesOf({ dontKnow, noAnswer }: Question): QuestionView
 }
 
 function settingOf(context: Context, { question, key }: Slot, asked: AskedQuestion): Setting {
+  const text = richWording(context, question.text);
   return {
-    text: richWording(context, question.text),
+    text,
+    plainText: plainTextOf(text),
     instruction: question.instruction ? richWording(context, question.instruction) : null,
     help: question.help ? richWording(context, question.help) : null,
     options: asked.options,
@@ -58,7 +61,7 @@ function viewOf(context: Context, slot: Slot, live: LiveQuestion, setting: Setti
     round: live.round,
     required: asked.required,
     text: setting.text,
-    plainText: plainTextOf(setting.text),
+    plainText: setting.plainText,
     instruction: setting.instruction,
     help: setting.help,
     options: setting.options,
