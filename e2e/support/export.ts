@@ -7,12 +7,15 @@ import { promisify } from "node:util";
 import { EMULATOR_PROJECT_ID } from "@/dev/emulator-settings";
 import { ROOT } from "@/dev/tools/environment";
 
-/** Runs the host's own command, and gives the way to its files. */
+/** Runs one of the host's commands on a project, in a process of its own. */
+export function hostTool(command, project, ...more) {
+  const args = ["host/start.js", command, project.id, "--firebase", EMULATOR_PROJECT_ID, ...more];
+  return promisify(execFile)(process.execPath, args, { cwd: ROOT });
+}
+
+/** Exports a project, and returns functions that read the files. */
 export async function exportOf(project, folder, ...more) {
-  const options = ["--firebase", EMULATOR_PROJECT_ID, "--out", folder, ...more];
-  await promisify(execFile)(process.execPath, ["host/start.js", "export", project.id, ...options], {
-    cwd: ROOT,
-  });
+  await hostTool("export", project, "--out", folder, ...more);
   const bytesOf = (name) => readFileSync(path.join(folder, name));
   return {
     bytesOf,

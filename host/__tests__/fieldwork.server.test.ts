@@ -4,46 +4,20 @@ import path from "node:path";
 import { buffer } from "node:stream/consumers";
 
 import { EMULATOR_PROJECT_ID } from "@/dev/emulator-settings";
-import { madeUpInterview } from "@/dev/made-up-interviews";
 import { TEST_PASSWORDS } from "@/dev/test-logins";
 import { factsOf, host, newUser, unique } from "@/functions/src/__tests__/support";
-import { contentHash } from "@/lib/engine";
 import { paths } from "@/lib/protocol/paths";
 import { archiveContent } from "@/server/archive";
 import { createChunkStore, MAX_APPEND_BYTES } from "@/server/chunk-store";
 import { verifyPassword } from "@/server/password";
 
 import { findUser } from "../users/user-accounts";
-import { definition, options, question } from "./questionnaires";
-import { folderWith, readCsv, run } from "./support";
+import { newProject, tool } from "./published-project";
+import { options, question } from "./questionnaires";
+import { folderWith, readCsv } from "./support";
 
 const store = createChunkStore(host.db);
-const tool = (args, input?) => run([...args, "--firebase", EMULATOR_PROJECT_ID], input);
 const choice = (...labels) => question("Q1", "single", { options: options(...labels) });
-
-function newProject(files?) {
-  const id = unique("survey");
-  const folder = folderWith(files);
-  const document = async () => (await host.db.doc(paths.project(id)).get()).data();
-  return {
-    id,
-    folder,
-    document,
-    publish(questions, parts = {}, ...flags) {
-      const file = path.join(folder, "survey.json");
-      writeFileSync(file, JSON.stringify(definition(questions, { id, ...parts })));
-      return tool(["publish", file, ...flags]);
-    },
-    async receive(parts) {
-      const interview = madeUpInterview({
-        projectId: id,
-        contentHash: contentHash(await document()),
-        ...parts,
-      });
-      await host.db.doc(paths.interview(id, parts.id)).set(interview);
-    },
-  };
-}
 
 test("users are added, listed, disabled and given a new password", async () => {
   const name = { licensee: 7, company: unique("Acme"), userName: "Anna" };

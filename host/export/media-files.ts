@@ -3,6 +3,7 @@ import { createReadStream, createWriteStream, existsSync } from "node:fs";
 import { mkdir, rename, rm } from "node:fs/promises";
 import path from "node:path";
 import { pipeline } from "node:stream/promises";
+import pMap from "p-map";
 
 import { codesOfPath } from "@/lib/engine/round-path";
 import { formatOfType } from "@/lib/protocol/media-upload";
@@ -10,32 +11,35 @@ import { paths } from "@/lib/protocol/paths";
 import { MissingBytesError, md5Of, type ChunkStore, type StoredFile } from "@/server/chunk-store";
 
 import type { NamedInterview } from "../fieldwork/interview-facts";
+import { countUp, type Counts } from "../maps";
 import { MEDIA_FOLDERS, type ExportFolder } from "./export-folder";
 import { mediaIdsIn, type Part } from "./personal";
-import { safeName } from "./unique-names";
+import { cutToBytes, safeName } from "./unique-names";
+
+/** File systems allow names of 255 bytes. */
+const MAX_STEM_BYTES = 240;
 
 /** `label_interview_question_round_number`, for each media id. */
 function fileStems({ id, label, answers, audit, mediaIds }: NamedInterview): Map<string, string> {
   const stems = new Map<string, string>();
-  const taken = new Set<string>();
+  const sentIds = new Set(mediaIds);
+  const counts: Counts = new Map();
 
   function name(mediaId: string, ...place: (string | undefined)[]) {
     const base = [label, id, ...place]
       .flatMap((part) => (part ? safeName(part, 48, "-") : []))
       .filter(Boolean)
       .join("_");
-    let number = 1;
-    while (taken.has(`${base}_${number}`.toLowerCase())) number++;
-    taken.add(`${base}_${number}`.toLowerCase());
-    stems.set(mediaId, `${base}_${number}`);
+    const stem = cutToBytes(base, MAX_STEM_BYTES);
+    countUp(counts, stem.toLowerCase());
+    stems.set(mediaId, `${stem}_${counts.get(stem.toLowerCase())}`);
   }
 
   for (const answer of answers) {
-    for (const mediaId of mediaIdsIn(answer, mediaIds))
+    for (const mediaId of mediaIdsIn(answer, sentIds))
       name(mediaId, answer.questionId, ...codesOfPath(answer.round));
   }
-  for (const { mediaId } of audit?.parts ?? [])
-    if (mediaIds.includes(mediaId)) name(mediaId, "audit");
+  for (const { mediaId } of audit?.parts ?? []) if (sentIds.has(mediaId)) name(mediaId, "audit");
   for (const mediaId of mediaIds) if (!stems.has(mediaId)) name(mediaId);
   return stems;
 }
@@ -75,9 +79,12 @@ export async function saveMediaFiles(
   const saved = new Map<string, string>();
   const stems = fileStems(interview);
 
-  for (const [mediaId, stem] of stems) {
+  async function lookUp([mediaId, stem]: [string, string]) {
     const source = paths.uploadedFile(interview.interviewerId, mediaId);
-    const file = await store.stat(source);
+    return { mediaId, stem, source, file: await store.stat(source) };
+  }
+
+  for (const { mediaId, stem, source, file } of await pMap(stems, lookUp, { concurrency: 16 })) {
     if (!file?.complete) continue;
 
     const name = `${MEDIA_FOLDERS[part]}/${stem}.${formatOfType(file.contentType)?.extension ?? "bin"}`;

@@ -1,5 +1,7 @@
 import type { Project } from "@/lib/engine";
+import { scalarsOf } from "@/lib/engine/expressions/values";
 import { personalData } from "@/lib/engine/questionnaire/personal";
+import { parseKey } from "@/lib/engine/round-path";
 import type { AnswerEntry } from "@/lib/protocol/interview-document";
 
 import type { NamedInterview } from "../fieldwork/interview-facts";
@@ -16,11 +18,10 @@ export interface PersonalFilter {
 }
 
 /** Searches the whole answer, so that a file is found without the questionnaire too. */
-export function mediaIdsIn(answer: AnswerEntry, mediaIds: readonly string[]): string[] {
-  if (mediaIds.length === 0) return [];
-  const text = JSON.stringify([answer.value, answer.takenEarlier]);
-  const placeOf = (mediaId: string) => text.indexOf(JSON.stringify(mediaId));
-  return mediaIds.filter((id) => placeOf(id) >= 0).sort((a, b) => placeOf(a) - placeOf(b));
+export function mediaIdsIn(answer: AnswerEntry, mediaIds: ReadonlySet<string>): string[] {
+  if (mediaIds.size === 0) return [];
+  const parts = scalarsOf([answer.value, answer.takenEarlier]).map(String);
+  return [...new Set(parts)].filter((part) => mediaIds.has(part));
 }
 
 const withMarks = (project: Project, marked: ReadonlySet<string>): Project => ({
@@ -45,8 +46,9 @@ export function createPersonalFilter(versions: readonly Project[]): PersonalFilt
   const keep: PersonalFilter["keep"] = (part, interview) => {
     if (ids.size === 0 && part === "data") return interview;
     const { answers, variables, mediaIds, label } = interview;
+    const sentIds = new Set(mediaIds);
     const personalFiles = new Set(
-      answers.flatMap((answer) => (ids.has(answer.questionId) ? mediaIdsIn(answer, mediaIds) : [])),
+      answers.flatMap((answer) => (ids.has(answer.questionId) ? mediaIdsIn(answer, sentIds) : [])),
     );
     return {
       ...interview,
@@ -54,7 +56,7 @@ export function createPersonalFilter(versions: readonly Project[]): PersonalFilt
       label: isLabelPersonal && part === "data" ? null : label,
       answers: answers.filter(({ questionId }) => partOf(questionId) === part),
       variables: Object.fromEntries(
-        Object.entries(variables).filter(([key]) => partOf(key.replace(/\[.*/s, "")) === part),
+        Object.entries(variables).filter(([key]) => partOf(parseKey(key).id) === part),
       ),
       mediaIds: mediaIds.filter((id) => personalFiles.has(id) === (part === "personal")),
     };

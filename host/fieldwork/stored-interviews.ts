@@ -1,4 +1,5 @@
 import { once } from "es-toolkit/function";
+import { isJSONValue } from "es-toolkit/predicate";
 import type { DocumentData } from "firebase-admin/firestore";
 import { z } from "zod";
 
@@ -48,6 +49,8 @@ async function readInterview(
     const causes = error.issues.map(({ path, message }) => `${path.join(".")}: ${message}`);
     return { id, cause: causes[0] ?? "", document };
   }
+  const odd = data.answers.find(({ value }) => !isJSONValue(value));
+  if (odd) return { id, cause: `the answer to ${odd.questionId} is not plain data`, document };
   // An answer that named another interview would be joined to that one in the export.
   for (const answer of data.answers) answer.interviewId = id;
   const copies = data.answers.every(isListed) ? [] : await archived();

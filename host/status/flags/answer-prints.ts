@@ -29,7 +29,9 @@ export function printOf(project: Project, { id, answers }: NamedInterview): Answ
     if (question?.namesInterview || question?.personal) continue;
 
     const isUnordered = Array.isArray(value) && !type?.ranksOptions;
-    const given = isUnordered ? [...value].sort() : (value ?? missing);
+    const given = isUnordered
+      ? value.map((part) => JSON.stringify(part)).sort()
+      : (value ?? missing);
     const rows = type?.kind === "byOption" && isRecord(given) ? given : { "": given };
     for (const [row, part] of Object.entries(rows)) {
       const item = seedFor(0, `${keyOf(questionId, round)}.${row}`) | 0;

@@ -73,6 +73,7 @@ function storable({ asked }: LiveQuestion, edit: AnswerEdit): AnswerEdit[] {
 }
 
 function refusalOf({ asked }: LiveQuestion, typed: string): string {
+  if (asked.type.kind === "day") return `"${typed}" is not a day; write it like 2027-03-24`;
   const lists = (["options", "columns"] as const).flatMap((list) => {
     const codes = asked[list].map(({ code, exclusive }) => (exclusive ? `${code} (alone)` : code));
     const more = codes.length > LISTED_CODES ? " …" : "";
