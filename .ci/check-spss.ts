@@ -10,7 +10,7 @@ import { madeUpInterview, randomInterview } from "@/dev/made-up-interviews";
 import { writeDataSet } from "@/host/export/data-set";
 import { createLayout } from "@/host/export/layout";
 import { withListedOrders } from "@/host/fieldwork/listed-orders";
-import { readJsonFile } from "@/host/questionnaire/read-json-file";
+import { readProject } from "@/host/questionnaire/check-file";
 import { requireValid } from "@/host/questionnaire/require-valid";
 import type { Project } from "@/lib/engine";
 import type { InterviewDocument } from "@/lib/protocol/interview-document";
@@ -222,7 +222,7 @@ function assertReadersAgree(file: string): string[][] {
 }
 
 async function checkSample(name: string) {
-  const project = requireValid(await readJsonFile(path.join(SAMPLES, name, "questionnaire.json")));
+  const { project } = await readProject(path.join(SAMPLES, name, "questionnaire.json"));
   const interviews = Array.from({ length: 30 }, (_, seed) => randomInterview(project, seed));
   const syntaxFiles = await exportAs("spss", project, interviews);
   const tables = (await exportAs("sav", project, interviews)).map(assertReadersAgree);

@@ -1,4 +1,8 @@
 const { getDefaultConfig } = require("expo/metro-config");
 const path = require("node:path");
 
-module.exports = { ...getDefaultConfig(__dirname), watchFolders: [path.join(__dirname, "..")] };
+const config = getDefaultConfig(__dirname);
+// The barcode decoder for browsers.
+config.resolver.assetExts.push("wasm");
+
+module.exports = { ...config, watchFolders: [path.join(__dirname, "..")] };

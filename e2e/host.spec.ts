@@ -1,3 +1,4 @@
+import { parse } from "csv-parse/sync";
 import { readFileSync } from "node:fs";
 import path from "node:path";
 
@@ -11,6 +12,9 @@ import { respondent } from "./touch/respondent";
 test.use({ permissions: ["camera", "microphone"] });
 
 const about = (value) => expect.closeTo(value, 1);
+const PRODUCTS = parse(readFileSync(path.join(SAMPLES, "store-check/products.csv")), {
+  columns: () => ["code", "label", "brand"],
+});
 const CONCEPTS = {
   "Morvena Cold Brew": "cold_brew",
   "Morvena Garden Capsules": "capsules",
@@ -22,12 +26,16 @@ async function checkAStore(page, app, { lists }) {
   await radio(page, "Basketry, Bridge Street").tap();
   await next(page);
 
-  const [listed, ...unlisted] = lists.products;
+  const [listed, ...unlisted] = PRODUCTS;
   await radio(row(page, `${listed.label}: Listed`), "Yes").tap();
   await field(page, `${listed.label}: Price (€)`).fill("1,79");
   await field(page, `${listed.label}: Facings`).fill("0");
-  for (const { label } of unlisted)
+  for (const [at, { label }] of unlisted.entries()) {
+    if (at === 19) await app.button("More rows").tap();
     await radio(page.getByLabel(`${label}: Listed`), "No").dispatchEvent("click");
+  }
+  await next(page);
+  await field(page, "Or type the number").fill("4 006381 333931");
   await next(page);
 
   const [chooser] = await Promise.all([
@@ -73,8 +81,7 @@ async function checkAStore(page, app, { lists }) {
   await next(page);
 
   return {
-    ...{ STORE: 102, SHELF_11_listed: 1, SHELF_11_price: 1.79, SHELF_11_facings: 0 },
-    ...Object.fromEntries(unlisted.map(({ code }) => [`SHELF_${code}_listed`, 0])),
+    ...{ STORE: 102, SHELF_count: 40, NEWCOMER: 4006381333931 },
     PHOTOS_1: expect.stringMatching(/^media\/Basketry-Bridge-Street_.+_PHOTOS_1\.jpg$/),
     ...{
       AS_PLANNED: 2,

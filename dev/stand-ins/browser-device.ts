@@ -1,6 +1,7 @@
 import type { Device } from "@/lib/device/device.types";
 import { expoDevice } from "@/lib/device/expo-device";
 
+import { serveBarcodeDecoder } from "./browser-barcodes";
 import { browserCamera } from "./browser-camera";
 import { BrowserDatePicker } from "./browser-date-picker";
 import { browserFileStore } from "./browser-file-store";
@@ -10,6 +11,7 @@ import { browserMicrophone } from "./browser-microphone";
 /** The real device, with stand-ins for only what a browser lacks. */
 export function browserDevice(): Device {
   const files = browserFileStore();
+  serveBarcodeDecoder();
   return {
     ...expoDevice,
     files,

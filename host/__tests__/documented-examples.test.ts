@@ -10,7 +10,9 @@ import { simulateFieldwork } from "../simulate/simulate-fieldwork";
 const TOPICS = "questionnaire-functions";
 const TRADE_OFFS = "question-types-trade-offs.md";
 const WRITTEN_BY_TOOLS =
-  "$schema formatVersion downloadedAt files ref sha256 md5 sizeBytes contentType".split(" ");
+  "$schema formatVersion downloadedAt listFiles files ref sha256 md5 sizeBytes contentType".split(
+    " ",
+  );
 const read = (...names) => readFileSync(path.join(ROOT, "docs", ...names), "utf8");
 const examplesIn = (text) =>
   [...text.matchAll(/```json\n([^`]*)```/g)].map(([, json]) => JSON.parse(`[${json}]`));
@@ -74,6 +76,7 @@ test("every property that a host can write is documented", () => {
     "questionnaire-format.md",
     "question-types-touch.md",
     "question-types-media.md",
+    "lists.md",
     TRADE_OFFS,
   ];
   const manual = [...pages.map((name) => read(name)), ...FUNCTIONS].join();

@@ -105,7 +105,7 @@ function groupRows(
 
 /** Throws with every wrong cell, each named by its file, row and column. */
 export async function readList(list: FileList, folder: string): Promise<ReadList> {
-  const { code = "code", label = "label", group, assignmentColumn } = list;
+  const { code = "code", label = "label", group, assignmentColumn, asText } = list;
   const table = await openTable(list, folder);
   const named = [
     code,
@@ -124,7 +124,12 @@ export async function readList(list: FileList, folder: string): Promise<ReadList
     codes,
     labels: readLabels(table, label),
     groups: group ? table.rows.map((row) => readWording(table, row, group)) : undefined,
-    attributes: others.map((column) => [headerKey(column), readAttributeColumn(table, column)]),
+    attributes: others.map((column) => [
+      headerKey(column),
+      asText
+        ? table.rows.map((row) => table.text(row, column))
+        : readAttributeColumn(table, column),
+    ]),
   };
   table.throwIfProblems();
   return { rows, byAssignment: owners && byOwner };

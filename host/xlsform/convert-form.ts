@@ -6,7 +6,7 @@ import { createExpressions } from "./expressions";
 import { createFindings } from "./findings";
 import { buildTree } from "./form-tree";
 import { readLanguages } from "./languages";
-import { optionsOf } from "./options";
+import { listDefinition } from "./options";
 import { readPages } from "./pages";
 import { createPlaces } from "./places";
 import { readForm } from "./read-form";
@@ -34,7 +34,7 @@ export async function convertForm(file: string): Promise<QuestionnaireFile> {
     readPages(conversion),
   ];
   const usedLists = Object.fromEntries(
-    lists.used().map((list) => [list.id, optionsOf(conversion, list)]),
+    lists.used().map((list) => [list.id, listDefinition(conversion, list)]),
   );
   const definition = conversion.places.from(form.rows("settings")[0], {
     ...settings,

@@ -2,7 +2,7 @@ import { optionSchema } from "@/lib/engine/schema/option.schema";
 import { translate as inLanguage } from "@/lib/engine/text/languages";
 
 import { headerKey } from "../sheets/cells";
-import type { ChoiceList } from "./choice-lists";
+import { headerOf, type ChoiceList } from "./choice-lists";
 import { choiceSourceOf } from "./choice-source";
 import type { Conversion, Written } from "./conversion.types";
 import type { FormRow } from "./form-row";
@@ -26,6 +26,9 @@ const CHOICE_COLUMNS = new Set([
   "audio",
   "video",
 ]);
+
+/** It is not empty, and holds neither an answer nor HTML. */
+const PLAIN_LABEL = /^[^{<]+$/;
 
 export const conditionText = (condition: Formula | undefined) =>
   condition === TRUE ? undefined : condition?.text;
@@ -59,6 +62,27 @@ function optionOf(conversion: Conversion, list: ChoiceList, code: string, row: F
 
 export const optionsOf = (conversion: Conversion, list: ChoiceList) =>
   [...list.rowsByCode].map(([code, [row]]) => optionOf(conversion, list, code, row));
+
+/** A list stays in its file, unless it needs more than a code, one plain label and attributes. */
+export function listDefinition(conversion: Conversion, list: ChoiceList): Written | Written[] {
+  const rows = conversion.form.files.get(list.file ?? "") ?? [];
+  const code = headerOf(list, list.codeColumn);
+  const label = headerOf(list, list.labelColumn) ?? code;
+  const isAttribute = ({ key, header, language }: FormRow["columns"][number]) =>
+    !language &&
+    (header === code ||
+      header === label ||
+      list.readColumns.has(header) ||
+      !(["image", "audio", "video"].includes(key) || propertiesOf(optionSchema).has(key)));
+  const isPlain =
+    label &&
+    rows.length === list.rowsByCode.size &&
+    rows[0]?.columns.every(isAttribute) &&
+    rows.every(({ table, source }) => PLAIN_LABEL.test(table.text(source, label)));
+  return list.file && isPlain
+    ? { file: conversion.form.locate(list.file), code, label, asText: true }
+    : optionsOf(conversion, list);
+}
 
 /** A code that several rows share is offered when any of them passes the filter, under that row's label. */
 function sharedCodeOptions(

@@ -1,3 +1,4 @@
+import { BARCODE_FORMATS } from "@/lib/engine/barcodes";
 import type { QuestionTypeName } from "@/lib/engine";
 import { questionType } from "@/lib/engine/question-types";
 
@@ -57,6 +58,7 @@ function converted(
   if (name === "integer" || name === "decimal")
     return [type, { decimals: name === "integer" ? 0 : MOST_DECIMALS }];
   if (name === "phone") return [type, { format: "phone" }];
+  if (name === "barcode") return [type, { formats: BARCODE_FORMATS }];
   if (name === "geopoint") return [type, { accuracyM: numberOr("captureaccuracy") }];
   if (type === "open") return [type, { multiline: parameters.has("rows") || looks("multiline") }];
   return [

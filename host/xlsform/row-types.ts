@@ -54,7 +54,7 @@ const ODK_TYPES: Record<string, RowType> = {
   "geopoint, gps": asks("location", "opaque"),
   "image, photo": asks("snapshot", "opaque"),
   audio: asks("audio_record", "opaque"),
-  barcode: asks("open", "text"),
+  barcode: asks("barcode", "text"),
   note: { role: "note", kind: "text" },
   "calculate, hidden": { role: "calculation", kind: "text" },
   begin_group: { role: "group", kind: "opaque" },

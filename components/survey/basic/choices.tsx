@@ -3,20 +3,18 @@ import { StyleSheet, View } from "react-native";
 import { space } from "@/constants/tokens";
 
 import { OptionList, type ChoicesProps } from "./option-list";
+import { hasSearch } from "./option-search";
 import { SearchableOptions } from "./searchable-options";
 
-/** Nobody scrolls through more, so a longer list gets its search without being asked. */
-const LONGEST_PLAIN_LIST = 60;
-
 export function Choices(props: ChoicesProps) {
-  const { type, plainText, options, params } = props.question;
+  const { type, plainText, options } = props.question;
   return (
     <View
       role={type === "multi" ? "group" : "radiogroup"}
       aria-label={plainText}
       style={styles.choices}
     >
-      {(params.search ?? options.length > LONGEST_PLAIN_LIST) ? (
+      {hasSearch(props.question) ? (
         <SearchableOptions {...props} />
       ) : (
         <OptionList {...props} options={options} />

@@ -1,7 +1,7 @@
-import { use } from "react";
+import { use, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { Text } from "@/components/ui";
+import { Button, Text } from "@/components/ui";
 import { space, stroke } from "@/constants/tokens";
 import { LanguageContext } from "@/contexts/survey-context";
 import { useTheme } from "@/contexts/theme-context";
@@ -17,6 +17,9 @@ import type { ReviewProps } from "../question.types";
 import { amountText } from "./amount-text";
 import { labelWithOther } from "./given-answer";
 import { rowName } from "./matrix-names";
+import { hasSearch } from "./option-search";
+
+const ROWS_AT_ONCE = 60;
 
 const labelOf = (code: Cell, options: ColumnView["options"]) =>
   options?.find((option) => option.code === code)?.label ?? String(code);
@@ -51,9 +54,12 @@ function rowText(
 export function MatrixReview({ question, value }: ReviewProps<"matrix">) {
   const { colors } = useTheme();
   const language = use(LanguageContext);
+  const [limit, setLimit] = useState(ROWS_AT_ONCE);
+  const { options } = question;
+  const rows = hasSearch(question) ? options.filter(({ code }) => own(value, code)) : options;
   return (
     <View>
-      {question.options.map((row) => (
+      {rows.slice(0, limit).map((row) => (
         <View key={row.code} style={[styles.row, { borderColor: colors.outline }]}>
           <Text variant="support" style={styles.text}>
             {labelWithOther({ code: row.code, label: rowName(row) }, question.other)}
@@ -63,6 +69,15 @@ export function MatrixReview({ question, value }: ReviewProps<"matrix">) {
           </Text>
         </View>
       ))}
+      {rows.length > limit && (
+        <Button
+          compact
+          variant="plain"
+          icon="chevron-down"
+          label={language.phrases("showMoreOptions", { count: rows.length - limit })}
+          onPress={() => setLimit(2 * limit)}
+        />
+      )}
     </View>
   );
 }

@@ -5,6 +5,7 @@ import { Icon, Text } from "@/components/ui";
 import { iconSize, radius, space, stroke } from "@/constants/tokens";
 import { usePageControls } from "@/contexts/page-controls-context";
 import { useTheme } from "@/contexts/theme-context";
+import type { RowNotes } from "@/lib/engine";
 import { hasTypedColumns } from "@/lib/engine/question-types/basic/matrix-cells";
 
 import { Thumbnail } from "../thumbnail";
@@ -12,11 +13,13 @@ import { MatrixChoices } from "./matrix-choices";
 import { columnName } from "./matrix-names";
 import type { Matrix, RowProps } from "./matrix.types";
 import { OtherField } from "./other-field";
+import { RowNote } from "./row-note";
 import { ScaleEnds } from "./scale-ends";
 import { TypedCells } from "./typed-cells";
 
 interface MatrixRowProps extends RowProps {
   readonly otherText: string | undefined;
+  readonly note: RowNotes[string] | undefined;
   /** A refused Next scrolls here. */
   readonly firstFlagged: boolean;
 }
@@ -26,6 +29,7 @@ const THUMBNAIL = 40;
 /** A card on a phone, and a line of the grid on a tablet. */
 export const MatrixRow = memo(function MatrixRow({
   otherText,
+  note,
   firstFlagged,
   ...props
 }: MatrixRowProps) {
@@ -72,6 +76,7 @@ export const MatrixRow = memo(function MatrixRow({
       {hasEnds ? <ScaleEnds variant="strong" low={row.label} high={row.oppositeLabel} /> : label}
       {cells}
       {!hasEnds && opposite}
+      <RowNote note={note} answer={answer} flagged={flagged} />
       {row.other && (
         <View style={styles.other}>
           <OtherField

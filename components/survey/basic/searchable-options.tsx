@@ -1,70 +1,72 @@
+import { union } from "es-toolkit/array";
 import { useState } from "react";
 import { StyleSheet } from "react-native";
 
-import { Button, IconButton, Text, TextField } from "@/components/ui";
+import { Button, Text } from "@/components/ui";
 import { space } from "@/constants/tokens";
 import { usePhrases } from "@/contexts/survey-context";
 import type { OptionView } from "@/lib/engine";
+import { findByCode } from "@/lib/engine/lists/find-item";
+import { memoizeWeakly } from "@/lib/engine/memoize";
 
 import { isWayOut, OptionList, type ChoicesProps } from "./option-list";
-import { createOptionSearch } from "./option-search";
+import { searchOptions } from "./option-search";
+import { SearchField } from "./search-field";
 
 const FIRST_MATCHES = 8;
 const MORE_MATCHES = 40;
+/** Beyond this many further matches, the button does not say how many there are. */
+const COUNTED_MATCHES = 300;
+
+const waysOutOf = memoizeWeakly((options: readonly OptionView[]) => options.filter(isWayOut));
+const isListed = (option: OptionView) => !isWayOut(option);
 
 /** A search never hides "Other" and "None of these". */
 export function SearchableOptions(props: ChoicesProps) {
-  const { options } = props.question;
-  const listed = options.filter((option) => !isWayOut(option));
   return (
     <>
-      <Matches {...props} listed={listed} search={createOptionSearch(listed)} />
-      <OptionList {...props} options={options.filter(isWayOut)} />
+      <Matches {...props} />
+      <OptionList {...props} options={waysOutOf(props.question.options)} />
     </>
   );
 }
 
-interface MatchesProps extends ChoicesProps {
-  readonly listed: readonly OptionView[];
-  readonly search: ReturnType<typeof createOptionSearch>;
-}
-
-function Matches({ listed, search, ...choices }: MatchesProps) {
-  const { chosen } = choices;
+function Matches(choices: ChoicesProps) {
+  const { chosen, onChoose } = choices;
+  const { options, params } = choices.question;
   const phrases = usePhrases();
   const [typed, setTyped] = useState("");
   const [limit, setLimit] = useState(FIRST_MATCHES);
   // Rows stay where they are while options are tapped, so this changes only with the search.
   const [pinned, setPinned] = useState(chosen);
-  const matches = search(typed);
+  const [scanned, setScanned] = useState<OptionView[]>([]);
+  const matches = searchOptions(options, typed, limit + COUNTED_MATCHES, isListed);
   const shown = matches.slice(0, limit);
-  const allChosen = listed.filter(({ code }) => pinned.includes(code) || chosen.includes(code));
-  const chosenElsewhere = allChosen.filter((option) => !shown.includes(option));
+  const count = matches.length - limit;
+  const chosenElsewhere = union(pinned, chosen)
+    .flatMap((code) => findByCode(options, code) ?? [])
+    .filter((option) => isListed(option) && !shown.includes(option));
 
   function type(text: string) {
     setTyped(text);
     setPinned(chosen);
+    setScanned([]);
     setLimit(FIRST_MATCHES);
+  }
+
+  function chooseScanned(option: OptionView) {
+    type("");
+    setScanned([option].filter(isListed));
+    if (!chosen.includes(option.code)) onChoose(option.code);
   }
 
   return (
     <>
-      <TextField
-        hideLabel
-        role="searchbox"
-        icon="search"
-        label={phrases("searchOptions")}
-        placeholder={phrases("searchOptions")}
-        autoCapitalize="none"
-        autoCorrect={false}
-        enterKeyHint="search"
-        value={typed}
-        onChangeText={type}
-        trailing={
-          typed !== "" && (
-            <IconButton icon="close" label={phrases("clearSearch")} onPress={() => type("")} />
-          )
-        }
+      <SearchField
+        options={options}
+        typed={typed}
+        onType={type}
+        onScan={params.scan ? chooseScanned : undefined}
         style={styles.field}
       />
       {matches.length === 0 && (
@@ -75,14 +77,20 @@ function Matches({ listed, search, ...choices }: MatchesProps) {
       {/* What is chosen stays in the list: on top, or below the matches while the keyboard is up. */}
       <OptionList
         {...choices}
-        options={typed ? shown.concat(chosenElsewhere) : chosenElsewhere.concat(shown)}
+        options={
+          typed ? shown.concat(chosenElsewhere) : union(scanned, chosenElsewhere.concat(shown))
+        }
       />
-      {matches.length > limit && (
+      {count > 0 && (
         <Button
           compact
           variant="plain"
           icon="chevron-down"
-          label={phrases("showMoreOptions", { count: matches.length - limit })}
+          label={
+            count < COUNTED_MATCHES
+              ? phrases("showMoreOptions", { count })
+              : phrases("showMoreMatches")
+          }
           onPress={() => setLimit(limit + MORE_MATCHES)}
         />
       )}

@@ -101,10 +101,24 @@ test("choices are filtered, also from a file and under shared codes", async () =
     order: { town: ["newtown"], store: ["007"] },
     variables: { tills: 4 },
   });
+  expect(form.project.lists.stores).toMatchObject({
+    file: "stores.csv",
+    code: "id",
+    label: "title",
+  });
   expect(form.question("region").rotate).toBe("random");
   expect(form.play({ region: "other", region_other: "Isles" }).answers).toEqual({
     region: "other",
     region_other: "Isles",
+  });
+});
+
+test("a barcode may be of any kind, as in ODK", async () => {
+  const form = await convert({ survey: "type | name | label\nbarcode | ticket | Ticket" });
+  expect(form.question("ticket").type).toBe("barcode");
+  expect(form.play({ ticket: "A-17" })).toMatchObject({
+    outcome: "complete",
+    answers: { ticket: "A-17" },
   });
 });
 

@@ -1,5 +1,7 @@
-import { readdirSync, readFileSync } from "node:fs";
+import { readdirSync } from "node:fs";
 import path from "node:path";
+
+import { readProject } from "@/host/questionnaire/check-file";
 
 import { checkProject, simulateInterview } from "..";
 import { openCorrections } from "../correction/correct-answer";
@@ -155,11 +157,10 @@ test("a correction can screen an interview out, and cannot complete one", () => 
   ]);
 });
 
-test("without a correction, every random interview of every sample stays as it was sent", () => {
+test("without a correction, every random interview of every sample stays as it was sent", async () => {
   const samples = path.join(__dirname, "../../../samples");
   for (const name of readdirSync(samples).filter((entry) => !entry.includes("."))) {
-    const written = readFileSync(path.join(samples, name, "questionnaire.json"), "utf8");
-    const sample = checkProject(JSON.parse(written)).project;
+    const { project: sample } = await readProject(path.join(samples, name, "questionnaire.json"));
     for (let seed = 1; seed <= 10; seed++) {
       const fullCells = seed % 5 === 0 ? (sample.quotas ?? []).map(({ id }) => id) : [];
       const { content } = simulateInterview(sample, { seed, today: TODAY, fullCells });

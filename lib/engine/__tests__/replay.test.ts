@@ -1,7 +1,9 @@
-import { readdirSync, readFileSync } from "node:fs";
+import { readdirSync } from "node:fs";
 import path from "node:path";
 
-import { checkCases, checkProject, describeProject, replayCase, simulateInterview } from "..";
+import { checkFile } from "@/host/questionnaire/check-file";
+
+import { checkCases, describeProject, replayCase, simulateInterview } from "..";
 import {
   ABCD,
   checked,
@@ -101,12 +103,10 @@ const sampleNames = readdirSync(SAMPLES, { withFileTypes: true }).flatMap((entry
 
 test.each(sampleNames)(
   "random respondents get through %s, and every answer has export columns",
-  (name) => {
-    const written = JSON.parse(
-      readFileSync(path.join(SAMPLES, name, "questionnaire.json"), "utf8"),
-    );
-    const { project, problems } = checkProject(written, { reportUnknownKeys: true });
-    expect(problems).toEqual([]);
+  async (name) => {
+    const { sound, lines } = await checkFile(path.join(SAMPLES, name, "questionnaire.json"));
+    expect(lines).toEqual([]);
+    const { project } = sound;
 
     const described = new Map(describeProject(project).questions.map((found) => [found.id, found]));
     for (const seed of seeds(8)) {

@@ -1,5 +1,7 @@
+import { omit } from "es-toolkit/object";
 import type { PhraseKey } from "../phrases";
 import { dependenciesOf } from "../questionnaire/dependencies";
+import { isRecord } from "../records";
 import { isSlotShown, refreshFrom } from "./pages";
 import { brokenRows } from "./row-checks";
 import { holds } from "./scope";
@@ -21,8 +23,7 @@ function breaksItsType({ asked, value }: LiveQuestion): boolean {
 }
 
 /** A rule that still waits for another answer on the page has refused nothing yet. */
-function breaksHardRule({ context, slots }: OpenPage, { question, live }: Slot): boolean {
-  if (live && brokenRows(context, live, false).length > 0) return true;
+function breaksHardRule({ context, slots }: OpenPage, { question }: Slot): boolean {
   const { questionnaire } = context.state;
   const isOpen = (slot: Slot) =>
     isSlotShown(slot) && slot.live?.value === null && !slot.live.given?.missing;
@@ -42,15 +43,32 @@ function isUnsendable(page: OpenPage, slot: Slot): boolean {
   return breaksItsType(live) || (isSlotShown(slot) && breaksHardRule(page, slot));
 }
 
+function replaceValue(page: OpenPage, slot: Slot, value: unknown, answeredAt: string): void {
+  const entry = {
+    questionId: slot.question.id,
+    round: slot.live?.round,
+    answeredAt,
+    ...slot.live?.given,
+  };
+  page.context.state.given.set(slot.key, { ...entry, value });
+  refreshFrom(page, slot);
+}
+
+/** One wrong price must not cost the hundreds of rows beside it. */
+function dropRefusedRows(page: OpenPage, slot: Slot, answeredAt: string): void {
+  const { live } = slot;
+  if (!live || !isRecord(live.draft)) return;
+  const codes = brokenRows(page.context, live, false).map(({ code }) => code);
+  if (codes.length > 0) replaceValue(page, slot, omit(live.draft, codes), answeredAt);
+}
+
 /** Empties the answers that Next would refuse, for a page that is left without Next. */
 export function dropUnsendable(page: OpenPage, answeredAt: string): void {
+  for (const slot of page.slots) dropRefusedRows(page, slot, answeredAt);
   // Emptying one answer leaves another's rule waiting, so all are judged before the first goes.
   const refused = page.slots.filter((slot) => isUnsendable(page, slot));
   for (const slot of page.slots) {
-    const { live, key, question } = slot;
-    if (!live || !(refused.includes(slot) || isUnsendable(page, slot))) continue;
-    const entry = { questionId: question.id, round: live.round, answeredAt, ...live.given };
-    page.context.state.given.set(key, { ...entry, value: null });
-    refreshFrom(page, slot);
+    if (slot.live && (refused.includes(slot) || isUnsendable(page, slot)))
+      replaceValue(page, slot, null, answeredAt);
   }
 }

@@ -1,6 +1,6 @@
 import { barcodeKey } from "../barcodes";
 import { memoizeWeakly } from "../memoize";
-import { findAttribute, type Attributed } from "./attributes";
+import type { Attributed } from "./attributes";
 
 type Coded = { readonly code: string } & Attributed;
 
@@ -20,7 +20,7 @@ function placesBy(keysOf: (item: Coded) => string | undefined) {
 
 const placesByCode = placesBy(({ code }) => code);
 const placesByBarcode = placesBy((item) =>
-  barcodeKey(String(findAttribute(item, "barcode") || item.code)),
+  barcodeKey(String(item.attributes?.barcode || item.code)),
 );
 
 export function findByCode<Item extends Coded>(items: readonly Item[], code: string) {

@@ -13,10 +13,10 @@ export const listPhrases = {
   queriedRows: { en: "Queried", de: "Rückfragen", es: "Dudosas", fr: "À vérifier", ar: "للمراجعة" },
   allRows: { en: "All", de: "Alle", es: "Todas", fr: "Toutes", ar: "الكل" },
   noOpenRows: {
-    en: "No row is open any more.",
-    de: "Keine Zeile ist mehr offen.",
-    es: "Ya no queda ninguna fila pendiente.",
-    fr: "Il ne reste aucune ligne à remplir.",
+    en: "No such row is left.",
+    de: "Keine solche Zeile ist mehr übrig.",
+    es: "Ya no queda ninguna fila así.",
+    fr: "Il ne reste aucune ligne de ce type.",
     ar: "لم يتبقَّ أي صف.",
   },
   rowRange: {

@@ -1,6 +1,6 @@
 import { z } from "zod";
 import { LIMITS } from "../limits";
-import { fileRef, language, name } from "./fields.schema";
+import { fileRef, flag, language, name } from "./fields.schema";
 
 export const fileListSchema = z.strictObject({
   file: fileRef.min(1).describe("A CSV or XLSX file beside the questionnaire."),
@@ -11,6 +11,7 @@ export const fileListSchema = z.strictObject({
     .optional()
     .describe('The column with the labels, or one for each language: "label" unless given.'),
   group: name.optional().describe("The column with the heading that each row stands under."),
+  asText: flag("Keeps all attributes as text, also those that look like numbers or days."),
   assignmentColumn: name
     .optional()
     .describe("The column with an assignment's id. An interview sees only its assignment's rows."),

@@ -1,7 +1,8 @@
-import { readdirSync, readFileSync } from "node:fs";
+import { readdirSync } from "node:fs";
 import path from "node:path";
 
 import { createAgency, SAMPLES, valuesOf } from "@/e2e/support/agency";
+import { readProject } from "@/host/questionnaire/check-file";
 import { storeInterview } from "@/lib/db/__tests__/interview-fixtures";
 import { checkProject, simulateInterview, startInterview } from "@/lib/engine";
 import { simulatedTablet } from "@/soak/simulated-tablet";
@@ -32,7 +33,7 @@ async function expectToArrive(id, contents) {
 
 test.each(samples)("random answers to %s arrive as they were given", async (name) => {
   const file = path.join(SAMPLES, name, "questionnaire.json");
-  const { project } = checkProject(JSON.parse(readFileSync(file, "utf8")));
+  const { project } = await readProject(file);
   const answered = (seed) => simulateInterview(project, { seed, today, fullCells: [] }).content;
   await expectToArrive(name, [1, 2, 3, 4, 5, 6, 7, 8].map(answered));
 });

@@ -1,0 +1,72 @@
+import { useDeferredValue, type ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { radius, space, stroke } from "@/constants/tokens";
+import { useTheme } from "@/contexts/theme-context";
+import { own, type OptionView, type QuestionView } from "@/lib/engine";
+
+import { GroupHeading } from "./group-heading";
+import { MatrixHead, MatrixRow } from "./matrix-row";
+import type { Matrix } from "./matrix.types";
+
+interface MatrixLinesProps {
+  readonly question: QuestionView<"matrix">;
+  readonly matrix: Matrix;
+  readonly rows: readonly OptionView[];
+}
+
+/** Enough to fill a screen. The rest follow once the page is showing. */
+const FIRST_ROWS = 8;
+/** So that the columns' names are never far out of sight. */
+const ROWS_UNDER_ONE_HEAD = 8;
+
+function linesOf({ question, matrix, rows }: MatrixLinesProps, count: number): ReactNode[] {
+  const flagged = new Set(question.errorCodes);
+  const firstFlagged = rows.find(({ code }) => flagged.has(code));
+  const lines: ReactNode[] = [];
+  let headAt = -Infinity;
+
+  rows.slice(0, count).forEach((row, index) => {
+    const opensGroup = row.heading !== rows[index - 1]?.heading;
+    const headIsFar = index - headAt >= ROWS_UNDER_ONE_HEAD && (index === 0 || rows[index + 2]);
+    if (matrix.layout.grid && (opensGroup || headIsFar)) {
+      lines.push(<MatrixHead key={`head ${row.code}`} matrix={matrix} heading={row.heading} />);
+      headAt = index;
+    } else if (opensGroup) {
+      lines.push(<GroupHeading key={`head ${row.code}`} text={row.heading ?? ""} />);
+    }
+    lines.push(
+      <MatrixRow
+        key={`row ${row.code}`}
+        matrix={matrix}
+        row={row}
+        index={index}
+        answer={own(question.value, row.code)}
+        otherText={own(question.other, row.code)}
+        note={own(question.rowNotes, row.code)}
+        flagged={flagged.has(row.code)}
+        firstFlagged={row === firstFlagged}
+      />,
+    );
+  });
+  return lines;
+}
+
+export function MatrixLines(props: MatrixLinesProps) {
+  const { colors } = useTheme();
+  const count = useDeferredValue(Infinity, FIRST_ROWS);
+  return (
+    <View
+      style={
+        props.matrix.layout.grid ? [styles.grid, { borderColor: colors.outline }] : styles.cards
+      }
+    >
+      {linesOf(props, count)}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  cards: { gap: space.md },
+  grid: { borderRadius: radius.card, borderWidth: stroke.card, overflow: "hidden" },
+});
