@@ -13,10 +13,6 @@ import { createSessionRepository } from "@/lib/db/session.repository";
 import { createRuntime } from "@/store/create-runtime";
 import { setAutoSend } from "@/store/settings.slice";
 
-jest.mock("expo-localization", () => ({
-  useLocales: () => [{ languageCode: "en", regionCode: "GB" }],
-}));
-
 const ANNA = {
   userId: "u1",
   licensee: 1000,

@@ -9,10 +9,10 @@ import { signInWording as wording } from "@/constants/wording/sign-in";
 import { useTheme } from "@/contexts/theme-context";
 import { useLayout } from "@/hooks/use-layout";
 
-const STEPS: readonly { icon: IconName; title: string; text: string }[] = [
-  { icon: "cloud-download-outline", ...wording.steps.download },
-  { icon: "chatbubbles-outline", ...wording.steps.interview },
-  { icon: "cloud-done-outline", ...wording.steps.send },
+const STEPS: readonly { icon: IconName; step: keyof typeof wording.steps }[] = [
+  { icon: "cloud-download-outline", step: "download" },
+  { icon: "chatbubbles-outline", step: "interview" },
+  { icon: "cloud-done-outline", step: "send" },
 ];
 
 /** What the form and the wordmark need. The picture gets the rest. */
@@ -40,13 +40,13 @@ export function BrandPanel() {
       <ScrollView contentContainerStyle={styles.panelContent}>
         <BrandHeading />
         <View style={styles.steps}>
-          {STEPS.map(({ icon, title, text }) => (
+          {STEPS.map(({ icon, step }) => (
             <View key={icon} style={styles.step}>
               <Icon name={icon} size={iconSize.tile} color={colors.link} />
               <View style={styles.stepWords}>
-                <Text variant="strong">{title}</Text>
+                <Text variant="strong">{wording.steps[step].title}</Text>
                 <Text variant="support" muted>
-                  {text}
+                  {wording.steps[step].text}
                 </Text>
               </View>
             </View>

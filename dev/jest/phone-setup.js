@@ -7,6 +7,9 @@ jest.mock(
   "react-native-safe-area-context",
   () => require("react-native-safe-area-context/jest/mock").default,
 );
+jest.mock("expo-localization", () => ({
+  useLocales: () => [{ languageCode: "en", regionCode: "GB" }],
+}));
 jest.mock("expo-audio", () => require("./phone-media").expoAudio);
 jest.mock("expo-video", () => require("./phone-media").expoVideo);
 

@@ -7,8 +7,6 @@ import type { LiveState } from "../interview/live-interview.types";
 export const ASKING_SEC = 20;
 /** How long the closing page stays. */
 const CLOSING_SEC = 15;
-/** A player stores how far it got just after it stops. */
-const PLAYER_SETTLES_MS = 2000;
 
 interface PresenceSettings {
   readonly state: Signal<LiveState>;
@@ -24,7 +22,6 @@ export type Presence = ReturnType<typeof watchPresence>;
 export function watchPresence({ state, idleSec, clock, isBusy }: PresenceSettings) {
   let { page, ending } = state.get();
   let activeAt = clock.monotonic();
-  let busyAt = -Infinity;
   let touched = false;
 
   function touch() {
@@ -32,17 +29,11 @@ export function watchPresence({ state, idleSec, clock, isBusy }: PresenceSetting
     activeAt = clock.monotonic();
   }
 
-  function noteBusy() {
-    if (isBusy()) busyAt = clock.monotonic();
-  }
-
   // A keyboard or a screen reader changes answers without a touch on the page.
   state.subscribe(() => {
     const next = state.get();
     if (next.ending !== ending) activeAt = clock.monotonic();
-    noteBusy();
-    const byPlayer = !next.turnedBy && clock.monotonic() - busyAt < PLAYER_SETTLES_MS;
-    if (next.page !== page && next.turnedBy !== "itself" && !byPlayer) touch();
+    if (next.page !== page && next.turnedBy !== "itself") touch();
     ({ page, ending } = next);
   });
 
@@ -52,9 +43,9 @@ export function watchPresence({ state, idleSec, clock, isBusy }: PresenceSetting
 
     /** Seconds until the respondent counts as gone. Call it every second. */
     secondsLeft(): number {
-      noteBusy();
+      if (isBusy()) activeAt = clock.monotonic();
       const allowed = ending ? CLOSING_SEC : idleSec + ASKING_SEC;
-      const idleMs = clock.monotonic() - Math.max(activeAt, busyAt);
+      const idleMs = clock.monotonic() - activeAt;
       return Math.max(0, Math.ceil(allowed - idleMs / 1000));
     },
   };

@@ -45,7 +45,7 @@ export function createStandService(dependencies: StandDependencies) {
       if (live.state.get().ending) return live.saved();
       await live.finishQuestions();
       if (wasTouched && live.state.get().begun) return breakOff(interview);
-      // A player or a page's time limit may have saved it with nobody there.
+      // A page's time limit may have saved it with nobody there.
       await live.pause();
       await interviews.remove(id);
       return true;

@@ -125,10 +125,11 @@ test("idle time counts from the last touch, answer, or moment of playing", async
   expect(after(50)).toBe(10);
   playing = true;
   expect(after(300)).toBe(60);
-  live.answer("Q1", "1");
   playing = false;
+  await live.timeUp();
+  await live.saved();
   expect([after(40), presence.wasTouched()]).toEqual([20, false]);
-  live.answer("Q1", "2");
+  live.answer("Q2", "2");
   expect([after(1), presence.wasTouched()]).toEqual([59, true]);
   after(70);
   presence.touch();
