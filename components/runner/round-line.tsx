@@ -32,7 +32,7 @@ export function RoundLine({ live }: LiveProps) {
       {names.map((name, level) => (
         <Fragment key={level}>
           {level > 0 && (
-            <Text variant="label" muted>
+            <Text variant="label" muted style={styles.short}>
               {ROUND_SEPARATOR}
             </Text>
           )}
@@ -40,7 +40,7 @@ export function RoundLine({ live }: LiveProps) {
             variant="label"
             color={colors.link}
             numberOfLines={1}
-            style={name.length > SHORT_NAME && styles.long}
+            style={name.length > SHORT_NAME ? styles.long : styles.short}
           >
             {name}
           </Text>
@@ -53,5 +53,6 @@ export function RoundLine({ live }: LiveProps) {
 const styles = StyleSheet.create({
   line: { flexDirection: "row", alignItems: "center", overflow: "hidden" },
   icon: { marginEnd: space.xs + space.xxs },
+  short: { flexShrink: 0 },
   long: { flexShrink: 1 },
 });

@@ -1,7 +1,6 @@
 import type { QuestionTypeName, QuestionView } from "@/lib/engine";
 
 import { basicComponents } from "./basic";
-import { TimeQuestion, TimeReview } from "./basic/time-question";
 import { captureComponents } from "./capture";
 import type { QuestionComponents, QuestionTable } from "./question.types";
 import { stimuliComponents } from "./stimuli";
@@ -10,7 +9,6 @@ import { tradeOffComponents } from "./trade-offs";
 
 const table: QuestionTable<QuestionTypeName> = {
   ...basicComponents,
-  time: { Input: TimeQuestion, Review: TimeReview },
   ...captureComponents,
   ...stimuliComponents,
   ...touchComponents,

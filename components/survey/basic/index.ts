@@ -10,6 +10,7 @@ import { NumericQuestion, NumericReview } from "./numeric-question";
 import { OpenQuestion, OpenReview } from "./open-question";
 import { ScaleQuestion, ScaleReview } from "./scale-question";
 import { SingleQuestion, SingleReview } from "./single-question";
+import { TimeQuestion, TimeReview } from "./time-question";
 
 const COLUMNS_IN_READING_WIDTH = 3;
 
@@ -22,6 +23,7 @@ export const basicComponents: QuestionTable<keyof typeof basicTypes> = {
   open: { Input: OpenQuestion, Review: OpenReview },
   numeric: { Input: NumericQuestion, Review: NumericReview },
   date: { Input: DateQuestion, Review: DateReview },
+  time: { Input: TimeQuestion, Review: TimeReview },
   scale: { Input: ScaleQuestion, Review: ScaleReview },
   note: { Input: () => null, Review: () => null },
   matrix: { Input: MatrixQuestion, Review: MatrixReview, wide: true, fullWidth: true },

@@ -1,7 +1,6 @@
 import type { z } from "zod";
 import type { Column } from "../schema/option.schema";
 import { basicTypes } from "./basic";
-import { time } from "./basic/time";
 import { captureTypes } from "./capture";
 import type { QuestionType } from "./question-type.types";
 import { stimuliTypes } from "./stimuli";
@@ -49,7 +48,6 @@ export type QuestionTypeName = (typeof QUESTION_TYPE_NAMES)[number];
 
 const questionTypes = {
   ...basicTypes,
-  time,
   ...captureTypes,
   ...stimuliTypes,
   ...touchTypes,

@@ -6,5 +6,6 @@ import { numeric } from "./numeric";
 import { open } from "./open";
 import { scale } from "./scale";
 import { single } from "./single";
+import { time } from "./time";
 
-export const basicTypes = { single, multi, open, numeric, date, scale, matrix, note };
+export const basicTypes = { single, multi, open, numeric, date, time, scale, matrix, note };
