@@ -1,7 +1,8 @@
 import { StyleSheet, View } from "react-native";
 
 import { Text } from "@/components/ui";
-import { space } from "@/constants/tokens";
+import { textWidth } from "@/components/ui/text-width";
+import { space, typography } from "@/constants/tokens";
 import { useScaleText } from "@/hooks/use-number-text";
 
 import { clamp } from "./geometry";
@@ -12,10 +13,11 @@ import { THUMB } from "./slider-parts";
 export function ScaleNumbers({ scale, width }: { readonly scale: Scale; readonly width: number }) {
   const numberText = useScaleText();
   const length = width - THUMB;
-  const inset = numberWidth(scale) / 2;
-  const box = 3 * inset;
-  const startOf = (value: number) =>
-    clamp(THUMB / 2 + shareOf(value, scale) * length, inset, width - inset) - box / 2;
+  const box = 1.5 * numberWidth(scale);
+  function startOf(value: number) {
+    const half = textWidth(numberText(value), typography.pill.fontSize) / 2;
+    return clamp(THUMB / 2 + shareOf(value, scale) * length, half, width - half) - box / 2;
+  }
   return (
     <View aria-hidden style={styles.numbers}>
       {length > 0 &&

@@ -47,9 +47,9 @@ export function numberWidth(scale: Scale): number {
   return (digits + Math.floor((digits - 1) / 3) / 2) * DIGIT_WIDTH;
 }
 
-/** The numbers that fit along a line of that length. */
-export function ticksAlong(length: number, scale: Scale): number[] {
-  const width = numberWidth(scale) + NUMBER_GAP;
+/** The numbers that fit along a line of that length, when each takes that much room. */
+export function ticksAlong(length: number, scale: Scale, room = numberWidth(scale)): number[] {
+  const width = room + NUMBER_GAP;
   const values = tickValues(scale, clamp(Math.floor(length / width), 1, MOST_TICKS));
   // The numbers at the ends may be moved inward, so their neighbours keep further away.
   const clearance = Math.max(width, 1.5 * width - END_OVERHANG) / length;

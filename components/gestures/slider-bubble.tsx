@@ -12,7 +12,7 @@ import { LiveText } from "./live-text";
 import { THUMB, useForward, type Travel } from "./slider-parts";
 
 const BUBBLE = 200;
-const DIGIT = 10;
+const DIGIT = 9;
 
 interface SliderBubbleProps extends Travel {
   readonly value: number | null;

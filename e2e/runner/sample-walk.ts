@@ -12,7 +12,9 @@ function findLiveInterview(node) {
 
 /** Runs in the page: gives the answers that later pages are built from, and goes on without the rest. */
 async function passPage(live) {
-  for (const { key, type, options } of live.state.get().page.questions) {
+  const { questions, roster } = live.state.get().page;
+  if (roster?.cards.length === 0) return live.addRound();
+  for (const { key, type, options } of questions) {
     const codes = options
       .filter(({ other, exclusive }) => !other && !exclusive)
       .map(({ code }) => code);

@@ -9,6 +9,7 @@ import { DeviceEventEmitter, Platform } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 
 import { openInterview } from "@/components/survey/__tests__/render-interview";
+import { ServicesContext } from "@/contexts/services-context";
 
 import { RunningInterview } from "../running-interview";
 
@@ -24,17 +25,19 @@ async function renderRunner() {
   const pop = () => navigation.dispatch(StackActions.pop());
   render(
     <GestureHandlerRootView>
-      <NavigationContainer
-        ref={navigation}
-        initialState={{ routes: [{ name: "Project" }, { name: "Runner" }] }}
-      >
-        <Stack.Navigator screenOptions={{ headerShown: false }}>
-          <Stack.Screen name="Project">{() => null}</Stack.Screen>
-          <Stack.Screen name="Runner">
-            {() => <RunningInterview interview={interview} onLeave={pop} />}
-          </Stack.Screen>
-        </Stack.Navigator>
-      </NavigationContainer>
+      <ServicesContext value={{}}>
+        <NavigationContainer
+          ref={navigation}
+          initialState={{ routes: [{ name: "Project" }, { name: "Runner" }] }}
+        >
+          <Stack.Navigator screenOptions={{ headerShown: false }}>
+            <Stack.Screen name="Project">{() => null}</Stack.Screen>
+            <Stack.Screen name="Runner">
+              {() => <RunningInterview interview={interview} onLeave={pop} />}
+            </Stack.Screen>
+          </Stack.Navigator>
+        </NavigationContainer>
+      </ServicesContext>
     </GestureHandlerRootView>,
   );
   await act(async () => fireEvent.changeText(screen.getByLabelText("First"), "An answer"));

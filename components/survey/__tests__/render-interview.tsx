@@ -4,6 +4,7 @@ import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { InterviewPages } from "@/components/runner/interview-pages";
 import { ProjectThemeProvider } from "@/components/runner/project-theme-provider";
 import { DeviceContext } from "@/contexts/device-context";
+import { ServicesContext } from "@/contexts/services-context";
 import { systemClock } from "@/lib/device/system-clock";
 import { checkProject, referencedFiles, resumeInterview, startInterview } from "@/lib/engine";
 import { createLiveInterview } from "@/lib/services/interview/live-interview";
@@ -57,11 +58,13 @@ export async function renderInterview({ device, ...survey }) {
 
   render(
     <GestureHandlerRootView>
-      <DeviceContext value={{ clock, ...device }}>
-        <ProjectThemeProvider interview={interview}>
-          <InterviewPages interview={interview} onPause={live.pause} />
-        </ProjectThemeProvider>
-      </DeviceContext>
+      <ServicesContext value={{}}>
+        <DeviceContext value={{ clock, ...device }}>
+          <ProjectThemeProvider interview={interview}>
+            <InterviewPages interview={interview} onPause={live.pause} />
+          </ProjectThemeProvider>
+        </DeviceContext>
+      </ServicesContext>
     </GestureHandlerRootView>,
   );
   await act(async () => undefined);

@@ -1,4 +1,4 @@
-import { fitInside, type Size } from "@/components/gestures/geometry";
+import type { Size } from "@/components/gestures/geometry";
 import { usePhrases } from "@/contexts/survey-context";
 import type { QuestionView } from "@/lib/engine";
 
@@ -16,32 +16,23 @@ import { useTrayRoom } from "./placing/use-tray-room";
 /** A portfolio is a mapping with two axes drawn on it. */
 type Mapping = "mapping" | "portfolio";
 
-const LEAST_SIDE = 150;
-
 function useMappingBoard(question: QuestionView<Mapping>, room: Size) {
   const axes = "gridAxes" in question.params ? question.params.gridAxes : null;
   const labelMargin = useLabelMargin();
-  const inside = (side: number) => ({
-    // Both sides get the wider margin, which keeps the board in the middle.
-    width:
-      room.width - 2 * Math.max(labelMargin(axes?.x.low, side), labelMargin(axes?.x.high, side)),
-    height:
-      room.height - labelMargin(axes?.y.high, room.width) - labelMargin(axes?.y.low, room.width),
-  });
-  // Wider margins make the board smaller, which may wrap its labels once more.
-  const canvas = useCanvas(question, (aspect) => {
-    let size = fitInside(aspect, room);
-    for (let pass = 0; pass < 3; pass++)
-      size = fitInside(aspect, inside(Math.max(LEAST_SIDE, size.height)));
-    return size;
-  });
+  const height =
+    room.height - labelMargin(axes?.y.high, room.width) - labelMargin(axes?.y.low, room.width);
+  const sideMargin = (length: number) =>
+    Math.max(labelMargin(axes?.x.low, length), labelMargin(axes?.x.high, length));
+  const canvas = useCanvas(question, { width: room.width - 2 * sideMargin(height), height });
   const { size, picture } = canvas;
+  // Words that are too long for a board's side may use all of the height beside it.
+  const length = sideMargin(size.height) > sideMargin(height) ? height : size.height;
   const drawing = axes
     ? {
         backdrop: (
           <>
             {picture ?? <BlankBoard />}
-            <Axes size={size} left={axes.x.low} right={axes.x.high} />
+            <Axes size={size} length={length} left={axes.x.low} right={axes.x.high} />
           </>
         ),
         above: <AxisLabel text={axes.y.high} />,

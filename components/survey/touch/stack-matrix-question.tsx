@@ -60,7 +60,7 @@ export function StackMatrixQuestion({ question, actions }: InputProps<"stack_mat
         <DropZone zone={STACK}>
           <CardStack cards={cards} size={layout.card} />
         </DropZone>
-        <View style={[styles.piles, layout.beside && styles.grow]}>
+        <View style={layout.beside && styles.grow}>
           <RatingPiles
             ratings={columns}
             given={Object.values(value ?? {})}
@@ -69,13 +69,15 @@ export function StackMatrixQuestion({ question, actions }: InputProps<"stack_mat
             disabled={!top}
             onRate={(rating) => top && rate(top.code, rating)}
           />
-          <RatedCards
-            question={question}
-            pileWidth={layout.pileWidth}
-            onTakeBack={(code) => change(withEntry(value, code, null))}
-          />
         </View>
       </DragBoard>
+      {value && (
+        <RatedCards
+          question={question}
+          pileWidth={layout.pileWidth}
+          onTakeBack={(code) => change(withEntry(value, code, null))}
+        />
+      )}
     </TouchFrame>
   );
 }

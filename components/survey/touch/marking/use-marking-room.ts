@@ -5,7 +5,7 @@ import { target, typography } from "@/constants/tokens";
 import { useRoom } from "@/contexts/survey-context";
 import type { OptionView } from "@/lib/engine";
 
-import { roomBeside, roomUnder, type BoardRoom } from "../parts/board-layout";
+import { roomBeside, roomUnder, STRIP_ROOM, type BoardRoom } from "../parts/board-layout";
 import { PEN_EDGES, PEN_GAP } from "./pens";
 
 const PANEL = { leastRoom: 700, width: 280 };
@@ -15,10 +15,9 @@ export function useRoomUnderPens(pens: readonly OptionView[]): BoardRoom {
   const room = useRoom();
   const fontSize = typography.label.fontSize * useWindowDimensions().fontScale;
   const widths = pens.map(({ label }) => textWidth(label, fontSize) + PEN_EDGES);
-  return roomUnder(
-    room,
-    wrappedLines(widths, PEN_GAP, room.width) * (target.min + PEN_GAP) - PEN_GAP,
-  );
+  const rows = wrappedLines(widths, PEN_GAP, room.width);
+  const height = room.height - (room.besideText ? STRIP_ROOM : 0);
+  return roomUnder({ ...room, height }, rows * (target.min + PEN_GAP) - PEN_GAP);
 }
 
 /** The room for a picture that takes marks. On a wide screen its pens and its list stand beside it. */

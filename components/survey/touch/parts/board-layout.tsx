@@ -7,6 +7,8 @@ import { useRoom } from "@/contexts/survey-context";
 
 const LEAST_HEIGHT = 140;
 const REVIEW_HEIGHT = 440;
+/** Kept free under a board that a list will follow, so that "More below" hides none of the board. */
+export const STRIP_ROOM = 16;
 
 /** How a control's room is shared between a board and the tray or pens that are used on it. */
 export interface BoardRoom extends Size {

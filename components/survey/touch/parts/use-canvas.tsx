@@ -20,18 +20,16 @@ export interface Canvas {
 
 export function useCanvas(
   question: Pick<QuestionView, "mediaRefs" | "plainText">,
-  /** The room to fill, or the size for a given shape. */
-  room: Size | ((aspect: number) => Size),
+  room: Size,
 ): Canvas {
   const { colors } = useTheme();
   const [fileRef] = question.mediaRefs;
   const uri = useStimulusUri(fileRef);
   const [aspect, setAspect] = useState<number | null>(null);
   const [broken, setBroken] = useState(false);
-  const sizeOf = typeof room === "function" ? room : (shape: number) => fitInside(shape, room);
-  if (fileRef === undefined) return { size: sizeOf(1), state: "ready", picture: null };
+  if (fileRef === undefined) return { size: fitInside(1, room), state: "ready", picture: null };
 
-  const size = sizeOf(aspect ?? USUAL_ASPECT);
+  const size = fitInside(aspect ?? USUAL_ASPECT, room);
   if (uri === null || broken) return { size, state: "failed", picture: null };
   return {
     size,

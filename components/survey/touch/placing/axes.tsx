@@ -23,11 +23,13 @@ export function useLabelMargin() {
 
 interface AxesProps {
   readonly size: Size;
+  /** Of the room for the words at the sides. */
+  readonly length: number;
   readonly left: string | undefined;
   readonly right: string | undefined;
 }
 
-export function Axes({ size, left, right }: AxesProps) {
+export function Axes({ size, length, left, right }: AxesProps) {
   const { colors } = useTheme();
   const { width, height } = size;
   const labelMargin = useLabelMargin();
@@ -44,14 +46,14 @@ export function Axes({ size, left, right }: AxesProps) {
   const side = (x: number, margin: number, rotate: string) => [
     styles.side,
     boxStyle({
-      x: x + (margin - height) / 2,
+      x: x + (margin - length) / 2,
       y: (height - margin) / 2,
-      width: height,
+      width: length,
       height: margin,
     }),
     { transform: [{ rotate }] },
   ];
-  const [leftMargin, rightMargin] = [labelMargin(left, height), labelMargin(right, height)];
+  const [leftMargin, rightMargin] = [labelMargin(left, length), labelMargin(right, length)];
   return (
     <View style={[StyleSheet.absoluteFill, styles.inert]}>
       <Svg {...size}>

@@ -27,6 +27,8 @@ import { StandFace } from "./stand-face";
 import { Tray } from "./tray";
 import type { TrayAndBoard } from "./use-tray-room";
 
+const PROMPT_WITH_ARROWS_FROM = 560;
+
 interface BoardInputProps<Place> {
   readonly board: Board<Place>;
   readonly room: TrayAndBoard;
@@ -97,17 +99,21 @@ export function BoardInput<Place>({
       flagged={errorCodes}
     />
   );
+  const prompt = <StatusPill status={phrases("tapPlaceHint")} done={false} />;
   const tools = chosenStand ? (
-    <NudgeBar
-      label={chosenStand.item.label}
-      axis={board.axis}
-      onNudge={(direction) => nudge(chosenStand.item.code, direction)}
-      onRemove={() => remove(chosenStand.item.code)}
-    />
+    <>
+      {room.width >= PROMPT_WITH_ARROWS_FROM && prompt}
+      <NudgeBar
+        label={chosenStand.item.label}
+        axis={board.axis}
+        onNudge={(direction) => nudge(chosenStand.item.code, direction)}
+        onRemove={() => remove(chosenStand.item.code)}
+      />
+    </>
   ) : (
     chosen !== null && (
       <View style={styles.prompt}>
-        <StatusPill status={phrases("tapPlaceHint")} done={false} />
+        {prompt}
         <IconButton
           icon="locate-outline"
           label={phrases("placeInMiddle")}

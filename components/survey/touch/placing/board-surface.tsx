@@ -21,7 +21,10 @@ export function BoardSurface<Place>({
   return (
     <View style={[styles.captioned, { width: board.outerSize.width }]}>
       {board.above}
-      <DirectionView direction="ltr" style={[board.size, styles.board]}>
+      <DirectionView
+        direction="ltr"
+        style={[board.size, styles.board, { marginVertical: board.overhang }]}
+      >
         {board.backdrop}
         {board.underlay}
         {children}
@@ -34,10 +37,19 @@ export function BoardSurface<Place>({
 
 /** Each item with its place in words, and with the letter of its mark if it has one. */
 export function BoardLegend({ stands }: { readonly stands: readonly Stand[] }) {
+  const lettered = stands.some(({ letter }) => letter);
   return (
     <View style={styles.legend} testID="legend">
       {stands.map(({ item, letter, inWords }) => (
-        <ItemRow key={item.code} item={item} leading={letter && <LetterBadge letter={letter} />}>
+        <ItemRow
+          key={item.code}
+          item={item}
+          leading={
+            lettered && (
+              <View style={styles.letter}>{letter && <LetterBadge letter={letter} />}</View>
+            )
+          }
+        >
           <Text variant="support" muted>
             {inWords}
           </Text>
@@ -72,5 +84,6 @@ const styles = StyleSheet.create({
   captioned: { gap: space.xs },
   board: { alignSelf: "center" },
   centered: { alignItems: "center", gap: space.md },
+  letter: { minWidth: space.xl },
   legend: { alignSelf: "stretch", gap: space.sm },
 });

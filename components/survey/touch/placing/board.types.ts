@@ -27,6 +27,8 @@ export interface Board<Place> {
   readonly size: Size;
   /** With its captions. */
   readonly outerSize: Size;
+  /** How far the captions at its sides reach above and below it. */
+  readonly overhang?: number;
   readonly tokenOf: (item: OptionView) => Size;
   readonly stands: readonly Stand[];
   /** False while the board's shape is not known yet. */

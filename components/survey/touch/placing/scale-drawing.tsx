@@ -45,7 +45,7 @@ export function ScaleDrawing({
   const numberText = useScaleText();
   const { low, high, upright } = line;
   const length = Math.hypot(high.x - low.x, high.y - low.y);
-  const ticks = ticksAlong(length, scale).map((value) => ({
+  const ticks = ticksAlong(length, scale, upright ? NUMBER_HEIGHT : undefined).map((value) => ({
     value,
     ...pointOnLine(shareOf(value, scale), line),
   }));

@@ -68,6 +68,8 @@ export function trayLayout(
 
   const mostColumns = Math.max(1, Math.min(items.length, count(room.width, leastWidth)));
   const whole = Array.from({ length: mostColumns }, (_, at) => grid(room.width, at + 1))
+    // Tiles wrap by themselves, so a grid with room for one more column would not stand as planned.
+    .filter(({ tile }, at) => at + 1 >= Math.min(mostColumns, count(room.width, tile.width)))
     .filter(({ perPage }) => perPage >= items.length)
     .sort((a, b) => (room.beside ? b.pictureHeight - a.pictureHeight : a.height - b.height));
   return whole[0] ?? grid(room.width - PAGER, count(room.width - PAGER, leastWidth));

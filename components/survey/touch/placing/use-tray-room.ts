@@ -4,7 +4,7 @@ import { clamp } from "@/components/gestures/geometry";
 import { useRoom } from "@/contexts/survey-context";
 import type { OptionView } from "@/lib/engine";
 
-import { roomBeside, roomUnder, type BoardRoom } from "../parts/board-layout";
+import { roomBeside, roomUnder, STRIP_ROOM, type BoardRoom } from "../parts/board-layout";
 import { trayLayout, type TrayLayout } from "./tray-layout";
 
 const BESIDE = { leastRoom: 420, leastAspect: 1.2, share: 0.3, least: 176, most: 340 };
@@ -27,5 +27,6 @@ export function useTrayRoom(
     ? { width: clamp(width * BESIDE.share, BESIDE.least, BESIDE.most), height }
     : { width, height: height * (level ? BESIDE.share : SHARE_ABOVE) };
   const tray = trayLayout(items, { ...size, beside, showsValues }, fontScale);
-  return { tray, ...(beside ? roomBeside(room, size.width) : roomUnder(room, tray.height)) };
+  const reserved = tray.height + (tray.perPage < items.length ? STRIP_ROOM : 0);
+  return { tray, ...(beside ? roomBeside(room, size.width) : roomUnder(room, reserved)) };
 }

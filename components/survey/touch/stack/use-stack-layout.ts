@@ -7,6 +7,7 @@ import { useRoom } from "@/contexts/survey-context";
 import type { QuestionView } from "@/lib/engine";
 
 import { balancedPerRow } from "../../basic/even-rows";
+import { STRIP_ROOM } from "../parts/board-layout";
 
 export const PILE_GAP = 6;
 const PILE_HEIGHT = { inRow: 72, lowest: 36 };
@@ -30,7 +31,7 @@ export function useStackLayout({ options, columns }: QuestionView<"stack_matrix"
   const perRow = inRow || columns.every(({ label }) => label.length <= 2) ? fitting : 1;
   const rows = Math.ceil(columns.length / perRow);
   const usual = inRow ? PILE_HEIGHT.inRow : target.min;
-  const above = room.height - rows * (usual + PILE_GAP) - STACK_EDGES - space.md;
+  const above = room.height - rows * (usual + PILE_GAP) - STACK_EDGES - STRIP_ROOM;
 
   const beside = perRow === 1 && !inRow && above < limits.least;
   const widest = (beside ? room.width * STACK_SHARE : room.width) - STACK_EDGES;
