@@ -39,7 +39,12 @@ function useMappingBoard(question: QuestionView<Mapping>, room: Size) {
         below: <AxisLabel text={axes.y.low} />,
       }
     : { backdrop: picture ?? <DottedBoard size={size} /> };
-  const board = { ...useAreaBoard(question, canvas), ...drawing, outerSize: axes ? room : size };
+  const board = {
+    ...useAreaBoard(question, canvas),
+    ...drawing,
+    overhang: (length - size.height) / 2,
+    outerSize: axes ? room : size,
+  };
   return { board, failed: canvas.state === "failed" };
 }
 

@@ -63,7 +63,13 @@ export function trayLayout(
     const pictureHeight = pictured ? clamp(spare, PICTURE.lowest, tileWidth * PICTURE.shape) : 0;
     const tile = { width: tileWidth, height: Math.max(lowest, words + pictureHeight) };
     const height = rows * (tile.height + TRAY_GAP) + TRAY_GAP;
-    return { tile, pictureHeight, text, perPage: columns * rows, height };
+    return {
+      tile,
+      pictureHeight,
+      text,
+      perPage: Math.min(columns * rows, Math.max(1, items.length)),
+      height,
+    };
   }
 
   const mostColumns = Math.max(1, Math.min(items.length, count(room.width, leastWidth)));
