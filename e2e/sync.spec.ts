@@ -1,10 +1,13 @@
 import path from "node:path";
 
+import { disableUser, enableUser } from "@/host/users/user-accounts";
+import { paths } from "@/lib/protocol/paths";
 import { bytesOnServer } from "@/soak/simulated-tablet";
 
 import { SAMPLES, valuesOf } from "./support/agency";
 import { expect, test } from "./support/fixtures";
 import { expectSoundLayout } from "./support/layout";
+import { setInFront } from "./support/media";
 
 const PHOTO = path.join(SAMPLES, "advert-test", "media", "can-01.jpg");
 const UPLOADS = /\/uploadMedia\?/;
@@ -169,5 +172,70 @@ test(
     const [{ interviewerId, mediaIds, ...stored }] = await agency.interviews(project);
     expect(valuesOf(stored).STORE).toBe("Old Town");
     expect(await bytesOnServer(agency.host, interviewerId, mediaIds[0])).not.toBeNull();
+  },
+);
+
+test(
+  "work outlasts a deleted project and a disabled account, and the screens stay true",
+  { tag: "@sync" },
+  async ({ page, app, agency }) => {
+    const login = await agency.hire();
+    const project = await arrive({ app, agency }, login);
+    const [sheet, banner] = [page.getByRole("dialog"), page.getByTestId("sync-banner")];
+    const stores = async () =>
+      (await agency.interviews(project)).map((each) => valuesOf(each).STORE);
+
+    await test.step("leaving the app sends the last interview at once", async () => {
+      await interview({ page, app }, project, "In a pocket");
+      await setInFront(page, false);
+      await expect.poll(stores).toEqual(["In a pocket"]);
+      await setInFront(page, true);
+      await app.menu("Settings");
+      await page.getByText("Send automatically").tap();
+      await app.button("Delete sent local data").tap();
+      await app.closeSheet("Delete");
+      await app.button("Go back").tap();
+      await expect(page.getByText("Sent", { exact: true }).locator("..")).toHaveText("1Sent");
+      await app.menu("Send data");
+      await expect(sheet).toContainText("Nothing to send");
+      await app.closeSheet("Done");
+    });
+
+    await test.step("deleting offline warns of the trace, and not of the server", async () => {
+      await app.goOffline();
+      await interview({ page, app }, project, "Kept");
+      await interview({ page, app }, project, "Deleted");
+      await app.menu("Send data");
+      await expect(sheet).toContainText("2 interviews not sent");
+      await app.closeSheet();
+      await app.projectCard(project).tap();
+      await app.button("Interviews").tap();
+      await page
+        .getByRole("button", { name: /^Delete / })
+        .first()
+        .tap();
+      await expect(sheet).toContainText("Your project host will see who deleted it");
+      await expect(sheet).not.toContainText("on the server");
+      await app.closeSheet("Delete");
+      await app.relaunch();
+      await expect(banner).toContainText("No connection");
+      await agency.projectDocument(project).delete();
+      await app.goOnline();
+      await expect(banner).toContainText("1 interview waiting");
+      await app.updateProjects();
+    });
+
+    await disableUser(agency.host, login);
+    await app.menu("Send data");
+    await expect(sheet).toContainText("1 interview not sent");
+    await app.closeSheet();
+    await enableUser(agency.host, login);
+    await app.menu("Send data");
+    await expect(sheet).toContainText("Everything is sent");
+    expect(await stores()).toEqual(["In a pocket", "Kept"]);
+    const traces = agency.host.db.collection(paths.deletions(project.id));
+    await expect
+      .poll(async () => (await traces.get()).docs.map((doc) => doc.data()))
+      .toMatchObject([{ outcome: "complete", answerCount: 1 }]);
   },
 );

@@ -26,7 +26,9 @@ const grantOf = ({ licensee, company }: Grantee, projectId: string) => ({
  * the grant on which sending rests. It returns the content hash.
  */
 export async function handOut(db: Firestore, user: Grantee, project: DocumentSnapshot) {
-  const contentHash = await archiveContent(db, project.id, project.data() ?? {}, { fielded: true });
+  const document = project.data();
+  if (!document) throw new Error(`${project.id} was deleted just now`);
+  const contentHash = await archiveContent(db, project.id, document, { fielded: true });
   await db
     .doc(paths.grant(user.userId, project.id))
     .set({ ...grantOf(user, project.id), revision: revisionOf(project), contentHash });

@@ -7,6 +7,8 @@ import { createRandom, seedFor } from "@/lib/engine/ordering/random";
 const BREAKS = ["drop", "cut_request", "lose_reply", "cut_reply", "login_page"];
 const TEXTS = ["Größe ✓", "مرحبا", "=1+1", 'a "quoted"\nline', "🙂".repeat(40), "x".repeat(3000)];
 const OUTCOMES = ["complete", "complete", "complete", "complete", "screened_out", "broken_off"];
+const HOST_ACTIONS = ["disable", "close", "delete", "republish"];
+const LARGE_EVERY = 25;
 const MOST_LAUNCHES = 200;
 
 export const CELLS = ["young", "old"];
@@ -24,6 +26,9 @@ function dice(seed, purpose) {
 export const photosOf = ({ id, photoSizes }) =>
   photoSizes.map((size, index) => photoBytes(size, `${id}/${index}`));
 
+/** 500 KB that compress so little that they need several parts. */
+const largeText = (seed) => photoBytes(250_000, seed).toString("hex");
+
 /** What one device's respondents will say, which is the truth that both sides are held against. */
 export function planInterviews(seed, deviceName, count, projectId) {
   const { below, oneIn, pick } = dice(seed, `${deviceName}/plan`);
@@ -33,7 +38,11 @@ export function planInterviews(seed, deviceName, count, projectId) {
     projectId,
     outcome: pick(OUTCOMES),
     practice: oneIn(15),
-    values: { AGE: 18 + below(60), SAID: pick(TEXTS), SPOTS: [{ x: below(1000) / 1000, y: 0.5 }] },
+    values: {
+      AGE: 18 + below(60),
+      SAID: index % LARGE_EVERY === 1 ? largeText(`${deviceName}/${index}`) : pick(TEXTS),
+      SPOTS: [{ x: below(1000) / 1000, y: 0.5 }],
+    },
     content: { cells: [pick(CELLS)] },
     photoSizes: Array.from({ length: oneIn(5) ? 2 + below(2) : 1 }, photoSize),
   }));
@@ -52,9 +61,10 @@ function badNetwork(seed, deviceName, tally) {
 }
 
 /** Interviews and sends in turns, launch after launch, until all is sent. Returns what it saw. */
-export async function workUntilSent(tablet, planned, { seed, deviceName, deadlineMs }) {
+export async function workUntilSent(tablet, planned, settings) {
+  const { seed, deviceName, deadlineMs, login, hostDoes } = settings;
   const { below, oneIn } = dice(seed, `${deviceName}/day`);
-  const tally = { faults: 0, kills: 0, quotaSlips: [] };
+  const tally = { faults: 0, kills: 0, hostActions: 0, quotaSlips: [] };
   const { projectId } = planned[0];
   let stored = 0;
 
@@ -73,20 +83,31 @@ export async function workUntilSent(tablet, planned, { seed, deviceName, deadlin
       await storeInterview(account, { ...parts, photos: photosOf({ ...parts, photoSizes }) });
       stored += 1;
     }
-    await account.sync.sending.sendData();
+    // Unsent work keeps a deleted project on the device, and with it the count that is checked.
+    if (oneIn(2) && account.interviews.overview.get().unsent.length > 0)
+      await account.updates.run();
+    const sending = account.sync.sending.sendData();
+    if (oneIn(3)) await (await tablet.remount()).sync.sending.sendData();
+    await sending;
+    if (account.backend.lapsed.get()) await tablet.signIn(login).catch(() => undefined);
     checkOwnQuota();
     return stored === planned.length && account.interviews.overview.get().unsent.length === 0;
   }
 
   tablet.network.set(badNetwork(seed, deviceName, tally));
   for (let launch = 0; launch < MOST_LAUNCHES; launch++) {
+    const action =
+      (launch === 0 || oneIn(2)) && HOST_ACTIONS[tally.hostActions++ % HOST_ACTIONS.length];
+    if (action) await hostDoes(action, login);
     const writesUntilKill = oneIn(3) ? Infinity : below(120);
     const opened = await tablet.relaunch({ writesUntilKill, deadlineMs });
     const result = opened === "killed" ? opened : await tablet.unlessKilled(oneLaunch());
+    if (action === "disable") await hostDoes("enable", login);
     if (result === "killed") tally.kills += 1;
     else if (result) break;
   }
   tablet.network.set({});
   await tablet.relaunch();
+  await tablet.signIn(login);
   return tally;
 }

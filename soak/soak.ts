@@ -4,6 +4,7 @@ import { createAgency } from "@/e2e/support/agency";
 
 import { auditDeviceList, auditInterview, auditQuota, auditServerList } from "./audit";
 import { planInterviews, workUntilSent } from "./fieldwork";
+import { meddlingHost } from "./meddling-host";
 import { simulatedTablet } from "./simulated-tablet";
 
 const PROJECT = {
@@ -18,16 +19,24 @@ const PROJECT = {
 /** Sends over bad networks from devices that keep being killed, then compares both sides. */
 export async function soak({ seed, devices, interviews, deadlineMs, log = () => {} }) {
   const agency = await createAgency();
-  const { id: projectId } = await agency.publish(PROJECT);
+  const project = await agency.publish(PROJECT);
+  const projectId = project.id;
+  const hostDoes = meddlingHost(agency, project);
 
   async function equip(index) {
     const deviceName = `tablet${index + 1}`;
-    const tablet = await simulatedTablet(await agency.hire(deviceName));
+    const login = await agency.hire(deviceName);
+    const tablet = await simulatedTablet(login);
     await tablet.account.updates.run();
-    // Otherwise the last launch, on a good network, could mend what the audit is looking for.
+    // Otherwise the last launch, on a good network, could fix what the audit is looking for.
     await tablet.account.sync.changeSettings({ autoSend: false });
     const share = Math.ceil((interviews - index) / devices);
-    return { deviceName, tablet, planned: planInterviews(seed, deviceName, share, projectId) };
+    return {
+      deviceName,
+      login,
+      tablet,
+      planned: planInterviews(seed, deviceName, share, projectId),
+    };
   }
 
   const team = await pMap(Array(devices).keys(), equip, { concurrency: 4 });
@@ -39,15 +48,26 @@ export async function soak({ seed, devices, interviews, deadlineMs, log = () => 
     ],
   ];
 
-  await pMap(team, async ({ deviceName, tablet, planned }) => {
-    const seen = await workUntilSent(tablet, planned, { seed, deviceName, deadlineMs });
-    log(`${deviceName}: ${planned.length} interviews, ${seen.faults} faults, ${seen.kills} kills`);
+  await pMap(team, async ({ deviceName, login, tablet, planned }) => {
+    const seen = await workUntilSent(tablet, planned, {
+      seed,
+      deviceName,
+      deadlineMs,
+      login,
+      hostDoes,
+    });
+    log(
+      `${deviceName}: ${planned.length} interviews, ${seen.faults} faults, ${seen.kills} kills, ${seen.hostActions} host actions`,
+    );
     checks.push(
       ...planned.map((each) => [each.id, () => auditInterview(agency.host, tablet, each)]),
       [`${deviceName} lists each once`, () => auditDeviceList(tablet, projectId, planned)],
       [`${deviceName} quota`, () => auditQuota(tablet, projectId, everyones, seen.quotaSlips)],
     );
   });
+
+  await hostDoes("republish");
+  await pMap(team, ({ tablet }) => tablet.account.updates.run(), { concurrency: 4 });
 
   const failures = [];
   const run = ([name, check]) =>

@@ -32,9 +32,10 @@ export function followSync({ account, mirror, watch }: AccountLink, dispatch: Di
   }
 
   mirror(settings, (chosen) => settingsChanged({ ...chosen, deviceId }));
-  mirror(outbox.state, ({ waiting }) =>
-    tracesFailed(waiting.some(({ cause }) => cause) ? waiting.length : 0),
-  );
+  mirror(outbox.state, ({ waiting }) => {
+    const traces = waiting.filter(({ collection }) => collection === "deletions");
+    return tracesFailed(waiting.some(({ cause }) => cause) ? traces.length : 0);
+  });
   watch(selectInterviewing, (value) => {
     interviewing = value;
     sending.setInterviewing(value);

@@ -64,6 +64,12 @@ export function SendSummary({ report }: { readonly report: SendReport }) {
           message={syncWording.pausedAdvice}
         />
       )}
+      <LapsedSignIn onRenewed={() => dispatch(sendData())} />
+      {report.causes
+        .filter((cause) => cause !== "lapsed")
+        .map((cause) => (
+          <Notice key={cause} tone="danger" message={SEND_PROBLEMS[cause].advice} />
+        ))}
       {failedTraces > 0 && (
         <Notice
           tone="warning"
@@ -71,12 +77,6 @@ export function SendSummary({ report }: { readonly report: SendReport }) {
           message={syncWording.tracesWaiting({ count: failedTraces })}
         />
       )}
-      <LapsedSignIn onRenewed={() => dispatch(sendData())} />
-      {report.causes
-        .filter((cause) => cause !== "lapsed")
-        .map((cause) => (
-          <Notice key={cause} tone="danger" message={SEND_PROBLEMS[cause].advice} />
-        ))}
     </View>
   );
 }

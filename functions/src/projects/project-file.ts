@@ -22,7 +22,7 @@ async function findFile(projectId: string, sha256: string) {
 /** Serves one part of a picture, sound, video, font or shared list that the host published. */
 export const projectFile = onCallerRequest(
   // Each request holds a few copies of its 4 MiB part.
-  { memory: "1GiB", concurrency: 20, maxInstances: 20, timeoutSeconds: 60 },
+  { memory: "1GiB", concurrency: 20, maxInstances: 10, timeoutSeconds: 60 },
   async (caller, request, response) => {
     const { projectId, sha256 } = parseRequest(querySchema, request.query);
     const [[project], { path, file }] = await Promise.all([
