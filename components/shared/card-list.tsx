@@ -21,18 +21,24 @@ export function CardList<Item extends { readonly id: string }>(props: CardListPr
   const margins = usePageMargins();
   const columns = isTablet ? 2 : 1;
   const halfWidth = (width - 2 * margins.paddingHorizontal - space.md) / 2;
+  // Changing `numColumns` needs a remount, which would close a dialog in the header.
+  const rows = Array.from({ length: Math.ceil(items.length / columns) }, (_, row) =>
+    items.slice(row * columns, (row + 1) * columns),
+  );
   return (
     <FlatList
       {...list}
-      // A FlatList cannot change its number of columns.
-      key={columns}
-      numColumns={columns}
-      data={items}
-      keyExtractor={({ id }) => id}
-      renderItem={({ item }) => (
-        <View style={[styles.cell, isTablet && { width: halfWidth }]}>{renderCard(item)}</View>
+      data={rows}
+      keyExtractor={(row) => row.map(({ id }) => id).join()}
+      renderItem={({ item: row }) => (
+        <View style={isTablet && styles.row}>
+          {row.map((item) => (
+            <View key={item.id} style={[styles.cell, isTablet && { width: halfWidth }]}>
+              {renderCard(item)}
+            </View>
+          ))}
+        </View>
       )}
-      columnWrapperStyle={isTablet && styles.row}
       initialNumToRender={Math.ceil(height / LEAST_CARD_HEIGHT)}
       windowSize={5}
       keyboardShouldPersistTaps="handled"
@@ -46,7 +52,7 @@ export function CardList<Item extends { readonly id: string }>(props: CardListPr
 const styles = StyleSheet.create({
   content: { flexGrow: 1 },
   header: { gap: space.md },
-  row: { gap: space.md },
+  row: { flexDirection: "row", gap: space.md },
   cell: { paddingTop: space.md, flexShrink: 1 },
   empty: { flexGrow: 1, justifyContent: "center", paddingBottom: space.xxxl },
 });
