@@ -11,10 +11,10 @@ export type SignInProblem =
 /** Only a refusal of the login itself is called wrong login data. Any other is the server's fault. */
 export function signInProblem(error: unknown, password: string): SignInProblem {
   const { kind, reason, retryAfterSec = 1 } = toFailure(error);
-  const refused = (hint?: PasswordHint): SignInProblem => ({
-    kind: "refused",
-    hint: password === password.trim() ? hint : "spaces",
-  });
+  function refused(otherHint?: PasswordHint): SignInProblem {
+    const hint = password === password.trim() ? otherHint : "spaces";
+    return { kind: "refused", ...(hint && { hint }) };
+  }
   if (reason === "login-refused") return refused();
   if (reason === "password-outdated") return refused("outdated");
   if (reason === "wrong-offline") return refused("offline");
