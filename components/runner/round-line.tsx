@@ -12,9 +12,12 @@ import { useLive, type LiveProps } from "./use-live";
 /** A name of at most this many characters is never cut short for a longer one. */
 const SHORT_NAME = 12;
 
+/** A sign that stands alone has no direction, so without this mark it is not mirrored. */
+const RIGHT_TO_LEFT_MARK = "\u200f";
+
 /** Says which round of which loops the interview is in, such as "Maria › Trip 2". */
 export function RoundLine({ live }: LiveProps) {
-  const { colors } = useTheme();
+  const { colors, direction } = useTheme();
   const phrases = usePhrases();
   const round = useLive(live, ({ page }) => page.round);
   const outerRounds = useLive(live, ({ page }) => page.round && page.outerRounds);
@@ -33,7 +36,7 @@ export function RoundLine({ live }: LiveProps) {
         <Fragment key={level}>
           {level > 0 && (
             <Text variant="label" muted style={styles.short}>
-              {ROUND_SEPARATOR}
+              {direction === "rtl" ? RIGHT_TO_LEFT_MARK + ROUND_SEPARATOR : ROUND_SEPARATOR}
             </Text>
           )}
           <Text
