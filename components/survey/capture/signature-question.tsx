@@ -48,7 +48,7 @@ export function SignatureInput({ question, actions }: InputProps<"signature">) {
         pictureRef={pictureRef}
         onStroke={(added) => setStrokes([...shown, added])}
       />
-      <View style={[styles.question, beside && styles.rest]}>
+      <View style={[styles.question, beside ? styles.rest : { width }]}>
         <View style={styles.buttons}>
           <Button
             {...button}
