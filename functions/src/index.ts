@@ -1,4 +1,5 @@
 export { issueToken } from "./auth/issue-token";
+export { assignedRows } from "./projects/assigned-rows";
 export { listProjects } from "./projects/list-projects";
 export { projectContent } from "./projects/project-content";
 export { projectFile } from "./projects/project-file";

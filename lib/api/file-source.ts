@@ -116,9 +116,10 @@ export function webSource(url: string, deadlineMs: number): FileSource {
 export function publishedSource(
   backend: AccountBackend,
   projectId: string,
-  { sha256, md5, sizeBytes, contentType }: PublishedFile,
+  { sha256, md5, sizeBytes, contentType }: Omit<PublishedFile, "ref">,
+  query = projectFileQuery(projectId, sha256),
 ): FileSource {
-  const url = backend.functionUrl(FUNCTION_NAMES.projectFile) + projectFileQuery(projectId, sha256);
+  const url = backend.functionUrl(FUNCTION_NAMES.projectFile) + query;
   const facts = { version: sha256, md5, sizeBytes, contentType };
   return {
     url,

@@ -1,6 +1,11 @@
 import { concatBytes } from "@noble/hashes/utils.js";
 import { httpsCallable } from "firebase/functions";
 
+import {
+  assignedRowsReplySchema,
+  type AssignedRowsReply,
+  type AssignedRowsRequest,
+} from "@/lib/protocol/assigned-rows";
 import { FUNCTION_NAMES } from "@/lib/protocol/functions";
 import {
   listProjectsReplySchema,
@@ -21,6 +26,16 @@ export async function listProjects(
   const call = httpsCallable(backend.functions, FUNCTION_NAMES.listProjects);
   const reply = await backend.request(() => call(request), { signal });
   return readReply(listProjectsReplySchema, reply.data);
+}
+
+export async function fetchAssignedRows(
+  backend: AccountBackend,
+  request: AssignedRowsRequest,
+  signal: AbortSignal,
+): Promise<AssignedRowsReply> {
+  const call = httpsCallable(backend.functions, FUNCTION_NAMES.assignedRows);
+  const reply = await backend.request(() => call(request), { signal });
+  return readReply(assignedRowsReplySchema, reply.data);
 }
 
 async function readJson(response: Response, onBytes: () => void): Promise<unknown> {

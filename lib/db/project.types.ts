@@ -39,7 +39,7 @@ export interface CurrentVersion {
   readonly backgroundColor: string | null;
   /** For `files.uri()`. */
   readonly logoPath: string | null;
-  /** It has files at web addresses, or lacks its font, so every update checks its files. */
+  /** Every update checks its files: it has web addresses or assignments' rows, or lacks its font. */
   readonly checkFiles?: boolean;
   /** The device may be left on a stand. */
   readonly selfCompletion?: boolean;

@@ -20,6 +20,7 @@ export const paths = {
   spareCopies: (projectId: string) => `spareArchives/${projectId}/spareCopies`,
   closures: (projectId: string) => `projects/${projectId}/closures`,
 
+  assignments: (projectId: string) => `projects/${projectId}/assignments`,
   deletions: (projectId: string) => `projects/${projectId}/deletions`,
   interviews: (projectId: string) => `projects/${projectId}/interviews`,
   interview: (projectId: string, interviewId: string) =>

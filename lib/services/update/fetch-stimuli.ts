@@ -53,8 +53,13 @@ export function createStimulusFetcher(
 ) {
   const { files } = scope;
   const stimuli = createStimulusRepository(scope);
-  const planList = createListPlanner(createListRepository(scope), backend);
   const retrying = createRetrying(signal, backend.deadlineMs);
+  const planList = createListPlanner({
+    lists: createListRepository(scope),
+    backend,
+    retrying,
+    signal,
+  });
   const [checks, downloads] = [pLimit(CHECKS_AT_ONCE), pLimit(DOWNLOADS_AT_ONCE)];
   const started = new Map<string, Promise<string>>();
   const promisedBytes = new Map<string, number>();
@@ -105,7 +110,11 @@ export function createStimulusFetcher(
     return path;
   }
 
-  return async function fetchStimuli(project: Project, onProgress: (meter: DownloadMeter) => void) {
+  return async function fetchStimuli(
+    project: Project,
+    onProgress: (meter: DownloadMeter) => void,
+    assignmentIds: readonly string[] = [],
+  ) {
     const result: Stimuli = { paths: new Map(), problem: null };
     const missing: Missing[] = [];
     const wanted: string[] = [];
@@ -143,7 +152,7 @@ export function createStimulusFetcher(
     await forAll(referencedFiles(project), async (file) => look(file, sourceOf(project, file.ref)));
     const lists = fileListsOf(project).map(([name, list]) => ({ ref: list.file, name, list }));
     await forAll(lists, async ({ name, list }) => {
-      const { path, lacking } = await planList(project, name, list);
+      const { path, lacking } = await planList(project, [name, list], assignmentIds);
       result.paths.set(LIST_PREFIX + name, path);
       await forAll(lacking, (rows) => look(rows, rows.source));
     });

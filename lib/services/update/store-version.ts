@@ -3,6 +3,7 @@ import type { CurrentVersion, ProjectProblem } from "@/lib/db/project.types";
 import type { Questionnaire, VersionRepository } from "@/lib/db/version.repository";
 import type { Clock } from "@/lib/device/device.types";
 import { own, type Project } from "@/lib/engine";
+import { fileListsOf } from "@/lib/engine/lists/file-lists";
 import { shortHash } from "@/utils/short-hash";
 
 import type { Stimuli } from "./fetch-stimuli";
@@ -50,7 +51,10 @@ export async function storeVersion(
     selfCompletion: project.selfCompletion !== undefined,
     location: project.location && true,
     audioAudit: project.audioAudit && true,
-    checkFiles: fontFailed || files.some(([ref]) => isWebAddress(ref)),
+    checkFiles:
+      fontFailed ||
+      files.some(([ref]) => isWebAddress(ref)) ||
+      fileListsOf(project).some(([, list]) => list.assignmentColumn),
   };
   return { snapshot, fontMissing: fontFailed && !paths.has(fontUrl) };
 }
