@@ -3,11 +3,13 @@ import { Command } from "@commander-js/extra-typings";
 import { addConvertCommand } from "./commands/convert.command";
 import { addExportCommand } from "./commands/export.command";
 import { addFieldworkCommands } from "./commands/fieldwork.command";
+import { addPrintCommand } from "./commands/print.command";
 import { addDemoCommand, addPublishCommand } from "./commands/publish.command";
 import { addQuestionnaireCommands } from "./commands/questionnaire.command";
 import { addReviewCommands } from "./commands/review.command";
 import { addSimulateCommand } from "./commands/simulate.command";
 import { addStatusCommand } from "./commands/status.command";
+import { addTranslateCommand } from "./commands/translate.command";
 import { addUserCommands } from "./commands/user.command";
 
 /**
@@ -23,6 +25,8 @@ export function createProgram(): Command {
   addQuestionnaireCommands(program);
   addSimulateCommand(program);
   addConvertCommand(program);
+  addTranslateCommand(program);
+  addPrintCommand(program);
 
   program.commandsGroup("Run:");
   addPublishCommand(program);

@@ -38,7 +38,7 @@ export class Table {
   constructor(
     /** The file, with the sheet's name if it has one. */
     readonly source: string,
-    private readonly header: SheetRow,
+    readonly header: SheetRow,
     readonly rows: readonly SheetRow[],
     private readonly delimiter: Sheet["delimiter"],
   ) {

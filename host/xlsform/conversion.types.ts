@@ -14,6 +14,7 @@ export interface Conversion {
   readonly tree: FormTree;
   readonly lists: ChoiceLists;
   readonly languages: Languages;
+  readonly phrases: Readonly<Record<string, Record<string, string>>>;
   readonly expressions: Expressions;
   readonly findings: Findings;
   readonly places: Places;

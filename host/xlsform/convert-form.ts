@@ -10,7 +10,7 @@ import { listDefinition } from "./options";
 import { readPages } from "./pages";
 import { createPlaces } from "./places";
 import { readForm } from "./read-form";
-import { readQuotas, readSettings } from "./settings";
+import { readPhrases, readQuotas, readSettings } from "./settings";
 
 /** An XLSForm as a questionnaire, with each row that was changed or left out. */
 export async function convertForm(file: string): Promise<QuestionnaireFile> {
@@ -18,12 +18,14 @@ export async function convertForm(file: string): Promise<QuestionnaireFile> {
   const findings = createFindings();
   const tree = buildTree(form.rows("survey"), findings);
   const lists = createChoiceLists(form, tree, findings);
+  const languages = readLanguages(form, findings);
   const conversion: Conversion = {
     form,
     findings,
     tree,
     lists,
-    languages: readLanguages(form, findings),
+    languages,
+    phrases: readPhrases(form, languages),
     expressions: createExpressions(tree, lists, findings),
     places: createPlaces(),
   };
@@ -39,6 +41,7 @@ export async function convertForm(file: string): Promise<QuestionnaireFile> {
   const definition = conversion.places.from(form.rows("settings")[0], {
     ...settings,
     quotas,
+    phrases: conversion.phrases,
     lists: usedLists,
     ...content,
   });

@@ -6,8 +6,16 @@ import { DEFAULT_LANGUAGE } from "@/lib/engine/text/languages";
 import type { Findings } from "./findings";
 import type { Form } from "./read-form";
 
+export const TEXT_COLUMNS = [
+  "label",
+  "hint",
+  "guidancehint",
+  "constraintmessage",
+  "requiredmessage",
+];
+
 /** The code in "Deutsch (de)", "de", "German" or "Deutsch". */
-function codeIn(written: string): string | undefined {
+export function languageCodeIn(written: string): string | undefined {
   const [, name = written, tag = written] = /^(.*?)\s*\(\s*([^()]*?)\s*\)$/.exec(written) ?? [];
   const code = tag.replace("_", "-").replace(/^\w+/, (base) => base.toLowerCase());
   const isCode = language.safeParse(code).success;
@@ -26,11 +34,11 @@ export function readLanguages(form: Form, findings: Findings) {
   for (const row of [...form.rows("survey"), ...form.rows("choices"), ...form.rows("settings")]) {
     for (const { key, language: written, header } of row.columns) {
       hasPlainLabels ||= key === "label" && !written && row.table === form.rows("survey")[0]?.table;
-      const isText = /^(label|hint|guidancehint|constraintmessage|requiredmessage)$/.test(key);
+      const isText = TEXT_COLUMNS.includes(key);
       if (!written || !isText || codes.has(written.toLowerCase())) continue;
-      const code = codeIn(written) ?? privateCode(codes.size);
+      const code = languageCodeIn(written) ?? privateCode(codes.size);
       codes.set(written.toLowerCase(), code);
-      if (!codeIn(written))
+      if (!languageCodeIn(written))
         findings.warning(
           row,
           header,
@@ -39,7 +47,7 @@ export function readLanguages(form: Form, findings: Findings) {
     }
   }
 
-  const codeOf = (written: string) => codes.get(written.toLowerCase()) ?? codeIn(written);
+  const codeOf = (written: string) => codes.get(written.toLowerCase()) ?? languageCodeIn(written);
   const named = [...codes.values()];
   const wanted = codeOf(form.rows("settings")[0]?.text("default_language") ?? "");
   const first = hasPlainLabels

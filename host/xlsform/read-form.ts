@@ -21,6 +21,7 @@ const SHEETS = {
   externalchoices: ["listname"],
   settings: ["formtitle", "formid", "defaultlanguage", "licensee"],
   quotas: ["when"],
+  phrases: ["name"],
   entities: ["listname", "dataset"],
 };
 type SheetName = keyof typeof SHEETS;

@@ -1,7 +1,10 @@
 import { projectSchema } from "@/lib/engine";
 
 import type { Conversion, Written } from "./conversion.types";
+import type { FormRow } from "./form-row";
+import type { Languages } from "./languages";
 import { withOwnProperties } from "./own-properties";
+import type { Form } from "./read-form";
 
 /** An XLSForm has no field period. */
 const ALWAYS = { fieldStart: "2020-01-01", fieldEnd: "2099-12-31" };
@@ -50,10 +53,19 @@ export function readSettings(conversion: Conversion): Written {
 }
 
 export const readQuotas = (conversion: Conversion) =>
-  conversion.form
-    .rows("quotas")
-    .map((row) =>
-      withOwnProperties(conversion, { row }, projectSchema.shape.quotas.unwrap().element, {
-        id: row.text("name") || undefined,
-      }),
-    );
+  conversion.form.rows("quotas").map((row) =>
+    withOwnProperties(conversion, { row }, projectSchema.shape.quotas.unwrap().element, {
+      id: row.text("name") || undefined,
+    }),
+  );
+
+/** The app's own phrases, from a sheet with the columns `name` and `label`. */
+export function readPhrases(form: Form, { codeOf }: Languages): Conversion["phrases"] {
+  const textsIn = (row: FormRow) =>
+    row
+      .translations("label")
+      .flatMap(([language, text]) => (codeOf(language) ? [[codeOf(language), text]] : []));
+  return Object.fromEntries(
+    form.rows("phrases").map((row) => [row.text("name"), Object.fromEntries(textsIn(row))]),
+  );
+}

@@ -88,8 +88,9 @@ export function readText(
 }
 
 /** One of the app's own phrases in the form's languages, for a text that ODK supplies itself. */
-export function usualText({ languages: { all } }: Conversion, key: PhraseKey): Text {
-  const texts = all.map((code) => [code, createPhrases({ languages: all }, code)(key)] as const);
+export function usualText(conversion: Conversion, key: PhraseKey): Text {
+  const wording = { languages: conversion.languages.all, phrases: conversion.phrases };
+  const texts = wording.languages.map((code) => [code, createPhrases(wording, code)(key)] as const);
   return texts.length > 1 ? Object.fromEntries(texts) : (texts[0]?.[1] ?? "");
 }
 

@@ -1,0 +1,106 @@
+import { mkdir, rename, writeFile } from "node:fs/promises";
+import path from "node:path";
+
+import { firstLanguage, translationOf } from "@/lib/engine/text/languages";
+import { countOf } from "@/utils/format";
+
+import { HostError } from "../host-error";
+import { readProject } from "../questionnaire/check-file";
+import { isWorkbook } from "../questionnaire/read-questionnaire";
+import { readTable } from "../sheets/read-table";
+import { oneLine, print } from "../terminal/output";
+import { jsonTexts } from "../translate/json-texts";
+import { phraseEntries } from "../translate/phrase-entries";
+import { readTranslationSheet, writeTranslationSheet } from "../translate/translation-sheet";
+import type { Change, TextEntry } from "../translate/translation.types";
+import { languageCodeIn } from "../xlsform/languages";
+
+const LISTED_PLACES = 20;
+
+interface Options {
+  readonly out?: string;
+  readonly from?: string;
+  readonly language?: readonly string[];
+}
+
+/** Numbers and bare answers read the same in every language. */
+const hasWords = ({ texts }: TextEntry) =>
+  Object.keys(texts).length > 1 ||
+  /\p{L}/u.test(
+    Object.values(texts)
+      .join()
+      .replace(/\{\{[^{}']*\}\}|\$\{[^{}]*\}/g, ""),
+  );
+
+async function openTexts(file: string, added: readonly string[]) {
+  const sound = await readProject(file);
+  const source = await (isWorkbook(file)
+    ? (await import("../translate/workbook-texts")).workbookTexts(file)
+    : jsonTexts(file, sound));
+  const own = sound.project.languages ?? [firstLanguage(sound.project)];
+  const languages = [...new Set([...own, ...added])];
+  const entries = [...source.entries.filter(hasWords), ...phraseEntries(sound.project, languages)];
+  // ODK lets rows share a name, and a place must lead back to one of them.
+  const seen = new Map<string, number>();
+  for (const entry of entries) {
+    const count = (seen.get(entry.place) ?? 0) + 1;
+    seen.set(entry.place, count);
+    if (count > 1) Object.assign(entry, { place: `${entry.place} (${count})` });
+  }
+  return { source, entries, own, languages, first: firstLanguage(sound.project) };
+}
+
+async function writeSheet(file: string, out: string, added: readonly string[]) {
+  if (!/\.xlsx$/i.test(out) || path.resolve(out) === path.resolve(file))
+    throw new HostError("--out must name an .xlsx file other than the questionnaire.");
+  const codes = added
+    .flatMap((written) => written.split(","))
+    .map((written) => {
+      const code = languageCodeIn(written.trim());
+      if (!code) throw new HostError(`"${written}" is not a language code, such as de or pt-BR.`);
+      return code;
+    });
+  const { entries, languages } = await openTexts(file, codes);
+  await mkdir(path.dirname(out), { recursive: true });
+  await writeTranslationSheet(out, entries, languages);
+  print(`Wrote ${out}: ${countOf(entries.length, "text")} in ${languages.join(", ")}.`);
+  if (languages.length === 1)
+    print("To add a language, pass --language, or add a column with its code.");
+}
+
+function printMissing(entries: readonly TextEntry[], changes: readonly Change[], language: string) {
+  const filled = new Set(changes.filter(({ texts }) => texts[language]).map(({ entry }) => entry));
+  const missing = entries.filter(
+    (entry) => !filled.has(entry) && !translationOf(entry.texts, language),
+  );
+  if (missing.length > 0)
+    print(`Still missing in "${language}": ${countOf(missing.length, "text")}`);
+  for (const { place } of missing.slice(0, LISTED_PLACES)) print(`  ${oneLine(place)}`);
+  if (missing.length > LISTED_PLACES)
+    print("  and others, which are the empty cells of a new sheet from --out");
+}
+
+async function mergeSheet(file: string, sheet: string) {
+  const table = await readTable(sheet, { required: ["place"] });
+  const inSheet = table.columns.flatMap((header) => languageCodeIn(header) ?? []);
+  const { source, entries, own, first } = await openTexts(file, inSheet);
+  const { changes, leftOut } = readTranslationSheet(table, entries, first);
+  const languages = [...new Set([...own, ...changes.flatMap(({ texts }) => Object.keys(texts))])];
+
+  if (changes.length > 0) {
+    // The questionnaire is replaced only once the new one is whole.
+    await writeFile(`${file}.new`, await source.merged(changes, languages));
+    await rename(`${file}.new`, file);
+  }
+  print(
+    `Merged ${countOf(changes.flatMap(({ texts }) => Object.keys(texts)).length, "translation")} into ${file}.`,
+  );
+  for (const line of leftOut) print(oneLine(line));
+  for (const language of languages) printMissing(entries, changes, language);
+}
+
+export async function translate(file: string, { out, from, language = [] }: Options) {
+  if (from) return mergeSheet(file, from);
+  if (out) return writeSheet(file, out, language);
+  throw new HostError("Pass --out to write a sheet for translators, or --from to merge one back.");
+}

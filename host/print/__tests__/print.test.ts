@@ -1,0 +1,113 @@
+import { readdirSync } from "node:fs";
+import path from "node:path";
+
+import { fileWith, folderWith, run } from "@/host/__tests__/support";
+import { readProject } from "@/host/questionnaire/check-file";
+import { SAMPLES } from "@/host/samples-folder";
+import { openXlsxPackage } from "@/host/sheets/xlsx-package";
+
+/** The paragraphs of the document. A Word file is packed as a workbook is. */
+async function printed(file, ...options) {
+  const out = path.join(folderWith(), "print.docx");
+  expect((await run(["print", file, "--out", out, ...options])).error).toBeUndefined();
+  const [paragraphs, document] = [[], await openXlsxPackage(out)];
+  await document.read("word/document.xml", {
+    open: (tag) => tag === "p" && paragraphs.push(""),
+    close: (tag, text) => tag === "t" && (paragraphs[paragraphs.length - 1] += text),
+  });
+  document.close();
+  return paragraphs;
+}
+
+const SURVEY = {
+  id: "tea",
+  licensee: 1,
+  company: "acme",
+  title: "Tea <&> \u0007",
+  fieldStart: "2027-01-01",
+  fieldEnd: "2027-12-31",
+  languages: ["en", "de"],
+  quotas: [{ id: "young", when: "AGE < 35 and (KNOWN = 1 or not answered(KNOWN))", target: 50 }],
+  blocks: [{ id: "each", pages: ["rating"], loop: { over: { chosenIn: "KNOWN", pick: 1 } } }],
+  pages: [
+    {
+      id: "first",
+      screenOutIf: "AGE < 18",
+      jumps: [{ if: "KNOWN not in [1,2]", to: "last" }],
+      questions: [
+        {
+          id: "AGE",
+          type: "numeric",
+          text: { en: "How **old** are you?", de: "Wie alt sind Sie?" },
+          required: true,
+          params: { max: 99, decimals: 0 },
+        },
+        {
+          id: "KNOWN",
+          type: "multi",
+          text: "Which?",
+          rotate: "random",
+          options: [
+            { code: 1, label: { en: "Green", de: "Grün" } },
+            { code: 2, label: "Black" },
+          ],
+        },
+      ],
+    },
+    {
+      id: "rating",
+      questions: [
+        {
+          id: "SINCE",
+          type: "numeric",
+          text: "Years of {{item}}?",
+          params: { max: "AGE - (10 - 2)" },
+        },
+      ],
+    },
+    { id: "last", text: "Goodbye" },
+  ],
+};
+
+test("questions are numbered, and routing, rotations and quotas stand in plain words", async () => {
+  expect(await printed(fileWith(SURVEY))).toEqual(
+    expect.arrayContaining([
+      "Tea <&>  ",
+      "question 1 (AGE) is below 35 and (question 2 (KNOWN) includes “Green” or question 2 (KNOWN) is not answered)",
+      "1.  How old are you?",
+      "AGE · Number · Required · At most 99 · Decimals: 0",
+      "Order: random in each interview",
+      "☐ 2",
+      "If question 1 (AGE) is below 18: Screen out",
+      "If question 2 (KNOWN) does not include “Green” or “Black”: Go to Screen 3",
+      "Repeated for each of these: those chosen in question 2 (KNOWN); 1 drawn at random",
+      "3.  Years of [the current item]?",
+      "SINCE · Number · At most question 1 (AGE) − (10 − 2) · Decimals: 2",
+    ]),
+  );
+});
+
+test("the texts and the explanations follow the chosen language", async () => {
+  const file = fileWith(SURVEY);
+  expect(await printed(file, "--language", "de")).toEqual(
+    expect.arrayContaining([
+      "1.  Wie alt sind Sie?",
+      "Wenn gilt: Frage 1 (AGE) liegt unter 18, dann: Ausschluss",
+    ]),
+  );
+  expect((await run(["print", file, "--out", "never.docx", "--language", "fr"])).error).toContain(
+    "only en, de",
+  );
+});
+
+test.each(
+  readdirSync(SAMPLES, { recursive: true }).filter((name) => /questionnaire\.\w+$/.test(name)),
+)("every question of %s is printed", async (name) => {
+  const file = path.join(SAMPLES, name);
+  const paragraphs = await printed(file);
+  const ids = (await readProject(file)).project.pages.flatMap((page) =>
+    page.questions.map(({ id }) => id),
+  );
+  expect(ids.filter((id) => !paragraphs.some((text) => text.startsWith(`${id} · `)))).toEqual([]);
+  expect(paragraphs.filter((text) => /undefined|\[object|\{\w*\}/.test(text))).toEqual([]);
+});
