@@ -32,23 +32,7 @@ export function ScaleNumbers({ scale, width }: { readonly scale: Scale; readonly
   );
 }
 
-export function ScaleEnds({ low, high }: { readonly low?: string; readonly high?: string }) {
-  if (!low && !high) return null;
-  return (
-    <View style={styles.ends}>
-      <Text variant="label" style={styles.end}>
-        {low}
-      </Text>
-      <Text variant="label" atEnd style={styles.end}>
-        {high}
-      </Text>
-    </View>
-  );
-}
-
 const styles = StyleSheet.create({
   numbers: { height: space.xl, marginTop: -space.xs, pointerEvents: "none" },
   number: { position: "absolute" },
-  ends: { flexDirection: "row", gap: space.lg },
-  end: { flex: 1 },
 });

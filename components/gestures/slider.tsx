@@ -5,13 +5,14 @@ import { useSharedValue } from "react-native-reanimated";
 import useLatestCallback from "use-latest-callback";
 
 import { haptics } from "@/components/ui";
+import { ScaleEnds } from "@/components/ui/scale-ends";
 import { opacity } from "@/constants/tokens";
 import { useTheme } from "@/contexts/theme-context";
 import { useScaleText } from "@/hooks/use-number-text";
 import { snapToStep } from "@/lib/engine/question-types/number-scale";
 import { createSignal } from "@/utils/signal";
 
-import { ScaleEnds, ScaleNumbers } from "./scale-captions";
+import { ScaleNumbers } from "./scale-captions";
 import { shareOf, strideOf, valueAt } from "./scale-steps";
 import { SliderBubble } from "./slider-bubble";
 import { SliderRail, THUMB } from "./slider-parts";
@@ -129,7 +130,11 @@ export function Slider(props: SliderProps) {
       </GestureDetector>
       {props.numbered && <ScaleNumbers scale={scale} width={width} />}
       {!bare && (
-        <ScaleEnds low={props.minLabel || endText(min)} high={props.maxLabel || endText(max)} />
+        <ScaleEnds
+          variant="label"
+          low={props.minLabel || endText(min)}
+          high={props.maxLabel || endText(max)}
+        />
       )}
     </View>
   );

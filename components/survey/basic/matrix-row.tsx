@@ -2,6 +2,7 @@ import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { Icon, Text } from "@/components/ui";
+import { ScaleEnds } from "@/components/ui/scale-ends";
 import { iconSize, radius, space, stroke } from "@/constants/tokens";
 import { usePageControls } from "@/contexts/page-controls-context";
 import { useTheme } from "@/contexts/theme-context";
@@ -14,7 +15,6 @@ import { columnName } from "./matrix-names";
 import type { Matrix, RowProps } from "./matrix.types";
 import { OtherField } from "./other-field";
 import { RowNote } from "./row-note";
-import { ScaleEnds } from "./scale-ends";
 import { TypedCells } from "./typed-cells";
 
 interface MatrixRowProps extends RowProps {

@@ -1,6 +1,7 @@
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { haptics, Text } from "@/components/ui";
+import { ScaleEnds } from "@/components/ui/scale-ends";
 import { iconSize, space, target } from "@/constants/tokens";
 import { usePhrases, useRoom } from "@/contexts/survey-context";
 import type { ParamsOf, Phrases } from "@/lib/engine";
@@ -9,7 +10,6 @@ import { scalePoints } from "@/lib/engine/question-types/basic/scale";
 import type { InputProps, ReviewProps } from "../question.types";
 import { balancedPerRow, EvenRows } from "./even-rows";
 import { GivenAnswer } from "./given-answer";
-import { ScaleEnds } from "./scale-ends";
 import { isDrawn, isLit, ScalePoint, ScaleSymbol } from "./scale-point";
 import { chosenAfterTap } from "./tapped-choice";
 

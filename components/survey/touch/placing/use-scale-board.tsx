@@ -1,6 +1,6 @@
 import { clamp, fromSpot, type Size } from "@/components/gestures/geometry";
-import { ScaleEnds } from "@/components/gestures/scale-captions";
 import { numberWidth, shareOf, strideOf } from "@/components/gestures/scale-steps";
+import { ScaleEnds } from "@/components/ui/scale-ends";
 import { linesOf } from "@/components/ui/text-width";
 import { space, target, typography } from "@/constants/tokens";
 import { usePhrases } from "@/contexts/survey-context";
@@ -132,7 +132,11 @@ export function useScaleBoard(
     backdrop: <ScaleDrawing {...drawn} stands={stands} />,
     guide: <ScaleGuide {...drawn} taken={Object.entries((ranked && value) || {})} />,
     above: ranked && <AxisLabel text={maxLabel} />,
-    below: ranked ? <AxisLabel text={minLabel} /> : <ScaleEnds low={minLabel} high={maxLabel} />,
+    below: ranked ? (
+      <AxisLabel text={minLabel} />
+    ) : (
+      <ScaleEnds variant="label" low={minLabel} high={maxLabel} />
+    ),
     placeAt: (code, spot) => valueAtPoint(fromSpot(spot, size), line, takenBy(code), scale),
     nudged: (code, place, { x, y }) => {
       const heading = (mirrored ? -x : x) - y;

@@ -1,7 +1,8 @@
 import { StyleSheet, View } from "react-native";
 
-import { Text, type TextProps } from "@/components/ui";
 import { space } from "@/constants/tokens";
+
+import { Text, type TextProps } from "./text";
 
 interface ScaleEndsProps extends Pick<TextProps, "variant" | "muted"> {
   readonly low?: string;
@@ -10,6 +11,7 @@ interface ScaleEndsProps extends Pick<TextProps, "variant" | "muted"> {
 
 /** What the two ends of a row of points mean. */
 export function ScaleEnds({ low, high, ...text }: ScaleEndsProps) {
+  if (!low && !high) return null;
   return (
     <View style={styles.ends}>
       <Text {...text} style={styles.end}>
