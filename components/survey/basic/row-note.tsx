@@ -1,8 +1,9 @@
-import { useEffect, useState } from "react";
-import { StyleSheet } from "react-native";
+import { useEffect, useRef, useState } from "react";
+import { StyleSheet, View } from "react-native";
 
 import { Notice } from "@/components/ui";
 import { space } from "@/constants/tokens";
+import { usePageControls } from "@/contexts/page-controls-context";
 import { useAnnouncement } from "@/hooks/use-announcement";
 import type { RowNotes } from "@/lib/engine";
 
@@ -17,18 +18,23 @@ interface RowNoteProps {
 }
 
 export function RowNote({ note, answer, flagged }: RowNoteProps) {
-  const [isDue, setDue] = useState(note !== undefined);
-  if (isDue && !note) setDue(false);
+  const { reveal } = usePageControls();
+  const view = useRef<View>(null);
+  const [phase, setPhase] = useState<"known" | "waiting" | "new">(note ? "known" : "waiting");
+  if (phase !== "waiting" && !note) setPhase("waiting");
   useEffect(() => {
-    const timer = note && setTimeout(() => setDue(true), PAUSE_MS);
+    if (!note || phase !== "waiting") return undefined;
+    const timer = setTimeout(() => setPhase("new"), PAUSE_MS);
     return () => clearTimeout(timer);
-  }, [note, answer]);
+  }, [note, answer, phase]);
 
-  const shown = isDue || flagged ? note : undefined;
-  useAnnouncement(shown?.warn ? shown.text : null);
+  const shown = phase !== "waiting" || flagged ? note : undefined;
+  useAnnouncement(phase === "new" && shown?.warn ? shown.text : null);
   return (
     shown && (
-      <Notice tone={shown.warn ? "warning" : "danger"} message={shown.text} style={styles.note} />
+      <View ref={view} onLayout={() => phase === "new" && reveal(view.current)} style={styles.note}>
+        <Notice tone={shown.warn ? "warning" : "danger"} message={shown.text} />
+      </View>
     )
   );
 }

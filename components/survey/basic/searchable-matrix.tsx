@@ -22,10 +22,16 @@ interface SearchableMatrixProps {
 export function SearchableMatrix({ question, matrix }: SearchableMatrixProps) {
   const phrases = usePhrases();
   const { reveal } = usePageControls();
+  const grid = useRef<View>(null);
   const tools = useRef<View>(null);
   const { rows, typed, filter, scanned, skipped, hasMore, show, skip } = useShownRows(question);
 
   const showScanned = ({ code, label }: OptionView) => show({ typed: label, scanned: code });
+
+  function enterScannedRow() {
+    reveal(grid.current);
+    matrix.fields.focusAfter({ row: 0, column: -1 }, 0);
+  }
 
   function turn(direction: 1 | -1) {
     skip(direction * ROWS_AT_ONCE);
@@ -33,14 +39,14 @@ export function SearchableMatrix({ question, matrix }: SearchableMatrixProps) {
   }
 
   return (
-    <View style={styles.grid}>
+    <View ref={grid} style={styles.grid}>
       <View ref={tools} style={styles.tools}>
         <SearchField
           options={question.options}
           typed={typed}
           onType={(text) => show({ typed: text })}
           onScan={question.params.scan ? showScanned : undefined}
-          onScannerHidden={() => scanned && matrix.fields.focusAfter({ row: 0, column: -1 }, 0)}
+          onScannerHidden={scanned === undefined ? undefined : enterScannedRow}
           style={styles.search}
         />
         <RowFilters

@@ -26,7 +26,7 @@ interface ScannerProps {
 
 const TALLEST_VIEW = 320;
 /** The sheet's margin, title and message. */
-const AROUND_VIEW = 170;
+const AROUND_VIEW = 206;
 
 /** Platforms disagree on whether a 13-digit code that begins with 0 is an EAN or a UPC. */
 const lookedFor = (formats: readonly BarcodeFormat[]) => [
@@ -116,9 +116,9 @@ const styles = StyleSheet.create({
     backgroundColor: fixedColors.black,
   },
   frame: {
-    width: "76%",
+    width: "86%",
     maxWidth: 340,
-    height: "56%",
+    height: "60%",
     borderRadius: radius.field,
     borderWidth: 3,
     borderColor: fixedColors.white,

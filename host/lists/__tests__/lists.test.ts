@@ -3,7 +3,7 @@ import { symlinkSync } from "node:fs";
 import path from "node:path";
 
 import { madeUpInterview } from "@/dev/made-up-interviews";
-import { checkProject, neededFormat, replayCase } from "@/lib/engine";
+import { checkProject, neededFormat, replayCase, simulateInterview } from "@/lib/engine";
 import { listItems } from "@/lib/engine/lists/file-lists";
 
 import { definition, question } from "../../__tests__/questionnaires";
@@ -197,4 +197,26 @@ test("a grid, a multi and a loop over a long list add no column for each product
     ["G_items", ["i", "p1999", "Product 1999", 2]],
     ["M_items", ["i", "p3", "Product 3", 1]],
   ]);
+});
+
+test("a scripted or simulated interview sees the rows of its assignment alone", async () => {
+  const file = surveyWith("Store,EAN,Product,Price\n01,a,Tea,1\n01,b,Cola,2\n1,a,Green tea,3\n", {
+    list: { assignmentColumn: "store" },
+    questions: [{ ...CHOICE, required: true }, question("Q", "open")],
+    variables: [{ id: "WAS", value: "P.price" }],
+  });
+  const { project } = await readProject(file);
+  const play = (id) =>
+    replayCase(project, { assignment: { id }, answers: { P: "a" } }, "2027-03-28");
+
+  expect(play("01")).toMatchObject({ order: { P: ["a", "b"] }, variables: { WAS: 1 } });
+  expect(play("1")).toMatchObject({ order: { P: ["a"] }, variables: { WAS: 3 } });
+  for (const id of ["2", undefined])
+    expect(play(id)).toMatchObject({ outcome: "complete", pages: ["page-Q"] });
+  expect(listItems(project, "products").map(({ label }) => label)).toEqual(["a", "Cola"]);
+
+  const shown = [1, 2, 3, 4, 5, 6, 7, 8].map((seed) =>
+    simulateInterview(project, { seed, today: "2027-03-28" }).content.answers[0].order.join(),
+  );
+  expect(new Set(shown)).toEqual(new Set(["a,b", "a"]));
 });

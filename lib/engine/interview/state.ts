@@ -1,3 +1,4 @@
+import { forAssignment } from "../lists/file-lists";
 import { createPhrases } from "../phrases";
 import { questionType } from "../question-types";
 import { openQuestionnaire } from "../questionnaire/questionnaire";
@@ -27,7 +28,7 @@ export function createState(
   { seed, today, interviewer, balance, language }: Beginning,
 ): InterviewState {
   return {
-    questionnaire: openQuestionnaire(project),
+    questionnaire: openQuestionnaire(forAssignment(project, undefined)),
     seed,
     today,
     interviewer,

@@ -9,7 +9,7 @@ import { isRoster } from "../questionnaire/outline";
 import { openQuestionnaire } from "../questionnaire/questionnaire";
 import { own } from "../records";
 import { parseKey } from "../round-path";
-import { day } from "../schema/fields.schema";
+import { code, day } from "../schema/fields.schema";
 import type { Project } from "../schema/project.schema";
 
 const byKey = <Value extends z.ZodType>(value: Value) => z.record(z.string(), value).nullish();
@@ -22,6 +22,7 @@ const caseSchema = z.looseObject({
   missing: byKey(z.enum(MISSING_REASONS)),
   timingMs: byKey(z.number()),
   rounds: byKey(z.int().min(0)),
+  assignment: z.looseObject({ id: code.optional() }).nullish(),
   interviewer: z.string().nullish(),
   today: day.nullish(),
   language: z.string().nullish(),

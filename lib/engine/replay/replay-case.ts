@@ -1,6 +1,7 @@
 import type { DeviceMemory, InterviewContent, StoredAnswer } from "../interview/content.types";
 import type { InterviewRun } from "../interview/run.types";
 import type { QuestionView } from "../interview/view.types";
+import { forAssignment } from "../lists/file-lists";
 import { questionType } from "../question-types";
 import { isBlank } from "../question-types/toolkit";
 import { keyOf, parseKey } from "../round-path";
@@ -87,7 +88,7 @@ export function replayCase(project: Project, script: ReplayCase, today: string):
     memory: memoryOf(script),
     secondsPerPage,
   };
-  const played = playThrough(project, playing, {
+  const played = playThrough(forAssignment(project, script.assignment?.id), playing, {
     answer: (question, run) => followScript(script, question, run),
     rounds: (key) => scripted(script.rounds, key) ?? 0,
   });
