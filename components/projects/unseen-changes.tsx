@@ -10,7 +10,7 @@ import { rowOf } from "@/lib/services/update/card-changes";
 import type { ProjectUpdate } from "@/lib/services/update/update.types";
 import { useAppDispatch, useAppSelector } from "@/store/hooks";
 import { selectUnsent } from "@/store/interviews.slice";
-import { selectUnseen } from "@/store/projects.slice";
+import { selectUnseen, selectUpdating } from "@/store/projects.slice";
 import { markChangesSeen } from "@/store/projects.thunks";
 
 import { UpdateRows } from "./update-row";
@@ -24,7 +24,8 @@ function useUnseenChanges(): ProjectUpdate[] {
 export function ChangesBanner({ onPress }: { readonly onPress: () => void }) {
   const { ink, fill } = useTheme().colors.info;
   const changes = useUnseenChanges();
-  if (changes.length === 0) return null;
+  const updating = useAppSelector(selectUpdating);
+  if (changes.length === 0 || updating) return null;
   return (
     <Touchable onPress={onPress} style={[styles.banner, { backgroundColor: fill }]}>
       <View style={styles.icon}>

@@ -27,9 +27,10 @@ export function startAutoUpdate(
   let timer: ReturnType<typeof setTimeout> | undefined;
 
   async function run() {
-    const { listedAt } = updates.times.get();
+    const { listedAt, endedAt } = updates.times.get();
     const stale = Math.abs(device.clock.now() - listedAt) > STALE_AFTER_MS;
-    const wanted = listedAt > 0 && (due === "yes" || stale);
+    const unfinished = listedAt > endedAt;
+    const wanted = listedAt > 0 && (due === "yes" || stale || unfinished);
     due = "no";
     if (!wanted) return;
 

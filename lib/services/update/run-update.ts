@@ -31,6 +31,14 @@ export interface UpdateDependencies {
   readonly work: LocalWork;
 }
 
+interface UpdateRun {
+  readonly report: UpdateReport;
+  readonly signal: AbortSignal;
+  /** The times of the updates before this one. */
+  readonly times: UpdateTimes;
+  onListed(): Promise<void>;
+}
+
 /** Another release of the app may judge a questionnaire differently, so it fetches each again. */
 function heldProjects({ device, projects, work }: UpdateDependencies): ListProjectsRequest["held"] {
   const withCard = projects.cards.get().map(({ id }) => id);
@@ -78,11 +86,12 @@ function projectsToCount(assigned: readonly ListedProject[]): string[] {
 /** One Update projects. Nothing on the device changes before the whole list has arrived. */
 export async function runUpdate(
   dependencies: UpdateDependencies,
-  { report, signal, times }: { report: UpdateReport; signal: AbortSignal; times: UpdateTimes },
+  { report, signal, times, onListed }: UpdateRun,
 ): Promise<void> {
   const { device, scope, backend, projects, quotas, work } = dependencies;
   const request = { deviceId: await readDeviceId(device), held: heldProjects(dependencies) };
   const list = await listProjects(backend, request, signal);
+  await onListed();
   const assigned = assignedProjects(list, projects);
 
   // Status, field period and targets apply from now on, whatever fails after this.

@@ -1,7 +1,11 @@
 import pLimit from "p-limit";
 
 import { toFailure } from "@/lib/api/failure";
-import { createUpdateTimesRepository, NEVER_UPDATED } from "@/lib/db/update-times.repository";
+import {
+  createUpdateTimesRepository,
+  NEVER_UPDATED,
+  type UpdateTimes,
+} from "@/lib/db/update-times.repository";
 import { createSignal } from "@/utils/signal";
 
 import { cleanUp } from "./clean-up";
@@ -40,15 +44,18 @@ export function createUpdateService(dependencies: UpdateDependencies) {
   // A clean-up that fails has only left files for the next one.
   const tidy = () => cleanUp(dependencies).catch(() => undefined);
 
-  async function recordTimes(ended: UpdateState) {
-    const now = device.clock.now();
-    times.set({
-      ...times.get(),
-      listedAt: now,
-      ...(!ended.stop && { endedAt: now }),
-      ...(!ended.stop && !lostConnection(ended) && { syncedAt: now }),
-    });
+  async function saveTimes(changed: Partial<UpdateTimes>) {
+    times.set({ ...times.get(), ...changed });
     await storedTimes.save(times.get()).catch(() => undefined);
+  }
+
+  function recordEnd(ended: UpdateState) {
+    const now = device.clock.now();
+    return saveTimes({
+      listedAt: now,
+      endedAt: now,
+      ...(!lostConnection(ended) && { syncedAt: now }),
+    });
   }
 
   function start(automatic: boolean): Run {
@@ -62,11 +69,13 @@ export function createUpdateService(dependencies: UpdateDependencies) {
         report,
         signal: controller.signal,
         times: times.get(),
+        // If the app is closed before the end, this makes the next launch carry on.
+        onListed: () => saveTimes({ listedAt: device.clock.now() }),
       })
         .then(projects.removeDamagedCards)
         .then(() => null, stopOf);
       if (report.hasListed()) {
-        await recordTimes(report.state(stop));
+        if (!stop) await recordEnd(report.state(null));
         if (projects.cards.get() !== cardsAtLastCleanUp) await tidy();
         cardsAtLastCleanUp = projects.cards.get();
       }

@@ -7,12 +7,12 @@ const MINUTE = 60_000;
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
-function launch({ listedAgoMs = MINUTE, stop = null } = {}) {
+function launch({ listedAgoMs = MINUTE, stop = null, endedAt = Infinity } = {}) {
   const state = createSignal({ phase: "idle", automatic: false, projects: [], stop: null });
   let setOnline, end;
   const updates = {
     state,
-    times: createSignal({ listedAt: listedAgoMs === null ? 0 : Date.now() - listedAgoMs }),
+    times: createSignal({ listedAt: listedAgoMs === null ? 0 : Date.now() - listedAgoMs, endedAt }),
     cancel: jest.fn(async () => end("cancelled")),
     run: jest.fn(async ({ automatic = false } = {}) => {
       state.set({ ...state.get(), phase: "listing", automatic });
@@ -76,6 +76,12 @@ test.each([
     expect(app.run).toHaveBeenCalledTimes(times);
   },
 );
+
+test("a launch carries on with an update that did not reach its end", async () => {
+  const app = launch({ endedAt: 0 });
+  await wait(MINUTE);
+  expect(app.run).toHaveBeenCalledTimes(1);
+});
 
 test("it waits for the interview to end", async () => {
   const app = launch();
