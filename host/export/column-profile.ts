@@ -17,7 +17,8 @@ function noteNumber(profile: ColumnProfile, value: number): void {
 }
 
 function noteText({ kind, profile }: FilledField, text: string): void {
-  profile.isText ||= kind === "day" ? toDay(text) === null : kind !== "moment";
+  if (kind === "moment") return;
+  profile.isText ||= kind !== "day" || toDay(text) === null;
   profile.mostBytes = Math.max(profile.mostBytes, Buffer.byteLength(text));
   profile.mostGuards = Math.max(profile.mostGuards, syntaxGuardCount(text));
   if (text.startsWith("-") && isNumeral(text)) noteNumber(profile, Number(text));

@@ -2,7 +2,7 @@ import { FieldPath, type DocumentData, type Query } from "firebase-admin/firesto
 
 import { HostError } from "../host-error";
 
-const PAGE = { first: 10, most: 500, values: 60_000 };
+const PAGE = { first: 10, most: 500, values: 40_000 };
 
 export interface ReadDocument {
   readonly id: string;
