@@ -128,9 +128,9 @@ const styles = StyleSheet.create({
   square: { width: 36, height: 36, borderRadius: radius.small },
   side: {
     ...centred,
-    width: target.option,
-    height: target.option,
-    marginVertical: (RING - target.option) / 2,
+    width: target.min,
+    height: target.min,
+    marginVertical: (RING - target.min) / 2,
     borderRadius: radius.round,
   },
 });
