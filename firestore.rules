@@ -1,6 +1,6 @@
 rules_version = '2';
 
-// What is not named here is the server's alone: accounts, grants, recounts, archives and files.
+// What is not named here is the server's alone: accounts, grants, assignments, archives and files.
 service cloud.firestore {
   match /databases/{database}/documents {
     // Read on every request, because a token outlives a change to its account by up to an hour.
@@ -125,7 +125,7 @@ service cloud.firestore {
           return 'formatVersion id projectId projectVersion contentHash interviewerId state outcome'
             + ' endReason practice cells startedAt completedAt durationMs currentPageId rotationSeed'
             + ' language answers variables mediaIds pageTimes flags label note deviceId appVersion'
-            + ' utcOffsetMin sentAt receivedAt location audit';
+            + ' utcOffsetMin sentAt receivedAt location audit assignment';
         }
 
         // lib/protocol/accepted-interview.ts has the same bounds. Read an optional field with get().
@@ -156,6 +156,7 @@ service cloud.firestore {
             && isText(data.appVersion, 100)
             && data.get('location', {}).keys().size() <= 2
             && data.get('audit', {}).keys().size() <= 4
+            && data.get('assignment', {}).keys().size() <= 3
             && data.utcOffsetMin is int
             && isWithin(data.utcOffsetMin, 1440);
         }
@@ -207,6 +208,25 @@ service cloud.firestore {
             && (resource == null || isRepeat(request.resource.data))
             && (account().role == 'interviewer' || passedTheUploadCap());
         }
+      }
+
+      // Its assignment may have been moved since, so it need not be the sender's any more.
+      match /visits/{visitId} {
+        function isVisit(data) {
+          return hasOnly(data, 'formatVersion id projectId interviewerId deviceId assignmentId'
+              + ' visitedAt outcome final appointmentAt note utcOffsetMin sentAt receivedAt')
+            && isText(data.assignmentId, 100)
+            && data.visitedAt is timestamp
+            && isText(data.outcome, 100)
+            && data['final'] is bool
+            && (data.appointmentAt == null || data.appointmentAt is timestamp)
+            && isTextOrNull(data.note, 8000)
+            && data.utcOffsetMin is int
+            && isWithin(data.utcOffsetMin, 1440);
+        }
+
+        allow create, update: if isSentByOwner(request.resource.data, visitId)
+          && (resource == null ? isVisit(request.resource.data) : isRepeat(request.resource.data));
       }
 
       match /deletions/{interviewId} {

@@ -4,7 +4,7 @@ import { hostNoticeSchema, type HostNotice, type NoticePage } from "@/lib/protoc
 import { paths } from "@/lib/protocol/paths";
 
 /** A write can become visible a little after its timestamp, so the newest are sent once more. */
-const SETTLING_MS = 60_000;
+export const SETTLING_MS = 60_000;
 
 /** A user has one notice for each interview. It lies outside the project, which may be deleted. */
 export function postNotice(

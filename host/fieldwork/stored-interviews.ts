@@ -3,6 +3,7 @@ import { isJSONValue } from "es-toolkit/predicate";
 import type { DocumentData } from "firebase-admin/firestore";
 import { z } from "zod";
 
+import { forAssignment } from "@/lib/engine/lists/file-lists";
 import { documentIdSchema } from "@/lib/protocol/ids";
 import { interviewDocumentSchema } from "@/lib/protocol/interview-document";
 import { paths } from "@/lib/protocol/paths";
@@ -54,7 +55,8 @@ async function readInterview(
   // An answer that named another interview would be joined to that one in the export.
   for (const answer of data.answers) answer.interviewId = id;
   const copies = data.answers.every(isListed) ? [] : await archived();
-  const project = copies.find((copy) => copy.contentHash === data.contentHash)?.project;
+  const fielded = copies.find((copy) => copy.contentHash === data.contentHash)?.project;
+  const project = fielded && forAssignment(fielded, data.assignment?.id);
   try {
     const answers = data.answers.map((answer) => withListedOrders(answer, project));
     return {

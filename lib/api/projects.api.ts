@@ -1,18 +1,19 @@
 import { concatBytes } from "@noble/hashes/utils.js";
 import { httpsCallable } from "firebase/functions";
+import type { z } from "zod";
 
 import {
   assignedRowsReplySchema,
   type AssignedRowsReply,
   type AssignedRowsRequest,
 } from "@/lib/protocol/assigned-rows";
+import { assignmentChangesSchema } from "@/lib/protocol/assignment";
 import { FUNCTION_NAMES } from "@/lib/protocol/functions";
 import {
   listProjectsReplySchema,
   projectContentSchema,
   type ListProjectsReply,
   type ListProjectsRequest,
-  type ProjectContent,
 } from "@/lib/protocol/project-list";
 
 import type { AccountBackend } from "./account-backend";
@@ -49,19 +50,38 @@ async function readJson(response: Response, onBytes: () => void): Promise<unknow
 }
 
 /** The deadline applies to each pause in the bytes, so a slow network still finishes. */
-export function fetchProjectContent(
+function getJson<Reply>(
   backend: AccountBackend,
-  projectId: string,
+  url: string,
+  schema: z.ZodType<Reply>,
   signal: AbortSignal,
-): Promise<ProjectContent> {
-  const url = `${backend.functionUrl(FUNCTION_NAMES.projectContent)}?projectId=${encodeURIComponent(projectId)}`;
+): Promise<Reply> {
   return backend.request(
     async ({ token, ...attempt }) => {
       const headers = { Authorization: `Bearer ${token}` };
       const response = await fetchOrFail(url, { headers, signal: attempt.signal });
       const reply = await overNetwork(readJson(response, attempt.keepAlive));
-      return readReply(projectContentSchema, reply);
+      return readReply(schema, reply);
     },
     { signal },
   );
+}
+
+export function fetchProjectContent(
+  backend: AccountBackend,
+  projectId: string,
+  signal: AbortSignal,
+) {
+  const url = `${backend.functionUrl(FUNCTION_NAMES.projectContent)}?projectId=${encodeURIComponent(projectId)}`;
+  return getJson(backend, url, projectContentSchema, signal);
+}
+
+export function fetchAssignmentChanges(
+  backend: AccountBackend,
+  { projectId, cursor }: Record<"projectId" | "cursor", string>,
+  signal: AbortSignal,
+) {
+  const query = `projectId=${encodeURIComponent(projectId)}&cursor=${encodeURIComponent(cursor)}`;
+  const url = `${backend.functionUrl(FUNCTION_NAMES.assignmentChanges)}?${query}`;
+  return getJson(backend, url, assignmentChangesSchema, signal);
 }

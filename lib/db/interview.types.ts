@@ -1,4 +1,5 @@
 import type { InterviewContent, Outcome } from "@/lib/engine/interview/content.types";
+import type { Assignment } from "@/lib/protocol/assignment";
 import type { AuditPart, InterviewAudit, InterviewLocation } from "@/lib/protocol/evidence";
 import type { MediaKind } from "@/lib/protocol/media-upload";
 
@@ -64,6 +65,8 @@ interface InterviewIdentity {
   readonly practice: boolean;
   /** A respondent began it on a stand, with no interviewer there. */
   readonly unattended?: boolean;
+  /** As it was at the start. A practice interview has none. */
+  readonly assignment?: Pick<Assignment, "id" | "label" | "latitude" | "longitude">;
   readonly startedAt: number;
 }
 
@@ -104,6 +107,8 @@ export type MediaSummary = Pick<
 /** All that a list shows. For a running interview it is as of its start, or its last Pause. */
 export interface InterviewSummary extends InterviewIdentity, SendState {
   readonly outcome: Outcome | null;
+  /** Only an interview on an assignment has it here. */
+  readonly endReason?: string | null;
   readonly label: string | null;
   readonly cells: readonly string[];
   readonly answerCount: number;

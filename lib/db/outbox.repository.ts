@@ -1,5 +1,6 @@
 import type { DeletionDocument } from "@/lib/protocol/deletion-document";
 import { decodeDocument, encodeDocument } from "@/lib/protocol/sent-documents";
+import type { VisitDocument } from "@/lib/protocol/visit-document";
 
 import type { AccountScope } from "./account-scope";
 import { recordFile, recordKind } from "./record";
@@ -11,7 +12,7 @@ interface Entry<Collection, Document> {
 }
 
 /** A small document that waits to be sent. A new kind is one more member of this union. */
-export type OutboxEntry = Entry<"deletions", DeletionDocument>;
+export type OutboxEntry = Entry<"deletions", DeletionDocument> | Entry<"visits", VisitDocument>;
 
 const ENTRY_RECORD = recordKind<{ readonly entry: string }>();
 

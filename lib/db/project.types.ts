@@ -43,6 +43,8 @@ export interface CurrentVersion {
   readonly checkFiles?: boolean;
   /** The device may be left on a stand. */
   readonly selfCompletion?: boolean;
+  readonly assignments?: Project["assignments"];
+  readonly maxDistanceM?: number;
   /** What its interviews collect beside the answers. */
   readonly location?: boolean;
   readonly audioAudit?: boolean;

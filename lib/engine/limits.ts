@@ -14,6 +14,11 @@ export const LIMITS = {
   /** The rows of a list from a file. With `assignmentColumn`, those of one assignment. */
   listRows: 100_000,
   assignedListRows: 1_000_000,
+  assignments: 100_000,
+  assignmentFields: 50,
+  assignmentIdLength: 100,
+  /** An assignment's label, address, phone number and each of its text fields. */
+  assignmentTextLength: 300,
   /** Firestore's limits for a field name and for maps and arrays inside one another. */
   keyBytes: 1_500,
   nesting: 20,

@@ -2,6 +2,7 @@ import { z } from "zod";
 
 import { MISSING_REASONS, OUTCOMES } from "@/lib/engine/interview/content.types";
 
+import { assignmentValuesSchema } from "./assignment";
 import { interviewAuditSchema, interviewLocationSchema } from "./evidence";
 import { MEDIA_KINDS } from "./media-upload";
 
@@ -42,6 +43,7 @@ export type AnswerEntry = z.output<typeof answerEntrySchema>;
 const laterFields = {
   location: interviewLocationSchema.optional(),
   audit: interviewAuditSchema.optional(),
+  assignment: assignmentValuesSchema.optional(),
 };
 
 /** `projects/{projectId}/interviews/{id}`. */

@@ -21,6 +21,8 @@ export const paths = {
   closures: (projectId: string) => `projects/${projectId}/closures`,
 
   assignments: (projectId: string) => `projects/${projectId}/assignments`,
+  assignmentRevision: (projectId: string) => `projects/${projectId}/revisions/assignments`,
+  visits: (projectId: string) => `projects/${projectId}/visits`,
   deletions: (projectId: string) => `projects/${projectId}/deletions`,
   interviews: (projectId: string) => `projects/${projectId}/interviews`,
   interview: (projectId: string, interviewId: string) =>

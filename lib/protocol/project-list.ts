@@ -1,5 +1,6 @@
 import { z } from "zod";
 
+import { assignmentCursorSchema } from "./assignment";
 import { documentIdSchema } from "./ids";
 
 const MAX_HELD_PROJECTS = 10_000;
@@ -15,6 +16,7 @@ export const listProjectsRequestSchema = z.object({
         /** Left out when the device wants the project whether or not it has changed. */
         revision: z.string().optional(),
         lastNoteAt: z.number().optional(),
+        assignmentCursor: assignmentCursorSchema.optional(),
       }),
     )
     .max(MAX_HELD_PROJECTS),
@@ -42,6 +44,8 @@ export const listProjectsReplySchema = z.object({
   changed: z.array(changedProjectSchema),
   withdrawn: z.array(z.string()),
   notes: z.array(projectNoteSchema.extend({ projectId: z.string() })),
+  /** The projects for which `assignmentChanges` has something new. */
+  assignmentsChanged: z.array(z.string()).default([]),
 });
 export type ListProjectsReply = z.infer<typeof listProjectsReplySchema>;
 

@@ -3,7 +3,7 @@ import { z } from "zod";
 import { documentIdSchema } from "./ids";
 
 /** The collections of a project to which a device sends. Each document there is final. */
-export const SENT_COLLECTIONS = ["interviews", "deletions"] as const;
+export const SENT_COLLECTIONS = ["interviews", "deletions", "visits"] as const;
 export type SentCollection = (typeof SENT_COLLECTIONS)[number];
 
 /** All users of the demonstration account together may send this many documents in a UTC day. */

@@ -7,6 +7,8 @@ import type { InterviewSummary } from "@/lib/db/interview.types";
 import type { Session } from "@/lib/db/session.repository";
 import type { DeviceCore } from "@/lib/device/device.types";
 
+import { createAssignmentService } from "./assignments/assignment.service";
+import { createVisitService } from "./assignments/visit.service";
 import { createRunnerService } from "./interview/runner.service";
 import { createLockService } from "./lock/lock.service";
 import { createStandService } from "./lock/stand.service";
@@ -37,6 +39,7 @@ export async function openAccount({ device, session, backend, mediaStore }: Acco
   const unsent = () => interviews.overview.get().unsent;
 
   const projects = createProjectService(scope);
+  const assignments = createAssignmentService(scope);
   const notices = createNoticeService({
     scope,
     interviews,
@@ -57,7 +60,15 @@ export async function openAccount({ device, session, backend, mediaStore }: Acco
     },
   });
   const work = { unsent, versionsInUse: interviews.versionsInUse };
-  const updates = createUpdateService({ device, scope, backend, projects, quotas, work });
+  const updates = createUpdateService({
+    device,
+    scope,
+    backend,
+    projects,
+    assignments,
+    quotas,
+    work,
+  });
   const fullCells = (projectId: string) => quotas.progress(projectId).fullCells;
   const runner = createRunnerService({
     device,
@@ -65,6 +76,7 @@ export async function openAccount({ device, session, backend, mediaStore }: Acco
     interviewer: session.userName,
     interviews,
     projects,
+    assignments,
     fullCells,
   });
   const lock = createLockService(scope, device);
@@ -76,7 +88,11 @@ export async function openAccount({ device, session, backend, mediaStore }: Acco
     if (deleted?.delivery === "unconfirmed") {
       quotas.refresh([deleted.projectId], lifetime.signal).catch(() => undefined);
     }
-    return Promise.all([deleted && runner.forget(deleted), updates.cleanUp()]);
+    return Promise.all([
+      deleted && assignments.noteInterview(deleted, "deleted"),
+      deleted && runner.forget(deleted),
+      updates.cleanUp(),
+    ]);
   }
 
   await Promise.all([
@@ -94,20 +110,25 @@ export async function openAccount({ device, session, backend, mediaStore }: Acco
     role: session.role,
     interviews,
     mediaStore,
-    beforeSent: quotas.noteSent,
+    async beforeSent(interview) {
+      await assignments.noteInterview(interview);
+      await quotas.noteSent(interview);
+    },
     afterSending(sentTo) {
       const open = projects.cards.get().filter((card) => !card.withdrawn && !isClosed(card));
       return quotas.refresh(sentTo.length > 0 ? sentTo : open.map(({ id }) => id), lifetime.signal);
     },
     afterDeleting,
   });
+  const { outbox } = sync;
+  const visits = createVisitService({ device, assignments, interviews, projects, notices, outbox });
   stops.push(
     updates.state.subscribe(() => {
       const { phase, stop } = updates.state.get();
       if (phase !== "ended" || stop) return;
       const assigned = projects.cards.get().filter(({ withdrawn }) => !withdrawn);
       void sync.afterContact(assigned.map(({ id }) => id));
-      void sync.outbox.send();
+      void outbox.send();
     }),
   );
 
@@ -118,6 +139,8 @@ export async function openAccount({ device, session, backend, mediaStore }: Acco
     backend,
     interviews,
     projects,
+    assignments,
+    visits,
     quotas,
     notices,
     updates,

@@ -10,6 +10,7 @@ export const LATER_FIELDS = {
     },
     end: { missing: "no_fix" },
   },
+  assignment: { id: "S17", label: "Harbour Road", fields: { chain: "North", floor_m2: 420 } },
   audit: {
     drawn: true,
     withdrawn: false,

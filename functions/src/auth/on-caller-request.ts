@@ -5,6 +5,8 @@ import {
   type HttpsOptions,
   type Request,
 } from "firebase-functions/https";
+import { promisify } from "node:util";
+import { gzip } from "node:zlib";
 
 import { FUNCTIONS_REGION } from "@/lib/protocol/functions";
 
@@ -13,6 +15,11 @@ import { asRefusal } from "../refuse";
 import { activeCaller, type Caller } from "./caller";
 
 export type Response = Parameters<HttpsFunction>[1];
+
+export async function sendGzippedJson(response: Response, reply: object): Promise<void> {
+  const body = await promisify(gzip)(JSON.stringify(reply));
+  response.type("json").set("Content-Encoding", "gzip").send(body);
+}
 
 async function verifiedToken(request: Request): Promise<DecodedIdToken | undefined> {
   const bearer = /^Bearer (.+)$/.exec(request.get("Authorization") ?? "")?.[1];

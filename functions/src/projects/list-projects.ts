@@ -7,6 +7,7 @@ import {
   type ListProjectsReply,
   type ListProjectsRequest,
 } from "@/lib/protocol/project-list";
+import { openAssignmentChanges } from "@/server/assignment-changes";
 import { recordClosure } from "@/server/closures";
 import { downloadRevisions } from "@/server/film-shapes";
 import { ACCESS_FIELDS, isAssigned, projectsOf } from "@/server/project-access";
@@ -51,21 +52,36 @@ async function newNotes(caller: Caller, projects: readonly DocumentSnapshot[], h
   });
 }
 
+async function withNewAssignments(
+  caller: Caller,
+  projects: readonly DocumentSnapshot[],
+  held: HeldProjects,
+) {
+  const assigned = projects.filter((project) => project.get("assignments"));
+  const found = assigned.map(async ({ id }) => {
+    const cursor = held.get(id)?.assignmentCursor ?? "";
+    const changes = await openAssignmentChanges(db, caller, id, cursor);
+    return (await changes.hasAny()) ? [id] : [];
+  });
+  return (await Promise.all(found)).flat();
+}
+
 /** Tells a device how the user's projects differ from those that it holds. */
 export const listProjects = onCallerCall(async (caller, data): Promise<ListProjectsReply> => {
   const request = parseRequest(listProjectsRequestSchema, data);
   const held: HeldProjects = new Map(request.held.map((project) => [project.id, project]));
   const { docs } = await projectsOf(db, caller)
-    .select(...ACCESS_FIELDS, ...HEADER_FIELDS)
+    .select(...ACCESS_FIELDS, ...HEADER_FIELDS, "assignments")
     .get();
 
   const wanted = docs.filter(
     (project) => isAssigned(caller, project.data()) && (isOpen(project) || held.has(project.id)),
   );
   const wantedIds = new Set(wanted.map(({ id }) => id));
-  const [revisions, notes] = await Promise.all([
+  const [revisions, notes, assignmentsChanged] = await Promise.all([
     downloadRevisions(db, wanted),
     newNotes(caller, wanted, held),
+    withNewAssignments(caller, wanted, held),
   ]);
   const changed = wanted
     .map((project, at) => ({ project, revision: revisions[at] ?? "" }))
@@ -84,5 +100,6 @@ export const listProjects = onCallerCall(async (caller, data): Promise<ListProje
     })),
     withdrawn: [...held.keys()].filter((id) => !wantedIds.has(id)),
     notes,
+    assignmentsChanged,
   };
 });

@@ -1,5 +1,3 @@
-import { promisify } from "node:util";
-import { gzip } from "node:zlib";
 import { z } from "zod";
 
 import { documentIdSchema } from "@/lib/protocol/ids";
@@ -10,7 +8,7 @@ import { handOut } from "@/server/grants";
 import { asWritten, isAssigned } from "@/server/project-access";
 
 import { db } from "../admin";
-import { onCallerRequest } from "../auth/on-caller-request";
+import { onCallerRequest, sendGzippedJson } from "../auth/on-caller-request";
 import { parseRequest, refusal } from "../refuse";
 
 const querySchema = z.object({ projectId: documentIdSchema });
@@ -32,7 +30,6 @@ export const projectContent = onCallerRequest(
       document,
       filmShapes: await readFilmShapes(db, projectId, stored),
     };
-    const body = await promisify(gzip)(JSON.stringify(content));
-    response.type("json").set("Content-Encoding", "gzip").send(body);
+    await sendGzippedJson(response, content);
   },
 );

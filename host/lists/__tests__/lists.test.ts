@@ -202,6 +202,7 @@ test("a grid, a multi and a loop over a long list add no column for each product
 test("a scripted or simulated interview sees the rows of its assignment alone", async () => {
   const file = surveyWith("Store,EAN,Product,Price\n01,a,Tea,1\n01,b,Cola,2\n1,a,Green tea,3\n", {
     list: { assignmentColumn: "store" },
+    assignments: {},
     questions: [{ ...CHOICE, required: true }, question("Q", "open")],
     variables: [{ id: "WAS", value: "P.price" }],
   });

@@ -6,6 +6,7 @@ export function summarise(interview: Interview): InterviewSummary {
   return {
     ...header,
     outcome: content.outcome,
+    ...(header.assignment && { endReason: content.endReason }),
     label: content.label,
     cells: content.cells,
     answerCount: content.answers.filter(({ value, missing }) => value !== null || missing).length,

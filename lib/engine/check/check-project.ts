@@ -6,6 +6,7 @@ import { childAt } from "./place";
 import type { CheckOptions, CheckResult } from "./problem.types";
 import { readShape, type Shape } from "./read-shape";
 import { createReport, type Report } from "./report";
+import { checkAssignments } from "./rules/assignments.rule";
 import { checkAudioAudit } from "./rules/audio-audit.rule";
 import { checkBlocks } from "./rules/blocks.rule";
 import { checkPages } from "./rules/pages.rule";
@@ -23,6 +24,7 @@ const RULES = [
   checkPages,
   checkWording,
   checkAudioAudit,
+  checkAssignments,
 ];
 
 function refusal(report: Report): CheckResult {

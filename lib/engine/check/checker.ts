@@ -35,6 +35,8 @@ export interface Checker {
   readonly untranslated: Map<string, { count: number; readonly first: Path }>;
   /** The formats that the project's expressions and structure need. Any rule may add one. */
   readonly formats: Set<number>;
+  /** The values that conditions compare each of the assignment's fields with. */
+  readonly assignmentLiterals: Map<string, Set<unknown>>;
   /** Null for a faulty expression, which is reported where it is written. */
   tryParse(source: string): Expression | null;
   /** Little can be said of its answers: a part of it is faulty, or its list is not loaded. */
@@ -63,6 +65,7 @@ export function createChecker({ project, isPatched }: Shape, report: Report): Ch
     report,
     untranslated: new Map(),
     formats: new Set(),
+    assignmentLiterals: new Map(),
     tryParse(source) {
       try {
         return questionnaire.parse(source);

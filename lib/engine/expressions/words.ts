@@ -9,6 +9,7 @@ export const WORD_FORMATS: ReadonlyMap<string, number> = new Map([
   ["roundNumber", 1],
   ["interviewer", 2],
   ["row", 2],
+  ["assignment", 2],
 ]);
 
 /** The word that a name stands for, if any. Only `today` may be written in any case. */

@@ -92,6 +92,7 @@ export function buildContent(session: Session): InterviewContent {
     working: {
       today: state.today,
       ...(state.interviewer !== undefined && { interviewer: state.interviewer }),
+      ...(state.assignment && { assignment: state.assignment }),
       currentRound: (isKept && page?.cursor.round?.path) || null,
       balance: state.balance,
       sortedIn: Object.fromEntries(state.sortedIn),

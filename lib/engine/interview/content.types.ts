@@ -1,5 +1,6 @@
 import type { StoredOrder } from "../ordering/stored-order";
 import type { RoundPath } from "../round-path";
+import type { AssignmentValues } from "../schema/assignments.schema";
 
 export const OUTCOMES = ["complete", "screened_out", "quota_full", "broken_off"] as const;
 export type Outcome = (typeof OUTCOMES)[number];
@@ -59,11 +60,13 @@ export interface PageVisit extends PageTime {
 /** A question's own notes, such as that its stimulus was shown. Never cleared, and never sent. */
 export type QuestionProgress = Readonly<Record<string, number | boolean | string>>;
 
-/** What resuming and reviewing need beyond the answers. It stays on the device. */
+/** What resuming and reviewing need beyond the answers. */
 export interface WorkingState {
   readonly today: string;
   /** The user name at the start. */
   readonly interviewer?: string;
+  /** Its values at the start. They are sent with the interview. */
+  readonly assignment?: AssignmentValues;
   readonly currentRound: RoundPath | null;
   /** The device's balance counts at the start, from which every balanced draw follows. */
   readonly balance: Readonly<Record<string, number>>;

@@ -1,3 +1,4 @@
+import type { AssignmentValues } from "../schema/assignments.schema";
 import type { AuditStatus } from "./audit-status";
 import type {
   AnswerDetails,
@@ -29,6 +30,7 @@ export interface StartOptions extends RunInputs {
   readonly today: string;
   /** The user name, which expressions read as `interviewer`. */
   readonly interviewer?: string;
+  readonly assignment?: AssignmentValues;
   readonly language?: string;
 }
 

@@ -1,3 +1,4 @@
+import { readAssignment } from "../assignments/assignment-values";
 import { evaluate } from "../expressions/evaluate";
 import type { Scope } from "../expressions/expression.types";
 import { isTrue } from "../expressions/values";
@@ -70,6 +71,9 @@ function readWord(
       return state.today;
     case "interviewer":
       return state.interviewer ?? null;
+    case "assignment":
+      // Alone, it is the label in a text and the id in a condition, as `item` is.
+      return readAssignment(state.assignment, path[0] ?? (language && "label"));
     case "roundNumber":
       return (focus?.findLast((each) => each.kind === "judged")?.round ?? round)?.number ?? null;
     case "row":

@@ -1,3 +1,4 @@
+import { forAssignment } from "../lists/file-lists";
 import { balanceKey, type DrawOwner } from "../ordering/draws";
 import { shownCodes } from "../ordering/stored-order";
 import { blocksAround, findPart } from "../questionnaire/outline";
@@ -9,7 +10,7 @@ import type { InterviewContent, WorkingState } from "./content.types";
 
 /** An interview as the server holds it, with the day on which it began and who began it. */
 export type SentInterview = Omit<InterviewContent, "working"> &
-  Pick<WorkingState, "today" | "interviewer">;
+  Pick<WorkingState, "today" | "interviewer" | "assignment">;
 
 /** The keys of all that the interview was given: split groups, pages, blocks, rounds and items. */
 function drawnKeys(
@@ -69,8 +70,8 @@ function rostersOf({ outline }: Questionnaire, sent: SentInterview) {
  * thing that the interview was given gets the lowest count, and is drawn again.
  */
 export function contentOfSent(project: Project, sent: SentInterview): InterviewContent {
-  const { today, interviewer, ...content } = sent;
-  const questionnaire = openQuestionnaire(project);
+  const { today, interviewer, assignment, ...content } = sent;
+  const questionnaire = openQuestionnaire(forAssignment(project, assignment?.id));
   const drawn = drawnKeys(questionnaire, sent);
   const shownAt = sent.answers[0]?.answeredAt ?? today;
   return {
@@ -78,6 +79,7 @@ export function contentOfSent(project: Project, sent: SentInterview): InterviewC
     working: {
       today,
       interviewer,
+      assignment,
       currentRound: null,
       balance: Object.fromEntries(drawn.map((key) => [key, -1])),
       sortedIn: {},

@@ -46,6 +46,7 @@ export function startInterview(project: Project, options: StartOptions): Intervi
     seed,
     today,
     interviewer,
+    assignment: options.assignment,
     language,
     balance: memory.balance,
   });

@@ -4,6 +4,7 @@ import { questionType } from "../question-types";
 import { openQuestionnaire } from "../questionnaire/questionnaire";
 import { codesOfPath, keyOf } from "../round-path";
 import type { Project } from "../schema/project.schema";
+import { storedSize } from "../stored-size";
 import { baseLanguage, firstLanguage, isRightToLeft } from "../text/languages";
 import type { InterviewContent, StoredAnswer, WorkingState } from "./content.types";
 import type { InterviewState } from "./state.types";
@@ -18,20 +19,21 @@ export function languageView(project: Project, wanted = ""): LanguageView {
   return { code, rightToLeft: isRightToLeft(code), phrases: createPhrases(project, code) };
 }
 
-interface Beginning extends Pick<WorkingState, "today" | "interviewer" | "balance"> {
+interface Beginning extends Pick<WorkingState, "today" | "interviewer" | "assignment" | "balance"> {
   readonly seed: number;
   readonly language: string | undefined;
 }
 
 export function createState(
   project: Project,
-  { seed, today, interviewer, balance, language }: Beginning,
+  { seed, today, interviewer, assignment, balance, language }: Beginning,
 ): InterviewState {
   return {
-    questionnaire: openQuestionnaire(forAssignment(project, undefined)),
+    questionnaire: openQuestionnaire(forAssignment(project, assignment?.id)),
     seed,
     today,
     interviewer,
+    assignment,
     balance,
     language: languageView(project, language),
     given: new Map(),
@@ -45,7 +47,7 @@ export function createState(
     rounds: new Map(),
     entered: [],
     calculated: new Map(),
-    bytes: 0,
+    bytes: assignment ? storedSize(assignment) : 0,
     reads: 0,
     retracing: false,
   };
@@ -90,6 +92,7 @@ export function restoreState(project: Project, content: InterviewContent): Inter
     language,
     today: working.today,
     interviewer: working.interviewer,
+    assignment: working.assignment,
     balance: working.balance,
   });
   const give = (entry: StoredAnswer) =>

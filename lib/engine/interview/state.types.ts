@@ -7,6 +7,7 @@ import type { Item } from "../questionnaire/item";
 import type { BlockPart, PagePart, Part } from "../questionnaire/outline";
 import type { Questionnaire } from "../questionnaire/questionnaire";
 import type { RoundPath } from "../round-path";
+import type { AssignmentValues } from "../schema/assignments.schema";
 import type { Question } from "../schema/question.schema";
 import type { QuestionProgress, StoredAnswer } from "./content.types";
 import type { LanguageView, QuestionView } from "./view.types";
@@ -113,6 +114,7 @@ export interface InterviewState extends Chance {
   readonly questionnaire: Questionnaire;
   readonly today: string;
   readonly interviewer: string | undefined;
+  readonly assignment: AssignmentValues | undefined;
   language: LanguageView;
 
   /** Every answer given, hidden ones included, by question key. */

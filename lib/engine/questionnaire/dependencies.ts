@@ -1,3 +1,4 @@
+import { assignmentKey } from "../assignments/assignment-values";
 import type { Expression, Reference } from "../expressions/expression.types";
 import { findFunction, FUNCTIONS } from "../expressions/functions";
 import { operandsOf } from "../expressions/operands";
@@ -21,6 +22,7 @@ interface Dependencies {
   readonly variables: ReadonlySet<string>;
   /** The loops whose items or variables it reads. */
   readonly loops: ReadonlySet<BlockPart>;
+  readonly readsAssignmentLabel: boolean;
 }
 
 function isAttribute(questionnaire: Questionnaire, key: string): boolean {
@@ -58,6 +60,7 @@ export function dependenciesOf(
   const variables = new Set<string>();
   const loops = new Set<BlockPart>();
   const waiting = [expression];
+  let readsAssignmentLabel = false;
 
   for (let next = waiting.pop(); next; next = waiting.pop()) {
     const operands = operandsOf(next);
@@ -71,6 +74,8 @@ export function dependenciesOf(
     waiting.push(...operands);
     if (next.kind !== "reference") continue;
 
+    const field = assignmentKey(questionnaire, next);
+    if (field === "label" || field === null) readsAssignmentLabel = true;
     const placed = questionnaire.questions.get(next.name);
     const variable = questionnaire.variables.get(next.name);
     const loop = variable?.loop ?? questionnaire.loops.get(next.name);
@@ -83,5 +88,5 @@ export function dependenciesOf(
       if (value) waiting.push(value);
     }
   }
-  return { questions, variables, loops };
+  return { questions, variables, loops, readsAssignmentLabel };
 }

@@ -9,7 +9,7 @@ import { openQuestionnaire } from "./questionnaire";
 export interface PersonalData {
   /** The questions that are personal, and those that take their preset or options from one. */
   readonly questions: ReadonlySet<string>;
-  /** The variables, those of blocks too, that read any of these questions. */
+  /** The variables, those of blocks too, that read any of these or the assignment's label. */
   readonly variables: ReadonlySet<string>;
   /** Whether one of these questions names the interview, and so its files. */
   readonly label: boolean;
@@ -20,9 +20,12 @@ export function personalData(project: Project): PersonalData {
   const questions = new Set<string>();
 
   function readsPersonal(source: string | undefined): boolean {
-    if (!source || questions.size === 0) return false;
-    const read = dependenciesOf(questionnaire, questionnaire.parse(source)).questions;
-    return [...read].some(({ question }) => questions.has(question.id));
+    if (!source || (questions.size === 0 && !project.assignments)) return false;
+    const read = dependenciesOf(questionnaire, questionnaire.parse(source));
+    return (
+      read.readsAssignmentLabel ||
+      [...read.questions].some(({ question }) => questions.has(question.id))
+    );
   }
 
   function isDerived({ presetFrom, optionsFrom, columnsFrom }: Question): boolean {

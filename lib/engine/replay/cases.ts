@@ -3,6 +3,7 @@ import type { Path } from "../check/place";
 import type { Problem } from "../check/problem.types";
 import { createReport, type Report } from "../check/report";
 import { chosenBranches, inPlainWords, reportIssue } from "../check/schema-issues";
+import { toDay } from "../days";
 import { isChosenReason, MISSING_REASONS } from "../interview/content.types";
 import { missingChoicesOf } from "../interview/question-view";
 import { isRoster } from "../questionnaire/outline";
@@ -22,8 +23,11 @@ const caseSchema = z.looseObject({
   missing: byKey(z.enum(MISSING_REASONS)),
   timingMs: byKey(z.number()),
   rounds: byKey(z.int().min(0)),
-  assignment: z.looseObject({ id: code.optional() }).nullish(),
   interviewer: z.string().nullish(),
+  assignment: z
+    .object({ id: code.optional(), label: z.string().optional() })
+    .catchall(z.union([z.string(), z.number(), z.null()]))
+    .nullish(),
   today: day.nullish(),
   language: z.string().nullish(),
   quotaCounts: byKey(z.number()),
@@ -42,6 +46,20 @@ type CasesResult =
       readonly problems: readonly Problem[];
     }
   | { readonly ok: false; readonly problems: readonly Problem[] };
+
+function warnOfFields({ assignment }: ReplayCase, path: Path, project: Project, report: Report) {
+  const declared = project.assignments?.fields ?? {};
+  for (const [key, value] of Object.entries(assignment ?? {})) {
+    const type = own(declared, key);
+    if (key === "id" || key === "label" || value === null) continue;
+    if (!type) {
+      const suggestion = report.suggest(key, Object.keys(declared));
+      report.add("warning", path, `assignment has no declared field ${key}`, { suggestion });
+    } else if (type === "date" ? !toDay(value) : type === "number" && typeof value !== "number") {
+      report.warning(path, `assignment.${key} is not a ${type}`);
+    }
+  }
+}
 
 /** A slip in a name leaves its question unanswered, which may well pass for the route wanted. */
 function warnOfSlips(script: ReplayCase, path: Path, project: Project, report: Report): void {
@@ -76,7 +94,8 @@ export function checkCases(written: unknown, project: Project): CasesResult {
   const report = createReport(file);
   if (parsed.success) {
     const { cases } = parsed.data;
-    cases.forEach((script, index) => warnOfSlips(script, ["cases", index], project, report));
+    for (const warn of [warnOfSlips, warnOfFields])
+      cases.forEach((script, index) => warn(script, ["cases", index], project, report));
     return { ok: true, cases, problems: report.problems() };
   }
   for (const issue of parsed.error.issues.flatMap(chosenBranches)) reportIssue(issue, file, report);

@@ -2,6 +2,7 @@ import type { DeviceMemory, InterviewContent, Outcome } from "../interview/conte
 import type { InterviewRun, NextResult } from "../interview/run.types";
 import { startInterview } from "../interview/start";
 import type { PageView, QuestionView, RosterView } from "../interview/view.types";
+import type { AssignmentValues } from "../schema/assignments.schema";
 import type { Project } from "../schema/project.schema";
 
 const USUAL_SECONDS_A_PAGE = 20;
@@ -10,6 +11,7 @@ export interface Playing {
   readonly seed: number;
   readonly today: string;
   readonly interviewer?: string;
+  readonly assignment?: AssignmentValues;
   readonly language?: string;
   readonly fullCells?: readonly string[];
   readonly memory?: DeviceMemory;

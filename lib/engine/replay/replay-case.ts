@@ -1,12 +1,12 @@
 import type { DeviceMemory, InterviewContent, StoredAnswer } from "../interview/content.types";
 import type { InterviewRun } from "../interview/run.types";
 import type { QuestionView } from "../interview/view.types";
-import { forAssignment } from "../lists/file-lists";
 import { questionType } from "../question-types";
 import { isBlank } from "../question-types/toolkit";
 import { keyOf, parseKey } from "../round-path";
 import { fullCells } from "../quotas";
 import { own } from "../records";
+import type { AssignmentValues } from "../schema/assignments.schema";
 import type { Project } from "../schema/project.schema";
 import type { ReplayCase } from "./cases";
 import { playThrough, type PlayedInterview } from "./play-through";
@@ -65,6 +65,15 @@ function memoryOf({ balance, carried, usedLabels }: ReplayCase): DeviceMemory {
   };
 }
 
+function assignmentOf({ assignment }: ReplayCase): AssignmentValues | undefined {
+  if (!assignment) return undefined;
+  const { id = "", label = id, ...cells } = assignment;
+  const filled = Object.entries(cells).flatMap(([key, value]) =>
+    value === null || value === "" ? [] : [[key, value]],
+  );
+  return { id, label, fields: Object.fromEntries(filled) };
+}
+
 function fieldByKey<Field extends keyof StoredAnswer>(
   answers: readonly StoredAnswer[],
   field: Field,
@@ -83,12 +92,13 @@ export function replayCase(project: Project, script: ReplayCase, today: string):
     seed: script.seed ?? 1,
     today: script.today ?? today,
     interviewer: script.interviewer ?? undefined,
+    assignment: assignmentOf(script),
     language: script.language ?? undefined,
     fullCells: fullCells(project.quotas, counts),
     memory: memoryOf(script),
     secondsPerPage,
   };
-  const played = playThrough(forAssignment(project, script.assignment?.id), playing, {
+  const played = playThrough(project, playing, {
     answer: (question, run) => followScript(script, question, run),
     rounds: (key) => scripted(script.rounds, key) ?? 0,
   });

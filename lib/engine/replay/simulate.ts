@@ -1,6 +1,6 @@
+import { randomAssignment } from "../assignments/random-assignment";
 import type { InterviewRun } from "../interview/run.types";
 import type { QuestionView, RosterView } from "../interview/view.types";
-import { forAssignment } from "../lists/file-lists";
 import { createRandom, type Random } from "../ordering/random";
 import { questionType } from "../question-types";
 import { openQuestionnaire, type Questionnaire } from "../questionnaire/questionnaire";
@@ -79,15 +79,10 @@ function randomRespondent(questionnaire: Questionnaire, random: Random): Respond
   return { answer, rounds };
 }
 
-/** One of the assignments for which the project's lists have rows. */
-function listedAssignment({ listRows }: Project, seed: number): string | undefined {
-  const ids = [...(listRows?.values() ?? [])].flatMap((rows) => rows.byAssignment?.ids ?? []);
-  return ids.length > 0 ? createRandom(seed).pick(ids) : undefined;
-}
-
 /** One respondent who gives valid answers at random. */
-export function simulateInterview(whole: Project, playing: Playing): PlayedInterview {
-  const project = forAssignment(whole, listedAssignment(whole, playing.seed));
+export function simulateInterview(project: Project, playing: Playing): PlayedInterview {
   const respondent = randomRespondent(openQuestionnaire(project), createRandom(playing.seed));
-  return playThrough(project, { interviewer: "simulated", ...playing }, respondent, ATTEMPTS);
+  const assignment = project.assignments && randomAssignment(project, playing.seed, playing.today);
+  const simulated = { interviewer: "simulated", assignment, ...playing };
+  return playThrough(project, simulated, respondent, ATTEMPTS);
 }

@@ -1,6 +1,7 @@
 import { z } from "zod";
 import { LIMITS } from "../limits";
 import type { ListRows } from "../lists/file-lists";
+import { assignmentsSchema } from "./assignments.schema";
 import { blockSchema } from "./block.schema";
 import { audioAuditSchema, projectLocationSchema } from "./evidence.schema";
 import {
@@ -109,6 +110,9 @@ export const projectSchema = z.strictObject({
     .describe("A missing text falls back to the first."),
   phrases: z.record(z.string(), text).optional().describe("Your own button labels and messages."),
   closingText: wording("The closing screen's text after a complete interview."),
+  assignments: format2(assignmentsSchema.optional()).describe(
+    "The project has a list of places or people, which the command assign loads.",
+  ),
   location: format2(projectLocationSchema.optional()).describe(
     "Stores where each interview began and ended.",
   ),

@@ -2,7 +2,14 @@ import type { InterviewDraft } from "@/lib/db/interview.types";
 import type { DeviceCore } from "@/lib/device/device.types";
 import type { InterviewRun, Project } from "@/lib/engine";
 import { NO_CONSENT } from "@/lib/engine/interview/content";
-import { CONSENT_WITHDRAWN_FLAG, isAuditFile } from "@/lib/protocol/evidence";
+import { coordinatesOf, distanceOverLimit, FAR_FLAG } from "@/lib/protocol/assignment";
+import {
+  CONSENT_WITHDRAWN_FLAG,
+  fixOf,
+  type StoredFix,
+  isAuditFile,
+} from "@/lib/protocol/evidence";
+import { mapSignal } from "@/utils/signal";
 
 import type { LiveInterview } from "../interview/live-interview";
 import type { RecordingFiles } from "../recording/recording-files";
@@ -66,6 +73,10 @@ export function createEvidence({
     location?.setWatching(!absence() && !run.ending());
   }
 
+  const place = coordinatesOf(stored.assignment ?? {});
+  const farM = (fix: StoredFix | undefined) =>
+    distanceOverLimit(fix, place, project.location?.maxDistanceM);
+
   const collect = () => ({
     location: location?.read(),
     audit: undefined,
@@ -75,7 +86,8 @@ export function createEvidence({
 
   return {
     audit,
-    startFix: location?.start,
+    /** How far the start was from the assignment, in metres, or 0 unless that is over the limit. */
+    distanceOverLimit: location && place && mapSignal(location.start, (fix) => farM(fix) ?? 0),
 
     /** Collects for as long as the interview is on the screen. Returns the way to stop. */
     start() {
@@ -107,10 +119,11 @@ export function createEvidence({
       const wasWithdrawn =
         collected.audit?.withdrawn ||
         collected.audit?.gaps.some(({ reason }) => reason === "withdrawn");
-      const flags = wasWithdrawn ? [...content.flags, CONSENT_WITHDRAWN_FLAG] : content.flags;
+      const flags = [...content.flags, ...(wasWithdrawn ? [CONSENT_WITHDRAWN_FLAG] : [])];
       if (content.outcome === "screened_out" && content.endReason === NO_CONSENT) {
         return { ...draft, content: { ...content, flags }, audit: undefined, location: undefined };
       }
+      if (farM(fixOf(collected.location?.start))) flags.push(FAR_FLAG);
       const mediaIds = [...content.mediaIds, ...files.map(({ id }) => id)];
       return {
         ...draft,

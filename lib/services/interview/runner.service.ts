@@ -1,4 +1,5 @@
 import { lightFormat } from "date-fns/lightFormat";
+import { pick } from "es-toolkit/object";
 
 import type { AccountScope } from "@/lib/db/account-scope";
 import type { InterviewRepository } from "@/lib/db/interview.repository";
@@ -15,7 +16,9 @@ import {
 } from "@/lib/engine";
 import { shortHash } from "@/utils/short-hash";
 
+import type { AssignmentService } from "../assignments/assignment.service";
 import { createEvidence, type Evidence } from "../evidence/evidence";
+import { MissingRowsError } from "../open-lists";
 import type { ProjectService } from "../project.service";
 import { createRecordingFiles } from "../recording/recording-files";
 import { startBlock } from "../start-block";
@@ -34,6 +37,7 @@ interface RunnerDependencies {
   readonly interviewer: string;
   readonly interviews: InterviewRepository;
   readonly projects: Pick<ProjectService, "card" | "openVersion">;
+  readonly assignments: Pick<AssignmentService, "load">;
   fullCells(projectId: string): readonly string[];
 }
 
@@ -44,6 +48,9 @@ export function createRunnerService(dependencies: RunnerDependencies) {
   const { files } = scope;
   const memory = createDeviceMemory(scope, () => interviews.overview.get().unsent);
   void device.microphone.recover();
+
+  const versionOf = ({ snapshotId, content }: InterviewDraft) =>
+    projects.openVersion(snapshotId, content.working.assignment?.id);
 
   /** Practice counts toward nothing, so no full quota stops it and no name is taken for it. */
   async function runInputs({ id, projectId, practice }: Identity): Promise<RunInputs> {
@@ -101,7 +108,15 @@ export function createRunnerService(dependencies: RunnerDependencies) {
       stored: identity,
     });
     const filmShapes = filmShapesByUri(version, stimuli);
-    return { status: "open", id, practice, project, stimuli, filmShapes, fontUri, live, evidence };
+    const shown = { project, stimuli, filmShapes, fontUri, live, evidence };
+    return { status: "open", id, practice, assignmentId: identity.assignment?.id, ...shown };
+  }
+
+  /** Practice borrows the values and rows of the user's first assignment. */
+  async function findAssignment({ projectId, assignmentId, practice }: NewInterview) {
+    const { assignments } = await dependencies.assignments.load(projectId);
+    if (assignmentId !== undefined) return assignments.get(assignmentId);
+    return practice ? assignments.values().next().value : undefined;
   }
 
   return {
@@ -116,7 +131,17 @@ export function createRunnerService(dependencies: RunnerDependencies) {
       // Interviewers are trained before the field period begins.
       if (block && !(practice && block.kind === "not-started")) return { status: "blocked", block };
 
-      const version = await projects.openVersion(card.snapshot.id);
+      const settings = card.snapshot.assignments;
+      const assignment = settings && (await findAssignment(request));
+      if (!assignment && request.assignmentId !== undefined) return { status: "assignment-gone" };
+      if (!assignment && settings?.only && !practice) return { status: "needs-assignment" };
+
+      const version = await projects
+        .openVersion(card.snapshot.id, assignment?.id)
+        .catch((error: unknown) => {
+          if (!(error instanceof MissingRowsError)) throw error;
+        });
+      if (!version) return { status: "needs-rows" };
       if (version.project.location?.required && !(await askIfNeeded(device.locator.permission))) {
         return { status: "needs-location" };
       }
@@ -129,6 +154,8 @@ export function createRunnerService(dependencies: RunnerDependencies) {
         contentHash: version.contentHash,
         practice,
         ...(unattended && { unattended }),
+        ...(assignment &&
+          !practice && { assignment: pick(assignment, ["id", "label", "latitude", "longitude"]) }),
         startedAt,
       };
       const inputs = await runInputs(identity);
@@ -137,6 +164,7 @@ export function createRunnerService(dependencies: RunnerDependencies) {
         rotationSeed: parseInt(shortHash(identity.id).slice(0, 7), 16),
         today: lightFormat(startedAt, "yyyy-MM-dd"),
         interviewer: dependencies.interviewer,
+        assignment: assignment && pick(assignment, ["id", "label", "fields"]),
         language,
       });
       return open(identity, version, run);
@@ -147,7 +175,7 @@ export function createRunnerService(dependencies: RunnerDependencies) {
       if (!interview) return { status: "unreadable" };
       if (interview.state !== "in_progress") return { status: "ended" };
       const { content, media } = interview;
-      const version = await projects.openVersion(interview.snapshotId);
+      const version = await versionOf(interview);
       const run = resumeInterview(version.project, content, await runInputs(interview));
       const earlier = {
         note: content.note ?? "",
@@ -161,7 +189,7 @@ export function createRunnerService(dependencies: RunnerDependencies) {
     async review(interviewId: string): Promise<OpenedReview | null> {
       const interview = await interviews.get(interviewId);
       if (!interview) return null;
-      const version = await projects.openVersion(interview.snapshotId);
+      const version = await versionOf(interview);
       const [stimuli, media] = await Promise.all([
         openStimuli(files, version),
         openMedia(files, interview.media),

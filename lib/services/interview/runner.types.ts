@@ -9,6 +9,7 @@ import type { Stimuli } from "./open-files";
 
 export interface NewInterview {
   readonly projectId: string;
+  readonly assignmentId?: string;
   readonly practice?: boolean;
   readonly language?: string;
   /** No interviewer is there, so nothing about other interviews may show. */
@@ -19,6 +20,7 @@ export interface OpenedInterview {
   readonly status: "open";
   readonly id: string;
   readonly practice: boolean;
+  readonly assignmentId: string | undefined;
   readonly project: Project;
   readonly stimuli: Stimuli;
   /** Each film's displayed width divided by its height, by its local address. */
@@ -31,6 +33,7 @@ export interface OpenedInterview {
 export type FailedOpening =
   | { readonly status: "blocked"; readonly block: StartBlock }
   | { readonly status: "needs-location" }
+  | { readonly status: "needs-assignment" | "assignment-gone" | "needs-rows" }
   | { readonly status: "ended" }
   | { readonly status: "unreadable" };
 

@@ -65,7 +65,8 @@ function auditEntry({ audit, content }: Interview): OutgoingInterview["audit"] {
   if (!audit) return undefined;
   const { drawn, withdrawn, parts, gaps } = audit;
   const bytes =
-    storedSize([audit, { ...content, working: null }]) + content.answers.length * ANSWER_ID_BYTES;
+    storedSize([audit, { ...content, working: content.working.assignment ?? null }]) +
+    content.answers.length * ANSWER_ID_BYTES;
   return bytes < LIMITS.interviewBytes - HEADER_BYTES
     ? { drawn, withdrawn, parts, gaps }
     : { drawn, withdrawn, parts: parts.map((part) => ({ ...part, pages: [] })), gaps: [] };
@@ -110,6 +111,7 @@ export function interviewDocument(
     sentAt: new Date(sentAt),
     location: interview.location,
     audit: auditEntry(interview),
+    assignment: content.working.assignment,
   });
 }
 

@@ -3,22 +3,35 @@ import { createListRepository } from "@/lib/db/list.repository";
 import { createVersionRepository } from "@/lib/db/version.repository";
 import { createStimulusRepository } from "@/lib/db/stimulus.repository";
 
+import type { AssignmentService } from "../assignments/assignment.service";
 import type { ProjectService } from "../project.service";
 import type { LocalWork } from "./update.types";
 
 interface CleanUpContext {
   readonly scope: AccountScope;
   readonly projects: ProjectService;
+  readonly assignments: AssignmentService;
   readonly work: LocalWork;
 }
 
 /**
- * Removes the versions, stimuli and lists that nothing points to. An unreadable record might point to any
- * of them, so nothing is removed while there is one.
+ * Removes the assignments, versions, stimuli and lists that nothing points to. An unreadable record
+ * might point to any of them, so nothing is removed while there is one.
  */
-export async function cleanUp({ scope, projects, work }: CleanUpContext): Promise<void> {
+export async function cleanUp({
+  scope,
+  projects,
+  assignments,
+  work,
+}: CleanUpContext): Promise<void> {
   const versions = createVersionRepository(scope);
   const isCurrent = (id: string) => projects.currentVersionIds()?.includes(id) ?? true;
+
+  if (projects.currentVersionIds()) {
+    const cards = projects.cards.get().filter(({ withdrawn }) => !withdrawn);
+    const assigned = cards.filter(({ snapshot, behind }) => snapshot?.assignments || behind);
+    await assignments.keepOnly(assigned.map(({ id }) => id));
+  }
 
   const stored = await versions.ids();
   const current = new Set(projects.currentVersionIds() ?? stored);

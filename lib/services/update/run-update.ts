@@ -9,12 +9,14 @@ import { createWaitingQuestionnaireRepository } from "@/lib/db/waiting-questionn
 import type { DeviceCore } from "@/lib/device/device.types";
 import type { ListProjectsReply, ListProjectsRequest } from "@/lib/protocol/project-list";
 
+import type { AssignmentService } from "../assignments/assignment.service";
 import type { ProjectService } from "../project.service";
 import type { QuotaService } from "../quota/quota.service";
 import { changedCard, emptyCard, isClosed } from "./card-changes";
 import { createQuestionnaireFetcher } from "./fetch-questionnaire";
 import { createStimulusFetcher } from "./fetch-stimuli";
 import { factsOfHeader } from "./project-terms";
+import { updateAssignments } from "./update-assignments";
 import { updateProject, type ListedProject } from "./update-project";
 import type { UpdateReport } from "./update-report";
 import type { LocalWork } from "./update.types";
@@ -27,6 +29,7 @@ export interface UpdateDependencies {
   readonly scope: AccountScope;
   readonly backend: AccountBackend;
   readonly projects: ProjectService;
+  readonly assignments: AssignmentService;
   readonly quotas: QuotaService;
   readonly work: LocalWork;
 }
@@ -40,18 +43,25 @@ interface UpdateRun {
 }
 
 /** Another release of the app may judge a questionnaire differently, so it fetches each again. */
-function heldProjects({ device, projects, work }: UpdateDependencies): ListProjectsRequest["held"] {
+function heldProjects({
+  device,
+  projects,
+  assignments,
+  work,
+}: UpdateDependencies): Promise<ListProjectsRequest["held"]> {
   const withCard = projects.cards.get().map(({ id }) => id);
   const withWork = work.unsent().map(({ projectId }) => projectId);
-  return [...new Set([...withCard, ...withWork])].map((id) => {
-    const { source, lastNoteAt } = projects.card(id) ?? {};
+  const held = [...new Set([...withCard, ...withWork])].map(async (id) => {
+    const { source, lastNoteAt, snapshot } = projects.card(id) ?? {};
     const isCurrent = source?.appVersion === device.appVersion;
     return {
       id,
       ...(isCurrent && { revision: source.revision }),
       ...(lastNoteAt && { lastNoteAt }),
+      ...(snapshot?.assignments && { assignmentCursor: (await assignments.load(id)).cursor }),
     };
   });
+  return Promise.all(held);
 }
 
 function assignedProjects(list: ListProjectsReply, projects: ProjectService): ListedProject[] {
@@ -88,8 +98,8 @@ export async function runUpdate(
   dependencies: UpdateDependencies,
   { report, signal, times, onListed }: UpdateRun,
 ): Promise<void> {
-  const { device, scope, backend, projects, quotas, work } = dependencies;
-  const request = { deviceId: await readDeviceId(device), held: heldProjects(dependencies) };
+  const { device, scope, backend, projects, assignments, quotas, work } = dependencies;
+  const request = { deviceId: await readDeviceId(device), held: await heldProjects(dependencies) };
   const list = await listProjects(backend, request, signal);
   await onListed();
   const assigned = assignedProjects(list, projects);
@@ -132,9 +142,14 @@ export async function runUpdate(
     quotas.refresh(projectsToCount(assigned), signal),
     ...assigned.map(async (listed) => {
       const { id } = listed.card;
+      // The assignments come first, since they decide which rows of the lists are fetched.
+      if (list.assignmentsChanged.includes(id)) await updateAssignments(dependencies, id, signal);
       const outcome = await updateProject(listed, {
         ...context,
-        fetchStimuli: (project) => fetchStimuli(project, (meter) => report.downloading(id, meter)),
+        async fetchStimuli(project) {
+          const assignmentIds = project.assignments && (await assignments.ids(id));
+          return fetchStimuli(project, (meter) => report.downloading(id, meter), assignmentIds);
+        },
       });
       report.finished(id, outcome);
     }),

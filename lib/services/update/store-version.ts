@@ -48,7 +48,9 @@ export async function storeVersion(
     primaryColor: primaryColor ?? null,
     backgroundColor: backgroundColor ?? null,
     logoPath: (logoUrl && paths.get(logoUrl)) || null,
-    selfCompletion: project.selfCompletion !== undefined,
+    selfCompletion: project.selfCompletion !== undefined && !project.assignments?.only,
+    assignments: project.assignments,
+    maxDistanceM: project.location?.maxDistanceM,
     location: project.location && true,
     audioAudit: project.audioAudit && true,
     checkFiles:

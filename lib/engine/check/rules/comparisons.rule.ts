@@ -1,7 +1,9 @@
+import { assignmentKey } from "../../assignments/assignment-values";
 import { toDay } from "../../days";
 import type { Expression, Operation } from "../../expressions/expression.types";
 import { toNumber } from "../../numbers";
 import { questionType } from "../../question-types";
+import { own } from "../../records";
 import { toTime } from "../../times";
 import type { Checker, Site } from "../checker";
 import { checkMisleadingOperation } from "./misleading.rule";
@@ -19,6 +21,9 @@ function isDashedNumbers(expression: Expression): boolean {
 }
 
 function kindOf({ questionnaire }: Checker, answer: Expression) {
+  const field = assignmentKey(questionnaire, answer);
+  const type = field && own(questionnaire.project.assignments?.fields, field);
+  if (type) return type === "date" ? "day" : type;
   if (answer.kind !== "reference" || answer.path.length > 0) return undefined;
   const placed = questionnaire.questions.get(answer.name);
   if (placed) return questionType(placed.question.type).kind;
@@ -31,15 +36,19 @@ function checkSide(checker: Checker, site: Site, node: Operation, answer: Expres
   const other = answer === node.left ? node.right : node.left;
   const written = literalsIn(other);
   const kind = kindOf(checker, answer);
+  const { assignmentLiterals: literals, questionnaire } = checker;
+  const field = assignmentKey(questionnaire, answer);
+  if (field) literals.set(field, new Set([...(literals.get(field) ?? []), ...written]));
+  const name = field ? `assignment.${field}` : answer.name;
 
   if (kind === "day" && (isDashedNumbers(other) || !written.every(toDay))) {
-    error(`${answer.name} is a day; compare it with a day in quotes, such as '2027-03-28'`);
+    error(`${name} is a day; compare it with a day in quotes, such as '2027-03-28'`);
   } else if (kind === "time" && !written.every(toTime)) {
-    error(`${answer.name} is a time; compare it with a time in quotes, such as '09:30'`);
+    error(`${name} is a time; compare it with a time in quotes, such as '09:30'`);
   } else if (other.kind === "list" && other.items.some(isDashedNumbers)) {
     error("a list takes no range; write each value, as in [1,2,3]");
   } else if (kind === "number" && written.some((value) => toNumber(value) === null)) {
-    error(`${answer.name} is a number, so it cannot be compared with a text`);
+    error(`${name} is a number, so it cannot be compared with a text`);
   } else if (node.operator === "=") {
     checkCodes(checker, site, answer.name, possibleCodes(checker, site, answer), written);
   }

@@ -86,16 +86,12 @@ function checkKeys(
   site: Site,
   reference: Reference,
   allowed: (string[] | undefined)[] | undefined,
+  lacks = "no row, item or attribute with the code",
 ) {
   keysOf(reference).forEach((key, step) => {
     const known = allowed && (step < allowed.length ? allowed[step] : []);
     if (key === null || !known || known.includes(key)) return;
-    report.unknown(
-      site.path,
-      `${reference.name} has no row, item or attribute with the code ${key}`,
-      key,
-      known,
-    );
+    report.unknown(site.path, `${reference.name} has ${lacks} ${key}`, key, known);
   });
 }
 
@@ -106,6 +102,11 @@ function checkWord(checker: Checker, site: Site, reference: Reference, word: str
     checker.report.error(site.path, `${word} does not exist outside a loop`);
   } else if (word === "option" && !items) {
     checker.report.error(site.path, "option does not exist outside a condition on options");
+  } else if (word === "assignment") {
+    const { assignments } = checker.questionnaire.project;
+    const keys = ["id", "label", ...Object.keys(assignments?.fields ?? {})];
+    if (assignments) checkKeys(checker, site, reference, [keys], "no declared field");
+    else checker.report.error(site.path, 'assignment does not exist without "assignments"');
   } else if (word === "row") {
     if (site.rowFields) checkKeys(checker, site, reference, [site.rowFields]);
     else checker.report.error(site.path, "row does not exist outside rowChecks");
