@@ -54,6 +54,7 @@ test("the app asks only for what it uses, and stays out of backups", () => {
   expect(asked.sort()).toEqual([
     "ACCESS_COARSE_LOCATION",
     "ACCESS_FINE_LOCATION",
+    "CAMERA",
     "INTERNET",
     "MODIFY_AUDIO_SETTINGS",
     "RECORD_AUDIO",
