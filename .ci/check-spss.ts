@@ -2,7 +2,7 @@
 import { parse } from "csv-parse/sync";
 import assert from "node:assert/strict";
 import { execFileSync } from "node:child_process";
-import { mkdtempSync, readdirSync, readFileSync, rmSync, writeFileSync } from "node:fs";
+import { mkdtempSync, readFileSync, rmSync, writeFileSync } from "node:fs";
 import { tmpdir } from "node:os";
 import path from "node:path";
 
@@ -12,10 +12,10 @@ import { createLayout } from "@/host/export/layout";
 import { withListedOrders } from "@/host/fieldwork/listed-orders";
 import { readProject } from "@/host/questionnaire/check-file";
 import { requireValid } from "@/host/questionnaire/require-valid";
+import { sampleFile, sampleNames } from "@/host/samples-folder";
 import type { Project } from "@/lib/engine";
 import type { InterviewDocument } from "@/lib/protocol/interview-document";
 
-const SAMPLES = path.join(__dirname, "..", "samples");
 const AWKWARD_TEXTS = ['=SUM(A1), "quoted"', "'tis مرحبا 😀", "two\nlines", "fine;=1+1;'x"];
 /** Past 255 bytes a string is stored in segments, and these end in the middle of a letter. */
 const LONG_TEXTS = ["ü".repeat(128), `a${"😀".repeat(700)}z`, "x".repeat(504)];
@@ -222,7 +222,7 @@ function assertReadersAgree(file: string): string[][] {
 }
 
 async function checkSample(name: string) {
-  const { project } = await readProject(path.join(SAMPLES, name, "questionnaire.json"));
+  const { project } = await readProject(sampleFile(name));
   const interviews = Array.from({ length: 30 }, (_, seed) => randomInterview(project, seed));
   const syntaxFiles = await exportAs("spss", project, interviews);
   const tables = (await exportAs("sav", project, interviews)).map(assertReadersAgree);
@@ -240,9 +240,7 @@ async function main() {
     await checkTextCodes(format);
     await checkTexts(format);
   }
-  for (const sample of readdirSync(SAMPLES, { withFileTypes: true })) {
-    if (sample.isDirectory()) await checkSample(sample.name);
-  }
+  for (const name of sampleNames()) await checkSample(name);
   console.log("PSPP and ReadStat read the same cases from every export, with the right labels.");
 }
 

@@ -1,7 +1,5 @@
-import { existsSync, readdirSync } from "node:fs";
-import path from "node:path";
+import { sampleNames } from "@/host/samples-folder";
 
-import { SAMPLES } from "../support/agency";
 import {
   expectFits,
   expectInView,
@@ -15,9 +13,7 @@ import { button, chooseFromOptions } from "./respondent";
 import { publishWholeSample, walkPages } from "./sample-walk";
 
 const LONGEST_SCALE = 5;
-const NAMES = readdirSync(SAMPLES).filter((name) =>
-  existsSync(path.join(SAMPLES, name, "questionnaire.json")),
-);
+const NAMES = sampleNames();
 
 /** A long list or a grid may scroll, but its first choice or its first row's whole scale is in view. */
 function mustBeInView({ type, options }) {

@@ -1,7 +1,5 @@
-import { readFileSync } from "node:fs";
-import path from "node:path";
-
-import { SAMPLES } from "../support/agency";
+import { readQuestionnaire } from "@/host/questionnaire/read-questionnaire";
+import { sampleFile } from "@/host/samples-folder";
 
 /** Runs in the page: the interview that the runner shows, found through React's own tree. */
 function findLiveInterview(node) {
@@ -26,8 +24,8 @@ async function passPage(live) {
 }
 
 /** A sample with every page on its route. Its pages and questions are otherwise unchanged. */
-export function publishWholeSample(agency, name) {
-  const sample = JSON.parse(readFileSync(path.join(SAMPLES, name, "questionnaire.json"), "utf8"));
+export async function publishWholeSample(agency, name) {
+  const { definition: sample } = await readQuestionnaire(sampleFile(name));
   return agency.publishSample(name, {
     pages: sample.pages.map(({ showIf: _showIf, ...page }) => page),
   });

@@ -1,5 +1,4 @@
 import { randomBytes } from "node:crypto";
-import { readFileSync } from "node:fs";
 import path from "node:path";
 
 import { EMULATOR_PROJECT_ID } from "@/dev/emulator-settings";
@@ -7,6 +6,8 @@ import { TEST_PASSWORDS } from "@/dev/test-logins";
 import { aimAtEmulators, ROOT } from "@/dev/tools/environment";
 import { connectHost } from "@/host/connection";
 import { publishProject } from "@/host/publish/publish-project";
+import { readQuestionnaire } from "@/host/questionnaire/read-questionnaire";
+import { sampleFile } from "@/host/samples-folder";
 import { addUser } from "@/host/users/user-accounts";
 
 export const SAMPLES = path.join(ROOT, "samples");
@@ -39,9 +40,9 @@ export async function createAgency() {
     ...owner,
     host,
     publish,
-    publishSample(name, changes = {}) {
+    async publishSample(name, changes = {}) {
       const folder = path.join(SAMPLES, name);
-      const sample = JSON.parse(readFileSync(path.join(folder, "questionnaire.json"), "utf8"));
+      const { definition: sample } = await readQuestionnaire(sampleFile(name));
       return publish({ ...sample, ...changes }, folder);
     },
     async hire(userName = "interviewer") {

@@ -4,7 +4,7 @@ import { readdirSync, readFileSync } from "node:fs";
 import path from "node:path";
 
 import { randomInterview } from "@/dev/made-up-interviews";
-import { ROOT } from "@/dev/tools/environment";
+import { sampleFile, sampleNames } from "@/host/samples-folder";
 import { QUESTION_TYPE_NAMES } from "@/lib/engine";
 
 import { writeDataSet } from "../export/data-set";
@@ -209,10 +209,8 @@ test.each([
 
 test("every answer of every type in the samples reaches a column", async () => {
   const typesSeen = new Set();
-  for (const name of readdirSync(path.join(ROOT, "samples")).filter(
-    (entry) => !entry.includes("."),
-  )) {
-    const { project } = await readProject(path.join(ROOT, "samples", name, "questionnaire.json"));
+  for (const name of sampleNames()) {
+    const { project } = await readProject(sampleFile(name));
     const layout = createLayout([{ contentHash: "hash", project }]);
     const parts = [layout, layout.personal()];
 

@@ -18,14 +18,17 @@ function shortened({ design, say }: Layout, items: readonly Candidate[]) {
   };
 }
 
-function labelOf(layout: Layout, { label, oppositeLabel, heading, imageRef }: Candidate) {
-  const { design, picture } = layout;
-  const thumbnail = imageRef && picture(imageRef, 72, 48);
+function thumbnailOf({ picture }: Layout, { imageRef }: Candidate) {
+  const thumbnail = imageRef && picture(imageRef, 64, 40);
+  return thumbnail ? [thumbnail] : [];
+}
+
+function labelOf(layout: Layout, { label, oppositeLabel, heading }: Candidate) {
+  const { design } = layout;
   const labels = [label, ...(oppositeLabel ? [oppositeLabel] : [])].map((text) =>
     labelInWords(layout, text),
   );
   return [
-    ...(thumbnail ? [thumbnail, ...design.runs("  ")] : []),
     ...(heading ? design.muted(`${labelInWords(layout, heading)}: `) : []),
     ...design.runs(labels.join(" … ")),
   ];
@@ -39,17 +42,25 @@ export function printOptions(layout: Layout, items: readonly Candidate[], mark =
   const rules = shown.map((item) => optionRules(layout, item).join(" · "));
   const rows = shown.map((item, at) => [
     design.muted(`${mark} ${item.code}`.trim()),
+    thumbnailOf(layout, item),
     labelOf(layout, item),
     design.accent(rules[at] ?? ""),
   ]);
   const rulesWidth = rules.some(Boolean) ? 36 : 2;
-  return [design.table([codeWidth, 100 - codeWidth - rulesWidth, rulesWidth], rows), ...rest];
+  const pictureWidth = shown.some(({ imageRef }) => imageRef) ? 13 : 2;
+  return [
+    design.table(
+      [codeWidth, pictureWidth, 100 - codeWidth - pictureWidth - rulesWidth, rulesWidth],
+      rows,
+    ),
+    ...rest,
+  ];
 }
 
 function columnHeading(layout: Layout, column: Candidate) {
   const { design, sayParam } = layout;
   const facts = sentences(
-    column.code,
+    labelInWords(layout, column.label) !== column.code && column.code,
     column.options?.map(({ code, label }) => `${code} ${labelInWords(layout, label)}`),
     (["min", "max"] as const).map(
       (key) => column[key] !== undefined && sayParam(key, { a: limitInWords(layout, column[key]) }),
@@ -57,7 +68,8 @@ function columnHeading(layout: Layout, column: Candidate) {
     column.unit && labelInWords(layout, column.unit),
     optionRules(layout, column),
   );
-  return [...labelOf(layout, column), ...design.muted(`\n${facts.join("\n")}`)];
+  const above = thumbnailOf(layout, column).flatMap((picture) => [picture, ...design.runs("\n")]);
+  return [...above, ...labelOf(layout, column), ...design.muted(`\n${facts.join("\n")}`)];
 }
 
 export function printGrid(
@@ -78,6 +90,7 @@ export function printGrid(
   const rows = shown.map((item) => [
     [
       ...design.muted(`${item.code}  `),
+      ...thumbnailOf(layout, item).flatMap((picture) => [picture, ...design.runs("  ")]),
       ...labelOf(layout, item),
       ...optionRules(layout, item).flatMap((rule) => design.accent(`\n${rule}`)),
     ],

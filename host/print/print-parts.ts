@@ -18,7 +18,9 @@ function printPage(layout: Layout, { page, first }: PagePart): Content[] {
     design.paragraph(` ${heading.join(" · ")}`, { heading: "Heading2" }),
     ...design.rules(rulesOnArriving(layout, page)),
     ...printAside(layout, "instruction", page.instruction),
-    ...(page.text ? [design.paragraph(richRuns(layout, page.text))] : []),
+    ...(page.text
+      ? [design.paragraph(richRuns(layout, page.text), { keepNext: Boolean(page.mediaRefs) })]
+      : []),
     ...printStimuli(layout, page.mediaRefs),
     ...page.questions.flatMap((question) => printQuestion(layout, question)),
     ...design.rules(rulesOnLeaving(layout, page), false),

@@ -56,7 +56,7 @@ function paramInWords(
       ?.label;
   if (name === "prohibit" && Array.isArray(written))
     return written.map((pair: object) => Object.entries(pair).map(levelOf).join(" + ")).join("; ");
-  return value === false ? "" : scalarsOf(value).join(", ");
+  return value === false || (name === "minSec" && !value) ? "" : scalarsOf(value).join(", ");
 }
 
 function factsOf(layout: Layout, question: Question, params: Record<string, unknown>): string {

@@ -1,4 +1,4 @@
-import { applyEdits, findNodeAtLocation, parseTree, type Edit, type Node } from "jsonc-parser";
+import { findNodeAtLocation, parseTree, type Edit, type Node } from "jsonc-parser";
 import { readFile } from "node:fs/promises";
 
 import { childAt } from "@/lib/engine/check/place";
@@ -30,7 +30,7 @@ const oneLine = (texts: Translations) =>
     .map((pair) => pair.map((part) => JSON.stringify(part)).join(": "))
     .join(", ")} }`;
 
-/** The library's own `modify` would lay the lines around each change out anew. */
+/** The library's own `modify` would lay lines out anew, and `applyEdits` copies the file for each edit. */
 function createEditor(source: string) {
   const edits: Edit[] = [];
   const replace = ({ offset, length }: Node, content: string) =>
@@ -63,7 +63,17 @@ function createEditor(source: string) {
           .join(""),
       });
     },
-    result: () => applyEdits(source, edits),
+    result() {
+      let copied = 0;
+      const pieces = edits
+        .sort((a, b) => a.offset - b.offset)
+        .map(({ offset, length, content }) => {
+          const before = source.slice(copied, offset);
+          copied = offset + length;
+          return before + content;
+        });
+      return pieces.join("") + source.slice(copied);
+    },
   };
 }
 

@@ -17,7 +17,7 @@ const SHEETS = ["survey", "choices", "externalchoices", "settings"] as const;
 export async function workbookTexts(file: string): Promise<TranslatableFile> {
   const form = await readForm(file);
   const { codeOf } = readLanguages(form, createFindings());
-  const textColumns = new Set([...TEXT_COLUMNS, ...textProperties()].map(headerKey));
+  const textColumns = new Set([...TEXT_COLUMNS, "attribute", ...textProperties()].map(headerKey));
   const cells = new Map<TextEntry, { sheet: string; row: FormRow; column: string }>();
 
   for (const sheet of SHEETS) {

@@ -104,6 +104,7 @@ export function createChoiceLists(form: Form, { ids }: FormTree, findings: Findi
       onSheets.has(name) && !form.files.has(`${name}.csv`)
         ? name
         : name.replace(/(\.csv)?$/i, ".csv"),
+    isOnSheet: (name: string) => onSheets.has(name),
     used: () => [...lists.values()].filter(({ isUsed }) => isUsed),
   };
 }

@@ -1,3 +1,4 @@
+import { questionType } from "@/lib/engine/question-types";
 import { optionSchema } from "@/lib/engine/schema/option.schema";
 import { translate as inLanguage } from "@/lib/engine/text/languages";
 
@@ -164,9 +165,13 @@ function offered(
   });
 }
 
+/** In `conjoint size price`, each list holds the levels of one attribute. */
+export const hasAttributes = ({ type: { type } }: FormNode) =>
+  Boolean(type && propertiesOf(questionType(type).params).has("attributes"));
+
 /** The properties that give a question its options. */
 export function readOptions(conversion: Conversion, node: FormNode): Written {
   if (node.type.choicesIn === "none")
     return { options: [{ code: "OK", label: mapText(usualText(conversion, "next"), () => "OK") }] };
-  return offered(conversion, node) ?? {};
+  return (!hasAttributes(node) && offered(conversion, node)) || {};
 }

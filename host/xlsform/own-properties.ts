@@ -9,6 +9,7 @@ import type { Conversion, Written } from "./conversion.types";
 import type { FormRow } from "./form-row";
 import { isNo, isYes, type FormNode } from "./form-tree";
 import { readText } from "./texts";
+import { listName } from "./xpath/list-values";
 import { parseXPath } from "./xpath/parse-xpath";
 import { translate } from "./xpath/translate";
 import { single } from "./xpath/values";
@@ -85,6 +86,13 @@ function readCell(conversion: Conversion, cell: Cell, schema: Schema): unknown {
   if (natureOf(schema).isWording) return readText(conversion, row, column, { node });
   if (natureOf(schema).isDay) return row.table.date(row.source, row.header(column)) ?? undefined;
   const written = row.text(column);
+  const namesLists = /(over|optionsfrom|columnsfrom)$/.test(column) || written.includes("lookup(");
+  for (const name of namesLists
+    ? written.split(/[^\p{L}\d_]+/u).filter(conversion.lists.isOnSheet)
+    : [])
+    conversion.expressions.attempt(row, column, "routing", () =>
+      listName(conversion.lists.get(name)),
+    );
   return written ? readValue(conversion, cell, schema, written) : undefined;
 }
 

@@ -4,9 +4,10 @@ import { questionType } from "@/lib/engine/question-types";
 
 import type { Conversion, Written } from "./conversion.types";
 import type { FormNode } from "./form-tree";
-import { optionsOf } from "./options";
+import { hasAttributes, optionsOf } from "./options";
 import { propertiesOf, readValue, withOwnProperties } from "./own-properties";
 import { parametersOf } from "./parameters";
+import { readText } from "./texts";
 
 /** They are read elsewhere, or change nothing that a respondent would notice. */
 const ODK_PARAMETERS = new Set([
@@ -86,10 +87,22 @@ export function readTypeAndParams(
   const schema = questionType(type).params;
   const params: Written = { ...own, ...limits };
 
-  if (columnList)
-    params.columns = expressions.attempt(row, "type", "routing", () =>
-      optionsOf(conversion, lists.get(columnList)),
-    );
+  const itemsOf = (list: string) =>
+    expressions.attempt(row, "type", "routing", () => optionsOf(conversion, lists.get(list)));
+  if (hasAttributes(node)) {
+    const labelOf = (code: string) =>
+      code.replaceAll("_", " ").replace(/./, (first) => first.toUpperCase());
+    params.attributes = node.type.lists.map((code) => {
+      const [[first] = []] = lists.isOnSheet(code) ? lists.get(code).rowsByCode.values() : [];
+      const label =
+        (first && readText(conversion, first, "attribute", { isLabel: true })) ?? labelOf(code);
+      return {
+        code,
+        label,
+        levels: itemsOf(code)?.map(({ attributes: _attributes, ...level }) => level),
+      };
+    });
+  } else if (columnList) params.columns = itemsOf(columnList);
   for (const [key, value] of parameters) {
     const property = propertiesOf(schema).get(key);
     if (property)

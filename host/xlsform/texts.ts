@@ -49,8 +49,9 @@ function withOurMarkup(text: string, isLabel: boolean): string {
 
 function insertion(source: string, site: Site, { expressions, tree }: Conversion): string {
   const expression = parseXPath(source);
-  const value = single(translate(expression, site));
   const node = expression.kind === "row" ? nodeNamed(tree, expression.name) : undefined;
+  if (node && site.node?.repeats.includes(node)) return `{{${node.id}}}`;
+  const value = single(translate(expression, site));
   // A variable holds a label in the first language, so the text looks it up in its own.
   const calculation =
     node?.role === "calculation" &&

@@ -1,9 +1,8 @@
-import { readdirSync } from "node:fs";
 import path from "node:path";
 
 import { fileWith, folderWith, run } from "@/host/__tests__/support";
 import { readProject } from "@/host/questionnaire/check-file";
-import { SAMPLES } from "@/host/samples-folder";
+import { sampleFile, sampleNames } from "@/host/samples-folder";
 import { openXlsxPackage } from "@/host/sheets/xlsx-package";
 
 /** The paragraphs of the document. A Word file is packed as a workbook is. */
@@ -82,7 +81,7 @@ test("questions are numbered, and routing, rotations and quotas stand in plain w
       "If question 2 (KNOWN) does not include “Green” or “Black”: Go to Screen 3",
       "Repeated for each of these: those chosen in question 2 (KNOWN); 1 drawn at random",
       "3.  Years of [the current item]?",
-      "SINCE · Number · At most question 1 (AGE) − (10 − 2) · Decimals: 2",
+      "SINCE · Number · At most question 1 (AGE) − (10 − 2)",
     ]),
   );
 });
@@ -100,10 +99,8 @@ test("the texts and the explanations follow the chosen language", async () => {
   );
 });
 
-test.each(
-  readdirSync(SAMPLES, { recursive: true }).filter((name) => /questionnaire\.\w+$/.test(name)),
-)("every question of %s is printed", async (name) => {
-  const file = path.join(SAMPLES, name);
+test.each(sampleNames())("every question of %s is printed", async (name) => {
+  const file = sampleFile(name);
   const paragraphs = await printed(file);
   const ids = (await readProject(file)).project.pages.flatMap((page) =>
     page.questions.map(({ id }) => id),

@@ -1,8 +1,6 @@
-import { readdirSync, readFileSync } from "node:fs";
-import path from "node:path";
-
 import { madeUpInterview, randomInterview } from "@/dev/made-up-interviews";
-import { ROOT } from "@/dev/tools/environment";
+import { readProject } from "@/host/questionnaire/check-file";
+import { sampleFile, sampleNames } from "@/host/samples-folder";
 import { createRandom } from "@/lib/engine";
 
 import { definition, options, question } from "../../__tests__/questionnaires";
@@ -76,11 +74,9 @@ describe("similar answers", () => {
     },
   );
 
-  test("simulated fieldwork on every sample raises no flag", () => {
-    const samples = path.join(ROOT, "samples");
-    for (const name of readdirSync(samples).filter((entry) => !entry.includes("."))) {
-      const written = readFileSync(path.join(samples, name, "questionnaire.json"), "utf8");
-      const project = requireValid(JSON.parse(written));
+  test("simulated fieldwork on every sample raises no flag", async () => {
+    for (const name of sampleNames()) {
+      const { project } = await readProject(sampleFile(name));
       const interviews = Array.from({ length: 40 }, (_, seed) => randomInterview(project, seed));
       expect([name, flagsOf(interviews, project)]).toEqual([name, []]);
     }

@@ -1,7 +1,5 @@
-import { readdirSync } from "node:fs";
-import path from "node:path";
-
 import { readProject } from "@/host/questionnaire/check-file";
+import { sampleFile, sampleNames } from "@/host/samples-folder";
 
 import { checkProject, simulateInterview } from "..";
 import { openCorrections } from "../correction/correct-answer";
@@ -158,9 +156,8 @@ test("a correction can screen an interview out, and cannot complete one", () => 
 });
 
 test("without a correction, every random interview of every sample stays as it was sent", async () => {
-  const samples = path.join(__dirname, "../../../samples");
-  for (const name of readdirSync(samples).filter((entry) => !entry.includes("."))) {
-    const { project: sample } = await readProject(path.join(samples, name, "questionnaire.json"));
+  for (const name of sampleNames()) {
+    const { project: sample } = await readProject(sampleFile(name));
     for (let seed = 1; seed <= 10; seed++) {
       const fullCells = seed % 5 === 0 ? (sample.quotas ?? []).map(({ id }) => id) : [];
       const { content } = simulateInterview(sample, { seed, today: TODAY, fullCells });

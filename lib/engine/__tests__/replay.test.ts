@@ -1,7 +1,5 @@
-import { readdirSync } from "node:fs";
-import path from "node:path";
-
 import { checkFile } from "@/host/questionnaire/check-file";
+import { sampleFile, sampleNames } from "@/host/samples-folder";
 
 import { checkCases, describeProject, replayCase, simulateInterview } from "..";
 import {
@@ -96,15 +94,10 @@ test('warns of a scripted "Don\'t know" that no respondent could give', () => {
   ]);
 });
 
-const SAMPLES = path.join(__dirname, "../../../samples");
-const sampleNames = readdirSync(SAMPLES, { withFileTypes: true }).flatMap((entry) =>
-  entry.isDirectory() ? entry.name : [],
-);
-
-test.each(sampleNames)(
+test.each(sampleNames())(
   "random respondents get through %s, and every answer has export columns",
   async (name) => {
-    const { sound, lines } = await checkFile(path.join(SAMPLES, name, "questionnaire.json"));
+    const { sound, lines } = await checkFile(sampleFile(name));
     expect(lines).toEqual([]);
     const { project } = sound;
 

@@ -1,8 +1,6 @@
-import { readdirSync } from "node:fs";
-import path from "node:path";
-
-import { createAgency, SAMPLES, valuesOf } from "@/e2e/support/agency";
+import { createAgency, valuesOf } from "@/e2e/support/agency";
 import { readProject } from "@/host/questionnaire/check-file";
+import { sampleFile, sampleNames } from "@/host/samples-folder";
 import { storeInterview } from "@/lib/db/__tests__/interview-fixtures";
 import { checkProject, simulateInterview, startInterview } from "@/lib/engine";
 import { simulatedTablet } from "@/soak/simulated-tablet";
@@ -10,7 +8,7 @@ import { simulatedTablet } from "@/soak/simulated-tablet";
 import { pageAsking } from "../../__tests__/tablet";
 
 const today = "2027-03-15";
-const samples = readdirSync(SAMPLES).filter((name) => !path.extname(name));
+const samples = sampleNames();
 
 let agency, tablet;
 beforeAll(async () => {
@@ -32,7 +30,7 @@ async function expectToArrive(id, contents) {
 }
 
 test.each(samples)("random answers to %s arrive as they were given", async (name) => {
-  const file = path.join(SAMPLES, name, "questionnaire.json");
+  const file = sampleFile(name);
   const { project } = await readProject(file);
   const answered = (seed) => simulateInterview(project, { seed, today, fullCells: [] }).content;
   await expectToArrive(name, [1, 2, 3, 4, 5, 6, 7, 8].map(answered));
