@@ -1,5 +1,6 @@
 import { Command } from "@commander-js/extra-typings";
 
+import { addAssignCommand } from "./commands/assign.command";
 import { addConvertCommand } from "./commands/convert.command";
 import { addExportCommand } from "./commands/export.command";
 import { addFieldworkCommands } from "./commands/fieldwork.command";
@@ -30,6 +31,7 @@ export function createProgram(): Command {
 
   program.commandsGroup("Run:");
   addPublishCommand(program);
+  addAssignCommand(program);
   addFieldworkCommands(program);
   addStatusCommand(program);
 

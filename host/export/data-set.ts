@@ -45,6 +45,8 @@ interface DataSetRequest {
   /** Also writes the personal answers, to files of their own. */
   readonly personal?: boolean;
   readonly log?: ReviewLog;
+  /** Gives further tables, once all interviews have been added. */
+  readonly moreTables?: (part: Part) => readonly FilledTable[];
 }
 
 /** Rows wait on disk until all have been seen, so memory stays flat. */
@@ -99,7 +101,8 @@ function documentWriter(
   };
 }
 
-function openPart({ layout, format, log }: DataSetRequest, part: Part, folder: ExportFolder) {
+function openPart(request: DataSetRequest, part: Part, folder: ExportFolder) {
+  const { layout, format, log, moreTables = () => [] } = request;
   const own = part === "data" ? layout : layout.personal();
   if (format === "xlsx") requireRoomInSheets(own.tables);
   const fileOf = (name: string) => path.join(folder.finished, own.fileName(name));
@@ -116,7 +119,11 @@ function openPart({ layout, format, log }: DataSetRequest, part: Part, folder: E
     await aside.flush();
   }
   const reviews = log && reviewLogTable(own.fileName("review_log"), log, layout.filter, part);
-  return { ...writer, setAside, finish: () => writer.finish(reviews?.rowCount ? [reviews] : []) };
+  function finish() {
+    const more = moreTables(part).map((table) => ({ ...table, name: own.fileName(table.name) }));
+    return writer.finish([...more, ...(reviews?.rowCount ? [reviews] : [])]);
+  }
+  return { ...writer, setAside, finish };
 }
 
 /** Returns the names of the files that were written, without the media files. */

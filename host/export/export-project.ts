@@ -4,16 +4,19 @@ import { contentHash } from "@/lib/engine";
 import { createChunkStore } from "@/server/chunk-store";
 import { withListRows } from "@/server/list-files";
 
+import { openAssignmentTally } from "../assignments/assignment-tally";
 import type { Host } from "../connection";
 import type { NamedInterview } from "../fieldwork/interview-facts";
 import { checkDocument, requireProjectDocument } from "../fieldwork/published-projects";
 import { archivedQuestionnaires } from "../questionnaire/archived-questionnaires";
 import { isRejected, readReviewLog, reviewedInterviews } from "../review/reviewed-interviews";
 import type { ReportProgress } from "../terminal/progress";
+import { assignmentTables } from "./assignment-tables";
 import { writeDataSet, type DataSetWriter } from "./data-set";
 import type { ExportFormat } from "./export-format";
-import { createLayout, type ExportLayout, type LayoutVersion } from "./layout";
+import { createLayout, type LayoutVersion } from "./layout";
 import { saveMediaFiles } from "./media-files";
+import type { Part } from "./personal";
 
 const INTERVIEWS_AT_ONCE = 8;
 
@@ -43,7 +46,7 @@ interface ExportSummary {
 }
 
 /** The published version, then every earlier one that has interviews or may still get some. */
-async function layoutOf(host: Host, projectId: string): Promise<ExportLayout> {
+async function versionsOf(host: Host, projectId: string): Promise<LayoutVersion[]> {
   const doc = await requireProjectDocument(host, projectId);
   const checked = checkDocument(doc);
   const versions: LayoutVersion[] = checked.ok
@@ -60,14 +63,18 @@ async function layoutOf(host: Host, projectId: string): Promise<ExportLayout> {
     if (!known && (copy.hasInterviews || copy.fielded))
       versions.push({ ...copy, unused: !copy.hasInterviews });
   }
-  return createLayout(versions);
+  return versions;
 }
 
 export async function exportProject(
   host: Host,
   { projectId, format, folder, practice, rejected, personal, media = true, report }: ExportRequest,
 ): Promise<ExportSummary & { readonly written: readonly string[] }> {
-  const layout = await layoutOf(host, projectId);
+  const versions = await versionsOf(host, projectId);
+  const layout = createLayout(versions);
+  const assigned = versions.flatMap(({ project }) => (project.assignments ? project : []));
+  const assignments =
+    assigned[0] && (await openAssignmentTally(host, { ...assigned[0], id: projectId }));
   const log = await readReviewLog(host, projectId);
   const store = createChunkStore(host.db);
   const summary: ExportSummary = {
@@ -82,6 +89,7 @@ export async function exportProject(
 
   async function* wanted() {
     for await (const stored of reviewedInterviews(host, projectId, { log, report })) {
+      if (!("cause" in stored)) assignments?.add(stored);
       const isPractice = "cause" in stored ? stored.document.practice === true : stored.practice;
       if (isPractice && !practice) summary.practiceLeftOut++;
       else if (isRejected(stored) && !rejected) summary.rejectedLeftOut++;
@@ -101,7 +109,9 @@ export async function exportProject(
     return new Map(results.flatMap(({ saved }) => [...saved]));
   }
 
-  const request = { layout, format, folder, personal, log };
+  const moreTables = (part: Part) =>
+    assignments ? assignmentTables(assigned, assignments.result(), part) : [];
+  const request = { layout, format, folder, personal, log, moreTables };
   const written = await writeDataSet(request, async (writer) => {
     const withFiles = pMapIterable(
       wanted(),

@@ -4,6 +4,7 @@ import { codesOfPath, keyOf, parseKey } from "@/lib/engine/round-path";
 import type { NamedInterview } from "../fieldwork/interview-facts";
 import { entryOf } from "../maps";
 import type { ArchivedQuestionnaire } from "../questionnaire/archived-questionnaires";
+import { assignmentColumns } from "./assignment-tables";
 import type { FileCell, RowWriter } from "./column-places";
 import { AUDIT_COLUMNS, auditEvents, evidenceColumns } from "./evidence-columns";
 import {
@@ -85,8 +86,12 @@ function layOutPart(
     return table;
   }
   const projects = questionnaires.map(({ project }) => project);
-  const headerColumns = [...HEADER_COLUMNS, ...evidenceColumns(projects)].filter(
-    ({ name, personal }) => (isData ? !personal : personal || NAMING_COLUMNS.includes(name)),
+  const headerColumns = [
+    ...HEADER_COLUMNS,
+    ...assignmentColumns(projects),
+    ...evidenceColumns(projects),
+  ].filter(({ name, personal }) =>
+    isData ? !personal : personal || NAMING_COLUMNS.includes(name),
   );
   const main = fixedTable("interviews", headerColumns);
   const answerDetails = isData && fixedTable("answer_details", ANSWER_DETAIL_COLUMNS);

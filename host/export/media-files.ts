@@ -20,7 +20,9 @@ import { cutToBytes, safeName } from "./unique-names";
 const MAX_STEM_BYTES = 240;
 
 /** `label_interview_question_round_number`, for each media id. */
-function fileStems({ id, label, answers, audit, mediaIds }: NamedInterview): Map<string, string> {
+function fileStems(interview: NamedInterview): Map<string, string> {
+  const { id, answers, audit, mediaIds } = interview;
+  const label = interview.label ?? interview.assignment?.id ?? null;
   const stems = new Map<string, string>();
   const sentIds = new Set(mediaIds);
   const counts: Counts = new Map();

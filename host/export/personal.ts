@@ -13,7 +13,7 @@ export interface PersonalFilter {
   readonly isEmpty: boolean;
   /** Where the question or variable with this id belongs. */
   partOf(id: string): Part;
-  /** The interview with only the answers, variables, files and label that belong in this part. */
+  /** The interview with only the answers, variables, files and labels that belong in this part. */
   keep<Interview extends NamedInterview>(part: Part, interview: Interview): Interview;
 }
 
@@ -37,15 +37,19 @@ const withMarks = (project: Project, marked: ReadonlySet<string>): Project => ({
 /** What any version marks as personal is personal in all, so a forgotten mark can be added later. */
 export function createPersonalFilter(versions: readonly Project[]): PersonalFilter {
   const marked = new Set(versions.flatMap((project) => [...personalData(project).questions]));
+  const hasAssignments = versions.some(({ assignments }) => assignments);
   const found =
-    marked.size === 0 ? [] : versions.map((project) => personalData(withMarks(project, marked)));
+    marked.size === 0 && !hasAssignments
+      ? []
+      : versions.map((project) => personalData(withMarks(project, marked)));
   const ids = new Set(found.flatMap(({ questions, variables }) => [...questions, ...variables]));
   const isLabelPersonal = found.some(({ label }) => label);
+  const isEmpty = ids.size === 0 && !hasAssignments;
   const partOf = (id: string) => (ids.has(id) ? "personal" : "data");
 
   const keep: PersonalFilter["keep"] = (part, interview) => {
-    if (ids.size === 0 && part === "data") return interview;
-    const { answers, variables, mediaIds, label } = interview;
+    if (isEmpty && part === "data") return interview;
+    const { answers, variables, mediaIds, label, assignment } = interview;
     const sentIds = new Set(mediaIds);
     const personalFiles = new Set(
       answers.flatMap((answer) => (ids.has(answer.questionId) ? mediaIdsIn(answer, sentIds) : [])),
@@ -53,6 +57,7 @@ export function createPersonalFilter(versions: readonly Project[]): PersonalFilt
     return {
       ...interview,
       ...(part === "personal" && { location: undefined, audit: undefined }),
+      ...(part === "data" && assignment && { assignment: { ...assignment, label: "" } }),
       label: isLabelPersonal && part === "data" ? null : label,
       answers: answers.filter(({ questionId }) => partOf(questionId) === part),
       variables: Object.fromEntries(
@@ -61,5 +66,5 @@ export function createPersonalFilter(versions: readonly Project[]): PersonalFilt
       mediaIds: mediaIds.filter((id) => personalFiles.has(id) === (part === "personal")),
     };
   };
-  return { isEmpty: ids.size === 0, partOf, keep };
+  return { isEmpty, partOf, keep };
 }

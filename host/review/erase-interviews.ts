@@ -2,10 +2,12 @@ import { FieldValue, type DocumentSnapshot, type Firestore } from "firebase-admi
 import pMap from "p-map";
 import { z } from "zod";
 
+import { LIMITS } from "@/lib/engine";
 import { documentIdSchema } from "@/lib/protocol/ids";
 import { paths } from "@/lib/protocol/paths";
 import { postNotice } from "@/server/notices";
 
+import { eraseAssignment } from "../assignments/erase-assignment";
 import type { Host } from "../connection";
 import { reviewDocument, type ReviewStep } from "./review-steps";
 
@@ -13,6 +15,7 @@ const AT_ONCE = { concurrency: 8 };
 
 /** A malformed interview must be erasable too. */
 const ownerSchema = documentIdSchema.nullable().catch(null);
+const assignmentIdSchema = z.string().min(1).max(LIMITS.assignmentIdLength).nullable().catch(null);
 const fileIdsSchema = z
   .array(ownerSchema)
   .catch([])
@@ -37,7 +40,10 @@ function replaceWithRecord(
       ...reviewDocument([step]),
       interviewerId,
       finished: false,
-      label: interview.label ?? null,
+      // A practice interview only borrowed its assignment.
+      ...(interview.assignment &&
+        !interview.practice && { assignmentId: assignmentIdSchema.parse(interview.assignment.id) }),
+      label: interview.label ?? interview.assignment?.label ?? null,
       mediaIds: fileIdsSchema.parse(interview.mediaIds),
     });
     for (const path of [paths.interview, paths.review, paths.recount]) transaction.delete(at(path));
@@ -89,11 +95,14 @@ export async function eraseInterviews(
   const records = [...new Set([...interviewIds, ...docs.map(({ id }) => id)])].map((id) =>
     db.doc(paths.erasure(projectId, id)),
   );
-  await pMap(records, async (record) => removeRemains(db, projectId, await record.get()), AT_ONCE);
+  const found = await pMap(records, (record) => record.get(), AT_ONCE);
+  await pMap(found, (record) => removeRemains(db, projectId, record), AT_ONCE);
+  for (const id of new Set<string>(found.flatMap((record) => record.get("assignmentId") ?? [])))
+    await eraseAssignment(db, projectId, id);
 
   const batch = db.batch();
   const gone = FieldValue.delete();
   for (const record of records)
-    batch.update(record, { finished: true, label: gone, mediaIds: gone });
+    batch.update(record, { finished: true, label: gone, mediaIds: gone, assignmentId: gone });
   await batch.commit();
 }

@@ -10,6 +10,7 @@ import { HostError } from "../host-error";
 import { entryOf } from "../maps";
 
 const LISTED_MATCHES = 6;
+const NAMING_FIELDS = ["label", "assignment.label"];
 
 const labelKey = (label: string) => fold(label).replace(/\s+/g, " ").trim();
 
@@ -41,7 +42,8 @@ export function createInterviewFinder({ db }: Host, projectId: string) {
       ? await idsWhere((all) => all.where(id, ">=", name).where(id, "<", `${name}\uf8ff`))
       : [];
     if (byId.includes(name)) return [name];
-    const found = new Set([...byId, ...(await idsWhere((all) => all.where("label", "==", name)))]);
+    const named = NAMING_FIELDS.map((field) => idsWhere((all) => all.where(field, "==", name)));
+    const found = new Set([...byId, ...(await Promise.all(named)).flat()]);
     // Reading every label costs a read for each interview, so it is the last resort.
     return found.size > 0
       ? [...found]

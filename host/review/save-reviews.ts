@@ -1,4 +1,9 @@
-import { Timestamp, type DocumentData, type Transaction } from "firebase-admin/firestore";
+import {
+  FieldValue,
+  Timestamp,
+  type DocumentData,
+  type Transaction,
+} from "firebase-admin/firestore";
 import pMap from "p-map";
 
 import { documentIdSchema } from "@/lib/protocol/ids";
@@ -47,7 +52,14 @@ export async function saveReviews(
     const rejected = reviewState(steps).decision === "rejected";
     const recount = await recounter.recordFor(interview, { rejected, corrected });
     transaction.set(at(paths.recount), recount);
-    transaction.set(at(paths.review), reviewDocument(steps));
+    transaction.set(at(paths.review), {
+      ...reviewDocument(steps),
+      // With these two, an update finds the decisions that may reopen one of its assignments.
+      ...(interview.assignment && {
+        interviewerId: interview.interviewerId,
+        receivedAt: FieldValue.serverTimestamp(),
+      }),
+    });
     tellInterviewer(transaction, interview, plan);
   }
 

@@ -120,15 +120,15 @@ export class Table {
   }
 
   /** One line for each of the first problems, and one that counts the others. */
-  problems(): string[] {
-    const listed = [...this.causes].slice(0, LISTED_PROBLEMS);
+  problems(most = LISTED_PROBLEMS): string[] {
+    const listed = [...this.causes].slice(0, most);
     const lines = listed.map(([place, cause]) => oneLine(`${place}: ${cause}`));
     const more = this.causes.size - lines.length;
     return more > 0 ? [...lines, `${this.source}: and ${countOf(more, "more problem")}`] : lines;
   }
 
-  throwIfProblems(): void {
-    if (this.causes.size > 0) throw new HostError(this.problems().join("\n"));
+  throwIfProblems(most?: number): void {
+    if (this.causes.size > 0) throw new HostError(this.problems(most).join("\n"));
   }
 
   /** The cell as the file holds it. */

@@ -53,7 +53,7 @@ export function createBackCheck(project: Project, percent: number, { personal = 
         lot: createHash("sha256").update(`${project.id}/${id}`).digest("hex"),
         row: [
           id,
-          (!namesPeople && label) || "",
+          (!namesPeople && label) || interview.assignment?.[personal ? "label" : "id"] || "",
           interviewer,
           fieldDay(interview),
           review?.decision ?? "",

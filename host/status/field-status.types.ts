@@ -1,5 +1,6 @@
 import type { UnsentWork } from "@/lib/protocol/device-report";
 
+import type { AssignmentOverview } from "../assignments/assignment-tally";
 import type { NamedInterview } from "../fieldwork/interview-facts";
 import type { Counts } from "../maps";
 import type { Decision } from "../review/review-steps";
@@ -48,6 +49,8 @@ export interface FieldStatus {
   readonly byDay: Counts;
   readonly review: { accepted: number; corrected: number };
   readonly interviewers: readonly InterviewerStatus[];
+  /** Absent in a project that has no assignments. */
+  readonly assignments?: AssignmentOverview;
   /** Rejected interviews are not judged. */
   readonly flagged: readonly (InterviewName & {
     readonly flags: readonly Flag[];

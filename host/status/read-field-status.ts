@@ -4,6 +4,7 @@ import { pMapIterable } from "p-map";
 import type { Project } from "@/lib/engine";
 import { paths } from "@/lib/protocol/paths";
 
+import { openAssignmentTally } from "../assignments/assignment-tally";
 import type { Host } from "../connection";
 import type { NamedInterview } from "../fieldwork/interview-facts";
 import { isRejected, readReviewLog, reviewedInterviews } from "../review/reviewed-interviews";
@@ -36,6 +37,7 @@ export async function readFieldStatus(
   { report, onInterview }: StatusOptions = {},
 ): Promise<FieldStatus> {
   const tally = createStatusTally(project);
+  const assignments = await openAssignmentTally(host, project);
   const log = await readReviewLog(host, project.id);
   const interviews = pMapIterable(
     reviewedInterviews(host, project.id, { log, report }),
@@ -51,7 +53,8 @@ export async function readFieldStatus(
       continue;
     }
     tally.add(stored, missing);
+    assignments?.add(stored);
     await onInterview?.(stored);
   }
-  return tally.finish(await readTeam(host, project));
+  return { ...tally.finish(await readTeam(host, project)), assignments: assignments?.result() };
 }

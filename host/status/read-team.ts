@@ -3,13 +3,13 @@ import pMap from "p-map";
 
 import type { Project } from "@/lib/engine";
 import { paths } from "@/lib/protocol/paths";
-import { accountSchema } from "@/server/account";
 import { contactsIn, type DeviceContact } from "@/server/device-reports";
-import { isAssigned, isSameOwner } from "@/server/project-access";
+import { isAssigned } from "@/server/project-access";
 
 import type { Host } from "../connection";
 import { allDocuments } from "../fieldwork/all-documents";
 import { countUp, type Counts } from "../maps";
+import { companyUsers } from "../users/company-users";
 import type { TeamMember } from "./field-status.types";
 
 function unsentIn(projectId: string, contacts: readonly DeviceContact[]): TeamMember["unsent"] {
@@ -24,29 +24,29 @@ function unsentIn(projectId: string, contacts: readonly DeviceContact[]): TeamMe
 }
 
 /** Everyone who has the project or ever had it, whether or not they have sent anything. */
-export async function readTeam({ db }: Host, project: Project): Promise<TeamMember[]> {
+export async function readTeam(host: Host, project: Project): Promise<TeamMember[]> {
+  const { db } = host;
   const deletions: Counts = new Map();
   const traces = db.collection(paths.deletions(project.id)).select("interviewerId");
   for await (const { data } of allDocuments(traces)) countUp(deletions, data.interviewerId);
 
-  const { docs } = await db.collection(paths.users).where("licensee", "==", project.licensee).get();
-  async function readMember(doc: (typeof docs)[number]): Promise<TeamMember[]> {
-    const account = accountSchema.safeParse(doc.data()).data;
-    if (!account || !isSameOwner(account, project)) return [];
-    const hadIt = async () => (await db.doc(paths.grant(doc.id, project.id)).get()).exists;
+  const users = await companyUsers(host, project);
+  async function readMember(account: (typeof users)[number]): Promise<TeamMember[]> {
+    const { userId } = account;
+    const hadIt = async () => (await db.doc(paths.grant(userId, project.id)).get()).exists;
     if (!isAssigned(account, project) && !(await hadIt())) return [];
 
-    const contacts = contactsIn(await db.doc(paths.deviceReports(doc.id)).get());
+    const contacts = contactsIn(await db.doc(paths.deviceReports(userId)).get());
     const member = {
-      userId: doc.id,
+      userId,
       name: account.userName,
       disabled: account.disabled,
       lastContact: contacts[0]?.at ?? null,
       appVersion: contacts[0]?.report?.appVersion ?? null,
       unsent: unsentIn(project.id, contacts),
-      deletions: deletions.get(doc.id) ?? 0,
+      deletions: deletions.get(userId) ?? 0,
     };
     return [member];
   }
-  return (await pMap(docs, readMember, { concurrency: 16 })).flat();
+  return (await pMap(users, readMember, { concurrency: 16 })).flat();
 }

@@ -5,6 +5,7 @@ import { countOf } from "@/utils/format";
 
 import { describeFieldState } from "../fieldwork/field-state";
 import { section } from "../terminal/table";
+import { assignmentSection, doublesOf } from "./assignment-sections";
 import type { FieldStatus, InterviewerStatus } from "./field-status.types";
 
 const LISTED_AT_MOST = 25;
@@ -97,6 +98,7 @@ function progress({ quotas = [], interviewerTarget }: Project, status: FieldStat
       ],
       interviewerRows,
     ),
+    ...(status.assignments ? assignmentSection(status.assignments) : []),
     ...section(
       "Devices",
       ["Interviewer", "Last contact", "App", "Unsent"],
@@ -119,7 +121,15 @@ function troubles(status: FieldStatus, listedAtMost: number): string[] {
 
   const undecided = status.flagged.filter(({ decision }) => decision === null);
   const files = missingFiles.reduce((sum, { missing }) => sum + missing, 0);
+  const doubles = doublesOf(status.assignments);
   const found = [
+    ...findings(
+      `${countOf(doubles.length, "double")}: reject all but one interview of each`,
+      ["Assignment", "Label", "Interview", "Interviewer"],
+      doubles.flatMap(({ id, label, completes }) =>
+        completes.map((interview) => [id, label, interview.id, interview.interviewer]),
+      ),
+    ),
     ...findings(
       `${countOf(undecided.length, "flagged interview")} to accept or reject`,
       ["Interview", "Label", "Interviewer", "Flag", "Why"],

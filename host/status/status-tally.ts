@@ -113,7 +113,7 @@ export function createStatusTally(project: Project) {
       }
 
       count(interview, work);
-      const name = { id, label, interviewer };
+      const name = { id, label: label ?? interview.assignment?.label ?? null, interviewer };
       const flags = [...storedFlags(interview), ...mockedLocations(interview)];
       judged.set(id, { ...name, decision, flags });
       for (const detector of detectors) detector.add(interview);

@@ -20,6 +20,9 @@ export interface AssignmentStatus {
 
 export const UNTOUCHED: AssignmentStatus = { state: "open", events: [] };
 
+export const appointmentOf = ({ state, decidedBy }: AssignmentStatus) =>
+  state === "tried" ? decidedBy?.appointmentAt : undefined;
+
 type Ending = { readonly outcome: string; readonly endReason?: string | null };
 
 export const eventOutcome = ({ outcome, endReason }: Ending) =>
@@ -41,7 +44,7 @@ export function visitEvent(
   };
 }
 
-export const isComplete = ({ kind, outcome }: AssignmentEvent) =>
+const isComplete = ({ kind, outcome }: AssignmentEvent) =>
   kind === "interview" && outcome === "complete";
 
 /** An interview that ends early is as final as the visit that says the same. */

@@ -8,6 +8,7 @@ const REASONS: Record<string, (interview: NamedInterview, question: string) => s
   straight_line: (_, question) => `Every row of ${question} got the same rating`,
   outside_field_period: () => "It began outside the field period",
   after_closure: () => "It began after the device knew that the project was closed",
+  far_from_assignment: () => "It began further from its assignment than maxDistanceM allows",
   consent_withdrawn: () => "The consent to the audit recording was withdrawn",
 };
 

@@ -6,6 +6,7 @@ import { memoizeWeakly } from "@/lib/engine/memoize";
 import type { VisitOutcome } from "@/lib/engine/schema/assignments.schema";
 import type { Assignment, AssignmentEvent } from "@/lib/protocol/assignment";
 import {
+  appointmentOf,
   assignmentStatus,
   eventOutcome,
   UNTOUCHED,
@@ -46,9 +47,6 @@ export function interviewEvent(interview: InterviewSummary): AssignmentEvent | u
     outcome: eventOutcome({ outcome, endReason }),
   };
 }
-
-export const appointmentOf = ({ state, decidedBy }: AssignmentStatus) =>
-  state === "tried" ? decidedBy?.appointmentAt : undefined;
 
 export const isFinished = ({ state }: AssignmentStatus) => state === "done" || state === "failed";
 
