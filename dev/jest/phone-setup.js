@@ -18,3 +18,8 @@ Object.assign(require("react-native").View.prototype, {
   measureInWindow: (answer) => answer(0, 0, 0, 0),
   getBoundingClientRect: () => ({ x: 0, y: 0, width: 0, height: 0 }),
 });
+
+// react-native-modal reads InteractionManager, which React Native reports once with a long stack trace.
+const warn = jest.spyOn(console, "warn").mockImplementation(() => {});
+void require("react-native").InteractionManager;
+warn.mockRestore();
