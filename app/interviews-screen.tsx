@@ -3,16 +3,20 @@ import { useState } from "react";
 import { DamagedNotice } from "@/components/interviews/damaged-notice";
 import { DeleteInterviewDialog } from "@/components/interviews/delete-interview-dialog";
 import { InterviewCard } from "@/components/interviews/interview-card";
-import { InterviewFilters } from "@/components/interviews/interview-filters";
 import { CardList } from "@/components/shared/card-list";
+import { CountedFilters } from "@/components/shared/counted-filters";
 import { Screen } from "@/components/shared/screen";
 import { LapsedSignIn } from "@/components/sign-in/lapsed-sign-in";
 import { EmptyState, Spinner } from "@/components/ui";
 import { emptyInterviews } from "@/constants/wording/empty-interviews";
-import { interviewsWording as wording, type InterviewFilter } from "@/constants/wording/interviews";
+import {
+  filterLabels,
+  interviewsWording as wording,
+  type InterviewFilter,
+} from "@/constants/wording/interviews";
 import { useNow } from "@/hooks/use-now";
 import { useProjectInterviews } from "@/hooks/use-project-interviews";
-import type { InterviewSummary } from "@/lib/db/interview.types";
+import { INTERVIEW_STATES, type InterviewSummary } from "@/lib/db/interview.types";
 import { useAppDispatch, useAppSelector } from "@/store/hooks";
 import { selectProject } from "@/store/projects.slice";
 import { retrySending } from "@/store/sync.slice";
@@ -28,6 +32,9 @@ export default function InterviewsScreen({ navigation, route }: ScreenProps<"Int
   const [toDelete, setToDelete] = useState<InterviewSummary | null>(null);
   const { interviews, counts, loading, loadMore } = useProjectInterviews(projectId, filter);
 
+  const filters = (["all", ...INTERVIEW_STATES] as const).map((code) => {
+    return { code, label: filterLabels[code], count: counts[code], alarming: code === "error" };
+  });
   const retry = ({ id }: InterviewSummary) => dispatch(retrySending(id));
   const open = ({ id: interviewId, state }: InterviewSummary) => {
     if (state === "in_progress") navigation.navigate("Runner", { projectId, interviewId });
@@ -50,7 +57,7 @@ export default function InterviewsScreen({ navigation, route }: ScreenProps<"Int
         onEndReached={loadMore}
         header={
           <>
-            <InterviewFilters value={filter} counts={counts} onChange={setFilter} />
+            <CountedFilters filters={filters} value={filter} onChange={setFilter} />
             <LapsedSignIn />
             <DamagedNotice />
           </>

@@ -5,7 +5,16 @@ export type RootStackParams = {
   Projects: undefined;
   Project: { projectId: string };
   Interviews: { projectId: string };
-  Runner: { projectId: string; interviewId?: string; practice?: boolean };
+  Assignments: { projectId: string };
+  Assignment: { projectId: string; assignmentId: string };
+  Runner: {
+    projectId: string;
+    interviewId?: string;
+    practice?: boolean;
+    assignmentId?: string;
+    /** The interviewer has already been told that the assignment is far away. */
+    knowsDistance?: boolean;
+  };
   Stand: { projectId: string };
   Review: { interviewId: string };
   Settings: undefined;

@@ -1,5 +1,6 @@
 import { ScrollView } from "react-native";
 
+import { AssignmentsTile } from "@/components/assignments/assignments-tile";
 import { UnreadNotes } from "@/components/projects/host-notes";
 import { PausedInterviews } from "@/components/projects/paused-interviews";
 import { ProjectAbout } from "@/components/projects/project-about";
@@ -32,6 +33,7 @@ function ProjectDetail({ project, navigation }: ProjectDetailProps) {
   const margins = usePageMargins();
   const status = useProjectStatus(project);
   const projectId = project.id;
+  const assignments = project.snapshot?.assignments;
   return (
     <ScrollView contentContainerStyle={[margins, { gap: space.lg }]}>
       {project.snapshot && <ProjectCover version={project.snapshot} />}
@@ -43,6 +45,15 @@ function ProjectDetail({ project, navigation }: ProjectDetailProps) {
             {project.terms && <ProjectProgress terms={project.terms} status={status} />}
             <ProjectActions
               status={status}
+              assignmentsTile={
+                assignments && (
+                  <AssignmentsTile
+                    projectId={projectId}
+                    onPress={() => navigation.navigate("Assignments", { projectId })}
+                  />
+                )
+              }
+              assignmentsOnly={assignments?.only}
               onStart={(practice) => navigation.navigate("Runner", { projectId, practice })}
               onInterviews={() => navigation.navigate("Interviews", { projectId })}
             >

@@ -1,5 +1,6 @@
 import { useState } from "react";
 
+import { DistanceWarning } from "@/components/assignments/distance-warning";
 import { HandBackPage } from "@/components/lock/hand-back-page";
 import { useLockedScreen } from "@/components/lock/use-locked-screen";
 import { OpeningState } from "@/components/runner/opening-state";
@@ -10,7 +11,7 @@ import { useInterviewing } from "@/hooks/use-interviewing";
 import type { ScreenProps } from "./navigation.types";
 
 export default function RunnerScreen({ navigation, route }: ScreenProps<"Runner">) {
-  const { projectId } = route.params;
+  const { projectId, assignmentId, knowsDistance } = route.params;
   const [request, setRequest] = useState<InterviewRequest>(route.params);
   const { opening, fontFamily } = useOpening(request) ?? {};
   useInterviewing();
@@ -22,13 +23,23 @@ export default function RunnerScreen({ navigation, route }: ScreenProps<"Runner"
   if (failed && locked) return <HandBackPage />;
   if (opening?.status !== "open") return <OpeningState failure={opening} onLeave={leave} />;
   const { id, practice } = opening;
+  const isAssigned = opening.assignmentId !== undefined;
+  const distance = assignmentId && !knowsDistance && opening.evidence?.distanceOverLimit;
+
+  function goOn(language: string) {
+    if (isAssigned) navigation.popTo("Assignments", { projectId });
+    else setRequest({ projectId, practice, language });
+  }
   return (
-    <RunningInterview
-      key={id}
-      interview={opening}
-      fontFamily={fontFamily}
-      onNextInterview={(language) => setRequest({ projectId, practice, language })}
-      onLeave={leave}
-    />
+    <>
+      <RunningInterview
+        key={id}
+        interview={opening}
+        fontFamily={fontFamily}
+        onNextInterview={goOn}
+        onLeave={leave}
+      />
+      {distance ? <DistanceWarning distance={distance} onLeave={leave} /> : null}
+    </>
   );
 }

@@ -1,10 +1,12 @@
 import type { Dispatch } from "@reduxjs/toolkit";
 
+import { NO_VISITS } from "@/lib/services/sync/send-report";
+
 import { interviewsChanged } from "./interviews.slice";
 import type { AccountLink } from "./link-account";
 import { selectInterviewing } from "./session.slice";
 import { settingsChanged } from "./settings.slice";
-import { sendProgressed, tracesFailed } from "./sync.slice";
+import { sendProgressed, tracesFailed, visitsProgressed } from "./sync.slice";
 
 const WATCHED_PACE_MS = 150;
 
@@ -35,6 +37,18 @@ export function followSync({ account, mirror, watch }: AccountLink, dispatch: Di
   mirror(outbox.state, ({ waiting }) => {
     const traces = waiting.filter(({ collection }) => collection === "deletions");
     return tracesFailed(waiting.some(({ cause }) => cause) ? traces.length : 0);
+  });
+  let visits = NO_VISITS;
+  mirror(outbox.state, ({ waiting, running }) => {
+    const left = waiting.filter(({ collection }) => collection === "visits");
+    const isNewRun = visits.waiting === 0 && left.length > 0;
+    visits = {
+      waiting: left.length,
+      sent: isNewRun ? 0 : visits.sent + Math.max(0, visits.waiting - left.length),
+      running: running && left.length > 0,
+      causes: left.flatMap(({ cause }) => cause ?? []),
+    };
+    return visitsProgressed(visits);
   });
   watch(selectInterviewing, (value) => {
     interviewing = value;

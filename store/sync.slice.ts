@@ -1,6 +1,6 @@
 import { createSelector, createSlice, type PayloadAction } from "@reduxjs/toolkit";
 
-import { sendReport } from "@/lib/services/sync/send-report";
+import { NO_VISITS, sendReport, type VisitProgress } from "@/lib/services/sync/send-report";
 import { NOT_SENDING, type SendProgress } from "@/lib/services/sync/send.types";
 
 import { accountClosed } from "./account-actions";
@@ -11,10 +11,16 @@ interface SyncState {
   readonly progress: SendProgress;
   /** Traces of deleted interviews that an attempt has left unsent. */
   readonly failedTraces: number;
+  readonly visits: VisitProgress;
   readonly sheetOpen: boolean;
 }
 
-const initialState: SyncState = { progress: NOT_SENDING, failedTraces: 0, sheetOpen: false };
+const initialState: SyncState = {
+  progress: NOT_SENDING,
+  failedTraces: 0,
+  visits: NO_VISITS,
+  sheetOpen: false,
+};
 
 export const syncSlice = createSlice({
   name: "sync",
@@ -23,6 +29,10 @@ export const syncSlice = createSlice({
     sendProgressed: (state, { payload }: PayloadAction<SendProgress>): SyncState => ({
       ...state,
       progress: payload,
+    }),
+    visitsProgressed: (state, { payload }: PayloadAction<VisitProgress>): SyncState => ({
+      ...state,
+      visits: payload,
     }),
     tracesFailed: (state, { payload }: PayloadAction<number>) =>
       void (state.failedTraces = payload),
@@ -33,14 +43,16 @@ export const syncSlice = createSlice({
   selectors: {
     selectSendProgress: (state) => state.progress,
     selectFailedTraces: (state) => state.failedTraces,
+    selectVisitProgress: (state) => state.visits,
     selectSyncSheetOpen: (state) => state.sheetOpen,
   },
 });
 
-export const { sendProgressed, tracesFailed, syncSheetOpened, syncSheetClosed } = syncSlice.actions;
-export const { selectFailedTraces, selectSyncSheetOpen } = syncSlice.selectors;
+export const { sendProgressed, visitsProgressed, tracesFailed, syncSheetOpened, syncSheetClosed } =
+  syncSlice.actions;
+export const { selectFailedTraces, selectVisitProgress, selectSyncSheetOpen } = syncSlice.selectors;
 export const selectSendReport = createSelector(
-  [selectWaiting, syncSlice.selectors.selectSendProgress],
+  [selectWaiting, syncSlice.selectors.selectSendProgress, selectVisitProgress],
   sendReport,
 );
 

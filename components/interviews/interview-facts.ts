@@ -28,12 +28,12 @@ const OUTCOME_ICONS: Record<Outcome, IconName> = {
   broken_off: "hand-left-outline",
 };
 
-/** The answer that names the interview, or else when it began. */
+/** The answer that names the interview, or its assignment, or else when it began. */
 export function interviewName(
-  { label, startedAt }: Pick<InterviewSummary, "label" | "startedAt">,
+  { label, assignment, startedAt }: Pick<InterviewSummary, "label" | "assignment" | "startedAt">,
   now: number,
 ): string {
-  return label ?? formatMoment(startedAt, now);
+  return label ?? assignment?.label ?? formatMoment(startedAt, now);
 }
 
 export function interviewDetails(interview: InterviewSummary, now: number): string {
@@ -41,7 +41,7 @@ export function interviewDetails(interview: InterviewSummary, now: number): stri
   // Counting the audit's files would tell the interviewer which interviews were recorded.
   const fileCount = media.filter((file) => !isAuditFile(file)).length;
   return [
-    label !== null && formatMoment(startedAt, now),
+    (label !== null || interview.assignment) && formatMoment(startedAt, now),
     wording.answers({ count: answerCount }),
     fileCount > 0 && wording.files({ count: fileCount }),
     formatDuration(durationMs),

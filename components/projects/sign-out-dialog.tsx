@@ -6,12 +6,14 @@ import {
   menuWording,
   signOutWording as wording,
 } from "@/constants/wording/projects";
+import { visitsWording } from "@/constants/wording/visits";
 import { useServices } from "@/contexts/services-context";
 import { useAttempt } from "@/hooks/use-attempt";
 import { useAppDispatch, useAppSelector } from "@/store/hooks";
 import { selectUnsent, selectWaiting } from "@/store/interviews.slice";
 import { selectLapsed } from "@/store/session.slice";
 import { signOut } from "@/store/session.thunks";
+import { selectVisitProgress } from "@/store/sync.slice";
 
 interface SignOutDialogProps {
   readonly visible: boolean;
@@ -23,6 +25,11 @@ export function SignOutDialog({ visible, userName, onCancel }: SignOutDialogProp
   const dispatch = useAppDispatch();
   const unsentCount = useAppSelector((state) => selectUnsent(state).length);
   const finishedCount = useAppSelector((state) => selectWaiting(state).length);
+  const visits = useAppSelector((state) => selectVisitProgress(state).waiting);
+  const unsent = [
+    unsentCount > 0 && describeUnsent(unsentCount, unsentCount - finishedCount),
+    visits > 0 && visitsWording.unsent({ count: visits }),
+  ].filter(Boolean);
   const attempt = useAttempt();
   const services = useServices();
   const lapsed = useAppSelector(selectLapsed);
@@ -44,12 +51,8 @@ export function SignOutDialog({ visible, userName, onCancel }: SignOutDialogProp
       onCancel={onCancel}
       onHidden={attempt.reset}
     >
-      {unsentCount > 0 && (
-        <Notice
-          tone="warning"
-          title={describeUnsent(unsentCount, unsentCount - finishedCount)}
-          message={wording.unsent({ userName })}
-        />
+      {unsent.length > 0 && (
+        <Notice tone="warning" title={unsent.join("\n")} message={wording.unsent({ userName })} />
       )}
       {attempt.failed && <Notice tone="danger" message={wording.failed} />}
     </ConfirmDialog>

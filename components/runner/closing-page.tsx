@@ -36,6 +36,7 @@ const OUTCOME_PHRASES = {
 export function ClosingPage(props: ClosingPageProps) {
   const { interview, ending, onNextInterview, onLeave, onDone } = props;
   const { live, practice } = interview;
+  const next = interview.assignmentId === undefined ? "nextInterview" : "nextAssignment";
   const { colors } = useTheme();
   const bars = useBarColors();
   const phrases = usePhrases();
@@ -101,7 +102,7 @@ export function ClosingPage(props: ClosingPageProps) {
             <Button
               variant={practice ? "outlined" : "filled"}
               trailingIcon={practice ? undefined : "arrow-forward"}
-              label={phrases(practice ? "practiseAgain" : "nextInterview")}
+              label={phrases(practice ? "practiseAgain" : next)}
               disabled={unsaved}
               onPress={onNextInterview}
             />

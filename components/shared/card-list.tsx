@@ -1,4 +1,5 @@
-import type { ReactElement, ReactNode } from "react";
+import { chunk } from "es-toolkit/array";
+import { useMemo, type ReactElement, type ReactNode } from "react";
 import { FlatList, StyleSheet, View, type FlatListProps } from "react-native";
 
 import { space } from "@/constants/tokens";
@@ -22,9 +23,7 @@ export function CardList<Item extends { readonly id: string }>(props: CardListPr
   const columns = isTablet ? 2 : 1;
   const halfWidth = (width - 2 * margins.paddingHorizontal - space.md) / 2;
   // Changing `numColumns` needs a remount, which would close a dialog in the header.
-  const rows = Array.from({ length: Math.ceil(items.length / columns) }, (_, row) =>
-    items.slice(row * columns, (row + 1) * columns),
-  );
+  const rows = useMemo(() => chunk(items, columns), [items, columns]);
   return (
     <FlatList
       {...list}

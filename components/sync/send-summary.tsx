@@ -5,6 +5,7 @@ import { Icon, Notice, Text } from "@/components/ui";
 import { iconSize, space } from "@/constants/tokens";
 import { SEND_PROBLEMS } from "@/constants/wording/send-problems";
 import { syncWording } from "@/constants/wording/sync";
+import { visitsWording } from "@/constants/wording/visits";
 import { useTheme } from "@/contexts/theme-context";
 import { useAnnouncement } from "@/hooks/use-announcement";
 import type { SendReport } from "@/lib/services/sync/send-report";
@@ -24,6 +25,7 @@ export function SendSummary({ report }: { readonly report: SendReport }) {
   const { ink } = useTheme().colors[tone];
   const paused = useAppSelector(selectPausedCount);
   const failedTraces = useAppSelector(selectFailedTraces);
+  const { visits, counts } = report;
   const percent = Math.floor(report.fraction * 100);
   useAnnouncement(title);
 
@@ -70,6 +72,13 @@ export function SendSummary({ report }: { readonly report: SendReport }) {
         .map((cause) => (
           <Notice key={cause} tone="danger" message={SEND_PROBLEMS[cause].advice} />
         ))}
+      {visits.waiting > 0 && counts.sent < report.interviews.length && (
+        <Notice
+          tone="warning"
+          icon="footsteps-outline"
+          message={visitsWording.unsent({ count: visits.waiting })}
+        />
+      )}
       {failedTraces > 0 && (
         <Notice
           tone="warning"

@@ -66,7 +66,7 @@ function NextStep() {
   const dispatch = useAppDispatch();
   const { status, counts } = useAppSelector(selectSendReport);
 
-  if (counts.failed > 0) {
+  if (counts.failed > 0 || status === "failed") {
     return <Button label={words.retry} icon="refresh" onPress={() => dispatch(retrySending())} />;
   }
   if (status === "sending") {

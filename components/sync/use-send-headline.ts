@@ -1,6 +1,7 @@
 import type { IconName } from "@/components/ui/icon";
 import type { Tone } from "@/constants/palette.types";
 import { describeConfirmed, syncWording as words } from "@/constants/wording/sync";
+import { visitsWording } from "@/constants/wording/visits";
 import type { SendReport } from "@/lib/services/sync/send-report";
 import { selectOnline } from "@/store/connection.slice";
 import { useAppSelector } from "@/store/hooks";
@@ -20,10 +21,12 @@ function outlook(online: boolean, automatic: boolean): string {
 }
 
 /** The state of sending in two lines, for the banner and the top of the sheet. */
-export function useSendHeadline({ status, counts, interviews }: SendReport): Headline {
+export function useSendHeadline({ status, counts, interviews, visits }: SendReport): Headline {
   const online = useAppSelector(selectOnline);
   const paused = useAppSelector(selectPausedCount);
   const { autoSend } = useAppSelector(selectSettings);
+  const unsentVisits = visitsWording.unsent({ count: visits.waiting });
+  const unsent = counts.failed + counts.waiting;
 
   switch (status) {
     case "sending":
@@ -31,20 +34,23 @@ export function useSendHeadline({ status, counts, interviews }: SendReport): Hea
         tone: "info",
         icon: "arrow-up",
         title: words.sending,
-        detail: words.sentOf({ sent: counts.sent, count: interviews.length }),
+        detail:
+          interviews.length > 0
+            ? words.sentOf({ sent: counts.sent, count: interviews.length })
+            : unsentVisits,
       };
     case "failed":
       return {
         tone: "danger",
         icon: "alert",
-        title: words.notSent({ count: counts.failed + counts.waiting }),
+        title: unsent > 0 ? words.notSent({ count: unsent }) : unsentVisits,
         detail: words.safeHere,
       };
     case "waiting":
       return {
         tone: "warning",
         icon: online ? "cloud-upload-outline" : "cloud-offline-outline",
-        title: words.waiting({ count: counts.waiting }),
+        title: unsent > 0 ? words.waiting({ count: unsent }) : unsentVisits,
         detail: outlook(online, autoSend),
       };
     case "sent":
@@ -52,7 +58,10 @@ export function useSendHeadline({ status, counts, interviews }: SendReport): Hea
         tone: "success",
         icon: "checkmark",
         title: paused > 0 ? words.finishedSent : words.allSent,
-        detail: describeConfirmed(counts.sent, interviews.flatMap(({ files }) => files).length),
+        detail:
+          counts.sent === 0
+            ? visitsWording.confirmed({ count: visits.sent })
+            : describeConfirmed(counts.sent, interviews.flatMap(({ files }) => files).length),
       };
     case "empty":
       return {

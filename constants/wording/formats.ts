@@ -16,6 +16,7 @@ const wording = defineWording({
   comma: { en: ", ", de: ", ", es: ", ", fr: ", ", ar: "، " },
   today: { en: "Today", de: "Heute", es: "Hoy", fr: "Aujourd’hui", ar: "اليوم" },
   yesterday: { en: "Yesterday", de: "Gestern", es: "Ayer", fr: "Hier", ar: "أمس" },
+  tomorrow: { en: "Tomorrow", de: "Morgen", es: "Mañana", fr: "Demain", ar: "غدًا" },
   justNow: { en: "just now", de: "gerade eben", es: "ahora mismo", fr: "à l’instant", ar: "الآن" },
   minutesAgo: {
     en: "{count} min ago",
@@ -100,6 +101,7 @@ export function formatMoment(time: number, now: number): string {
   const onDay = (day: string) => formatList([day, timeOfDay(local)]);
   if (isSameDay(time, now)) return onDay(wording.today);
   if (isSameDay(time, subDays(now, 1))) return onDay(wording.yesterday);
+  if (isSameDay(subDays(time, 1), now)) return onDay(wording.tomorrow);
   return onDay(isSameYear(time, now) ? dayAndMonth(local) : fullDate(local));
 }
 

@@ -3,12 +3,12 @@ import { formatDay } from "@/lib/engine/text/formats";
 
 import type { InputProps, ReviewProps } from "../question.types";
 import { GivenAnswer } from "./given-answer";
-import { PickerField } from "./picker-field";
+import { QuestionPicker } from "./picker-field";
 
 export function DateQuestion({ question, actions }: InputProps<"date">) {
   const language = useLanguageCode();
   return (
-    <PickerField
+    <QuestionPicker
       question={question}
       write={(day) => formatDay(day, language)}
       onAnswer={actions.answer}

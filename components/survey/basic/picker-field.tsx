@@ -7,7 +7,7 @@ import { maxWidth, radius, space, stroke, target } from "@/constants/tokens";
 import { useDevice } from "@/contexts/device-context";
 import { usePhrases } from "@/contexts/survey-context";
 import { useTheme } from "@/contexts/theme-context";
-import type { QuestionView } from "@/lib/engine";
+import type { Phrases, QuestionView } from "@/lib/engine";
 
 import { choiceLook } from "../choice-mark";
 import { rangeText } from "./range-text";
@@ -32,28 +32,61 @@ const MODES = {
 } as const;
 
 interface PickerFieldProps {
+  readonly type: keyof typeof MODES;
+  readonly label: string;
+  readonly value: string | null;
+  readonly min?: string;
+  readonly max?: string;
+  /** The allowed range in words. */
+  readonly range?: string;
+  readonly invalid?: boolean;
+  /** Leaves out the button that picks the present day or time. */
+  readonly hidesNow?: boolean;
+  readonly phrases: Phrases;
+  readonly write: (value: string) => string;
+  readonly onPick: (value: string | null) => void;
+}
+
+interface QuestionPickerProps {
   readonly question: QuestionView<"date" | "time">;
   readonly write: (value: string) => string;
   readonly onAnswer: (value: string | null) => void;
 }
 
+export function QuestionPicker({ question, write, onAnswer }: QuestionPickerProps) {
+  const phrases = usePhrases();
+  const { min, max } = question.params;
+  return (
+    <PickerField
+      type={question.type}
+      label={question.plainText}
+      value={question.value}
+      min={min}
+      max={max}
+      range={rangeText({ min, max }, write, phrases)}
+      invalid={question.error !== null}
+      phrases={phrases}
+      write={write}
+      onPick={onAnswer}
+    />
+  );
+}
+
 /** A day or a time of day, chosen with the system's own picker. */
-export function PickerField({ question, write, onAnswer }: PickerFieldProps) {
-  const mode = MODES[question.type];
+export function PickerField(props: PickerFieldProps) {
+  const { type, label, value, min, max, range, invalid, phrases, write, onPick } = props;
+  const mode = MODES[type];
   const { colors } = useTheme();
   const { DatePicker, clock } = useDevice();
-  const phrases = usePhrases();
   const [picking, setPicking] = useState(false);
   const now = () => lightFormat(clock.now(), mode.format);
   const [opened] = useState(now);
-  const { value } = question;
-  const { min, max } = question.params;
-  const range = rangeText({ min, max }, write, phrases);
-  const edge = question.error === null ? colors.controlOutline : colors.danger.ink;
+  const offersNow = !props.hidesNow && opened >= (min ?? opened) && opened <= (max ?? opened);
+  const edge = invalid ? colors.danger.ink : colors.controlOutline;
 
   function settle(picked: string | null) {
     setPicking(false);
-    onAnswer(picked);
+    onPick(picked);
   }
 
   return (
@@ -79,7 +112,7 @@ export function PickerField({ question, write, onAnswer }: PickerFieldProps) {
         {value !== null && (
           <IconButton icon="close" label={phrases(mode.clear)} onPress={() => settle(null)} />
         )}
-        {value === null && opened >= (min ?? opened) && opened <= (max ?? opened) && (
+        {value === null && offersNow && (
           <Button
             variant="tonal"
             label={phrases(mode.now)}
@@ -90,14 +123,14 @@ export function PickerField({ question, write, onAnswer }: PickerFieldProps) {
       </View>
       {picking && (
         <DatePicker
-          mode={question.type}
-          label={question.plainText}
+          mode={type}
+          label={label}
           value={value}
           min={min}
           max={max}
           accentColor={colors.accent}
           dark={colors.dark}
-          onPick={onAnswer}
+          onPick={onPick}
           renderConfirm={(picked) => (
             <Button
               icon="checkmark"

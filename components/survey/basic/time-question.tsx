@@ -1,9 +1,9 @@
 import type { InputProps, ReviewProps } from "../question.types";
 import { GivenAnswer } from "./given-answer";
-import { PickerField } from "./picker-field";
+import { QuestionPicker } from "./picker-field";
 
 export function TimeQuestion({ question, actions }: InputProps<"time">) {
-  return <PickerField question={question} write={String} onAnswer={actions.answer} />;
+  return <QuestionPicker question={question} write={String} onAnswer={actions.answer} />;
 }
 
 export function TimeReview({ value }: ReviewProps<"time">) {

@@ -45,6 +45,13 @@ export const runnerPhrases = {
     fr: "Merci",
     ar: "شكرًا لك",
   },
+  nextAssignment: {
+    en: "Next assignment",
+    de: "Nächster Auftrag",
+    es: "Siguiente asignación",
+    fr: "Mission suivante",
+    ar: "المهمة التالية",
+  },
   nextInterview: {
     en: "Next interview",
     de: "Nächstes Interview",

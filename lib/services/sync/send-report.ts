@@ -22,10 +22,21 @@ export interface InterviewReport {
   readonly files: readonly FileReport[];
 }
 
+export interface VisitProgress {
+  readonly waiting: number;
+  /** Those that were confirmed since the last time that none was waiting. */
+  readonly sent: number;
+  readonly running: boolean;
+  readonly causes: readonly SendCause[];
+}
+
+export const NO_VISITS: VisitProgress = { waiting: 0, sent: 0, running: false, causes: [] };
+
 export interface SendReport {
   readonly status: SendStatus | "empty";
   readonly interviews: readonly InterviewReport[];
   readonly counts: Readonly<Record<SendStatus, number>>;
+  readonly visits: VisitProgress;
   readonly causes: readonly SendCause[];
   /** The share that the server has confirmed, from 0 to 1. It is 0 while work lies idle. */
   readonly fraction: number;
@@ -70,10 +81,11 @@ function fractionOf(reports: readonly InterviewReport[]): number {
   return total && stored / total;
 }
 
-/** Where every finished interview stands: those that wait, and those just sent. */
+/** Where every visit and finished interview stands: those that wait, and those just sent. */
 export function sendReport(
   waiting: readonly InterviewSummary[],
   progress: SendProgress,
+  visits = NO_VISITS,
 ): SendReport {
   const all = [...progress.sent, ...waiting]
     .sort((a, b) => a.startedAt - b.startedAt)
@@ -88,11 +100,16 @@ export function sendReport(
   const causes = having("failed").flatMap(({ interview }) =>
     [interview, ...interview.media].flatMap(({ cause }) => cause ?? []),
   );
+  const ofVisits = { ...visits, failed: visits.causes.length, sending: 0 };
+  const worst = SEND_STATUSES.find((each) => counts[each] + ofVisits[each] > 0);
+  const isIdle = !progress.running && waiting.length + visits.waiting > 0;
+  const visitsSent = visits.sent && visits.sent / (visits.sent + visits.waiting);
   return {
-    status: progress.running ? "sending" : (SEND_STATUSES.find((each) => counts[each]) ?? "empty"),
+    status: progress.running || visits.running ? "sending" : (worst ?? "empty"),
     interviews: SEND_STATUSES.flatMap(having),
     counts,
-    causes: [...new Set(causes)],
-    fraction: progress.running || waiting.length === 0 ? fractionOf(all) : 0,
+    visits,
+    causes: [...new Set([...causes, ...visits.causes])],
+    fraction: all.length === 0 ? visitsSent : isIdle ? 0 : fractionOf(all),
   };
 }

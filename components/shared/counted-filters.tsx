@@ -3,25 +3,25 @@ import { StyleSheet, View } from "react-native";
 import { Text, Touchable } from "@/components/ui";
 import { fixedColors } from "@/constants/palettes";
 import { radius, space, stroke, target } from "@/constants/tokens";
-import {
-  filterLabels,
-  interviewsWording,
-  type InterviewFilter,
-} from "@/constants/wording/interviews";
+import { interviewsWording } from "@/constants/wording/interviews";
 import { useTheme } from "@/contexts/theme-context";
-import { INTERVIEW_STATES } from "@/lib/db/interview.types";
 import { formatNumber } from "@/utils/app-language";
 
-const FILTERS = ["all", ...INTERVIEW_STATES] as const;
-
-interface InterviewFiltersProps {
-  readonly value: InterviewFilter;
-  readonly counts: Readonly<Record<InterviewFilter, number>>;
-  readonly onChange: (filter: InterviewFilter) => void;
+interface CountedFiltersProps<Code> {
+  readonly filters: readonly {
+    readonly code: Code;
+    readonly label: string;
+    readonly count: number;
+    /** It turns red while its count is above 0. */
+    readonly alarming?: boolean;
+  }[];
+  readonly value: Code;
+  readonly onChange: (code: Code) => void;
 }
 
-/** All five are in view on the smallest phone, so that an error never hides off the edge. */
-export function InterviewFilters({ value, counts, onChange }: InterviewFiltersProps) {
+/** Five are in view on the smallest phone, so that an error never hides off the edge. */
+export function CountedFilters<Code extends string>(props: CountedFiltersProps<Code>) {
+  const { filters, value, onChange } = props;
   const { colors } = useTheme();
   return (
     <View
@@ -29,27 +29,26 @@ export function InterviewFilters({ value, counts, onChange }: InterviewFiltersPr
       aria-label={interviewsWording.filter}
       style={[styles.group, { backgroundColor: colors.cardTint }]}
     >
-      {FILTERS.map((filter) => {
-        const chosen = filter === value;
-        const alarming = filter === "error" && counts.error > 0;
-        const ink = alarming ? colors.danger.ink : chosen ? colors.link : undefined;
+      {filters.map(({ code, label, count, alarming }) => {
+        const chosen = code === value;
+        const ink = alarming && count > 0 ? colors.danger.ink : chosen ? colors.link : undefined;
         return (
           <Touchable
-            key={filter}
+            key={code}
             role="radio"
             aria-checked={chosen}
-            aria-label={`${filterLabels[filter]}, ${counts[filter]}`}
-            onPress={() => onChange(filter)}
+            aria-label={`${label}, ${count}`}
+            onPress={() => onChange(code)}
             style={[
               styles.segment,
               chosen && { backgroundColor: colors.page, borderColor: colors.accent },
             ]}
           >
             <Text variant="heading" tabular color={ink}>
-              {formatNumber(counts[filter])}
+              {formatNumber(count)}
             </Text>
             <Text variant="pill" muted color={ink}>
-              {filterLabels[filter]}
+              {label}
             </Text>
           </Touchable>
         );
