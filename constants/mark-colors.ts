@@ -1,3 +1,6 @@
+import { MARK_COLORS } from "@/lib/engine/question-types/touch/marks";
+import { own } from "@/lib/engine/records";
+
 export interface MarkColor {
   /** A mark, or the edge of an area. */
   readonly solid: string;
@@ -26,3 +29,19 @@ export const furtherMarkColors: readonly MarkColor[] = [
   { solid: "#475569", ink: "#FFFFFF", wash: "rgba(100, 116, 139, 0.34)" },
   { solid: "#1E1B6E", ink: "#FFFFFF", wash: "rgba(67, 56, 202, 0.3)" },
 ];
+
+/** The colour of each pen, by its code: the one that the host named, or else the next free one. */
+export function penColors(
+  pens: readonly { readonly code: string }[],
+  named: Readonly<Record<string, keyof typeof markColors>>,
+): Map<string, MarkColor | undefined> {
+  const unclaimed = MARK_COLORS.filter((name) => !Object.values(named).includes(name));
+  const free = [...unclaimed.map((name) => markColors[name]), ...furtherMarkColors];
+  let taken = 0;
+  return new Map(
+    pens.map(({ code }) => {
+      const name = own(named, code);
+      return [code, name ? markColors[name] : free[taken++ % free.length]];
+    }),
+  );
+}

@@ -6,6 +6,9 @@ import path from "node:path";
 import { HostError, messageOf } from "../host-error";
 
 export const MEDIA_FOLDERS = { data: "media", personal: "personal" };
+/** The fieldwork report's folder is tidied in the same way, and has these too. */
+export const PAGE_FOLDERS = { interviews: "interviews", assets: "assets" };
+const FOLDERS = ["", ...Object.values({ ...MEDIA_FOLDERS, ...PAGE_FOLDERS })];
 
 /** Lists what exports have written here. It holds hashes, since a file's name may name a person. */
 const RECORD_FILE = ".fieldlark-export";
@@ -27,7 +30,7 @@ const hashOf = (name: string) =>
   createHash("sha256").update(name.normalize()).digest("hex").slice(0, 24);
 
 async function namesIn(folder: string): Promise<string[]> {
-  const lists = ["", ...Object.values(MEDIA_FOLDERS)].map(async (inner) => {
+  const lists = FOLDERS.map(async (inner) => {
     const names = await readdir(path.join(folder, inner)).catch(() => []);
     return names.map((name) => path.posix.join(inner, name.normalize()));
   });

@@ -3,15 +3,10 @@ import { StyleSheet, View } from "react-native";
 import { Icon, Text } from "@/components/ui";
 import { space } from "@/constants/tokens";
 import { useTheme } from "@/contexts/theme-context";
-import { own, type OptionView, type QuestionView } from "@/lib/engine";
+import type { QuestionView } from "@/lib/engine";
+import { labelWithOther } from "@/lib/engine/text/answer-text";
 
 import { Thumbnail } from "../thumbnail";
-
-/** An option's label, with what was typed for it. */
-export function labelWithOther({ code, label }: OptionView, other: QuestionView["other"]): string {
-  const typed = own(other, code);
-  return typed ? `${label}: ${typed}` : label;
-}
 
 interface ChosenOptionsProps {
   readonly question: Pick<QuestionView, "options" | "other">;

@@ -5,10 +5,10 @@ import { haptics, Text, Touchable } from "@/components/ui";
 import { radius, space, target } from "@/constants/tokens";
 import { useTheme } from "@/contexts/theme-context";
 import { chosenColumns } from "@/lib/engine/question-types/basic/matrix-rows";
+import { rowName } from "@/lib/engine/text/answer-text";
 
 import { ChoiceMark } from "../choice-mark";
 import { OptionRow, type OptionProps } from "../option-row";
-import { rowName } from "./matrix-names";
 import type { RowProps } from "./matrix.types";
 import { chosenAfterTap, toggled } from "./tapped-choice";
 

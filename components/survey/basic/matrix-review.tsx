@@ -6,29 +6,18 @@ import { space, stroke } from "@/constants/tokens";
 import { LanguageContext } from "@/contexts/survey-context";
 import { useTheme } from "@/contexts/theme-context";
 import { own, type ColumnView, type LanguageView } from "@/lib/engine";
-import { cellApplies, type Cell } from "@/lib/engine/question-types/basic/matrix-cells";
+import { cellApplies } from "@/lib/engine/question-types/basic/matrix-cells";
 import {
   chosenColumns,
   typedRowOf,
   type MatrixRow,
 } from "@/lib/engine/question-types/basic/matrix-rows";
+import { cellText, labelOf, labelWithOther, rowName } from "@/lib/engine/text/answer-text";
 
 import type { ReviewProps } from "../question.types";
-import { amountText } from "./amount-text";
-import { labelWithOther } from "./given-answer";
-import { rowName } from "./matrix-names";
 import { hasSearch } from "./option-search";
 
 const ROWS_AT_ONCE = 60;
-
-const labelOf = (code: Cell, options: ColumnView["options"]) =>
-  options?.find((option) => option.code === code)?.label ?? String(code);
-
-function cellText(cell: Cell, column: ColumnView, language: LanguageView) {
-  if (typeof cell === "boolean") return language.phrases(cell ? "yes" : "no");
-  if (typeof cell === "number") return amountText(cell, column, language.code);
-  return labelOf(cell, column.options);
-}
 
 function rowText(
   answer: MatrixRow | undefined,

@@ -8,10 +8,10 @@ import { usePageControls } from "@/contexts/page-controls-context";
 import { useTheme } from "@/contexts/theme-context";
 import type { RowNotes } from "@/lib/engine";
 import { hasTypedColumns } from "@/lib/engine/question-types/basic/matrix-cells";
+import { columnName } from "@/lib/engine/text/answer-text";
 
 import { Thumbnail } from "../thumbnail";
 import { MatrixChoices } from "./matrix-choices";
-import { columnName } from "./matrix-names";
 import type { Matrix, RowProps } from "./matrix.types";
 import { OtherField } from "./other-field";
 import { RowNote } from "./row-note";

@@ -4,9 +4,9 @@ import { Text, TextField } from "@/components/ui";
 import { maxWidth, space, typography } from "@/constants/tokens";
 import { useLanguageCode, usePhrases } from "@/contexts/survey-context";
 import { useNumberText } from "@/hooks/use-number-text";
+import { amountText } from "@/lib/engine/text/answer-text";
 
 import type { InputProps, ReviewProps } from "../question.types";
-import { amountText } from "./amount-text";
 import { GivenAnswer } from "./given-answer";
 import { numberKeypad } from "./number-keypad";
 import { rangeText } from "./range-text";

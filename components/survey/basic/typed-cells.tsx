@@ -14,10 +14,10 @@ import {
 } from "@/lib/engine/question-types/basic/matrix-cells";
 import { typedRowOf } from "@/lib/engine/question-types/basic/matrix-rows";
 import { withEntry } from "@/utils/with-entry";
+import { columnName } from "@/lib/engine/text/answer-text";
 
 import { CellPicker, CellTiles } from "./cell-choice";
 import { showsTiles } from "./matrix-layout";
-import { columnName } from "./matrix-names";
 import type { RowProps } from "./matrix.types";
 import { numberKeypad } from "./number-keypad";
 import { chosenAfterTap } from "./tapped-choice";

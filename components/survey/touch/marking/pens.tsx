@@ -3,11 +3,11 @@ import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { Icon, Text, Touchable, type IconName } from "@/components/ui";
-import { furtherMarkColors, markColors, type MarkColor } from "@/constants/mark-colors";
+import { penColors, type MarkColor } from "@/constants/mark-colors";
 import { iconSize, radius, space, stroke, target } from "@/constants/tokens";
 import { usePhrases } from "@/contexts/survey-context";
 import { useTheme } from "@/contexts/theme-context";
-import { own, type QuestionView } from "@/lib/engine";
+import type { QuestionView } from "@/lib/engine";
 import { MARK_COLORS } from "@/lib/engine/question-types/touch/marks";
 
 import { letterSign } from "../parts/letter-sign";
@@ -35,20 +35,13 @@ export function useProjectInk(): MarkColor {
 export function usePens({ options, params: { colors } }: QuestionView<"feature_mark" | "marker">) {
   const plain: Pen = { stamp: {}, label: undefined, color: useProjectInk() };
   const [heldCode, setHeldCode] = useState<string>();
-  const unclaimed = MARK_COLORS.filter((name) => !Object.values(colors).includes(name));
-  const free = [...unclaimed.map((name) => markColors[name]), ...furtherMarkColors];
-  const uncolored = options.filter(({ code }) => !own(colors, code));
-  const all = options.map((option, index): Pen => {
-    const named = own(colors, option.code);
-    return {
-      stamp: { code: option.code },
-      label: option.label,
-      color: named
-        ? markColors[named]
-        : (free[uncolored.indexOf(option) % free.length] ?? plain.color),
-      letter: options.length > MARK_COLORS.length ? letterSign(index) : undefined,
-    };
-  });
+  const inks = penColors(options, colors);
+  const all = options.map(({ code, label }, index): Pen => ({
+    stamp: { code },
+    label,
+    color: inks.get(code) ?? plain.color,
+    letter: options.length > MARK_COLORS.length ? letterSign(index) : undefined,
+  }));
   const penOf = (code: string | undefined) => all.find(({ stamp }) => stamp.code === code);
   const of = ({ code }: Pen["stamp"]) => penOf(code) ?? plain;
   return {

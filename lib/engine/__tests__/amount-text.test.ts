@@ -1,4 +1,4 @@
-import { amountText } from "../basic/amount-text";
+import { amountText } from "../text/answer-text";
 
 it.each([
   [145.8, { unit: "€", decimals: 2 }, "en", "145.80 €"],
