@@ -7,6 +7,7 @@ import { addFieldworkCommands } from "./commands/fieldwork.command";
 import { addPrintCommand } from "./commands/print.command";
 import { addDemoCommand, addPublishCommand } from "./commands/publish.command";
 import { addQuestionnaireCommands } from "./commands/questionnaire.command";
+import { addReportCommand } from "./commands/report.command";
 import { addReviewCommands } from "./commands/review.command";
 import { addSimulateCommand } from "./commands/simulate.command";
 import { addStatusCommand } from "./commands/status.command";
@@ -37,6 +38,7 @@ export function createProgram(): Command {
 
   program.commandsGroup("Review and deliver:");
   addReviewCommands(program);
+  addReportCommand(program);
   addExportCommand(program);
 
   program.commandsGroup("Accounts (passwords are typed at a prompt or piped in):");

@@ -29,3 +29,9 @@ export const ownedFileCommand = (program: Command, name: string, description: st
     .argument("<file>", "the questionnaire")
     .option("--licensee <number>", "instead of the file's licensee", licenseeNumber)
     .option("--company <name>", "instead of the file's company");
+
+export const splitOption = () =>
+  new Option(
+    "--by <name>",
+    "split the results by a question, variable, split or assignment field; may be repeated",
+  ).argParser((name, earlier: string[] | undefined) => [...(earlier ?? []), name]);

@@ -1,9 +1,7 @@
-import { withListRows } from "@/server/list-files";
 import { countOf } from "@/utils/format";
 
 import { safeName } from "../export/unique-names";
-import { checkDocument, requireProjectDocument } from "../fieldwork/published-projects";
-import { HostError } from "../host-error";
+import { requireRunnableProject } from "../questionnaire/project-versions";
 import { unfinishedErasures } from "../review/erase-interviews";
 import { createBackCheck } from "../status/back-check";
 import { readFieldStatus } from "../status/read-field-status";
@@ -21,13 +19,7 @@ interface StatusOptions extends FirebaseOption {
 
 export async function status(projectId: string, options: StatusOptions) {
   const host = await openHost(options);
-  const checked = checkDocument(await requireProjectDocument(host, projectId));
-  if (!checked.ok) {
-    throw new HostError(
-      `"${projectId}" has to be fixed or published again: ${checked.problems[0]?.message}`,
-    );
-  }
-  const project = await withListRows(host.db, projectId, checked.project);
+  const project = await requireRunnableProject(host, projectId);
   const draw = options.backCheck ? createBackCheck(project, options.backCheck, options) : undefined;
   const figures = await withProgressBar((report) =>
     readFieldStatus(host, project, { report, onInterview: draw?.add }),

@@ -1,20 +1,17 @@
 import { pMapIterable } from "p-map";
 
-import { contentHash } from "@/lib/engine";
 import { createChunkStore } from "@/server/chunk-store";
-import { withListRows } from "@/server/list-files";
 
 import { openAssignmentTally } from "../assignments/assignment-tally";
 import type { Host } from "../connection";
 import type { NamedInterview } from "../fieldwork/interview-facts";
-import { checkDocument, requireProjectDocument } from "../fieldwork/published-projects";
-import { archivedQuestionnaires } from "../questionnaire/archived-questionnaires";
+import { versionsOf } from "../questionnaire/project-versions";
 import { isRejected, readReviewLog, reviewedInterviews } from "../review/reviewed-interviews";
 import type { ReportProgress } from "../terminal/progress";
 import { assignmentTables } from "./assignment-tables";
 import { writeDataSet, type DataSetWriter } from "./data-set";
 import type { ExportFormat } from "./export-format";
-import { createLayout, type LayoutVersion } from "./layout";
+import { createLayout } from "./layout";
 import { saveMediaFiles } from "./media-files";
 import type { Part } from "./personal";
 
@@ -43,27 +40,6 @@ interface ExportSummary {
   missingFiles: number;
   readonly hasPersonalAnswers: boolean;
   readonly setAside: { readonly id: string; readonly cause: string }[];
-}
-
-/** The published version, then every earlier one that has interviews or may still get some. */
-async function versionsOf(host: Host, projectId: string): Promise<LayoutVersion[]> {
-  const doc = await requireProjectDocument(host, projectId);
-  const checked = checkDocument(doc);
-  const versions: LayoutVersion[] = checked.ok
-    ? [
-        {
-          contentHash: contentHash(doc.data() ?? {}),
-          project: await withListRows(host.db, projectId, checked.project),
-        },
-      ]
-    : [];
-
-  for (const copy of await archivedQuestionnaires(host, projectId)) {
-    const known = versions.some((version) => version.contentHash === copy.contentHash);
-    if (!known && (copy.hasInterviews || copy.fielded))
-      versions.push({ ...copy, unused: !copy.hasInterviews });
-  }
-  return versions;
 }
 
 export async function exportProject(
