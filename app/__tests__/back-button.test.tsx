@@ -8,6 +8,9 @@ import { answerPages, onePerPage, yesNo } from "@/lib/services/interview/__tests
 import { FieldlarkApp } from "../fieldlark-app";
 import { offlineTablet, projectCard } from "./offline-tablet";
 
+// A real timer of an animation or a list would fire between two steps of a test.
+jest.useFakeTimers();
+
 const PATIENT = { timeout: 30_000 };
 const backListeners = new Set();
 let tablet;

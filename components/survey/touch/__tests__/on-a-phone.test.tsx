@@ -7,6 +7,9 @@ import { Slider } from "@/components/gestures/slider";
 
 import { renderInterview } from "../../__tests__/render-interview";
 
+// A real timer of an animation or a list would fire between two steps of a test.
+jest.useFakeTimers();
+
 // The library's own stand-in ignores which scroll view it is given, and a ranking needs its own.
 jest.mock("react-native-keyboard-controller", () => ({
   ...jest.requireActual("react-native-keyboard-controller/jest"),

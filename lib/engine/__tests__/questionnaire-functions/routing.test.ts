@@ -102,7 +102,10 @@ test("8. screens out on a page that has nothing but the rule", () => {
 });
 
 test.each([
-  ["Next", (i) => i.pass()],
+  [
+    "Next, once that is confirmed",
+    (i) => i.run.next({ confirmed: i.run.next().about === "ending" }),
+  ],
   ["breaking off", (i) => i.run.breakOff("Left")],
 ])("9. keeps nothing after refused consent, on %s", (_, leave) => {
   const consent = single("OK", { options: options("yes", { code: "no", end: "no_consent" }) });
