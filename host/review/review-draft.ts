@@ -9,7 +9,7 @@ import {
   type ReviewStep,
 } from "./review-steps";
 
-const MAX_REASON_LENGTH = 500;
+export const MAX_REASON_LENGTH = 500;
 
 export type ReviewRequest = { readonly reason: string } & (
   | { readonly action: "accept" | "reject" }

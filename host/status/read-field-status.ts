@@ -7,7 +7,12 @@ import { paths } from "@/lib/protocol/paths";
 import { openAssignmentTally } from "../assignments/assignment-tally";
 import type { Host } from "../connection";
 import type { NamedInterview } from "../fieldwork/interview-facts";
-import { isRejected, readReviewLog, reviewedInterviews } from "../review/reviewed-interviews";
+import {
+  isRejected,
+  readReviewLog,
+  reviewedInterviews,
+  type ReviewLog,
+} from "../review/reviewed-interviews";
 import type { ReportProgress } from "../terminal/progress";
 import type { FieldStatus } from "./field-status.types";
 import { readTeam } from "./read-team";
@@ -27,6 +32,8 @@ async function countMissingFiles({ db }: Host, { interviewerId, mediaIds }: Name
 
 interface StatusOptions {
   readonly report?: ReportProgress;
+  /** For a caller who has read it already. */
+  readonly log?: ReviewLog;
   /** Is shown each reviewed interview, so that other work can share the one pass over them. */
   readonly onInterview?: (interview: NamedInterview) => void | Promise<void>;
 }
@@ -34,11 +41,11 @@ interface StatusOptions {
 export async function readFieldStatus(
   host: Host,
   project: Project,
-  { report, onInterview }: StatusOptions = {},
+  { report, log, onInterview }: StatusOptions = {},
 ): Promise<FieldStatus> {
   const tally = createStatusTally(project);
   const assignments = await openAssignmentTally(host, project);
-  const log = await readReviewLog(host, project.id);
+  log ??= await readReviewLog(host, project.id);
   const interviews = pMapIterable(
     reviewedInterviews(host, project.id, { log, report }),
     async (stored) => ({

@@ -1,0 +1,84 @@
+import { describeFieldState } from "../../fieldwork/field-state";
+import { html } from "../page/html";
+import { renderPage } from "../page/page";
+import { SEARCH_SCRIPT, SEARCH_STYLES } from "../page/searchable";
+import type { Fieldwork } from "./fieldwork.types";
+import { locationSection } from "./location-section";
+import { breakOffSection, timeSection } from "./page-sections";
+import { progressSection, quotaSection } from "./progress-sections";
+import { flagSection, interviewSection } from "./review-sections";
+import { assignmentSection, interviewerSection } from "./team-sections";
+import { inWords, moment, period } from "./words";
+
+export const FIELDWORK_FILE = "fieldwork.html";
+
+const SECTIONS = [
+  progressSection,
+  quotaSection,
+  assignmentSection,
+  interviewerSection,
+  breakOffSection,
+  timeSection,
+  flagSection,
+  locationSection,
+  interviewSection,
+];
+
+const STYLES = `
+html { scroll-padding-top: 60px; }
+main.within { padding-top: 0; }
+.sections { position: sticky; top: 0; z-index: 2; display: flex; gap: 24px; margin: 0 calc(-1 * var(--gutter)); padding-inline: var(--gutter); overflow-x: auto; background: var(--ground); }
+.sections a { padding-block: 16px; font-size: 14px; font-weight: 600; text-decoration: none; white-space: nowrap; }
+.sections a:hover { text-decoration: underline; }
+.lead { margin-top: 6px; color: var(--muted); }
+.pill { margin-block: 1px; white-space: nowrap; }
+.pill:not(:last-child) { margin-inline-end: 4px; }
+th small { display: block; color: var(--muted); font-size: 12px; }
+th a { display: block; margin-block: -12px; padding-block: 12px; font-weight: 600; }
+td p + p { margin-top: 6px; }
+.page-name { display: -webkit-box; -webkit-box-orient: vertical; -webkit-line-clamp: 2; min-width: 150px; overflow: hidden; }
+.meters { width: 26%; min-width: 72px; }
+.meter { display: block; height: 10px; border-radius: 3px; background: linear-gradient(to right, var(--accent) var(--share), var(--rule) 0); }
+.keys { display: flex; flex-wrap: wrap; gap: 4px 20px; margin-top: 12px; color: var(--muted); font-size: 13px; }
+.keys ::before { content: ""; display: inline-block; width: 10px; height: 10px; margin-inline-end: 6px; }
+.keys .block::before, .keys .dot::before { background: var(--accent); }
+.keys .pale::before { background: var(--selected); }
+.keys .dot::before { border-radius: 50%; }
+.keys .square::before { box-shadow: inset 0 0 0 1px; }
+.keys .cross::before { content: "✕"; color: var(--danger); font-weight: 700; }
+.keys .dashes::before { width: 20px; height: 4px; border-top: 1px dashed; }
+.plans { display: flex; flex-wrap: wrap; gap: 0 24px; }
+.plans > div { flex: 760 1 456px; min-width: 0; break-inside: avoid; }
+.plans > div + div { flex: 440 1 264px; }
+@media print { #progress, #quotas, #locations { break-inside: avoid; } .plans { flex-wrap: nowrap; } .plans > div:nth-child(n) { flex: 1; } }
+`;
+
+export function fieldworkPage(fieldwork: Fieldwork): string {
+  const { project, theme } = fieldwork;
+  const sections = SECTIONS.flatMap((section) => section(fieldwork) ?? []);
+  const links = sections.map(({ id, title }) => html`<a href="#${id}">${title}</a>`);
+  const cards = sections.map(
+    ({ id, title, body }) =>
+      html`<section class="card" id="${id}">
+        <h2>${title}</h2>
+        ${body}
+      </section>`,
+  );
+  return renderPage({
+    theme,
+    title: project.title,
+    kind: "Fieldwork",
+    corner: "Not for the client",
+    isCompact: true,
+    facts: [
+      ["Field period", period(project.fieldStart, project.fieldEnd)],
+      ["State", inWords(describeFieldState(project))],
+      ["Version", String(project.version)],
+      ["As of", moment(new Date())],
+    ],
+    body: html`<nav class="sections screen-only" aria-label="Sections">${links}</nav>
+      ${cards}`,
+    css: SEARCH_STYLES + STYLES,
+    script: SEARCH_SCRIPT,
+  });
+}
