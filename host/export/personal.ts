@@ -24,16 +24,6 @@ export function mediaIdsIn(answer: AnswerEntry, mediaIds: ReadonlySet<string>): 
   return [...new Set(parts)].filter((part) => mediaIds.has(part));
 }
 
-const withMarks = (project: Project, marked: ReadonlySet<string>): Project => ({
-  ...project,
-  pages: project.pages.map((page) => ({
-    ...page,
-    questions: page.questions.map((question) =>
-      marked.has(question.id) ? { ...question, personal: true } : question,
-    ),
-  })),
-});
-
 /** What any version marks as personal is personal in all, so a forgotten mark can be added later. */
 export function createPersonalFilter(versions: readonly Project[]): PersonalFilter {
   const marked = new Set(versions.flatMap((project) => [...personalData(project).questions]));
@@ -41,7 +31,7 @@ export function createPersonalFilter(versions: readonly Project[]): PersonalFilt
   const found =
     marked.size === 0 && !hasAssignments
       ? []
-      : versions.map((project) => personalData(withMarks(project, marked)));
+      : versions.map((project) => personalData(project, { ids: marked }));
   const ids = new Set(found.flatMap(({ questions, variables }) => [...questions, ...variables]));
   const isLabelPersonal = found.some(({ label }) => label);
   const isEmpty = ids.size === 0 && !hasAssignments;

@@ -5,6 +5,7 @@ import type { PhraseKey } from "../phrases";
 import type { Slots } from "../text/catalogue.types";
 import type { NumberLimit, Text } from "../schema/fields.schema";
 import type { ColumnType } from "../schema/option.schema";
+import type { Summary } from "./summary.types";
 
 export interface OptionView {
   readonly code: string;
@@ -195,4 +196,6 @@ export interface QuestionType<Written, Params, Value> {
   exportTable?(question: Asked<Params>): ExportTable<Value>;
   /** Its options get a row each in a long table, in place of columns of their own. */
   exportsLong?(params: Params): boolean;
+  /** How a report shows it. With no summary, a client sees neither it nor what is derived from it. */
+  summary(question: Asked<Params>): readonly Summary<Value>[];
 }

@@ -23,6 +23,7 @@ interface Dependencies {
   /** The loops whose items or variables it reads. */
   readonly loops: ReadonlySet<BlockPart>;
   readonly readsAssignmentLabel: boolean;
+  readonly readsInterviewer: boolean;
 }
 
 function isAttribute(questionnaire: Questionnaire, key: string): boolean {
@@ -61,6 +62,7 @@ export function dependenciesOf(
   const loops = new Set<BlockPart>();
   const waiting = [expression];
   let readsAssignmentLabel = false;
+  let readsInterviewer = false;
 
   for (let next = waiting.pop(); next; next = waiting.pop()) {
     const operands = operandsOf(next);
@@ -80,6 +82,7 @@ export function dependenciesOf(
     const variable = questionnaire.variables.get(next.name);
     const loop = variable?.loop ?? questionnaire.loops.get(next.name);
     if (loop) loops.add(loop);
+    if (next.name === "interviewer" && !placed && !variable && !loop) readsInterviewer = true;
     waiting.push(...referenceInRound(questionnaire, next));
     if (placed) questions.add(placed);
     else if (variable && !variables.has(variable.id)) {
@@ -88,5 +91,5 @@ export function dependenciesOf(
       if (value) waiting.push(value);
     }
   }
-  return { questions, variables, loops, readsAssignmentLabel };
+  return { questions, variables, loops, readsAssignmentLabel, readsInterviewer };
 }

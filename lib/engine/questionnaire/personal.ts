@@ -15,15 +15,24 @@ export interface PersonalData {
   readonly label: boolean;
 }
 
-export function personalData(project: Project): PersonalData {
+interface AlsoPersonal {
+  /** The ids of further questions that count as personal. */
+  readonly ids?: Iterable<string>;
+  /** The interviewer's name counts as personal. */
+  readonly interviewer?: boolean;
+}
+
+export function personalData(project: Project, also: AlsoPersonal = {}): PersonalData {
   const questionnaire = openQuestionnaire(project);
-  const questions = new Set<string>();
+  const questions = new Set(also.ids);
 
   function readsPersonal(source: string | undefined): boolean {
-    if (!source || (questions.size === 0 && !project.assignments)) return false;
+    if (!source || (questions.size === 0 && !project.assignments && !also.interviewer))
+      return false;
     const read = dependenciesOf(questionnaire, questionnaire.parse(source));
     return (
       read.readsAssignmentLabel ||
+      (read.readsInterviewer && Boolean(also.interviewer)) ||
       [...read.questions].some(({ question }) => questions.has(question.id))
     );
   }
@@ -44,8 +53,8 @@ export function personalData(project: Project): PersonalData {
   // A question reads only earlier ones, so one pass in the file's order finds every chain.
   let label = false;
   for (const { question } of questionnaire.questions.values()) {
-    if (!question.personal && !questionType(question.type).personal && !isDerived(question))
-      continue;
+    const isMarked = question.personal || questionType(question.type).personal;
+    if (!isMarked && !questions.has(question.id) && !isDerived(question)) continue;
     questions.add(question.id);
     if (question.namesInterview) label = true;
   }

@@ -39,4 +39,5 @@ export const date = defineQuestionType({
     return addDays(last, -random.int(0, min ? daysBetween(min, last) : RANDOM_SPAN_DAYS)) ?? last;
   },
   exportColumns: () => [{ name: "", label: "", kind: "day", read: (value) => value }],
+  summary: () => [{ kind: "periods", read: (value) => value }],
 });

@@ -26,6 +26,7 @@ import {
   type MatrixRow,
   type MatrixValue,
 } from "./matrix-rows";
+import { matrixSummary } from "./matrix-summary";
 import { applyExclusive } from "./multi";
 
 const pruneCells = oncePerRow((row, columns) => keepOfferedKeys(row, columns));
@@ -98,4 +99,5 @@ export const matrix = defineQuestionType({
   random: randomMatrix,
   exportColumns: matrixColumns,
   exportsLong: (params) => Boolean(params.search || params.scan),
+  summary: matrixSummary,
 });

@@ -88,4 +88,5 @@ export const multi = defineQuestionType({
       option: option.code,
       read: (value) => Number(value.includes(option.code)),
     })),
+  summary: ({ options }) => [{ kind: "choices", options, several: true, chosen: (codes) => codes }],
 });

@@ -13,4 +13,5 @@ export const note = defineQuestionType({
   unanswered: ({ required }) => (required ? { phrase: "cannotGoOn" } : null),
   random: () => "" as const,
   exportColumns: () => [],
+  summary: () => [],
 });

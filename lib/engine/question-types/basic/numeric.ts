@@ -42,4 +42,5 @@ export const numeric = defineQuestionType({
   exportColumns: ({ params }) => [
     { name: "", label: params.unit ?? "", kind: "number", read: (value) => value },
   ],
+  summary: ({ params: { unit } }) => [{ kind: "numbers", unit, read: (value) => Number(value) }],
 });

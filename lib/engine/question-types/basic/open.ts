@@ -61,4 +61,6 @@ export const open = defineQuestionType({
     return random.pick(REMARKS).slice(0, maxLength).trim().padEnd(minLength, ".");
   },
   exportColumns: () => [{ name: "", label: "", kind: "text", read: (value) => value }],
+  // An email address or a phone number names a person, also where nobody marked it as personal.
+  summary: ({ params }) => (params.format ? [] : [{ kind: "texts", texts: (text) => [{ text }] }]),
 });

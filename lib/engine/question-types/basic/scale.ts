@@ -65,4 +65,5 @@ export const scale = defineQuestionType({
       { name: "", label: "", kind: "number", ordinal: true, valueLabels, read: (value) => value },
     ];
   },
+  summary: ({ params }) => [{ kind: "numbers", scale: params, read: (value) => value }],
 });

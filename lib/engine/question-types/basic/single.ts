@@ -19,4 +19,5 @@ export const single = defineQuestionType({
   exportColumns: ({ options }) => [
     { name: "", label: "", kind: "code", valueLabels: options, read: (value) => value },
   ],
+  summary: ({ options }) => [{ kind: "choices", options, chosen: (value) => [value] }],
 });

@@ -35,4 +35,5 @@ export const time = defineQuestionType({
   random: ({ params: { min = "00:00", max = "23:59" } }, random) =>
     timeAt(random.int(minutesOf(min), minutesOf(max))),
   exportColumns: () => [{ name: "", label: "", kind: "text", read: (value) => value }],
+  summary: () => [{ kind: "periods", read: (value) => value }],
 });

@@ -51,4 +51,12 @@ export const audioRecord = defineQuestionType({
     ],
     rows: (parts) => parts.map(({ mediaId, durationMs }) => [mediaId, durationMs]),
   }),
+  summary: () => [
+    {
+      kind: "numbers",
+      title: "Length of the recording",
+      unit: "s",
+      read: (parts) => recordedMs(parts) / 1000,
+    },
+  ],
 });

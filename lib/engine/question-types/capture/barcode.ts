@@ -59,4 +59,5 @@ export const barcode = defineQuestionType({
     return withCheckDigit(String(random.int(2_000_000, 2_999_999)).padStart(length - 1, "0"));
   },
   exportColumns: () => [{ name: "", label: "", kind: "text", read: (value) => value }],
+  summary: () => [{ kind: "texts", texts: (text) => [{ text }] }],
 });

@@ -46,4 +46,5 @@ export const location = defineQuestionType({
       read: (value) => Number(value.mocked),
     },
   ],
+  summary: () => [],
 });

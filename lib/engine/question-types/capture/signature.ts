@@ -14,4 +14,5 @@ export const signature = defineQuestionType({
   mediaIds: (ids) => ids,
   random: (_, random) => [`signature-${random.int(0, 1e9)}`],
   exportColumns: () => [{ name: "", label: "", kind: "media", read: (ids) => ids[0] ?? null }],
+  summary: () => [],
 });

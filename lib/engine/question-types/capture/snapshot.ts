@@ -68,4 +68,10 @@ export const snapshot = defineQuestionType({
     Array.from({ length: random.int(1, params.maxPhotos) }, () => `photo-${random.int(0, 1e9)}`),
   exportColumns: ({ params: { maxPhotos, allowEarlier } }) =>
     Array.from({ length: maxPhotos }, (_, index) => photoColumns(index, allowEarlier)).flat(),
+  summary: () => [
+    {
+      kind: "measures",
+      measures: [{ code: "photos", label: "Photos taken", read: (ids) => ids.length }],
+    },
+  ],
 });

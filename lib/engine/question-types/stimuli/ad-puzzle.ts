@@ -48,4 +48,5 @@ export const adPuzzle = defineQuestionType({
     { name: "tilesShown", label: "Tiles uncovered", kind: "number", read: (ad) => ad.tilesShown },
     { name: "tilesTotal", label: "Tiles in all", kind: "number", read: (ad) => ad.tilesTotal },
   ],
+  summary: () => [{ kind: "recognition", recognized: (ad) => ad.recognized }],
 });

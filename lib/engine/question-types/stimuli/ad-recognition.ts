@@ -16,4 +16,5 @@ export const adRecognition = defineQuestionType({
   unanswered: ({ required }) => (required ? { phrase: "startFirst" } : null),
   random: (_, random) => ({ recognized: random.pick([true, false]) }),
   exportColumns: () => recognitionColumns(),
+  summary: () => [{ kind: "recognition", recognized: (ad) => ad.recognized }],
 });

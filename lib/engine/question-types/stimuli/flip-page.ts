@@ -1,5 +1,6 @@
 import { z } from "zod";
 import { flag } from "../../schema/fields.schema";
+import type { Measure } from "../summary.types";
 import { defineQuestionType } from "../toolkit";
 import { checkStimuli } from "./stimulus-files";
 
@@ -13,6 +14,11 @@ export function addLeafTime(times: readonly LeafTime[], page: number, ms: number
   const before = times.find((time) => time.page === page)?.ms ?? 0;
   const others = times.filter((time) => time.page !== page);
   return [...others, { page, ms: before + Math.round(ms) }].sort((a, b) => a.page - b.page);
+}
+
+function secondsOn(times: readonly LeafTime[], page: string): number | undefined {
+  const seen = times.find((time) => time.page === Number(page));
+  return seen && seen.ms / 1000;
 }
 
 export const flipPage = defineQuestionType({
@@ -43,4 +49,21 @@ export const flipPage = defineQuestionType({
       kind: "number",
       read: (times) => times.find(({ page }) => page === at + 1)?.ms ?? null,
     })),
+  summary: ({ mediaRefs }) => {
+    const options = mediaRefs.map((imageRef, at) => ({
+      code: String(at + 1),
+      label: `Page ${at + 1}`,
+      imageRef,
+    }));
+    const measures: Measure<LeafTime[]>[] = [
+      {
+        code: "reach",
+        label: "Reach",
+        isShare: true,
+        read: (times, page) => Number(secondsOn(times, page) !== undefined),
+      },
+      { code: "time", label: "Time among those who saw it", unit: "s", read: secondsOn },
+    ];
+    return [{ kind: "measures", options, measures, codes: () => options.map(({ code }) => code) }];
+  },
 });

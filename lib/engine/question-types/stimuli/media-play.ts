@@ -43,4 +43,19 @@ export const mediaPlay = defineQuestionType({
       read: (play) => Number(play.finished),
     },
   ],
+  summary: () => [
+    {
+      kind: "measures",
+      measures: [
+        {
+          code: "finished",
+          label: "Played to the end",
+          isShare: true,
+          read: (play) => Number(play.finished),
+        },
+        { code: "time", label: "Time played", unit: "s", read: (play) => play.playedMs / 1000 },
+        { code: "plays", label: "Times played", read: (play) => play.plays },
+      ],
+    },
+  ],
 });

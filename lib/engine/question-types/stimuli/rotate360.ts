@@ -30,4 +30,23 @@ export const rotate360 = defineQuestionType({
     { name: "rating", label: "Rating", kind: "number", read: (value) => value.rating },
     { name: "framesSeen", label: "Frames seen", kind: "number", read: (value) => value.framesSeen },
   ],
+  summary: ({ params, mediaRefs }) => [
+    {
+      kind: "numbers",
+      scale: withSliderStep(params),
+      noPromoterScore: true,
+      read: (value) => value.rating,
+    },
+    {
+      kind: "measures",
+      measures: [
+        {
+          code: "around",
+          label: "Saw every side",
+          isShare: true,
+          read: (value) => Number(value.framesSeen >= mediaRefs.length),
+        },
+      ],
+    },
+  ],
 });

@@ -25,4 +25,10 @@ export const tachistoscope = defineQuestionType({
   exportColumns: () => [
     { name: "shownMs", label: "Exposure in ms", kind: "number", read: (value) => value.shownMs },
   ],
+  summary: () => [
+    {
+      kind: "measures",
+      measures: [{ code: "shown", label: "Exposure", unit: "ms", read: (value) => value.shownMs }],
+    },
+  ],
 });

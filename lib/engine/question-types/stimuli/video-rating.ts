@@ -94,4 +94,5 @@ export const videoRating = defineQuestionType({
     ],
     rows: (samples) => samples.map(({ t, value }) => [t, value]),
   }),
+  summary: ({ params }) => [{ kind: "curve", scale: params, samples: (samples) => samples }],
 });

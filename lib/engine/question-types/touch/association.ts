@@ -45,4 +45,7 @@ export const association = defineQuestionType({
         read: (value) => Number(own(value, picture.code)?.includes(brand.code) ?? false),
       })),
     ),
+  summary: ({ options, columns }) => [
+    { kind: "grid", options, columns, several: true, chosen: (value) => value },
+  ],
 });

@@ -40,4 +40,7 @@ export const featureMark = defineQuestionType({
     fields: [...SPOT_FIELDS, kindField(options)],
     rows: (marks) => marks.map((mark) => [mark.x, mark.y, mark.code ?? null]),
   }),
+  summary: ({ options, params: { colors } }) => [
+    { kind: "marks", options, colors, marks: (marks) => marks },
+  ],
 });

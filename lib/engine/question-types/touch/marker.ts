@@ -122,4 +122,8 @@ export const marker = defineQuestionType({
       ]),
     ],
   }),
+  summary: ({ options, params: { passage, colors } }) => [
+    { kind: "passage", options, colors, passage, marks: (value) => value.passages },
+    { kind: "marks", options, colors, marks: (value) => value.areas },
+  ],
 });

@@ -43,4 +43,5 @@ export const poi = defineQuestionType({
     fields: [...SPOT_FIELDS, { name: "comment", label: "Comment", kind: "text" }],
     rows: (pins) => pins.map(({ x, y, comment }) => [x, y, comment]),
   }),
+  summary: () => [{ kind: "marks", options: [], colors: {}, marks: (pins) => pins }],
 });

@@ -66,4 +66,7 @@ export const pointAllocation = defineQuestionType({
     );
   },
   exportColumns: ({ options }) => numberForEachItem(options, 0),
+  summary: ({ options }) => [
+    { kind: "numbers", options, read: (value, option) => own(value, option) ?? 0 },
+  ],
 });

@@ -25,4 +25,7 @@ export const portfolio = defineSpotsType({
       y: { low: resolver.text(y.low), high: resolver.text(y.high) },
     },
   }),
+  summary: ({ options, params }) => [
+    { kind: "places", options, axes: params.gridAxes, spots: (value) => value },
+  ],
 });

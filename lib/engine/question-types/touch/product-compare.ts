@@ -27,4 +27,5 @@ export const productCompare = defineQuestionType({
   replaces: changesAnItem,
   random: ({ options, params }, random) => forEveryItem(options, () => randomStop(params, random)),
   exportColumns: ({ options }) => numberForEachItem(options, null),
+  summary: ({ options, params }) => [{ kind: "numbers", options, scale: params, read: own }],
 });

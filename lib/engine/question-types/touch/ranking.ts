@@ -27,4 +27,21 @@ export const ranking = defineQuestionType({
       option: option.code,
       read: (value) => value.indexOf(option.code) + 1 || null,
     })),
+  summary: ({ options }) => [
+    {
+      kind: "measures",
+      options,
+      best: "lowest",
+      codes: (value) => value,
+      measures: [
+        { code: "rank", label: "Mean rank", read: (value, option) => value.indexOf(option) + 1 },
+        {
+          code: "first",
+          label: "Ranked first",
+          isShare: true,
+          read: (value, option) => Number(value[0] === option),
+        },
+      ],
+    },
+  ],
 });

@@ -24,4 +24,5 @@ export const slidebar = defineQuestionType({
   replaces: () => true,
   random: ({ params }, random) => randomStop(params, random),
   exportColumns: () => [{ name: "", label: "", kind: "number", read: (value) => value }],
+  summary: ({ params }) => [{ kind: "numbers", scale: params, read: (value) => value }],
 });

@@ -11,7 +11,7 @@ type SpotsType<Written, Params> = QuestionType<Written, Params, z.output<typeof 
 
 /** A type that gives each option a spot on an area. */
 export const defineSpotsType = <Written, Params>(
-  settings: Pick<SpotsType<Written, Params>, "description" | "params" | "resolve">,
+  settings: Pick<SpotsType<Written, Params>, "description" | "params" | "resolve" | "summary">,
 ): SpotsType<Written, Params> => ({
   ...settings,
   value: spots,

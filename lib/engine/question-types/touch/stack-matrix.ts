@@ -26,4 +26,5 @@ export const stackMatrix = defineQuestionType({
       option: option.code,
       read: (value) => own(value, option.code) ?? null,
     })),
+  summary: ({ options, columns }) => [{ kind: "grid", options, columns, chosen: (value) => value }],
 });

@@ -4,6 +4,7 @@ import { roundTo, sum } from "../../numbers";
 import { sameJson } from "../../records";
 import { code, wording } from "../../schema/fields.schema";
 import type { DefinitionProblem, OptionView } from "../question-type.types";
+import type { Measure } from "../summary.types";
 import { CHOSEN_LABELS, defineQuestionType, keepOffered } from "../toolkit";
 import { designSets, fewestSets } from "./best-worst-design";
 import { keepDesigned, SET_FIELD, setCount, setsLeft } from "./sets";
@@ -51,6 +52,14 @@ function scoreOf(sets: readonly BestWorstSet[], option: string): number | null {
     .map(({ best, worst }) => Number(best === option) - Number(worst === option));
   return points.length > 0 ? roundTo(sum(points) / points.length, 4) : null;
 }
+
+const timesChosen = (end: "best" | "worst", label: string): Measure<BestWorstSet[]> => ({
+  code: end,
+  label: `${label}, when shown`,
+  isShare: true,
+  read: (sets, option) =>
+    sets.filter(({ shown }) => shown.includes(option)).map((set) => Number(set[end] === option)),
+});
 
 export const bestWorst = defineQuestionType({
   description: "MaxDiff: the most and the least of a few options, set after set.",
@@ -162,4 +171,16 @@ export const bestWorst = defineQuestionType({
         ]),
       ),
   }),
+  summary: ({ options, params }) => [
+    {
+      kind: "measures",
+      options: options.filter(isComparable),
+      best: "highest",
+      measures: [
+        { code: "score", label: "Best minus worst, from −1 to 1", read: scoreOf },
+        timesChosen("best", params.bestLabel ?? "Most"),
+        timesChosen("worst", params.worstLabel ?? "Least"),
+      ],
+    },
+  ],
 });

@@ -2,6 +2,7 @@ import { z } from "zod";
 import { code, fileRef, name, text } from "../../schema/fields.schema";
 import { labelledSchema } from "../../schema/option.schema";
 import type { ExportField } from "../question-type.types";
+import type { Summary } from "../summary.types";
 import { CHOSEN_LABELS, defineQuestionType, isOffered, YES_NO_LABELS } from "../toolkit";
 import { hasLevels, type Card } from "./conjoint-cards";
 import { conjointProblems } from "./conjoint-definition";
@@ -20,6 +21,11 @@ const levelSchema = labelledSchema.extend({
 const attributeSchema = labelledSchema.extend({
   levels: z.array(levelSchema).min(2).max(30).describe("The values that a card may have."),
 });
+
+const choicesSchema = z.array(
+  z.object({ cards: z.array(z.record(z.string(), code)), chosen: z.int().min(NO_CARD) }),
+);
+type Choices = z.output<typeof choicesSchema>;
 
 export const conjoint = defineQuestionType({
   description: "Choice-based conjoint: one of a few product cards, set after set.",
@@ -53,9 +59,7 @@ export const conjoint = defineQuestionType({
     noneLabel: typeof none === "boolean" ? undefined : resolver.text(none),
     design: new Array<Card[]>(),
   }),
-  value: z.array(
-    z.object({ cards: z.array(z.record(z.string(), code)), chosen: z.int().min(NO_CARD) }),
-  ),
+  value: choicesSchema,
   kind: "list",
 
   checkDefinition: ({ params }) => conjointProblems(params),
@@ -125,4 +129,27 @@ export const conjoint = defineQuestionType({
         ];
       }),
   }),
+  summary: ({ params: { attributes, none, noneLabel = "None of these" } }) => {
+    const wins = attributes.map(({ code, label, levels }): Summary<Choices> => ({
+      kind: "measures",
+      code,
+      title: label,
+      options: levels,
+      codes: () => levels.map((level) => level.code),
+      measures: [
+        {
+          code: "wins",
+          label: "Share of wins when shown",
+          isShare: true,
+          read: (sets, level) =>
+            sets.flatMap(({ cards, chosen }) =>
+              cards.flatMap((card, at) => (card[code] === level ? Number(chosen === at + 1) : [])),
+            ),
+        },
+      ],
+    }));
+    const read = (sets: Choices) => sets.map(({ chosen }) => Number(chosen === NO_CARD));
+    const noCard = { code: "none", label: noneLabel, isShare: true, read };
+    return none ? [...wins, { kind: "measures", measures: [noCard] }] : wins;
+  },
 });
