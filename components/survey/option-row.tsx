@@ -17,6 +17,10 @@ export interface OptionProps {
   readonly onChoose: (code: string) => void;
 }
 
+/** Rows are lower where a list of that many would not be in view otherwise. */
+export const areRowsCompact = (count: number, height: number) =>
+  count * (target.option + space.sm) - space.sm > height;
+
 /** Its props are plain values, so that a tap redraws the one or two rows that it changes. */
 export const OptionRow = memo(function OptionRow(props: OptionProps & { compact?: boolean }) {
   const { code, label, imageRef, chosen, multiple, compact, onChoose } = props;

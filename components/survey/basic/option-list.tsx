@@ -5,7 +5,7 @@ import { space, target } from "@/constants/tokens";
 import { useRoom } from "@/contexts/survey-context";
 import { own, type OptionView, type QuestionView } from "@/lib/engine";
 
-import { OptionRow } from "../option-row";
+import { areRowsCompact, OptionRow } from "../option-row";
 import { balancedPerRow, EvenRows } from "./even-rows";
 import { GroupHeading } from "./group-heading";
 import { OptionTile } from "./option-tile";
@@ -58,7 +58,7 @@ export function OptionList(props: ChoicesProps & { readonly options: readonly Op
   const { question, options, chosen, onChoose, onOther } = props;
   const { display, optionColumns } = question.params;
   const room = useRoom();
-  const compact = question.options.length * (target.option + space.sm) - space.sm > room.height;
+  const compact = areRowsCompact(question.options.length, room.height);
   const width = room.width / useWindowDimensions().fontScale;
   const multiple = question.type === "multi";
 
