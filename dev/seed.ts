@@ -6,24 +6,34 @@ import { messageOf } from "@/host/host-error";
 import { locationOf } from "@/host/lists/read-list";
 import { publishProject } from "@/host/publish/publish-project";
 import { readProject } from "@/host/questionnaire/check-file";
+import { assignmentsBeside, sampleFile } from "@/host/samples-folder";
 import { addUser } from "@/host/users/user-accounts";
 import { fileListsOf } from "@/lib/engine/lists/file-lists";
 import { memoize } from "@/lib/engine/memoize";
 
 import { EMULATOR_PROJECT_ID } from "./emulator-settings";
+import { handOutAssignments } from "./hand-out-assignments";
 import { DEMO_LOGIN, INTERVIEWER_LOGIN } from "./test-logins";
 
 const emulatorHost = () => connectHost({ projectId: EMULATOR_PROJECT_ID });
 
+/** The two test logins share the assignments that lie beside a questionnaire. */
+async function shareAssignments(projectId: string, questionnaire: string) {
+  const file = assignmentsBeside(questionnaire);
+  const userNames = [INTERVIEWER_LOGIN.userName, DEMO_LOGIN.userName];
+  if (file) await handOutAssignments(emulatorHost(), { projectId, file }, userNames);
+}
+
 export async function seedEmulators(): Promise<void> {
-  await setUpDemo(emulatorHost(), { password: DEMO_LOGIN.password });
+  const samples = await setUpDemo(emulatorHost(), { password: DEMO_LOGIN.password });
   await addUser(emulatorHost(), INTERVIEWER_LOGIN);
+  for (const { projectId } of samples) await shareAssignments(projectId, sampleFile(projectId));
 }
 
 /** A host's own questionnaire, moved to the test company so that the test logins see it. */
 export const readOwnQuestionnaire = (file: string) => readProject(file, INTERVIEWER_LOGIN);
 
-/** Publishes the file now, and again whenever it or one of its lists is saved. */
+/** Publishes the file now, and again whenever it or one of its sheets is saved. */
 export async function keepPublished(file: string): Promise<void> {
   const watch = memoize((saved: string) => watchFile(saved, { interval: 500 }, publishAgain));
 
@@ -31,7 +41,14 @@ export async function keepPublished(file: string): Promise<void> {
     const sound = await readOwnQuestionnaire(file);
     watch(file);
     for (const [, list] of fileListsOf(sound.project)) watch(locationOf(list, sound.folder));
-    return publishProject(emulatorHost(), { ...sound, confirm: async () => true });
+    const published = await publishProject(emulatorHost(), { ...sound, confirm: async () => true });
+    if (!sound.project.assignments) return published;
+
+    const sheet = assignmentsBeside(file);
+    if (sheet) watch(sheet);
+    else console.log("To try assignments, put assignments.csv or .xlsx beside the questionnaire.");
+    await shareAssignments(published.projectId, file);
+    return published;
   }
 
   function publishAgain() {

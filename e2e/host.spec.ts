@@ -23,9 +23,6 @@ const CONCEPTS = {
 
 /** Each of these two answers an interview, and returns the cells that its export must hold. */
 async function checkAStore(page, app, { lists }) {
-  await radio(page, "Basketry, Bridge Street").tap();
-  await next(page);
-
   const [listed, ...unlisted] = PRODUCTS;
   await radio(row(page, `${listed.label}: Listed`), "Yes").tap();
   await field(page, `${listed.label}: Price (€)`).fill("1,79");
@@ -81,8 +78,14 @@ async function checkAStore(page, app, { lists }) {
   await next(page);
 
   return {
-    ...{ STORE: 102, SHELF_count: 40, NEWCOMER: 4006381333931 },
-    PHOTOS_1: expect.stringMatching(/^media\/Basketry-Bridge-Street_.+_PHOTOS_1\.jpg$/),
+    ...{ assignment_id: 102, assignment_chain: "Basketry", assignment_region: "north" },
+    ...{
+      assignment_floor_m2: expect.any(Number),
+      start_no_location: "denied",
+      end_no_location: "denied",
+    },
+    ...{ SHELF_count: 40, NEWCOMER: 4006381333931 },
+    PHOTOS_1: expect.stringMatching(/^media\/102_.+_PHOTOS_1\.jpg$/),
     ...{
       AS_PLANNED: 2,
       DIFFERENCES_marks: 1,
@@ -170,12 +173,14 @@ test("every value entered for the store check and the brand tracker comes out of
   const [store, tracker] = await Promise.all(
     ["store-check", "brand-tracker"].map((name) => agency.publishSample(name)),
   );
-  await app.signIn(await agency.hire("anna"));
+  const login = await agency.hire("anna");
+  await agency.assignSample("store-check", store, login);
+  await app.signIn(login);
   await app.updateProjects();
 
   async function interview(project, answer) {
     await app.projectCard(project).tap();
-    await app.button("New interview").tap();
+    await app.startInterview(project, "Basketry, Bridge Street");
     const expected = await answer(page, app, project);
     await app.button("Back to project").tap();
     await app.button("Go back").tap();

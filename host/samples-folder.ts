@@ -14,3 +14,9 @@ export function sampleFile(name: string): string {
   const workbook = path.join(SAMPLES, name, "questionnaire.xlsx");
   return existsSync(workbook) ? workbook : path.join(SAMPLES, name, "questionnaire.json");
 }
+
+/** The sheet of assignments that lies beside a questionnaire, if there is one. */
+export const assignmentsBeside = (questionnaire: string) =>
+  ["assignments.xlsx", "assignments.csv"]
+    .map((name) => path.join(path.dirname(questionnaire), name))
+    .find(existsSync);

@@ -4,8 +4,10 @@ import path from "node:path";
 
 import { valuesOf } from "@/e2e/support/agency";
 import { countsTowardQuota } from "@/lib/engine";
+import { visitEvent } from "@/lib/protocol/assignment-state";
 import { interviewDocumentSchema } from "@/lib/protocol/interview-document";
 import { paths } from "@/lib/protocol/paths";
+import { visitDocumentSchema } from "@/lib/protocol/visit-document";
 
 import { CELLS, photosOf } from "./fieldwork";
 import { bytesOnServer } from "./simulated-tablet";
@@ -51,6 +53,25 @@ export async function auditDeviceList({ account }, projectId, planned) {
   assertSame(sortedIds(await account.interviews.listSent(projectId, Infinity)), sortedIds(planned));
   const { unsent, damaged, sent } = account.interviews.overview.get();
   assertSame([unsent, damaged, sent[projectId].count], [[], [], planned.length]);
+}
+
+/** Each visit is on the server once and unchanged, and once in the device's history. */
+export async function auditVisits({ db }, { account }, visits) {
+  const [{ projectId, assignmentId }] = visits;
+  const facts = (note, outcome, appointmentAt) => [note, outcome, appointmentAt ?? 0].join();
+  const expected = visits.map((it) => facts(it.note, it.outcome.code, it.appointmentAt?.getTime()));
+
+  const sent = db.collection(paths.visits(projectId)).where("assignmentId", "==", assignmentId);
+  const remote = (await sent.get()).docs.map((doc) =>
+    visitEvent(visitDocumentSchema.parse(doc.data())),
+  );
+  await account.assignments.load(projectId);
+  const [{ events: local }] = account.visits.list(projectId).get().rows;
+  for (const events of [remote, local])
+    assertSame(
+      events.map((it) => facts(it.note, it.outcome, it.appointmentAt)).sort(),
+      expected.sort(),
+    );
 }
 
 export async function auditQuota({ account }, projectId, everyones, slips) {

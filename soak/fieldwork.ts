@@ -2,6 +2,7 @@ import { setTimeout as sleep } from "node:timers/promises";
 
 import { photoBytes, storeInterview } from "@/lib/db/__tests__/interview-fixtures";
 import { countsTowardQuota } from "@/lib/engine";
+import { visitOutcomes } from "@/lib/engine/assignments/visit-outcomes";
 import { createRandom, seedFor } from "@/lib/engine/ordering/random";
 
 const BREAKS = ["drop", "cut_request", "lose_reply", "cut_reply", "login_page"];
@@ -48,6 +49,22 @@ export function planInterviews(seed, deviceName, count, projectId) {
   }));
 }
 
+/** One visit for each interview. Its note names it, since the device chooses its id. */
+export function planVisits(seed, deviceName, planned) {
+  const { pick } = dice(seed, `${deviceName}/visits`);
+  return planned.map(({ id, projectId }) => {
+    const outcome = pick(visitOutcomes(undefined));
+    const appointmentAt = outcome.appointment ? new Date("2099-03-28T14:05Z") : undefined;
+    return { projectId, assignmentId: `${deviceName}/store`, outcome, appointmentAt, note: id };
+  });
+}
+
+async function hasLogged({ assignments, sync }, { projectId, note }) {
+  const { events } = await assignments.load(projectId);
+  const waiting = sync.outbox.state.get().waiting.map(({ document }) => document);
+  return [...events.values(), ...waiting].some((visit) => visit.note === note);
+}
+
 function badNetwork(seed, deviceName, tally) {
   const { below, oneIn, pick } = dice(seed, `${deviceName}/network`);
   return {
@@ -60,13 +77,14 @@ function badNetwork(seed, deviceName, tally) {
   };
 }
 
-/** Interviews and sends in turns, launch after launch, until all is sent. Returns what it saw. */
+/** Works and sends in turns, launch after launch, until all is sent. Returns what it saw. */
 export async function workUntilSent(tablet, planned, settings) {
-  const { seed, deviceName, deadlineMs, login, hostDoes } = settings;
+  const { seed, deviceName, deadlineMs, login, hostDoes, visits } = settings;
   const { below, oneIn } = dice(seed, `${deviceName}/day`);
   const tally = { faults: 0, kills: 0, hostActions: 0, quotaSlips: [] };
   const { projectId } = planned[0];
   let stored = 0;
+  let logged = 0;
 
   function checkOwnQuota() {
     const expected = planned.slice(0, stored).filter(countsTowardQuota).length;
@@ -83,6 +101,8 @@ export async function workUntilSent(tablet, planned, settings) {
       await storeInterview(account, { ...parts, photos: photosOf({ ...parts, photoSizes }) });
       stored += 1;
     }
+    if (logged < visits.length && (await hasLogged(account, visits[logged]))) logged += 1;
+    for (; logged < stored; logged += 1) await account.visits.log(visits[logged]);
     // Unsent work keeps a deleted project on the device, and with it the count that is checked.
     if (oneIn(2) && account.interviews.overview.get().unsent.length > 0)
       await account.updates.run();
@@ -91,7 +111,11 @@ export async function workUntilSent(tablet, planned, settings) {
     await sending;
     if (account.backend.lapsed.get()) await tablet.signIn(login).catch(() => undefined);
     checkOwnQuota();
-    return stored === planned.length && account.interviews.overview.get().unsent.length === 0;
+    const unsent = [
+      ...account.interviews.overview.get().unsent,
+      ...account.sync.outbox.state.get().waiting,
+    ];
+    return stored === planned.length && unsent.length === 0;
   }
 
   tablet.network.set(badNetwork(seed, deviceName, tally));

@@ -2,13 +2,14 @@ import pMap from "p-map";
 
 import { createAgency } from "@/e2e/support/agency";
 
-import { auditDeviceList, auditInterview, auditQuota, auditServerList } from "./audit";
-import { planInterviews, workUntilSent } from "./fieldwork";
+import { auditDeviceList, auditInterview, auditQuota, auditServerList, auditVisits } from "./audit";
+import { planInterviews, planVisits, workUntilSent } from "./fieldwork";
 import { meddlingHost } from "./meddling-host";
 import { simulatedTablet } from "./simulated-tablet";
 
 const PROJECT = {
   quotaTarget: 5000,
+  assignments: {},
   quotas: [
     { id: "young", when: "AGE < 40", target: 2500 },
     { id: "old", when: "AGE >= 40", target: 2500 },
@@ -31,15 +32,19 @@ export async function soak({ seed, devices, interviews, deadlineMs, log = () => 
     // Otherwise the last launch, on a good network, could fix what the audit is looking for.
     await tablet.account.sync.changeSettings({ autoSend: false });
     const share = Math.ceil((interviews - index) / devices);
-    return {
-      deviceName,
-      login,
-      tablet,
-      planned: planInterviews(seed, deviceName, share, projectId),
-    };
+    const planned = planInterviews(seed, deviceName, share, projectId);
+    return { deviceName, login, tablet, planned, visits: planVisits(seed, deviceName, planned) };
   }
 
   const team = await pMap(Array(devices).keys(), equip, { concurrency: 4 });
+  await agency.assign(
+    project,
+    team.map(({ deviceName: interviewer }) => ({
+      id: `${interviewer}/store`,
+      label: "Store",
+      interviewer,
+    })),
+  );
   const everyones = team.flatMap(({ planned }) => planned);
   const checks = [
     [
@@ -48,20 +53,22 @@ export async function soak({ seed, devices, interviews, deadlineMs, log = () => 
     ],
   ];
 
-  await pMap(team, async ({ deviceName, login, tablet, planned }) => {
+  await pMap(team, async ({ deviceName, login, tablet, planned, visits }) => {
     const seen = await workUntilSent(tablet, planned, {
       seed,
       deviceName,
       deadlineMs,
       login,
       hostDoes,
+      visits,
     });
     log(
-      `${deviceName}: ${planned.length} interviews, ${seen.faults} faults, ${seen.kills} kills, ${seen.hostActions} host actions`,
+      `${deviceName}: ${planned.length} interviews and visits, ${seen.faults} faults, ${seen.kills} kills, ${seen.hostActions} host actions`,
     );
     checks.push(
       ...planned.map((each) => [each.id, () => auditInterview(agency.host, tablet, each)]),
       [`${deviceName} lists each once`, () => auditDeviceList(tablet, projectId, planned)],
+      [`${deviceName} visits`, () => auditVisits(agency.host, tablet, visits)],
       [`${deviceName} quota`, () => auditQuota(tablet, projectId, everyones, seen.quotaSlips)],
     );
   });

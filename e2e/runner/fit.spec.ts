@@ -31,12 +31,14 @@ test("every page of every sample fits phones and tablets, either way up @layout"
 }) => {
   test.slow();
   const projects = await Promise.all(NAMES.map((name) => publishWholeSample(agency, name)));
-  await app.signIn(await agency.hire());
+  const login = await agency.hire();
+  await Promise.all(NAMES.map((name, at) => agency.assignSample(name, projects[at], login)));
+  await app.signIn(login);
   await app.updateProjects();
 
   for (const project of projects) {
     await app.projectCard(project).tap();
-    await app.button("New interview").tap();
+    await app.startInterview(project);
     const visited = await walkPages(page, async ({ id, questions }, live) => {
       const [only] = questions.length === 1 ? questions : [];
       await expectFits(page, id, only ? mustBeInView(only) : []);

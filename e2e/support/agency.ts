@@ -1,13 +1,18 @@
+import { stringify } from "csv-stringify/sync";
 import { randomBytes } from "node:crypto";
+import { mkdtempSync, rmSync, writeFileSync } from "node:fs";
+import { tmpdir } from "node:os";
 import path from "node:path";
 
 import { EMULATOR_PROJECT_ID } from "@/dev/emulator-settings";
+import { handOutAssignments } from "@/dev/hand-out-assignments";
 import { TEST_PASSWORDS } from "@/dev/test-logins";
 import { aimAtEmulators, ROOT } from "@/dev/tools/environment";
+import { planAssignments, saveAssignments } from "@/host/assignments/plan-assignments";
 import { connectHost } from "@/host/connection";
 import { publishProject } from "@/host/publish/publish-project";
 import { readQuestionnaire } from "@/host/questionnaire/read-questionnaire";
-import { sampleFile } from "@/host/samples-folder";
+import { assignmentsBeside, sampleFile } from "@/host/samples-folder";
 import { addUser } from "@/host/users/user-accounts";
 
 export const SAMPLES = path.join(ROOT, "samples");
@@ -44,6 +49,19 @@ export async function createAgency() {
       const folder = path.join(SAMPLES, name);
       const { definition: sample } = await readQuestionnaire(sampleFile(name));
       return publish({ ...sample, ...changes }, folder);
+    },
+    /** Loads a sheet of assignments with these rows. */
+    async assign(project, rows) {
+      const file = path.join(mkdtempSync(path.join(tmpdir(), "fieldlark-sheet-")), "list.csv");
+      const columns = [...new Set(rows.flatMap(Object.keys))];
+      writeFileSync(file, stringify(rows, { header: true, columns }));
+      await saveAssignments(host, await planAssignments(host, { projectId: project.id, file }));
+      rmSync(path.dirname(file), { recursive: true });
+    },
+    /** Gives one user all assignments of a sample, if it has any. */
+    async assignSample(name, project, { userName }) {
+      const file = assignmentsBeside(sampleFile(name));
+      if (file) await handOutAssignments(host, { projectId: project.id, file }, [userName]);
     },
     async hire(userName = "interviewer") {
       const login = { ...owner, userName, password: TEST_PASSWORDS.first };

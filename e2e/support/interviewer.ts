@@ -60,6 +60,13 @@ export async function openApp(page: Page) {
     submitLogin,
     signIn,
     updateProjects,
+    /** From the project's detail screen into an interview, on an assignment if it needs one. */
+    async startInterview(project, assignment = "") {
+      if (!project.assignments?.only) return button("New interview").tap();
+      await button("Assignments").tap();
+      await page.getByTestId("assignment-card").filter({ hasText: assignment }).first().tap();
+      await button("Start interview").tap();
+    },
     question: (id) => page.getByTestId(`question-${id}`),
     /** From a fresh install to the project's detail screen. */
     async arriveAt(project, login) {

@@ -12,6 +12,7 @@ afterAll(() => db.terminate());
 test("demo fills an empty Firebase project, and projects shows what a console edit broke", async () => {
   expect((await tool(["projects"])).out).toContain("No projects");
   expect((await tool(["demo"], TEST_PASSWORDS.first)).exitCode).toBe(0);
+  expect((await tool(["status", "store-check"])).out).toMatch(/Failed\n +demo +24 +0 +0 +0/);
   await db.doc("projects/store-check").update({ fieldEnd: "next spring" });
 
   const { out } = await tool(["projects"]);

@@ -59,13 +59,14 @@ async function openOwnerCheck(host: Host, project: Project, { table }: Assignmen
   };
 }
 
-/** Excel drops leading zeros, which would withdraw 007 and add 7 without its history. */
-function reportLostZeros({ table, entries }: AssignmentSheet, stored: Stored, gone: string[]) {
-  const padded = new Map(gone.map((id) => [id.replace(/^0+(?=\d+$)/, ""), id]));
+const withoutZeros = (id: string) => id.replace(/^0*(\d+)([.,]0+)?$/, "$1");
+
+/** A spreadsheet turns 007 into 7 or 7.0, which would withdraw it and add it without its history. */
+function reportRewrittenIds({ table, entries }: AssignmentSheet, stored: Stored, gone: string[]) {
+  const goneIds = new Map(gone.map((id) => [withoutZeros(id), id]));
   for (const { row, details } of entries) {
-    const earlier = !stored.has(details.id) && padded.get(details.id);
-    if (earlier)
-      table.report(row, "id", `was "${earlier}" and has lost its zeros; format the column as text`);
+    const earlier = !stored.has(details.id) && goneIds.get(withoutZeros(details.id));
+    if (earlier) table.report(row, "id", `was written "${earlier}"; format the column as text`);
   }
 }
 
@@ -79,11 +80,14 @@ function differingColumns(before: StoredAssignment, { details }: Entry): string[
   ];
 }
 
-/** Compares a sheet with the server. It throws a list of every problem, and writes nothing. */
-export async function planAssignments(
-  host: Host,
-  { projectId, file, sheet: sheetName }: { projectId: string; file: string; sheet?: string },
-): Promise<AssignmentPlan> {
+interface SheetRequest {
+  readonly projectId: string;
+  readonly file: string;
+  readonly sheet?: string;
+}
+
+/** Reads a sheet with the fields that the published project declares. */
+export async function readSheetFor(host: Host, { projectId, file, sheet }: SheetRequest) {
   const checked = checkDocument(await requirePublishedDocument(host, projectId));
   if (!checked.ok)
     throw new HostError(`Devices refuse "${projectId}": ${checked.problems[0]?.message}`);
@@ -92,8 +96,15 @@ export async function planAssignments(
     throw new HostError(
       `Add "assignments": {} to the questionnaire "${projectId}", and publish it.`,
     );
+  return { project, sheet: await readAssignmentSheet(file, project.assignments, sheet) };
+}
 
-  const sheet = await readAssignmentSheet(file, project.assignments, sheetName);
+/** Compares a sheet with the server. It throws a list of every problem, and writes nothing. */
+export async function planSheet(
+  host: Host,
+  { project, sheet }: { readonly project: Project; readonly sheet: AssignmentSheet },
+): Promise<AssignmentPlan> {
+  const projectId = project.id;
   const ownerOf = await openOwnerCheck(host, project, sheet);
   const state = await host.db.doc(paths.assignmentRevision(projectId)).get();
   const inOrder = await storedAssignments(host, projectId);
@@ -122,7 +133,7 @@ export async function planAssignments(
   const wanted = sheet.entries.filter(({ details }) => !stored.get(details.id)?.erased);
   const changes = wanted.flatMap(changeOf);
   const gone = inOrder.filter(({ id, interviewerId }) => interviewerId && !ids.has(id));
-  reportLostZeros(
+  reportRewrittenIds(
     sheet,
     stored,
     gone.map(({ id }) => id),
@@ -141,6 +152,9 @@ export async function planAssignments(
     ignoredColumns: sheet.ignoredColumns,
   };
 }
+
+export const planAssignments = async (host: Host, request: SheetRequest) =>
+  planSheet(host, await readSheetFor(host, request));
 
 /** If it is cut off, loading the sheet again writes the rest. */
 export async function saveAssignments({ db }: Host, plan: AssignmentPlan, report?: ReportProgress) {

@@ -46,13 +46,14 @@ export function createNoticeService({ scope, interviews, stopSending }: Dependen
   async function newRejection({ decision: _, ...notice }: HostNotice): Promise<Rejection> {
     const known = current.get().find(({ interviewId }) => interviewId === notice.interviewId);
     if (known) return { ...known, ...notice };
-    const label = (await interviews.get(notice.interviewId))?.content.label ?? null;
+    const interview = await interviews.get(notice.interviewId);
+    const label = interview?.content.label ?? null;
     if (label !== null) {
       const memory = await memories.read(notice.projectId);
       const labels = memory.labels.filter((used) => used !== label);
       await memories.save(notice.projectId, { ...memory, labels });
     }
-    return { ...notice, label };
+    return { ...notice, label: label ?? interview?.assignment?.label ?? null };
   }
 
   async function apply({ notices, until: reached }: NoticePage) {

@@ -33,6 +33,8 @@ const SERVER_ONLY = [
   "projects/survey/closures/owner",
   "loginFailures/owner",
   "projects/survey/notes/published",
+  "projects/survey/assignments/S17",
+  "projects/survey/revisions/assignments",
   "projects/survey/recounts/i1",
   "projects/survey/reviews/i1",
   "projects/survey/erasures/erased",

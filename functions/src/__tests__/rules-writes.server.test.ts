@@ -10,6 +10,7 @@ import {
 
 import { deletionDocumentSchema } from "@/lib/protocol/deletion-document";
 import { interviewDocumentSchema, mediaDocumentSchema } from "@/lib/protocol/interview-document";
+import { visitDocumentSchema } from "@/lib/protocol/visit-document";
 
 import { LATER_FIELDS } from "./later-fields";
 import { ACCOUNTS, createRulesWorld, interviewBy, isAllowed, mediaBy } from "./rules-world";
@@ -121,37 +122,58 @@ test.each([
   expect(await work()).toEqual([false, false, false]);
 });
 
-describe("the trace of a deleted interview", () => {
-  const traceBy = (interviewerId, id, changes = {}) => ({
-    ...{ formatVersion: 1, id, projectId: "survey", projectVersion: 1, interviewerId },
-    ...{ deviceId: "tablet", startedAt: new Date(1), deletedAt: new Date(2), outcome: null },
-    ...{ currentPageId: "p1", answerCount: 3, durationMs: 900 },
+describe.each([
+  {
+    collection: "deletions",
+    schema: deletionDocumentSchema,
+    fields: {
+      ...{ projectVersion: 1, startedAt: new Date(1), deletedAt: new Date(2), outcome: null },
+      ...{ currentPageId: "p1", answerCount: 3, durationMs: 900 },
+    },
+    wrong: [{ answers: [] }, { label: "Mrs Lee" }, { outcome: "gone" }, { answerCount: "3" }],
+  },
+  {
+    collection: "visits",
+    schema: visitDocumentSchema,
+    fields: {
+      ...{ assignmentId: "S17", visitedAt: new Date(1), utcOffsetMin: 60, outcome: "appointment" },
+      ...{ final: false, appointmentAt: new Date(2), note: null },
+    },
+    wrong: [
+      { state: "done" },
+      { assignmentId: 17 },
+      { appointmentAt: "tomorrow" },
+      { final: null },
+      { note: 5 },
+      { receivedAt: new Date(3) },
+    ],
+  },
+])("a document in $collection", ({ collection, schema, fields, wrong }) => {
+  const sentBy = (interviewerId, id, changes = {}) => ({
+    ...{ formatVersion: 1, id, projectId: "survey", interviewerId, deviceId: "tablet", ...fields },
     ...{ sentAt: new Date(), receivedAt: serverTimestamp(), ...changes },
   });
-  const place = (name, id) => doc(world.as[name], "projects/survey/deletions", id);
-  const writes = (name, trace) => isAllowed(setDoc(place(name, trace.id), trace));
+  const place = (name, id) => doc(world.as[name], "projects/survey", collection, id);
+  const writes = (name, sent) => isAllowed(setDoc(place(name, sent.id), sent));
 
   test("is written by its owner alone, may be repeated, and is then final and unreadable", async () => {
-    const trace = traceBy("owner", "gone");
-    expect(Object.keys(trace).sort()).toEqual(Object.keys(deletionDocumentSchema.shape).sort());
-    expect(await writes("colleague", trace)).toBe(false);
+    const sent = sentBy("owner", "one");
+    expect(Object.keys(sent).sort()).toEqual(Object.keys(schema.shape).sort());
+    expect(await writes("colleague", sent)).toBe(false);
     for (const name of ["otherCompany", "disabled", "signedOut", "demo"]) {
-      expect([name, await writes(name, traceBy(name, "gone"))]).toEqual([name, false]);
+      expect([name, await writes(name, sentBy(name, "one"))]).toEqual([name, false]);
     }
-    expect(await writes("owner", trace)).toBe(true);
-    expect(await writes("owner", traceBy("owner", "gone"))).toBe(true);
-    expect(await writes("owner", { ...trace, answerCount: 0 })).toBe(false);
-    expect(await writes("colleague", traceBy("colleague", "gone"))).toBe(false);
-    expect(await isAllowed(getDoc(place("owner", "gone")))).toBe(false);
-    expect(await isAllowed(deleteDoc(place("owner", "gone")))).toBe(false);
+    expect(await writes("owner", sent)).toBe(true);
+    expect(await writes("owner", sentBy("owner", "one"))).toBe(true);
+    expect(await writes("owner", { ...sent, outcome: "complete" })).toBe(false);
+    expect(await writes("colleague", sentBy("colleague", "one"))).toBe(false);
+    expect(await isAllowed(getDoc(place("owner", "one")))).toBe(false);
+    expect(await isAllowed(deleteDoc(place("owner", "one")))).toBe(false);
   });
 
-  test.each([{ answers: [] }, { label: "Mrs Lee" }, { outcome: "gone" }, { answerCount: "3" }])(
-    "is refused with %j",
-    async (change) => {
-      expect(await writes("owner", traceBy("owner", "odd", change))).toBe(false);
-    },
-  );
+  test.each(wrong)("is refused with %j", async (change) => {
+    expect(await writes("owner", sentBy("owner", "odd", change))).toBe(false);
+  });
 });
 
 describe("the demonstration account", () => {
