@@ -15,7 +15,12 @@ const timestamp = z
 
 const texts = z.array(z.string()).readonly();
 const roundPath = z.union([z.string(), texts]);
-const storedOrder = z.union([texts, z.object({ steps: z.string(), seed: z.int().optional() })]);
+const packedOrder = z.object({
+  steps: z.string(),
+  seed: z.int().optional(),
+  language: z.string().optional(),
+});
+const storedOrder = z.union([texts, packedOrder]);
 const plainValue = z.union([z.string(), z.number(), z.boolean()]);
 
 const answerEntrySchema = z.object({

@@ -82,7 +82,7 @@ export function ask(
     if (hasNothingLeft(options, all) || hasNoRows(context, question.optionsFrom, options))
       return null;
     options = orderOptions(context, options, question);
-    order = storedOptionOrder(state, options, all, question);
+    order = storedOptionOrder(context, options, all, question);
   }
 
   let columns: readonly Item[] = NONE;
@@ -99,7 +99,7 @@ export function ask(
     if (hasNothingLeft(columns, all) || hasNoRows(context, question.columnsFrom, columns))
       return null;
     columns = orderColumns(context, columns, question);
-    columnOrder = storedColumnOrder(state, columns, all, question);
+    columnOrder = storedColumnOrder(context, columns, all, question);
   }
 
   const asked = {

@@ -2,9 +2,10 @@ import { rotates, type Orderable } from "../ordering/arrange";
 import { seedFor } from "../ordering/random";
 import { storeOrder, type StoredOrder } from "../ordering/stored-order";
 import type { Candidate } from "../questionnaire/candidates";
+import { keyOf } from "../round-path";
 import type { Rotation } from "../schema/fields.schema";
 import type { Question } from "../schema/question.schema";
-import type { InterviewState } from "./state.types";
+import type { Context, InterviewState } from "./state.types";
 
 type Items = readonly Orderable[];
 
@@ -18,7 +19,7 @@ const isAsWritten = (shown: Items, all: Items) =>
 
 /** Undefined if the list was neither rotated nor filtered. `name` is that of its rotation's seed. */
 function orderToStore(
-  state: InterviewState,
+  { state, round }: Context,
   shown: Items,
   all: readonly Candidate[],
   rotation: Rotation | undefined,
@@ -26,24 +27,27 @@ function orderToStore(
 ): StoredOrder | undefined {
   const isImplied = !rotates(rotation) && isAsWritten(shown, all) && !hasAssignedRows(state, all);
   if (all.length === 0 || isImplied) return undefined;
-  return storeOrder(shown, all, rotation === "random" ? seedFor(state.seed, name) : undefined);
+  if (rotation === "random") return storeOrder(shown, all, { seed: seedFor(state.seed, name) });
+  if (rotation !== "alphabetical") return storeOrder(shown, all);
+  const language = state.sortedIn.get(keyOf(name, round?.path)) ?? state.language.code;
+  return storeOrder(shown, all, { language });
 }
 
 export function storedOptionOrder(
-  state: InterviewState,
+  context: Context,
   shown: Items,
   all: readonly Candidate[],
   { id, rotate, orderLike }: Question,
 ): StoredOrder | undefined {
-  const model = orderLike && state.questionnaire.questions.get(orderLike);
+  const model = orderLike && context.state.questionnaire.questions.get(orderLike);
   return model
-    ? storedOptionOrder(state, shown, all, model.question)
-    : orderToStore(state, shown, all, rotate, id);
+    ? storedOptionOrder(context, shown, all, model.question)
+    : orderToStore(context, shown, all, rotate, id);
 }
 
 export const storedColumnOrder = (
-  state: InterviewState,
+  context: Context,
   shown: Items,
   all: readonly Candidate[],
   question: Question,
-) => orderToStore(state, shown, all, question.rotateColumns, `columns:${question.id}`);
+) => orderToStore(context, shown, all, question.rotateColumns, `columns:${question.id}`);

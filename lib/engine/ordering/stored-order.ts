@@ -1,5 +1,6 @@
 import { decode, encode } from "vlq";
-import { shuffle, type Orderable } from "./arrange";
+import type { Orderable } from "./arrange";
+import { inBaseOrder, type BaseOrder, type ListedItem } from "./base-order";
 
 /** A longer list is packed. Up to here the codes stay readable in the database. */
 const MOST_LISTED = 50;
@@ -8,43 +9,40 @@ const MOST_LISTED = 50;
 const REPEAT = 0;
 
 /** docs/stored-interview.md describes this form. */
-interface PackedOrder {
+interface PackedOrder extends BaseOrder {
   /** In Base64 VLQ, the step from each shown item's place in the whole list to the next one's. */
   readonly steps: string;
-  /** The places are counted in the whole list shuffled with this seed. */
-  readonly seed?: number;
 }
 
 /** Which items of a list were shown, and in which order. */
 export type StoredOrder = readonly string[] | PackedOrder;
 
-interface Places {
-  readonly seed: number | undefined;
+interface Places extends BaseOrder {
   readonly codes: readonly string[];
   readonly byCode: ReadonlyMap<string, number>;
 }
 
-/** Each round of a loop shows the same list with the same seed, so the last result is kept. */
-const lastPlaces = new WeakMap<readonly Orderable[], Places>();
+/** Each round of a loop shows the same list in the same base order, so the last result is kept. */
+const lastPlaces = new WeakMap<readonly ListedItem[], Places>();
 
-function placesIn(all: readonly Orderable[], seed: number | undefined): Places {
+function placesIn(all: readonly ListedItem[], { seed, language }: BaseOrder): Places {
   let places = lastPlaces.get(all);
-  if (!places || places.seed !== seed) {
-    const codes = (seed === undefined ? all : shuffle(all, seed)).map((item) => item.code);
-    places = { seed, codes, byCode: new Map(codes.map((code, place) => [code, place])) };
+  if (!places || places.seed !== seed || places.language !== language) {
+    const codes = inBaseOrder(all, { seed, language });
+    places = { seed, language, codes, byCode: new Map(codes.map((code, place) => [code, place])) };
     lastPlaces.set(all, places);
   }
   return places;
 }
 
-/** The result is exact with any seed. With the seed that shuffled `shown`, it is also short. */
+/** The result is exact with any base order. The closer that is to `shown`, the shorter it is. */
 export function storeOrder(
   shown: readonly Orderable[],
-  all: readonly Orderable[],
-  seed?: number,
+  all: readonly ListedItem[],
+  base: BaseOrder = {},
 ): StoredOrder {
   if (shown.length <= MOST_LISTED) return shown.map((item) => item.code);
-  const { byCode } = placesIn(all, seed);
+  const { byCode } = placesIn(all, base);
   const runs: { step: number; repeats: number }[] = [];
   let last = -1;
   for (const { code } of shown) {
@@ -60,13 +58,13 @@ export function storeOrder(
       repeats > 2 ? [step, REPEAT, repeats] : Array<number>(repeats + 1).fill(step),
     ),
   );
-  return seed === undefined ? { steps } : { steps, seed };
+  return { steps, ...base };
 }
 
 /** The codes as they were shown. Throws if a packed order is not of this list. */
-export function shownCodes(order: StoredOrder, all: readonly Orderable[]): readonly string[] {
+export function shownCodes(order: StoredOrder, all: readonly ListedItem[]): readonly string[] {
   if (!("steps" in order)) return order;
-  const { codes } = placesIn(all, order.seed);
+  const { codes } = placesIn(all, order);
   const numbers = decode(order.steps).values();
   const shown: string[] = [];
   let [place, step] = [-1, 0];
