@@ -76,7 +76,7 @@ test("an interviewer works through their list offline, and the host sees it @ass
   await app.button("Log a visit").tap();
   await radio(page, "Appointment").tap();
   await app.button("Save visit").tap();
-  await expect(page.getByText("Choose a day and a time that lie ahead.")).toBeVisible();
+  await expect(page.getByText("Choose a day and a time in the future.")).toBeVisible();
   for (const [choose, label, value] of [
     [/date/, "Day", "2099-01-02"],
     [/time/, "Time", "09:30"],

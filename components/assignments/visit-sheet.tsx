@@ -6,11 +6,13 @@ import { StyleSheet, View } from "react-native";
 import { PickerField } from "@/components/survey/basic/picker-field";
 import { OptionRow } from "@/components/survey/option-row";
 import { Button, Notice, Sheet, showToast, TextField } from "@/components/ui";
+import { FieldError } from "@/components/ui/field-error";
 import { space } from "@/constants/tokens";
 import { formatDay } from "@/constants/wording/formats";
 import { visitsWording as wording } from "@/constants/wording/visits";
 import { useServices } from "@/contexts/services-context";
 import { useAttempt } from "@/hooks/use-attempt";
+import { useLayout } from "@/hooks/use-layout";
 import { createPhrases, LIMITS } from "@/lib/engine";
 import type { VisitOutcome } from "@/lib/engine/schema/assignments.schema";
 import { appLocale } from "@/utils/app-language";
@@ -33,6 +35,7 @@ const EMPTY: Draft = { code: null, day: null, time: null, note: "" };
 export function VisitSheet({ visible, outcomes, now, onClose, ...place }: VisitSheetProps) {
   const services = useServices();
   const attempt = useAttempt();
+  const { isShort } = useLayout();
   const [phrases] = useState(() => createPhrases({}, appLocale.get().language));
   const [draft, setDraft] = useState(EMPTY);
   const [step, setStep] = useState<"editing" | "refused" | "saved">("editing");
@@ -68,16 +71,13 @@ export function VisitSheet({ visible, outcomes, now, onClose, ...place }: VisitS
     <Sheet
       visible={visible}
       title={wording.log}
-      subtitle={wording.question}
+      subtitle={isShort ? undefined : wording.question}
       onClose={onClose}
       onHidden={onHidden}
       footer={
         <>
           {step === "refused" && (
-            <Notice
-              tone="danger"
-              message={outcome ? wording.appointmentNeeded : wording.outcomeNeeded}
-            />
+            <FieldError message={outcome ? wording.appointmentNeeded : wording.outcomeNeeded} />
           )}
           {attempt.failed && <Notice tone="danger" message={wording.notSaved} />}
           <Button label={wording.save} busy={attempt.busy || step === "saved"} onPress={save} />
@@ -86,7 +86,11 @@ export function VisitSheet({ visible, outcomes, now, onClose, ...place }: VisitS
     >
       {/* An appointment hides the other outcomes, so that its day and time are in view. */}
       <View style={styles.choice}>
-        <View role="radiogroup" aria-label={wording.question} style={styles.outcomes}>
+        <View
+          role="radiogroup"
+          aria-label={wording.question}
+          style={[styles.outcomes, isShort && styles.abreast]}
+        >
           {(outcome && isAppointment ? [outcome] : outcomes).map((each) => (
             <OptionRow
               compact
@@ -143,4 +147,5 @@ export function VisitSheet({ visible, outcomes, now, onClose, ...place }: VisitS
 const styles = StyleSheet.create({
   choice: { flexDirection: "row", alignItems: "center", gap: space.sm },
   outcomes: { flex: 1, gap: space.sm },
+  abreast: { flexDirection: "row", flexWrap: "wrap" },
 });

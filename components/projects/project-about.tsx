@@ -3,6 +3,7 @@ import { Divider } from "react-native-paper";
 import { FactRow } from "@/components/shared/fact-row";
 import { Section } from "@/components/shared/section";
 import { Card, Text } from "@/components/ui";
+import { assignmentsWording } from "@/constants/wording/assignments";
 import { evidenceWording } from "@/constants/wording/evidence";
 import { formatDay, formatMoment } from "@/constants/wording/formats";
 import { projectWording as wording } from "@/constants/wording/project";
@@ -31,7 +32,7 @@ export function ProjectAbout({ project, status }: ProjectAboutProps) {
           <FactRow
             icon="location-outline"
             label={evidenceWording.location}
-            value={evidenceWording.locationUse}
+            value={(snapshot.assignments ? assignmentsWording : evidenceWording).locationUse}
           />
         )}
         {snapshot?.audioAudit && (

@@ -33,6 +33,13 @@ export const assignmentsWording = defineWording({
     fr: "Recherche de votre position… C’est plus rapide à l’extérieur.",
     ar: "جارٍ تحديد موقعك… يكون ذلك أسرع في الخارج.",
   },
+  locationUse: {
+    en: "Stored where each interview begins and ends. Your assignments also read it to show distances, and store nothing.",
+    de: "Wird zu Beginn und am Ende jedes Interviews gespeichert. Ihre Aufträge lesen ihn auch, um Entfernungen zu zeigen, speichern ihn aber nicht.",
+    es: "Se guarda al empezar y al terminar cada entrevista. Sus asignaciones también la leen para mostrar distancias, sin guardarla.",
+    fr: "Enregistrée au début et à la fin de chaque entretien. Vos missions la lisent aussi pour afficher les distances, sans l’enregistrer.",
+    ar: "يُحفظ عند بداية كل مقابلة ونهايتها، ويُقرأ أيضًا في مهامك لعرض المسافات دون أن يُحفظ.",
+  },
   locationOff: {
     en: "To order by distance, switch location on and allow Fieldlark to use it.",
     de: "Um nach Entfernung zu sortieren, schalten Sie den Standort ein und erlauben Sie Fieldlark den Zugriff.",

@@ -26,7 +26,7 @@ export const visitsWording = defineWording({
   day: { en: "Day", de: "Tag", es: "Día", fr: "Jour", ar: "اليوم" },
   time: { en: "Time", de: "Uhrzeit", es: "Hora", fr: "Heure", ar: "الوقت" },
   appointmentNeeded: {
-    en: "Choose a day and a time that lie ahead.",
+    en: "Choose a day and a time in the future.",
     de: "Wählen Sie einen Tag und eine Uhrzeit in der Zukunft.",
     es: "Elija un día y una hora futuros.",
     fr: "Choisissez un jour et une heure à venir.",
