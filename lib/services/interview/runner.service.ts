@@ -4,6 +4,7 @@ import { pick } from "es-toolkit/object";
 import type { AccountScope } from "@/lib/db/account-scope";
 import type { InterviewRepository } from "@/lib/db/interview.repository";
 import type { InterviewDraft } from "@/lib/db/interview.types";
+import { createNextSeedRepository } from "@/lib/db/next-seed.repository";
 import type { DownloadedVersion } from "@/lib/db/project.types";
 import type { DeviceCore } from "@/lib/device/device.types";
 import { askIfNeeded } from "@/lib/device/permission";
@@ -47,6 +48,7 @@ export function createRunnerService(dependencies: RunnerDependencies) {
   const { device, scope, interviews, projects, fullCells } = dependencies;
   const { files } = scope;
   const memory = createDeviceMemory(scope, () => interviews.overview.get().unsent);
+  const nextSeeds = createNextSeedRepository(scope);
   void device.microphone.recover();
 
   const versionOf = ({ snapshotId, content }: InterviewDraft) =>
@@ -62,6 +64,13 @@ export function createRunnerService(dependencies: RunnerDependencies) {
     };
   }
 
+  /** Practice has its own seed, so that it shows nothing of the next real interview's draws. */
+  async function seedOf({ id, projectId, practice }: Identity): Promise<number> {
+    const fresh = parseInt(shortHash(id).slice(0, 7), 16);
+    // A full disk is reported by the first save.
+    return practice ? fresh : nextSeeds.reserve(projectId, fresh).catch(() => fresh);
+  }
+
   function interviewStoreOf(
     identity: Identity,
     run: InterviewRun,
@@ -69,6 +78,7 @@ export function createRunnerService(dependencies: RunnerDependencies) {
   ): InterviewStore {
     const { id, projectId, practice, unattended = false } = identity;
     let toRemember = !practice;
+    let holdsNextSeed = !practice && !interviews.summary(id);
     return {
       adopt: (capture) => interviews.addMedia({ ...capture, interviewId: id }),
       open: (media) => openMedia(files, media),
@@ -76,6 +86,10 @@ export function createRunnerService(dependencies: RunnerDependencies) {
       async save(content, media, paused) {
         const draft = { ...identity, content, media };
         await interviews.save((await withEvidence(draft)) ?? draft, { paused });
+        if (holdsNextSeed) {
+          holdsNextSeed = false;
+          await nextSeeds.markUsed(projectId).catch(() => (holdsNextSeed = true));
+        }
         if (content.outcome === null || !toRemember) return;
         toRemember = false;
         // The interview is safe by now, and a balance count that is one short harms nothing.
@@ -161,7 +175,7 @@ export function createRunnerService(dependencies: RunnerDependencies) {
       const inputs = await runInputs(identity);
       const run = startInterview(version.project, {
         ...(unattended ? unattendedInputs(inputs, version.project) : inputs),
-        rotationSeed: parseInt(shortHash(identity.id).slice(0, 7), 16),
+        rotationSeed: await seedOf(identity),
         today: lightFormat(startedAt, "yyyy-MM-dd"),
         interviewer: dependencies.interviewer,
         assignment: assignment && pick(assignment, ["id", "label", "fields"]),

@@ -27,6 +27,27 @@ test("each interview has its own rotation, which a relaunch keeps", async () => 
   expect(order(await tablet.start())).not.toEqual(order(first));
 });
 
+test("starting again without an answer shows the same draw, which practice does not reveal", async () => {
+  const options = Array.from({ length: 20 }, (_, code) => ({ code, label: `Option ${code}` }));
+  const tablet = tabletWith({ pages: onePerPage(yesNo("Q1", { options, rotate: "random" })) });
+  const order = ({ live }) => live.question("Q1").options.map(({ code }) => code);
+  const draw = order(await tablet.start());
+
+  const practice = await tablet.start({ practice: true });
+  await practice.live.pause();
+  expect(order(practice)).not.toEqual(draw);
+
+  const again = await tablet.start();
+  expect(order(again)).toEqual(draw);
+  again.live.answer("Q1", "1");
+  await again.live.saved();
+
+  const nextDraw = order(await tablet.start());
+  expect(nextDraw).not.toEqual(draw);
+  await (await tablet.resume(again.id)).live.pause();
+  expect(order(await tablet.start())).toEqual(nextDraw);
+});
+
 test("a paused interview finishes on its own version after the project has changed and closed", async () => {
   const tablet = tabletWith({ pages: twoPages });
   const { id, live } = await tablet.start();

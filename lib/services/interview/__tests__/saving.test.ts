@@ -87,6 +87,7 @@ test("2,5 is stored as 2.5 after Next, Back and Next, and 1,2,3 is refused by na
 test("keystrokes during a slow write are joined into one more", async () => {
   const tablet = tabletWith({ pages: onePerPage({ id: "T", type: "open", text: "T" }) });
   const { id, live } = await tablet.start();
+  tablet.disk.writes = 0;
   tablet.disk.slow = gate();
   for (const typed of ["F", "Fi", "Fin", "Fine"]) {
     live.answer("T", typed);
