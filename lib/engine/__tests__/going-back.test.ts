@@ -187,6 +187,13 @@ describe("leaving a page without Next", () => {
     [numeric("Q", checks("Q + LATER = PEOPLE")), 1, 1],
     [single("Q", checks("Q != 'a'")), "a", null],
     [open("Q", checks("length(Q) = 4")), "12345", null],
+    [open("Q", { params: { mask: "9999 AA" } }), "1234", null],
+    [open("Q", { params: { mask: "9999 AA" } }), "1234ab", "1234 AB"],
+    [open("Q", { params: { format: "email" } }), "anna@", null],
+    [open("Q", { params: { format: "phone" } }), "0171", null],
+    [open("Q", { params: { maxLength: 4 } }), "12345", null],
+    [open("Q", { params: { minLength: 30 } }), "Too dear", "Too dear"],
+    [question("barcode", "Q", { params: { formats: ["ean13"] } }), "4006381333932", null],
     [question("slidebar", "Q", checks("Q < 50")), 70, null],
   ])("sends nothing that a hard check refuses: %j", (asked, Q, sent) => {
     const pages = [{ id: "p", questions: [numeric("PEOPLE"), asked, numeric("LATER")] }];

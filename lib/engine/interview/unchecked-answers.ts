@@ -10,14 +10,14 @@ import type { LiveQuestion, OpenPage, Slot } from "./state.types";
 /** Next asks for more, or for marks in the passage's new language, but what is there is true. */
 const TRUE_SO_FAR = new Set<PhraseKey>([
   "tooFewChoices",
+  "textTooShort",
   "pinCommentNeeded",
   "notInPassage",
   "setsLeft",
 ]);
 
-/** A text is worth keeping unfinished, but 90 of 100 points would falsify the data. */
+/** Half a phone number, or 90 of 100 points, would falsify the data. */
 function breaksItsType({ asked, value }: LiveQuestion): boolean {
-  if (asked.type.kind === "text") return false;
   const problem = asked.type.check(value, { ...asked, required: false });
   return problem !== null && !TRUE_SO_FAR.has(problem.phrase);
 }
