@@ -8,6 +8,7 @@ import { useLive, type LiveProps } from "./use-live";
 const WORDING = {
   check: { title: "warningTitle", confirm: "warningConfirm" },
   ending: { title: "endingTitle", confirm: "endingConfirm" },
+  audit: { title: "auditWithdrawTitle", confirm: "auditWithdraw" },
   retyped: { title: "retypedTitle", confirm: "retypedKeep" },
 } as const;
 
@@ -29,7 +30,7 @@ export function WarningDialog({ live }: LiveProps) {
       title={phrases(title)}
       confirmLabel={phrases(confirm)}
       cancelLabel={phrases("warningCancel")}
-      destructive={about === "ending"}
+      destructive={about === "ending" || about === "audit"}
       alternative={about === "retyped" ? askAgain : undefined}
       onConfirm={about === "retyped" ? () => live.settleRetyped(true) : live.confirmWarnings}
       onCancel={live.dismissWarnings}

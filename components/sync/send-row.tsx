@@ -3,11 +3,9 @@ import { StyleSheet, View } from "react-native";
 import { kindPills } from "@/components/interviews/interview-facts";
 import { Card, Pill, PillRow, Text } from "@/components/ui";
 import { space, stroke } from "@/constants/tokens";
-import { evidenceWording } from "@/constants/wording/evidence";
 import { formatBytes, formatMoment } from "@/constants/wording/formats";
 import { syncWording as words } from "@/constants/wording/sync";
 import { useTheme } from "@/contexts/theme-context";
-import { isAuditFile } from "@/lib/protocol/evidence";
 import type { FileReport, InterviewReport } from "@/lib/services/sync/send-report";
 
 import { SendPart } from "./send-part";
@@ -20,7 +18,6 @@ function nameOf({ file }: FileReport, all: readonly FileReport[]): string {
   const siblings = all.filter((other) => other.file.questionId === file.questionId);
   const number = siblings.findIndex((other) => other.file === file) + 1;
   const suffix = siblings.length > 1 ? ` ${number}` : "";
-  if (isAuditFile(file)) return `${evidenceWording.audit}${suffix}`;
   return `${words.kind[file.kind]}${suffix} · ${file.questionId}`;
 }
 

@@ -6,7 +6,7 @@ import { sourceOf } from "./answers";
 import { liveQuestions } from "./live-questions";
 import { holds } from "./scope";
 import type { Session } from "./session.types";
-import type { InterviewState } from "./state.types";
+import type { InterviewState, OpenPage } from "./state.types";
 
 export interface AuditStatus {
   /** The consent condition holds, and the respondent has answered a question that it reads. */
@@ -27,6 +27,17 @@ function isAnsweredByRespondent(state: InterviewState, consent: string): boolean
   );
 }
 
+const consents = (state: InterviewState, consent: string) =>
+  holds({ state }, consent) && isAnsweredByRespondent(state, consent);
+
+/** Whether a consent that was given no longer holds on arriving at this page, or at the end. */
+export function losesAuditConsent({ state, hasAuditConsent }: Session, page?: OpenPage): boolean {
+  const consent = hasAuditConsent && state.questionnaire.project.audioAudit?.consent;
+  if (!consent) return false;
+  const isPast = !page || page.part.first > decidingPage(state.questionnaire, consent);
+  return isPast && !consents(state, consent);
+}
+
 /** Null if the project has no audit. */
 export function auditStatus({ state, page }: Session): AuditStatus | null {
   const { project, outline } = state.questionnaire;
@@ -38,7 +49,7 @@ export function auditStatus({ state, page }: Session): AuditStatus | null {
     return part !== undefined && part.first <= here && here <= part.last;
   };
   return {
-    consents: holds({ state }, consent) && isAnsweredByRespondent(state, consent),
+    consents: consents(state, consent),
     pastConsent: here > decidingPage(state.questionnaire, consent),
     drawn: fractionFor(state.seed, "audioAudit") < share,
     coversPage: pages?.some(isHere) ?? true,

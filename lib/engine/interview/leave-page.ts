@@ -1,5 +1,6 @@
 import { NONE } from "../records";
 import type { Quota } from "../schema/project.schema";
+import { losesAuditConsent } from "./audit-status";
 import { ROUTE_BYTES } from "./editing";
 import { countAnsweredPages } from "./given-answers";
 import { repeatedLabel } from "./interview-label";
@@ -65,11 +66,14 @@ function leave(session: Session, page: OpenPage, confirmed: Confirmed): NextResu
   }
   const count = confirmed === "all" ? 0 : pagesLost(state, page, destination, Boolean(closed));
   if (count > 0) warnings.push(phrases("endingDeletes", { count }));
+  const losesAudit = confirmed !== "all" && losesAuditConsent(session, destination.page);
+  if (losesAudit) warnings.push(phrases("auditOffRoute"));
 
   const isFull = Boolean(destination.page ?? page.part.roster) && state.bytes > ROUTE_BYTES;
   if (warnings.length > 0 || (isFull && !closed)) {
     closePagesAbove(state, length);
     if (count > 0) return { status: "warned", warnings, about: "ending" };
+    if (losesAudit) return { status: "warned", warnings, about: "audit" };
     if (warnings.length > 0) return { status: "warned", warnings };
     session.pageError = "interviewFull";
     return { status: "blocked", questionId: null };

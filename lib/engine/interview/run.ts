@@ -77,6 +77,9 @@ export function createRun(session: Session): InterviewRun {
     setPaused: session.clock.setPaused,
 
     auditStatus: () => auditStatus(session),
+    setAuditConsent(given) {
+      session.hasAuditConsent = given;
+    },
     content,
     remember: (memory) => remember(memory, state, content()),
   };

@@ -44,8 +44,11 @@ export type NextResult =
 export interface Warned {
   readonly status: "warned";
   readonly warnings: readonly string[];
-  /** `ending` would delete answered pages. `retyped` is an "other" text that has answers about it. */
-  readonly about?: "ending" | "retyped";
+  /**
+   * `ending` would delete answered pages, and `audit` the audit recording. `retyped` is an "other"
+   * text that has answers about it.
+   */
+  readonly about?: "ending" | "audit" | "retyped";
 }
 
 export interface NextOptions {
@@ -98,6 +101,8 @@ export interface InterviewRun {
 
   /** Null if the project has no `audioAudit`. */
   auditStatus(): AuditStatus | null;
+  /** While the consent stands, Next asks before a changed route ends it. */
+  setAuditConsent(given: boolean): void;
 
   /** What to store after each change. */
   content(): InterviewContent;

@@ -31,6 +31,8 @@ export interface Session {
   advance: boolean;
   /** The page's time has run out, so Next no longer waits for its answers. */
   isTimeUp: boolean;
+  /** An audit may have been recorded, so Next asks before it takes the consent off the route. */
+  hasAuditConsent: boolean;
   note: string | null;
   ending: Ending | null;
   /** Fixed at the end. */

@@ -30,6 +30,7 @@ function createSession(
     editing: null,
     advance: false,
     isTimeUp: false,
+    hasAuditConsent: false,
     note: null,
     ending: null,
     result: null,

@@ -36,6 +36,13 @@ export const leavingPhrases = {
     fr: "Terminer l’entretien",
     ar: "إنهاء المقابلة",
   },
+  auditOffRoute: {
+    en: "With these answers the consent to recording no longer applies. Any recording will be deleted, and the project host is told.",
+    de: "Mit diesen Antworten gilt die Einwilligung in die Aufnahme nicht mehr. Eine etwaige Aufnahme wird gelöscht, und die Projektleitung erfährt davon.",
+    es: "Con estas respuestas deja de valer el consentimiento para grabar. Se eliminará cualquier grabación y se informará al responsable del proyecto.",
+    fr: "Avec ces réponses, le consentement à l’enregistrement ne s’applique plus. Tout enregistrement sera supprimé, et le responsable du projet en sera informé.",
+    ar: "مع هذه الإجابات لم تعد الموافقة على التسجيل سارية. سيُحذف أي تسجيل، ويُبلَّغ مسؤول المشروع.",
+  },
   retypedTitle: {
     en: "Do the answers still apply?",
     de: "Gelten die Antworten noch?",

@@ -45,6 +45,9 @@ export function createAudioAudit(options: AudioAuditOptions) {
   const { device, run, stored, save } = options;
   const recorder = createAuditRecorder(options);
   const consent = createSignal<ConsentState>(stored && !stored.withdrawn ? "given" : "none");
+  const tellEngine = () => run.setAuditConsent(consent.get() !== "none");
+  consent.subscribe(tellEngine);
+  tellEngine();
   const drawn = Boolean(run.auditStatus()?.drawn);
   let withdrawn = stored?.withdrawn ?? false;
   /** After a withdrawal the old answer is no consent. Only a new answer is. */

@@ -129,7 +129,8 @@ export function createEvidence({
         ...draft,
         ...collected,
         content: { ...content, flags, mediaIds },
-        media: [...draft.media, ...files],
+        // The Sync sheet shows the audit as part of the answers, so it is sent right after them.
+        media: [...files, ...draft.media],
       };
     },
   };

@@ -1,4 +1,7 @@
+import { partition } from "es-toolkit/array";
+
 import type { InterviewSummary, MediaSummary, SendCause } from "@/lib/db/interview.types";
+import { isAuditFile } from "@/lib/protocol/evidence";
 
 import type { SendProgress, SendStep } from "./send.types";
 
@@ -18,6 +21,7 @@ export interface FileReport {
 export interface InterviewReport {
   readonly interview: InterviewSummary;
   readonly status: SendStatus;
+  /** Audit recordings count as part of the answers, so that nobody sees which interviews have one. */
   readonly answers: SendStatus;
   readonly files: readonly FileReport[];
 }
@@ -59,11 +63,14 @@ function fileReport(file: MediaSummary, step?: SendStep): FileReport {
 
 function interviewReport(interview: InterviewSummary, step?: SendStep): InterviewReport {
   const failed = interview.state === "error" && !step;
+  const [audit, files] = partition(interview.media, isAuditFile);
+  const answersSent = interview.delivery === "confirmed" && audit.every((file) => file.uploaded);
+  const isSendingAudit = step?.part === "file" && audit.some(({ id }) => id === step.mediaId);
   return {
     interview,
     status: statusOf(interview.state === "sent", failed, !!step && step.part !== "queued"),
-    answers: statusOf(interview.delivery === "confirmed", failed, step?.part === "answers"),
-    files: interview.media.map((file) => fileReport(file, step)),
+    answers: statusOf(answersSent, failed, step?.part === "answers" || isSendingAudit),
+    files: files.map((file) => fileReport(file, step)),
   };
 }
 

@@ -172,6 +172,32 @@ test("a changed consent asks first, and then deletes the recording and flags the
   });
 });
 
+test.each([
+  ["hides the consent question", "REC = 1", { showIf: "ADULT = 1" }, {}],
+  ["is part of the consent", "ADULT = 1 and REC = 1", {}, { REC: "1" }],
+])("Next asks before the audit goes when a changed answer %s", async (_, consent, more, again) => {
+  const pages = onePerPage(yesNo("ADULT"), yesNo("REC", more), yesNo("A"), yesNo("B"));
+  const { live, speak, stored, filesOnDisk } = await begin({ consent }, pages);
+  await answerPages(live, { ADULT: "1", REC: "1" });
+  await speak(3200);
+  await live.back();
+  await live.back();
+
+  await answerPages(live, { ADULT: "2", ...again });
+  expect(live.state.get().warnings).toMatchObject({ about: "audit" });
+  await live.timeUp();
+  expect(live.state.get().warnings).toMatchObject({ about: "audit" });
+  expect([(await stored()).audit.withdrawn, filesOnDisk().length]).toEqual([false, 1]);
+
+  await live.confirmWarnings();
+  await until(() => filesOnDisk().length === 0);
+  await answerPages(live, { A: "1", B: "1" });
+  expect((await stored()).content).toMatchObject({
+    outcome: "complete",
+    flags: ["consent_withdrawn"],
+  });
+});
+
 test("consent that is withdrawn at the notice stays withdrawn after a relaunch", async () => {
   const { live, evidence, device, speak, resume, filesOnDisk } = await begin();
   await answerPages(live, { REC: "1" });
