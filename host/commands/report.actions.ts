@@ -1,8 +1,11 @@
 import path from "node:path";
 
+import { countOf } from "@/utils/format";
+
 import { safeName } from "../export/unique-names";
+import { describeWritten } from "../report/describe-written";
 import { reportProject } from "../report/report-project";
-import { print } from "../terminal/output";
+import { note } from "../terminal/output";
 import { withProgressBar } from "../terminal/progress";
 import { openHost, type FirebaseOption } from "./open-host";
 
@@ -15,8 +18,10 @@ interface ReportOptions extends FirebaseOption {
 export async function report(projectId: string, options: ReportOptions) {
   const host = await openHost(options);
   const folder = options.out ?? path.join("reports", safeName(projectId, 80, "-"));
-  const { written } = await withProgressBar((report) =>
+  const result = await withProgressBar((report) =>
     reportProject(host, { ...options, projectId, folder, report }),
   );
-  for (const file of written) print(`  ${file}`);
+  if (result.malformed > 0)
+    note(`Left out ${countOf(result.malformed, "malformed interview")}. See "status".`);
+  describeWritten(result);
 }

@@ -1,6 +1,6 @@
 import type { Command } from "@commander-js/extra-typings";
 
-import { wholeNumber } from "./options";
+import { splitOption, wholeNumber } from "./options";
 
 const actions = () => import("./simulate.actions");
 
@@ -18,5 +18,7 @@ export function addSimulateCommand(program: Command): void {
       wholeNumber(0, 2 ** 31 - 1),
       1,
     )
+    .option("--report <folder>", "also write their results as a report, marked as simulated")
+    .addOption(splitOption())
     .action(async (file, options) => (await actions()).simulate(file, options));
 }

@@ -3,6 +3,7 @@ import {
   EMPTY_MEMORY,
   fullCells,
   simulateInterview,
+  type InterviewContent,
   type Project,
 } from "@/lib/engine";
 import { hasOwnContent } from "@/lib/engine/interview/pages";
@@ -16,6 +17,7 @@ export interface SimulationRequest {
   readonly seed: number;
   readonly today: string;
   readonly report?: ReportProgress;
+  readonly onComplete?: (content: InterviewContent) => void;
 }
 
 export interface DeadEnd {
@@ -66,7 +68,7 @@ function record(simulation: Simulation, { outcome, pages, errors, content }: Res
 /** Random respondents, one after the other, so that a full cell turns the later ones away. */
 export function simulateFieldwork(
   project: Project,
-  { respondents, seed, today, report }: SimulationRequest,
+  { respondents, seed, today, report, onComplete }: SimulationRequest,
 ): Simulation {
   const seeds = createRandom(seed);
   const simulation: Simulation = {
@@ -106,6 +108,7 @@ export function simulateFieldwork(
     };
     const respondent = simulateInterview(project, runInputs);
     record(simulation, respondent);
+    if (respondent.outcome === "complete") onComplete?.(respondent.content);
     // As on one device, so that even splits come out even.
     memory = { ...EMPTY_MEMORY, balance: respondent.run.remember(memory).balance };
     noteFullQuotas(done);

@@ -8,7 +8,7 @@ import type { ReportTheme } from "./theme";
 const STYLES_FILE = "report.css";
 const LOGO_FILE = "logo.webp";
 
-const SIMULATED_NOTE = "Random answers. Nobody was interviewed.";
+export const SIMULATED_NOTE = "Random answers. Nobody was interviewed.";
 const SIMULATED_ON_PAPER = `@page { @top-center { content: "SIMULATED. ${SIMULATED_NOTE}"; color: #92400e; font: bold 9pt sans-serif; } }`;
 
 /** The browser itself refuses any request that would leave the disk. */

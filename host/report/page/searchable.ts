@@ -11,7 +11,12 @@ export interface SearchableRow {
 }
 
 /** A table with a search field, and a filter for each tag that some of its rows have. */
-export function searchableTable(name: string, head: Html, rows: readonly SearchableRow[]): Html {
+export function searchableTable(
+  name: string,
+  head: Html,
+  rows: readonly SearchableRow[],
+  atFirst = ROWS_AT_FIRST,
+): Html {
   const tags = [...new Set(rows.flatMap((row) => row.tags ?? []))].sort();
   const filters = tags.flatMap((tag) => {
     const { length } = rows.filter((row) => row.tags?.includes(tag));
@@ -23,15 +28,11 @@ export function searchableTable(name: string, head: Html, rows: readonly Searcha
   });
   const body = rows.map(
     ({ cells, words, tags }, at) =>
-      html`<tr
-        data-words="${words}"
-        data-tags="${tags?.join()}"
-        ${at >= ROWS_AT_FIRST && raw("hidden")}
-      >
+      html`<tr data-words="${words}" data-tags="${tags?.join()}" ${at >= atFirst && raw("hidden")}>
         ${cells}
       </tr>`,
   );
-  return html`<div class="searchable">
+  return html`<div class="searchable" data-first="${atFirst}">
     <div class="finder screen-only">
       <input type="search" placeholder="Search ${name}" aria-label="Search ${name}" />${filters}
     </div>
@@ -76,7 +77,7 @@ for (const list of document.querySelectorAll(".searchable")) {
       : [Math.min(found, limit), found].map((it) => it.toLocaleString("en")).join(" of ") + " shown";
   };
 
-  field.oninput = () => show(${ROWS_AT_FIRST});
+  field.oninput = () => show(Number(list.dataset.first));
   more.onclick = () => show(limit * 5);
   for (const filter of filters) filter.onclick = () => {
     filter.ariaPressed = String(filter.ariaPressed !== "true");
