@@ -1,4 +1,10 @@
-import { FieldValue, type DocumentData, type Firestore } from "firebase-admin/firestore";
+import {
+  FieldValue,
+  type CollectionReference,
+  type DocumentData,
+  type Firestore,
+  type Query,
+} from "firebase-admin/firestore";
 import { z } from "zod";
 
 import { contentHash, contentOf, readFieldedProject } from "@/lib/engine";
@@ -34,18 +40,22 @@ export async function archiveContent(
   return hash;
 }
 
-/** Puts back the copies of fielded questionnaires that were deleted with their project. */
-export async function restoreArchive(db: Firestore, projectId: string): Promise<void> {
-  const archive = db.collection(paths.archive(projectId));
-  const [kept, spares] = await Promise.all([
-    archive.select().get(),
-    db.collection(paths.spareCopies(projectId)).select().get(),
-  ]);
+async function copyMissing(from: Query, to: CollectionReference): Promise<void> {
+  const [wanted, kept] = await Promise.all([from.select().get(), to.select().get()]);
   const keptIds = new Set(kept.docs.map(({ id }) => id));
-  for (const { id, ref } of spares.docs) {
-    if (!keptIds.has(id)) await archive.doc(id).set((await ref.get()).data() ?? {});
+  for (const { id, ref } of wanted.docs) {
+    if (!keptIds.has(id)) await to.doc(id).set((await ref.get()).data() ?? {});
   }
 }
+
+export function keepSpareCopies(db: Firestore, projectId: string): Promise<void> {
+  const fielded = db.collection(paths.archive(projectId)).where("archive.fielded", "==", true);
+  return copyMissing(fielded, db.collection(paths.spareCopies(projectId)));
+}
+
+/** Puts back the copies of fielded questionnaires that were deleted with their project. */
+export const restoreArchive = (db: Firestore, projectId: string) =>
+  copyMissing(db.collection(paths.spareCopies(projectId)), db.collection(paths.archive(projectId)));
 
 /** A copy may date from when only its field period was mistyped. Its content still ran later. */
 const ANY_HEADER = {

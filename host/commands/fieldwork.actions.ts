@@ -1,3 +1,5 @@
+import type { Owner } from "@/server/project-access";
+
 import { describeFieldState } from "../fieldwork/field-state";
 import {
   closeProject,
@@ -12,6 +14,9 @@ import { openHost, type FirebaseOption } from "./open-host";
 
 const describeExposed = (id: string) =>
   `"${id}" has "interviewers" that were added in the console, so the whole company can still read it. Publish it with "interviewers" in its file.`;
+
+const describeMoved = (id: string, { company, licensee }: Owner) =>
+  `"${id}" was moved in the console, but its id and its interviews stay with company "${company}" (licensee ${licensee}), so no device can download it. Move it back, or publish it under a new id.`;
 
 export async function projects(options: FirebaseOption) {
   const host = await openHost(options);
@@ -60,6 +65,7 @@ export async function projects(options: FirebaseOption) {
       ]),
     ),
     ...found.filter(({ exposed }) => exposed).map(({ id }) => describeExposed(id)),
+    ...found.flatMap(({ id, movedFrom }) => (movedFrom ? describeMoved(id, movedFrom) : [])),
   ];
   print(sections.join("\n\n") || 'No projects. Add one with "publish".');
 }

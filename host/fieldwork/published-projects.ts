@@ -6,7 +6,15 @@ import { nearMiss } from "@/lib/engine/check/near-miss";
 import { documentIdSchema } from "@/lib/protocol/ids";
 import { paths } from "@/lib/protocol/paths";
 import { restoreArchive } from "@/server/archive";
-import { asStored, asWritten, isRestricted, isRetired, ownerOf } from "@/server/project-access";
+import { firstCompanyOf } from "@/server/first-company";
+import {
+  asStored,
+  asWritten,
+  isRestricted,
+  isRetired,
+  isSameOwner,
+  ownerOf,
+} from "@/server/project-access";
 import { countCompletes } from "@/server/quota-counts";
 
 import type { Host } from "../connection";
@@ -41,14 +49,21 @@ export async function requirePublishedDocument(host: Host, projectId: string) {
   );
 }
 
-/** For commands that read interviews. A deleted project that has some is read from its archive. */
+const hasErasures = async ({ db }: Host, projectId: string) =>
+  !(await db.collection(paths.erasures(projectId)).select().limit(1).get()).empty;
+
+/**
+ * For commands that read interviews. A deleted project that has some is read from its archive.
+ * Erased ones count, since an erasure may have to be finished, and removed from an export.
+ */
 export async function requireProjectDocument(
   host: Host,
   projectId: string,
 ): Promise<ProjectDocument> {
   const doc = await readDocument(host, projectId);
   if (doc.exists) return doc;
-  if (!(await hasInterviews(host, projectId))) return refuseUnknown(host, projectId);
+  const isUsed = (await hasInterviews(host, projectId)) || (await hasErasures(host, projectId));
+  if (!isUsed) return refuseUnknown(host, projectId);
 
   await restoreArchive(host.db, projectId);
   const archive = host.db.collection(paths.archive(projectId));
@@ -61,6 +76,12 @@ export async function requireProjectDocument(
 export const checkDocument = (doc: ProjectDocument) =>
   checkProject({ ...asWritten(doc.data() ?? {}), id: doc.id });
 
+/** The company that keeps the id of a project that was moved in the console. */
+async function movedFrom({ db }: Host, doc: ProjectDocument) {
+  const first = await firstCompanyOf(db, doc.id);
+  return first && !isSameOwner(first, ownerOf(doc.data() ?? {})) ? first : undefined;
+}
+
 export async function listProjects(host: Host) {
   const { docs } = await host.db.collection(paths.projects).get();
   return pMap(
@@ -71,6 +92,7 @@ export async function listProjects(host: Host) {
       retired: isRetired(doc.data()),
       /** The whole company can still query it, because `interviewers` was added in the console. */
       exposed: isRestricted(doc.data()) && doc.get("company") !== undefined,
+      movedFrom: await movedFrom(host, doc),
       completes: await countCompletes(host.db, doc.id),
     }),
     { concurrency: 10 },

@@ -1,10 +1,9 @@
 import type { InterviewDocument } from "@/lib/protocol/interview-document";
-import { paths } from "@/lib/protocol/paths";
 import { readClosures } from "@/server/closures";
 
 import type { Host } from "../connection";
 import { clockErrorSec, hasWrongClock, localDay } from "./interview-facts";
-import { checkDocument } from "./published-projects";
+import { checkDocument, requireProjectDocument } from "./published-projects";
 
 /**
  * Gives the flags of an interview that should not have begun. The app refuses to start such a one,
@@ -12,7 +11,7 @@ import { checkDocument } from "./published-projects";
  */
 export async function openStartFlags(host: Host, projectId: string) {
   const [document, knewOfClosure] = await Promise.all([
-    host.db.doc(paths.project(projectId)).get(),
+    requireProjectDocument(host, projectId),
     readClosures(host.db, projectId),
   ]);
   const checked = checkDocument(document);

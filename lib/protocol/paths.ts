@@ -17,6 +17,7 @@ export const paths = {
   archived: (projectId: string, contentHash: string) =>
     `projects/${projectId}/archive/${contentHash}`,
 
+  firstCompany: (projectId: string) => `firstCompanies/${projectId}`,
   spareCopies: (projectId: string) => `spareArchives/${projectId}/spareCopies`,
   closures: (projectId: string) => `projects/${projectId}/closures`,
 
