@@ -1,3 +1,6 @@
+import { readdirSync, readFileSync } from "node:fs";
+import path from "node:path";
+
 import {
   add,
   FAMILY,
@@ -5,7 +8,7 @@ import {
   PERSON,
   TRIPS,
 } from "@/lib/engine/__tests__/questionnaire-functions/household";
-import { file, interview, numeric, open, options } from "@/lib/engine/__tests__/scenario";
+import { file, interview, multi, numeric, open, options } from "@/lib/engine/__tests__/scenario";
 
 import { exported } from "./exported";
 
@@ -67,3 +70,42 @@ test("a loop over a list keeps its columns, and gains a table in the order asked
   expect(cells("AGE_a", "AGE_b", "ADULT_a", "ADULT_b")).toEqual([["9", "41", "0", "1"]]);
   expect(lines(table("each_rounds")).slice(1)).toEqual(["i1,b,1,b,Maria,41,1", "i1,a,2,a,Tom,9,0"]);
 });
+
+test.each(["csv", "jsonl"])(
+  "a loop over a personal answer does not give it away in %s",
+  async (format) => {
+    const pages = [
+      multi("ILL", { personal: true, options: options("asthma", "gout") }),
+      numeric("YEARS"),
+      numeric("COST"),
+      numeric("AGE"),
+    ];
+    const more = {
+      blocks: [
+        {
+          id: "each",
+          pages: ["YEARS"],
+          loop: { over: "ILL" },
+          variables: [{ id: "N", value: "1" }],
+        },
+        { id: "again", pages: ["COST"], loop: { over: { roundsOf: "each" } } },
+      ],
+      variables: [{ id: "ALL", value: "concat(each)" }],
+    };
+    const i = interview(pages, more).pass({ ILL: ["asthma"] }, { YEARS: 3 }, {}, { AGE: 40 });
+    const request = { personal: true };
+    const { folder, unplaced } = await exported(
+      { hash: file(pages, more) },
+      sent(i),
+      format,
+      request,
+    );
+
+    const naming = readdirSync(folder).filter((name) =>
+      readFileSync(path.join(folder, name), "utf8").includes("asthma"),
+    );
+    expect(unplaced).toEqual([]);
+    expect(naming.filter((name) => !name.startsWith("personal"))).toEqual([]);
+    expect(naming).toContain(format === "csv" ? "personal_each_rounds.csv" : "personal.jsonl");
+  },
+);

@@ -107,9 +107,13 @@ function layOutPart(
       described.variables.filter(belongs),
     ];
     const version = { number: project.version, age, unused };
+    const hasTable = ({ id }: { readonly id: string }) =>
+      filter.isPersonalLoop(id)
+        ? !isData
+        : isData || [...questions, ...variables].some(({ loop }) => loop === id);
     const loops = new Map(
       described.loops
-        .filter(({ id }) => isData || [...questions, ...variables].some(({ loop }) => loop === id))
+        .filter(hasTable)
         .map((loop) => [loop.id, createLoopTable(tableNamed(`${loop.id}_rounds`), loop, version)]),
     );
     const tables = { version, main, loops, named: tableNamed };

@@ -2,6 +2,7 @@ import type { Project } from "@/lib/engine";
 import { scalarsOf } from "@/lib/engine/expressions/values";
 import { personalData } from "@/lib/engine/questionnaire/personal";
 import { parseKey } from "@/lib/engine/round-path";
+import type { AuditPage, InterviewAudit } from "@/lib/protocol/evidence";
 import type { AnswerEntry } from "@/lib/protocol/interview-document";
 
 import type { NamedInterview } from "../fieldwork/interview-facts";
@@ -13,6 +14,8 @@ export interface PersonalFilter {
   readonly isEmpty: boolean;
   /** Where the question or variable with this id belongs. */
   partOf(id: string): Part;
+  /** Whether the mere rounds of this loop would give a personal answer away. */
+  isPersonalLoop(id: string): boolean;
   /** The interview with only the answers, variables, files and labels that belong in this part. */
   keep<Interview extends NamedInterview>(part: Part, interview: Interview): Interview;
 }
@@ -24,6 +27,13 @@ export function mediaIdsIn(answer: AnswerEntry, mediaIds: ReadonlySet<string>): 
   return [...new Set(parts)].filter((part) => mediaIds.has(part));
 }
 
+function withoutRounds(audit: InterviewAudit, pageIds: ReadonlySet<string>): InterviewAudit {
+  const strip = <Page extends AuditPage>(page: Page) =>
+    pageIds.has(page.pageId) ? { ...page, round: undefined } : page;
+  const parts = audit.parts.map((part) => ({ ...part, pages: part.pages.map(strip) }));
+  return { ...audit, parts, gaps: audit.gaps.map(strip) };
+}
+
 /** What any version marks as personal is personal in all, so a forgotten mark can be added later. */
 export function createPersonalFilter(versions: readonly Project[]): PersonalFilter {
   const marked = new Set(versions.flatMap((project) => [...personalData(project).questions]));
@@ -33,13 +43,15 @@ export function createPersonalFilter(versions: readonly Project[]): PersonalFilt
       ? []
       : versions.map((project) => personalData(project, { ids: marked }));
   const ids = new Set(found.flatMap(({ questions, variables }) => [...questions, ...variables]));
+  const loopIds = new Set(found.flatMap(({ loops }) => [...loops]));
+  const pageIds = new Set(found.flatMap(({ pages }) => [...pages]));
   const isLabelPersonal = found.some(({ label }) => label);
   const isEmpty = ids.size === 0 && !hasAssignments;
   const partOf = (id: string) => (ids.has(id) ? "personal" : "data");
 
   const keep: PersonalFilter["keep"] = (part, interview) => {
     if (isEmpty && part === "data") return interview;
-    const { answers, variables, mediaIds, label, assignment } = interview;
+    const { answers, variables, mediaIds, label, assignment, pageTimes, audit } = interview;
     const sentIds = new Set(mediaIds);
     const personalFiles = new Set(
       answers.flatMap((answer) => (ids.has(answer.questionId) ? mediaIdsIn(answer, sentIds) : [])),
@@ -48,6 +60,11 @@ export function createPersonalFilter(versions: readonly Project[]): PersonalFilt
       ...interview,
       ...(part === "personal" && { location: undefined, audit: undefined }),
       ...(part === "data" && assignment && { assignment: { ...assignment, label: "" } }),
+      ...(part === "data" &&
+        pageIds.size > 0 && {
+          pageTimes: pageTimes.filter(({ pageId }) => !pageIds.has(pageId)),
+          audit: audit && withoutRounds(audit, pageIds),
+        }),
       label: isLabelPersonal && part === "data" ? null : label,
       answers: answers.filter(({ questionId }) => partOf(questionId) === part),
       variables: Object.fromEntries(
@@ -56,5 +73,5 @@ export function createPersonalFilter(versions: readonly Project[]): PersonalFilt
       mediaIds: mediaIds.filter((id) => personalFiles.has(id) === (part === "personal")),
     };
   };
-  return { isEmpty, partOf, keep };
+  return { isEmpty, partOf, isPersonalLoop: (id) => loopIds.has(id), keep };
 }

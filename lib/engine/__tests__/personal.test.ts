@@ -24,6 +24,8 @@ test("whatever is derived from a personal answer is personal, however long the c
   expect(personalData(project)).toEqual({
     questions: new Set(["NAME", "ILL", "COPY", "WORST"]),
     variables: new Set(["SHORT", "AGAIN"]),
+    loops: new Set(),
+    pages: new Set(),
     label: true,
   });
   expect(neededFormat(project)).toBe(1);
