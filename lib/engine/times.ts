@@ -8,9 +8,15 @@ export const toTime = (value: unknown) =>
 
 export const minutesOf = (time: string) => Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
 
+const withinDay = (minutes: number) => ((minutes % DAY_MINUTES) + DAY_MINUTES) % DAY_MINUTES;
+
+/** The minutes from one time forward to another, across midnight if need be. */
+export const minutesUntil = (from: string, to: string) =>
+  withinDay(minutesOf(to) - minutesOf(from));
+
 /** The time of day this many minutes after midnight. It goes round the clock in both directions. */
 export function timeAt(minutes: number): string {
-  const ofDay = ((Math.round(minutes) % DAY_MINUTES) + DAY_MINUTES) % DAY_MINUTES;
+  const ofDay = withinDay(Math.round(minutes));
   return [Math.floor(ofDay / 60), ofDay % 60]
     .map((part) => String(part).padStart(2, "0"))
     .join(":");

@@ -56,13 +56,14 @@ interface QuestionPickerProps {
 export function QuestionPicker({ question, write, onAnswer }: QuestionPickerProps) {
   const phrases = usePhrases();
   const { min, max } = question.params;
+  // The system's picker cannot take limits that span midnight, so only Next checks those.
+  const limits = min && max && min > max ? {} : { min, max };
   return (
     <PickerField
       type={question.type}
       label={question.plainText}
       value={question.value}
-      min={min}
-      max={max}
+      {...limits}
       range={rangeText({ min, max }, write, phrases)}
       invalid={question.error !== null}
       phrases={phrases}

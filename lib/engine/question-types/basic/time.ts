@@ -1,8 +1,8 @@
 import { z } from "zod";
 import { expression } from "../../schema/fields.schema";
 import { withLatinDigits } from "../../text/digits";
-import { minutesOf, timeAt, toTime } from "../../times";
-import { crossedLimits, defineQuestionType } from "../toolkit";
+import { minutesOf, minutesUntil, timeAt, toTime } from "../../times";
+import { defineQuestionType } from "../toolkit";
 
 /** `9:05`, `09.05` and `09:05:00` all become `09:05`. Anything else stays as it is. */
 function tidyTime(typed: string): string {
@@ -16,7 +16,9 @@ export const time = defineQuestionType({
   format: 2,
   params: z.strictObject({
     min: expression.optional().describe('The earliest time: "08:00", "START" or "START + 5".'),
-    max: expression.optional().describe('The latest time: "18:30", "END" or "START + 120".'),
+    max: expression
+      .optional()
+      .describe('The latest time: "18:30", "END" or "START + 120". It may lie after midnight.'),
   }),
   resolve: (params, resolver) => ({
     min: resolver.time(params.min),
@@ -24,16 +26,16 @@ export const time = defineQuestionType({
   }),
   value: z.string().overwrite(tidyTime),
   kind: "time",
-  checkDefinition: ({ params }) => crossedLimits(params, "min", "max"),
-  allowsNoAnswer: (params) => crossedLimits(params, "min", "max").length > 0,
   settle: (value) => toTime(value),
-  check(value, { params: { min, max } }) {
+  check(value, { params: { min = "00:00", max = "23:59" } }) {
     if (!toTime(value)) return { phrase: "notATime", slots: { typed: value.slice(0, 40) } };
-    if (min && value < min) return { phrase: "timeTooEarly", slots: { min } };
-    return max && value > max ? { phrase: "timeTooLate", slots: { max } } : null;
+    if (minutesUntil(min, value) <= minutesUntil(min, max)) return null;
+    // Limits such as 22:00 and 06:00 span midnight, and the message names the nearer one.
+    const isEarly = min > max ? minutesUntil(value, min) < minutesUntil(max, value) : value < min;
+    return { phrase: isEarly ? "timeTooEarly" : "timeTooLate", slots: { min, max } };
   },
   random: ({ params: { min = "00:00", max = "23:59" } }, random) =>
-    timeAt(random.int(minutesOf(min), minutesOf(max))),
+    timeAt(minutesOf(min) + random.int(0, minutesUntil(min, max))),
   exportColumns: () => [{ name: "", label: "", kind: "text", read: (value) => value }],
   summary: () => [{ kind: "periods", read: (value) => value }],
 });
