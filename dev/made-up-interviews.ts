@@ -52,12 +52,13 @@ export function madeUpInterview({ id, answers = [], ...changes }: Changes): Inte
 
 export function randomInterview(project: Project, seed: number): InterviewDocument {
   const { content } = simulateInterview(project, { seed, today: "2027-03-28", fullCells: [] });
-  const { working: _working, answers, outcome, ...header } = content;
+  const { working, answers, outcome, ...header } = content;
   return madeUpInterview({
     ...header,
     id: `random-${seed}`,
     projectId: project.id,
     outcome: outcome ?? "broken_off",
     answers: [...answers],
+    ...(working.assignment && { assignment: working.assignment }),
   });
 }

@@ -4,7 +4,7 @@ const path = require("node:path");
 const ES_MODULES =
   "@noble|p-[a-z-]+|pretty-bytes|yocto-queue|is-network-error|immer|@reduxjs|react-redux|" +
   "@observablehq|d3|d3-[a-z-]+|internmap|delaunator|robust-predicates|isoformat|" +
-  "linkedom|boolbase|css-select|css-what|dom-serializer|dom[a-z]+|entities|html-escaper|nth-check";
+  "linkedom|boolbase|css-select|css-what|cssomnom|dom-serializer|dom[a-z]+|entities|html-escaper|nth-check";
 
 const nodeProject = {
   rootDir: path.join(__dirname, "..", ".."),

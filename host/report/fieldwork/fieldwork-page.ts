@@ -26,8 +26,9 @@ const SECTIONS = [
 
 const STYLES = `
 html { scroll-padding-top: 60px; }
+.within { max-width: 1060px; }
 main.within { padding-top: 0; }
-.sections { position: sticky; top: 0; z-index: 2; display: flex; gap: 24px; margin: 0 calc(-1 * var(--gutter)); padding-inline: var(--gutter); overflow-x: auto; background: var(--ground); }
+.sections { position: sticky; top: 0; z-index: 2; display: flex; gap: 22px; margin: 0 calc(-1 * var(--gutter)); padding-inline: var(--gutter); overflow-x: auto; background: var(--ground); }
 .sections a { padding-block: 16px; font-size: 14px; font-weight: 600; text-decoration: none; white-space: nowrap; }
 .sections a:hover { text-decoration: underline; }
 .lead { margin-top: 6px; color: var(--muted); }
@@ -35,10 +36,13 @@ main.within { padding-top: 0; }
 .pill:not(:last-child) { margin-inline-end: 4px; }
 th small { display: block; color: var(--muted); font-size: 12px; }
 th a { display: block; margin-block: -12px; padding-block: 12px; font-weight: 600; }
-td p + p { margin-top: 6px; }
+td * + p { margin-top: 6px; }
+td summary { padding-block: 3px; font-size: 13px; }
 .page-name { display: -webkit-box; -webkit-box-orient: vertical; -webkit-line-clamp: 2; min-width: 150px; overflow: hidden; }
+.scrolls td.text { min-width: 64px; }
 .meters { width: 26%; min-width: 72px; }
-.meter { display: block; height: 10px; border-radius: 3px; background: linear-gradient(to right, var(--accent) var(--share), var(--rule) 0); }
+.meter { display: block; height: 10px; border-radius: 2px; background-image: linear-gradient(to right, var(--accent) var(--share), transparent 0); }
+#quotas .meter { background-color: var(--rule); }
 .keys { display: flex; flex-wrap: wrap; gap: 4px 20px; margin-top: 12px; color: var(--muted); font-size: 13px; }
 .keys ::before { content: ""; display: inline-block; width: 10px; height: 10px; margin-inline-end: 6px; }
 .keys .block::before, .keys .dot::before { background: var(--accent); }
@@ -46,11 +50,10 @@ td p + p { margin-top: 6px; }
 .keys .dot::before { border-radius: 50%; }
 .keys .square::before { box-shadow: inset 0 0 0 1px; }
 .keys .cross::before { content: "✕"; color: var(--danger); font-weight: 700; }
-.keys .dashes::before { width: 20px; height: 4px; border-top: 1px dashed; }
-.plans { display: flex; flex-wrap: wrap; gap: 0 24px; }
-.plans > div { flex: 760 1 456px; min-width: 0; break-inside: avoid; }
-.plans > div + div { flex: 440 1 264px; }
-@media print { #progress, #quotas, #locations { break-inside: avoid; } .plans { flex-wrap: nowrap; } .plans > div:nth-child(n) { flex: 1; } }
+.keys :is(.rule, .dashes)::before { width: 20px; height: 4px; border-top: 1px solid var(--text); }
+.keys .dashes::before { border-top-style: dashed; }
+.plans { display: grid; grid-template-columns: repeat(auto-fit, minmax(280px, 1fr)); gap: 0 24px; }
+@media print { #progress, #quotas, #locations { break-inside: avoid; } }
 `;
 
 export function fieldworkPage(fieldwork: Fieldwork): string {

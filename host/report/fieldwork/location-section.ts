@@ -46,8 +46,9 @@ export function locationSection({ project, status, interviews }: Fieldwork): Sec
   const places =
     status.assignments?.assignments.flatMap((it) => (!it.withdrawn && coordinatesOf(it)) || []) ??
     [];
+  if (visits.length === 0 && !project.location) return null;
   if (visits.length + places.length === 0)
-    return project.location ? { ...section, body: lead("No interview has a position yet.") } : null;
+    return { ...section, body: lead("No interview has a position yet.") };
 
   const limitM = project.location?.maxDistanceM;
   const { plot, leftOut } = overviewPlot(visits, places);

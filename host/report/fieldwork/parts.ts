@@ -23,8 +23,8 @@ export const lead = (text: string) => html`<p class="lead">${text}</p>`;
 
 export const note = (text: string | Html) => html`<p class="note">${text}</p>`;
 
-export const meter = (share: number, tone?: Tone) =>
-  html`<span class="meter ${tone}" style="--share:${cssShare(share)}"></span>`;
+export const meter = (share: number) =>
+  html`<span class="meter" style="--share:${cssShare(share)}"></span>`;
 
 /** Each key is a name and the class that draws its sign. */
 export const legend = (keys: readonly (readonly [string, string] | false)[]) =>
@@ -40,16 +40,9 @@ export function figureTable(
   name: string,
   head: readonly string[],
   rows: readonly (readonly TableCell[])[],
+  cellKind: "number" | "text" = "number",
 ): Html {
-  const isFigure = (cell?: TableCell) =>
-    typeof cell !== "object" && /^([\d,.:]+(%| \w{1,3}| of \d+)?)?$/.test(String(cell));
-  const classes = head.map((title, column) => {
-    if (title === "") return "meters";
-    const cells = rows.map((row) => row[column]);
-    return column > 0 && (cells.some((cell) => typeof cell === "number") || cells.every(isFigure))
-      ? "number"
-      : "";
-  });
+  const classes = head.map((title, column) => column > 0 && (title ? cellKind : "meters"));
   const heads = head.map((title, at) =>
     title ? html`<th scope="col" class="${classes[at]}">${title}</th>` : html`<td></td>`,
   );

@@ -83,13 +83,6 @@ function dayChart(days: readonly Day[], project: Project) {
         Plot.line(pace, { stroke: "var(--muted)", strokeWidth: 1, strokeDasharray: "4 4" }),
         Plot.ruleY([0], { stroke: "var(--control)" }),
         Plot.ruleY(target),
-        Plot.text(target, {
-          y: Plot.identity,
-          text: (count: number) => `Target ${figure(count)}`,
-          frameAnchor: "left",
-          dy: -9,
-          fontWeight: 700,
-        }),
         width / axis.length > PIXELS.countLabel
           ? Plot.text(days, {
               x: "day",
@@ -103,7 +96,7 @@ function dayChart(days: readonly Day[], project: Project) {
       ],
     };
   });
-  return html`${drawing}${legend([["On that day", "block"], ["On earlier days", "block pale"], hasPace && ["An even pace", "dashes"]])}`;
+  return html`${drawing}${legend([["On that day", "block"], ["On earlier days", "block pale"], quotaTarget ? [`The target of ${figure(quotaTarget)}`, "rule"] : false, hasPace && ["An even pace", "dashes"]])}`;
 }
 
 function byDay({ project, status }: Fieldwork) {

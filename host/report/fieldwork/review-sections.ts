@@ -18,6 +18,8 @@ import {
 } from "./parts";
 import { duration, inWords, moment } from "./words";
 
+const MOST_OPEN_ROWS = 10;
+
 function troubleTable({ title, head, rows }: StatusTable, { byId }: Fieldwork) {
   const linked = rows.map((row) =>
     row.map((cell, column) => {
@@ -27,9 +29,9 @@ function troubleTable({ title, head, rows }: StatusTable, { byId }: Fieldwork) {
   );
   return (
     rows.length > 0 &&
-    html`<details>
+    html`<details ${rows.length <= MOST_OPEN_ROWS && "open"}>
       <summary>${title}</summary>
-      ${figureTable(title, head, linked)}
+      ${figureTable(title, head, linked, "text")}
     </details>`
   );
 }

@@ -31,6 +31,7 @@ import {
 } from "./parts";
 import { figure, inWords, longDay, moment, percent } from "./words";
 
+const MOST_EVENTS = 3;
 const STATE_TONES = { open: undefined, tried: "info", done: "success", failed: "danger" } as const;
 
 function assignmentStates(assignment: AssignmentProgress) {
@@ -51,6 +52,7 @@ function assignmentRow(
   const { id, label, address, interviewer, due, events, fields } = assignment;
   const states = assignmentStates(assignment);
   const appointment = appointmentOf(assignment);
+  const earlier = events.length > MOST_EVENTS ? events.slice(0, -1) : [];
 
   function line({ id, kind, at, outcome, note, cancelled }: AssignmentEvent) {
     const what =
@@ -77,7 +79,13 @@ function assignmentRow(
       <td>${interviewer}</td>
       <td>${states.map((state) => pill(...state))}</td>
       <td>
-        ${events.map(line)}${appointment && html`<p>Agreed for ${moment(new Date(appointment))}</p>`}
+        ${
+          earlier.length > 0 &&
+          html`<details>
+            <summary>${earlier.length} earlier</summary>
+            ${earlier.map(line)}
+          </details>`
+        }${events.slice(earlier.length).map(line)}${appointment && html`<p>Agreed for ${moment(new Date(appointment))}</p>`}
       </td>`,
   };
 }
@@ -142,6 +150,6 @@ export function interviewerSection({ project, status }: Fieldwork): Section {
     ...section,
     body: html`${figureTable(section.title, [first, "", ...head, "Flagged"], drawn)}${note("The median is the length of their completes. Deleted interviews were removed on the device.")}
       <h3>${devices.title}</h3>
-      ${figureTable(devices.title, devices.head, devices.rows)}`,
+      ${figureTable(devices.title, devices.head, devices.rows, "text")}`,
   };
 }

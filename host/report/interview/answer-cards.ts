@@ -15,6 +15,7 @@ import { countOf } from "@/utils/format";
 import { mediaIdsIn } from "../../export/personal";
 import { standingSteps } from "../../review/review-steps";
 import { pill } from "../fieldwork/parts";
+import { duration } from "../fieldwork/words";
 import { html, type Html } from "../page/html";
 import { drawAnswer } from "./answers";
 import { remark, stimulusView } from "./answers/parts";
@@ -95,6 +96,10 @@ export function pageCards(shown: ShownInterview, jumps: ReadonlyMap<string, Html
     interview.answers.map((it) => [keyOf(it.questionId, it.round), it.changes]),
   );
 
+  const times = new Map(
+    interview.pageTimes.map((it) => [keyOf(it.pageId, it.round), duration(it.ms)]),
+  );
+
   return shown.pages.map((page) => {
     const anchor = pageAnchor(page);
     const content = [
@@ -111,7 +116,7 @@ export function pageCards(shown: ShownInterview, jumps: ReadonlyMap<string, Html
     >
       <header>
         <h2>${pageName(page)}</h2>
-        ${jumps.get(anchor)}
+        <bdi class="remark">${times.get(page.key)}</bdi>${jumps.get(anchor)}
       </header>
       ${content}
     </section>`;

@@ -46,7 +46,8 @@ audio.docked { position: fixed; z-index: 3; inset: auto 12px 12px; width: calc(1
 const ANSWERS = `
 .asked { --pen: var(--fill); --on-pen: var(--on-fill); --wash: color-mix(in srgb, var(--accent) 25%, transparent); scroll-margin-top: 16px; }
 .asked:target { outline: 2px solid var(--accent); }
-.asked header { display: flex; flex-wrap: wrap; align-items: center; gap: 8px; }
+.interview .asked { padding-top: 10px; }
+.asked header { display: flex; flex-wrap: wrap; align-items: center; gap: 4px 12px; min-height: 40px; margin-bottom: 14px; padding-bottom: 8px; border-bottom: 1px solid var(--rule); }
 .asked h2 { flex: 1 1 50%; color: var(--link); font-size: 12px; letter-spacing: 0.09em; text-transform: uppercase; }
 .asked[dir="rtl"] h2 { letter-spacing: 0; }
 .asked :not(header) + article { margin-top: 20px; padding-top: 18px; border-top: 1px solid var(--rule); }
@@ -92,7 +93,8 @@ ${[2, 3, 4, 5, 6, 7].map((column) => `.cards:has(th:nth-child(${column}) .on) tr
 
 .photos { display: flex; flex-wrap: wrap; gap: 10px; }
 .stimulus, .photos img, video { display: block; max-width: 100%; max-height: 380px; border-radius: 6px; }
-.photos img { max-height: 220px; outline: 1px solid var(--rule); }
+.photos img { max-height: 220px; }
+.photos img, video { outline: 1px solid var(--rule); }
 .beside { display: flex; flex-wrap: wrap; align-items: start; gap: 12px 24px; }
 .beside > * { flex: 1 1 200px; min-width: 0; margin: 0; }
 .beside > :first-child { flex: 0 1 auto; max-width: min(100%, 440px); }

@@ -48,8 +48,11 @@ export function stimulusView(ref: string | undefined, { stimulus }: AnswerContex
     : html`<img class="stimulus" src="${address}" alt="${ref}" />`;
 }
 
+export const scaleEnd = (value: number, label?: string) =>
+  html`<bdi>${value}${label && ` = ${label}`}</bdi>`;
+
 export const scaleEnds = ({ min, max, minLabel, maxLabel }: ScaleEnds) =>
-  html`<p class="ends"><bdi>${min} ${minLabel}</bdi><bdi>${maxLabel} ${max}</bdi></p>`;
+  html`<p class="ends">${scaleEnd(min, minLabel)}${scaleEnd(max, maxLabel)}</p>`;
 
 export const track = (value: number, { min, max }: ScaleEnds) =>
   html`<span class="track" style="--at:${cssShare((value - min) / (max - min))}"></span>`;

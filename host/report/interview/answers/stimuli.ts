@@ -12,7 +12,16 @@ import { duration } from "../../fieldwork/words";
 import { html, type Html } from "../../page/html";
 import type { AnswerDrawings } from "./answer.types";
 import { board, placeStyle } from "./marks";
-import { amounts, given, remark, slider, stimulusView, thumbnail, type ScaleEnds } from "./parts";
+import {
+  amounts,
+  given,
+  remark,
+  scaleEnd,
+  slider,
+  stimulusView,
+  thumbnail,
+  type ScaleEnds,
+} from "./parts";
 
 const beside = (stimulus: Html | undefined, ...findings: (Html | false)[]) =>
   html`<div class="beside">
@@ -35,7 +44,7 @@ function ratingCurve(
     value === null ? [] : `${round(t / endMs, 4)},${round((max - value) / (max - min), 4)}`,
   );
   return html`<div class="rating-curve">
-    <p class="ends">${max} ${maxLabel}</p>
+    <p class="ends">${scaleEnd(max, maxLabel)}</p>
     <svg
       viewBox="0 0 1 1"
       preserveAspectRatio="none"
@@ -44,7 +53,7 @@ function ratingCurve(
     >
       <polyline points="${points.join(" ")}" />
     </svg>
-    <p class="ends"><bdi>${min} ${minLabel}</bdi>${duration(endMs)}</p>
+    <p class="ends">${scaleEnd(min, minLabel)}<bdi>${duration(endMs)}</bdi></p>
   </div>`;
 }
 
