@@ -192,6 +192,7 @@ describe("leaving a page without Next", () => {
     [open("Q", { params: { format: "email" } }), "anna@", null],
     [open("Q", { params: { format: "phone" } }), "0171", null],
     [open("Q", { params: { maxLength: 4 } }), "12345", null],
+    [open("Q", { params: { minLength: 5, maxLength: 5 } }), "123", null],
     [open("Q", { params: { minLength: 30 } }), "Too dear", "Too dear"],
     [question("barcode", "Q", { params: { formats: ["ean13"] } }), "4006381333932", null],
     [question("slidebar", "Q", checks("Q < 50")), 70, null],

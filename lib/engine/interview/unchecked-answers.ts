@@ -1,5 +1,4 @@
 import { omit } from "es-toolkit/object";
-import type { PhraseKey } from "../phrases";
 import { dependenciesOf } from "../questionnaire/dependencies";
 import { isRecord } from "../records";
 import { isSlotShown, refreshFrom } from "./pages";
@@ -7,19 +6,10 @@ import { brokenRows } from "./row-checks";
 import { holds } from "./scope";
 import type { LiveQuestion, OpenPage, Slot } from "./state.types";
 
-/** Next asks for more, or for marks in the passage's new language, but what is there is true. */
-const TRUE_SO_FAR = new Set<PhraseKey>([
-  "tooFewChoices",
-  "textTooShort",
-  "pinCommentNeeded",
-  "notInPassage",
-  "setsLeft",
-]);
-
 /** Half a phone number, or 90 of 100 points, would falsify the data. */
 function breaksItsType({ asked, value }: LiveQuestion): boolean {
   const problem = asked.type.check(value, { ...asked, required: false });
-  return problem !== null && !TRUE_SO_FAR.has(problem.phrase);
+  return problem !== null && !problem.isTrueSoFar;
 }
 
 /** A rule that still waits for another answer on the page has refused nothing yet. */

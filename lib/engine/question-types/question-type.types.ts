@@ -65,6 +65,8 @@ export interface AnswerProblem {
   readonly where?: string;
   /** How many decimals the numbers in `slots` are written with. */
   readonly decimals?: number;
+  /** Next asks for more, but what is there is true, so a break-off keeps it. */
+  readonly isTrueSoFar?: boolean;
   /** The options or rows to point out. */
   readonly codes?: readonly string[];
 }

@@ -66,7 +66,9 @@ export const multi = defineQuestionType({
       return { phrase: "tooManyChoices", slots: { count: maxChoices } };
     // Earlier answers may allow fewer choices than the minimum, which must not trap the respondent.
     const count = minChoices && Math.min(minChoices, mostChoices(maxChoices, options));
-    return value.length < count ? { phrase: "tooFewChoices", slots: { count } } : null;
+    return value.length < count
+      ? { phrase: "tooFewChoices", slots: { count }, isTrueSoFar: true }
+      : null;
   },
   replaces: (before, after) => before.some((chosen) => !after.includes(chosen)),
   random({ params: { minChoices = 1, maxChoices = Infinity }, options }, random) {

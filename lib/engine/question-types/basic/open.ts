@@ -51,7 +51,10 @@ export const open = defineQuestionType({
     if (format === "email" && !isEmail(typed)) return { phrase: "notAnEmail" };
     if (format === "phone" && !isPhone(typed)) return { phrase: "notAPhone" };
     const { length } = [...typed];
-    if (length < minLength) return { phrase: "textTooShort", slots: { count: minLength } };
+    // Too few words are still the respondent's, but part of a code of fixed length is a wrong code.
+    const isTrueSoFar = minLength < maxLength;
+    if (length < minLength)
+      return { phrase: "textTooShort", slots: { count: minLength }, isTrueSoFar };
     return length > maxLength ? { phrase: "textTooLong", slots: { count: maxLength } } : null;
   },
   random({ params: { mask, format, minLength = 0, maxLength } }, random) {

@@ -57,7 +57,7 @@ export const marker = defineQuestionType({
       ({ start, end, text }) =>
         end - start !== text.length || params.passage.slice(start, end) !== text,
     );
-    if (stray) return { phrase: "notInPassage", slots: { text: stray.text } };
+    if (stray) return { phrase: "notInPassage", slots: { text: stray.text }, isTrueSoFar: true };
     if (areas.length > 0 && mediaRefs.length === 0) return { phrase: "invalidAnswer" };
     return markWithoutKind([...passages, ...areas], options);
   },

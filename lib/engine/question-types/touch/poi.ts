@@ -24,7 +24,11 @@ export const poi = defineQuestionType({
       return { phrase: "pinCommentTooLong", slots: { number: tooLong + 1, max: LONGEST_COMMENT } };
     }
     if (params.commentRequired && lengths.includes(0)) {
-      return { phrase: "pinCommentNeeded", slots: { number: lengths.indexOf(0) + 1 } };
+      return {
+        phrase: "pinCommentNeeded",
+        slots: { number: lengths.indexOf(0) + 1 },
+        isTrueSoFar: true,
+      };
     }
     return tooManyMarks(pins, params.maxMarks);
   },

@@ -19,7 +19,7 @@ export function keepDesigned<Answered, Shown>(
 }
 
 export const setsLeft = (count: number): AnswerProblem | null =>
-  count > 0 ? { phrase: "setsLeft", slots: { count } } : null;
+  count > 0 ? { phrase: "setsLeft", slots: { count }, isTrueSoFar: true } : null;
 
 export const SET_FIELD: ExportField = {
   name: "set",
