@@ -7,6 +7,8 @@ export function isRecord(value: unknown): value is Record<string, unknown> {
   return typeof value === "object" && value !== null && !Array.isArray(value);
 }
 
+export type Writable<T> = { -readonly [Key in keyof T]: T[Key] };
+
 /** For plain JSON whose keys were written in the same order. */
 export function sameJson(a: unknown, b: unknown): boolean {
   return a === b || (typeof a === "object" && JSON.stringify(a) === JSON.stringify(b));

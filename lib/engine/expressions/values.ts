@@ -22,7 +22,10 @@ export function numbersOf(value: unknown): number[] {
 
 /** Whether this is a whole number with more digits than a JavaScript number holds exactly. */
 export const isLongNumber = (value: unknown): value is string =>
-  typeof value === "string" && /^\d{16,}$/.test(value) && !Number.isSafeInteger(Number(value));
+  typeof value === "string" &&
+  value.length > 15 &&
+  /^\d+$/.test(value) &&
+  !Number.isSafeInteger(Number(value));
 
 /** Below, at or above zero; NaN when the two cannot be compared. */
 function compare(a: Scalar, b: Scalar): number {

@@ -1,5 +1,5 @@
 import { isBlank } from "../question-types/toolkit";
-import { own } from "../records";
+import { own, type Writable } from "../records";
 import type { RoundPath } from "../round-path";
 import { storedSize } from "../stored-size";
 import { cleanText } from "../text/clean-text";
@@ -69,8 +69,6 @@ export function toLive(
 
 export const sourceOf = ({ given, asked, value }: LiveQuestion) =>
   value === null ? undefined : (given ?? asked.standing)?.source;
-
-type Writable<T> = { -readonly [Key in keyof T]: T[Key] };
 
 /** The entry that is sent. Firestore refuses `undefined`, so what does not apply is left out. */
 export function toEntry(live: LiveQuestion, shownAt: string): StoredAnswer {

@@ -1,27 +1,32 @@
 import { questionType } from "../question-types";
 import { keyOf } from "../round-path";
 import { NONE } from "../records";
-import { toEntry } from "./answers";
 import type { InterviewContent, PageTime, PageVisit, StoredAnswer } from "./content.types";
-import { flagsOf } from "./flags";
-import { interviewLabel } from "./interview-label";
+import { joinNames } from "./interview-label";
+import { pageContent } from "./page-content";
 import { isPageShown } from "./pages";
 import { cellsDecided } from "./quota-cells";
 import type { Session } from "./session.types";
-import type { InterviewState } from "./state.types";
+import type { InterviewState, OpenPage } from "./state.types";
 import { variablesOf } from "./variables";
 
 export const NO_CONSENT = "no_consent";
 
-function answersOf({ state, clock }: Session): StoredAnswer[] {
+function contentOfPages({ clock }: Session, pages: readonly OpenPage[]) {
   const answers: StoredAnswer[] = [];
+  const mediaIds: string[] = [];
+  const flags: string[] = [];
+  const names: string[] = [];
   let shownAt: string | undefined;
-  for (const page of state.route) {
+  for (const page of pages) {
     shownAt = clock.shownAt(page) ?? shownAt ?? clock.timestamp();
-    for (const { live } of page.shownOrder)
-      if (live && !live.asked.type.takesNoAnswer) answers.push(toEntry(live, shownAt));
+    const content = pageContent(page, shownAt);
+    answers.push(...content.answers);
+    mediaIds.push(...content.mediaIds);
+    flags.push(...content.flags);
+    names.push(...content.names);
   }
-  return answers;
+  return { answers, mediaIds, flags, names };
 }
 
 /** What was given and cannot be told from the entries that would be sent. */
@@ -38,14 +43,9 @@ function setAsideOf(state: InterviewState): StoredAnswer[] {
   return setAside.sort((a, b) => (keyOfEntry(a) < keyOfEntry(b) ? -1 : 1));
 }
 
-function mediaIdsOf({ questionnaire }: InterviewState, answers: readonly StoredAnswer[]): string[] {
-  const ids = new Set<string>();
-  for (const { questionId, value } of answers) {
-    const placed = Array.isArray(value) ? questionnaire.questions.get(questionId) : undefined;
-    const found = placed && questionType(placed.question.type).mediaIds?.(value);
-    if (found) for (const id of found) ids.add(id);
-  }
-  return [...ids];
+function mediaIdsOf({ questionnaire }: InterviewState, { questionId, value }: StoredAnswer) {
+  const placed = Array.isArray(value) ? questionnaire.questions.get(questionId) : undefined;
+  return (placed && questionType(placed.question.type).mediaIds?.(value)) ?? NONE;
 }
 
 function timesOf({ state, clock }: Session) {
@@ -57,8 +57,9 @@ function timesOf({ state, clock }: Session) {
   for (const page of state.route) {
     const visit = byPage.get(page.key);
     if (!visit || !isPageShown(page)) continue;
-    const time = { pageId: visit.pageId, ms: Math.round(visit.ms) };
-    pageTimes.push(visit.round ? { ...time, round: visit.round } : time);
+    const { pageId, round } = visit;
+    const ms = Math.round(visit.ms);
+    pageTimes.push(round ? { pageId, ms, round } : { pageId, ms });
   }
   return { visits, pageTimes, durationMs: visits.reduce((total, visit) => total + visit.ms, 0) };
 }
@@ -68,9 +69,10 @@ export function buildContent(session: Session): InterviewContent {
   const { project } = state.questionnaire;
   const outcome = ending?.outcome ?? null;
   const isKept = !(outcome === "screened_out" && ending?.reason === NO_CONSENT);
-  const answers = isKept ? answersOf(session) : [];
+  const { answers, mediaIds, flags, names } = contentOfPages(session, isKept ? state.route : NONE);
   const setAside = ending ? [] : setAsideOf(state);
   const { visits, pageTimes, durationMs } = timesOf(session);
+  const isTooFast = outcome === "complete" && durationMs < (project.minDurationSec ?? 0) * 1000;
   const reached = outcome === "complete" ? Infinity : (ending?.reached ?? page?.part.first ?? 0);
   const cells = isKept ? cellsDecided(state, project.quotas ?? NONE, 0, reached) : [];
 
@@ -83,11 +85,11 @@ export function buildContent(session: Session): InterviewContent {
     answers,
     variables: isKept ? variablesOf(state, ending ? reached : Infinity, page?.context.round) : {},
     cells: cells.map((cell) => cell.id),
-    mediaIds: mediaIdsOf(state, setAside.length > 0 ? [...answers, ...setAside] : answers),
+    mediaIds: [...new Set([...mediaIds, ...setAside.flatMap((entry) => mediaIdsOf(state, entry))])],
     durationMs,
     pageTimes: isKept ? pageTimes : [],
-    flags: isKept ? flagsOf(state, outcome, durationMs) : [],
-    label: isKept ? interviewLabel(state) : null,
+    flags: isTooFast ? ["too_fast", ...flags] : flags,
+    label: joinNames(names),
     note: session.note,
     working: {
       today: state.today,

@@ -2,7 +2,7 @@ import { mapValues, omitBy } from "es-toolkit/object";
 import { scalarsOf } from "../expressions/values";
 import { LIMITS } from "../limits";
 import type { PhraseKey } from "../phrases";
-import { isBlank } from "../question-types/toolkit";
+import { isBlank, isOffered } from "../question-types/toolkit";
 import { isRecord, own, sameJson, sameOr } from "../records";
 import {
   isChosenReason,
@@ -46,9 +46,9 @@ function refuse({ session, slot }: Target, phrase: PhraseKey): false {
   return false;
 }
 
-type Edit = Pick<StoredAnswer, "value" | "other" | "retypedFrom" | "missing" | keyof AnswerDetails>;
+type Edit = Pick<StoredAnswer, "value" | "other" | "retypedFrom" | "missing">;
 
-function store(target: Target, edit: Edit, isChange: boolean): boolean {
+function store(target: Target, edit: Edit, isChange: boolean, details?: AnswerDetails): boolean {
   const { session, page, slot, live } = target;
   const { state } = session;
   const { bytes } = state;
@@ -61,9 +61,9 @@ function store(target: Target, edit: Edit, isChange: boolean): boolean {
     missing: edit.missing,
     order: live.asked.order,
     columnOrder: live.asked.columnOrder,
-    timingMs: edit.timingMs ?? live.given?.timingMs,
-    takenEarlier: edit.takenEarlier ?? live.given?.takenEarlier,
-    viewings: edit.viewings ?? live.given?.viewings,
+    timingMs: details?.timingMs ?? live.given?.timingMs,
+    takenEarlier: details?.takenEarlier ?? live.given?.takenEarlier,
+    viewings: details?.viewings ?? live.given?.viewings,
     changes: (live.given?.changes ?? 0) + Number(isChange),
     answeredAt: session.clock.timestamp(),
   });
@@ -132,20 +132,27 @@ function parseValue({ asked: { type }, draft }: LiveQuestion, given: unknown) {
   return isRecord(parsed.data) ? { success: true, data: { ...given, ...parsed.data } } : parsed;
 }
 
+/** The value as its type stores it, or undefined if it is invalid. Offered codes are valid as they are. */
+function checkedValue({ live, page }: Target, given: unknown): unknown {
+  const { type, options } = live.asked;
+  const isChoice = (code: unknown) => typeof code === "string" && isOffered(code, options);
+  if (type.kind === "code" && isChoice(given)) return given;
+  if (type.kind === "codes" && Array.isArray(given) && given.every(isChoice)) return [...given];
+  const { success, data } = parseValue(live, given);
+  return success && !hasUnknownCodes(page.context, live.asked, data) ? data : undefined;
+}
+
 export function answer(target: Target, given: unknown, details?: AnswerDetails): boolean {
   const { asked, draft } = target.live;
   const { type } = asked;
   let value: unknown = null;
   if (given !== null && given !== undefined && given !== "") {
-    const parsed = parseValue(target.live, given);
-    if (!parsed.success || hasUnknownCodes(target.page.context, asked, parsed.data)) {
-      return refuse(target, "invalidAnswer");
-    }
-    value = withSameRows(type.accept ? type.accept(parsed.data, asked) : parsed.data, draft);
+    const checked = checkedValue(target, given);
+    if (checked === undefined) return refuse(target, "invalidAnswer");
+    value = withSameRows(type.accept ? type.accept(checked, asked) : checked, draft);
   }
   if (value === null && type.measured && draft !== null) return false;
-  const edit = { ...details, value };
-  return store(target, edit, isChangeOfMind(target, value));
+  return store(target, { value }, isChangeOfMind(target, value), details);
 }
 
 export function setOther(target: Target, code: string, text: string): boolean {

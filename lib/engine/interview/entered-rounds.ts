@@ -10,9 +10,8 @@ const bytesOf = ({ questionnaire }: InterviewState, { loop, key }: Round) =>
 
 /** The round and the rounds around it, outermost first. */
 export function roundsAround(round: Round | undefined): readonly Round[] {
-  const rounds: Round[] = [];
-  for (let each = round; each; each = each.outer) rounds.unshift(each);
-  return rounds;
+  if (!round) return NONE;
+  return round.outer ? [...roundsAround(round.outer), round] : [round];
 }
 
 /** The rounds of one loop that the route has entered, in the order asked. */
@@ -25,18 +24,14 @@ export const placeOf = (state: InterviewState, round: Round) =>
   state.entered.findLast((entry) => entry.round === round)?.place ?? 0;
 
 /** The route passes through a roster's closed rounds without showing their pages. */
-export function closedRoundsAround(
-  state: InterviewState,
-  round: Round | undefined,
-): readonly Round[] {
-  if (state.rosters.size === 0) return NONE;
-  return roundsAround(round).filter(
-    ({ loop, key }) => isRoster(loop) && !state.openRounds.includes(key),
-  );
-}
+const isClosedItself = ({ openRounds }: InterviewState, { loop, key }: Round) =>
+  isRoster(loop) && !openRounds.includes(key);
 
-export const isClosed = (state: InterviewState, round: Round | undefined) =>
-  round !== undefined && closedRoundsAround(state, round).length > 0;
+export const closedRoundsAround = (state: InterviewState, round: Round | undefined) =>
+  roundsAround(round).filter((each) => isClosedItself(state, each));
+
+export const isClosed = (state: InterviewState, round: Round | undefined): boolean =>
+  round !== undefined && (isClosedItself(state, round) || isClosed(state, round.outer));
 
 export function enterRound(state: InterviewState, round: Round): void {
   const rounds = state.rounds.get(round.loopKey) ?? new Map<string, Round>();

@@ -1,5 +1,5 @@
 import { LIMITS } from "../limits";
-import { own } from "../records";
+import { NONE, own } from "../records";
 import { cleanText } from "../text/clean-text";
 import { fold } from "../text/folding";
 import { firstLanguage, translate } from "../text/languages";
@@ -18,17 +18,19 @@ function nameFrom(live: LiveQuestion, language: string): string {
   return names.length > 0 ? names.join(", ") : String(live.value);
 }
 
-/** Several naming questions, such as the store and the week, make one name together. */
-export function interviewLabel(state: InterviewState): string | null {
-  const language = firstLanguage(state.questionnaire.project);
-  const names: string[] = [];
-  for (const page of state.route) {
-    for (const slot of page.slots) {
-      if (slot.live && namesInterview(slot)) names.push(nameFrom(slot.live, language));
-    }
-  }
-  return cleanText(names.join(" · ").replace(/\s+/g, " "), LIMITS.labelLength) || null;
+export function namesOn({ slots, context }: OpenPage): readonly string[] {
+  if (!slots.some(namesInterview)) return NONE;
+  const language = firstLanguage(context.state.questionnaire.project);
+  return slots
+    .filter(namesInterview)
+    .flatMap(({ live }) => (live ? nameFrom(live, language) : NONE));
 }
+
+/** Several naming questions, such as the store and the week, make one name together. */
+export const joinNames = (names: readonly string[]) =>
+  cleanText(names.join(" · ").replace(/\s+/g, " "), LIMITS.labelLength) || null;
+
+export const interviewLabel = (state: InterviewState) => joinNames(state.route.flatMap(namesOn));
 
 /** The name, if this page completes it and another interview on the device has it too. */
 export function repeatedLabel(page: OpenPage, usedLabels: readonly string[]): string | null {

@@ -10,13 +10,16 @@ export function liveQuestions(context: Context, id: string): readonly LiveQuesti
   const { state } = context;
   const placed = state.questionnaire.questions.get(id);
   if (placed?.page === context.page) state.reads += 1;
-  if (placed?.loop) {
-    return roundsMeant(context, placed.loop).flatMap(
-      ({ path }) => state.live.get(keyOf(id, path)) ?? NONE,
-    );
+  if (!placed?.loop) {
+    const live = state.live.get(id);
+    return live ? [live] : NONE;
   }
-  const live = state.live.get(id);
-  return live ? [live] : NONE;
+  const lives: LiveQuestion[] = [];
+  roundsMeant(context, placed.loop).forEach(({ path }) => {
+    const live = state.live.get(keyOf(id, path));
+    if (live) lives.push(live);
+  });
+  return lives;
 }
 
 /** The options that an answer chose, ranked, rated or gave points to. */

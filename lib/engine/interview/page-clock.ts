@@ -1,3 +1,4 @@
+import type { Writable } from "../records";
 import { keyOf } from "../round-path";
 import type { PageVisit } from "./content.types";
 import type { EngineClock } from "./run.types";
@@ -5,7 +6,7 @@ import type { OpenPage } from "./state.types";
 
 export type PageClock = ReturnType<typeof createPageClock>;
 
-type Visit = Omit<PageVisit, "ms"> & { ms: number };
+type Visit = Writable<PageVisit>;
 
 /** Adds up the time on each page, over all the visits to it and without pauses. */
 export function createPageClock(clock: EngineClock, earlier: readonly PageVisit[]) {
@@ -38,7 +39,7 @@ export function createPageClock(clock: EngineClock, earlier: readonly PageVisit[
       current = visits.get(key);
       if (current) return;
       current = { pageId: part.code, ms: 0, shownAt: timestamp() };
-      if (round) current = { ...current, round: round.path };
+      if (round) current.round = round.path;
       visits.set(key, current);
     },
     stop(): void {

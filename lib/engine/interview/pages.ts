@@ -74,14 +74,16 @@ export function openPage(state: InterviewState, part: PagePart, cursor: Cursor):
     context,
     slots,
     shownOrder: inShownOrder(part.page, slots, state.seed),
+    content: null,
   };
   state.bytes += pageBytes(key);
   state.route.push(page);
   return page;
 }
 
-export function hideQuestions({ slots, context }: OpenPage): void {
-  for (const slot of slots) place(context, slot, null);
+export function hideQuestions(page: OpenPage): void {
+  page.content = null;
+  for (const slot of page.slots) place(page.context, slot, null);
 }
 
 /** Takes the top page off the route, and stays in its round. Its answers stay in `given`. */
@@ -99,7 +101,9 @@ export function closePagesAbove(state: InterviewState, length: number): void {
 }
 
 /** Takes in a changed answer, and asks anew whatever follows it on the page and read an answer. */
-export function refreshFrom({ context, slots }: OpenPage, changed: Slot): void {
+export function refreshFrom(page: OpenPage, changed: Slot): void {
+  const { context, slots } = page;
+  page.content = null;
   place(context, changed, changed.live?.asked ?? null);
   let resolver: ParamResolver | undefined;
   for (let at = slots.indexOf(changed) + 1; at < slots.length; at++) {

@@ -1,16 +1,22 @@
 import type { PhraseKey } from "../phrases";
 import { isRoster } from "../questionnaire/outline";
-import { roundsAround, roundsEntered } from "./entered-rounds";
+import { roundsEntered } from "./entered-rounds";
 import { isSlotShown } from "./pages";
-import type { OpenPage } from "./state.types";
+import type { OpenPage, Round } from "./state.types";
 import { errorOf } from "./validation";
 
 /** The round of the innermost roster around a page. */
-export const rosterRoundAround = ({ context }: OpenPage) =>
-  roundsAround(context.round).findLast(({ loop }) => isRoster(loop));
+export function rosterRoundAround({ context }: OpenPage): Round | undefined {
+  let { round } = context;
+  while (round && !isRoster(round.loop)) round = round.outer;
+  return round;
+}
 
-export const isInUnfinishedRound = ({ context }: OpenPage) =>
-  roundsAround(context.round).some((round) => round.unfinished);
+/** Whether the round, or one around it, still needs the interviewer. */
+export const isUnfinished = (round: Round | undefined): boolean =>
+  round !== undefined && (round.unfinished || isUnfinished(round.outer));
+
+export const isInUnfinishedRound = ({ context }: OpenPage) => isUnfinished(context.round);
 
 const shownQuestions = ({ slots }: OpenPage) =>
   slots.filter(isSlotShown).map(({ question }) => question.id);

@@ -79,9 +79,15 @@ export function codesMeant({ state, round, focus = NONE }: Context, loop: BlockP
   return codes;
 }
 
+/** The usual case, which needs no codes: the expression stands in, or was moved to, this loop's round. */
+function ownRound({ round, focus }: Context, loop: BlockPart): Round | undefined {
+  const last = focus?.at(-1);
+  if (last?.kind === "gathered" && last.round.loop === loop) return last.round;
+  return !focus && round?.loop === loop ? round : undefined;
+}
+
 export const meansOneRound = (context: Context, loop: BlockPart) =>
-  (context.round?.loop === loop && !context.focus) ||
-  codesMeant(context, loop).length === loop.loops.length;
+  ownRound(context, loop) !== undefined || codesMeant(context, loop).length === loop.loops.length;
 
 /** The rounds of a loop on the route that lie at or below these codes. */
 export function roundsAt(state: InterviewState, loop: BlockPart, codes: Codes): readonly Round[] {
@@ -101,8 +107,8 @@ export function roundsAt(state: InterviewState, loop: BlockPart, codes: Codes): 
 
 /** The nearest round of a loop, or from further out, all its rounds below. */
 export function roundsMeant(context: Context, loop: BlockPart): readonly Round[] {
-  if (context.round?.loop === loop && !context.focus) return [context.round];
-  return roundsAt(context.state, loop, codesMeant(context, loop));
+  const round = ownRound(context, loop);
+  return round ? [round] : roundsAt(context.state, loop, codesMeant(context, loop));
 }
 
 /** The key of a loop within the outer round that is meant here. */

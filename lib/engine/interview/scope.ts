@@ -1,6 +1,6 @@
 import { readAssignment } from "../assignments/assignment-values";
 import { evaluate } from "../expressions/evaluate";
-import type { Scope } from "../expressions/expression.types";
+import type { Call, Scope } from "../expressions/expression.types";
 import { isTrue } from "../expressions/values";
 import { wordOf } from "../expressions/words";
 import { drawGroup } from "../ordering/draws";
@@ -110,28 +110,50 @@ export function read(context: Context, name: string, path: Keys, language?: stri
   return readWord(context, name, path, language);
 }
 
-function isShown(context: Context, id: string, code: string | undefined): boolean {
-  return liveQuestions(context, id).some(({ asked }) =>
-    code === undefined
-      ? asked.standing?.source !== "auto"
-      : asked.options.some((item) => item.code === code),
-  );
+/** A class, because each evaluation makes a scope, and an object would make each method anew. */
+class InterviewScope implements Scope {
+  private readonly context: Context;
+
+  constructor(context: Context) {
+    this.context = context;
+  }
+  get today() {
+    return this.context.state.today;
+  }
+  read(name: string, path: Keys) {
+    return read(this.context, name, path);
+  }
+  isShown(name: string, [code]: Keys) {
+    return liveQuestions(this.context, name).some(({ asked }) =>
+      code === undefined
+        ? asked.standing?.source !== "auto"
+        : asked.options.some((item) => item.code === code),
+    );
+  }
+  score(names: Keys) {
+    return scoreOf(this.context, names);
+  }
+  lookUp(keys: readonly unknown[]) {
+    return lookUp(this.context.state, keys);
+  }
+  draw(name: string) {
+    return fractionFor(this.context.state.seed, `random ${name}`);
+  }
+  inRound(codes: readonly unknown[]) {
+    return scopeOf(inRound(this.context, codes));
+  }
+  eachRound(names: Keys) {
+    return eachRound(this.context, names).map(scopeOf);
+  }
+  allRounds(names: Keys) {
+    return allRounds(this.context, names).map(scopeOf);
+  }
+  once(call: Call, compute: (scope: Scope) => unknown) {
+    return aggregate(this.context, call, (within) => compute(scopeOf(within)));
+  }
 }
 
-export function scopeOf(context: Context): Scope {
-  return {
-    today: context.state.today,
-    read: (name, path) => read(context, name, path),
-    isShown: (name, path) => isShown(context, name, path[0]),
-    score: (names) => scoreOf(context, names),
-    lookUp: (keys) => lookUp(context.state, keys),
-    draw: (name) => fractionFor(context.state.seed, `random ${name}`),
-    inRound: (codes) => scopeOf(inRound(context, codes)),
-    eachRound: (names) => eachRound(context, names).map(scopeOf),
-    allRounds: (names) => allRounds(context, names).map(scopeOf),
-    once: (call, compute) => aggregate(context, call, (within) => compute(scopeOf(within))),
-  };
-}
+export const scopeOf = (context: Context): Scope => new InterviewScope(context);
 
 export function inRound(context: Context, values: readonly unknown[]): Context {
   const codes = values.map((code) => (typeof code === "number" ? code : String(code)));

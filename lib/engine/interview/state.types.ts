@@ -96,6 +96,17 @@ export interface Cursor {
   readonly scale: number;
 }
 
+/** A page's share of the interview's content. */
+export interface PageContent {
+  /** The time that its skipped questions carry. */
+  readonly shownAt: string;
+  readonly answers: readonly StoredAnswer[];
+  readonly mediaIds: readonly string[];
+  readonly flags: readonly string[];
+  /** Its answers that name the interview. */
+  readonly names: readonly string[];
+}
+
 export interface OpenPage {
   readonly part: PagePart;
   readonly key: string;
@@ -104,6 +115,8 @@ export interface OpenPage {
   /** In the file's order, in which they depend on one another. */
   readonly slots: readonly Slot[];
   readonly shownOrder: readonly Slot[];
+  /** Null after each change to its questions, until it is next wanted. */
+  content: PageContent | null;
 }
 
 /**

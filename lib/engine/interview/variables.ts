@@ -8,6 +8,7 @@ import { keyOf } from "../round-path";
 import { cleanText } from "../text/clean-text";
 import type { VariableValue } from "./content.types";
 import { roundsAround } from "./entered-rounds";
+import { isUnfinished } from "./roster-status";
 import { variableValue } from "./scope";
 import type { InterviewState, Round } from "./state.types";
 
@@ -38,11 +39,12 @@ export function variablesOf(
   current: Round | undefined,
 ): Record<string, VariableValue> {
   const interrupted = roundsAround(current);
-  const ofRounds = state.entered.flatMap(({ round }) => {
+  const rounds = state.entered.filter(
+    ({ round }) => state.questionnaire.variablesOf(round.loop).length > 0,
+  );
+  const ofRounds = rounds.flatMap(({ round }) => {
     const [outermost = round.loop] = round.loop.loops;
-    const isWhole =
-      reached === Infinity ||
-      !(interrupted.includes(round) || roundsAround(round).some((each) => each.unfinished));
+    const isWhole = reached === Infinity || !(interrupted.includes(round) || isUnfinished(round));
     const passed = isWhole ? Math.max(reached, outermost.last + 1) : reached;
     return valuesIn(state, passed, round);
   });

@@ -1,4 +1,4 @@
-import { arrange } from "../ordering/arrange";
+import { arrange, rotates } from "../ordering/arrange";
 import { drawSome } from "../ordering/draws";
 import { seedFor } from "../ordering/random";
 import { dependenciesOf } from "../questionnaire/dependencies";
@@ -36,6 +36,7 @@ function canBeDrawn(context: Context, part: Part, from: BlockPart): boolean {
 function partsOf(context: Context, from: BlockPart): readonly Part[] {
   const { state } = context;
   const { block, parts } = from;
+  if (!block.pick && !rotates(block.rotate)) return parts;
   const owner = `block:${block.id}` as const;
   const drawable = block.pick && parts.filter((part) => canBeDrawn(context, part, from));
   const drawn =

@@ -11,7 +11,7 @@ import type { Text } from "../schema/fields.schema";
 import { cleanText } from "../text/clean-text";
 import { formatDay, formatList, formatNumber } from "../text/formats";
 import { firstLanguage, translate } from "../text/languages";
-import { asTemplate, fillPipes, hasPipes, toRichText } from "../text/template";
+import { asTemplate, fillPipes, hasMarkup, hasPipes, toRichText } from "../text/template";
 import { chosenItems, liveQuestions } from "./live-questions";
 import { lookUp } from "./look-up";
 import { readAnswer } from "./read-answer";
@@ -138,7 +138,7 @@ export function plainWording(context: Context, text: Text): string {
 
 export function richWording(context: Context, text: Text): RichText {
   const template = inLanguage(context.state, text);
-  if (!hasPipes(template) && !template.includes("*")) return [{ text: template }];
+  if (!hasPipes(template) && !hasMarkup(template)) return [{ text: template }];
   return toRichText(template, (source) => piped(context, source));
 }
 

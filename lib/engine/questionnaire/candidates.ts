@@ -39,10 +39,8 @@ export interface Candidates {
 }
 
 /** The questions from whose answers a selection takes its items. */
-function choiceSources(rules: SelectionRules): string[] {
-  return [rules.chosenIn, rules.chosenInAll, rules.ratedIn, rules.topOf].flatMap(
-    (ids) => ids ?? [],
-  );
+function choiceSources({ chosenIn = [], chosenInAll = [], ratedIn, topOf }: SelectionRules) {
+  return [...chosenIn, ...chosenInAll].concat(ratedIn ?? NONE, topOf ?? NONE);
 }
 
 export function selectionSources(rules: SelectionRules): string[] {
@@ -63,7 +61,9 @@ function withHeadings(items: readonly Candidate[], { groups }: Question): readon
 }
 
 /** What choosing it did in its own question does not come along. */
-function carryForward({ goTo: _goTo, end: _end, other, ...item }: Candidate): Candidate {
+function carryForward(candidate: Candidate): Candidate {
+  if (!candidate.goTo && !candidate.end && !candidate.other) return candidate;
+  const { goTo: _goTo, end: _end, other, ...item } = candidate;
   return other ? { ...item, typedEarlier: true } : item;
 }
 
@@ -122,7 +122,7 @@ export function createCandidates(
       if (always?.includes(item.code)) return item.other ? item : carryForward(item);
       if (item.exclusive || (item.other && !followsChoices)) return [];
       // Its own question has judged its condition, perhaps for a loop's item that is gone by now.
-      return carryForward(listed ? item : { ...item, showIf: undefined });
+      return carryForward(listed || !item.showIf ? item : { ...item, showIf: undefined });
     });
   });
 

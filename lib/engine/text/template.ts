@@ -11,6 +11,8 @@ const STRONG = /\*\*(?=\*?[^\s*])((?:[^*]|\*(?!\*))*?[^\s*]\*?)\*\*/;
 
 export const hasPipes = (template: string) => template.includes("{{");
 
+export const hasMarkup = (template: string) => template.includes("*");
+
 /** A loop's `label` may be a bare expression, such as `NAME`. */
 export const asTemplate = (label: string) => (hasPipes(label) ? label : `{{${label}}}`);
 
@@ -33,6 +35,10 @@ function readMarkup(text: string): TextRun[] {
 }
 
 export function toRichText(template: string, fill: (expression: string) => string): RichText {
+  if (!hasMarkup(template)) {
+    const text = fillPipes(template.replaceAll(PIPED, ""), fill);
+    return text ? [{ text }] : [];
+  }
   const values = pipedExpressions(template).map(fill);
   return readMarkup(fillPipes(template.replaceAll(PIPED, ""), () => PIPED))
     .map((run) => ({ ...run, text: run.text.replaceAll(PIPED, () => values.shift() ?? "") }))
