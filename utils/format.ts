@@ -1,6 +1,4 @@
-const numbers = new Intl.NumberFormat("en");
-
 /** "1 interview", "5,000 interviews". For the host tool, which speaks English only. */
 export function countOf(count: number, noun: string): string {
-  return `${numbers.format(count)} ${noun}${count === 1 ? "" : "s"}`;
+  return `${count.toLocaleString("en")} ${noun}${count === 1 ? "" : "s"}`;
 }

@@ -1,10 +1,11 @@
 import path from "node:path";
 
 import { checkProject, type Problem, type Project } from "@/lib/engine";
+import { fileListsOf } from "@/lib/engine/lists/file-lists";
 import { isRecord } from "@/lib/engine/records";
 
 import { HostError } from "../host-error";
-import { readLocalLists, type LocalLists } from "../lists/local-lists";
+import type { LocalLists } from "../lists/local-lists";
 import { note } from "../terminal/output";
 import { adjustedColors } from "./adjusted-colors";
 import { unsupportedFiles } from "./device-support";
@@ -41,8 +42,9 @@ const textsOf = (lines: readonly Line[]) => lines.map(({ text }) => text);
 async function checkWithLists(definition: unknown, folder: string) {
   const options = { reportUnknownKeys: true };
   const checked = checkProject(definition, options);
-  const lists = checked.ok ? await readLocalLists(checked.project, folder) : undefined;
-  if (!lists?.listRows) return { checked };
+  if (!checked.ok || fileListsOf(checked.project).length === 0) return { checked };
+  const { readLocalLists } = await import("../lists/local-lists");
+  const lists = await readLocalLists(checked.project, folder);
   return { checked: checkProject(definition, { ...options, listRows: lists.listRows }), lists };
 }
 
