@@ -21,6 +21,7 @@ export function keyOf(id: string, path?: RoundPath | null): string {
 
 /** The reverse of `keyOf`. */
 export function parseKey(key: string): { id: string; path: readonly string[] } {
+  if (!key.endsWith("]")) return { id: key, path: NONE };
   const [, id = key, codes] = /^(.*?)\[(.*)\]$/.exec(key) ?? NONE;
   return { id, path: codes?.split("][") ?? NONE };
 }

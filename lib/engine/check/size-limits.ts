@@ -21,7 +21,9 @@ function passedLimit(project: unknown): string | undefined {
     }
     if (depth > LIMITS.nesting)
       return "is nested too deeply: the limit is 20 levels of objects and lists";
-    const children: unknown[] = Array.isArray(value) ? value : Object.entries(value).flat();
+    const children: unknown[] = Array.isArray(value)
+      ? value
+      : Object.keys(value).concat(Object.values(value));
     for (const child of children) {
       const passed = visit(child, depth + 1);
       if (passed) return passed;

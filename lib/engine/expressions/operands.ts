@@ -27,14 +27,21 @@ export function mapOperands(
     case "literal":
       return node;
     case "reference":
-      return node.path.length === 0 ? node : { ...node, path: node.path.map(change) };
+      return node.path.length === 0
+        ? node
+        : { kind: "reference", name: node.name, path: node.path.map(change) };
     case "operation":
-      return { ...node, left: change(node.left), right: change(node.right) };
+      return {
+        kind: "operation",
+        operator: node.operator,
+        left: change(node.left),
+        right: change(node.right),
+      };
     case "not":
-      return { ...node, operand: change(node.operand) };
+      return { kind: "not", operand: change(node.operand) };
     case "list":
-      return { ...node, items: node.items.map(change) };
+      return { kind: "list", items: node.items.map(change) };
     case "call":
-      return { ...node, args: node.args.map(change) };
+      return { kind: "call", name: node.name, args: node.args.map(change) };
   }
 }

@@ -20,16 +20,17 @@ function otherTexts(asked: AskedQuestion, value: unknown, typed: Readonly<Record
   return texts.length > 0 ? Object.fromEntries(texts) : undefined;
 }
 
+export const orderBytes = (order: StoredAnswer["order"]) =>
+  order ? FIELD_BYTES + storedSize(order) : 0;
+
 function entryBytes(
   key: string,
   asked: AskedQuestion,
   draft: unknown,
   given: StoredAnswer | undefined,
 ) {
-  let bytes = ENTRY_BYTES + storedSize(key) + storedSize(draft);
+  let bytes = ENTRY_BYTES + storedSize(key) + storedSize(draft) + asked.orderBytes;
   if (key !== asked.id) bytes += FIELD_BYTES;
-  if (asked.order) bytes += FIELD_BYTES + storedSize(asked.order);
-  if (asked.columnOrder) bytes += FIELD_BYTES + storedSize(asked.columnOrder);
   if (given?.changes) bytes += FIELD_BYTES;
   if (given?.other) bytes += FIELD_BYTES + storedSize(given.other);
   if (given?.missing || given?.source || given?.timingMs || given?.viewings || asked.standing)

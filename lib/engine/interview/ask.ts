@@ -4,11 +4,12 @@ import { seedFor } from "../ordering/random";
 import { questionType, type AnyQuestionType } from "../question-types";
 import type { ParamResolver } from "../question-types/question-type.types";
 import type { Candidate } from "../questionnaire/candidates";
-import type { Item } from "../questionnaire/item";
+import { steers, type Item } from "../questionnaire/item";
 import { NONE } from "../records";
 import { keyOf } from "../round-path";
 import type { Question } from "../schema/question.schema";
 import type { Selection } from "../schema/selection.schema";
+import { orderBytes } from "./answers";
 import { orderColumns, orderOptions } from "./item-order";
 import { offeredItems } from "./items";
 import { calculate, holds } from "./scope";
@@ -57,13 +58,12 @@ function standingAnswer(context: Context, asked: AskedQuestion): AskedQuestion["
   return value === undefined ? undefined : { value, source: "preset" };
 }
 
-/** The question as the answers so far shape it, or null if they hide it. */
+/** The question as the answers so far shape it, or null if they leave nothing to ask. */
 export function ask(
   context: Context,
   question: Question,
   resolver: ParamResolver,
 ): AskedQuestion | null {
-  if (!holds(context, question.showIf)) return null;
   const { id, requiredIf, imageFrom, mediaRefs } = question;
   const { state } = context;
   const { candidates } = state.questionnaire;
@@ -111,6 +111,8 @@ export function ask(
     columns,
     order,
     columnOrder,
+    orderBytes: orderBytes(order) + orderBytes(columnOrder),
+    steers: options.some(steers),
     mediaRefs: imageFrom ? [...picturesFrom(context, imageFrom), ...mediaRefs] : mediaRefs,
     params,
     standing: undefined,

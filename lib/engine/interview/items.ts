@@ -33,9 +33,9 @@ const ifAllPlain = memoizeWeakly((items: readonly Candidate[]) =>
   items.every(isPlain) ? items : null,
 );
 
-function isWholeList({ state }: Context, selection: Selection): boolean {
-  const { list, ...filters } = state.questionnaire.candidates.rules(selection);
-  return list !== undefined && Object.keys(filters).length === 0;
+export function isWholeList({ state }: Context, selection: Selection): boolean {
+  const rules = state.questionnaire.candidates.rules(selection);
+  return rules.list !== undefined && Object.keys(rules).length === 1;
 }
 
 export function toItems(context: Context, candidates: readonly Selected[]): readonly Item[] {

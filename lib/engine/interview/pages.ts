@@ -5,9 +5,10 @@ import type { PagePart } from "../questionnaire/outline";
 import { keyOf } from "../round-path";
 import type { Page } from "../schema/page.schema";
 import { toLive } from "./answers";
-import { ask } from "./ask";
 import { leaveRoundsFrom } from "./entered-rounds";
+import { askOrReuse } from "./fixed-questions";
 import { resolverFor } from "./items";
+import { holds } from "./scope";
 import type { AskedQuestion, Context, Cursor, InterviewState, OpenPage, Slot } from "./state.types";
 
 /** Its entry in `pageTimes`. */
@@ -28,9 +29,19 @@ function place(context: Context, slot: Slot, asked: AskedQuestion | null): void 
 
 function askAnew(context: Context, slot: Slot, resolver: ParamResolver): void {
   const { reads } = context.state;
-  const asked = ask(context, slot.question, resolver);
+  const asked = askOrReuse(context, slot.question, resolver);
   slot.dependent ||= context.state.reads !== reads;
+  slot.worded = false;
   place(context, slot, asked);
+}
+
+/** Shows or hides a question as the answers now stand. One that stays as it is keeps its view. */
+function update(context: Context, slot: Slot, resolver: ParamResolver): void {
+  const { reads } = context.state;
+  const isShown = holds(context, slot.question.showIf);
+  slot.conditional ||= context.state.reads !== reads;
+  if (!isShown) place(context, slot, null);
+  else if (!slot.live || slot.dependent) askAnew(context, slot, resolver);
 }
 
 function inShownOrder({ id, rotate }: Page, slots: readonly Slot[], seed: number): readonly Slot[] {
@@ -56,14 +67,15 @@ export function openPage(state: InterviewState, part: PagePart, cursor: Cursor):
       question,
       key,
       live: null,
+      conditional: false,
       dependent: false,
       error: null,
       refusal: null,
       view: null,
-      viewed: null,
+      worded: false,
       stale: true,
     };
-    askAnew(context, slot, resolver);
+    update(context, slot, resolver);
     return slot;
   });
   const key = keyOf(part.code, round);
@@ -108,7 +120,8 @@ export function refreshFrom(page: OpenPage, changed: Slot): void {
   let resolver: ParamResolver | undefined;
   for (let at = slots.indexOf(changed) + 1; at < slots.length; at++) {
     const slot = slots[at];
-    if (slot?.dependent) askAnew(context, slot, (resolver ??= resolverFor(context)));
+    if (slot?.conditional || slot?.dependent)
+      update(context, slot, (resolver ??= resolverFor(context)));
   }
 }
 

@@ -100,7 +100,7 @@ function reuseParts<View extends object>(earlier: View | null, later: View): Vie
 export function questionView(context: Context, slot: Slot, live: LiveQuestion): QuestionView {
   if (slot.view && !slot.stale) return slot.view;
   slot.stale = false;
-  if (slot.view && slot.viewed === live.asked) {
+  if (slot.view && slot.worded) {
     slot.view = viewOf(context, slot, live, slot.view);
     return slot.view;
   }
@@ -108,7 +108,7 @@ export function questionView(context: Context, slot: Slot, live: LiveQuestion): 
   const { reads } = context.state;
   const setting = settingOf(context, slot, live.asked);
   slot.dependent ||= context.state.reads !== reads;
-  slot.viewed = live.asked;
+  slot.worded = true;
   slot.view = reuseParts(slot.view, viewOf(context, slot, live, setting));
   return slot.view;
 }

@@ -1,12 +1,13 @@
-import type { Item } from "../questionnaire/item";
+import { steers, type Item } from "../questionnaire/item";
 import { findPart, type Part } from "../questionnaire/outline";
+import { NONE } from "../records";
 import type { Option } from "../schema/option.schema";
 import { closedRoundsAround, isClosed } from "./entered-rounds";
 import { chosenItems } from "./live-questions";
 import { closePagesAbove, hideQuestions, isPageShown } from "./pages";
 import { isRosterPageDone } from "./roster-status";
 import { holds } from "./scope";
-import type { InterviewState, OpenPage } from "./state.types";
+import type { InterviewState, OpenPage, Slot } from "./state.types";
 import { openNextPage } from "./walk";
 
 export type EndKind = NonNullable<Option["end"]>;
@@ -16,25 +17,12 @@ export type Destination =
   | { readonly page: OpenPage; readonly end?: undefined; readonly by?: undefined }
   | { readonly page?: undefined; readonly end: EndKind; readonly by?: OpenPage };
 
-const steers = (item: Item) => item.goTo !== undefined || item.end !== undefined;
-
-const steeringLists = new WeakMap<readonly Item[], boolean>();
-
-/** Every tap asks this of each list on the page. */
-function canSteer(options: readonly Item[]): boolean {
-  let found = steeringLists.get(options);
-  if (found === undefined) steeringLists.set(options, (found = options.some(steers)));
-  return found;
-}
+const maySteer = ({ live }: Slot) => live?.asked.steers;
 
 /** The chosen options of a page that end the interview or jump. */
-function steeringChoices({ slots }: OpenPage): Item[] {
-  const choices: Item[] = [];
-  for (const { live } of slots) {
-    if (live?.value && canSteer(live.asked.options))
-      choices.push(...chosenItems(live).filter(steers));
-  }
-  return choices;
+function steeringChoices({ slots }: OpenPage): readonly Item[] {
+  if (!slots.some(maySteer)) return NONE;
+  return slots.flatMap(({ live }) => (live?.asked.steers ? chosenItems(live).filter(steers) : []));
 }
 
 const ends = (choices: readonly Item[], end: EndKind) => choices.some((item) => item.end === end);

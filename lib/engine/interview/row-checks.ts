@@ -43,15 +43,17 @@ function noteOf(
   return check && { text: plainWording(inRow, check.message), warn: Boolean(check.warn) };
 }
 
-/** A row is judged again only when its answer has changed. */
-const judgedRows = memoizeWeakly(
-  (_asked: AskedQuestion) => new Map<string, { answer: unknown; note: RowNote | undefined }>(),
+/** While its page stays open and its grid the same, a row is judged again only when its answer changes. */
+const judgedRows = memoizeWeakly((_page: Context) =>
+  memoizeWeakly(
+    (_grid: AskedQuestion) => new Map<string, { answer: unknown; note: RowNote | undefined }>(),
+  ),
 );
 
 export function rowNotesOf(context: Context, grid: LiveQuestion): RowNotes {
   const { asked, value } = grid;
   if (!asked.question.rowChecks || !isRecord(value)) return NO_NOTES;
-  const judged = judgedRows(asked);
+  const judged = judgedRows(context)(asked);
   const notes: Record<string, RowNote> = {};
   for (const code of Object.keys(value)) {
     const answer = value[code];

@@ -153,7 +153,10 @@ class InterviewScope implements Scope {
   }
 }
 
-export const scopeOf = (context: Context): Scope => new InterviewScope(context);
+export function scopeOf(context: Context): Scope {
+  context.state.evaluations += 1;
+  return new InterviewScope(context);
+}
 
 export function inRound(context: Context, values: readonly unknown[]): Context {
   const codes = values.map((code) => (typeof code === "number" ? code : String(code)));

@@ -1,7 +1,8 @@
 import { forAssignment } from "../lists/file-lists";
+import { memoizeWeakly } from "../memoize";
 import { createPhrases } from "../phrases";
 import { questionType } from "../question-types";
-import { openQuestionnaire } from "../questionnaire/questionnaire";
+import { openQuestionnaire, type Questionnaire } from "../questionnaire/questionnaire";
 import { codesOfPath, keyOf } from "../round-path";
 import type { Project } from "../schema/project.schema";
 import { storedSize } from "../stored-size";
@@ -24,12 +25,17 @@ interface Beginning extends Pick<WorkingState, "today" | "interviewer" | "assign
   readonly language: string | undefined;
 }
 
+const fixedQuestionsOf = memoizeWeakly(
+  (_questionnaire: Questionnaire): InterviewState["fixedQuestions"] => new Map(),
+);
+
 export function createState(
   project: Project,
   { seed, today, interviewer, assignment, balance, language }: Beginning,
 ): InterviewState {
+  const questionnaire = openQuestionnaire(forAssignment(project, assignment?.id));
   return {
-    questionnaire: openQuestionnaire(forAssignment(project, assignment?.id)),
+    questionnaire,
     seed,
     today,
     interviewer,
@@ -49,6 +55,8 @@ export function createState(
     calculated: new Map(),
     bytes: assignment ? storedSize(assignment) : 0,
     reads: 0,
+    evaluations: 0,
+    fixedQuestions: fixedQuestionsOf(questionnaire),
     retracing: false,
   };
 }

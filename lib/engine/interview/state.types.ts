@@ -44,8 +44,20 @@ export interface AskedQuestion extends Asked, Pick<StoredAnswer, "order" | "colu
   readonly type: AnyQuestionType;
   readonly options: readonly Item[];
   readonly columns: readonly Item[];
+  /** Whether choosing one of its options ends the interview or jumps. */
+  readonly steers: boolean;
+  /** What its two orders take in Firestore. */
+  readonly orderBytes: number;
   /** What it has until somebody answers: a preset, or the one option left. */
   readonly standing: { readonly value: unknown; readonly source: "preset" | "auto" } | undefined;
+}
+
+/** A question that no answer can change, as it was last asked. */
+export interface FixedQuestion {
+  readonly asked: AskedQuestion;
+  readonly language: string;
+  /** Undefined if nothing in it rotates. */
+  readonly seed: number | undefined;
 }
 
 /** A question on the route, with its answer. */
@@ -73,14 +85,16 @@ export interface Slot {
   readonly key: string;
   /** Null while it is hidden. */
   live: LiveQuestion | null;
-  /** It read an answer that can change while its page is open, and is then asked anew. */
+  /** Its `showIf` read an answer that can change while its page is open. */
+  conditional: boolean;
+  /** Another part of it read such an answer, so it is asked anew when that changes. */
   dependent: boolean;
   error: Message | null;
   /** Why the last value given was not taken. */
   refusal: Message | null;
   view: QuestionView | null;
-  /** What the view's wording and lists were made from. */
-  viewed: AskedQuestion | null;
+  /** The view's wording and lists still hold. */
+  worded: boolean;
   stale: boolean;
 }
 
@@ -153,6 +167,10 @@ export interface InterviewState extends Chance {
   bytes: number;
   /** Counts each look at a variable, or at an answer on the reader's own page. */
   reads: number;
+  /** Counts each expression that is worked out, piped ones too. */
+  evaluations: number;
+  /** Shared by all interviews of the questionnaire. */
+  readonly fixedQuestions: Map<Question, FixedQuestion>;
   /** Pages that were shown before are being opened again, and must come out as they were. */
   retracing: boolean;
 }

@@ -101,12 +101,12 @@ function referenceInWords(context: Context, name: string, path: readonly string[
 /** A code reads as its label, also when it comes out of `if` or `inRound`. */
 function inWords(context: Context, expression: Expression | undefined): string[] {
   if (!expression) return [];
+  const scope = scopeOf(context);
   if (expression.kind === "reference") {
-    return referenceInWords(context, expression.name, pathOf(expression, scopeOf(context)));
+    return referenceInWords(context, expression.name, pathOf(expression, scope));
   }
 
-  const valueOf = (part: Expression | undefined) =>
-    part ? evaluate(part, scopeOf(context)) : null;
+  const valueOf = (part: Expression | undefined) => (part ? evaluate(part, scope) : null);
   if (expression.kind === "call") {
     const [first, second, third] = expression.args;
     const called = findFunction(expression.name);

@@ -2,6 +2,7 @@ import type { Expression } from "../expressions/expression.types";
 import { findFunction, FUNCTIONS } from "../expressions/functions";
 import { mapOperands, operandsOf } from "../expressions/operands";
 import { parseExpression } from "../expressions/parse";
+import { memoizeWeakly } from "../memoize";
 import { toNumber } from "../numbers";
 import { NONE } from "../records";
 import { dependenciesOf } from "./dependencies";
@@ -13,21 +14,15 @@ type Coded = readonly { readonly code: string }[];
 /** Only a code such as 01 or 1.10 can be the same number as another. */
 const SPARE_ZERO = /^(0\d+(\.\d+)?|\d+\.\d*0)$/;
 const TAKE_CODES = new Set<unknown>([FUNCTIONS.rank, FUNCTIONS.contains, FUNCTIONS.inRound]);
-const exactByList = new WeakMap<Coded, readonly string[]>();
+
+const hasSpareZero = ({ code }: Coded[number]) => code.length > 1 && SPARE_ZERO.test(code);
 
 /** The codes with a spare zero, and those that are the same number, as 1.1 is beside 1.10. */
-function exactCodesIn(list: Coded): readonly string[] {
-  let exact = exactByList.get(list);
-  if (!exact) {
-    const padded = list.filter(({ code }) => SPARE_ZERO.test(code));
-    const numbers = padded.length > 0 && new Set(padded.map(({ code }) => toNumber(code)));
-    exact = numbers
-      ? list.map(({ code }) => code).filter((code) => numbers.has(toNumber(code)))
-      : NONE;
-    exactByList.set(list, exact);
-  }
-  return exact;
-}
+const exactCodesIn = memoizeWeakly((list: Coded): readonly string[] => {
+  if (!list.some(hasSpareZero)) return NONE;
+  const numbers = new Set(list.filter(hasSpareZero).map(({ code }) => toNumber(code)));
+  return list.map(({ code }) => code).filter((code) => numbers.has(toNumber(code)));
+});
 
 function tryParse(source: string): Expression | null {
   try {

@@ -15,6 +15,9 @@ export type Item = ColumnView &
     readonly written?: Candidate;
   };
 
+/** Whether choosing it ends the interview or jumps. */
+export const steers = (item: Item) => item.goTo !== undefined || item.end !== undefined;
+
 export function toItem(candidate: Selected, resolver: ParamResolver): Item {
   return {
     ...candidate,

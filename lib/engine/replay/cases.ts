@@ -75,7 +75,8 @@ function warnOfSlips(script: ReplayCase, path: Path, project: Project, report: R
         suggestion: report.suggest(id, rosters),
       });
   }
-  for (const key of Object.keys({ ...script.answers, ...script.other, ...script.missing })) {
+  const keysOf = (part: "answers" | "other" | "missing") => Object.keys(script[part] ?? {});
+  for (const key of new Set([...keysOf("answers"), ...keysOf("other"), ...keysOf("missing")])) {
     const id = parseKey(key).id;
     const asked = (questions.get(key) ?? questions.get(id))?.question;
     const missing = own(script.missing, key);

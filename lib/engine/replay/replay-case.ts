@@ -48,8 +48,8 @@ function followScript(script: ReplayCase, question: QuestionView, run: Interview
     value === undefined ||
     run.answer(key, value, { timingMs: scripted(script.timingMs, key) })
   ) {
-    for (const [code, text] of Object.entries(scripted(script.other, key) ?? {}))
-      run.setOther(key, code, text);
+    const other = scripted(script.other, key);
+    if (other) for (const [code, text] of Object.entries(other)) run.setOther(key, code, text);
   }
 }
 
@@ -78,10 +78,12 @@ function fieldByKey<Field extends keyof StoredAnswer>(
   answers: readonly StoredAnswer[],
   field: Field,
 ) {
-  const present = answers.filter((entry) => entry[field] !== undefined);
-  return Object.fromEntries(
-    present.map((entry) => [keyOf(entry.questionId, entry.round), entry[field]]),
-  );
+  const entries: [string, StoredAnswer[Field]][] = [];
+  answers.forEach((entry) => {
+    if (entry[field] !== undefined)
+      entries.push([keyOf(entry.questionId, entry.round), entry[field]]);
+  });
+  return Object.fromEntries(entries);
 }
 
 /** Plays one scripted respondent. `today` is the day to use when the case names none. */
