@@ -17,7 +17,8 @@ export interface Backend {
 
 /** Sends nothing until it is asked to, so a launch never waits for the network. */
 export function connectBackend(settings: BackendSettings): Backend {
-  // Firestore logs being offline as an error, and each failed request whole, answers included.
+  // Firestore's log would report being offline as an error, and print failed requests with their
+  // answers.
   setLogLevel("silent");
   const functions = openFunctions(openApp(settings, "sign-in"), settings);
   const issueToken = httpsCallable(functions, FUNCTION_NAMES.issueToken);

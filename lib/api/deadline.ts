@@ -5,7 +5,7 @@ export const DEADLINE_MS = 30_000;
 export interface Attempt {
   /** Aborted once the attempt is over, however it ended. */
   readonly signal: AbortSignal;
-  /** Starts the deadline afresh. Call it whenever bytes move. */
+  /** Restarts the deadline. Call it whenever bytes are transferred. */
   keepAlive(): void;
 }
 
@@ -49,7 +49,7 @@ export async function withDeadline<T>(
   }
 }
 
-/** A wait shorter than the deadline, which a cancel cuts short by throwing. */
+/** Waits for less than the deadline. It throws at once if the work is cancelled. */
 export function pause(ms: number, signal: AbortSignal): Promise<void> {
   const wait = (attempt: Attempt) =>
     new Promise<void>((resolve) => {

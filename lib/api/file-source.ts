@@ -8,7 +8,7 @@ import { Failure, isServerTrouble } from "./failure";
 import { contentTypeOf, fetchOrFail, overNetwork } from "./http";
 
 export interface FileFacts {
-  /** The same text means the same bytes. Null when the server gives no way to tell. */
+  /** Changes whenever the file's bytes do. Null if the server sends nothing of the kind. */
   readonly version: string | null;
   readonly sizeBytes: number | null;
   readonly contentType: string;
@@ -25,7 +25,7 @@ export interface FilePart {
 
 export interface FileSource {
   readonly url: string;
-  /** Moves none of the file's bytes. */
+  /** Describes the file without downloading it. */
   describe(signal: AbortSignal): Promise<FileFacts>;
   /** The part may end before the file does. The deadline applies to each pause in the bytes. */
   read<T>(offset: number, consume: (part: FilePart) => Promise<T>, signal: AbortSignal): Promise<T>;
@@ -96,7 +96,7 @@ export function webSource(url: string, deadlineMs: number): FileSource {
           const head = await send("HEAD", 0, attempt).catch((cause: unknown) => {
             throw isCleartext(url) ? new Failure("refused", { reason: "not-https", cause }) : cause;
           });
-          // Signed addresses allow only GET, which is then broken off after its headers.
+          // Signed addresses allow only GET, so we send one and abort it after the headers.
           return factsOf(head.ok ? head : await send("GET", 0, attempt), 0);
         },
         { signal, deadlineMs },

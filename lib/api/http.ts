@@ -2,7 +2,7 @@ import type { z } from "zod";
 
 import { Failure, failureOfGooglePage, failureOfReply } from "./failure";
 
-/** `fetch` and body reads reject with plain errors, which would pass for faults of the device. */
+/** `fetch` and body reads reject with plain errors, which would be mistaken for device failures. */
 export async function overNetwork<T>(pending: Promise<T>): Promise<T> {
   try {
     return await pending;

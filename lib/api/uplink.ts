@@ -4,7 +4,7 @@ import { MAX_UPLOAD_PART_BYTES } from "@/lib/protocol/media-upload";
 import type { AccountBackend, SignedAttempt } from "./account-backend";
 import { Failure, toFailure } from "./failure";
 
-/** At 100 kbit/s this much takes half of the 30 s that a call has. */
+/** At 100 kbit/s, this many bytes take half of a call's 30 s deadline. */
 const FIRST_WINDOW_BYTES = 192 * 1024;
 const SMALLEST_WINDOW_BYTES = 16 * 1024;
 const HEADER_BYTES = 1500;
@@ -27,7 +27,7 @@ export function createUplink(
   let windowBytes = FIRST_WINDOW_BYTES;
   let bytesInFlight = 0;
 
-  /** A small request may pass a large one, and one larger than the window goes alone. */
+  /** A small request may overtake a large one. One that is larger than the window is sent alone. */
   function admitWhatFits() {
     for (const waiter of waiting) {
       if (bytesInFlight > 0 && bytesInFlight + waiter.bytes > windowBytes) continue;

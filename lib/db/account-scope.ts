@@ -9,7 +9,7 @@ export interface AccountScope extends Pick<DeviceCore, "store" | "files"> {
   path(name: string): string;
 }
 
-/** The key of a record that belongs to the device and to no account. */
+/** The key of a record that all of the device's accounts share. */
 export function deviceKey(name: string): string {
   return `fieldlark/${STORAGE_FORMAT}/${name}`;
 }

@@ -77,7 +77,10 @@ export function createInterviewRepository(scope: AccountScope, device: DeviceFac
     if (paused || ended || !before) index.publish();
   }
 
-  /** Stops at the first failure, and starts with that one next time: see the archive's `lastId`. */
+  /**
+   * Stops at the first failure, and retries that interview first next time. The archive's `lastId`
+   * relies on this.
+   */
   async function moveSentToArchive() {
     const ids = idsOf(index.sentInStore());
     const halfMoved = ids.filter((id) => id === archive.lastId());
@@ -100,7 +103,9 @@ export function createInterviewRepository(scope: AccountScope, device: DeviceFac
   const archiveSent = () => inArchiveTurn(moveSentToArchive).catch(() => undefined);
 
   return {
-    /** Changes when an interview begins, pauses, ends, moves on in sending, or goes. */
+    /**
+     * Changes when an interview is begun, paused, ended or deleted, and at each step of sending it.
+     */
     overview,
     archiveSent,
     summary: (id: string) => summaries.get(id),
@@ -144,7 +149,10 @@ export function createInterviewRepository(scope: AccountScope, device: DeviceFac
         return interview;
       }),
 
-    /** For the deleting service alone, which first makes sure that nothing is sending it. */
+    /**
+     * Only the storage service may call this, after making sure that the interview is not being
+     * sent.
+     */
     remove: (id: string) => inTurn(id, () => erase(id)),
 
     /** Removes all that the device holds of an interview, sent or not. Nothing may be sending it. */
@@ -181,7 +189,7 @@ export function createInterviewRepository(scope: AccountScope, device: DeviceFac
         if (archive.isNewer()) return;
         const archived = new Set(await archive.ids());
         for (const id of await media.interviewIds()) {
-          // One that was restored from its copy is unsent again, and needs its files.
+          // An interview that was restored from its copy is unsent again, and needs its files.
           if (archived.has(id) && !summaries.has(id) && !damaged.has(id)) await media.remove(id);
         }
         await archive.clear(unlisted);

@@ -134,7 +134,7 @@ export interface SentTotals {
   readonly lastSentAt: number;
 }
 
-/** What a launch knows. Its size does not depend on how many interviews were sent. */
+/** What the app loads at launch. Its size does not depend on how many interviews were sent. */
 export interface InterviewOverview {
   /** Paused, complete and failed ones, newest first. */
   readonly unsent: readonly InterviewSummary[];

@@ -9,13 +9,18 @@ export interface CountedInterview {
   readonly cells: readonly string[];
 }
 
-/** One project's counts from the server, and what it takes to add this device's newer interviews. */
+/**
+ * One project's counts from the server, and the data needed to add this device's newer interviews.
+ */
 export interface QuotaLedger {
   /** Null until the server has answered once. */
   readonly asOf: number | null;
   readonly team: QuotaTally;
   readonly own: QuotaTally;
-  /** Interviews that the tallies already hold, although the device had not marked them sent. */
+  /**
+   * Interviews that the server's counts already include, although the device had not marked them
+   * sent.
+   */
   readonly countedIds: readonly string[];
   /** Sent since `asOf`. They are noted here because their own records can be purged. */
   readonly sentSince: readonly CountedInterview[];

@@ -15,7 +15,7 @@ export function createStimulusRepository({ files, path }: AccountScope) {
   const folders = {
     whole: path("stimuli"),
     partial: path("downloads/partial"),
-    /** For each finished download, the path of the file that it turned out to be. */
+    /** For each finished download, the path of the file that it produced. */
     receipts: path("downloads/receipts"),
     /** For each project, the keys of its newest version, which may not be whole yet. */
     wanted: path("downloads/wanted"),
@@ -51,7 +51,7 @@ export function createStimulusRepository({ files, path }: AccountScope) {
       return file;
     },
 
-    /** Keeps these downloads through clean-ups, so that an interrupted update carries on. */
+    /** Protects these downloads from clean-ups, so that an interrupted update can resume. */
     async want(projectId: string, keys: readonly string[]) {
       const wanted = wantedBy(shortHash(projectId));
       const sorted = [...keys].sort();

@@ -13,18 +13,20 @@ export type KeyValueStore = Pick<
 
 /** A hint only: a login page counts as connected, so always try the request. */
 export interface Connectivity {
-  /** Calls back with the present state and on every change. Returns the way to stop. */
+  /**
+   * Calls back with the present state and on every change. Returns a function that stops watching.
+   */
   watch(listener: (online: boolean) => void): () => void;
 }
 
 export interface Clock {
-  /** Milliseconds since 1970, by a clock that its owner can set. */
+  /** Milliseconds since 1970. The device's user can change this clock. */
   now(): number;
   /** Milliseconds that only ever go forward, for durations. */
   monotonic(): number;
 }
 
-/** What services need of a device. Tests in Node hand in this much. */
+/** The part of a device that services need. Tests in Node provide only this. */
 export interface DeviceCore {
   readonly store: KeyValueStore;
   /** The system's keychain, for short values that may be lost. Keys hold letters, digits and "-". */
@@ -59,7 +61,7 @@ export interface DatePickerProps {
 
 export interface Device extends DeviceCore {
   readonly camera: Camera;
-  /** Open for as long as it is mounted. */
+  /** The picker is open for as long as it is mounted. */
   readonly DatePicker: ComponentType<DatePickerProps>;
   openSettings(): Promise<void>;
   /** Starts the app again, with new native modules. */

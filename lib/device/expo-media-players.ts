@@ -21,7 +21,8 @@ export function expoAudioPlayer(player: AudioPlayer): MediaPlayer {
       const subscription = player.addListener("playbackStatusUpdate", (status) => {
         if (status.error) return listener.failed();
         if (status.isLoaded) listener.loaded(toMs(status.duration));
-        // Android's player denies playing during a seek, and a browser's status at the very start.
+        // Android's player reports "not playing" during a seek, and so does a browser's status at
+        // the start.
         listener.playing((status.playing || player.playing) && !status.didJustFinish);
         // A browser repeats "just finished" for as long as it rests at the end.
         const ended = status.didJustFinish && !atEnd;

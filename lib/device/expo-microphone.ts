@@ -51,7 +51,8 @@ function recordingOf(recorder: AudioRecorder, finish: () => Promise<void>): Reco
     resume: () => recorder.record(),
     read() {
       const { durationMillis, metering } = recorder.getStatus();
-      // On iOS only this property asks the system. The status repeats what it was last told to do.
+      // On iOS only this property reflects the system's state. The status just repeats the last
+      // command.
       const capturing = recorder.isRecording && !ended;
       return { capturing, elapsedMs: durationMillis, decibels: metering };
     },

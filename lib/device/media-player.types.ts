@@ -8,7 +8,7 @@ export interface PlayerListener {
 
 /** A player of one sound or one video. */
 export interface MediaPlayer {
-  /** Also tells what has happened already. Returns the way to stop watching. */
+  /** Also reports what has already happened. Returns a function that stops watching. */
   watch(listener: PlayerListener): () => void;
   play(): void;
   pause(): void;

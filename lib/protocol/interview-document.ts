@@ -59,7 +59,10 @@ export const interviewDocumentSchema = z.object({
   projectVersion: z.int(),
   contentHash: z.string(),
   interviewerId: z.string(),
-  /** The answers go first, so the document cannot say `sent`. `mediaIds` shows what is to follow. */
+  /**
+   * The answers are sent before the files, so the state is never `sent`. `mediaIds` lists the files
+   * to come.
+   */
   state: z.literal("complete"),
   outcome: z.enum(OUTCOMES),
   endReason: z.string().nullable(),
@@ -84,7 +87,7 @@ export const interviewDocumentSchema = z.object({
   appVersion: z.string(),
   utcOffsetMin: z.int(),
   sentAt: timestamp,
-  /** The server's time. Against `sentAt` it exposes a wrong device clock. */
+  /** The server's time. Comparing it with `sentAt` shows whether the device's clock is wrong. */
   receivedAt: timestamp,
   ...laterFields,
 });

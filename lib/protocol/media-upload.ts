@@ -60,7 +60,7 @@ export type UploadPart = z.output<typeof uploadPartQuerySchema>;
 
 export const uploadReplySchema = z.discriminatedUnion("status", [
   z.object({ status: z.literal("partial"), receivedBytes: z.int().nonnegative() }),
-  /** Every byte is stored, and this is the checksum of what was read back. */
+  /** Set once every byte is stored: the checksum of the file as the server read it back. */
   z.object({ status: z.literal("complete"), md5: md5Schema }),
 ]);
 export type UploadReply = z.infer<typeof uploadReplySchema>;

@@ -35,7 +35,7 @@ const projectProgressSchema = z.object({
   team: quotaTallySchema,
   /** The caller's share of `team`. It has only the cells with an `interviewerTarget`. */
   own: quotaTallySchema,
-  /** Those of `unconfirmedIds` that the tallies hold. */
+  /** Those of `unconfirmedIds` that the counts include. */
   countedIds: z.array(z.string()),
 });
 export type ProjectProgress = z.infer<typeof projectProgressSchema>;

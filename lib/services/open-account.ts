@@ -149,7 +149,7 @@ export async function openAccount({ device, session, backend, mediaStore }: Acco
     stand,
     sync,
 
-    /** For subscriptions and timers, none of which may outlive the sign-in. */
+    /** Collects the clean-ups of subscriptions and timers, which all run at sign-out. */
     onClose: (stop: () => void) => void stops.push(stop),
 
     async close() {

@@ -8,7 +8,7 @@ const MD5 = "0".repeat(32);
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers().restoreAllMocks());
 
-/** The real store on Jest's clock, over a line that all requests in flight share. */
+/** The real store on Jest's clock, over a network that all requests in flight share. */
 function overLine(line, sizeBytes) {
   const transfers = new Set();
   const received = new Map();

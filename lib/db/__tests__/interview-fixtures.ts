@@ -60,7 +60,7 @@ export function draftOf(parts = {}) {
   };
 }
 
-/** As the camera leaves a photo, and the runner then takes it in. */
+/** Puts a photo in the cache as the camera does, and adds it to the interview as the runner does. */
 export function addPhoto({ device, interviews }, interviewId, bytes, contentType = "image/jpeg") {
   const cached = path.join(device.folder, `cache-${randomUUID()}`);
   writeFileSync(cached, bytes);

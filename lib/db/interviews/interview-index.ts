@@ -8,11 +8,11 @@ import type {
 } from "../interview.types";
 import type { InterviewStorage } from "./interview-storage";
 
-/** What is known in memory of the interviews in the store, and whose turn it is to change each. */
+/** An in-memory index of the stored interviews, with a queue of changes for each. */
 export function createInterviewIndex(storage: InterviewStorage) {
   const summaries = new Map<string, InterviewSummary>();
   const damaged = new Map<string, DamagedInterview>();
-  /** Newer than the store, which refused them. */
+  /** Interviews whose latest change the store refused to write. */
   const unwritten = new Map<string, Interview>();
   /** Deleted or archived since launch, so that a late save cannot bring one back. */
   const gone = new Set<string>();

@@ -10,7 +10,7 @@ import { createSentArchive } from "./sent-archive";
 interface Inventory {
   readonly summaries: InterviewSummary[];
   readonly damaged: DamagedInterview[];
-  /** Restored from their copies into a store that would not take them. */
+  /** Interviews that were restored from their copies, and that the store refused to write. */
   readonly unwritten: Interview[];
 }
 
@@ -28,9 +28,10 @@ export function createInterviewStorage(scope: AccountScope) {
   const archive = createSentArchive(scope);
   const deletions = scope.path("interviews/deleting");
 
-  /** The copy goes first, so that nothing can bring the interview back. */
+  /** The copy is deleted first, so that the interview cannot be restored from it. */
   async function erase(id: string) {
-    // The note lets start-up finish after a kill. A full disk must not prevent deleting.
+    // The marker lets the next launch finish the deletion after a kill. A full disk must not
+    // prevent deleting.
     await files.writeText(`${deletions}/${id}`, "").catch(() => undefined);
     try {
       await copies.remove(id);
@@ -48,7 +49,7 @@ export function createInterviewStorage(scope: AccountScope) {
     return { id, hasCopy: copy.status === "ok" };
   }
 
-  /** Finishes cut-off deletions, then brings back what the store has lost. */
+  /** Finishes interrupted deletions, then restores the interviews that the store has lost. */
   async function takeInventory(): Promise<Inventory> {
     await Promise.all((await files.list(deletions)).map(erase));
     const [stored, copied] = await Promise.all([keys.ids(), copies.ids(), archive.load()]);
@@ -75,7 +76,7 @@ export function createInterviewStorage(scope: AccountScope) {
     return inventory;
   }
 
-  /** Files count as unsent unless their interview is known to be sent, as purging treats them. */
+  /** Files count as unsent unless their interview is known to be sent. Purging uses the same rule. */
   async function measure(unsentIds: readonly string[], sentInStore: readonly string[]) {
     const sent = new Set([...(await archive.ids()), ...sentInStore]);
     unsentIds.forEach((id) => sent.delete(id));

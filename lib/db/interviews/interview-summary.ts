@@ -23,7 +23,7 @@ export function summarise(interview: Interview): InterviewSummary {
   };
 }
 
-/** Finished and not yet sent: what the unsent count counts. */
+/** Whether an interview is finished and not yet sent. */
 export function isWaiting({ state }: Pick<InterviewSummary, "state">): boolean {
   return state === "complete" || state === "error";
 }

@@ -35,8 +35,8 @@ const LEDGER_RECORD = recordKind<Ledger>();
 const PAGE_RECORD = recordKind<readonly InterviewSummary[]>();
 
 /**
- * Sent interviews are files, listed in pages of summaries. The store holds only one small ledger of
- * them, so neither its size nor the time to list its keys grows with a field period.
+ * Sent interviews are files, listed in pages of summaries. The store holds only one small index of
+ * them, so it stays small and fast however many are sent.
  */
 export function createSentArchive({ store, files, key, path }: AccountScope) {
   const storedLedger = storedRecord(LEDGER_RECORD, store, key("sent"));
@@ -79,12 +79,12 @@ export function createSentArchive({ store, files, key, path }: AccountScope) {
       isNewer = status === "newer";
     },
 
-    /** From the files, so that it also finds those whose ledger was lost with the store. */
+    /** Reads the files, so it also finds interviews whose index was lost with the store. */
     async ids() {
       return (await files.list(`${root}/records`)).map((name) => name.replace(/\.json$/, ""));
     },
 
-    /** One call at a time. */
+    /** Calls must not overlap. */
     async add(interview: Interview) {
       if (ledger.lastId === interview.id) return;
       const shelf = shelfOf(interview.projectId);

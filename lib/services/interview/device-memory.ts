@@ -9,7 +9,7 @@ const holdsItsName = ({ practice, outcome }: InterviewSummary) =>
 export function createDeviceMemory(scope: AccountScope, unsent: () => readonly InterviewSummary[]) {
   const { read, save } = createDeviceMemoryRepository(scope);
   return {
-    /** With the names of paused interviews, which have not been remembered yet. */
+    /** Includes the names of paused interviews, which are not in the stored memory yet. */
     async recall(projectId: string, interviewId: string): Promise<DeviceMemory> {
       const memory = await read(projectId);
       const unsentNames = unsent()

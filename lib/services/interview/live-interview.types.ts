@@ -42,14 +42,14 @@ export interface LiveState {
   readonly ending: EndingView | null;
   readonly note: string;
   readonly media: MediaLibrary;
-  /** False until the first change. Only then is there an interview to keep. */
+  /** False until the first change. Nothing is stored before then. */
   readonly begun: boolean;
   readonly saveFailed: boolean;
   /** Pause was tapped, and the runner is about to close. */
   readonly paused: boolean;
-  /** A question keeps Next off while its stimulus runs. */
+  /** True while a question disables Next, as when its stimulus is playing. */
   readonly held: boolean;
-  /** What brought this page, until something is answered on it. */
+  /** Whether a tap or the app itself turned to this page. Null once something is answered on it. */
   readonly turnedBy: "tap" | "itself" | null;
   /** A new object for each refused Next. A null question means the page itself. */
   readonly refusal: { readonly questionId: string | null } | null;

@@ -17,7 +17,7 @@ export function createPageTurns(run: InterviewRun, autosaved: AutosavedRun) {
     return results.some((result) => result.status === "fulfilled" && result.value === "stay");
   }
 
-  /** A second tap while the first is still at work is dropped. */
+  /** A second tap is ignored while the first is still being handled. */
   async function leavePage(leave: (askedToStay: boolean) => Promise<void> | void) {
     if (inTurn.activeCount + inTurn.pendingCount > 0) return;
     await inTurn(() => finishQuestions().then(leave));
@@ -67,7 +67,7 @@ export function createPageTurns(run: InterviewRun, autosaved: AutosavedRun) {
         autosaved.changed();
       }),
 
-    /** Whether the interview is safe to leave. */
+    /** Resolves with true if the interview was saved, so that it is safe to leave. */
     pause: () =>
       inTurn(async () => {
         await finishQuestions();

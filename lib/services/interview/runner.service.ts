@@ -92,7 +92,7 @@ export function createRunnerService(dependencies: RunnerDependencies) {
         }
         if (content.outcome === null || !toRemember) return;
         toRemember = false;
-        // The interview is safe by now, and a balance count that is one short harms nothing.
+        // The interview is already saved, and a balance count that is one too low does no harm.
         await memory.remember(projectId, run, unattended).catch(() => undefined);
       },
     };

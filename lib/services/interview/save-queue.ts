@@ -4,7 +4,7 @@ export function createSaveQueue(write: () => Promise<void>, report: (saved: bool
   let writing: Promise<boolean> | null = null;
 
   async function writeUntilSaved(): Promise<boolean> {
-    // Lets the tap that made the change finish, and redraw, first.
+    // Waits, so that the tap that made the change is handled and drawn first.
     await Promise.resolve();
     try {
       while (unsaved) {

@@ -3,7 +3,7 @@ import type { CountedInterview, QuotaLedger } from "@/lib/db/quota.repository";
 import { countsTowardQuota } from "@/lib/engine";
 import type { QuotaTally } from "@/lib/protocol/project-progress";
 
-/** As much of a local interview as quotas and updates need. */
+/** The fields of a local interview that quotas and updates need. */
 export type LocalInterview = Pick<
   InterviewSummary,
   "id" | "projectId" | "projectTitle" | "outcome" | "practice" | "cells" | "delivery"
@@ -36,7 +36,7 @@ function plus(tally: QuotaTally, interviews: readonly CountedInterview[]): Quota
   return { total: tally.total + interviews.length, cells: Object.fromEntries(cells) };
 }
 
-/** The server's figures plus each of the project's local interviews that they do not hold. */
+/** The server's counts, plus the project's local interviews that they do not include. */
 export function quotaCounts(ledger: QuotaLedger, unsent: readonly LocalInterview[]): QuotaCounts {
   const local = [...ledger.sentSince, ...unsent.filter(countsTowardQuota)];
   const byId = new Map(local.map((interview) => [interview.id, interview]));

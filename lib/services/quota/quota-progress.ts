@@ -28,7 +28,7 @@ interface QuotaProgress extends Pick<QuotaCounts, "asOf" | "newer"> {
 
 const figure = (count = 0, target?: number): QuotaFigure => ({ count, target: target ?? null });
 
-/** Holds the counts against the newest targets, whichever version an interview runs on. */
+/** Compares the counts with the newest targets, whichever version an interview runs on. */
 export function quotaProgress(
   projectId: string,
   terms: ProjectTerms | null,

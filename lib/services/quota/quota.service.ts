@@ -57,14 +57,18 @@ export function createQuotaService(dependencies: QuotaDependencies) {
   async function refresh(projectIds: readonly string[], signal?: AbortSignal) {
     const question = ++questionsAsked;
     const arrived = new Set(projectIds.flatMap((id) => idsOf(ledgerOf(id).sentSince)));
-    // Any unsent interview may arrive while we ask. If they are too many, the likeliest go first.
+    // Any unsent interview may reach the server during this request. If there are too many to ask
+    // about, the likeliest come first.
     const asked = projectIds.map((projectId) => {
       const likeliest = unsentIn(projectId).sort((a, b) => Number(wentOut(b)) - Number(wentOut(a)));
       return { projectId, unconfirmedIds: idsOf(likeliest).slice(0, MAX_UNCONFIRMED_IDS) };
     });
     const accountedFor = new Set([...arrived, ...asked.flatMap((ask) => ask.unconfirmedIds)]);
 
-    /** Not if it may hold an interview that we did not ask about. Sending that one asks again. */
+    /**
+     * Skips counts that may include an interview that we did not ask about. Sending that one
+     * refreshes them.
+     */
     const isUsable = ({ projectId }: ProjectProgress) =>
       question > (newestAnswered.get(projectId) ?? 0) &&
       idsOf([...ledgerOf(projectId).sentSince, ...unsentIn(projectId).filter(wentOut)]).every(

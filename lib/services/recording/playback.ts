@@ -3,7 +3,10 @@ import { createSignal, type Signal } from "@/utils/signal";
 
 import { soundFocus } from "./sound-focus";
 
-/** A local file loads at once. One that never does must not hold up the interview. */
+/**
+ * A local file normally loads at once. This deadline keeps a broken one from blocking the
+ * interview.
+ */
 const LOAD_DEADLINE_MS = 15_000;
 
 export interface PlaybackState {
@@ -23,7 +26,10 @@ export interface PlaybackControls {
   readonly seek: (positionMs: number) => void;
 }
 
-/** Makes a player sound only when it was asked to, and give way to other sounds and the microphone. */
+/**
+ * Wraps a player, so that it plays only on request, and pauses for other players and the
+ * microphone.
+ */
 export function createPlayback(player: MediaPlayer) {
   const state = createSignal<PlaybackState>({ status: "loading", durationMs: 0 });
   const endings = createSignal(0);
@@ -52,12 +58,12 @@ export function createPlayback(player: MediaPlayer) {
     try {
       player.play();
     } catch {
-      // iOS refuses during a call. The file is sound, so Play can be tapped again.
+      // iOS refuses to play during a call. The file is fine, so Play can be tapped again.
       soundFocus.leaveSpeaker(pause);
     }
   }
 
-  /** Returns the way to let go of the player. */
+  /** Returns a function that detaches the player. */
   function attach() {
     attached = true;
     const deadline = setTimeout(() => isLoading() && become("failed"), LOAD_DEADLINE_MS);
@@ -68,7 +74,8 @@ export function createPlayback(player: MediaPlayer) {
         become("failed");
       },
       playing(isPlaying) {
-        // Phones start again by themselves when the app comes back, with nobody ready to listen.
+        // Phones resume playing when the app returns to the front, so a player that nobody started
+        // is paused.
         if (isPlaying && !soundFocus.hasSpeaker(pause)) player.pause();
         else if (!isLoading()) become(isPlaying ? "playing" : "ready");
       },

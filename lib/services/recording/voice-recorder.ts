@@ -10,7 +10,7 @@ const METER_INTERVAL_MS = 60;
 const METER_LEVELS = 160;
 /** Levels are stored about once a second. */
 const LEVELS_PER_NOTE = 16;
-/** Stop takes the place of Record, so the second half of a double tap lands on it. */
+/** Stop appears where Record was, so the second half of a double tap would hit it. */
 export const SHORTEST_TAKE_MS = 400;
 
 /** A file may differ this much from the time shown, which then counts toward `minSec`. */
@@ -61,12 +61,12 @@ interface OpenTake {
 
 export interface VoiceRecorder {
   readonly state: Signal<RecorderState>;
-  /** Apart from the state, so that only the meter is redrawn many times a second. */
+  /** Kept apart from the state, so that only the meter is redrawn many times a second. */
   readonly meter: Signal<Meter>;
   start(plan: TakePlan): Promise<void>;
   pause(): void;
   resume(): void;
-  /** Resolves once the microphone is free and the take is stored. Safe in any phase. */
+  /** Resolves once the microphone is free and the take is stored. It can be called in any phase. */
   stop(ending: TakeEnding | "cancelled"): Promise<void>;
 }
 

@@ -75,7 +75,10 @@ export function createAutoSendService({ interviews, sending, outbox, device }: D
     plan();
   }
 
-  /** Only one that would be queued again by itself, so that no Send data or Retry is undone. */
+  /**
+   * Holds back only an interview that automatic sending queued, so that no Send data or Retry is
+   * undone.
+   */
   function takeOutOfQueue(id: string) {
     const interview = interviews.summary(id);
     const queued = sending.progress.get().steps[id]?.part === "queued";

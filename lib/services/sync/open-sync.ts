@@ -25,7 +25,7 @@ interface SyncDependencies {
   readonly backend: AccountBackend;
   readonly role: Role;
   readonly interviews: InterviewRepository;
-  /** The one that posts to `uploadMedia`, when left out. */
+  /** Defaults to the store that posts to `uploadMedia`. */
   readonly mediaStore?: MediaStore;
   /** The server has this interview's answers, and the device is about to stop listing it as unsent. */
   beforeSent(interview: InterviewSummary): Promise<void>;
@@ -33,7 +33,7 @@ interface SyncDependencies {
   afterDeleting(deleted?: InterviewSummary): Promise<unknown>;
 }
 
-/** One account's sending and keeping of interviews. Opening it needs no network. */
+/** The services that send and delete one account's interviews. Opening them needs no network. */
 export async function openSync(dependencies: SyncDependencies) {
   const { device, scope, backend, interviews } = dependencies;
   const settingsRepository = createSettingsRepository(scope);

@@ -20,7 +20,7 @@ export interface Sender {
 /** `JSON.stringify` escapes a surrogate only when it stands alone. Other escapes are stepped over. */
 const LONE_SURROGATE_OR_ESCAPE = /\\(?:(ud[89a-f][0-9a-f]{2})|.)/g;
 
-/** Half an emoji, as a length limit can leave, is not UTF-8, and Firestore takes only UTF-8. */
+/** A length limit can leave half an emoji. That is not valid UTF-8, so Firestore would refuse it. */
 function wellFormed<T>(json: T): T {
   const text = JSON.stringify(json);
   const repaired = text.replace(LONE_SURROGATE_OR_ESCAPE, (escape, half) =>

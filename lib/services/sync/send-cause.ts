@@ -21,7 +21,7 @@ export function causeOf({ kind, reason }: Failure, part: "answers" | "file"): Se
   return kind === "cancelled" ? "timeout" : kind;
 }
 
-/** Whether trying again can help without anyone doing anything about the interview. */
+/** Whether simply trying again later can succeed. */
 export const isRetryable = (cause: SendCause) => RETRYABLE.includes(cause);
 
 /** Whether a sign-in or an update that has succeeded shows this cause to be over. */

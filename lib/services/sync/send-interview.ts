@@ -22,7 +22,7 @@ export interface SendAttempt {
   readonly signal: AbortSignal;
   /** Whether the signal was aborted to delete the interview or to sign out, which is no failure. */
   isWithdrawn(): boolean;
-  /** The server has replied, if only to refuse. */
+  /** Called on any reply from the server, even a refusal. */
   onReply(): void;
   onFileProgress(mediaId: string, storedBytes: number): void;
 }
@@ -112,7 +112,7 @@ export function createSendInterview(dependencies: Dependencies): SendInterview {
       const cause = signal.aborted ? "timeout" : await sendFile(interview.projectId, file);
       if (cause) causes.push(cause);
     }
-    // While any file may still get through, the interview is tried again by itself.
+    // If any file can still get through, the interview gets a cause that is retried automatically.
     const cause = causes.find(isRetryable) ?? causes[0];
     if (cause) return fail(cause);
 

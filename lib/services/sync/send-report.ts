@@ -9,7 +9,7 @@ import type { SendProgress, SendStep } from "./send.types";
 const SEND_STATUSES = ["failed", "sending", "waiting", "sent"] as const;
 export type SendStatus = (typeof SEND_STATUSES)[number];
 
-/** What an interview's answers weigh against its files, in the overall progress. */
+/** In the overall progress, an interview's answers count as a file of this size. */
 const ANSWERS_BYTES = 30_000;
 
 export interface FileReport {
@@ -42,7 +42,10 @@ export interface SendReport {
   readonly counts: Readonly<Record<SendStatus, number>>;
   readonly visits: VisitProgress;
   readonly causes: readonly SendCause[];
-  /** The share that the server has confirmed, from 0 to 1. It is 0 while work lies idle. */
+  /**
+   * The share that the server has confirmed, from 0 to 1. It is 0 while work waits and nothing is
+   * sent.
+   */
   readonly fraction: number;
 }
 

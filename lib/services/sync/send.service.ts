@@ -57,7 +57,7 @@ function rest(job: Job) {
 const inSendingOrder = (a: InterviewSummary, b: InterviewSummary) =>
   Number(mayBeOnServer(a)) - Number(mayBeOnServer(b)) || a.startedAt - b.startedAt;
 
-/** There is one run at a time. Whatever is asked for while it lasts joins it. */
+/** Only one run sends at a time. Requests that come during a run are added to it. */
 export function createSendService(dependencies: Dependencies) {
   const { interviews, sendInterview, deadlineMs, outbox, afterSending } = dependencies;
   const progress = createSignal(NOT_SENDING);
@@ -135,7 +135,8 @@ export function createSendService(dependencies: Dependencies) {
       if (failed) void interviews.amend(id, backToComplete).catch(unreadable);
       failed = false;
     }
-    // Rewriting a whole backlog at once would stall the page, so then each waits for its turn.
+    // Rewriting a long backlog at once would freeze the screen, so each of those is rewritten when
+    // it is sent.
     if (!isQuiet()) clearFailure();
     await inSlot(async () => {
       if (isQuiet() && !job.withdrawn) await rest(job);
@@ -228,7 +229,7 @@ export function createSendService(dependencies: Dependencies) {
       return clearDisproved();
     },
 
-    /** While a respondent is answering, interviews go one at a time. */
+    /** While a respondent is answering, interviews are sent one at a time. */
     setInterviewing(value: boolean) {
       interviewing = value;
       adjustPace();

@@ -11,7 +11,7 @@ import type { SendService } from "./send.service";
 
 export type DeleteResult =
   | "deleted"
-  /** Sending began after the interviewer was asked. Ask again, and say so. */
+  /** Sending began after the confirmation was shown, so the interviewer must be asked again. */
   | "reached_server"
   | "already_sent";
 

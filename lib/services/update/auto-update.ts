@@ -6,7 +6,10 @@ import type { UpdateService } from "./update.service";
 
 /** The waits grow to minutes, because someone may be filling in a Wi-Fi login page. */
 const WAITS_MS = [30_000, 120_000, 600_000];
-/** The app cannot see a connection return while it is closed, so an older list counts as that. */
+/**
+ * The app cannot see a reconnection while it is closed, so a project list this old also starts an
+ * update.
+ */
 const STALE_AFTER_MS = 3_600_000;
 
 /** However often the connection comes and goes, automatic updates stay this far apart. */

@@ -53,7 +53,7 @@ export async function downloadFile(download: Download, context: DownloadContext)
 /** Returns the facts of the file that arrived, which may have changed since it was described. */
 async function fetchRest({ source, facts }: Download, context: DownloadContext) {
   const { files, stimuli, retrying, signal, onProgress } = context;
-  // A try that was given up on may still be writing when the next one begins.
+  // An attempt that timed out may still be writing when the next one begins.
   const onDisk = pLimit(1);
   const partial = () => stimuli.partialPath(downloadKey({ source, facts }));
   const stored = () => onDisk(async () => (await files.size(partial())) ?? 0);

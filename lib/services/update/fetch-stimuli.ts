@@ -17,7 +17,7 @@ import { createRetrying } from "./retries";
 
 const DOWNLOADS_AT_ONCE = 8;
 const CHECKS_AT_ONCE = 32;
-/** An update never takes the room that the day's interviews need. */
+/** An update leaves this much space free for the day's interviews. */
 const KEEP_FREE_BYTES = 50_000_000;
 
 const TROUBLES: Partial<Record<FailureReason, FileTrouble>> = {
@@ -81,7 +81,7 @@ export function createStimulusFetcher(
     return facts;
   }
 
-  /** Returns how many bytes are lacking, or sets the room aside and returns 0. */
+  /** Reserves the space and returns 0, or returns how many bytes are missing. */
   async function reserveRoom(missing: readonly Missing[]): Promise<number> {
     const free = await files.freeBytes();
     const promised = new Map(promisedBytes);

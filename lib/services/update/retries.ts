@@ -10,8 +10,8 @@ const isRetryable = ({ kind, reason }: Failure) =>
   kind === "server" || (kind === "connection" && reason !== "web-page");
 
 /**
- * Tries a transfer again for as long as that gets it further. A server that has gone silent is
- * given up on once for the whole update, and not once for each of its files.
+ * Retries a transfer for as long as it makes progress. Once a server has stopped replying, the rest
+ * of the update does not wait for it again.
  */
 export function createRetrying(signal: AbortSignal, deadlineMs: number) {
   const servers = new Map<string, { signsOfLife: number; silence?: Failure }>();

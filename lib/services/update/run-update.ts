@@ -93,7 +93,7 @@ function projectsToCount(assigned: readonly ListedProject[]): string[] {
   return [...open, ...closed].map(({ id }) => id);
 }
 
-/** One Update projects. Nothing on the device changes before the whole list has arrived. */
+/** Runs Update projects once. Nothing on the device changes before the whole list has arrived. */
 export async function runUpdate(
   dependencies: UpdateDependencies,
   { report, signal, times, onListed }: UpdateRun,

@@ -41,7 +41,7 @@ export function createUpdateService(dependencies: UpdateDependencies) {
   let running: Run | undefined;
   let cardsAtLastCleanUp: unknown;
 
-  // A clean-up that fails has only left files for the next one.
+  // A failed clean-up only leaves some files for the next one to remove.
   const tidy = () => cleanUp(dependencies).catch(() => undefined);
 
   async function saveTimes(changed: Partial<UpdateTimes>) {
@@ -98,7 +98,7 @@ export function createUpdateService(dependencies: UpdateDependencies) {
 
     /** Never rejects: the state that it ends with says what happened. */
     run({ automatic = false } = {}): Promise<UpdateState> {
-      // Whoever asks wants the list as it is now, not as an automatic update found it.
+      // A manual update must fetch the current list, so it does not reuse an automatic one's.
       if (running?.automatic && !automatic) running.controller.abort();
       if (!running || running.controller.signal.aborted) running = start(automatic);
       return running.ended;

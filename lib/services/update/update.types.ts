@@ -6,7 +6,7 @@ import type { LocalInterview } from "../quota/quota-counts";
 /** What an update must know of the interviews on the device, so that it harms none. */
 export interface LocalWork {
   unsent(): readonly LocalInterview[];
-  /** Of sent interviews too. Not `complete` while any record is unreadable. */
+  /** Includes sent interviews. It is not `complete` while any record is unreadable. */
   versionsInUse(): Promise<{ readonly ids: ReadonlySet<string>; readonly complete: boolean }>;
 }
 
@@ -26,7 +26,7 @@ export interface DownloadProgress {
   readonly filesTotal: number;
   readonly bytesDone: number;
   readonly bytesTotal: number;
-  /** The files on their way right now. */
+  /** The files that are being downloaded now. */
   readonly active: readonly FileProgress[];
 }
 
@@ -37,7 +37,7 @@ export interface ProjectOutcome {
   /** A project can be new, or fail, and be closed as well. */
   readonly closed: boolean;
   readonly problem: ProjectProblem | null;
-  /** The project runs, in the system font. */
+  /** The font could not be fetched, so the project runs in the system font. */
   readonly fontMissing: boolean;
   /** A withdrawn project stays on the device while this is above 0. */
   readonly unsentCount: number;
@@ -49,7 +49,7 @@ export interface ProjectUpdate {
   readonly id: string;
   readonly title: string;
   readonly download: DownloadProgress | null;
-  /** Null while it is being worked on, and for good if the update stopped first. */
+  /** Null until the project is done. It stays null if the update stops before that. */
   readonly outcome: ProjectOutcome | null;
 }
 
@@ -67,7 +67,7 @@ export type UpdateStop =
 export interface UpdateState {
   /** While "listing", the projects are not known yet. */
   readonly phase: "idle" | "listing" | "downloading" | "ended";
-  /** It started by itself, so it opens no sheet. */
+  /** The update started automatically, so it opens no sheet. */
   readonly automatic: boolean;
   readonly projects: readonly ProjectUpdate[];
   readonly stop: UpdateStop | null;

@@ -13,7 +13,7 @@ function withdrawnCard(card: ProjectCard, hasUnsent: boolean): ProjectCard {
   return { ...card, ...withdrawal, terms, problem: null, source: undefined, removed: undefined };
 }
 
-/** Takes away the projects that are no longer assigned. One with unsent work stays, closed. */
+/** Removes the projects that are no longer assigned. One with unsent work stays, and is closed. */
 export async function withdrawProjects(
   ids: readonly string[],
   projects: ProjectService,
