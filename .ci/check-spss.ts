@@ -2,8 +2,7 @@
 import { parse } from "csv-parse/sync";
 import assert from "node:assert/strict";
 import { execFileSync } from "node:child_process";
-import { mkdtempSync, readFileSync, rmSync, writeFileSync } from "node:fs";
-import { tmpdir } from "node:os";
+import { mkdtempSync, rmSync } from "node:fs";
 import path from "node:path";
 
 import { madeUpInterview, randomInterview } from "@/dev/made-up-interviews";
@@ -15,6 +14,8 @@ import { requireValid } from "@/host/questionnaire/require-valid";
 import { sampleFile, sampleNames } from "@/host/samples-folder";
 import type { Project } from "@/lib/engine";
 import type { InterviewDocument } from "@/lib/protocol/interview-document";
+
+import { pspp, readRows, RUN, scratch } from "./pspp";
 
 const AWKWARD_TEXTS = ['=SUM(A1), "quoted"', "'tis مرحبا 😀", "two\nlines", "fine;=1+1;'x"];
 /** Past 255 bytes a string is stored in segments, and these end in the middle of a letter. */
@@ -98,9 +99,6 @@ const CODE_INTERVIEWS = [
 
 type Format = "spss" | "sav";
 
-const scratch = mkdtempSync(path.join(tmpdir(), "fieldlark-spss-"));
-const RUN = { cwd: scratch, encoding: "utf8", env: { ...process.env, LC_ALL: "C.UTF-8" } } as const;
-
 /** The file that loads each table, with that of the interviews first. */
 async function exportAs(
   format: Format,
@@ -117,17 +115,6 @@ async function exportAs(
   });
   const extension = format === "sav" ? "sav" : "sps";
   return layout.tables.map(({ name }) => path.join(folder, `${name}.${extension}`));
-}
-
-const readRows = (name: string): string[][] =>
-  parse(readFileSync(path.join(scratch, name)), { relax_column_count: true, relax_quotes: true });
-
-/** The rows of all the tables that PSPP prints. Any warning fails the check. */
-function pspp(file: string, commands: string): string[][] {
-  const load = file.endsWith(".sav") ? `GET FILE="${file}".` : `INSERT FILE="${file}" CD=YES.`;
-  writeFileSync(path.join(scratch, "run.sps"), `${load}\n${commands}\n`);
-  assert.equal(execFileSync("pspp", ["-o", "out.csv", "run.sps"], RUN), "");
-  return readRows("out.csv");
 }
 
 const trimmed = (rows: string[][]) => rows.map((row) => row.map((cell) => cell.trim()));

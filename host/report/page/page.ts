@@ -9,7 +9,13 @@ const STYLES_FILE = "report.css";
 const LOGO_FILE = "logo.webp";
 
 export const SIMULATED_NOTE = "Random answers. Nobody was interviewed.";
-const SIMULATED_ON_PAPER = `@page { @top-center { content: "SIMULATED. ${SIMULATED_NOTE}"; color: #92400e; font: bold 9pt sans-serif; } }`;
+/** Only some browsers print a page's margin boxes, so there is a watermark too. */
+const SIMULATED_ON_PAPER = `
+@page { @top-center { content: "SIMULATED. ${SIMULATED_NOTE}"; color: #92400e; font: bold 9pt sans-serif; } }
+@media print {
+  .simulated { display: none; }
+  body::after { content: "SIMULATED"; position: fixed; inset: 42% 0 auto; rotate: -30deg; color: #92400e12; font: bold 72pt sans-serif; text-align: center; }
+}`;
 
 /** The browser itself refuses any request that would leave the disk. */
 const POLICY = "default-src 'self' file: data: blob: 'unsafe-inline'; connect-src 'none'";

@@ -3,7 +3,7 @@ import { uniqBy } from "es-toolkit/array";
 import { own, type OptionView, type Project, type QuestionTypeName } from "@/lib/engine";
 import { nearMiss } from "@/lib/engine/check/near-miss";
 import { findByCode } from "@/lib/engine/lists/find-item";
-import { questionType } from "@/lib/engine/question-types";
+import { questionType, type AnyQuestionType } from "@/lib/engine/question-types";
 
 import { HostError } from "../../host-error";
 import { VARIABLE, variableCodes, type Respondent, type Subject } from "./subjects";
@@ -30,12 +30,15 @@ interface Source extends Pick<Split, "name" | "label"> {
   read(respondent: Respondent, ofVersion: SubjectsById): unknown;
 }
 
+const makesGroups = ({ kind, ranksOptions }: AnyQuestionType) =>
+  SPLITTING_KINDS.includes(kind) && !ranksOptions;
+
 function topicSource({ id, type, text, items, isRepeated, subjects }: Topic): Source {
   if (items || isRepeated)
     throw new HostError(
       `--by ${id}: it has a value for each round of a loop. Split by a variable that sums them up.`,
     );
-  if (type !== VARIABLE && !SPLITTING_KINDS.includes(questionType(type as QuestionTypeName).kind))
+  if (type !== VARIABLE && !makesGroups(questionType(type as QuestionTypeName)))
     throw new HostError(
       `--by ${id}: a ${type} question makes no groups. Split by a variable that reads a part of it.`,
     );

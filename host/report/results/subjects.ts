@@ -131,7 +131,12 @@ export function subjectsOf(project: Project): Subject[] {
       hasUnorderedColumns: isShuffled(question.rotateColumns),
     };
     const fallback = firstLanguage(project);
-    const inFirstLanguage = type.summary(described).map((summary) => ({ ...summary, ...order }));
+    // A respondent's number is no result, and a list of such names could identify people.
+    const isIdentifier = question.namesInterview && options.length === 0;
+    const inFirstLanguage = (isIdentifier ? [] : type.summary(described)).map((summary) => ({
+      ...summary,
+      ...order,
+    }));
 
     /** Marks in a passage are places in the text of the respondent's language. */
     const partsIn = memoize((language: string) => {

@@ -11,6 +11,7 @@ import { bannersOf, shownTopics } from "./comparisons";
 import { wholeText } from "./draw/figure-text";
 import { drawResults } from "./draw/results-page";
 import { longDate, type Report } from "./report";
+import { VARIABLE } from "./subjects";
 import { tablesWorkbook } from "./tables-workbook";
 
 interface ResultsRequest extends Pick<Report, "readStimulus" | "progress"> {
@@ -37,15 +38,18 @@ async function save(file: string, content: string | Buffer): Promise<string> {
 export async function writeResults(results: Results, request: ResultsRequest) {
   const { project, readStimulus, progress, facts = [], isSimulated = false } = request;
   const completes = results.sizes.get(EVERYBODY) ?? 0;
+  const topics = shownTopics(results);
+  const questions = topics.filter(({ type }) => type !== VARIABLE);
   const report: Report = {
     ...{ title: project.title, sizes: results.sizes, isSimulated, readStimulus, progress },
     facts: [
       [isSimulated ? "Simulated interviews" : "Completed interviews", wholeText(completes)],
+      ["Questions", wholeText(questions.length)],
       ...facts,
     ],
     madeOn: longDate.format(new Date(today())),
     theme: await openTheme(project, readStimulus),
-    topics: shownTopics(results),
+    topics,
     banners: bannersOf(results).filter(({ groups }) => groups.length > 0),
   };
   const { page, missingPictures } = await drawResults(report);

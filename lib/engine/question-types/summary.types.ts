@@ -33,6 +33,8 @@ export interface Measure<Value = unknown> {
   /** It reads 1 or 0, and is shown as a percentage. */
   readonly isShare?: boolean;
   readonly unit?: string;
+  /** From the worst value to the best. */
+  readonly range?: readonly [number, number];
   /** A list stands for several observations of one respondent. */
   read(value: Value, option: string): number | readonly number[] | null | undefined;
 }

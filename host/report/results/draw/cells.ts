@@ -3,13 +3,17 @@ import { clamp, round } from "es-toolkit/math";
 
 import { solidColors } from "@/constants/project-palette";
 
-import { html, type Html } from "../../page/html";
+import { html, raw, type Html } from "../../page/html";
 import type { TestedFigure } from "../letters";
 import type { Labelled, Look, Row, Series } from "../results.types";
 import type { Figure } from "../statistics";
-import { figureText, marginIn, marginText, markedBase } from "./figure-text";
+import { figureText, marginIn, marginText, ownBase } from "./figure-text";
 
 export type Range = readonly [number, number];
+
+const ALL: Range = [0, 1];
+/** Bars are drawn larger where no share is above this. */
+const SMALL_SHARE = 0.25;
 
 /** `strength` runs from 0, which is white, to 1, which is the colour itself. */
 export function shadeOf(color: string, strength: number): string {
@@ -38,29 +42,30 @@ export function rangesFor(rows: readonly Row[], series: readonly Series[]): (row
     fitted.set(measureOf(row), [Math.min(least, ...values), Math.max(most, ...values)]);
   }
   return (row) => {
-    const [least, most] = row.range ?? fitted.get(measureOf(row)) ?? [0, 1];
-    return row.format === "share" ? [0, Math.ceil(most * 4) / 4] : [least, most];
+    const range = row.range ?? fitted.get(measureOf(row)) ?? ALL;
+    return row.format === "share" && range[1] > SMALL_SHARE ? ALL : range;
   };
 }
 
-/** A bar from zero, or from the low end of a scale. A mean's interval is a line across its end. */
-function bar(row: Row, figure: Figure, [least, most]: Range): Html {
+/** A bar from zero, or from the low end of a scale. A mean's interval is a lighter band around its end. */
+function bar(row: Row, figure: Figure, range: Range): Html {
+  const [first, last] = range;
   const place = (value: number) =>
-    round(clamp(((value - least) / (most - least)) * 100 || 0, 0, 100), 1);
-  const [zero, end] = [place(0), place(figure.value || 0)];
-  const margin = marginIn(row, figure);
-  const interval =
-    margin > 0 &&
-    html`<line
-      x1="${place(figure.value - margin)}%"
-      x2="${place(figure.value + margin)}%"
-      y1="50%"
-      y2="50%"
-    />`;
-  const width = round(Math.abs(end - zero), 1);
-  return html`<svg aria-hidden="true">
-    <rect x="${Math.min(zero, end)}%" width="${width}%" height="100%" />
-    ${interval}
+    round(clamp(((value - first) / (last - first)) * 100 || 0, 0, 100), 1);
+  const stretch = (from: number, to: number) =>
+    raw(
+      `<rect x="${Math.min(from, to)}%" width="${round(Math.abs(to - from), 1)}%" height="100%"/>`,
+    );
+  const start = first < last ? place(0) : 0;
+  const [end, margin] = [figure.base > 0 ? place(figure.value) : start, marginIn(row, figure)];
+  const interval = margin > 0 && [
+    stretch(place(figure.value - margin), place(figure.value + margin)),
+    raw(`<line x1="${end}%" x2="${end}%" y2="100%"/>`),
+  ];
+  // A track would be read as the whole scale, so a bar that is fitted to its values has none.
+  const isFitted = !row.range && range !== ALL;
+  return html`<svg aria-hidden="true" ${isFitted && raw('class="fitted"')}>
+    ${stretch(start, end)}${interval}
   </svg>`;
 }
 
@@ -85,9 +90,8 @@ export function barCell(
   usualBase = figure.base,
 ): Html {
   const letters = "letters" in figure ? figure.letters.join(" ") : "";
-  const ownBase =
-    figure.base !== usualBase && figure.base > 0 && `n\u00a0=\u00a0${markedBase(figure.base)}`;
-  const detail = [marginText(row, figure), ownBase].filter(Boolean).join(", ");
+  const base = figure.base !== usualBase && figure.base > 0 && ownBase(figure.base);
+  const detail = [marginText(row, figure), base].filter(Boolean).join(", ");
   const higher = letters && html`<sup title="Higher than ${letters}, at 95%">${letters}</sup>`;
   return html`<td>
     <div class="bar">

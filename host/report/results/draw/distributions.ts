@@ -6,7 +6,8 @@ import { html, type Html } from "../../page/html";
 import type { Row, View } from "../results.types";
 import { barCell, columnHead, numberCell, rangesFor, rowHead } from "./cells";
 import { figureText, markedBase, percent } from "./figure-text";
-import { firstItems, firstRows, table } from "./tables";
+import { firstItems, table } from "./tables";
+import { firstRows } from "./views";
 
 const LETTER_WIDTH = 7;
 const MAX_COLUMN_WIDTH = 110;

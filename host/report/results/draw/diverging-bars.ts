@@ -6,7 +6,7 @@ import type { OptionView } from "@/lib/engine";
 import { html, type Html } from "../../page/html";
 import type { Row, View } from "../results.types";
 import { shadeOf } from "./cells";
-import { figureText, percent } from "./figure-text";
+import { figureText, ownBase, percent } from "./figure-text";
 import { seriesColor } from "./series-colors";
 import { firstItems } from "./tables";
 
@@ -43,7 +43,15 @@ export function divergingBars(view: View, scale: readonly OptionView[]): Html {
       const parts = figures.filter(({ isKey, isApart }) => !isKey && !isApart);
       const left = sumBy(parts, (part) => (part.value * (1 - Math.sign(sideOf(part)))) / 2);
       const beside = figures.filter(({ isKey, isApart }, at) => isApart || (isKey && at === 0));
-      return { ...item, parts, beside, left, right: sumBy(parts, ({ value }) => value) - left };
+      const base = Math.max(...rows.map((row) => row.read(tally).base));
+      return {
+        ...item,
+        base,
+        parts,
+        beside,
+        left,
+        right: sumBy(parts, ({ value }) => value) - left,
+      };
     });
     const leftmost = Math.max(...lines.map(({ left }) => left));
     const span = leftmost + Math.max(...lines.map(({ right }) => right)) || 1;
@@ -53,7 +61,7 @@ export function divergingBars(view: View, scale: readonly OptionView[]): Html {
       ({ label }) => label,
     );
 
-    const drawn = lines.map(({ label, imageRef, parts, beside, left }) => {
+    const drawn = lines.map(({ label, imageRef, base, parts, beside, left }) => {
       const stack = parts.map(
         (part) =>
           part.value > 0 &&
@@ -68,7 +76,9 @@ export function divergingBars(view: View, scale: readonly OptionView[]): Html {
         >`;
       });
       return html`<div class="line">
-        <span class="pictured">${pictures.thumbnail(imageRef)}<bdi>${label}</bdi></span>
+        <span class="pictured"
+          >${pictures.thumbnail(imageRef)}<bdi>${label}</bdi>${base !== tally.answered && html`<small>${ownBase(base)}</small>`}</span
+        >
         <div class="stack"><i style="width:${widthOf(leftmost - left)}"></i>${stack}</div>
         <div class="beside">${figures}</div>
       </div>`;

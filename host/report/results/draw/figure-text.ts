@@ -20,6 +20,8 @@ export const wholeText = (count: number) => withDecimals(0).format(count);
 export const markedBase = (base: number) =>
   wholeText(base) + (base > 0 && base < SMALL_BASE ? "*" : "");
 
+export const ownBase = (base: number) => `n\u00a0=\u00a0${markedBase(base)}`;
+
 /** Rounding never makes "some" read as none, or "most" as all. */
 export function percent(share: number): string {
   if (Number.isNaN(share)) return NO_FIGURE;
@@ -29,16 +31,17 @@ export function percent(share: number): string {
 }
 
 /** `like` is the figure whose size decides the decimals, so that a mean and its interval match. */
-function numberText({ decimals }: Row, value: number, like: number): string {
+function numberText({ decimals, format }: Row, value: number, like: number): string {
   const usual = Math.abs(like) < 100 ? 2 : Number(Math.abs(like) < 1000);
-  return withDecimals(decimals ?? usual)
+  const isWholeMedian = format === "plain" && Number.isInteger(value);
+  return withDecimals(decimals ?? (isWholeMedian ? 0 : usual))
     .format(value)
     .replace("-", "−");
 }
 
 export function figureText(row: Row, value: number): string {
   if (row.format === "share" || Number.isNaN(value)) return percent(value);
-  return numberText(row, value, value) + (row.unit ? `\u00a0${row.unit}` : "");
+  return numberText(row, value, value) + (row.unit ? ` ${row.unit}` : "");
 }
 
 /** Half of a mean's 95% interval, or NaN for a figure that has none. */

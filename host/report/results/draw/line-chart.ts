@@ -7,7 +7,8 @@ import type { View } from "../results.types";
 import type { Range } from "./cells";
 import { marginIn, percent } from "./figure-text";
 import { seriesColor } from "./series-colors";
-import { panelSeries, swatch } from "./tables";
+import { swatch } from "./panels";
+import { panelSeries } from "./views";
 
 /** Rows along the seconds of their `at`, with a line for each series. A mean has its interval as a band. */
 export function lineChart(view: View, [least, most]: Range): Html {

@@ -100,7 +100,7 @@ export function placeMap(
           Plot.line(ellipseOf(item), {
             curve: "cardinal-closed",
             fill: item.color,
-            fillOpacity: 0.06,
+            fillOpacity: 0.04,
             stroke: item.color,
             strokeOpacity: 0.55,
             strokeWidth: 1,

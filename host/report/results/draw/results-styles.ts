@@ -1,5 +1,6 @@
 export const RESULTS_STYLES = `
 .sections { min-width: 0; }
+.tiles { grid-template-columns: repeat(auto-fill, minmax(min(176px, 40%), 1fr)); }
 .card { scroll-margin-top: 44px; }
 .card > header { display: flex; justify-content: space-between; gap: 20px; break-inside: avoid; break-after: avoid; }
 .card > header > div { min-width: 0; }
@@ -28,7 +29,7 @@ details > .scrolls:first-of-type { margin-top: 0; }
 }
 
 .thumbnail { flex: none; width: 40px; height: 32px; }
-thead .thumbnail { display: block; margin-bottom: 4px; }
+thead .thumbnail { display: block; width: 64px; height: 44px; margin-bottom: 4px; }
 .pictured { display: flex; align-items: center; gap: 10px; }
 .pictured bdi { min-width: 0; }
 .swatch { display: inline-block; width: 11px; height: 11px; margin-inline-end: 6px; border-radius: 3px; }
@@ -44,7 +45,9 @@ thead .thumbnail { display: block; margin-bottom: 4px; }
 .bar:has(small) { grid-template-columns: minmax(5em, max-content) minmax(36px, 1fr); }
 .bar b { white-space: nowrap; }
 .bar svg { grid-area: 1 / 2 / span 2; width: 100%; height: 18px; border-radius: 3px; background: var(--ground); fill: var(--accent); }
-.bar line { stroke: var(--text); stroke-width: 2; filter: drop-shadow(0 1px 0 #fff) drop-shadow(0 -1px 0 #fff); }
+.bar .fitted { background: none; }
+.bar rect + rect { fill: color-mix(in srgb, var(--accent) 38%, #fff); }
+.bar line { stroke: var(--accent); stroke-width: 2; }
 .bar small { color: var(--muted); font-size: 11px; }
 .bar sup, .several thead small b { padding: 0 4px; border-radius: 3px; background: var(--selected); color: var(--link); font-size: 11px; font-weight: 700; vertical-align: 1px; }
 .apart .bar svg { fill: #9aa1ab; }
@@ -53,16 +56,19 @@ thead .thumbnail { display: block; margin-bottom: 4px; }
 .several thead th > bdi { color: var(--text); }
 .several td:has(.bar) { vertical-align: top; }
 .several .bar { display: block; }
+.several .bar b { white-space: normal; }
+.several:has(small b) thead small { min-height: 17px; }
 .several .bar svg { display: block; height: 8px; margin-top: 3px; border-radius: 2px; }
 .shaded td, .shaded thead th { text-align: center; }
-.shaded tbody td[style] { border: 2px solid #fff; font-weight: 600; }
+.shaded tbody td[style] { width: 12%; border: 2px solid #fff; font-weight: 600; }
 .shaded tbody th { min-width: 120px; }
 .shaded .number { text-align: end; }
 .spark { display: flex; align-items: end; gap: 1px; width: 96px; height: 26px; border-bottom: 1px solid var(--control); }
 .spark i { flex: 1; background: var(--accent); opacity: 0.55; }
 .roomy { width: 124px; padding-inline-start: 20px; }
 
-.diverging { font-size: 14px; line-height: 1.35; }
+.diverging small { color: var(--muted); font-size: 11px; }
+.diverging { margin-top: 8px; font-size: 14px; line-height: 1.35; }
 .diverging .line { display: grid; grid-template-columns: 30% minmax(0, 1fr) auto; gap: 0 14px; align-items: center; break-inside: avoid; }
 .diverging .head { align-items: end; margin-bottom: 8px; break-after: avoid; }
 .diverging .legend { grid-column: 1 / -2; }
@@ -78,6 +84,7 @@ thead .thumbnail { display: block; margin-bottom: 4px; }
 figcaption { display: flex; flex-wrap: wrap; align-items: baseline; gap: 0 10px; margin-bottom: 6px; font-size: 14px; }
 figcaption span { color: var(--muted); font-size: 13px; }
 .overlaid { position: relative; max-width: calc(540px * var(--shape)); aspect-ratio: var(--shape); overflow: hidden; border-radius: 6px; outline: 1px solid var(--rule); outline-offset: -1px; }
+figure:only-child > .overlaid:first-child { margin-inline: auto; }
 .overlaid > svg { position: absolute; inset: 0; width: 100%; height: 100%; }
 .passage { padding: 14px 16px; border: 1px solid var(--rule); border-radius: 6px; line-height: 1.8; }
 .passage mark { margin-inline: -1px; padding: 2px; border-radius: 3px; color: inherit; }
@@ -99,9 +106,10 @@ figcaption span { color: var(--muted); font-size: 13px; }
   .thumbnail { width: 28px; }
   .pictured { gap: 6px; }
   .several { table-layout: auto; }
-  .several thead th { min-width: 62px; }
-  :is(.several, .shaded) :is(th[scope="row"], thead td) { position: sticky; left: 0; z-index: 1; min-width: 104px; background: #fff; }
+  .several thead th { min-width: 56px; }
+  :is(.several, .shaded) :is(th[scope="row"], thead td) { position: sticky; left: 0; z-index: 1; min-width: 88px; background: #fff; }
   .diverging .line { grid-template-columns: minmax(0, 1fr) auto; column-gap: 4px; }
+  .tiles dd { font-size: 26px; }
   .diverging .pictured { grid-column: 1 / -1; padding-block: 8px 0; }
   .stack span { font-size: 10px; }
   .beside > * { width: 44px; }
@@ -109,9 +117,10 @@ figcaption span { color: var(--muted); font-size: 13px; }
 @media print {
   .card { border-bottom: 1px solid var(--rule); }
   .card:not(:has(.split)), .split { break-inside: avoid; }
+  .tiles { grid-template-columns: repeat(4, 1fr); }
+  .tiles :is(dt, small) { font-size: 11px; }
   .card:first-child { break-inside: auto; }
   .overlaid { max-width: calc(400px * var(--shape)); }
-  .bar line { filter: none; }
-  .texts li, .diverging { font-size: 12px; }
+  .diverging { font-size: 12px; }
 }
 `;

@@ -46,10 +46,12 @@ function drawParts(topic: ShownTopic, look: Look, name: string, columns: readonl
 function drawGaps(columns: readonly Column[]) {
   return gapsIn(columns).map(({ label, counts }) => {
     const shares = columns.map((column, at) => {
-      const share = `${wholeText(counts[at] ?? 0)} (${percent((counts[at] ?? 0) / askedIn(column))}`;
-      return columns.length > 1
-        ? html`<span><bdi>${column.label}</bdi>: ${share})</span>`
-        : html`<span>${share} of those asked)</span>`;
+      const [count = 0, asked] = [counts[at], askedIn(column)];
+      const name = columns.length > 1 && html`<bdi>${column.label}</bdi>`;
+      return html`<span
+        >${name} <b>${percent(count / asked)}</b> (${wholeText(count)} of ${wholeText(asked)}
+        asked)</span
+      >`;
     });
     return html`<p class="gap"><b>${label}</b> ${shares}</p>`;
   });
@@ -99,6 +101,7 @@ export function drawSection(topic: ShownTopic, context: SectionContext, depth: D
   const isOnPicture = parts.some(({ kind }) => kind === "marks" || kind === "places");
   const remarks = [
     parts.some((part) => "several" in part && part.several) && "Several answers were possible.",
+    parts.length === 0 && "It only names the interview, so its answers are not shown.",
     anchor !== id && "As an earlier version of the questionnaire asked it.",
   ];
   const hasSmallBase = bases.some((base) => base > 0 && base < SMALL_BASE);

@@ -1,4 +1,4 @@
-import { chunk, uniqBy } from "es-toolkit/array";
+import { chunk } from "es-toolkit/array";
 
 import { countOf } from "@/utils/format";
 
@@ -7,14 +7,14 @@ import { scrollingTable, tiles, type Tile } from "../../page/parts";
 import { testedFigures } from "../letters";
 import type { FigureTable, Row, Series, View } from "../results.types";
 import { countIn } from "../statistics";
-import { barCell, columnHead, numberCell, rangesFor, rowHead, shadeOf } from "./cells";
-import { figureText, intervalText, markedBase, wholeText } from "./figure-text";
+import { barCell, columnHead, numberCell, rangesFor, rowHead } from "./cells";
+import { figureText, intervalText, markedBase, ownBase, wholeText } from "./figure-text";
+import { isSplit } from "./views";
 
 /** What fits across a sheet of paper. Further columns go into another table. */
-const COLUMNS_ON_PAPER = 7;
+export const COLUMNS_ON_PAPER = 7;
 const MAX_LINES = 150;
 const MAX_ITEMS = 40;
-const MAX_PANELS = 24;
 
 const leftToWorkbook = (count: number) =>
   count > 0 &&
@@ -29,19 +29,6 @@ export const allFigures = (table: Html) =>
     <summary>All figures</summary>
     ${table}
   </details>`;
-
-export const onlyRows = (view: View, isKept: (row: Row) => unknown): View => ({
-  ...view,
-  tables: view.tables.map((table) => ({ ...table, rows: table.rows.filter(isKept) })),
-});
-
-/** One table of each table's first figure, such as every product's mean. */
-export function firstRows(view: View, label = view.tables[0]?.rows[0]?.label ?? ""): View {
-  const rows = view.tables.flatMap(({ rows, ...item }) =>
-    rows.slice(0, 1).map((row) => ({ ...row, ...item, isKey: false })),
-  );
-  return { ...view, tables: [{ label, rows }] };
-}
 
 export function keyTiles({ tables, series: [{ tally }] }: View, more: readonly Tile[] = []): Html {
   const keys = tables
@@ -63,12 +50,13 @@ export const table = (
   className: string,
   heads: readonly Html[],
   body: Html | Html[],
+  corner = "",
 ) =>
   scrollingTable(
     name,
     html`<thead>
         <tr>
-          <td></td>
+          <td><bdi>${corner}</bdi></td>
           ${heads}
         </tr>
       </thead>
@@ -88,14 +76,15 @@ function withinLimit(tables: readonly FigureTable[]) {
 
 const seriesHead = ({ pictures }: View, { label, letter, imageRef, tally }: Series) =>
   html`<th scope="col">
-    ${pictures.thumbnail(imageRef)}<bdi>${label}</bdi>
-    <small>${letter && html`<b>${letter}</b> `}n&nbsp;=&nbsp;${markedBase(tally.answered)}</small>
+    ${pictures.thumbnail(imageRef)}<bdi>${label}</bdi> <small>${ownBase(tally.answered)}</small>
+    <small>${letter && html`<b>${letter}</b>`}</small>
   </th>`;
 
 /** Bars with their figures: a line for each row, and a column for each series. */
 export function comparisonTable(view: View): Html {
   const { series } = view;
   const { kept, leftOut } = withinLimit(view.tables);
+  const onlyLabel = (kept.length === 1 && kept[0]?.label) || "";
   const rangeOf = rangesFor(
     kept.flatMap(({ rows }) => rows),
     series,
@@ -104,7 +93,7 @@ export function comparisonTable(view: View): Html {
   const bodies = (width: number, cellsOf: (row: Row) => (Html | false)[]) =>
     kept.map(({ label, rows }) => {
       const heading =
-        label &&
+        label !== onlyLabel &&
         html`<tr class="heading">
           <th scope="rowgroup" colspan="${width + 1}"><bdi>${label}</bdi></th>
         </tr>`;
@@ -122,7 +111,7 @@ export function comparisonTable(view: View): Html {
   function alone({ tally }: Series) {
     const hasCounts = kept.some(({ rows }) => rows.some(({ format }) => format === "share"));
     const heads = [
-      columnHead("Result"),
+      columnHead(onlyLabel || "Result"),
       ...(hasCounts ? ["Count", "Base"] : ["Base"]).map((name) => columnHead(name, "number")),
     ];
     const cellsOf = (row: Row) => {
@@ -150,6 +139,7 @@ export function comparisonTable(view: View): Html {
       "bars several",
       columns.map((column) => seriesHead(view, column)),
       bodies(columns.length, cellsOf),
+      onlyLabel,
     );
   }
 
@@ -157,113 +147,8 @@ export function comparisonTable(view: View): Html {
   return html`${series.length > 1 ? chunk(series, perTable).map(sideBySide) : alone(series[0])}${leftToWorkbook(leftOut)}`;
 }
 
-/** For one series whose tables are about the same items: a line for each item, and a column for each table. */
-export function measuresTable(view: View): Html {
-  const { tables, series } = view;
-  const [{ tally }] = series;
-  const items = uniqBy(
-    tables.flatMap(({ rows }) => rows),
-    ({ code }) => code,
-  );
-  return firstItems(items, (first) =>
-    chunk([...tables], COLUMNS_ON_PAPER).map((columns) => {
-      const cells = columns.map(({ rows }) => {
-        const shown = first.map((item) => rows.find(({ code }) => code === item.code));
-        const rangeOf = rangesFor(
-          shown.flatMap((row) => row ?? []),
-          series,
-        );
-        return shown.map((row) =>
-          row ? barCell(row, row.read(tally), rangeOf(row), tally.answered) : html`<td>–</td>`,
-        );
-      });
-      const lines = first.map(
-        (item, at) =>
-          html`<tr>
-            ${rowHead(view, item)}${cells.map((column) => column[at])}
-          </tr>`,
-      );
-      return table(
-        view,
-        "bars several",
-        columns.map(({ label }) => columnHead(label)),
-        lines,
-      );
-    }),
-  );
-}
-
-/** For one series whose tables have the same rows: a line for each table, shaded by its shares. */
-export function shadedGrid(view: View): Html {
-  const [{ tally }] = view.series;
-  return firstItems(view.tables, (first) => {
-    const all = first.flatMap(({ rows }) => rows);
-    const keyOf = ({ code, label }: Row) => code ?? label;
-    const columns = uniqBy(all, keyOf).sort((a, b) => Number(a.isKey ?? 0) - Number(b.isKey ?? 0));
-    const most = all.reduce(
-      (top, row) => Math.max(top, (!row.isKey && row.read(tally).value) || 0),
-      0,
-    );
-    function cellOf(row: Row | undefined) {
-      if (!row) return html`<td>–</td>`;
-      const { value } = row.read(tally);
-      return html`<td
-        style="${!row.isKey && shadeOf(view.colors.accent, (0.85 * value) / most || 0)}"
-      >
-        ${figureText(row, value)}
-      </td>`;
-    }
-    const baseOf = ({ rows }: FigureTable) => {
-      const bases = rows.map((row) => row.read(tally).base);
-      return [...new Set([Math.min(...bases), Math.max(...bases)])].map(markedBase).join(" to ");
-    };
-    return chunk(columns, COLUMNS_ON_PAPER + 3).map((some) => {
-      const lines = first.map((line) => {
-        const cells = some.map((column) =>
-          cellOf(line.rows.find((row) => keyOf(row) === keyOf(column))),
-        );
-        return html`<tr>
-          ${rowHead(view, line)}${cells}${numberCell(baseOf(line), "muted")}
-        </tr>`;
-      });
-      return table(
-        view,
-        "shaded",
-        [...some.map(({ label }) => columnHead(label)), columnHead("Base", "number")],
-        lines,
-      );
-    });
-  });
-}
-
-/** The series that get a picture each. Everybody's picture stands above those of a split already. */
-export function panelSeries({ series }: View): Series[] {
-  if (series.length === 1) return [{ ...series[0], label: "" }];
-  const isSplit = series.some(({ letter }) => letter);
-  return series.filter(({ letter, tally }) => tally.answered > 0 && (letter || !isSplit));
-}
-
-export const swatch = (color: string | undefined) =>
-  color && html`<i class="swatch" style="background:${color}"></i>`;
-
-interface Panel {
-  readonly title: string;
-  readonly color?: string;
-  readonly detail?: string;
-  draw(): Html;
-}
-
-/** Pictures side by side, each with its caption. */
-export function panels(all: readonly Panel[]): Html {
-  const figures = all.slice(0, MAX_PANELS).map(({ title, color, detail, draw }) => {
-    const caption = html`<figcaption>
-      ${title && html`<b>${swatch(color)}<bdi>${title}</bdi></b>`} <span>${detail}</span>
-    </figcaption>`;
-    return html`<figure>${(title || detail) && caption}${draw()}</figure>`;
-  });
-  const note =
-    all.length > MAX_PANELS &&
-    html`<p class="note">These are the first ${MAX_PANELS} of ${all.length} pictures.</p>`;
-  return html`<div class="panels">${figures}</div>
-    ${note}`;
+/** As `comparisonTable`, but a split that would fill pages is folded away. */
+export function foldedIfLong(view: View): Html {
+  const isLong = view.tables.flatMap(({ rows }) => rows).length > MAX_ITEMS;
+  return isLong && isSplit(view) ? allFigures(comparisonTable(view)) : comparisonTable(view);
 }

@@ -23,11 +23,15 @@ export const choices: SummaryKind<"choices"> = {
     if (chosen.size === 0) return [];
     const isLong = options.length > MAX_FULL_LIST;
     const isSorted = several || hasUnorderedOptions || isLong;
+    // In a long list, the highest shares are those of items that hardly anybody was offered.
+    const weightOf = (code: string) =>
+      sumBy([...totals], (tally) => tally.countOf(CHOSEN, code)) /
+      (isLong ? 1 : sumBy([...totals], (tally) => tally.timesOffered(CHOSEN, code)) || 1);
     const listed = sortBy(
       options.filter(({ code }) => !isLong || chosen.has(code)),
       [
         ({ exclusive, other }) => (exclusive ? 2 : Number(Boolean(isSorted && other))),
-        ({ code }) => (isSorted ? -sumBy([...totals], (tally) => tally.countOf(CHOSEN, code)) : 0),
+        ({ code }) => (isSorted ? -weightOf(code) : 0),
       ],
     ).map(({ code, label, imageRef, exclusive }): Row => ({
       ...{ label, imageRef, format: "share", isApart: exclusive },

@@ -6,7 +6,9 @@ import { rowName } from "@/lib/engine/text/answer-text";
 
 import { html } from "../../page/html";
 import { divergingBars } from "../draw/diverging-bars";
-import { allFigures, comparisonTable, firstRows, shadedGrid } from "../draw/tables";
+import { shadedGrid } from "../draw/item-tables";
+import { allFigures, comparisonTable, foldedIfLong } from "../draw/tables";
+import { firstRows } from "../draw/views";
 import type { Part, Row, SummaryKind } from "../results.types";
 import { meanOf, shareOf } from "../statistics";
 import { keysIn, type Tally } from "../tally";
@@ -14,7 +16,6 @@ import { keysIn, type Tally } from "../tally";
 /** No code is empty, so this group can count the answers to each row. */
 const ROWS = "";
 const SCALE_POINTS = { least: 2, forTopTwo: 4, most: 11 };
-const MAX_OPEN_LINES = 36;
 
 type Grid = Part<SummaryOf<"grid">>;
 
@@ -98,7 +99,6 @@ export const grid: SummaryKind<"grid"> = {
         : shadedGrid(view);
     if (isScale)
       return html`${comparisonTable(firstRows(view))}${allFigures(comparisonTable(view))}`;
-    const isShort = sumBy([...view.tables], ({ rows }) => rows.length) <= MAX_OPEN_LINES;
-    return isShort ? comparisonTable(view) : allFigures(comparisonTable(view));
+    return foldedIfLong(view);
   },
 };

@@ -1,6 +1,8 @@
 import { sortBy } from "es-toolkit/array";
 
-import { comparisonTable, measuresTable } from "../draw/tables";
+import { html } from "../../page/html";
+import { measuresTable } from "../draw/item-tables";
+import { allFigures, comparisonTable, foldedIfLong, keyTiles } from "../draw/tables";
 import type { Row, SummaryKind } from "../results.types";
 import { meanOf } from "../statistics";
 import { keysIn } from "../tally";
@@ -25,10 +27,11 @@ export const measures: SummaryKind<"measures"> = {
   tables({ options, measures, best }, totals) {
     const repeated = keysIn(totals, REPEATED);
     const rowOf = (
-      { code, label, unit, isShare }: (typeof measures)[number],
+      { code, label, unit, isShare, range }: (typeof measures)[number],
       option: string,
     ): Row => ({
       ...{ label, unit, format: isShare ? "share" : "mean", isRepeated: repeated.includes(code) },
+      range: isShare ? [0, 1] : range,
       read: (tally) => tally.meanOf(code, option),
     });
     if (!options)
@@ -60,6 +63,9 @@ export const measures: SummaryKind<"measures"> = {
       })),
     }));
   },
-  draw: (view, { options }) =>
-    options && view.series.length === 1 ? measuresTable(view) : comparisonTable(view),
+  draw(view, { options }) {
+    if (view.series.length > 1) return foldedIfLong(view);
+    if (!options) return html`${keyTiles(view)}${allFigures(comparisonTable(view))}`;
+    return view.tables.length > 1 ? measuresTable(view) : comparisonTable(view);
+  },
 };

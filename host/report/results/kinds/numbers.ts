@@ -3,7 +3,8 @@ import type { SummaryOf } from "@/lib/engine/question-types/summary.types";
 
 import { html } from "../../page/html";
 import { columnChart, meansTable } from "../draw/distributions";
-import { allFigures, comparisonTable, firstRows, keyTiles, onlyRows } from "../draw/tables";
+import { allFigures, comparisonTable, keyTiles } from "../draw/tables";
+import { firstRows, isSplit, onlyRows, seriesAsTables } from "../draw/views";
 import type { Row, SummaryKind } from "../results.types";
 import { meanOf, quantileOf } from "../statistics";
 import type { Tally } from "../tally";
@@ -105,7 +106,8 @@ export const numbers: SummaryKind<"numbers"> = {
     if (part.options)
       return html`${series.length > 1 ? comparisonTable(firstRows(view)) : meansTable(view)}${ending}`;
     const headlines = onlyRows(view, (row) => row.isKey);
-    if (series.length > 1) return html`${comparisonTable(headlines)}${ending}`;
+    if (isSplit(view)) return html`${comparisonTable(headlines)}${ending}`;
+    if (series.length > 1) return html`${meansTable(seriesAsTables(view))}${ending}`;
 
     const tones = [colors.danger.ink, colors.controlOutline, colors.success.ink];
     const colorAt = (at: number) =>

@@ -6,7 +6,8 @@ import { SAMPLE_INTERVAL_MS } from "@/lib/engine/question-types/stimuli/video-ra
 import { html } from "../../page/html";
 import { figureText } from "../draw/figure-text";
 import { lineChart } from "../draw/line-chart";
-import { allFigures, comparisonTable, keyTiles, onlyRows } from "../draw/tables";
+import { allFigures, comparisonTable, keyTiles } from "../draw/tables";
+import { onlyRows } from "../draw/views";
 import type { Row, SummaryKind, View } from "../results.types";
 import { roundStep, shareOf } from "../statistics";
 import { keysIn, type Tally } from "../tally";

@@ -8,7 +8,9 @@ import { passageWords } from "@/lib/engine/question-types/touch/passage-words";
 
 import { html, raw } from "../../page/html";
 import { percent } from "../draw/figure-text";
-import { allFigures, comparisonTable, panels, panelSeries } from "../draw/tables";
+import { panels } from "../draw/panels";
+import { allFigures, comparisonTable } from "../draw/tables";
+import { panelSeries } from "../draw/views";
 import type { Row, SummaryKind } from "../results.types";
 import { shareOf } from "../statistics";
 import { keysIn, type Tally } from "../tally";

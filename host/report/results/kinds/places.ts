@@ -1,7 +1,10 @@
 import { html } from "../../page/html";
 import { placeMap } from "../draw/place-map";
 import { seriesColor } from "../draw/series-colors";
-import { allFigures, comparisonTable, measuresTable, panels, panelSeries } from "../draw/tables";
+import { measuresTable } from "../draw/item-tables";
+import { panels } from "../draw/panels";
+import { allFigures, comparisonTable } from "../draw/tables";
+import { panelSeries } from "../draw/views";
 import type { Row, SummaryKind } from "../results.types";
 
 const DIRECTIONS = { x: { low: "Left", high: "Right" }, y: { low: "Bottom", high: "Top" } };

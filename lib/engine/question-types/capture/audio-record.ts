@@ -53,10 +53,15 @@ export const audioRecord = defineQuestionType({
   }),
   summary: () => [
     {
-      kind: "numbers",
-      title: "Length of the recording",
-      unit: "s",
-      read: (parts) => recordedMs(parts) / 1000,
+      kind: "measures",
+      measures: [
+        {
+          code: "length",
+          label: "Length of a recording",
+          unit: "s",
+          read: (parts) => recordedMs(parts) / 1000,
+        },
+      ],
     },
   ],
 });

@@ -34,7 +34,12 @@ export const ranking = defineQuestionType({
       best: "lowest",
       codes: (value) => value,
       measures: [
-        { code: "rank", label: "Mean rank", read: (value, option) => value.indexOf(option) + 1 },
+        {
+          code: "rank",
+          label: "Mean rank, 1 is best",
+          range: [options.length, 1],
+          read: (value, option) => value.indexOf(option) + 1,
+        },
         {
           code: "first",
           label: "Ranked first",

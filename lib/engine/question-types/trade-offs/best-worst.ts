@@ -177,7 +177,7 @@ export const bestWorst = defineQuestionType({
       options: options.filter(isComparable),
       best: "highest",
       measures: [
-        { code: "score", label: "Best minus worst, from −1 to 1", read: scoreOf },
+        { code: "score", label: "Best minus worst", range: [-1, 1], read: scoreOf },
         timesChosen("best", params.bestLabel ?? "Most"),
         timesChosen("worst", params.worstLabel ?? "Least"),
       ],
