@@ -123,5 +123,5 @@ export async function erase(projectId: string, names: readonly string[], options
   }
   await eraseInterviews(host, { projectId, reviewer, reason }, ids);
   print(`Erased ${what}. Devices remove their copies at their next sync.`);
-  print("Export again to remove the data from your export folders.");
+  print("Export again, and make your reports again, to remove the data from their folders.");
 }

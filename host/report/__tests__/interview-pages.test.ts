@@ -8,7 +8,7 @@ import path from "node:path";
 import { fieldedInterview, madeUpFieldwork } from "@/dev/made-up-fieldwork";
 import { madeUpInterview } from "@/dev/made-up-interviews";
 import { ROOT } from "@/dev/tools/environment";
-import { QUESTION_TYPE_NAMES } from "@/lib/engine";
+import { createRandom, QUESTION_TYPE_NAMES } from "@/lib/engine";
 import { keyOf } from "@/lib/engine/round-path";
 import { distanceM } from "@/lib/protocol/assignment";
 
@@ -99,6 +99,24 @@ test("questions read as asked, and an answer that does not fit is still shown", 
   expect(texts(pageOf("b"), "article")).toEqual([]);
   expect(texts(pageOf("c"), "#unplaced dd")).toEqual(['"Thirst"']);
 });
+
+test("no mix-up of values and rounds stops the report or hides an answer", async () => {
+  const random = createRandom(26);
+  for (const name of ["advert-test", "car-clinic", "household-travel"]) {
+    const sound = await readProject(sampleFile(name));
+    const interviews = [2, 3, 4, 5].map((seed) => {
+      const interview = fieldedInterview(sound.project, seed);
+      const answers = interview.answers.map((answer) => {
+        const part = random.pick(["value", "round", "order", "timingMs"]);
+        return { ...answer, [part]: random.pick(interview.answers)[part] };
+      });
+      return { ...interview, answers, mediaIds: [] };
+    });
+    const { pageOf } = await reportOf(sound, interviews);
+    for (const { id, answers } of interviews)
+      expect(texts(pageOf(id), "article h3, #unplaced dt")).toHaveLength(answers.length);
+  }
+}, 60_000);
 
 test("break-offs and times leave out practice and rejected interviews", async () => {
   const ran = (id, seconds, parts = {}) => ({

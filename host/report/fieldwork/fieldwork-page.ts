@@ -39,6 +39,7 @@ th a { display: block; margin-block: -12px; padding-block: 12px; font-weight: 60
 td * + p { margin-top: 6px; }
 td summary { padding-block: 3px; font-size: 13px; }
 .page-name { display: -webkit-box; -webkit-box-orient: vertical; -webkit-line-clamp: 2; min-width: 150px; overflow: hidden; }
+.scrolls tbody :is(th, td) { max-width: 45vw; }
 .scrolls td.text { min-width: 64px; }
 .meters { width: 26%; min-width: 72px; }
 .meter { display: block; height: 10px; border-radius: 2px; background-image: linear-gradient(to right, var(--accent) var(--share), transparent 0); }

@@ -17,6 +17,7 @@ import {
 import { html } from "../page/html";
 import { tiles } from "../page/parts";
 import { searchableTable, type SearchableRow } from "../page/searchable";
+import { percent } from "../results/draw/figure-text";
 import type { Fieldwork } from "./fieldwork.types";
 import { pageFile } from "./listed-interview";
 import {
@@ -29,7 +30,7 @@ import {
   type Section,
   type Tone,
 } from "./parts";
-import { figure, inWords, longDay, moment, percent } from "./words";
+import { figure, inWords, longDay, moment } from "./words";
 
 const MOST_EVENTS = 3;
 const STATE_TONES = { open: undefined, tried: "info", done: "success", failed: "danger" } as const;
@@ -103,7 +104,7 @@ export function assignmentSection({ project, status }: Fieldwork): Section | nul
     return {
       name: inWords(state),
       value: figure(count),
-      detail: `${percent(count, standing.length)} of ${figure(standing.length)}`,
+      detail: `${percent(count / standing.length)} of ${figure(standing.length)}`,
     };
   });
   const { title, head, rows } = assignmentTable(status.assignments);

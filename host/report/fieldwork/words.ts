@@ -9,8 +9,6 @@ const numbers = new Intl.NumberFormat("en", { maximumFractionDigits: 1 });
 
 export const figure = (number: number) => numbers.format(number);
 
-export const percent = (count: number, base: number) => `${Math.round((count * 100) / base)}%`;
-
 export const duration = (ms: number) =>
   ms < 59_950 ? `${(ms / 1000).toFixed(1)} s` : `${inMinutes(ms)} min`;
 

@@ -1,5 +1,5 @@
 const LAYOUT = `
-.interview > div { min-width: 0; }
+.interview > div, .cover dl > div { min-width: 0; }
 .interview .card { padding: 20px clamp(16px, 4vw, 28px) 24px; }
 .interview h2 { font-size: 18px; }
 .card > * + *, article > * + * { margin-top: 10px; }
@@ -48,7 +48,7 @@ const ANSWERS = `
 .asked:target { outline: 2px solid var(--accent); }
 .interview .asked { padding-top: 10px; }
 .asked header { display: flex; flex-wrap: wrap; align-items: center; gap: 4px 12px; min-height: 40px; margin-bottom: 14px; padding-bottom: 8px; border-bottom: 1px solid var(--rule); }
-.asked h2 { flex: 1 1 50%; color: var(--link); font-size: 12px; letter-spacing: 0.09em; text-transform: uppercase; }
+.asked h2 { flex: 1 1 30%; min-width: 0; color: var(--link); font-size: 12px; letter-spacing: 0.09em; text-transform: uppercase; }
 .asked[dir="rtl"] h2 { letter-spacing: 0; }
 .asked :not(header) + article { margin-top: 20px; padding-top: 18px; border-top: 1px solid var(--rule); }
 .asked h3 { margin-top: 2px; font-size: 17px; font-weight: 600; }
