@@ -9,22 +9,22 @@ interface Place {
 
 /** Lets the keyboard's Next key walk through the fields of a grid. */
 export function createFieldChain() {
-  const fields = new Map<TextInput, Place>();
+  const fields = new Map<Place, TextInput>();
   const compare = (one: Place, other: Place) => one.row - other.row || one.column - other.column;
 
   return {
+    /** It returns no clean-up function, since react-native-web would never call one. */
     refAt: (place: Place) => (field: TextInput | null) => {
-      if (!field) return undefined;
-      fields.set(field, place);
-      return () => void fields.delete(field);
+      if (field) fields.set(place, field);
+      else fields.delete(place);
     },
 
     /** It goes no further than `lastRow`, since a row without a field may wait for its yes or no. */
     focusAfter(place: Place, lastRow: number) {
       const [next] = [...fields]
-        .filter(([, other]) => compare(other, place) > 0 && other.row <= lastRow)
-        .sort(([, one], [, other]) => compare(one, other));
-      if (next) next[0].focus();
+        .filter(([other]) => compare(other, place) > 0 && other.row <= lastRow)
+        .sort(([one], [other]) => compare(one, other));
+      if (next) next[1].focus();
       else Keyboard.dismiss();
     },
   };

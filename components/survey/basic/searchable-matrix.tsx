@@ -30,7 +30,8 @@ export function SearchableMatrix({ question, matrix }: SearchableMatrixProps) {
 
   function enterScannedRow() {
     reveal(grid.current);
-    matrix.fields.focusAfter({ row: 0, column: -1 }, 0);
+    // A modal that closes gives the focus back to its button first.
+    setTimeout(() => matrix.fields.focusAfter({ row: 0, column: -1 }, 0));
   }
 
   function turn(direction: 1 | -1) {

@@ -2,9 +2,11 @@ import { rmSync } from "node:fs";
 import path from "node:path";
 
 import { createAgency } from "@/e2e/support/agency";
+import { functionUrl, signedInUser } from "@/functions/src/__tests__/support";
 import { tool } from "@/host/__tests__/published-project";
 import { definition, question } from "@/host/__tests__/questionnaires";
 import { folderWith, readCsv } from "@/host/__tests__/support";
+import { projectFileQuery } from "@/lib/protocol/project-file";
 import { shortHash } from "@/utils/short-hash";
 
 import { openTablet } from "../../__tests__/tablet";
@@ -97,4 +99,61 @@ test("a list that was lost on the device comes back with the next update", async
   await tablet.update();
   const id = await tablet.interview(project, { P: "p1", N: 1 });
   expect((await tablet.account().interviews.get(id)).content.outcome).toBe("complete");
+});
+
+test("an assignment's rows reach its owner alone, and its interview keeps them", async () => {
+  const lists = { products: { file: "products.csv", assignmentColumn: "store" } };
+  // More than 50 rows are stored as places in the list, which the export must read in the same rows.
+  const teas = (size) => Array.from({ length: 60 }, (_, at) => `S-1,t${at},Tea,${size}`);
+  const prices = (size) => ["store,code,label,size", "S2,b,Cola,2", "S3,c,Secret,3", ...teas(size)];
+  const publishPrices = (size) => publish(prices(size).join("\n"), { lists, assignments: {} });
+  const project = await publishPrices(5);
+  const ben = await signedInUser({
+    licensee: agency.licensee,
+    company: agency.company,
+    userName: "ben",
+  });
+  function assign(first) {
+    const owners = Object.entries({ "S-1": first, S2: "anna", S3: "ben", S4: "anna" });
+    return agency.assign(
+      project,
+      owners.map(([id, interviewer]) => ({ id, label: id, interviewer })),
+    );
+  }
+  async function servedToBen(...ids) {
+    const { sha256 } = (await agency.projectDocument(project).get()).get("listFiles.products");
+    const headers = { Authorization: `Bearer ${ben.idToken}` };
+    const get = (id) =>
+      fetch(functionUrl("projectFile") + projectFileQuery(project.id, sha256, id), { headers });
+    return (await Promise.all(ids.map(get))).map(({ ok }) => ok);
+  }
+
+  await assign("anna");
+  expect([await filesAskedFor(), await filesAskedFor()]).toEqual([2, 0]);
+  expect(await servedToBen("S3", "S-1", undefined)).toEqual([true, false, false]);
+  const { runner } = tablet.account();
+  const begun = await runner.start({ projectId: project.id, assignmentId: "S-1" });
+  const shown = begun.live.state.get().page.questions[0].options.map(({ code }) => code);
+  expect(shown).toHaveLength(60);
+  begun.live.answer("P", "t7");
+  await begun.live.next();
+  await begun.live.pause();
+
+  await publishPrices(1);
+  expect(await filesAskedFor()).toBe(1);
+  await assign("ben");
+  expect(await filesAskedFor()).toBe(0);
+  expect(await servedToBen("S-1")).toEqual([true]);
+
+  await tablet.launch();
+  const { live } = await tablet.account().runner.resume(begun.id);
+  live.answer("N", 5);
+  await live.next();
+  await live.saved();
+  expect(live.state.get().ending).toMatchObject({ outcome: "complete" });
+  await tablet.send();
+  const out = folderWith();
+  await tool(["export", project.id, "--out", out]);
+  expect(readCsv(out, "interviews.csv")).toMatchObject([{ P: "t7", N: "5" }]);
+  expect(JSON.stringify(readCsv(out, "answer_details.csv")[0]).match(/\bt\d+\b/g)).toEqual(shown);
 });
