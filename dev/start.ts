@@ -65,7 +65,10 @@ function welcome(phoneHost: string | null): string {
     "\nTest logins:",
     ...logins,
     "\nTo see what has reached Firestore:",
-    `  npm run host -- export trade-fair-visitors --firebase ${EMULATOR_PROJECT_ID}`,
+    ...["export", "report"].map(
+      (command) =>
+        `  npm run host -- ${command} trade-fair-visitors --firebase ${EMULATOR_PROJECT_ID}`,
+    ),
     "\nCtrl-C stops everything.\n",
   ].join("\n");
 }
