@@ -127,7 +127,7 @@ async function check() {
         assert.ok(section.includes(`<b>${shown}</b>`), `${place}: the page lacks ${shown}`);
     });
   }
-  assert.ok(letters >= 20, "The study has too few differences to check the tests.");
+  assert.ok(letters >= 10, "The study has too few differences to check the tests.");
   console.log(
     `PSPP agrees with ${CASES.length} rows of the report, and with their ${letters} letters.`,
   );

@@ -1,4 +1,4 @@
-import { uniqBy } from "es-toolkit/array";
+import { sortBy, uniqBy } from "es-toolkit/array";
 
 import type { OptionView } from "@/lib/engine";
 import { stopCount } from "@/lib/engine/question-types/number-scale";
@@ -44,7 +44,7 @@ function mergedParts(subjects: readonly Subject[]): Part[] {
   });
 }
 
-/** `subjects` are those of the newest version first. The questions come before the variables. */
+/** `subjects` are those of the newest version first. Variables follow the questions, and what has no result comes last. */
 export function topicsOf(subjects: readonly Subject[]): Topic[] {
   const byMeaning = new Map<string, [Subject, ...Subject[]]>();
   for (const subject of subjects) {
@@ -65,5 +65,7 @@ export function topicsOf(subjects: readonly Subject[]): Topic[] {
       subjects: same,
     };
   });
-  return topics.sort((a, b) => Number(a.type === VARIABLE) - Number(b.type === VARIABLE));
+  return sortBy(topics, [
+    ({ type, parts }) => (parts.length === 0 ? 2 : Number(type === VARIABLE)),
+  ]);
 }

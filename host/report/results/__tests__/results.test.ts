@@ -90,7 +90,7 @@ describe("what a client must not see", () => {
     const { ids, document } = await reported({ marked: survey(true), hash: survey(false) }, [
       { answers: { ...answers, HERE }, variables: { NORTH: 48.25, TEAM: "annika" } },
     ]);
-    expect(ids).toEqual(["CODE", "WHY"]);
+    expect(ids).toEqual(["WHY", "CODE"]);
     expect(document.body.textContent).toContain("Tasty");
     expect(document.body.textContent).not.toMatch(/zora|annika|48\.25/i);
   });
