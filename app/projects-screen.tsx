@@ -27,7 +27,7 @@ import { sendData } from "@/store/sync.slice";
 
 import type { ScreenProps } from "./navigation.types";
 
-function workableFirst(projects: readonly ProjectCard[], now: number): ProjectCard[] {
+function startableFirst(projects: readonly ProjectCard[], now: number): ProjectCard[] {
   const isBlocked = (project: ProjectCard) => startBlock(project, now) !== null;
   return [...projects.filter((project) => !isBlocked(project)), ...projects.filter(isBlocked)];
 }
@@ -66,7 +66,7 @@ export default function ProjectsScreen({ navigation }: ScreenProps<"Projects">) 
       trailing={<PopupMenu items={menu} variant="tonal" endOffset={paddingHorizontal} />}
     >
       <CardList
-        items={workableFirst(projects, now)}
+        items={startableFirst(projects, now)}
         renderCard={(project) => <ProjectListCard project={project} onOpen={open} />}
         // The sheet shows the progress, so the pull's own spinner goes at once.
         refreshControl={

@@ -5,7 +5,7 @@ import type { Finisher } from "@/lib/services/interview/live-interview.types";
 
 /** What a question may ask of the page that it is on. It never changes, so it redraws nothing. */
 export interface PageControls {
-  /** Each of these two returns the way to undo it. */
+  /** Each of these two returns a function that undoes it. */
   readonly holdNext: () => () => void;
   readonly beforeLeaving: (finish: Finisher) => () => void;
   /** Scrolls just far enough to show the view. */
@@ -31,7 +31,7 @@ export function usePageControls(): PageControls {
   return use(PageControlsContext);
 }
 
-/** Keeps Next off while a stimulus runs. */
+/** Disables Next while a stimulus runs. */
 export function useHoldNext(held: boolean): void {
   const { holdNext } = usePageControls();
   useEffect(() => (held ? holdNext() : undefined), [held, holdNext]);

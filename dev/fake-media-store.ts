@@ -8,7 +8,7 @@ import { Failure } from "@/lib/api/failure";
 import type { MediaStore } from "@/lib/api/media-store.types";
 import type { FileStore } from "@/lib/device/file-store.types";
 
-/** `fail` is a broken connection, and `refuse` is the server saying no. */
+/** `fail` is a broken connection, and `refuse` is a refusal by the server. */
 type Behaviour = "work" | "fail" | "refuse" | { readonly slowMs: number };
 
 interface FakeMediaStore extends MediaStore {
@@ -26,7 +26,7 @@ export function fakeMediaStore(files: FileStore): FakeMediaStore {
   const attempts: string[] = [];
   let usual: Behaviour = "work";
 
-  async function actOut(behaviour: Behaviour, signal?: AbortSignal) {
+  async function simulate(behaviour: Behaviour, signal?: AbortSignal) {
     if (typeof behaviour === "object")
       await sleep(behaviour.slowMs, null, { signal }).catch(() => null);
     if (signal?.aborted) throw new Failure("cancelled");
@@ -43,7 +43,7 @@ export function fakeMediaStore(files: FileStore): FakeMediaStore {
       attempts.push(mediaId);
       const size = await files.size(localPath);
       if (!size) throw new Failure("device");
-      await actOut(exceptions.get(mediaId) ?? usual, signal);
+      await simulate(exceptions.get(mediaId) ?? usual, signal);
       const target = path.join(folder, mediaId);
       writeFileSync(target, await files.read(localPath, 0, size));
       onProgress?.(size);

@@ -19,7 +19,7 @@ type FileFault =
   | { readonly after: number; readonly end: "drop" | "hang" };
 
 /** The ways in which real web servers differ. */
-interface Manners {
+interface ServerQuirks {
   readonly contentType?: string;
   readonly validator?: "etag" | "date" | "none";
   readonly ranges?: boolean;
@@ -28,7 +28,7 @@ interface Manners {
   readonly length?: number | false;
 }
 
-interface HostedFile extends Manners {
+interface HostedFile extends ServerQuirks {
   readonly bytes: Buffer;
   readonly tag: string;
   readonly modified: string;
@@ -77,7 +77,7 @@ export async function startFileServer({ roundTripMs = 0 } = {}) {
     traffic.bytes += sent.length;
     if (!trouble || sent.length === body.length) return response.end(body);
     await new Promise((written) => response.write(sent, written));
-    // A client throws away what it has not yet read when the connection breaks.
+    // A client discards unread bytes when the connection breaks.
     await sleep(30);
     if (trouble.end === "drop") response.destroy();
   }
@@ -97,11 +97,11 @@ export async function startFileServer({ roundTripMs = 0 } = {}) {
     traffic: () => traffic,
 
     /** Adds or replaces a file, and returns its address. */
-    put(name: string, content: string | Uint8Array, manners: Manners = {}) {
+    put(name: string, content: string | Uint8Array, quirks: ServerQuirks = {}) {
       const bytes = Buffer.from(content);
       const tag = `"${createHash("sha256").update(bytes).digest("hex")}"`;
       const modified = new Date(Date.UTC(2026, 0, 1, 0, ++uploads)).toUTCString();
-      files.set(name, { ...manners, bytes, tag, modified });
+      files.set(name, { ...quirks, bytes, tag, modified });
       return url(name);
     },
 

@@ -9,7 +9,7 @@ import { chromiumPath } from "./tools/prerequisites";
 interface IconFile {
   readonly name: string;
   readonly pixels: number;
-  /** The mark's share of the side. Android shows only a circle of 61% for certain. */
+  /** The mark's size as a share of the icon's. Android may crop all but a circle of 61%. */
   readonly share: number;
   /** Corner radius of the pink ground, as a percentage. Without it the icon is transparent. */
   readonly groundRadius?: number;

@@ -3,7 +3,7 @@ import { useEffect } from "react";
 import { useAppDispatch } from "@/store/hooks";
 import { runnerClosed, runnerOpened } from "@/store/session.slice";
 
-/** Holds back whatever starts by itself, for as long as the calling screen is mounted. */
+/** Pauses automatic work for as long as the calling screen is mounted. */
 export function useInterviewing(): void {
   const dispatch = useAppDispatch();
   useEffect(() => {

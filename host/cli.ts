@@ -1,7 +1,8 @@
 import { HostError, messageOf } from "./host-error";
 import { createProgram } from "./program";
 
-// npm runs a script in the project's root. File names are meant from where it was typed.
+// npm runs a script in the project's root, but file names are relative to where the command was
+// typed.
 if (process.env.npm_lifecycle_event === "host" && process.env.INIT_CWD)
   process.chdir(process.env.INIT_CWD);
 

@@ -11,7 +11,10 @@ export const accountSchema = z.object({
   userName: z.string(),
   passwordHash: z.string(),
   role: z.enum(ROLES),
-  /** Like the rules, takes anything but `false` as disabled: "true" typed as text must lock. */
+  /**
+   * As in the rules, anything but `false` means disabled, so that "true" typed as a string also
+   * locks.
+   */
   disabled: z.boolean().catch(true),
   /** When the password was set. Tokens carry it, so a new password ends older sign-ins at once. */
   passwordVersion: z.int(),

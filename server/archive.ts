@@ -57,7 +57,10 @@ export function keepSpareCopies(db: Firestore, projectId: string): Promise<void>
 export const restoreArchive = (db: Firestore, projectId: string) =>
   copyMissing(db.collection(paths.spareCopies(projectId)), db.collection(paths.archive(projectId)));
 
-/** A copy may date from when only its field period was mistyped. Its content still ran later. */
+/**
+ * An existing copy may have been archived while only its field period was invalid. The same content
+ * can run later.
+ */
 const ANY_HEADER = {
   id: "archived",
   licensee: 0,

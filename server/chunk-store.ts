@@ -5,13 +5,16 @@ import { z } from "zod";
 const CHUNK_BYTES = 256 * 1024;
 const READ_WINDOW_BYTES = 16 * CHUNK_BYTES;
 
-/** One append is one transaction, which has to stay well below Firestore's request limit. */
+/** Each append is one transaction, which must stay well below Firestore's request limit. */
 export const MAX_APPEND_BYTES = 8 * CHUNK_BYTES;
 
 const storedFileSchema = z.object({
   formatVersion: z.literal(1),
   sizeBytes: z.int(),
-  /** Against damage on the way, not forgery. It is the one checksum that phones compute natively. */
+  /**
+   * MD5 detects damage in transit, not forgery. It is the only checksum that phones compute
+   * natively.
+   */
   md5: z.string(),
   contentType: z.string(),
   /** For a photo or recording. The rules read it. */
@@ -19,7 +22,10 @@ const storedFileSchema = z.object({
   receivedBytes: z.int(),
   /** True once every byte is stored and the checksum has matched. It never changes after that. */
   complete: z.boolean(),
-  /** Chunks hang under their attempt, so a late request cannot touch those of a fresh start. */
+  /**
+   * Chunks are stored under their attempt, so a late request cannot change those of a newer
+   * attempt.
+   */
   attempt: z.string(),
   /** When Firestore may remove the file and its chunks. Without it they are kept. */
   expiresAt: z.custom<Timestamp>((value) => value instanceof Timestamp).optional(),

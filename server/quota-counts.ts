@@ -57,8 +57,8 @@ export async function countCompletes(db: Firestore, projectId: string): Promise<
 }
 
 /**
- * Counts afresh, so uploads contend for no counter and a resend adds nothing. One read-only
- * transaction makes the counts and `countedIds` agree, whatever arrives meanwhile.
+ * Counts the interviews on each call, so there is no counter for uploads to contend for, and a
+ * resend adds nothing. One read-only transaction keeps the counts and `countedIds` consistent.
  */
 export function countQuotas(
   db: Firestore,

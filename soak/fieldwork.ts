@@ -14,7 +14,7 @@ const MOST_LAUNCHES = 200;
 
 export const CELLS = ["young", "old"];
 
-function dice(seed, purpose) {
+function randomFor(seed, purpose) {
   const random = createRandom(seedFor(seed, purpose));
   const below = (limit) => random.int(0, limit - 1);
   return {
@@ -30,9 +30,12 @@ export const photosOf = ({ id, photoSizes }) =>
 /** 500 KB that compress so little that they need several parts. */
 const largeText = (seed) => photoBytes(250_000, seed).toString("hex");
 
-/** What one device's respondents will say, which is the truth that both sides are held against. */
+/**
+ * Plans the answers of one device's respondents. The device and the server are later compared with
+ * them.
+ */
 export function planInterviews(seed, deviceName, count, projectId) {
-  const { below, oneIn, pick } = dice(seed, `${deviceName}/plan`);
+  const { below, oneIn, pick } = randomFor(seed, `${deviceName}/plan`);
   const photoSize = () => (oneIn(12) ? 130_000 + below(200_000) : 500 + below(20_000));
   return Array.from({ length: count }, (_, index) => ({
     id: `${deviceName}-${index}`,
@@ -51,7 +54,7 @@ export function planInterviews(seed, deviceName, count, projectId) {
 
 /** One visit for each interview. Its note names it, since the device chooses its id. */
 export function planVisits(seed, deviceName, planned) {
-  const { pick } = dice(seed, `${deviceName}/visits`);
+  const { pick } = randomFor(seed, `${deviceName}/visits`);
   return planned.map(({ id, projectId }) => {
     const outcome = pick(visitOutcomes(undefined));
     const appointmentAt = outcome.appointment ? new Date("2099-03-28T14:05Z") : undefined;
@@ -66,7 +69,7 @@ async function hasLogged({ assignments, sync }, { projectId, note }) {
 }
 
 function badNetwork(seed, deviceName, tally) {
-  const { below, oneIn, pick } = dice(seed, `${deviceName}/network`);
+  const { below, oneIn, pick } = randomFor(seed, `${deviceName}/network`);
   return {
     async fault() {
       const fault = oneIn(400) ? pick(["hang", "hang_reply"]) : oneIn(8) ? pick(BREAKS) : undefined;
@@ -80,7 +83,7 @@ function badNetwork(seed, deviceName, tally) {
 /** Works and sends in turns, launch after launch, until all is sent. Returns what it saw. */
 export async function workUntilSent(tablet, planned, settings) {
   const { seed, deviceName, deadlineMs, login, hostDoes, visits } = settings;
-  const { below, oneIn } = dice(seed, `${deviceName}/day`);
+  const { below, oneIn } = randomFor(seed, `${deviceName}/day`);
   const tally = { faults: 0, kills: 0, hostActions: 0, quotaSlips: [] };
   const { projectId } = planned[0];
   let stored = 0;
@@ -94,7 +97,7 @@ export async function workUntilSent(tablet, planned, settings) {
 
   async function oneLaunch() {
     const { account } = tablet;
-    // A kill can fall between a save and its confirmation.
+    // The app can be killed after a save and before its confirmation.
     if (stored < planned.length && (await account.interviews.get(planned[stored].id))) stored += 1;
     checkOwnQuota();
     for (const { photoSizes, ...parts } of planned.slice(stored, stored + 3 + below(10))) {

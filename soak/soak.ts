@@ -24,7 +24,7 @@ export async function soak({ seed, devices, interviews, deadlineMs, log = () => 
   const projectId = project.id;
   const hostDoes = meddlingHost(agency, project);
 
-  async function equip(index) {
+  async function setUpDevice(index) {
     const deviceName = `tablet${index + 1}`;
     const login = await agency.hire(deviceName);
     const tablet = await simulatedTablet(login);
@@ -36,7 +36,7 @@ export async function soak({ seed, devices, interviews, deadlineMs, log = () => 
     return { deviceName, login, tablet, planned, visits: planVisits(seed, deviceName, planned) };
   }
 
-  const team = await pMap(Array(devices).keys(), equip, { concurrency: 4 });
+  const team = await pMap(Array(devices).keys(), setUpDevice, { concurrency: 4 });
   await agency.assign(
     project,
     team.map(({ deviceName: interviewer }) => ({

@@ -4,5 +4,5 @@ import type { Session } from "@/lib/db/session.repository";
 
 export const accountOpened = createAction<Session>("account/opened");
 
-/** Every slice that holds something of an account forgets it on this. */
+/** On this action, every slice clears what it holds of the account. */
 export const accountClosed = createAction("account/closed");

@@ -10,7 +10,10 @@ import { sendProgressed, tracesFailed, visitsProgressed } from "./sync.slice";
 
 const WATCHED_PACE_MS = 150;
 
-/** A run changes many times a second, so the store gets it paced, and not at all in an interview. */
+/**
+ * Sending changes many times a second, so updates to the store are throttled, and wait during an
+ * interview.
+ */
 export function followSync({ account, mirror, watch }: AccountLink, dispatch: Dispatch): void {
   const { overview } = account.interviews;
   const { sending, outbox, settings, deviceId } = account.sync;

@@ -7,7 +7,7 @@ import type { RootState } from "./create-store";
 
 export type AccountLink = ReturnType<typeof linkAccount>;
 
-/** Ties an account's services to the store. Every tie ends with the sign-in. */
+/** Connects an account's services to the store until it signs out. */
 export function linkAccount(store: Store<RootState>, account: AccountServices) {
   return {
     account,

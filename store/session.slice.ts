@@ -9,7 +9,10 @@ interface SessionState {
   readonly session: Session | null;
   /** The server wants the password again. Interviewing carries on meanwhile. */
   readonly lapsed: boolean;
-  /** A count, since the next interview's screen mounts before the last one's has gone. */
+  /**
+   * A count and not a flag, since the next interview's screen mounts before the last one's
+   * unmounts.
+   */
   readonly openRunners: number;
 }
 

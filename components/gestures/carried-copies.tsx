@@ -4,14 +4,16 @@ import Animated, { useAnimatedStyle, type SharedValue } from "react-native-reani
 
 import { DirectionView } from "@/components/ui";
 
-import { useDrag, type Lifted } from "./drag-context";
+import { useDrag, type DraggedItem } from "./drag-context";
 
 interface CopyProps {
-  readonly lifted: SharedValue<Lifted | null>;
+  readonly lifted: SharedValue<DraggedItem | null>;
   readonly render: (item: string) => ReactNode;
 }
 
-/** A copy of each item waits unseen, so that a lift needs no render and no picture to load. */
+/**
+ * Each item has a hidden copy ready, so that starting a drag needs no render and loads no picture.
+ */
 export function CarriedCopies({ items, ...copy }: CopyProps & { readonly items: string[] }) {
   const { lifted } = copy;
   const { reach } = useDrag();

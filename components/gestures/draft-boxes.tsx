@@ -5,7 +5,7 @@ import { DirectionView } from "@/components/ui";
 
 import type { Rect } from "./geometry";
 
-/** A box is stretched from this size, since a new width or height would need a layout. */
+/** A box is scaled from this size, since changing its width or height would need a layout pass. */
 const SIDE = 100;
 const NO_BOX: Rect = { x: 0, y: 0, width: 0, height: 0 };
 

@@ -6,7 +6,7 @@ import useLatestCallback from "use-latest-callback";
 import { haptics } from "@/components/ui";
 
 import { CarriedCopies } from "./carried-copies";
-import { DragContext, type Drag, type Lifted } from "./drag-context";
+import { DragContext, type Drag, type DraggedItem } from "./drag-context";
 import { findDropTarget, type DropTarget, type ZoneFrame } from "./drop-target";
 import { centerOf, type Point } from "./geometry";
 import { useLiftableItems } from "./use-liftable-items";
@@ -30,8 +30,9 @@ function frameWithin(view: View, parent: View) {
 }
 
 /**
- * Carries any `Draggable` inside it to any `DropZone` inside it. A copy travels above everything
- * else, so no parent clips or covers it. All is measured anew at each lift, after any scrolling.
+ * Lets any `Draggable` inside it be dragged to any `DropZone` inside it. A copy is drawn above
+ * everything else, so no parent clips or covers it. Each drag measures the zones again, since the
+ * page may have scrolled.
  */
 export function DragBoard(props: DragBoardProps) {
   const { renderCarried, revealsZones, style, children } = props;
@@ -40,7 +41,7 @@ export function DragBoard(props: DragBoardProps) {
   const board = useRef<View>(null);
   const zones = useRef(new Map<string, View>());
   const { items, addItem } = useLiftableItems();
-  const lifted = useSharedValue<Lifted | null>(null);
+  const lifted = useSharedValue<DraggedItem | null>(null);
   const holder = useSharedValue<string | null>(null);
   const reach = useSharedValue<Point>({ x: 0, y: 0 });
   // Kept on both threads: after a quick flick the drop comes before the shared value is set.

@@ -5,26 +5,26 @@ import type { DerivedValue, SharedValue } from "react-native-reanimated";
 import type { DropTarget } from "./drop-target";
 import type { Point } from "./geometry";
 
-export interface Lifted {
+export interface DraggedItem {
   readonly item: string;
   /** The top left of its draggable on the board. */
   readonly origin: Point;
 }
 
 export interface Drag {
-  /** Which draggable is under way. A second finger lifts nothing. */
+  /** The draggable that is being dragged. A second finger cannot start another drag. */
   readonly holder: SharedValue<string | null>;
-  readonly lifted: SharedValue<Lifted | null>;
-  /** The carried point, measured from the top left of that draggable, which itself stays put. */
+  readonly lifted: SharedValue<DraggedItem | null>;
+  /** The dragged point, measured from the top left of that draggable, which does not move itself. */
   readonly reach: SharedValue<Point>;
   /** Where it would land now. */
   readonly over: DerivedValue<DropTarget | null>;
-  /** The zone of `over`, for those that need not follow each move. */
+  /** The zone of `over`, for components that need not follow each move. */
   readonly zone: DerivedValue<string | null>;
   readonly addZone: (id: string, view: View) => () => void;
   readonly addItem: (item: string) => () => void;
   readonly lift: (item: string, source: View) => void;
-  /** Null when the system took the touch away. */
+  /** Null if the system cancelled the touch. */
   readonly drop: (item: string, reach: Point | null) => void;
 }
 

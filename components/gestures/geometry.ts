@@ -12,7 +12,7 @@ export interface Rect extends Point, Size {}
 
 export const MIDDLE: Point = { x: 0.5, y: 0.5 };
 
-// A worklet captures what it calls when it is defined, so each helper stands above its callers.
+// A worklet captures its helpers when it is defined, so each helper must come before its callers.
 
 export function clamp(value: number, least: number, most: number): number {
   "worklet";
@@ -66,7 +66,7 @@ export function areaBetween(a: Point, b: Point): Rect {
   };
 }
 
-/** The least rectangle that holds them all. */
+/** The smallest rectangle that contains them all. */
 export function boundsOf(rects: readonly Rect[]): Rect {
   "worklet";
   const x = Math.min(...rects.map((rect) => rect.x));

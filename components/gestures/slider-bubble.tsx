@@ -16,7 +16,10 @@ const DIGIT = 9;
 
 interface SliderBubbleProps extends Travel {
   readonly value: number | null;
-  /** The value under the finger. A signal, so that a drag redraws only what shows it. */
+  /**
+   * The value under the finger. It is a signal, so that a drag redraws only the components that
+   * show it.
+   */
   readonly sliding: Signal<number | null>;
 }
 

@@ -12,7 +12,7 @@ const TICK = 4;
 
 export interface Travel {
   readonly position: SharedValue<number>;
-  /** Of the whole slider; 0 until it is laid out. */
+  /** The width of the whole slider. It is 0 until the slider is laid out. */
   readonly width: number;
 }
 
@@ -74,7 +74,10 @@ function SliderTrack(props: SliderRailProps) {
   );
 }
 
-/** Hollow until it is touched, so that nobody takes its resting place for an answer. */
+/**
+ * The thumb is hollow until it is touched, so that nobody mistakes its starting place for an
+ * answer.
+ */
 function SliderThumb({ position, width, answered, held, movable }: SliderRailProps) {
   const { colors } = useTheme();
   const forward = useForward();

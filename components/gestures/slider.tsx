@@ -29,7 +29,9 @@ export interface SliderProps {
   readonly step?: number;
   /** Null until the slider is touched. */
   readonly value: number | null;
-  /** On release, on a tap and on a screen reader's step. Without it the slider is read-only. */
+  /**
+   * Called on release, on a tap and on a screen reader's step. Without it the slider is read-only.
+   */
   readonly onChange?: (value: number) => void;
   /** Each new value under the finger, then null when the drag is over. */
   readonly onSlide?: (value: number | null) => void;
@@ -56,7 +58,7 @@ export function Slider(props: SliderProps) {
   const numberText = useScaleText();
   const mirrored = useTheme().direction === "rtl";
   const [width, setWidth] = useState(0);
-  // Counted, so that the thumb settles even if the value stays the same.
+  // Releases are counted, so that the thumb snaps back even if the value stays the same.
   const [releases, setReleases] = useState(0);
   const [sliding] = useState(() => createSignal<number | null>(null));
 

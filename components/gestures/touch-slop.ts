@@ -1,11 +1,11 @@
 import { Gesture } from "react-native-gesture-handler";
 
-/** A page starts to scroll after 8 to 15 dp. A drag that begins sooner has the touch to itself. */
+/** A page starts to scroll after 8 to 15 dp. A drag that starts sooner wins the touch. */
 const DRAG_AFTER = 5;
 const SCROLL_AFTER = 10;
 const SLOWEST_TAP_MS = 5000;
 
-/** For things that are carried: it takes the touch whichever way the finger goes. */
+/** For draggable items. It takes the touch whichever way the finger moves. */
 export const freePan = () => Gesture.Pan().minDistance(DRAG_AFTER).maxPointers(1);
 
 /** Leaves upward and downward swipes to the page. Its detector needs `touchAction="pan-y"`. */
@@ -15,5 +15,5 @@ export const sidewaysPan = () =>
     .failOffsetY([-SCROLL_AFTER, SCROLL_AFTER])
     .maxPointers(1);
 
-/** People who are new to a tablet press long and firmly. */
-export const patientTap = () => Gesture.Tap().maxDuration(SLOWEST_TAP_MS).maxDistance(SCROLL_AFTER);
+/** A tap that allows a long press, since people who are new to a tablet press long and firmly. */
+export const slowTap = () => Gesture.Tap().maxDuration(SLOWEST_TAP_MS).maxDistance(SCROLL_AFTER);

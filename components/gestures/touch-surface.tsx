@@ -47,7 +47,7 @@ export function TouchSurface({ size, onTap, onDraw, pen }: TouchSurfaceProps) {
   });
   const reportArea = useLatestCallback((area: Rect) => onDraw?.(area));
 
-  // While an item is carried, a touch here is the side of the hand, whenever it lands or lifts.
+  // While an item is being dragged, any other touch here is taken to be the side of the hand.
   const { holder } = useDrag();
   const stray = useSharedValue(false);
   useAnimatedReaction(

@@ -5,7 +5,7 @@ export function useLiftableItems() {
   const [entries, setEntries] = useState<readonly { item: string }[]>([]);
   const addItem = useCallback((item: string) => {
     const entry = { item };
-    // A transition, so that the question is drawn first and its copies when there is time.
+    // This runs in a transition, so that the question is drawn before its copies.
     startTransition(() => setEntries((all) => [...all, entry]));
     return () => startTransition(() => setEntries((all) => all.filter((each) => each !== entry)));
   }, []);

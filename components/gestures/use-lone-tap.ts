@@ -1,9 +1,9 @@
 import { useSharedValue, type SharedValue } from "react-native-reanimated";
 
 import type { Point } from "./geometry";
-import { patientTap } from "./touch-slop";
+import { slowTap } from "./touch-slop";
 
-/** One touch reaches the tap and the drag in either order. */
+/** The tap and the drag can receive the same touch in either order. */
 const SAME_TOUCH_MS = 50;
 
 function stamp(time: SharedValue<number>) {
@@ -22,7 +22,7 @@ export function useLoneTap(onTap: (point: Point) => void) {
     "worklet";
     stamp(cancelledAt);
   };
-  const tap = patientTap()
+  const tap = slowTap()
     .onBegin(() => {
       "worklet";
       stamp(touchedAt);

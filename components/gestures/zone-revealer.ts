@@ -9,7 +9,7 @@ import { useDrag } from "./drag-context";
 
 const REST_MS = 500;
 
-/** Scrolls the zone on which a carried item rests into sight, and so brings the next one near. */
+/** Scrolls the zone under a dragged item into view, which also brings the next zone within reach. */
 export function ZoneRevealer({ zones }: { readonly zones: RefObject<Map<string, View>> }) {
   const { zone: aimedAt } = useDrag();
   const { reveal } = usePageControls();

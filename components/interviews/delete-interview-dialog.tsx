@@ -23,14 +23,14 @@ export function DeleteInterviewDialog({ interview, onClosed }: DeleteInterviewDi
   const now = useNow();
   const attempt = useAttempt();
   const [visible, setVisible] = useState(true);
-  // A send that was already under way can move on while the question stands.
+  // Sending that had already begun can make progress while the dialog is open.
   const shown = useAppSelector(selectUnsent).find(({ id }) => id === interview.id) ?? interview;
   const name = interviewName(shown, now);
   useHeldInterview(interview.id);
 
   async function remove() {
     const result = await dispatch(deleteInterview(shown));
-    // The dialog stays, now with the warning, for a second answer.
+    // The dialog stays open and now shows the warning, so the interviewer must confirm again.
     if (result === "reached_server") return;
     setVisible(false);
     if (result === "deleted") showToast(wording.deleted);

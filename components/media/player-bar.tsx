@@ -13,7 +13,7 @@ import type { Playback } from "./playback.types";
 import { SeekBar } from "./seek-bar";
 
 const PLAYING_REFRESH_MS = 80;
-/** A resting player still moves, when it is rewound or resumed. */
+/** A paused player's position still changes when it is rewound or resumed. */
 const RESTING_REFRESH_MS = 300;
 
 interface PlayerBarProps {

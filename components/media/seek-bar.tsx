@@ -50,7 +50,7 @@ export function SeekBar(props: SeekBarProps) {
     if (seekable) onSeek(clamp(positionMs + change, 0, durationMs));
   };
 
-  // A bar that cannot be moved is grey, so that nobody takes it for the slider beneath it.
+  // A bar that cannot be moved is grey, so that nobody mistakes it for the slider beneath it.
   const playedColor = seekable ? colors.accent : colors.controlOutline;
   const count = barsThatFit(width);
   return (
@@ -103,7 +103,7 @@ export function SeekBar(props: SeekBarProps) {
 
 const styles = StyleSheet.create({
   bar: { height: target.min },
-  // Out of the flow, so that a drawing as wide as before does not keep the bar from narrowing.
+  // Positioned absolutely, so that the drawing's old width does not keep the bar from narrowing.
   drawing: { position: "absolute", inset: 0, justifyContent: "center", pointerEvents: "none" },
   head: { position: "absolute", top: 0, bottom: 0, width: 2, marginLeft: -1, borderRadius: 1 },
   track: { height: 4, borderRadius: radius.round, overflow: "hidden" },

@@ -38,7 +38,7 @@ export function VideoSurface({ playback, onPlay }: VideoSurfaceProps) {
         </View>
       )}
       {playback.status === "ready" && onPlay && !recording && (
-        // A screen reader has the player's own button.
+        // Hidden from screen readers, which use the player's own button.
         <Touchable aria-hidden tabIndex={-1} onPress={() => onPlay()} style={styles.overlay}>
           <View style={styles.mark}>
             <Icon name="play" size={iconSize.tile} color={fixedColors.white} />

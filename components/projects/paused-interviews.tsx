@@ -24,7 +24,7 @@ interface PausedInterviewsProps {
   readonly onResume: (interviewId: string) => void;
 }
 
-/** The newest paused interviews, one tap away: their respondent may still be standing there. */
+/** Shortcuts to the newest paused interviews, whose respondent may still be waiting. */
 export function PausedInterviews({ projectId, onResume }: PausedInterviewsProps) {
   const { colors } = useTheme();
   const now = useNow();

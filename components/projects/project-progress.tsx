@@ -17,7 +17,7 @@ import { formatNumber } from "@/utils/app-language";
 
 import { isReached, QuotaBar } from "./quota-bar";
 
-/** Further off than this, the end of fieldwork is no news. */
+/** The end of fieldwork is counted down only within this many days. */
 const COUNTDOWN_DAYS = 60;
 
 interface ProjectProgressProps {
@@ -25,7 +25,7 @@ interface ProjectProgressProps {
   readonly status: ProjectStatus;
 }
 
-function StandingPill({ terms, status: { block, quota, now } }: ProjectProgressProps) {
+function FieldStatePill({ terms, status: { block, quota, now } }: ProjectProgressProps) {
   const onWash = { backgroundColor: useTheme().colors.page };
   if (block) return <Pill label={startBlockLabel(block)} icon="lock-closed" style={onWash} />;
   if (isReached(quota.team)) return <Pill label={wording.reached} icon="flag" tone="success" />;
@@ -46,7 +46,7 @@ export function ProjectProgress({ terms, status }: ProjectProgressProps) {
           <Text role="heading" variant="label" muted>
             {wording.team}
           </Text>
-          <StandingPill terms={terms} status={status} />
+          <FieldStatePill terms={terms} status={status} />
         </View>
         <Text variant="display" tabular>
           {formatNumber(team.count)}

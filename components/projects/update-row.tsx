@@ -46,7 +46,7 @@ function statusOf({ download, outcome }: ProjectUpdate, running: boolean): strin
   });
 }
 
-/** By files, because a web address tells its size only once its download has begun. */
+/** Progress is counted in files, because a web file's size is unknown until its download begins. */
 function shareDone({ filesDone, filesTotal, active }: DownloadProgress): number {
   const begun = active.map(({ receivedBytes, sizeBytes }) =>
     sizeBytes ? receivedBytes / sizeBytes : 0,

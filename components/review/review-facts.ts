@@ -11,7 +11,7 @@ import { languageName } from "@/utils/language-name";
 export interface Fact {
   readonly name: string;
   readonly value: string;
-  /** A sentence, which needs a line of its own. */
+  /** The value is a sentence, so it needs a line of its own. */
   readonly long?: boolean;
 }
 

@@ -20,7 +20,7 @@ import { ReviewSummary } from "./review-summary";
 import { ReviewedQuestion, type ReviewedQuestionProps } from "./reviewed-question";
 
 const CARD_EDGES = 2 * (space.lg + stroke.card);
-/** A graphic leaves its question and a neighbour in sight. */
+/** Limits a graphic's height, so that its question and the next one stay in view. */
 const SHARE_OF_SCREEN = 0.7;
 
 function questionsOf({ pages, interview }: OpenedReview): ReviewedQuestionProps[] {

@@ -2,10 +2,13 @@ import { areRowsCompact } from "@/components/survey/option-row";
 import { space, target } from "@/constants/tokens";
 import type { QuestionView } from "@/lib/engine";
 
-/** With the gaps around them, and a heading of one line. */
+/** Estimated heights, including the gaps around a question and a heading of one line. */
 const HEIGHT = { frame: 70, requiredMark: 26 };
 
-/** The questions that should reach into a screen of this height. One that is missed comes a frame late. */
+/**
+ * Estimates which questions reach into a screen of this height. One that is missed is drawn a frame
+ * later.
+ */
 export function firstScreenful(questions: readonly QuestionView[], height: number) {
   let top: number = space.xl;
   return questions.filter(({ options, required }, index) => {

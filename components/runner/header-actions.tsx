@@ -28,7 +28,8 @@ export function HeaderActions({ interview, onPause }: HeaderActionsProps) {
   const phrases = usePhrases();
   const { text, textMuted } = useBarColors();
   const [opened, setOpened] = useState<"language" | "note" | "break-off" | null>(null);
-  // A sheet over a stimulus that is shown only once would falsify it.
+  // A sheet must not cover a stimulus that is shown only once, since that would spoil the
+  // measurement.
   const taken = useLive(live, isTaken);
   const close = () => setOpened(null);
   const locked = useLocked();

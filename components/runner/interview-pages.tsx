@@ -23,7 +23,10 @@ interface InterviewPagesProps {
   readonly onPause: () => void;
 }
 
-/** The frame of a running interview. Each part follows the interview by itself, so this never redraws. */
+/**
+ * The frame of a running interview. Each part subscribes to the interview itself, so this never
+ * redraws.
+ */
 export function InterviewPages({ interview, onPause }: InterviewPagesProps) {
   const { live, evidence } = interview;
   const insets = useSafeAreaInsets();

@@ -35,7 +35,7 @@ export function PageContent({ live, scroll, ...viewport }: PageContentProps) {
 
   const taker = page.questions.find(takesPage);
   const shown = taker ? [taker] : page.questions;
-  // What lies below the fold follows once the page is showing.
+  // Questions below the first screenful are drawn once the page is showing.
   const settled = useDeferredValue(page.key) === page.key;
   const drawn = settled ? shown : firstScreenful(shown, height);
   const wholePage = shown.length === 1 ? { ...page, intro: <PageWords page={page} /> } : undefined;

@@ -22,7 +22,7 @@ import { useLive, type LiveProps } from "./use-live";
 
 interface PageScrollerProps extends LiveProps {
   readonly pages: readonly Page[];
-  /** The footer rides on the keyboard, so a focused field has to stay above both. */
+  /** The footer sits on top of the keyboard, so a focused field must stay above both. */
   readonly footerHeight: number;
 }
 
@@ -53,7 +53,8 @@ export function PageScroller({ live, pages, footerHeight }: PageScrollerProps) {
     isInView: scroll.isInView,
     problemRef: scroll.problemRef,
   }));
-  // A ranking takes over its scroll view's gesture and drops it on leaving, so it gets its own.
+  // A ranking takes over its scroll view's gesture and never gives it back, so it gets its own
+  // scroll view.
   const rankingPages = new Set(pages.filter(dragsRows).map(({ id }) => id));
   const scrollViewKey = useLive(live, ({ page }) => (rankingPages.has(page.id) ? page.key : ""));
 

@@ -2,7 +2,7 @@ import { loadAsync } from "expo-font";
 
 import { shortHash } from "@/utils/short-hash";
 
-// expo-font takes a font that failed for loaded when it is asked again, so the first result stands.
+// When asked again, expo-font reports a failed font as loaded, so the first result is kept.
 const families = new Map<string, Promise<string | undefined>>();
 
 /** The family name to use, or undefined for the system font. It never rejects. */

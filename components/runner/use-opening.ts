@@ -14,7 +14,7 @@ interface ThemedOpening {
   readonly fontFamily?: string;
 }
 
-async function dress(opening: Opening): Promise<ThemedOpening> {
+async function withProjectFont(opening: Opening): Promise<ThemedOpening> {
   if (opening.status !== "open") return { opening };
   return { opening, fontFamily: await loadProjectFont(opening.fontUri) };
 }
@@ -28,7 +28,7 @@ export function useOpening(request: InterviewRequest): ThemedOpening | null {
     let wanted = true;
     const { runner } = services.account();
     void (request.interviewId ? runner.resume(request.interviewId) : runner.start(request))
-      .then(dress, (): ThemedOpening => ({ opening: { status: "unreadable" } }))
+      .then(withProjectFont, (): ThemedOpening => ({ opening: { status: "unreadable" } }))
       .then((opened) => wanted && setResult(opened));
     return () => {
       wanted = false;

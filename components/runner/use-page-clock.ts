@@ -33,7 +33,8 @@ export function usePageClock(live: LiveInterview) {
   const untilTimeUp = useSecondsLeft(live, "untilTimeUp");
 
   const saveFailed = useLive(live, (state) => state.saveFailed);
-  // A Next that is under way as the time runs out takes the turn, and may then be refused.
+  // If Next is already running when the time is up, this call is ignored, and that Next may be
+  // refused.
   const refusal = useLive(live, (state) => state.refusal);
   useEffect(() => {
     if (untilTimeUp === 0 && !saveFailed) void live.timeUp();
@@ -42,7 +43,7 @@ export function usePageClock(live: LiveInterview) {
   return { untilNext, untilTimeUp };
 }
 
-/** Goes on from a page that asks for it, once its answer is given. A new answer starts the wait again. */
+/** Turns an `autoNext` page shortly after it is answered. A new answer restarts the wait. */
 export function useAutoAdvance(live: LiveInterview): void {
   const answeredPage = useLive(live, (state) =>
     state.page.advance && mayGoOn(state) ? state.page : null,

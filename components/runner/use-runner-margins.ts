@@ -9,7 +9,7 @@ export function useRunnerMargins() {
   const least =
     Math.max(insets.left, insets.right) +
     (isShort || (isLow && !isTablet) ? space.lg : isTablet ? space.xxl : gutter);
-  // Where wide questions would gain only a sliver, everything keeps to one edge.
+  // If wide questions would gain very little room, all questions use the same margin.
   const sliver = (width - maxWidth.reading) / 2 - least;
   const side = sliver > 0 && sliver < space.xxl ? least + sliver : least;
   /** Above and below the content of a page. */

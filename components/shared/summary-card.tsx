@@ -10,7 +10,7 @@ interface SummaryCardProps {
   readonly children: ReactNode;
 }
 
-/** The washed card that leads a screen. */
+/** The tinted card at the top of a screen. */
 export function SummaryCard({ style, children }: SummaryCardProps) {
   const { colors } = useTheme();
   return (

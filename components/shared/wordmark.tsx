@@ -13,5 +13,5 @@ export function Wordmark() {
   );
 }
 
-// The script's swashes reach beyond its advance width, and Android clips them without padding.
+// The font's flourishes reach beyond the text's box, and Android clips them without padding.
 const styles = StyleSheet.create({ word: { ...wordmarkType, paddingHorizontal: space.sm } });

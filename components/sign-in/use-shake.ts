@@ -8,7 +8,7 @@ import {
 const SWINGS = [-10, 10, -6, 6, 0];
 const SWING_MS = 70;
 
-/** A shake of the head. Reanimated skips it when the system asks for reduced motion. */
+/** Shakes a view sideways. Reanimated skips it when the system asks for reduced motion. */
 export function useShake() {
   const offset = useSharedValue(0);
   const shakeStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));

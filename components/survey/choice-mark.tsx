@@ -31,7 +31,10 @@ export function ChoiceMark({ chosen, multiple }: ChoiceMarkProps) {
   );
 }
 
-/** The ground and edge of anything that can be chosen. The edge grows by a ring, so nothing moves. */
+/**
+ * The background and border of anything that can be chosen. A ring thickens the border, so nothing
+ * moves.
+ */
 export function choiceLook(colors: Palette, chosen: boolean, edge = colors.outline): ViewStyle {
   if (!chosen) return { backgroundColor: colors.card, borderColor: edge };
   return {

@@ -8,7 +8,7 @@ interface ThumbnailProps {
   readonly size: number;
 }
 
-/** Decoration beside a label, which names it. */
+/** A small picture beside a label. Screen readers read only the label. */
 export function Thumbnail({ fileRef, size }: ThumbnailProps) {
   return (
     <Image

@@ -14,7 +14,7 @@ import { useSendHeadline } from "./use-send-headline";
 
 const RING_SIZE = 40;
 
-/** Says what waits, is on its way or has failed. A tap opens the Sync sheet. */
+/** Says what is waiting, being sent or has failed. A tap opens the Sync sheet. */
 export function SyncBanner() {
   const dispatch = useAppDispatch();
   const online = useAppSelector(selectOnline);

@@ -15,7 +15,7 @@ interface Headline {
   readonly detail: string;
 }
 
-function outlook(online: boolean, automatic: boolean): string {
+function whatHappensNext(online: boolean, automatic: boolean): string {
   if (online) return automatic ? words.onlineAutomatic : words.onlineManual;
   return automatic ? words.offlineAutomatic : words.offlineManual;
 }
@@ -51,7 +51,7 @@ export function useSendHeadline({ status, counts, interviews, visits }: SendRepo
         tone: "warning",
         icon: online ? "cloud-upload-outline" : "cloud-offline-outline",
         title: unsent > 0 ? words.waiting({ count: unsent }) : unsentVisits,
-        detail: outlook(online, autoSend),
+        detail: whatHappensNext(online, autoSend),
       };
     case "sent":
       return {

@@ -8,7 +8,7 @@ import { createSignal } from "@/utils/signal";
 import { DirectionView } from "./direction-view";
 
 /** How far the second half of a double tap lands from the first. */
-const REACH = 32;
+const SAME_SPOT_DISTANCE = 32;
 
 type Spot = { readonly x: number; readonly y: number };
 
@@ -46,7 +46,9 @@ function capturesTouch({ nativeEvent: { pageX: x, pageY: y } }: GestureResponder
   const area = covered.get();
   lastTap = { x, y };
   if (area === null) return false;
-  return area === "window" || Math.max(Math.abs(x - area.x), Math.abs(y - area.y)) < REACH;
+  return (
+    area === "window" || Math.max(Math.abs(x - area.x), Math.abs(y - area.y)) < SAME_SPOT_DISTANCE
+  );
 }
 
 function Cover() {
@@ -55,7 +57,7 @@ function Cover() {
   const place =
     area === "window"
       ? StyleSheet.absoluteFill
-      : [styles.spot, { start: area.x - REACH, top: area.y - REACH }];
+      : [styles.spot, { start: area.x - SAME_SPOT_DISTANCE, top: area.y - SAME_SPOT_DISTANCE }];
   return (
     <DirectionView direction="ltr" style={[StyleSheet.absoluteFill, styles.layer]}>
       <View testID="tap-cover" collapsable={false} style={place} />
@@ -76,5 +78,5 @@ export function DoubleTapGuard({ children }: { readonly children: ReactNode }) {
 const styles = StyleSheet.create({
   window: { flex: 1, overflow: "hidden" },
   layer: { pointerEvents: "box-none" },
-  spot: { position: "absolute", width: 2 * REACH, height: 2 * REACH },
+  spot: { position: "absolute", width: 2 * SAME_SPOT_DISTANCE, height: 2 * SAME_SPOT_DISTANCE },
 });

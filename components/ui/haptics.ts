@@ -5,7 +5,7 @@ import {
   NotificationFeedbackType,
 } from "expo-haptics";
 
-// Many tablets have no motor, and a missing buzz is no failure.
+// Many tablets cannot vibrate, so a failure here is ignored.
 const attempt = (feedback: Promise<void>) => void feedback.catch(() => undefined);
 
 export const haptics = {

@@ -17,7 +17,7 @@ import { Icon, type IconName } from "./icon";
 import { Text } from "./text";
 
 export interface TextFieldProps extends Omit<TextInputProps, "style"> {
-  /** Always the field's accessible name, also when it is hidden. */
+  /** It is always the field's accessible name, even when the label is hidden. */
   readonly label: string;
   readonly hideLabel?: boolean;
   readonly icon?: IconName;

@@ -16,7 +16,7 @@ interface ToastContent {
   readonly tone: Tone;
 }
 
-/** A passing confirmation. Anything that needs acting on belongs in a Notice. */
+/** A brief confirmation. Anything that the user must act on belongs in a Notice. */
 export function showToast(message: string, tone: Tone = "success"): void {
   Toast.show({ type: "note", props: { message, tone } satisfies ToastContent });
   AccessibilityInfo.announceForAccessibility(message);
@@ -42,7 +42,7 @@ const config: ToastConfig = {
     isVisible && <ToastCard {...props} />,
 };
 
-/** Toasts show in the host that was mounted last, and wear the theme around it. */
+/** Toasts show in the host that was mounted last, and use the theme around it. */
 export function ToastHost() {
   const insets = useSafeAreaInsets();
   const still = useReducedMotion();

@@ -19,7 +19,7 @@ export const RELEASE_1 = {
   unsent: "644890c6-0d95-4446-b30a-e557e8d521d4",
 } as const;
 
-function entriesOf<Value>(name: string): [string, Value][] {
+export function entriesOf<Value>(name: string): [string, Value][] {
   const revive = (_: string, value: { base64?: string; timestamp?: string } | null) => {
     if (value?.base64) return Buffer.from(value.base64, "base64");
     return value?.timestamp ? new Date(value.timestamp) : value;

@@ -13,7 +13,7 @@ const inside = (folder: string) => IDBKeyRange.bound(`${folder}/`, `${folder}/\u
 const asBlob = (content: Blob | string) =>
   content instanceof Blob ? content : new Blob([content]);
 
-/** Files in IndexedDB, keyed by path. Text stays text, since each blob costs a trip to the browser. */
+/** Files in IndexedDB, keyed by path. Text is stored as a string, since reading a blob is slower. */
 export function browserFileStore(): FileStore {
   const database = openDB<FilesSchema>("fieldlark-files", 1, {
     upgrade: (opened) => void opened.createObjectStore("files"),

@@ -3,8 +3,8 @@ import type { DeviceCore } from "@/lib/device/device.types";
 const never = new Promise<never>(() => {});
 
 /**
- * One launch of the app on `device`, which is killed in place of its write number `writes + 1`.
- * From then on no call to the store or the files does anything, or ever returns.
+ * One launch of the app on `device`. It is killed after `writes` writes, just before the next. From
+ * then on, calls to the store or the files do nothing and never return.
  */
 export function killableDevice<Device extends DeviceCore>(device: Device, writes = Infinity) {
   const { store, files } = device;

@@ -29,8 +29,8 @@ process.once("exit", () => void stopChildren());
 /** Starts a command quietly. If it fails before it is ready, the error holds its last output. */
 export function launch({ name, argv, env, readyWhen, onOutput }: Command): Promise<Stop> {
   const [program, ...args] = argv;
-  // In a process group of its own it gets one signal, from us: a second one
-  // would make the Firebase CLI quit without stopping its Java emulator.
+  // The child gets its own process group, so that only we signal it. A second signal would make the
+  // Firebase CLI quit without stopping its Java emulator.
   const child = spawn(program, args, {
     cwd: ROOT,
     env: { ...process.env, ...OFFLINE_ENVIRONMENT, ...env },

@@ -4,7 +4,7 @@ import { EMULATORS } from "../emulator-settings";
 
 export const ROOT = path.join(__dirname, "..", "..");
 
-/** Keeps Expo, the Firebase CLI and the Admin SDK from calling out. */
+/** Keeps Expo, the Firebase CLI and the Admin SDK off the internet. */
 export const OFFLINE_ENVIRONMENT = {
   METADATA_SERVER_DETECTION: "none",
   EXPO_OFFLINE: "1",

@@ -42,8 +42,8 @@ async function requireCredentials(): Promise<void> {
 
 /** Names the Firebase project before anything is read or written. */
 export async function openHost({ firebase }: FirebaseOption): Promise<Host> {
-  // Firebase reserves "demo-" ids for the emulators. One emulated service means both, or half of
-  // a command would reach the real project.
+  // Firebase reserves "demo-" ids for the emulators. If one service is emulated, both must be, or
+  // half of a command would reach the real project.
   const emulated =
     firebase.startsWith("demo-") || EMULATOR_VARIABLES.some(([name]) => process.env[name]);
   note(`Firebase project: ${firebase}${emulated ? " (emulators)" : ""}`);

@@ -31,7 +31,7 @@ export interface Layout {
   readonly tables: readonly Table[];
   /** The name, without an extension, of another file that belongs beside these tables. */
   fileName(name: string): string;
-  /** `unplaced` tells of whatever the interview holds that no column can. */
+  /** `unplaced` describes whatever the interview holds that fits no column. */
   read(
     interview: NamedInterview,
     fileCell: FileCell,

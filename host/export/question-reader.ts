@@ -77,7 +77,7 @@ function answerCell(
   if (column.applies?.(value, answer) === false) return null;
 
   const cell = cellOf(column.read(value, answer), column.kind, fileCell);
-  // Taking fewer photos than are allowed skips nothing.
+  // An unused photo column is not a skipped answer.
   return cell === null && column.kind !== "media" ? { gap: "skipped" } : cell;
 }
 

@@ -67,7 +67,7 @@ function nameFields(fields: readonly MergedField[]) {
   });
 }
 
-/** Lines up several versions, newest first: those that ask for the same field share its column. */
+/** Merges several versions, newest first. Versions that request the same field share its column. */
 export function createTableBuilder(name: string) {
   const groups = new Map<string, Map<string, MergedField>>();
   let requests = 0;

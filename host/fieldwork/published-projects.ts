@@ -72,7 +72,7 @@ export async function requireProjectDocument(
   return { id: projectId, data: () => ({ ...document, status: "closed" }) };
 }
 
-/** As a device checks it: the console may have changed it since it was published. */
+/** Checks it as a device does, since it may have been edited in the console. */
 export const checkDocument = (doc: ProjectDocument) =>
   checkProject({ ...asWritten(doc.data() ?? {}), id: doc.id });
 

@@ -22,7 +22,7 @@ import { openStartFlags } from "./start-flags";
 
 const MINUTES_A_DAY = 24 * 60;
 
-/** Narrowed where the tool builds a path or a date from what a device sent. */
+/** Stricter for the fields from which the tool builds a path or a date. */
 const documentSchema = interviewDocumentSchema.extend({
   interviewerId: documentIdSchema,
   mediaIds: z.array(documentIdSchema),

@@ -29,7 +29,10 @@ const PLAIN_CODE = /^[a-z\d][\w.-]{0,99}$/i;
 export const locationOf = ({ file }: FileList, folder: string) =>
   path.isAbsolute(file) ? file : path.join(folder, file.replaceAll("\\", "/"));
 
-/** A questionnaire may come from a client. It must not be able to publish just any file. */
+/**
+ * A questionnaire may come from a client, so it must not be able to publish files outside its
+ * folder.
+ */
 async function requireBeside(location: string, folder: string): Promise<void> {
   const real = await realpath(location).catch(() => null);
   if (!real) throw new HostError(`${location}: there is no such file`);

@@ -89,7 +89,7 @@ function meaningsOf(project: Project): Map<string, string> {
   return meanings;
 }
 
-const essence = (text: string) => text.toLowerCase().replace(/\s+|[.?!:]+$/g, "");
+const comparableText = (text: string) => text.toLowerCase().replace(/\s+|[.?!:]+$/g, "");
 
 /**
  * Where `after` uses an id or a code of `before` for something else. Adding and removing are
@@ -99,7 +99,7 @@ export function meaningChanges(before: Project, after: Project): string[] {
   const old = meaningsOf(before);
   return [...meaningsOf(after)].flatMap(([place, now]) => {
     const was = old.get(place);
-    return was === undefined || essence(was) === essence(now)
+    return was === undefined || comparableText(was) === comparableText(now)
       ? []
       : `${place}: "${was}" becomes "${now}"`;
   });

@@ -69,7 +69,8 @@ async function prepare({ definition, folder, lists: read }: PublishRequest) {
     ...written
   } = z.record(z.string(), z.unknown()).parse(JSON.parse(JSON.stringify(definition)));
   const formatVersion = neededFormat(project);
-  // The document stays as written. The fields that queries and rules compare take their one form.
+  // The document is stored as written, except that the fields which queries and rules compare are
+  // normalised.
   const document = {
     ...written,
     id: project.id,
@@ -91,7 +92,7 @@ async function prepare({ definition, folder, lists: read }: PublishRequest) {
   return { project: { ...project, files }, document, hashed, uploads };
 }
 
-/** Files go first and the project last, so that no device ever sees a version that is not whole. */
+/** Files are uploaded before the project, so that no device ever sees an incomplete version. */
 export async function publishProject(host: Host, request: PublishRequest): Promise<Published> {
   const note = request.note?.trim();
   if (note && note.length > MAX_NOTE_LENGTH) {

@@ -65,7 +65,7 @@ export function listUploads(project: Project, { packs }: LocalLists) {
   });
 }
 
-/** Sends only the bytes that the project lacks. Returns how many files that concerned. */
+/** Uploads only the bytes that the server lacks. Returns the number of files that had any. */
 export async function uploadFiles(
   host: Host,
   files: readonly Upload[],

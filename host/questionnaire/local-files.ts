@@ -11,7 +11,10 @@ export interface LocalFile {
   readonly contentType: string;
 }
 
-/** Each stops publishing. Most only warn in `check`, since artwork often arrives late. */
+/**
+ * Each of these stops publishing. Most are only warnings in `check`, since artwork often arrives
+ * late.
+ */
 type FileProblem = Pick<Problem, "severity" | "message">;
 
 const WEB_ADDRESS = /^https?:\/\//i;

@@ -9,7 +9,7 @@ function partLines([name, part]: [string, unknown]): string[] {
   return entries.length > 0 ? [`  ${name}:`, ...entries] : [];
 }
 
-/** What `--json` prints, for a person to read. */
+/** The same results as `--json` prints, laid out for a person to read. */
 export function replayReport(results: readonly ReplayResult[]): string {
   const cases = results.map(({ outcome, pages, ...parts }, index) =>
     [

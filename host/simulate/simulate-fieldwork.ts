@@ -109,7 +109,7 @@ export function simulateFieldwork(
     const respondent = simulateInterview(project, runInputs);
     record(simulation, respondent);
     if (respondent.outcome === "complete") onComplete?.(respondent.content);
-    // As on one device, so that even splits come out even.
+    // The respondents share one device's memory, so that even splits come out even.
     memory = { ...EMPTY_MEMORY, balance: respondent.run.remember(memory).balance };
     noteFullQuotas(done);
     report?.("Simulating", done, respondents);

@@ -48,7 +48,7 @@ function progress(project: Project, status: FieldStatus): string[] {
   ];
 }
 
-function troubles(status: FieldStatus, listedAtMost: number): string[] {
+function problemSections(status: FieldStatus, listedAtMost: number): string[] {
   const found = Object.values(troubleTables(status)).flatMap(({ title, head, rows }) => {
     const shown = rows.length > listedAtMost ? ` (${listedAtMost} rows; --all shows the rest)` : "";
     return section(title + shown, head, rows.slice(0, listedAtMost));
@@ -60,6 +60,6 @@ export function statusReport(project: Project, status: FieldStatus, { all = fals
   return [
     headline(project, status),
     ...progress(project, status),
-    ...troubles(status, all ? Infinity : LISTED_AT_MOST),
+    ...problemSections(status, all ? Infinity : LISTED_AT_MOST),
   ].join("\n\n");
 }

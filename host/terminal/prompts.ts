@@ -15,7 +15,10 @@ async function typeTwice(): Promise<string> {
   return typed;
 }
 
-/** Typed or piped in, never an argument: those end up in shell history and process lists. */
+/**
+ * A password is typed or piped in. An argument would end up in the shell's history and the process
+ * list.
+ */
 export async function askNewPassword(): Promise<string> {
   const [chosen = ""] = (process.stdin.isTTY ? await typeTwice() : await text(process.stdin)).split(
     /\r?\n/,
@@ -29,7 +32,7 @@ export async function askNewPassword(): Promise<string> {
   return chosen;
 }
 
-/** With nobody at the keyboard, the answer is no. */
+/** Without a terminal, the answer is no. */
 export async function askYesOrNo(message: string): Promise<boolean> {
   return process.stdin.isTTY ? confirm({ message, default: false }, TERMINAL) : false;
 }

@@ -12,7 +12,7 @@ interface AnswerTileProps {
   readonly onPress: () => void;
 }
 
-/** A number or a short word that is its own mark: it turns solid when chosen. */
+/** A tile with a number or a short word. It has no radio mark, and is filled when chosen. */
 export function AnswerTile({ text, chosen, small, onPress }: AnswerTileProps) {
   const { colors } = useTheme();
   return (

@@ -76,7 +76,7 @@ const asChoice = ({ code, label, chosen, multiple, rowName, onChoose }: ChoiceCe
     onPress: () => onChoose(code),
   }) as const;
 
-/** In a grid the column's head names it. On a card it carries the name itself. */
+/** In a grid, the column's heading names the choice. On a card, the choice shows the name itself. */
 const ChoiceCell = memo(function ChoiceCell(props: ChoiceCellProps) {
   const { label, chosen, multiple, named, width } = props;
   const { colors } = useTheme();
@@ -124,7 +124,7 @@ const PointTile = memo(function PointTile(props: ChoiceCellProps) {
 const styles = StyleSheet.create({
   line: { flexDirection: "row" },
   stack: { gap: 6 },
-  // Reaches into the card's padding, which leaves room for one more column.
+  // Extends into the card's padding, which makes room for one more column.
   strip: {
     flexDirection: "row",
     marginHorizontal: space.xxs - space.md,
@@ -137,7 +137,7 @@ const styles = StyleSheet.create({
     minHeight: target.min,
     borderRadius: radius.field - space.xxs,
   },
-  // Its border, in the card's colour, is the gap, so that the whole cell takes a tap.
+  // The gap is drawn as a border in the card's colour, so that the whole cell can be tapped.
   tile: { minHeight: target.option, borderWidth: space.xs, borderRadius: radius.card },
   onCard: {
     justifyContent: "flex-start",

@@ -67,7 +67,7 @@ export function matrixLayout(columns: readonly ColumnView[], room: MatrixSpace):
   if (room.isTablet && needed <= forCells) {
     const spare = Math.max(0, Math.min(forCells, width * CELLS_SHARE) - needed);
     const even = Math.min(WIDEST_CELL, (needed + spare) / count);
-    // Steps of one scale should look equal, so they differ only where a long word demands it.
+    // Steps of one scale should look equal, so their widths differ only if a long word needs it.
     const widths = least.map((one) => (even >= Math.max(...least) ? even : one + spare / count));
     const roomy = columns.every((column, index) => fitsLarge(column, widths[index] ?? 0));
     return { grid: true, widths: widths.map(Math.floor), perRow: count, roomy };
@@ -82,10 +82,11 @@ export function matrixLayout(columns: readonly ColumnView[], room: MatrixSpace):
   const inner = width - CARD_EDGES;
   const arePoints = columns.every(({ label }) => label.length <= LONGEST_POINT_LABEL);
   const perRow = balancedPerRow(count, inner, Math.max(...least), 0);
-  // A scale between two words loses its meaning when it wraps, so it stands upright instead.
+  // A scale between two words loses its meaning when it wraps, so it is shown vertically instead.
   const mayWrap = arePoints && !opposites;
   const roomy = columns.every((column) => fitsLarge(column, inner / perRow));
-  // A dp to spare, or a phone's rounding of the border could push a wrapping point down a line.
+  // One spare dp, since a phone's rounding of the border could otherwise wrap a point to the next
+  // line.
   const widths = columns.map(() => (perRow < count ? inner - 1 : inner) / perRow);
   return { grid: false, widths, perRow: perRow === count || mayWrap ? perRow : 1, roomy };
 }

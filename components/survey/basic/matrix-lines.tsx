@@ -17,7 +17,7 @@ interface MatrixLinesProps {
 
 /** Enough to fill a screen. The rest follow once the page is showing. */
 const FIRST_ROWS = 8;
-/** So that the columns' names are never far out of sight. */
+/** The column headings repeat after this many rows, so that they are never far out of view. */
 const ROWS_UNDER_ONE_HEAD = 8;
 
 function linesOf({ question, matrix, rows }: MatrixLinesProps, count: number): ReactNode[] {

@@ -11,7 +11,7 @@ import { GivenAnswer } from "./given-answer";
 import { numberKeypad } from "./number-keypad";
 import { rangeText } from "./range-text";
 
-/** The text goes to the engine as it is typed, which reads it or refuses it by name. */
+/** The engine gets the text as typed, and either reads it as a number or says what is wrong. */
 export function NumericQuestion({ question, actions, alone }: InputProps<"numeric">) {
   const phrases = usePhrases();
   const numberText = useNumberText();

@@ -31,7 +31,7 @@ export function OpenQuestion({ question, actions, alone }: InputProps<"open">) {
   const { mask, format, multiline, maxLength: max } = params;
   const text = question.value ?? "";
 
-  function showInItsForm() {
+  function showFormatted() {
     const masked = mask ? applyMask(text, mask) : null;
     if (masked && masked !== text) actions.answer(masked);
   }
@@ -51,7 +51,7 @@ export function OpenQuestion({ question, actions, alone }: InputProps<"open">) {
       invalid={question.error !== null}
       value={text}
       onChangeText={(typed) => actions.answer(typed)}
-      onBlur={showInItsForm}
+      onBlur={showFormatted}
       style={(mask ?? format) ? styles.short : undefined}
     />
   );

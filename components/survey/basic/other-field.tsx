@@ -12,7 +12,7 @@ interface OtherFieldProps {
   readonly onType: (code: string, text: string) => void;
 }
 
-/** The text for "Other". It takes the focus when a tap brings it, and not when Back does. */
+/** The text field for "Other". It is focused when a tap reveals it, but not after Back. */
 export function OtherField({ option, shown, text = "", invalid, onType }: OtherFieldProps) {
   const phrases = usePhrases();
   const [cameWithPage] = useState(shown);

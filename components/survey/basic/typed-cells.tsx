@@ -44,7 +44,8 @@ export function TypedCells(props: RowProps) {
               {cellApplies(column, cells) ? (
                 <TypedCell {...props} column={column} place={place} />
               ) : (
-                // Holds the field's place in the first line, so that a yes moves no button.
+                // Reserves the field's space in the first line, so that choosing yes moves no
+                // button.
                 <View style={[styles.notAsked, { borderColor: colors.outline }]} />
               )}
             </View>
@@ -66,7 +67,7 @@ function TypedCell({ matrix, row, index, answer, flagged, column, place }: Typed
   const text = String(own(cells, column.code) ?? "");
   const name = `${row.label}: ${columnName(column)}`;
 
-  // A yes leads straight to the first field that it brings, which saves a tap in every row.
+  // Choosing yes focuses the first field that it reveals, which saves a tap in every row.
   const tapped = useRef(false);
   const opensFields = text === "true" && matrix.columns[place + 1]?.onlyIf === column.code;
   useEffect(() => {

@@ -18,7 +18,7 @@ import { LiveWave } from "./live-wave";
 const WAVE_HEIGHT = { least: 64, most: 200, shareOfRoom: 0.18 };
 const LARGE_CLOCK_FROM = 560;
 const LONGEST_WARNING_MS = 10_000;
-/** Longer than a pause for thought. Android hands over silence while a call has the microphone. */
+/** Longer than a pause for thought. Android records silence while a call has the microphone. */
 const DEAF_AFTER_MS = 4000;
 
 const STATUS = {
@@ -104,6 +104,6 @@ export function LiveMeter({ meter, phase, earlierMs, limits }: LiveMeterProps) {
 const styles = StyleSheet.create({
   meter: { gap: space.md },
   row: { flexDirection: "row", flexWrap: "wrap", justifyContent: "space-between", gap: space.xs },
-  // Keeps its line while empty, so that Stop never moves under a finger.
+  // Keeps its height while empty, so that Stop never moves under a finger.
   advice: { minHeight: 20 },
 });

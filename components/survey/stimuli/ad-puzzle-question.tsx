@@ -37,7 +37,7 @@ function Puzzle({ question, actions, alone, uri, onFail }: StimulusProps<"ad_puz
   const tilesTotal = rows * cols;
   const tilesShown = phase === "running" ? uncovered : 0;
 
-  // The whole advert has one interval too, like every step before it.
+  // The fully uncovered advert is shown for one interval too, like every step before it.
   const advance = useEffectEvent(() => {
     if (tilesShown < tilesTotal) setUncovered(tilesShown + 1);
     else finish({ recognized: false, tilesShown, tilesTotal });
@@ -107,7 +107,7 @@ export function AdPuzzleReview({ question, value }: ReviewProps<"ad_puzzle">) {
 
 const styles = StyleSheet.create({
   board: { borderRadius: radius.card, overflow: "hidden" },
-  // Set in a little, or its corners would show at the edge of the tiles.
+  // Inset a little, or its corners would show at the edge of the tiles.
   advert: { position: "absolute", inset: 1, borderRadius: radius.card, overflow: "hidden" },
   unseen: { opacity: 0 },
   review: { gap: space.md },

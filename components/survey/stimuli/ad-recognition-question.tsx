@@ -25,13 +25,13 @@ function Recognition({ question, actions, alone, uri, onFail }: StimulusProps<"a
   const shot = useOneShot({ question, actions });
   const result = useRecognitionResult(question);
   if (shot.phase === "over") return <Outcome {...result} alone={alone} />;
-  return <Screening {...shot} uri={uri} onFail={onFail} />;
+  return <AdVideo {...shot} uri={uri} onFail={onFail} />;
 }
 
-type ScreeningProps = ReturnType<typeof useOneShot<"ad_recognition">> &
+type AdVideoProps = ReturnType<typeof useOneShot<"ad_recognition">> &
   Pick<StimulusProps<"ad_recognition">, "uri" | "onFail">;
 
-function Screening({ phase, begin, finish, uri, onFail }: ScreeningProps) {
+function AdVideo({ phase, begin, finish, uri, onFail }: AdVideoProps) {
   const phrases = usePhrases();
   const playback = useVideoPlayback(uri);
   const running = phase === "running";

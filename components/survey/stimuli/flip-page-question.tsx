@@ -22,10 +22,10 @@ const UPRIGHT_PAGE = 3 / 4;
 const BUTTONS = { controlsHeight: target.min, controlsWidth: 2 * target.min + space.lg };
 
 export function FlipPageInput(props: InputProps<"flip_page">) {
-  return <Playable {...props} Stimulus={Leafing} />;
+  return <Playable {...props} Stimulus={LeafletReader} />;
 }
 
-function Leafing({ question, actions, uris, uri, onFail }: StimulusProps<"flip_page">) {
+function LeafletReader({ question, actions, uris, uri, onFail }: StimulusProps<"flip_page">) {
   const phrases = usePhrases();
   const [aspect, setAspect] = useState(UPRIGHT_PAGE);
   const [loaded, setLoaded] = useState<readonly number[]>([]);

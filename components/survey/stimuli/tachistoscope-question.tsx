@@ -46,7 +46,7 @@ function Flash({ question, actions, alone, uri, onFail }: StimulusProps<"tachist
     if (!loaded) begin();
     setLoaded(true);
   };
-  // It begins by itself, so Start is needed only when something came between.
+  // It starts by itself, so Start is needed only after an interruption.
   const heldUp = loaded && phase === "ready";
   return (
     <View style={[styles.field, { height: room.height }]}>

@@ -61,7 +61,7 @@ function Viewing({ question, actions, uri, onFail }: StimulusProps<"video_rating
   const phrases = usePhrases();
   const playback = useVideoPlayback(uri);
   const released = typeof question.progress.rating === "number" ? question.progress.rating : null;
-  /** Where the slider is at this instant, which while it is held is ahead of `released`. */
+  /** The slider's value at this instant. During a drag it is newer than `released`. */
   const rating = useRef(released);
   const samples = useRef(question.value ?? []);
 

@@ -22,7 +22,7 @@ const PIN_HEIGHT = 36;
 
 type Pin = ValueOf<"poi">[number];
 
-/** Near the top a pin hangs from its spot, so that it covers nothing above the picture. */
+/** Near the top, a pin is drawn upside down, so that it covers nothing above the picture. */
 function usePinLook({ size }: Canvas) {
   const phrases = usePhrases();
   const color = useProjectInk();

@@ -46,7 +46,7 @@ export function PointAllocationQuestion({ question, actions }: InputProps<"point
     during.set(extras.current.size > 0 ? remainderOf(phrases, after, params.totalPoints) : null);
   };
   const give = (code: string, points: number) => {
-    // Two fingers on two sliders may each have reached for the same points.
+    // Two sliders that are moved at once may each have claimed the same remaining points.
     const free = Math.max(0, pointsLeft(withEntry(value, code, null), params.totalPoints));
     const given = tidy(Math.min(points, Math.max(free, own(value, code) ?? 0)));
     const next = { ...forEveryItem(options, () => 0), ...value, [code]: given };

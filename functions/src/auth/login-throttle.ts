@@ -5,7 +5,10 @@ import { z } from "zod";
 import { paths } from "@/lib/protocol/paths";
 
 const FREE_FAILURES = 5;
-/** Past this many failures from all addresses together, each address gets only one free. */
+/**
+ * After this many failures from all addresses together, each address must wait after its first
+ * failure.
+ */
 const ACCOUNT_FAILURES = 30;
 const FIRST_WAIT_MS = 5_000;
 const LONGEST_WAIT_MS = 60_000;
@@ -41,7 +44,10 @@ export function loginThrottle(db: Firestore, userId: string, address: string, cl
     return waitAfter(recentFailures(byAddress, now), recentFailures(byAccount, now), now);
   }
 
-  /** Returns a wait that began meanwhile. It voids the attempt, so parallel guesses gain nothing. */
+  /**
+   * Returns any wait that began during the attempt. The attempt then fails, so parallel guesses
+   * gain nothing.
+   */
   function record(outcome: "accepted" | "refused"): Promise<number> {
     return db.runTransaction(async (transaction) => {
       const [byAddress, byAccount] = await transaction.getAll(addressDoc, accountDoc);

@@ -9,7 +9,10 @@ import type { Response } from "../auth/on-caller-request";
 
 const store = createChunkStore(db);
 
-/** A function's reply is capped, so a large file comes a range at a time, asked for or not. */
+/**
+ * A function's reply has a size limit, so a large file is sent in ranges even if none was
+ * requested.
+ */
 export async function sendStoredFile(
   request: Request,
   response: Response,

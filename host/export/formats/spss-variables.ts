@@ -49,7 +49,7 @@ export interface SpssVariable {
   read(row: Row): SpssValue | null;
 }
 
-/** Drops the middle, since the end of a label names the option that tells it from its neighbours. */
+/** Shortens a label in the middle, since its end names the option. */
 function fitLabel(text: string, bytes: number): string {
   const label = text.replace(/[\s\p{Cc}]/gu, " ");
   if (Buffer.byteLength(label) <= bytes) return label;

@@ -12,7 +12,7 @@ import type { Cell, FilledField, FilledTable, Table, WriteTables } from "../tabl
 import { createNamer } from "../unique-names";
 
 const ROWS_IN_SHEET = WORKBOOK_LIMITS.rows - 1;
-/** Spreadsheets disagree on the days before it. */
+/** Spreadsheet programs number the days before this one differently. */
 const FIRST_SHEET_DAY = "1900-03-01";
 
 export function requireRoomInSheets(tables: readonly Table[]): void {

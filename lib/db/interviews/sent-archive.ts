@@ -8,7 +8,7 @@ import { summarise } from "./interview-summary";
 
 const PAGE_SIZE = 25;
 
-interface Shelf extends SentTotals {
+interface ProjectIndex extends SentTotals {
   /** Names its folder, since a project id need not be a valid file name. */
   readonly number: number;
   readonly snapshotIds: readonly string[];
@@ -16,22 +16,22 @@ interface Shelf extends SentTotals {
   readonly erasedIds?: readonly string[];
 }
 
-interface Ledger {
+interface ArchiveIndex {
   /** The last one added, so that adding it again after a kill lists it only once. */
   readonly lastId: string | null;
-  readonly shelves: Readonly<Record<string, Shelf>>;
+  readonly shelves: Readonly<Record<string, ProjectIndex>>;
 }
 
-const totalsOf = ({ erasedIds = [], ...shelf }: Shelf): SentTotals =>
+const totalsOf = ({ erasedIds = [], ...projectIndex }: ProjectIndex): SentTotals =>
   erasedIds.length === 0
-    ? shelf
+    ? projectIndex
     : {
-        ...shelf,
-        count: shelf.count - erasedIds.length,
-        purged: (shelf.purged ?? 0) + erasedIds.length,
+        ...projectIndex,
+        count: projectIndex.count - erasedIds.length,
+        purged: (projectIndex.purged ?? 0) + erasedIds.length,
       };
 
-const LEDGER_RECORD = recordKind<Ledger>();
+const INDEX_RECORD = recordKind<ArchiveIndex>();
 const PAGE_RECORD = recordKind<readonly InterviewSummary[]>();
 
 /**
@@ -39,23 +39,24 @@ const PAGE_RECORD = recordKind<readonly InterviewSummary[]>();
  * them, so it stays small and fast however many are sent.
  */
 export function createSentArchive({ store, files, key, path }: AccountScope) {
-  const storedLedger = storedRecord(LEDGER_RECORD, store, key("sent"));
+  const storedLedger = storedRecord(INDEX_RECORD, store, key("sent"));
   const root = path("interviews/sent");
   const recordPath = (id: string) => `${root}/records/${id}.json`;
   /** A page is named after the count at its last entry, so a growing page is always a new file. */
-  const pagePath = (shelf: Shelf, upTo: number) => `${root}/lists/${shelf.number}/${upTo}.json`;
-  const readPage = (shelf: Shelf, upTo: number) =>
-    recordFile(PAGE_RECORD, files, pagePath(shelf, upTo)).read();
+  const pagePath = (projectIndex: ProjectIndex, upTo: number) =>
+    `${root}/lists/${projectIndex.number}/${upTo}.json`;
+  const readPage = (projectIndex: ProjectIndex, upTo: number) =>
+    recordFile(PAGE_RECORD, files, pagePath(projectIndex, upTo)).read();
 
-  let ledger: Ledger = { lastId: null, shelves: {} };
+  let archiveIndex: ArchiveIndex = { lastId: null, shelves: {} };
   let isNewer = false;
 
-  async function switchTo(next: Ledger) {
+  async function switchTo(next: ArchiveIndex) {
     await storedLedger.write(next);
-    ledger = next;
+    archiveIndex = next;
   }
 
-  function shelfOf(projectId: string, shelves = ledger.shelves): Shelf {
+  function projectIndexOf(projectId: string, shelves = archiveIndex.shelves): ProjectIndex {
     const number = Object.keys(shelves).length;
     return own(shelves, projectId) ?? { number, count: 0, lastSentAt: 0, snapshotIds: [] };
   }
@@ -63,10 +64,14 @@ export function createSentArchive({ store, files, key, path }: AccountScope) {
   return {
     totals: (): Readonly<Record<string, SentTotals>> =>
       Object.fromEntries(
-        Object.entries(ledger.shelves).map(([id, shelf]) => [id, totalsOf(shelf)]),
+        Object.entries(archiveIndex.shelves).map(([id, projectIndex]) => [
+          id,
+          totalsOf(projectIndex),
+        ]),
       ),
-    lastId: () => ledger.lastId,
-    snapshotIds: () => Object.values(ledger.shelves).flatMap((shelf) => shelf.snapshotIds),
+    lastId: () => archiveIndex.lastId,
+    snapshotIds: () =>
+      Object.values(archiveIndex.shelves).flatMap((projectIndex) => projectIndex.snapshotIds),
     sizeBytes: () => files.folderSize(root),
     /** Whether a newer app keeps this archive. If so, nothing is added to it or cleared from it. */
     isNewer: () => isNewer,
@@ -75,7 +80,7 @@ export function createSentArchive({ store, files, key, path }: AccountScope) {
 
     async load() {
       const { status, record } = await storedLedger.read();
-      ledger = record ?? ledger;
+      archiveIndex = record ?? archiveIndex;
       isNewer = status === "newer";
     },
 
@@ -86,40 +91,43 @@ export function createSentArchive({ store, files, key, path }: AccountScope) {
 
     /** Calls must not overlap. */
     async add(interview: Interview) {
-      if (ledger.lastId === interview.id) return;
-      const shelf = shelfOf(interview.projectId);
-      const pageHasRoom = shelf.count % PAGE_SIZE !== 0;
-      const lastPage = pageHasRoom ? await readPage(shelf, shelf.count) : null;
+      if (archiveIndex.lastId === interview.id) return;
+      const projectIndex = projectIndexOf(interview.projectId);
+      const pageHasRoom = projectIndex.count % PAGE_SIZE !== 0;
+      const lastPage = pageHasRoom ? await readPage(projectIndex, projectIndex.count) : null;
       if (isNewer || lastPage?.status === "newer") throw new NewerRecordError();
       const page = [summarise(interview), ...(lastPage?.record ?? [])];
       await files.writeText(recordPath(interview.id), INTERVIEW_RECORD.encode(interview));
-      await files.writeText(pagePath(shelf, shelf.count + 1), PAGE_RECORD.encode(page));
-      const grown: Shelf = {
-        ...shelf,
-        count: shelf.count + 1,
-        lastSentAt: interview.sentAt ?? shelf.lastSentAt,
-        snapshotIds: [...new Set([...shelf.snapshotIds, interview.snapshotId])],
+      await files.writeText(
+        pagePath(projectIndex, projectIndex.count + 1),
+        PAGE_RECORD.encode(page),
+      );
+      const grown: ProjectIndex = {
+        ...projectIndex,
+        count: projectIndex.count + 1,
+        lastSentAt: interview.sentAt ?? projectIndex.lastSentAt,
+        snapshotIds: [...new Set([...projectIndex.snapshotIds, interview.snapshotId])],
       };
-      const shelves = { ...ledger.shelves, [interview.projectId]: grown };
+      const shelves = { ...archiveIndex.shelves, [interview.projectId]: grown };
       await switchTo({ lastId: interview.id, shelves });
-      if (pageHasRoom) await files.remove(pagePath(shelf, shelf.count));
+      if (pageHasRoom) await files.remove(pagePath(projectIndex, projectIndex.count));
     },
 
     /** The record goes last, so that a second call finishes what a kill cut off. */
     async remove(projectId: string, id: string) {
       if ((await files.size(recordPath(id))) === null) return;
       if (isNewer) throw new NewerRecordError();
-      const shelf = shelfOf(projectId);
-      for (let upTo = shelf.count; upTo > 0; upTo -= upTo % PAGE_SIZE || PAGE_SIZE) {
-        const page = (await readPage(shelf, upTo)).record ?? [];
+      const projectIndex = projectIndexOf(projectId);
+      for (let upTo = projectIndex.count; upTo > 0; upTo -= upTo % PAGE_SIZE || PAGE_SIZE) {
+        const page = (await readPage(projectIndex, upTo)).record ?? [];
         const others = page.filter((summary) => summary.id !== id);
         if (others.length === page.length) continue;
-        const erasedIds = [...new Set([...(shelf.erasedIds ?? []), id])];
+        const erasedIds = [...new Set([...(projectIndex.erasedIds ?? []), id])];
         await switchTo({
-          ...ledger,
-          shelves: { ...ledger.shelves, [projectId]: { ...shelf, erasedIds } },
+          ...archiveIndex,
+          shelves: { ...archiveIndex.shelves, [projectId]: { ...projectIndex, erasedIds } },
         });
-        await files.writeText(pagePath(shelf, upTo), PAGE_RECORD.encode(others));
+        await files.writeText(pagePath(projectIndex, upTo), PAGE_RECORD.encode(others));
         break;
       }
       await files.remove(recordPath(id));
@@ -127,11 +135,14 @@ export function createSentArchive({ store, files, key, path }: AccountScope) {
 
     /** A project's newest `limit`, newest first. */
     async list(projectId: string, limit: number): Promise<InterviewSummary[]> {
-      const shelf = shelfOf(projectId);
+      const projectIndex = projectIndexOf(projectId);
       const pages: Promise<readonly InterviewSummary[]>[] = [];
-      const oldest = Math.max(0, shelf.count - limit - (shelf.erasedIds?.length ?? 0));
-      for (let upTo = shelf.count; upTo > oldest; upTo -= upTo % PAGE_SIZE || PAGE_SIZE) {
-        pages.push(readPage(shelf, upTo).then(({ record }) => record ?? []));
+      const oldest = Math.max(
+        0,
+        projectIndex.count - limit - (projectIndex.erasedIds?.length ?? 0),
+      );
+      for (let upTo = projectIndex.count; upTo > oldest; upTo -= upTo % PAGE_SIZE || PAGE_SIZE) {
+        pages.push(readPage(projectIndex, upTo).then(({ record }) => record ?? []));
       }
       return (await Promise.all(pages)).flat().slice(0, limit);
     },
@@ -142,14 +153,17 @@ export function createSentArchive({ store, files, key, path }: AccountScope) {
      */
     async clear(unlisted: readonly InterviewSummary[]) {
       await files.remove(`${root}/records`);
-      let { shelves } = ledger;
+      let { shelves } = archiveIndex;
       for (const { projectId } of unlisted) {
-        const shelf = shelfOf(projectId, shelves);
-        shelves = { ...shelves, [projectId]: { ...shelf, count: shelf.count + 1 } };
+        const projectIndex = projectIndexOf(projectId, shelves);
+        shelves = { ...shelves, [projectId]: { ...projectIndex, count: projectIndex.count + 1 } };
       }
-      const emptied = Object.entries(shelves).map(([projectId, shelf]) => {
-        const purged = (shelf.purged ?? 0) + shelf.count;
-        return [projectId, { ...shelf, count: 0, purged, snapshotIds: [], erasedIds: [] }] as const;
+      const emptied = Object.entries(shelves).map(([projectId, projectIndex]) => {
+        const purged = (projectIndex.purged ?? 0) + projectIndex.count;
+        return [
+          projectId,
+          { ...projectIndex, count: 0, purged, snapshotIds: [], erasedIds: [] },
+        ] as const;
       });
       await switchTo({ lastId: null, shelves: Object.fromEntries(emptied) });
       await files.remove(root);

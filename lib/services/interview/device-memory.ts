@@ -3,7 +3,7 @@ import { createDeviceMemoryRepository } from "@/lib/db/device-memory.repository"
 import type { InterviewSummary } from "@/lib/db/interview.types";
 import { countsTowardQuota, type DeviceMemory, type InterviewRun } from "@/lib/engine";
 
-const holdsItsName = ({ practice, outcome }: InterviewSummary) =>
+const reservesItsName = ({ practice, outcome }: InterviewSummary) =>
   !practice && (outcome === null || outcome === "complete");
 
 export function createDeviceMemory(scope: AccountScope, unsent: () => readonly InterviewSummary[]) {
@@ -14,7 +14,7 @@ export function createDeviceMemory(scope: AccountScope, unsent: () => readonly I
       const memory = await read(projectId);
       const unsentNames = unsent()
         .filter((other) => other.projectId === projectId && other.id !== interviewId)
-        .filter(holdsItsName)
+        .filter(reservesItsName)
         .flatMap(({ label }) => label ?? []);
       return { ...memory, labels: [...memory.labels, ...unsentNames] };
     },

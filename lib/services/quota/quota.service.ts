@@ -28,7 +28,7 @@ interface QuotaDependencies {
   ): Promise<ProjectProgress[]>;
 }
 
-const wentOut = ({ delivery }: LocalInterview) => delivery !== "unsent";
+const wasAttempted = ({ delivery }: LocalInterview) => delivery !== "unsent";
 const idsOf = (interviews: readonly { id: string }[]) => interviews.map(({ id }) => id);
 
 export type QuotaService = ReturnType<typeof createQuotaService>;
@@ -60,7 +60,9 @@ export function createQuotaService(dependencies: QuotaDependencies) {
     // Any unsent interview may reach the server during this request. If there are too many to ask
     // about, the likeliest come first.
     const asked = projectIds.map((projectId) => {
-      const likeliest = unsentIn(projectId).sort((a, b) => Number(wentOut(b)) - Number(wentOut(a)));
+      const likeliest = unsentIn(projectId).sort(
+        (a, b) => Number(wasAttempted(b)) - Number(wasAttempted(a)),
+      );
       return { projectId, unconfirmedIds: idsOf(likeliest).slice(0, MAX_UNCONFIRMED_IDS) };
     });
     const accountedFor = new Set([...arrived, ...asked.flatMap((ask) => ask.unconfirmedIds)]);
@@ -71,7 +73,7 @@ export function createQuotaService(dependencies: QuotaDependencies) {
      */
     const isUsable = ({ projectId }: ProjectProgress) =>
       question > (newestAnswered.get(projectId) ?? 0) &&
-      idsOf([...ledgerOf(projectId).sentSince, ...unsentIn(projectId).filter(wentOut)]).every(
+      idsOf([...ledgerOf(projectId).sentSince, ...unsentIn(projectId).filter(wasAttempted)]).every(
         (id) => accountedFor.has(id),
       );
 

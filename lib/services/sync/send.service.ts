@@ -45,7 +45,7 @@ const unreadable = () => null;
 const hasFailed = ({ state, media }: InterviewSummary) =>
   state === "error" || media.some(({ cause }) => cause);
 
-function rest(job: Job) {
+function pauseBeforeSending(job: Job) {
   const ms = QUIET_REST_MS[job.controller.signal.aborted ? "beforeGivingUp" : "beforeSending"];
   return new Promise<void>((resolve) => {
     job.endRest = resolve;
@@ -139,7 +139,7 @@ export function createSendService(dependencies: Dependencies) {
     // it is sent.
     if (!isQuiet()) clearFailure();
     await inSlot(async () => {
-      if (isQuiet() && !job.withdrawn) await rest(job);
+      if (isQuiet() && !job.withdrawn) await pauseBeforeSending(job);
       if (job.withdrawn) return;
       clearFailure();
       const outcome = attempt(id, job).catch(unreadable);

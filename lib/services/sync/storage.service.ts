@@ -41,7 +41,7 @@ export function createStorageService(dependencies: Dependencies) {
   /** What is left over now is cleared after the next deletion or update. */
   const tidyUp = (deleted?: InterviewSummary) => afterDeleting(deleted).catch(() => undefined);
 
-  function objectionTo(confirmed: InterviewSummary): DeleteResult | null {
+  function reasonToRefuse(confirmed: InterviewSummary): DeleteResult | null {
     const now = interviews.summary(confirmed.id);
     if (!now || now.state === "sent") return "already_sent";
     return mayBeOnServer(now) && !mayBeOnServer(confirmed) ? "reached_server" : null;
@@ -81,8 +81,8 @@ export function createStorageService(dependencies: Dependencies) {
   return {
     /** `confirmed` is the interview as it was when the interviewer was asked. */
     async deleteUnsent(confirmed: InterviewSummary): Promise<DeleteResult> {
-      if (!objectionTo(confirmed)) await sending.withdraw(confirmed.id);
-      const objection = objectionTo(confirmed);
+      if (!reasonToRefuse(confirmed)) await sending.withdraw(confirmed.id);
+      const objection = reasonToRefuse(confirmed);
       if (objection) return objection;
       const deleted = interviews.summary(confirmed.id) ?? confirmed;
       // The server goes on counting answers that have arrived, so the device must too.

@@ -20,7 +20,7 @@ const CHECKS_AT_ONCE = 32;
 /** An update leaves this much space free for the day's interviews. */
 const KEEP_FREE_BYTES = 50_000_000;
 
-const TROUBLES: Partial<Record<FailureReason, FileTrouble>> = {
+const DOWNLOAD_CAUSES: Partial<Record<FailureReason, FileTrouble>> = {
   "web-page": "web-page",
   "not-found": "missing",
   "too-large": "too-large",
@@ -42,7 +42,7 @@ type Missing = Needed & Download & { readonly receivedBytes: number };
 function problemOf(ref: string, { kind, reason }: Failure): ProjectProblem {
   if (kind === "device") return { kind: "not-saved" };
   const general = kind === "connection" || kind === "server" ? kind : "forbidden";
-  return { kind: "file", ref, trouble: (reason && TROUBLES[reason]) ?? general };
+  return { kind: "file", ref, trouble: (reason && DOWNLOAD_CAUSES[reason]) ?? general };
 }
 
 /** One update's downloads. All its projects share the connections and the free space. */

@@ -19,7 +19,7 @@ import { useTheme } from "@/contexts/theme-context";
 import { StimulusImage } from "./stimulus-image";
 
 const TURN = { duration: 420 };
-/** A swipe turns the page once it covers this share of its width, with its speed counted in. */
+/** A swipe turns the page once it covers this share of the width. A faster swipe needs less. */
 const TURN_FROM = 0.2;
 const FLICK_SECONDS = 0.1;
 /** Pages on either side that are kept loaded. */
@@ -66,7 +66,7 @@ export function Booklet({ uris, open, width, onTurn, onShape, onReady, onFail }:
         {uris.map(
           (uri, page) =>
             Math.abs(page - open) <= NEARBY && (
-              <Leaf
+              <BookletPage
                 key={page}
                 page={page}
                 count={uris.length}
@@ -82,7 +82,7 @@ export function Booklet({ uris, open, width, onTurn, onShape, onReady, onFail }:
                   onReady={() => onReady(page)}
                   onFail={onFail}
                 />
-              </Leaf>
+              </BookletPage>
             ),
         )}
       </View>
@@ -90,7 +90,7 @@ export function Booklet({ uris, open, width, onTurn, onShape, onReady, onFail }:
   );
 }
 
-interface LeafProps {
+interface BookletPageProps {
   readonly page: number;
   readonly count: number;
   readonly isOpen: boolean;
@@ -100,7 +100,15 @@ interface LeafProps {
   readonly children: ReactNode;
 }
 
-function Leaf({ page, count, isOpen, position, forward, width, children }: LeafProps) {
+function BookletPage({
+  page,
+  count,
+  isOpen,
+  position,
+  forward,
+  width,
+  children,
+}: BookletPageProps) {
   const lift = useAnimatedStyle(() => {
     const turned = clamp(position.get() - page, 0, 1);
     // This angle keeps the free edge about under the finger.

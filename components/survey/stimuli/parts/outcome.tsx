@@ -11,7 +11,7 @@ interface OutcomeProps extends ResultProps {
   readonly alone?: boolean;
 }
 
-/** Stands where the stimulus was. It keeps small when there are questions to go on with. */
+/** Replaces the stimulus once it is over. It stays small if more questions follow on the page. */
 export function Outcome({ alone, ...result }: OutcomeProps) {
   const large = useRoom().height >= ROOMY_HEIGHT && alone;
   useAnnouncement(result.title);

@@ -6,7 +6,7 @@ import { useTheme } from "@/contexts/theme-context";
 import type { QuestionView } from "@/lib/engine";
 import { tileOrder } from "@/lib/engine/question-types/stimuli/ad-puzzle";
 
-/** The brand colour's strengths, which run across the board in diagonals. */
+/** Shades of the brand colour, which run across the board in diagonals. */
 const SHADES = [0.9, 0.78, 0.66, 0.78];
 
 interface PuzzleTilesProps {
@@ -17,7 +17,7 @@ interface PuzzleTilesProps {
   readonly faint?: boolean;
 }
 
-/** The tiles that still cover the advert. Their joints are painted too, so nothing shows through. */
+/** The tiles that still cover the advert. The gaps are painted too, so nothing shows through. */
 export function PuzzleTiles({ question, tilesShown, size, faint }: PuzzleTilesProps) {
   const { colors } = useTheme();
   const { rows, cols } = question.params;

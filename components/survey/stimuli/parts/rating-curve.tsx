@@ -16,7 +16,7 @@ import {
 } from "@/lib/engine/question-types/stimuli/video-rating";
 
 const HEIGHT = 150;
-/** Half a label's height, so that the top and bottom rules meet their numbers. */
+/** Half a label's height, so that the top and bottom grid lines align with their numbers. */
 const INSET = 8;
 
 interface RatingCurveProps {

@@ -44,7 +44,7 @@ export function RecognitionTrial(props: RecognitionTrialProps) {
     <Touchable
       aria-label={phrases("recognise")}
       disabled={phase !== "running"}
-      // The time is taken as the finger lands. A press alone comes from a mouse or a screen reader.
+      // The time is taken when the finger lands. A mouse or a screen reader gives only the press.
       onTouchStart={() => onRecognise()}
       onPress={() => onRecognise()}
       style={[styles.button, { backgroundColor: colors.fill, borderColor: colors.fillOutline }]}

@@ -13,7 +13,7 @@ export interface ResultProps {
   readonly children?: ReactNode;
 }
 
-/** What a finished measurement leaves behind, in the runner and in the review. */
+/** The result of a finished measurement, in the runner and in the review. */
 export function Result({ icon, tone, title, detail, children }: ResultProps) {
   return (
     <View style={styles.result}>

@@ -6,7 +6,7 @@ import { iconSize, radius, space } from "@/constants/tokens";
 import { usePhrases } from "@/contexts/survey-context";
 import { useTheme } from "@/contexts/theme-context";
 
-/** The radii of a film leader's rings, on a square of 100. */
+/** The radii of the decorative rings, in a square of 100. */
 const RINGS = [24, 35, 46];
 
 interface StageCoverProps {

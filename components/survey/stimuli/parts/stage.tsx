@@ -11,7 +11,7 @@ import { usePictureRef } from "./watched-stimulus";
 const LEAST_HEIGHT = 120;
 const SIDE_WIDTH = { least: 220, shareOfRoom: 0.28 };
 /** The controls go beside the picture when that makes it this much larger. */
-const WORTH_MOVING = 1.15;
+const LEAST_GAIN_BESIDE = 1.15;
 
 interface StageShape {
   /** The picture's width over its height. */
@@ -32,7 +32,7 @@ export function useStageLayout({ aspect, controlsHeight, controlsWidth }: StageS
     height: Math.max(LEAST_HEIGHT, height - controlsHeight - space.sm),
   });
   const aside = fitInside(aspect, { width: width - sideWidth - space.lg, height });
-  const beside = aside.width > above.width * WORTH_MOVING;
+  const beside = aside.width > above.width * LEAST_GAIN_BESIDE;
   return { size: beside ? aside : above, beside };
 }
 

@@ -5,9 +5,9 @@ interface StimulusImageProps {
   readonly uri: string;
   /** Left out where the control around it has the name. */
   readonly label?: string;
-  /** Tells its width over its height. */
+  /** Called with the picture's width divided by its height. */
   readonly onShape?: (aspect: number) => void;
-  /** It is decoded and in place, so a clock may start. */
+  /** Called once the picture is decoded and in place, so that a clock may start. */
   readonly onReady?: () => void;
   readonly onFail?: () => void;
 }

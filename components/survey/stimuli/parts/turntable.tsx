@@ -31,7 +31,7 @@ interface TurntableProps {
   readonly width: number;
   readonly onShape: (aspect: number) => void;
   readonly onFrame: (frame: number) => void;
-  /** It has come to rest. */
+  /** Called when the turning stops. */
   readonly onTurned: () => void;
   readonly onFail: () => void;
 }

@@ -19,8 +19,8 @@ const FINISHED_SHARE = 0.95;
 const UNPLAYED = { playedMs: 0, plays: 0, finished: false };
 
 /**
- * The same playback, with its plays and its time kept as the answer. A play that was left half way
- * goes on where it was, so Back or a relaunch neither uses one up nor gives one away.
+ * Wraps a playback, and stores its plays and its time as the answer. A play that was left half way
+ * resumes there, so Back or a relaunch neither costs a play nor grants one.
  */
 export function useCountedPlayback(
   source: Playback,

@@ -8,8 +8,8 @@ import { useInterval } from "@/hooks/use-interval";
 const SAVE_EVERY_MS = 2000;
 
 /**
- * Hands over the time for which a page has been in view, in pieces, so that a kill loses little.
- * Returns the way to hand over the last piece before the page is turned.
+ * Reports the time for which a page has been in view, in pieces, so that a kill loses little.
+ * Returns a function that reports the last piece before the page is turned.
  */
 export function useLeafClock(shown: boolean, onTime: (ms: number) => void): () => void {
   const { clock } = useDevice();

@@ -17,7 +17,7 @@ const LEAD_OUT_MS = 600;
 
 export type OneShotPhase = "ready" | "lead-in" | "running" | "over";
 
-/** From Start until just after the result, the measurement has the page to itself. */
+/** From Start until just after the result, the page shows nothing but the measurement. */
 export const isOnStage = ({ progress, missing }: Pick<QuestionView, "progress" | "missing">) =>
   progress.onStage === true && missing === null;
 
@@ -27,7 +27,7 @@ export const isOnStage = ({ progress, missing }: Pick<QuestionView, "progress" |
  */
 export function useOneShot<T extends QuestionTypeName>({ question, actions }: InputProps<T>) {
   const spent = question.progress.spent === true || question.value !== null;
-  // A signal, since two taps or timers can fall between two renders.
+  // This is a signal and not state, since two taps or timers can fall between two renders.
   const [current] = useState(() => createSignal<OneShotPhase>(spent ? "over" : "ready"));
   const phase = useSignal(current);
   const seen = useCanBeSeen();

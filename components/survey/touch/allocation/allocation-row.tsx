@@ -24,7 +24,7 @@ interface AllocationRowProps {
   readonly tight: boolean;
   readonly onTouch: (row: View | null) => void;
   readonly onChange: (code: string, points: number) => void;
-  /** How many more points than it has the row would take if the finger lifted now; then null. */
+  /** Called during a drag with the points that the row would gain, and with null at its end. */
   readonly onReach: (code: string, extra: number | null) => void;
 }
 

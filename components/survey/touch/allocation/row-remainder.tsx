@@ -10,7 +10,7 @@ import { space } from "@/constants/tokens";
 
 import { StatusPill, type LiveStatus } from "../../status-pill";
 
-/** How far down among the rows the one last touched is. */
+/** The index of the row that was touched last. */
 export function useTouchedRow() {
   const rowsRef = useRef<View>(null);
   const row = useRef<View>(null);

@@ -12,7 +12,7 @@ import type { CardLayout } from "./association-layout";
 
 const WIDEST_STICKER = 84;
 
-/** A card's zone can never be taken for the tray, whatever its code. */
+/** The prefix keeps a card's zone apart from the tray's, whatever the card's code is. */
 export const zoneOf = (card: OptionView) => `card:${card.code}`;
 
 interface AssociationCardProps {
@@ -93,7 +93,7 @@ interface BrandStickerProps {
   readonly onPress: () => void;
 }
 
-/** A picture stands for its name, so that several brands fit before the card has to grow. */
+/** A brand with a picture shows no name, so that several fit before the card has to grow. */
 function BrandSticker({ brand, cardWidth, label, onPress }: BrandStickerProps) {
   const { colors } = useTheme();
   const width = Math.min(WIDEST_STICKER, Math.floor(cardWidth / 2) - space.sm);

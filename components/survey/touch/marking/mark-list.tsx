@@ -8,7 +8,7 @@ import { useTheme } from "@/contexts/theme-context";
 
 import { Badge } from "../parts/badge";
 
-/** Says in words what the colours say, and reaches a mark that lies under another. */
+/** Lists the marks in words, and lets the respondent select one that lies under another. */
 export function MarkList({ children }: { readonly children: ReactNode }) {
   return Children.count(children) > 0 && <View style={styles.list}>{children}</View>;
 }

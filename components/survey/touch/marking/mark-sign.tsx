@@ -56,7 +56,7 @@ interface MarkSignProps {
   readonly look: MarkLook;
   readonly number: number;
   readonly chosen?: boolean;
-  /** Makes the spot that it marks the middle of the view, as a drag wants it. */
+  /** Centres the view on the spot that it marks, which dragging requires. */
   readonly carried?: boolean;
 }
 

@@ -22,7 +22,10 @@ function covers({ from, to }: Stroke, index: number): boolean {
   return index >= Math.min(from, to) && index <= Math.max(from, to);
 }
 
-/** Paints the words of a stroke, or wipes them if all have that pen. Neighbours of one pen join. */
+/**
+ * Marks the words of a stroke, or clears them if all have that pen. Adjacent marks of one pen are
+ * merged.
+ */
 export function applyStroke(
   passage: string,
   marks: readonly PassageMark[],

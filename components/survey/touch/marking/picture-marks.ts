@@ -16,7 +16,9 @@ export function movedTo<Mark extends PictureMark>(mark: Mark, { x, y }: Point): 
   return { ...mark, x: toShare(Math.min(x, 1 - width)), y: toShare(Math.min(y, 1 - height)) };
 }
 
-/** Grows or shrinks an area about its middle. A mere line, as when underlining, gets some body. */
+/**
+ * Grows or shrinks an area about its middle. A thin line, as from underlining, gets a minimum size.
+ */
 export function scaledArea(area: Rect, factor: number): Rect {
   return areaAround(centerOf(area), {
     width: Math.max(LEAST_SIDE, area.width * factor),

@@ -31,9 +31,9 @@ export function useReviewRoom(): Size {
 
 interface BoardLayoutProps {
   readonly room: BoardRoom;
-  /** What is used on the board. It comes first, so that it is seen before any scrolling. */
+  /** The tools for the board. They come first, so that they are seen without scrolling. */
   readonly supplies?: ReactNode;
-  /** About what lies on the board. It comes last, so that it moves nothing when it grows. */
+  /** Details of what is on the board. They come last, so that they move nothing when they grow. */
   readonly details: ReactNode;
   readonly children: ReactNode;
 }

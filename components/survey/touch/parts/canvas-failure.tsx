@@ -7,7 +7,7 @@ interface CanvasFailureProps {
   readonly setMissing: (reason: MissingReason) => void;
 }
 
-/** Marks on a picture that nobody saw would be no answer, so the question is passed over instead. */
+/** Marks on a picture that failed to load would mean nothing, so the question is skipped instead. */
 export function CanvasFailure({ missing, setMissing }: CanvasFailureProps) {
   const phrases = usePhrases();
   const skip = { label: phrases("skipCanvas"), onPress: () => setMissing("unplayable") };

@@ -12,7 +12,10 @@ interface ItemPictureProps {
   readonly style: StyleProp<ImageStyle>;
 }
 
-/** Never cropped: what was cut off might be what is being rated. Its control carries the name. */
+/**
+ * It is never cropped, since the missing part might be what is being rated. Its control has the
+ * accessible name.
+ */
 export function ItemPicture({ item, style }: ItemPictureProps) {
   const { colors } = useTheme();
   const uri = useStimulusUri(item.imageRef);

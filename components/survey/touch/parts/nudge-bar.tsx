@@ -9,7 +9,8 @@ import { useTheme } from "@/contexts/theme-context";
 /** How far one press moves a spot, as a share of its picture. */
 export const NUDGE = 0.05;
 
-// Carets, because arrow icons turn with the reading direction and a picture does not.
+// These are carets, because arrow icons are mirrored in right-to-left languages and a picture is
+// not.
 const ARROWS = [
   { phrase: "moveLeft", icon: "caret-back", direction: { x: -1, y: 0 } },
   { phrase: "moveUp", icon: "caret-up", direction: { x: 0, y: -1 } },
@@ -19,7 +20,7 @@ const ARROWS = [
 
 interface NudgeBarProps {
   readonly label: string;
-  /** Left out, both. */
+  /** Defaults to both directions. */
   readonly axis?: "x" | "y";
   readonly onNudge: (direction: Point) => void;
   readonly onRemove: () => void;

@@ -4,7 +4,7 @@ import { isBlank } from "@/lib/engine/question-types/toolkit";
 import { sameJson } from "@/lib/engine/records";
 
 export interface Undo {
-  /** After a pause the steps are forgotten, and what is left to offer is starting over. */
+  /** The undo steps do not survive a pause, so then only starting over can be offered. */
   readonly offer: "undo" | "startOver" | null;
   readonly takeBack: () => void;
 }

@@ -130,7 +130,7 @@ export function BoardInput<Place>({
 
   const left = phrases(waiting.length > 0 ? "leftToPlace" : "allPlaced", { count: waiting.length });
   const idle = emptyHanded && waiting.length > 0 ? phrases("tapItemHint") : left;
-  // An item from the tray may belong just where another one lies.
+  // The respondent may want to put an item from the tray exactly where another one lies.
   const tapsReachBoard = chosen !== null && !chosenStand;
   return (
     <TouchFrame

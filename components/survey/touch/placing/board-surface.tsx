@@ -6,7 +6,7 @@ import { space } from "@/constants/tokens";
 
 import { boxStyle } from "../parts/box-style";
 import { ItemRow } from "../parts/item-row";
-import type { Board, Stand } from "./board.types";
+import type { Board, PlacedItem } from "./board.types";
 import { LetterBadge, StandFace } from "./stand-face";
 
 interface BoardProps<Place> {
@@ -36,7 +36,7 @@ export function BoardSurface<Place>({
 }
 
 /** Each item with its place in words, and with the letter of its mark if it has one. */
-export function BoardLegend({ stands }: { readonly stands: readonly Stand[] }) {
+export function BoardLegend({ stands }: { readonly stands: readonly PlacedItem[] }) {
   const lettered = stands.some(({ letter }) => letter);
   return (
     <View style={styles.legend} testID="legend">

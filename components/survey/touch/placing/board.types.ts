@@ -4,7 +4,7 @@ import type { Point, Rect, Size } from "@/components/gestures/geometry";
 import type { OptionView } from "@/lib/engine";
 
 /** An item on a board. All is measured from the board's top left, in every language. */
-export interface Stand {
+export interface PlacedItem {
   readonly item: OptionView;
   readonly box: Rect;
   /** The point that a drag carries. It is off the box's centre near an edge, or in a crowd. */
@@ -30,7 +30,7 @@ export interface Board<Place> {
   /** How far the captions at its sides reach above and below it. */
   readonly overhang?: number;
   readonly tokenOf: (item: OptionView) => Size;
-  readonly stands: readonly Stand[];
+  readonly stands: readonly PlacedItem[];
   /** False while the board's shape is not known yet. */
   readonly ready: boolean;
   /** The one way that items move, on a scale. */
@@ -42,7 +42,7 @@ export interface Board<Place> {
   /** Drawn over the items. `guide` moves with the aim line of a drag. */
   readonly overlay?: ReactNode;
   readonly guide?: ReactNode;
-  /** Undefined when there is no room there. */
+  /** Undefined if the item does not fit there. */
   readonly placeAt: (code: string, spot: Point) => Place | undefined;
   readonly nudged: (code: string, place: Place, direction: Point) => Place | undefined;
 }

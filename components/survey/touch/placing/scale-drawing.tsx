@@ -10,7 +10,7 @@ import { useScaleText } from "@/hooks/use-number-text";
 
 import { boxStyle } from "../parts/box-style";
 import { BlankBoard } from "./area-backdrops";
-import type { Stand } from "./board.types";
+import type { PlacedItem } from "./board.types";
 import { pointOnLine, shareOnLine, type ScaleLine } from "./scale-layout";
 
 const NUMBER_HEIGHT = 20;
@@ -40,7 +40,7 @@ export function ScaleDrawing({
   line,
   scale,
   stands,
-}: ScaleProps & { stands: readonly Stand[] }) {
+}: ScaleProps & { stands: readonly PlacedItem[] }) {
   const { colors } = useTheme();
   const numberText = useScaleText();
   const { low, high, upright } = line;

@@ -21,7 +21,10 @@ import { pointOnLine, shareOnLine, valueAtPoint, type ScaleLine } from "./scale-
 const GUIDE = { width: 72, height: 30 };
 const CLEAR_OF_ITEM = { x: 110, y: 80 };
 
-/** On the line, unless the carried item covers it there. Then on that item's other side. */
+/**
+ * The value is shown on the line. If the dragged item would cover it, it moves to the item's other
+ * side.
+ */
 function guideFor(finger: Point, line: ScaleLine, size: Size): Point {
   "worklet";
   const foot = pointOnLine(shareOnLine(finger, line), line);
@@ -37,7 +40,7 @@ interface ScaleGuideProps extends ScaleProps {
   readonly taken: readonly (readonly [code: string, value: number])[];
 }
 
-/** Rides on the aim line during a drag, with the value that a drop would give. */
+/** Follows the aim line during a drag, and shows the value that a drop would give. */
 export function ScaleGuide({ size, line, scale, taken }: ScaleGuideProps) {
   const { over, lifted } = useDrag();
   const numberText = useScaleText();
@@ -58,7 +61,7 @@ export function ScaleGuide({ size, line, scale, taken }: ScaleGuideProps) {
       if (now !== before) scheduleOnRN(show, now);
     },
   );
-  // In whole points from the aim line, so that most moves of the finger leave it as it is.
+  // Rounded to whole points from the aim line, so that most moves of the finger do not change it.
   const offset = useDerivedValue(() => {
     const point = finger.get() ?? line.low;
     const { x, y } = guideFor(point, line, size);

@@ -17,7 +17,10 @@ export interface ScaleLine {
   readonly upright: boolean;
 }
 
-/** A level line runs with the reading direction. An upright one rises on the side it starts on. */
+/**
+ * A horizontal line runs in the reading direction. A vertical one rises on the side where reading
+ * starts.
+ */
 export function scaleLine(
   { width, height }: Size,
   upright: boolean,
@@ -57,7 +60,7 @@ export function itemArea({ low, upright }: ScaleLine, { width, height }: Size): 
   };
 }
 
-/** For each stretch, the first lane in which it covers nothing else. */
+/** Gives each item the first lane in which it overlaps no other. */
 function assignLanes(stretches: readonly Pick<Rect, "x" | "width">[]): number[] {
   const laneEnds: number[] = [];
   const lanes = stretches.map(() => 0);
@@ -89,9 +92,10 @@ export function boxesAbove(
   return boxes.map((box, at) => ({ ...box, y: floor - box.height - (lanes[at] ?? 0) * pitch }));
 }
 
-/** Moves rising numbers apart until they are a pitch from one another, within their limits. */
+/** Moves ascending positions apart until they are at least `pitch` apart, within their limits. */
 function spreadOut(wanted: readonly number[], pitch: number, least: number, most: number) {
-  // With each one's share of the pitch taken off, all that is left to ask is that none falls.
+  // After subtracting each position's multiple of the pitch, the only rule left is that they never
+  // decrease.
   const slack = wanted.map((value, at) => value - at * pitch);
   return slack.map((_, at) => {
     const even = (Math.max(...slack.slice(0, at + 1)) + Math.min(...slack.slice(at))) / 2;
@@ -117,7 +121,7 @@ export function boxesBeside(feet: readonly Point[], rung: Size, area: Rect): Rec
   }));
 }
 
-/** The nearest step that nobody has. It looks one way only when `heading` is 1 or -1. */
+/** The nearest free step. If `heading` is 1 or -1, it searches only in that direction. */
 export function nearestFree(wanted: number, taken: readonly number[], scale: Scale, heading = 0) {
   "worklet";
   const nearest = snapToStep(wanted, scale);

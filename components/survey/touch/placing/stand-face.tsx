@@ -8,7 +8,7 @@ import { Badge } from "../parts/badge";
 import { ItemPicture } from "../parts/item-picture";
 import { ItemToken } from "../parts/item-token";
 import { useTilePaint } from "../parts/use-tile-paint";
-import type { Stand } from "./board.types";
+import type { PlacedItem } from "./board.types";
 
 const PICTURE_FROM = 36;
 
@@ -19,7 +19,13 @@ export function LetterBadge({ letter }: { readonly letter: string }) {
 }
 
 /** An item on a board: a token with its name, or in a crowd a small mark with its letter. */
-export function StandFace({ stand, chosen = false }: { readonly stand: Stand; chosen?: boolean }) {
+export function StandFace({
+  stand,
+  chosen = false,
+}: {
+  readonly stand: PlacedItem;
+  chosen?: boolean;
+}) {
   const { item, box, badge, letter, inRow } = stand;
   const { ink, tile } = useTilePaint(chosen);
   if (!letter) return <ItemToken {...{ item, badge, chosen, inRow }} size={box} />;

@@ -8,7 +8,7 @@ import type { OptionView } from "@/lib/engine";
 import { Badge } from "../parts/badge";
 import { ItemPicture } from "../parts/item-picture";
 import { useTilePaint } from "../parts/use-tile-paint";
-import type { Stand } from "./board.types";
+import type { PlacedItem } from "./board.types";
 import { LetterBadge } from "./stand-face";
 import type { TrayLayout } from "./tray-layout";
 
@@ -17,7 +17,7 @@ interface TrayTileProps {
   readonly layout: TrayLayout;
   readonly chosen: boolean;
   /** Where it lies on the board. */
-  readonly stand: Stand | undefined;
+  readonly stand: PlacedItem | undefined;
   readonly flagged: boolean;
 }
 

@@ -9,7 +9,7 @@ import { usePhrases } from "@/contexts/survey-context";
 import { useTheme } from "@/contexts/theme-context";
 import type { OptionView } from "@/lib/engine";
 
-import type { Stand } from "./board.types";
+import type { PlacedItem } from "./board.types";
 import { TRAY_GAP, type TrayLayout } from "./tray-layout";
 import { TrayTile } from "./tray-tile";
 
@@ -21,11 +21,11 @@ interface TrayProps {
   readonly chosen: string | null;
   readonly onChoose: (code: string) => void;
   /** These keep a tile, which shows their value and explains their mark. */
-  readonly placed?: readonly Stand[];
+  readonly placed?: readonly PlacedItem[];
   readonly flagged?: readonly string[];
 }
 
-/** It turns pages and never scrolls, since a swipe on a tile has to carry that tile. */
+/** The tray has pages and never scrolls, since a swipe on a tile must drag that tile. */
 export function Tray({ items, layout, chosen, onChoose, placed = [], flagged = [] }: TrayProps) {
   const phrases = usePhrases();
   const { colors } = useTheme();

@@ -21,7 +21,7 @@ import { letterSign } from "../parts/letter-sign";
 import { NUDGE } from "../parts/nudge-bar";
 import { tokenSizes } from "../parts/token-size";
 import type { Canvas } from "../parts/use-canvas";
-import type { Board, Stand } from "./board.types";
+import type { Board, PlacedItem } from "./board.types";
 import { overlap, spreadMarks } from "./crowd";
 
 const DOT = 12;
@@ -35,7 +35,7 @@ export function useAreaBoard(
   const phrases = usePhrases();
   const { tokenOf, named } = tokenSizes(options, size);
   const axes = "gridAxes" in params ? params.gridAxes : undefined;
-  const tokens = options.flatMap((item): Stand | [] => {
+  const tokens = options.flatMap((item): PlacedItem | [] => {
     const spot = own(value, item.code);
     if (!spot) return [];
     const point = fromSpot(spot, size);
@@ -62,7 +62,7 @@ export function useAreaBoard(
     return box ? { ...token, box, letter: letterSign(options.indexOf(token.item)) } : token;
   });
 
-  const isMoved = ({ box, point }: Stand) => distanceTo(box, point) > 1;
+  const isMoved = ({ box, point }: PlacedItem) => distanceTo(box, point) > 1;
   return {
     size,
     tokenOf,
@@ -78,7 +78,13 @@ export function useAreaBoard(
 }
 
 /** A line from each mark that had to make way to the spot that it stands for. */
-function Leaders({ size, stands }: { readonly size: Size; readonly stands: readonly Stand[] }) {
+function Leaders({
+  size,
+  stands,
+}: {
+  readonly size: Size;
+  readonly stands: readonly PlacedItem[];
+}) {
   const { colors } = useTheme();
   if (stands.length === 0) return null;
   const lines = stands.map(
@@ -97,7 +103,7 @@ function Leaders({ size, stands }: { readonly size: Size; readonly stands: reado
 }
 
 /** An item stays whole on the board and clear of others, so a dot may show the spot that counts. */
-function SpotDot({ stand: { box, point } }: { readonly stand: Stand }) {
+function SpotDot({ stand: { box, point } }: { readonly stand: PlacedItem }) {
   const { colors } = useTheme();
   const center = centerOf(box);
   const offCenter = Math.max(

@@ -29,11 +29,11 @@ import {
   valueAtPoint,
 } from "./scale-layout";
 
-/** An upright scale leaves some of its length free, so that the gaps between items show. */
+/** A vertical scale leaves some of its length free, so that the gaps between items show. */
 const UPRIGHT = { widest: 490, filled: 0.75 };
 /** What a row on it needs beside its name. */
 const RUNG = { pictureShare: 0.3, badge: 34 };
-/** A level scale is as high as its line and numbers, and a few items on top of one another. */
+/** A horizontal scale is as high as its line, its numbers and a few stacked items. */
 const LEVEL = { line: 90, fewestLanes: 3, mostLanes: 6 };
 
 function fitsRung({ label, imageRef }: OptionView, rung: Size): boolean {
@@ -41,7 +41,10 @@ function fitsRung({ label, imageRef }: OptionView, rung: Size): boolean {
   return linesOf(label, typography[tokenText(rung)].fontSize, forName) <= 2;
 }
 
-/** `product_compare` lies level and allows ties. `product_rank_scale` stands upright and has none. */
+/**
+ * `product_compare` is horizontal and allows ties. `product_rank_scale` is vertical and allows
+ * none.
+ */
 export function useScaleBoard(
   { type, options, params, value }: QuestionView<"product_compare" | "product_rank_scale">,
   room: Size,

@@ -12,11 +12,11 @@ export type RowHeights = ReadonlyMap<string, number>;
 interface RankColumnProps {
   readonly order: readonly OptionView[];
   readonly heights: Signal<RowHeights>;
-  /** False while the order is only the one first shown. */
+  /** False until the respondent has ranked, while the rows are still in their initial order. */
   readonly counts: boolean;
 }
 
-/** The places stand still while rows move past them, so a drag changes no number. */
+/** The rank numbers stay in place while rows move past them, so a drag changes no number. */
 export function RankColumn({ order, heights, counts }: RankColumnProps) {
   const { neutral } = useTheme().colors;
   const color = counts ? undefined : { solid: neutral.fill, ink: neutral.ink };

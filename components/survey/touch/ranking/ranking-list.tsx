@@ -20,7 +20,7 @@ const LATEST_LANDING_MS = 4 * duration.fade;
 interface RankingListProps {
   readonly order: OptionView[];
   readonly ranked: boolean;
-  /** A list up to this high leaves the page nothing to scroll. */
+  /** A list up to this high fits the page without scrolling. */
   readonly freeHeight: number;
   readonly onMove: (from: number, to: number) => void;
 }

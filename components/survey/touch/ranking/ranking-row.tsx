@@ -26,7 +26,7 @@ interface RankingRowProps {
   readonly count: number;
   readonly chosen: boolean;
   readonly grip: ListGrip;
-  /** The name is a handle too, because the page has nowhere to scroll. */
+  /** The name can be dragged too, because the page does not need to scroll. */
   readonly liftsByName: boolean;
   readonly onHeight: (code: string, height: number) => void;
   readonly onChoose: (code: string) => void;

@@ -11,12 +11,15 @@ import { haptics } from "@/components/ui";
 export interface ListGrip {
   readonly listPan: PanGesture;
   readonly holding: SharedValue<boolean>;
-  /** The system took the touch away, or a second finger steers too. The list would still drop. */
+  /**
+   * The system cancelled the touch, or a second finger joined it. The list would still drop the
+   * row.
+   */
   readonly cancelled: SharedValue<boolean>;
   readonly liftedIndex: SharedValue<number | null>;
 }
 
-/** The list's own pan waits for a handle. Left to itself it would take every swipe from the page. */
+/** The list's own pan waits for a handle. Otherwise it would take every swipe from the page. */
 export function useListGrip(): ListGrip {
   const holding = useSharedValue(false);
   const cancelled = useSharedValue(false);
@@ -44,7 +47,8 @@ export function useListGrip(): ListGrip {
 export function RowHandle({ grip, ...view }: ViewProps & { readonly grip: ListGrip }) {
   const { listPan, holding } = grip;
   const startDrag = useReorderableDrag();
-  // A row lifted after the finger has gone would stay in the air, with the page locked.
+  // A row that is lifted after the finger has left would never drop, and the page would stay
+  // locked.
   const lift = () => {
     if (!holding.get()) return;
     haptics.light();

@@ -26,7 +26,7 @@ interface CardStackProps {
   readonly size: Size;
 }
 
-/** Shows the top card only: the edges of the next two just say that more are coming. */
+/** Shows only the top card. The edges of the next two show that more are coming. */
 export function CardStack({ cards, size }: CardStackProps) {
   const phrases = usePhrases();
   const { colors } = useTheme();

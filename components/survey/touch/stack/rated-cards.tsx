@@ -22,7 +22,7 @@ export function ratedCards({ options, columns, value }: QuestionView<"stack_matr
 
 interface RatedCardsProps {
   readonly question: QuestionView<"stack_matrix">;
-  /** Of each rating, when they stand side by side. */
+  /** The width of each rating, when they stand side by side. */
   readonly pileWidth: number | null;
   readonly onTakeBack: (code: string) => void;
 }
