@@ -23,7 +23,7 @@ export async function expectSoundLayout(page: Page, screen: string) {
   await expect.poll(() => seriousFindings(page), `${screen} is accessible`).toEqual([]);
 }
 
-async function seriousFindings(page: Page) {
+export async function seriousFindings(page: Page) {
   if (!(await page.evaluate(() => "axe" in window))) await page.evaluate(axe.source);
   const violations = await page.evaluate(
     async () => (await window.axe.run({ resultTypes: ["violations"], preload: false })).violations,
