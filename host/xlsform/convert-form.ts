@@ -1,3 +1,5 @@
+import { mergeWith } from "es-toolkit";
+
 import { HostError } from "../host-error";
 import type { QuestionnaireFile } from "../questionnaire/read-questionnaire";
 import { createChoiceLists } from "./choice-lists";
@@ -38,13 +40,12 @@ export async function convertForm(file: string): Promise<QuestionnaireFile> {
   const usedLists = Object.fromEntries(
     lists.used().map((list) => [list.id, listDefinition(conversion, list)]),
   );
-  const definition = conversion.places.from(form.rows("settings")[0], {
-    ...settings,
-    quotas,
-    phrases: conversion.phrases,
-    lists: usedLists,
-    ...content,
-  });
+  const converted = { quotas, phrases: conversion.phrases, lists: usedLists, ...content };
+  // The settings sheet may add lists, variables and the like as JSON.
+  const joined = mergeWith({ ...settings }, converted, (own: unknown, more: unknown) =>
+    Array.isArray(more) ? [own ?? [], more].flat() : Object.assign({}, own, more),
+  );
+  const definition = conversion.places.from(form.rows("settings")[0], joined);
 
   const unreadableCells = form.tables.flatMap((table) => table.problems());
   if (unreadableCells.length > 0) throw new HostError(unreadableCells.join("\n"));

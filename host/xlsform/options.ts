@@ -1,3 +1,5 @@
+import type { z } from "zod";
+
 import { questionType } from "@/lib/engine/question-types";
 import { optionSchema } from "@/lib/engine/schema/option.schema";
 import { translate as inLanguage } from "@/lib/engine/text/languages";
@@ -61,8 +63,21 @@ function optionOf(conversion: Conversion, list: ChoiceList, code: string, row: F
   return withOwnProperties(conversion, { row }, optionSchema, option, (key) => !isProperty(key));
 }
 
-export const optionsOf = (conversion: Conversion, list: ChoiceList) =>
+const optionsOf = (conversion: Conversion, list: ChoiceList) =>
   [...list.rowsByCode].map(([code, [row]]) => optionOf(conversion, list, code, row));
+
+/** A list as the columns of a grid or the levels of a conjoint, which have other properties than options. */
+export const itemsFor = (conversion: Conversion, list: ChoiceList, schema: z.ZodType) =>
+  [...list.rowsByCode].map(([code, [row]]) => {
+    const { label, imageRef } = optionOf(conversion, list, code, row);
+    return withOwnProperties(
+      conversion,
+      { row },
+      schema,
+      { code, label, imageRef },
+      (key) => key === "code" || key === "label",
+    );
+  });
 
 /** A list stays in its file, unless it needs more than a code, one plain label and attributes. */
 export function listDefinition(conversion: Conversion, list: ChoiceList): Written | Written[] {

@@ -1,10 +1,13 @@
 import { BARCODE_FORMATS } from "@/lib/engine/barcodes";
+import type { z } from "zod";
+
 import type { QuestionTypeName } from "@/lib/engine";
 import { questionType } from "@/lib/engine/question-types";
+import { labelledSchema, typedColumnSchema } from "@/lib/engine/schema/option.schema";
 
 import type { Conversion, Written } from "./conversion.types";
 import type { FormNode } from "./form-tree";
-import { hasAttributes, optionsOf } from "./options";
+import { hasAttributes, itemsFor } from "./options";
 import { propertiesOf, readValue, withOwnProperties } from "./own-properties";
 import { parametersOf } from "./parameters";
 import { readText } from "./texts";
@@ -87,8 +90,10 @@ export function readTypeAndParams(
   const schema = questionType(type).params;
   const params: Written = { ...own, ...limits };
 
-  const itemsOf = (list: string) =>
-    expressions.attempt(row, "type", "routing", () => optionsOf(conversion, lists.get(list)));
+  const itemsOf = (list: string, itemSchema: z.ZodType) =>
+    expressions.attempt(row, "type", "routing", () =>
+      itemsFor(conversion, lists.get(list), itemSchema),
+    );
   if (hasAttributes(node)) {
     const labelOf = (code: string) =>
       code.replaceAll("_", " ").replace(/./, (first) => first.toUpperCase());
@@ -99,10 +104,10 @@ export function readTypeAndParams(
       return {
         code,
         label,
-        levels: itemsOf(code)?.map(({ attributes: _attributes, ...level }) => level),
+        levels: itemsOf(code, labelledSchema),
       };
     });
-  } else if (columnList) params.columns = itemsOf(columnList);
+  } else if (columnList) params.columns = itemsOf(columnList, typedColumnSchema);
   for (const [key, value] of parameters) {
     const property = propertiesOf(schema).get(key);
     if (property)

@@ -53,8 +53,7 @@ function filesNamedIn(row: FormRow): string[] {
   const inExpressions = row.source.cells.flatMap((cell) =>
     [...cellText(cell).matchAll(FILE_IN_EXPRESSION)].map(([, name]) => `${name}.csv`),
   );
-  const inType =
-    type?.choicesIn === "file" ? type.lists.filter((name) => /\.(csv|xlsx)$/i.test(name)) : [];
+  const inType = type?.lists.filter((name) => /\.(csv|xlsx)$/i.test(name)) ?? [];
   return [...inType, ...inExpressions];
 }
 

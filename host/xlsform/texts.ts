@@ -3,7 +3,6 @@ import { decodeHTMLStrict } from "entities";
 import { createPhrases, type PhraseKey } from "@/lib/engine";
 import type { Text } from "@/lib/engine/schema/fields.schema";
 
-import { nodeNamed } from "./choice-source";
 import type { Conversion } from "./conversion.types";
 import type { FormRow } from "./form-row";
 import type { FormNode } from "./form-tree";
@@ -49,7 +48,7 @@ function withOurMarkup(text: string, isLabel: boolean): string {
 
 function insertion(source: string, site: Site, { expressions, tree }: Conversion): string {
   const expression = parseXPath(source);
-  const node = expression.kind === "row" ? nodeNamed(tree, expression.name) : undefined;
+  const node = expression.kind === "row" ? tree.byName.get(expression.name)?.[0] : undefined;
   if (node && site.node?.repeats.includes(node)) return `{{${node.id}}}`;
   const value = single(translate(expression, site));
   // A variable holds a label in the first language, so the text looks it up in its own.

@@ -180,3 +180,26 @@ test("our own types, properties, quotas and theme are reached by their names", a
     answers: { grades: { a: "1" }, known: ["none"] },
   });
 });
+
+test("a store audit reads its assignment, and has a typed grid over a file", async () => {
+  const form = await convert(
+    {
+      survey: `
+        type                      | name  | label                      | relevant                     | parameters
+        matrix products.csv facts | shelf | Shelf                      |                              | value=EAN label=Product scan=yes
+        integer                   | tills | Tills at \${assignment.label} | \${assignment.floor} > 500`,
+      choices: "list_name | name | label | type | max\nfacts | price | Price | numeric | 20",
+      settings: `form_id | assignments.fields | variables\naudit | {"floor": "number"} | [{"id": "twice", "value": "tills * 2"}]`,
+    },
+    { "products.csv": "EAN;Product\n0012;Juice\n" },
+  );
+  const inStore = (floor, price) =>
+    form.play({ shelf: { "0012": { price } }, tills: 3 }, { assignment: { id: "S1", floor } });
+
+  expect(form.lines).toEqual([]);
+  expect(inStore(900, 2.5)).toMatchObject({
+    answers: { shelf: { "0012": { price: 2.5 } } },
+    variables: { twice: 6 },
+  });
+  expect([inStore(100, 2.5).pages, inStore(100, 25).outcome]).toEqual([["shelf"], "blocked"]);
+});

@@ -9,7 +9,7 @@ import type { XPath } from "./parse-xpath";
 import { only, positionIn, select, valueOfPath, valueOfSelection } from "./paths";
 import type { Site } from "./site.types";
 import { Unconvertible } from "./unconvertible";
-import { asCondition, condition, constant, tally, type Value } from "./values";
+import { asCondition, condition, constant, tally, text, type Value } from "./values";
 
 type Arguments = readonly XPath[];
 
@@ -113,6 +113,12 @@ function translateCall(name: string, written: Arguments, site: Site): Value {
 
 export function translate(expression: XPath, site: Site): Value {
   if (expression.kind === "constant") return constant(expression.value);
+  const [, field] =
+    (expression.kind === "row" &&
+      !site.tree.byName.has(expression.name) &&
+      /^assignment\.(.+)/.exec(expression.name)) ||
+    [];
+  if (field) return text(member("assignment", field));
   if (expression.kind === "call" && expression.name !== "current")
     return translateCall(expression.name, expression.args, site);
   if (expression.kind !== "operation")
