@@ -1,9 +1,16 @@
 import type jsep from "jsep";
 import { NONE } from "../records";
-import { OPERATORS, type Expression, type Literal, type Reference } from "./expression.types";
+import {
+  OPERATORS,
+  type Expression,
+  type Literal,
+  type Operator,
+  type Reference,
+} from "./expression.types";
 import { assertDepth, NOTHING, readSyntax } from "./syntax";
 import { isLongNumber } from "./values";
 
+const OWN_OPERATORS = new Map<string, Operator>(OPERATORS.map((sign) => [sign, sign]));
 const ORDERINGS = new Set(["<", "<=", ">", ">="]);
 const NEGATED = new Set(["!=", "<>", "!in"]);
 const ZERO: Expression = { kind: "literal", value: 0 };
@@ -40,7 +47,7 @@ function toOperation(node: jsep.BinaryExpression, depth: number): Expression {
   if (written.endsWith("in") && right.kind === "literal") {
     throw new SyntaxError('"in" needs a list, such as [1,2]');
   }
-  const operator = OPERATORS.find((known) => known === written) ?? "=";
+  const operator = OWN_OPERATORS.get(written) ?? "=";
   const operation: Expression = { kind: "operation", operator, left, right };
   return NEGATED.has(written) ? { kind: "not", operand: operation } : operation;
 }

@@ -1,3 +1,4 @@
+import { rotates } from "../ordering/arrange";
 import type { ParamResolver } from "../question-types/question-type.types";
 import type { Question } from "../schema/question.schema";
 import type { Selection } from "../schema/selection.schema";
@@ -31,10 +32,10 @@ export function askOrReuse(
 
   const asked = ask(context, question, resolver);
   if (!asked || context.state.evaluations !== evaluations || varies(context, asked)) return asked;
-  const { rotate, rotateGroups, rotateColumns } = question;
-  const isRotated = rotate ?? rotateGroups ?? rotateColumns;
+  const rotations = [question.rotate, question.rotateGroups, question.rotateColumns];
   // Each round records the language in which it was sorted.
-  if (isRotated && [rotate, rotateGroups, rotateColumns].includes("alphabetical")) return asked;
-  fixedQuestions.set(question, { asked, language: language.code, seed: isRotated && seed });
+  if (rotations.includes("alphabetical")) return asked;
+  const usedSeed = rotations.some(rotates) ? seed : undefined;
+  fixedQuestions.set(question, { asked, language: language.code, seed: usedSeed });
   return asked;
 }

@@ -44,6 +44,8 @@ function update(context: Context, slot: Slot, resolver: ParamResolver): void {
   else if (!slot.live || slot.dependent) askAnew(context, slot, resolver);
 }
 
+const steers = ({ live }: Slot) => live?.asked.steers;
+
 function inShownOrder({ id, rotate }: Page, slots: readonly Slot[], seed: number): readonly Slot[] {
   if (!rotates(rotate)) return slots;
   const places = slots.map((slot) => ({
@@ -86,6 +88,7 @@ export function openPage(state: InterviewState, part: PagePart, cursor: Cursor):
     context,
     slots,
     shownOrder: inShownOrder(part.page, slots, state.seed),
+    steers: slots.some(steers),
     content: null,
   };
   state.bytes += pageBytes(key);
@@ -120,8 +123,9 @@ export function refreshFrom(page: OpenPage, changed: Slot): void {
   let resolver: ParamResolver | undefined;
   for (let at = slots.indexOf(changed) + 1; at < slots.length; at++) {
     const slot = slots[at];
-    if (slot?.conditional || slot?.dependent)
-      update(context, slot, (resolver ??= resolverFor(context)));
+    if (!slot?.conditional && !slot?.dependent) continue;
+    update(context, slot, (resolver ??= resolverFor(context)));
+    if (steers(slot)) page.steers = true;
   }
 }
 

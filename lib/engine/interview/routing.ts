@@ -7,7 +7,7 @@ import { chosenItems } from "./live-questions";
 import { closePagesAbove, hideQuestions, isPageShown } from "./pages";
 import { isRosterPageDone } from "./roster-status";
 import { holds } from "./scope";
-import type { InterviewState, OpenPage, Slot } from "./state.types";
+import type { InterviewState, OpenPage } from "./state.types";
 import { openNextPage } from "./walk";
 
 export type EndKind = NonNullable<Option["end"]>;
@@ -17,12 +17,12 @@ export type Destination =
   | { readonly page: OpenPage; readonly end?: undefined; readonly by?: undefined }
   | { readonly page?: undefined; readonly end: EndKind; readonly by?: OpenPage };
 
-const maySteer = ({ live }: Slot) => live?.asked.steers;
-
 /** The chosen options of a page that end the interview or jump. */
-function steeringChoices({ slots }: OpenPage): readonly Item[] {
-  if (!slots.some(maySteer)) return NONE;
-  return slots.flatMap(({ live }) => (live?.asked.steers ? chosenItems(live).filter(steers) : []));
+function steeringChoices(page: OpenPage): readonly Item[] {
+  if (!page.steers) return NONE;
+  return page.slots.flatMap(({ live }) =>
+    live?.asked.steers ? chosenItems(live).filter(steers) : [],
+  );
 }
 
 const ends = (choices: readonly Item[], end: EndKind) => choices.some((item) => item.end === end);

@@ -129,6 +129,8 @@ export interface OpenPage {
   /** In the file's order, in which they depend on one another. */
   readonly slots: readonly Slot[];
   readonly shownOrder: readonly Slot[];
+  /** Whether it has had a question that `steers` since it was opened. */
+  steers: boolean;
   /** Null after each change to its questions, until it is next wanted. */
   content: PageContent | null;
 }

@@ -24,8 +24,9 @@ const placesByBarcode = placesBy((item) =>
 );
 
 export function findByCode<Item extends Coded>(items: readonly Item[], code: string) {
-  if (items.length <= SHORT_LIST) return items.find((item) => item.code === code);
-  return items[placesByCode(items).get(code) ?? -1];
+  if (items.length > SHORT_LIST) return items[placesByCode(items).get(code) ?? -1];
+  for (let at = 0; at < items.length; at++) if (items[at]?.code === code) return items[at];
+  return undefined;
 }
 
 /** An item's barcode is its attribute `barcode`, or else its code. */

@@ -82,6 +82,7 @@ function matchesCodes(node: Expression): boolean {
  * number into the code that is written like it, so that `S = 1.1` does not hold for 1.10.
  */
 export function withExactCodes(questionnaire: Questionnaire, node: Expression): Expression {
+  if (node.kind === "literal" || (node.kind === "reference" && node.path.length === 0)) return node;
   let exact: readonly string[] = NONE;
   if (matchesCodes(node)) {
     for (const part of node.kind === "reference" ? [node] : operandsOf(node)) {

@@ -20,8 +20,8 @@ export const steers = (item: Item) => item.goTo !== undefined || item.end !== un
 
 export function toItem(candidate: Selected, resolver: ParamResolver): Item {
   return {
-    ...candidate,
     written: candidate.typed ? undefined : candidate,
+    ...candidate,
     label: candidate.typed ?? resolver.text(candidate.label),
     oppositeLabel: resolver.text(candidate.oppositeLabel),
     heading: candidate.exclusive ? undefined : resolver.text(candidate.heading),
