@@ -21,7 +21,11 @@ type Fault =
   /** The server does the work, and the reply never comes. */
   | "hang_reply"
   /** A Wi-Fi login page answers 200 with HTML. */
-  | "login_page";
+  | "login_page"
+  /** Google's own web page for a busy or faulty server, with this status. */
+  | 429
+  | 500
+  | 503;
 
 interface ProxiedRequest {
   readonly method: string;
@@ -54,13 +58,25 @@ interface FaultyProxy {
   close(): Promise<void>;
 }
 
-const LOOPBACK = "127.0.0.1";
+export const LOOPBACK = "127.0.0.1";
 const SLICE_BYTES = 8 * 1024;
 
 const firstHalf = (bytes: Buffer) => bytes.subarray(0, Math.floor(bytes.length / 2));
 
+/** A fault by which the Wi-Fi asks for its login from the first request to this address on. */
+export function loginPageFrom(address: string) {
+  let hasBegun = false;
+  return ({ url }: ProxiedRequest) =>
+    (hasBegun ||= url.includes(address)) ? "login_page" : undefined;
+}
+
+function sendWebPage(response: ServerResponse, status: number, title: string) {
+  response.writeHead(status, { "content-type": "text/html", "access-control-allow-origin": "*" });
+  response.end(`<!doctype html><title>${title}</title><h1>${title}</h1>`);
+}
+
 /** One direction of a link: slices of all transfers take turns on it. */
-function createLine(bitsPerSecond: () => number | undefined) {
+export function createLine(bitsPerSecond: () => number | undefined) {
   let freeAt = 0;
   return async function* carry(bytes: Buffer): AsyncGenerator<Buffer, void, void> {
     const rate = bitsPerSecond();
@@ -101,10 +117,8 @@ export async function startFaultyProxy(
 
     if (fault === "hang") return;
     if (fault === "drop") return response.destroy();
-    if (fault === "login_page") {
-      response.writeHead(200, { "content-type": "text/html", "access-control-allow-origin": "*" });
-      return response.end("<!doctype html><title>Hall Wi-Fi</title><h1>Please log in</h1>");
-    }
+    if (fault === "login_page") return sendWebPage(response, 200, "Please log in");
+    if (typeof fault === "number") return sendWebPage(response, fault, "Server Error");
 
     const upstream = forward({ agent, host: target.host, port, method, path: url, headers });
     upstream.on("error", () => response.destroy());

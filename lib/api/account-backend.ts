@@ -8,7 +8,7 @@ import { createSignal, type Signal } from "@/utils/signal";
 
 import type { BackendSettings } from "./backend.types";
 import { DEADLINE_MS, withDeadline, type Attempt, type DeadlineOptions } from "./deadline";
-import { Failure, toFailure } from "./failure";
+import { Failure, isUnreadableReply, toFailure } from "./failure";
 import { functionUrl, openApp, openFunctions } from "./firebase-app";
 
 export interface SignedAttempt extends Attempt {
@@ -83,11 +83,18 @@ export function openAccountBackend(settings: BackendSettings, userId: string): A
     return answer.kind === "lapsed" || answer.kind === "refused" ? answer : denial;
   }
 
+  /** A web page is the server's own if our function can be reached, and else a Wi-Fi login page. */
+  async function failureOf(cause: unknown): Promise<Failure> {
+    if (!isUnreadableReply(cause)) return toFailure(cause);
+    const answer = await ping().then(() => undefined, toFailure);
+    return new Failure(answer?.kind === "connection" ? "connection" : "server", { cause });
+  }
+
   async function signed<T>(work: (token: string) => Promise<T>, refresh = false): Promise<T> {
     try {
       return await work(await idToken(refresh));
     } catch (error) {
-      let failure = toFailure(error);
+      let failure = await failureOf(error);
       if (failure.reason === "denied") failure = await explain(failure);
       if (failure.reason === "not-signed-in") {
         // After the clock was set, a token can look valid here and not there.
@@ -143,7 +150,11 @@ export function openAccountBackend(settings: BackendSettings, userId: string): A
       ),
 
     async signIn(customToken) {
-      await withDeadline(() => signInWithCustomToken(auth, customToken), { deadlineMs });
+      const exchange = () =>
+        signInWithCustomToken(auth, customToken).catch(async (error: unknown) => {
+          throw await failureOf(error);
+        });
+      await withDeadline(exchange, { deadlineMs });
       if (renewal?.when === "next-request") renewal = undefined;
       disabled.set(false);
       lapsed.set(false);

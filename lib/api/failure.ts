@@ -85,6 +85,11 @@ export function failureOfReply(status: number, details: unknown, cause?: unknown
   return new Failure("refused", { ...refusal, cause });
 }
 
+/** Auth and Firestore parse every reply as JSON. Of a web page they keep only the parser's error. */
+export const isUnreadableReply = (error: unknown) =>
+  error instanceof FirebaseError &&
+  String(error.customData?.message ?? error.message).startsWith("SyntaxError");
+
 export function toFailure(cause: unknown): Failure {
   if (cause instanceof Failure) return cause;
   if (cause instanceof FunctionsError) {

@@ -14,7 +14,7 @@ export type Lock =
 export interface LockRecord {
   readonly lock: Lock | null;
   readonly pin: { readonly salt: string; readonly hash: string } | null;
-  readonly wrongTries: { readonly count: number; readonly lastAt: number };
+  readonly wrongTries: number;
 }
 
 const LOCK_RECORD = recordKind<LockRecord>();

@@ -13,7 +13,7 @@ export interface PasswordCheck {
   readonly identity: Identity;
   readonly salt: string;
   readonly cost: { readonly N: number; readonly r: number; readonly p: number };
-  readonly wrongTries: { readonly count: number; readonly lastAt: number };
+  readonly wrongTries: number;
 }
 
 const CHECK_RECORD = recordKind<PasswordCheck>();

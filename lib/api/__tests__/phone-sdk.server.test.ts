@@ -47,3 +47,27 @@ test("Firebase's phone builds keep a sign-in, and tell no connection from a refu
   await account.updates.run();
   expect(account.projects.card(project.id).snapshot.version).toBe(1);
 });
+
+test("a web page from Auth or Firestore is the server's fault, unless it is a Wi-Fi login", async () => {
+  const login = await agency.hire("ben");
+  await launch();
+  await services.signOut();
+  network.set({ fault: ({ url }) => (url.includes("identitytoolkit") ? 503 : undefined) });
+  await expect(services.signIn(login)).rejects.toMatchObject({ kind: "server" });
+
+  network.set({});
+  const account = await services.signIn(login);
+  await account.sync.changeSettings({ autoSend: false });
+  await storeInterview(account, { projectId: "any" });
+  async function causeWith(fault) {
+    network.set({ fault });
+    await account.sync.sending.sendData();
+    return account.interviews.overview.get().unsent[0].cause;
+  }
+  for (const status of [429, 500, 503]) {
+    expect(await causeWith(() => status)).toBe("server");
+    const atFirestore = ({ url }) => (url.includes(":commit") ? status : undefined);
+    expect(await causeWith(atFirestore)).toBe("server");
+  }
+  expect(await causeWith(() => "login_page")).toBe("offline");
+});

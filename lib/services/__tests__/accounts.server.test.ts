@@ -1,3 +1,4 @@
+import { loginPageFrom } from "@/dev/faulty-proxy";
 import { TEST_PASSWORDS } from "@/dev/test-logins";
 import { createAgency } from "@/e2e/support/agency";
 import { setPassword } from "@/host/users/user-accounts";
@@ -26,8 +27,7 @@ test("only wrong login data is called wrong", async () => {
     kind: "refused",
   });
 
-  const atAuth = ({ url }) => (url.includes("identitytoolkit") ? "login_page" : undefined);
-  for (const fault of [() => "drop", () => "login_page", atAuth]) {
+  for (const fault of [() => "drop", () => "login_page", loginPageFrom("identitytoolkit")]) {
     tablet.network.set({ fault });
     expect(await tablet.signIn(login)).toEqual({ kind: "connection" });
   }
@@ -42,6 +42,10 @@ test("only wrong login data is called wrong", async () => {
 
   await userDocument().update({ passwordHash: "spoilt in the console" });
   await tablet.dispatch(signOut());
+  expect(await tablet.signIn(login)).toBeNull();
+  expect((await tablet.update()).stop).toBe("server");
+  await tablet.dispatch(signOut());
+  tablet.device.secrets.values.clear();
   expect(await tablet.signIn(login)).toEqual({ kind: "server" });
 });
 

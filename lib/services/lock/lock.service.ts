@@ -7,7 +7,7 @@ import { createLockRepository, type Lock, type LockRecord } from "@/lib/db/lock.
 import type { DeviceCore } from "@/lib/device/device.types";
 import { createSignal, type Signal } from "@/utils/signal";
 
-import { NO_WRONG_TRIES, secondsToWait, withWrongTry } from "../wrong-tries";
+import { createTryTimer } from "../wrong-tries";
 
 export const PIN_LENGTH = 4;
 
@@ -31,7 +31,8 @@ export function createLockService(
   const stored = createLockRepository(scope);
   const state = createSignal(UNLOCKED);
   const inTurn = pLimit(1);
-  let record: LockRecord = { lock: null, pin: null, wrongTries: NO_WRONG_TRIES };
+  const timer = createTryTimer(clock);
+  let record: LockRecord = { lock: null, pin: null, wrongTries: 0 };
 
   function apply(change: Partial<LockRecord> | null) {
     record = { ...record, ...change };
@@ -48,7 +49,7 @@ export function createLockService(
     return inTurn(() => stored.write(record)).catch(() => undefined);
   };
 
-  const waitSec = () => secondsToWait(record.wrongTries, clock.now());
+  const waitSec = () => timer.secondsToWait(record.wrongTries);
 
   return {
     state: state as Signal<LockState>,
@@ -56,7 +57,7 @@ export function createLockService(
     waitSec,
     load: async () => apply((await stored.read()).record),
     engage: (lock: Lock) => store({ lock }),
-    release: () => applyAndTryToStore({ lock: null, wrongTries: NO_WRONG_TRIES }),
+    release: () => applyAndTryToStore({ lock: null, wrongTries: 0 }),
     forgetPin: () => applyAndTryToStore({ pin: null }),
 
     setPin(pin: string) {
@@ -69,7 +70,8 @@ export function createLockService(
       const { pin, wrongTries } = record;
       if (waitSec() > 0) return false;
       if (pin && hashPin(typed, pin.salt) === pin.hash) return true;
-      void applyAndTryToStore({ wrongTries: withWrongTry(wrongTries, clock.now()) });
+      timer.noteTry();
+      void applyAndTryToStore({ wrongTries: wrongTries + 1 });
       return false;
     },
   };

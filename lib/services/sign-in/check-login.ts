@@ -24,6 +24,9 @@ function offlineRefusal(verdict: Verdict): Failure | undefined {
   });
 }
 
+/** A busy or faulty server says no more about the login than one that is out of reach. */
+const isUnanswered = (error: unknown) => ["connection", "server"].includes(toFailure(error).kind);
+
 /** Both functions throw a `Failure` when the login is not accepted. */
 export function createLoginChecker(backend: Pick<Backend, "issueToken">, checks: PasswordChecks) {
   /** The server's refusal also ends offline sign-in with this password. */
@@ -44,14 +47,14 @@ export function createLoginChecker(backend: Pick<Backend, "issueToken">, checks:
     try {
       return await withDeadline(() => reply, { deadlineMs: SERVER_WAIT_MS });
     } catch (error) {
-      if (toFailure(error).kind !== "connection") throw error;
+      if (!isUnanswered(error)) throw error;
     }
 
     const verdict = await checks.verify(login);
     if (verdict.status === "right") return { identity: verdict.identity };
     // A slow server may still accept a password that the device does not know.
     return reply.catch((error: unknown) => {
-      throw (toFailure(error).kind === "connection" && offlineRefusal(verdict)) || error;
+      throw (isUnanswered(error) && offlineRefusal(verdict)) || error;
     });
   }
 

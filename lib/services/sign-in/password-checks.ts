@@ -10,8 +10,9 @@ import {
 } from "@/lib/db/password-check.repository";
 import type { Identity } from "@/lib/db/session.repository";
 import type { DeviceCore } from "@/lib/device/device.types";
+import { memoize } from "@/lib/engine/memoize";
 
-import { NO_WRONG_TRIES, secondsToWait, withWrongTry } from "../wrong-tries";
+import { createTryTimer } from "../wrong-tries";
 
 /** A phone interprets this hash in JavaScript, which takes about a second at this cost. */
 const COST = { N: 2 ** 12, r: 8, p: 1 };
@@ -34,6 +35,8 @@ export type PasswordChecks = ReturnType<typeof createPasswordChecks>;
 export function createPasswordChecks(device: DeviceCore) {
   const inTurn = pLimit(1);
   const repositoryOf = (name: LoginName) => createPasswordCheckRepository(device, name);
+  const launchedAt = device.clock.monotonic();
+  const timerOf = memoize((_userId: string) => createTryTimer(device.clock, launchedAt));
 
   async function read(name: LoginName) {
     const repository = repositoryOf(name);
@@ -44,7 +47,7 @@ export function createPasswordChecks(device: DeviceCore) {
 
   async function remember(login: Login, identity: Identity) {
     const repository = repositoryOf(login);
-    const check = { identity, salt: device.randomId(), cost: COST, wrongTries: NO_WRONG_TRIES };
+    const check = { identity, salt: device.randomId(), cost: COST, wrongTries: 0 };
     const hash = await hashOf(login.password, check);
     await repository.remove();
     await repository.saveHash(hash);
@@ -55,14 +58,15 @@ export function createPasswordChecks(device: DeviceCore) {
     const stored = await read(login);
     if (!stored) return { status: "unknown-user" };
     const { check, hash, repository } = stored;
-    const now = device.clock.now();
-    const retryAfterSec = secondsToWait(check.wrongTries, now);
+    const timer = timerOf(check.identity.userId);
+    const retryAfterSec = timer.secondsToWait(check.wrongTries);
     if (retryAfterSec > 0) return { status: "throttled", retryAfterSec };
 
     // The try is counted first, so that closing the app during the check gains nothing.
-    await repository.save({ ...check, wrongTries: withWrongTry(check.wrongTries, now) });
+    await repository.save({ ...check, wrongTries: check.wrongTries + 1 });
+    timer.noteTry();
     if ((await hashOf(login.password, check)) !== hash) return { status: "wrong" };
-    await repository.save({ ...check, wrongTries: NO_WRONG_TRIES });
+    await repository.save({ ...check, wrongTries: 0 });
     return { status: "right", identity: check.identity };
   }
 

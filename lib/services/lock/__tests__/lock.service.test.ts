@@ -29,9 +29,11 @@ test("the lock and the PIN outlast a restart, and belong to one account", async 
   expect((await restart()).state.get()).toEqual({ lock: null, hasPin: true });
 });
 
-test("wrong PINs bring a wait that doubles, and that a restart does not end", async () => {
-  const { lock, restart, time } = await lockedTablet();
+test("wrong PINs bring a wait that doubles, and that neither a restart nor a new date ends", async () => {
+  const { lock, restart, time, device } = await lockedTablet();
   for (const pin of ["1111", "2222", "3333", "4444", "5555"]) lock.checkPin(pin);
+  device.clock.now = () => time.now + 86_400_000;
+  expect(lock.waitSec()).toBe(30);
   const restarted = await restart();
   expect([restarted.waitSec(), restarted.checkPin("0815")]).toEqual([30, false]);
   time.now += 30_000;

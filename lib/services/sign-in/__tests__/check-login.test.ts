@@ -12,28 +12,31 @@ async function knownUser() {
   const device = {
     store: memoryStore(),
     secrets: memoryStore(),
-    clock: { now: () => 0 },
+    clock: { now: () => 0, monotonic: () => 0 },
     randomId: () => "salt",
   };
-  const checks = createPasswordChecks(device);
+  let checks = createPasswordChecks(device);
   checks.remember(login, identity);
   await checks.settled();
-  /** Each try is a new launch of the app. */
   const signIn = (password, issueToken = unreachable) =>
-    createLoginChecker({ issueToken }, createPasswordChecks(device))
+    createLoginChecker({ issueToken }, checks)
       .askServerOrDevice({ ...login, password })
       .catch(({ kind, reason }) => reason ?? kind);
-  return { device, signIn };
+  return { device, signIn, restart: () => (checks = createPasswordChecks(device)) };
 }
 
 afterEach(() => jest.useRealTimers());
 
-test("after five wrong tries even the right password must wait, also across restarts", async () => {
-  const { device, signIn } = await knownUser();
+test("after five wrong tries even the right password must wait, whatever the date, also after a restart", async () => {
+  const { device, signIn, restart } = await knownUser();
   for (let count = 0; count < 5; count++)
     expect(await signIn(TEST_PASSWORDS.wrong)).toBe("wrong-offline");
   expect(await signIn(login.password)).toBe("login-throttled");
-  device.clock.now = () => 60_000;
+  device.clock.now = () => 86_400_000;
+  expect(await signIn(login.password)).toBe("login-throttled");
+  restart();
+  expect(await signIn(login.password)).toBe("login-throttled");
+  device.clock.monotonic = () => 30_000;
   expect(await signIn(login.password)).toEqual({ identity });
 });
 
@@ -45,6 +48,15 @@ test.each(["store", "secrets"])(
     expect(await signIn(login.password)).toBe("connection");
   },
 );
+
+test("a faulty server does not end the field day of a known user", async () => {
+  const { device, signIn } = await knownUser();
+  const faulty = () => Promise.reject(new Failure("server"));
+  expect(await signIn(login.password, faulty)).toEqual({ identity });
+  expect(await signIn(TEST_PASSWORDS.wrong, faulty)).toBe("wrong-offline");
+  device.secrets.values.clear();
+  expect(await signIn(login.password, faulty)).toBe("server");
+});
 
 test("a network that never answers keeps a known user waiting for 8 s", async () => {
   const { signIn } = await knownUser();

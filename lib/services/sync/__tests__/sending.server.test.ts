@@ -1,3 +1,4 @@
+import { loginPageFrom } from "@/dev/faulty-proxy";
 import { createAgency } from "@/e2e/support/agency";
 import { addUser } from "@/host/users/user-accounts";
 import { ANSWERED_AT, photoBytes, storeInterview } from "@/lib/db/__tests__/interview-fixtures";
@@ -125,22 +126,22 @@ it("resends only the second of three files, from where it was cut short", async 
 });
 
 // The Firestore SDK reports a page of HTML as a network failure.
-it.each([[":commit", "offline"], ["uploadMedia", "web-page"]])(
-  "marks nothing sent when a login page answers %s",
-  async (call, lastError) => {
-    const draft = await store({ photos: [photoBytes(900)] });
-    watchRequests(({ url }) => (url.includes(call) ? "login_page" : undefined));
-    await sendData();
-    expect(await onDevice(draft)).toMatchObject({
-      state: "error",
-      lastError,
-      media: [{ remoteUrl: null, uploaded: false }],
-    });
-    tablet.network.set({});
-    await sendData();
-    expect((await onDevice(draft)).state).toBe("sent");
-  },
-);
+it.each([
+  [":commit", "offline"],
+  ["uploadMedia", "web-page"],
+])("marks nothing sent when a login page answers %s", async (call, lastError) => {
+  const draft = await store({ photos: [photoBytes(900)] });
+  watchRequests(loginPageFrom(call));
+  await sendData();
+  expect(await onDevice(draft)).toMatchObject({
+    state: "error",
+    lastError,
+    media: [{ remoteUrl: null, uploaded: false }],
+  });
+  tablet.network.set({});
+  await sendData();
+  expect((await onDevice(draft)).state).toBe("sent");
+});
 
 it("calls a photo that a power cut has emptied missing, not refused", async () => {
   const draft = await store({ photos: [photoBytes(900)] });
