@@ -1,6 +1,7 @@
-import { useWindowDimensions } from "react-native";
+import { use } from "react";
 
 import { breakpoint, space } from "@/constants/tokens";
+import { WindowContext } from "@/contexts/window-context";
 
 const LARGE_TEXT_SCALE = 1.3;
 const LOW_SCREEN = 760;
@@ -9,6 +10,7 @@ const SHORT_SCREEN = 480;
 interface Layout {
   readonly width: number;
   readonly height: number;
+  readonly fontScale: number;
   readonly isTablet: boolean;
   readonly hasLargeText: boolean;
   /** A small phone, or text so large that things side by side should be stacked. */
@@ -22,7 +24,7 @@ interface Layout {
 }
 
 export function useLayout(): Layout {
-  const { width, height, fontScale } = useWindowDimensions();
+  const { width, height, fontScale } = use(WindowContext);
   const isTablet = width >= breakpoint.tablet;
   const hasLargeText = fontScale >= LARGE_TEXT_SCALE;
   const isNarrow = width < breakpoint.narrow || (!isTablet && hasLargeText);
@@ -31,6 +33,7 @@ export function useLayout(): Layout {
   return {
     width,
     height,
+    fontScale,
     isTablet,
     hasLargeText,
     isNarrow,

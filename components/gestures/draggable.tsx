@@ -1,18 +1,12 @@
 import { useEffect, useEffectEvent, useId, useState, type ReactNode } from "react";
-import {
-  Pressable,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-  type StyleProp,
-  type ViewStyle,
-} from "react-native";
+import { Pressable, StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 import Animated, { useAnimatedStyle, useSharedValue } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
 
 import { singleTap } from "@/components/ui";
 import { opacity } from "@/constants/tokens";
+import { useLayout } from "@/hooks/use-layout";
 
 import { useDrag } from "./drag-context";
 import type { Point } from "./geometry";
@@ -54,7 +48,7 @@ export function Draggable(props: DraggableProps) {
 
   // In the middle of a drag, a second finger can take this item away, as with Undo, and turning
   // the device can move the zones.
-  const screenWidth = useWindowDimensions().width;
+  const screenWidth = useLayout().width;
   const letGo = useEffectEvent(() => {
     if (holder.get() !== id) return;
     holder.set(null);

@@ -1,8 +1,9 @@
 import { useEffect } from "react";
-import { useWindowDimensions } from "react-native";
 import { Gesture } from "react-native-gesture-handler";
 import { useSharedValue, type SharedValue } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
+
+import { useLayout } from "@/hooks/use-layout";
 
 import { clamp } from "./geometry";
 import { shareOf, valueAt, type Scale } from "./scale-steps";
@@ -28,7 +29,7 @@ export function useSliderGesture(options: SliderGestureOptions) {
   const reached = useSharedValue<number | null>(null);
   const held = useSharedValue(false);
   // Turning the device moves the track under the finger, which then chooses nothing until it moves.
-  const screenWidth = useWindowDimensions().width;
+  const screenWidth = useLayout().width;
   useEffect(() => reached.set(null), [reached, screenWidth]);
 
   const moveTo = (x: number) => {

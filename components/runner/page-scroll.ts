@@ -76,7 +76,8 @@ export function createPageScroll(animated: boolean) {
     flashBar: () => scroller?.flashScrollIndicators(),
     toTop() {
       scroller?.scrollTo({ y: 0, animated: false });
-      track({ offset: 0 });
+      // The height is still that of the page before, so "More below" waits for the new one.
+      extent.offset = 0;
     },
     isInView,
     showsMessage: (questionKey: string) => isInView(messages.get(questionKey)),

@@ -8,7 +8,7 @@ import { useTheme } from "@/contexts/theme-context";
 import { useLayout } from "@/hooks/use-layout";
 import { useSignal } from "@/hooks/use-signal";
 
-import { FrameSlotsContext } from "./hint";
+import { FrameSlotsContext, type HintProps } from "./hint";
 import { StatusPill } from "./status-pill";
 
 const ONE_ROW_FROM = { withButton: 560, plain: 280 };
@@ -17,15 +17,17 @@ const MARK_BESIDE_COUNT_FROM = 320;
 interface GuideLineProps {
   readonly required: boolean;
   readonly refused: boolean;
+  /** Shown unless the control renders a `Hint`. */
+  readonly hint?: HintProps;
 }
 
 /** The required mark, the hint, the count and Undo, together under the question's text. */
-export function GuideLine({ required, refused }: GuideLineProps) {
+export function GuideLine({ required, refused, ...props }: GuideLineProps) {
   const { colors } = useTheme();
   const phrases = usePhrases();
   const { width } = useRoom();
   const { hasLargeText } = useLayout();
-  const hint = useSignal(use(FrameSlotsContext).hint);
+  const hint = useSignal(use(FrameSlotsContext).hint) ?? props.hint;
   const mark = required && (
     <Text variant="label" color={refused ? colors.danger.ink : colors.link}>
       {phrases("requiredMark")}

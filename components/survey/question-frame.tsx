@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 
 import { Notice } from "@/components/ui";
 import { space } from "@/constants/tokens";
+import { usePhrases } from "@/contexts/survey-context";
 import type { PageContentView, QuestionTypeName } from "@/lib/engine";
 
 import { GuideLine } from "./guide-line";
@@ -31,19 +32,30 @@ interface QuestionFrameProps<T extends QuestionTypeName>
 /** What every question type has around its control. */
 export function QuestionFrame<T extends QuestionTypeName>(props: QuestionFrameProps<T>) {
   const { question, actions, bare, wholePage, ref, messageRef } = props;
-  const { Input, fullWidth } = componentsOf(question.type);
+  const { Input, Heading, hint, fullWidth } = componentsOf(question.type);
+  const phrases = usePhrases();
   const { instruction, error } = question;
   const [slots] = useState(createFrameSlots);
   const pictures = wholePage ? picturesOf(wholePage, question) : picturesOf(question);
   const alone = wholePage !== undefined && !wholePage.text && !pictures;
 
   const head = !bare && (
-    <View style={styles.head}>
+    <>
       {wholePage?.intro}
       {instruction && <Instruction runs={instruction} />}
-      <QuestionHeading text={question.text} help={question.help} source={question.source} />
-      <GuideLine required={question.required} refused={error !== null} />
-    </View>
+      {Heading ? (
+        <Heading question={question} />
+      ) : (
+        <>
+          <QuestionHeading text={question.text} help={question.help} source={question.source} />
+          <GuideLine
+            required={question.required}
+            refused={error !== null}
+            hint={hint?.(question, phrases)}
+          />
+        </>
+      )}
+    </>
   );
   const foot = !bare && question.missingChoices.length > 0 && (
     <MissingChoices
@@ -73,6 +85,5 @@ export function QuestionFrame<T extends QuestionTypeName>(props: QuestionFramePr
 }
 
 const styles = StyleSheet.create({
-  head: { gap: 6 },
   message: { paddingVertical: space.sm },
 });

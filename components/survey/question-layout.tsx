@@ -1,5 +1,5 @@
 import { use, useLayoutEffect, useRef, useState, type ReactNode, type Ref } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, View, type ViewStyle } from "react-native";
 
 import { space } from "@/constants/tokens";
 import { RoomContext, useRoom, type Room } from "@/contexts/survey-context";
@@ -57,7 +57,9 @@ export function QuestionLayout({ ref, ...props }: QuestionLayoutProps) {
   const page = useRoom();
   const gap = useLayout().isLow ? space.md : space.lg;
   const beside = Boolean(head) && !props.fullWidth && isLowAndWide(page);
-  const hinted = useSignal(mapSignal(use(FrameSlotsContext).hint, (hint) => fits && hint !== null));
+  const slots = use(FrameSlotsContext);
+  const hinted = useSignal(mapSignal(slots.hint, (hint) => fits && hint !== null));
+  const needsFoot = useSignal(mapSignal(slots.action, (action) => fits || Boolean(action)));
   const epoch = fits ? `${page.width} ${page.height} ${hinted} ${Boolean(head)}` : null;
   const [headView, headHeight, measureHead] = useHeight(epoch, { shrinks: true });
   // The foot keeps its room when a message goes, so that nothing moves under a finger.
@@ -69,7 +71,8 @@ export function QuestionLayout({ ref, ...props }: QuestionLayoutProps) {
   const free = page.height - above - footHeight - (pictures ? LEAST_PICTURE_HEIGHT + gap : 0);
   const height = Math.max(free, Math.min(LEAST_CONTROL, page.height));
 
-  const notice = message ? <View style={styles.spaced}>{message}</View> : null;
+  const spaced = beside ? styles.underHead : styles.spaced;
+  const notice = message ? <View style={spaced}>{message}</View> : null;
   return (
     <View
       ref={ref}
@@ -80,9 +83,9 @@ export function QuestionLayout({ ref, ...props }: QuestionLayoutProps) {
       ]}
     >
       {head ? (
-        <View ref={headView} onLayout={measureHead} style={{ width: textWidth }}>
+        <View ref={headView} onLayout={measureHead} style={[styles.head, { width: textWidth }]}>
           <RoomContext value={{ width: textWidth, height: page.height }}>{head}</RoomContext>
-          {beside && <SlottedAction />}
+          {beside && <SlottedAction style={spaced} />}
           {beside && notice}
         </View>
       ) : null}
@@ -94,24 +97,28 @@ export function QuestionLayout({ ref, ...props }: QuestionLayoutProps) {
           <View style={{ gap }} testID="control">
             {children}
           </View>
-          <View ref={footView} onLayout={measureFoot} style={{ minHeight: footHeight }}>
-            {!beside && <SlottedAction />}
-            {foot ? <View style={styles.spaced}>{foot}</View> : null}
-            {!beside && notice}
-          </View>
+          {needsFoot || foot || message ? (
+            <View ref={footView} onLayout={measureFoot} style={{ minHeight: footHeight }}>
+              {!beside && <SlottedAction style={spaced} />}
+              {foot ? <View style={styles.spaced}>{foot}</View> : null}
+              {!beside && notice}
+            </View>
+          ) : null}
         </View>
       </RoomContext>
     </View>
   );
 }
 
-function SlottedAction() {
+function SlottedAction({ style }: { readonly style: ViewStyle }) {
   const action = useSignal(use(FrameSlotsContext).action);
-  return action ? <View style={styles.spaced}>{action}</View> : null;
+  return action ? <View style={style}>{action}</View> : null;
 }
 
 const styles = StyleSheet.create({
   beside: { flexDirection: "row", gap: space.lg },
+  head: { gap: space.md / 2 },
+  underHead: { paddingTop: space.md / 2 },
   body: { flexGrow: 1 },
   spaced: { paddingTop: space.md },
 });

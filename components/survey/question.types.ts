@@ -4,6 +4,7 @@ import type { CachedFile } from "@/lib/device/camera.types";
 import type {
   AnswerDetails,
   MissingReason,
+  Phrases,
   QuestionProgress,
   QuestionTypeName,
   QuestionView,
@@ -11,6 +12,8 @@ import type {
 } from "@/lib/engine";
 import type { AnswerWithFile } from "@/lib/services/interview/live-interview.types";
 import type { SpokenAnswer } from "@/lib/services/interview/spoken-answers";
+
+import type { HintProps } from "./hint";
 
 /** The same object for as long as the question is shown. Every change is saved as it is made. */
 export interface QuestionActions<T extends QuestionTypeName> {
@@ -52,6 +55,10 @@ export interface QuestionComponents<T extends QuestionTypeName> {
   /** The control alone. Text, pictures, the error and "Don't know" are drawn around it. */
   readonly Input: ComponentType<InputProps<T>>;
   readonly Review: ComponentType<ReviewProps<T>>;
+  /** Drawn in place of the question's text and its guide line. */
+  readonly Heading?: ComponentType<{ readonly question: QuestionView<T> }>;
+  /** A hint that follows from the question alone. Unlike a `Hint`, it needs no second render. */
+  readonly hint?: (question: QuestionView<T>, phrases: Phrases) => HintProps | undefined;
   /** Fills a tablet, where other questions keep to a reading width. */
   readonly wide?: boolean | ((question: QuestionView<T>) => boolean);
   /** Its text never stands beside it, since the control needs all of a low screen's width. */

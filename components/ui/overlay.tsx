@@ -7,13 +7,7 @@ import {
   useSyncExternalStore,
   type ReactNode,
 } from "react";
-import {
-  StyleSheet,
-  useWindowDimensions,
-  View,
-  type StyleProp,
-  type ViewStyle,
-} from "react-native";
+import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import Modal from "react-native-modal";
@@ -24,6 +18,7 @@ import { fixedColors } from "@/constants/palettes";
 import { duration } from "@/constants/tokens";
 import { useTheme } from "@/contexts/theme-context";
 import { WatchedAreaContext } from "@/contexts/watched-area-context";
+import { useLayout } from "@/hooks/use-layout";
 
 import { DirectionView } from "./direction-view";
 import { DoubleTapGuard, ignoreSecondTap } from "./double-tap-guard";
@@ -76,7 +71,7 @@ export function Overlay(props: OverlayProps) {
 function PresentedOverlay(props: OverlayProps) {
   const { visible, label, onDismiss, onHidden, motion = "fade", dim = 0.5 } = props;
   const { direction } = useTheme();
-  const { width, height } = useWindowDimensions();
+  const { width, height } = useLayout();
   const frame = useSafeAreaFrame();
   const still = useReducedMotion();
   const [innerQueue] = useState(createModalQueue);

@@ -3,9 +3,10 @@ import type { basicTypes } from "@/lib/engine/question-types/basic";
 
 import type { QuestionTable } from "../question.types";
 import { DateQuestion, DateReview } from "./date-question";
-import { MatrixQuestion } from "./matrix-question";
+import { matrixHint, MatrixQuestion } from "./matrix-question";
 import { MatrixReview } from "./matrix-review";
-import { MultiQuestion, MultiReview } from "./multi-question";
+import { multiHint, MultiQuestion, MultiReview } from "./multi-question";
+import { NoteHeading } from "./note-heading";
 import { NumericQuestion, NumericReview } from "./numeric-question";
 import { OpenQuestion, OpenReview } from "./open-question";
 import { ScaleQuestion, ScaleReview } from "./scale-question";
@@ -19,12 +20,18 @@ const spreadsOut = ({ params }: QuestionView<"single" | "multi">) =>
 
 export const basicComponents: QuestionTable<keyof typeof basicTypes> = {
   single: { Input: SingleQuestion, Review: SingleReview, wide: spreadsOut },
-  multi: { Input: MultiQuestion, Review: MultiReview, wide: spreadsOut },
+  multi: { Input: MultiQuestion, Review: MultiReview, hint: multiHint, wide: spreadsOut },
   open: { Input: OpenQuestion, Review: OpenReview },
   numeric: { Input: NumericQuestion, Review: NumericReview },
   date: { Input: DateQuestion, Review: DateReview },
   time: { Input: TimeQuestion, Review: TimeReview },
   scale: { Input: ScaleQuestion, Review: ScaleReview },
-  note: { Input: () => null, Review: () => null },
-  matrix: { Input: MatrixQuestion, Review: MatrixReview, wide: true, fullWidth: true },
+  note: { Input: () => null, Review: () => null, Heading: NoteHeading, fullWidth: true },
+  matrix: {
+    Input: MatrixQuestion,
+    Review: MatrixReview,
+    hint: matrixHint,
+    wide: true,
+    fullWidth: true,
+  },
 };

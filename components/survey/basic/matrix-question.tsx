@@ -1,14 +1,12 @@
 import { useState } from "react";
-import { useWindowDimensions } from "react-native";
 
-import { usePhrases, useRoom } from "@/contexts/survey-context";
+import { useRoom } from "@/contexts/survey-context";
 import { useLayout } from "@/hooks/use-layout";
-import { own, type PhraseKey, type QuestionView } from "@/lib/engine";
+import { own, type PhraseKey, type Phrases, type QuestionView } from "@/lib/engine";
 import { hasTypedColumns } from "@/lib/engine/question-types/basic/matrix-cells";
 import { rowProgress } from "@/lib/engine/question-types/basic/matrix-rows";
 import { withEntry } from "@/utils/with-entry";
 
-import { Hint } from "../hint";
 import type { InputProps } from "../question.types";
 import { createFieldChain } from "./field-chain";
 import { matrixLayout } from "./matrix-layout";
@@ -19,20 +17,22 @@ import { SearchableMatrix } from "./searchable-matrix";
 
 type MatrixView = QuestionView<"matrix">;
 
-function hintOf({ columns, params }: MatrixView, opposites: boolean): PhraseKey {
+const hasOpposites = (rows: MatrixView["options"]) =>
+  rows.some((row) => row.oppositeLabel !== undefined);
+
+function hintOf({ columns, options, params }: MatrixView): PhraseKey {
   if (hasTypedColumns(columns)) return "fillEachRow";
   if (params.eachColumnOnce) return "eachColumnOnce";
   if (params.multiple) return "anyPerRow";
-  return opposites ? "betweenOpposites" : "onePerRow";
+  return hasOpposites(options) ? "betweenOpposites" : "onePerRow";
 }
 
 function useMatrix({ question, actions }: InputProps<"matrix">): Matrix {
   const { key, columns, options, required, params } = question;
   const { width } = useRoom();
-  const { fontScale } = useWindowDimensions();
-  const { isTablet } = useLayout();
+  const { fontScale, isTablet } = useLayout();
   const [fields] = useState(createFieldChain);
-  const opposites = options.some((row) => row.oppositeLabel !== undefined);
+  const opposites = hasOpposites(options);
   return {
     questionKey: key,
     columns,
@@ -47,24 +47,16 @@ function useMatrix({ question, actions }: InputProps<"matrix">): Matrix {
   };
 }
 
+export function matrixHint(question: MatrixView, phrases: Phrases) {
+  const text = phrases(hintOf(question));
+  if (hasSearch(question)) return hasTypedColumns(question.columns) ? undefined : { text };
+  const rows = rowProgress(question.value ?? {}, question);
+  return { text, status: phrases("rowsAnswered", rows), done: rows.done === rows.total };
+}
+
 export function MatrixQuestion(props: InputProps<"matrix">) {
   const { question } = props;
-  const phrases = usePhrases();
   const matrix = useMatrix(props);
-  const hint = phrases(hintOf(question, matrix.opposites));
-  if (hasSearch(question)) {
-    return (
-      <>
-        {!hasTypedColumns(question.columns) && <Hint text={hint} />}
-        <SearchableMatrix question={question} matrix={matrix} />
-      </>
-    );
-  }
-  const rows = rowProgress(question.value ?? {}, question);
-  return (
-    <>
-      <Hint text={hint} status={phrases("rowsAnswered", rows)} done={rows.done === rows.total} />
-      <MatrixLines question={question} matrix={matrix} rows={question.options} />
-    </>
-  );
+  if (hasSearch(question)) return <SearchableMatrix question={question} matrix={matrix} />;
+  return <MatrixLines question={question} matrix={matrix} rows={question.options} />;
 }

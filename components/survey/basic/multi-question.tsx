@@ -1,8 +1,6 @@
 import { haptics } from "@/components/ui";
-import { usePhrases } from "@/contexts/survey-context";
-import type { ParamsOf, Phrases } from "@/lib/engine";
+import type { ParamsOf, Phrases, QuestionView } from "@/lib/engine";
 
-import { Hint } from "../hint";
 import type { InputProps, ReviewProps } from "../question.types";
 import { Choices } from "./choices";
 import { ChosenOptions } from "./given-answer";
@@ -14,8 +12,12 @@ function howMany({ minChoices: min = 0, maxChoices: max }: ParamsOf<"multi">, ph
   return phrases(min > 1 ? "chooseBetween" : "chooseUpTo", { min, max });
 }
 
+export const multiHint = ({ params, value }: QuestionView<"multi">, phrases: Phrases) => ({
+  text: howMany(params, phrases),
+  status: phrases("chosenCount", { count: value?.length ?? 0 }),
+});
+
 export function MultiQuestion({ question, actions }: InputProps<"multi">) {
-  const phrases = usePhrases();
   const chosen = question.value ?? [];
 
   function toggle(code: string) {
@@ -24,13 +26,7 @@ export function MultiQuestion({ question, actions }: InputProps<"multi">) {
   }
 
   return (
-    <>
-      <Hint
-        text={howMany(question.params, phrases)}
-        status={phrases("chosenCount", { count: chosen.length })}
-      />
-      <Choices question={question} chosen={chosen} onChoose={toggle} onOther={actions.setOther} />
-    </>
+    <Choices question={question} chosen={chosen} onChoose={toggle} onOther={actions.setOther} />
   );
 }
 

@@ -1,8 +1,8 @@
 import { Fragment } from "react";
-import { useWindowDimensions } from "react-native";
 
 import { space, target } from "@/constants/tokens";
 import { useRoom } from "@/contexts/survey-context";
+import { useLayout } from "@/hooks/use-layout";
 import { own, type OptionView, type QuestionView } from "@/lib/engine";
 
 import { areRowsCompact, OptionRow } from "../option-row";
@@ -59,7 +59,7 @@ export function OptionList(props: ChoicesProps & { readonly options: readonly Op
   const { display, optionColumns } = question.params;
   const room = useRoom();
   const compact = areRowsCompact(question.options.length, room.height);
-  const width = room.width / useWindowDimensions().fontScale;
+  const width = room.width / useLayout().fontScale;
   const multiple = question.type === "multi";
 
   function perRow(stretch: Stretch) {

@@ -1,9 +1,10 @@
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { haptics, Text } from "@/components/ui";
 import { ScaleEnds } from "@/components/ui/scale-ends";
 import { iconSize, space, target } from "@/constants/tokens";
 import { usePhrases, useRoom } from "@/contexts/survey-context";
+import { useLayout } from "@/hooks/use-layout";
 import type { ParamsOf, Phrases } from "@/lib/engine";
 import { scalePoints } from "@/lib/engine/question-types/basic/scale";
 
@@ -29,7 +30,7 @@ export function ScaleQuestion({ question, actions }: InputProps<"scale">) {
   const { params, value, required } = question;
   const phrases = usePhrases();
   const room = useRoom();
-  const { fontScale } = useWindowDimensions();
+  const { fontScale } = useLayout();
 
   const points = scalePoints(params);
   const digits = Math.max(...points.map((point) => String(point).length));

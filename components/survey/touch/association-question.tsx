@@ -1,11 +1,12 @@
 import { useState } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { DragBoard } from "@/components/gestures/drag-board";
 import type { DropTarget } from "@/components/gestures/drop-target";
 import { haptics, Pill, PillRow } from "@/components/ui";
 import { space } from "@/constants/tokens";
 import { usePhrases, useRoom } from "@/contexts/survey-context";
+import { useLayout } from "@/hooks/use-layout";
 import { own, type QuestionView } from "@/lib/engine";
 import { itemsWithout } from "@/lib/engine/question-types/touch/by-item";
 import { withEntry } from "@/utils/with-entry";
@@ -33,7 +34,7 @@ export function AssociationQuestion({ question, actions }: InputProps<"associati
   const [used, setUsed] = useState(false);
   // A card may be tapped first, and its brand second.
   const [openCard, setOpenCard] = useState<string | null>(null);
-  const layout = associationLayout(question, room, useWindowDimensions().fontScale);
+  const layout = associationLayout(question, room, useLayout().fontScale);
   const left = itemsWithout(value, options).length;
 
   const toggle = (card: string, brand: string) => {

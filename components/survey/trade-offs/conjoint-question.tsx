@@ -1,9 +1,10 @@
 import { chunk } from "es-toolkit/array";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { Text } from "@/components/ui";
 import { space, target } from "@/constants/tokens";
 import { usePhrases, useRoom } from "@/contexts/survey-context";
+import { useLayout } from "@/hooks/use-layout";
 import type { ParamsOf } from "@/lib/engine";
 import { NO_CARD } from "@/lib/engine/question-types/trade-offs/conjoint";
 import type { Card } from "@/lib/engine/question-types/trade-offs/conjoint-cards";
@@ -25,7 +26,7 @@ interface ConjointSetProps {
 
 function ConjointSet({ params, cards, chosen, onChoose }: ConjointSetProps) {
   const { width, height } = useRoom();
-  const { fontScale } = useWindowDimensions();
+  const { fontScale } = useLayout();
   const phrases = usePhrases();
   const taken = SET_BAR_HEIGHT + space.sm + (params.none ? target.min + space.sm : 0);
   const layout = conjointLayout(params, { width, height: height - taken }, fontScale);

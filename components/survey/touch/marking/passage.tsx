@@ -1,5 +1,5 @@
 import { Fragment, memo } from "react";
-import { StyleSheet, useWindowDimensions, View, type LayoutRectangle } from "react-native";
+import { StyleSheet, View, type LayoutRectangle } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 
 import { DraftBoxes } from "@/components/gestures/draft-boxes";
@@ -9,6 +9,7 @@ import { linesOf } from "@/components/ui/text-width";
 import type { MarkColor } from "@/constants/mark-colors";
 import { fixedColors } from "@/constants/palettes";
 import { space, target, typography } from "@/constants/tokens";
+import { useLayout } from "@/hooks/use-layout";
 import { passageWords } from "@/lib/engine/question-types/touch/passage-words";
 
 import { liesIn, markOn, readsRightToLeft, type PassageMark, type Stroke } from "./passage-marks";
@@ -35,8 +36,7 @@ export function Passage({ passage, marks, pens, room, onStroke }: PassageProps) 
   const { pan, selection, noteFrame, tapWord } = useWordStroke(onStroke);
   const large = room.width >= LARGE_TYPE_FROM;
   // Lines move closer together until the whole passage is in view.
-  const fontSize =
-    typography[large ? "question" : "input"].fontSize * useWindowDimensions().fontScale;
+  const fontSize = typography[large ? "question" : "input"].fontSize * useLayout().fontScale;
   const lines = linesOf(passage, fontSize, room.width - CARD_EDGES.across);
   const lineHeight = clamp((room.height - CARD_EDGES.upright) / lines, LOWEST_LINE, target.min);
 

@@ -1,8 +1,7 @@
-import { useWindowDimensions } from "react-native";
-
 import { textWidth, wrappedLines } from "@/components/ui/text-width";
 import { target, typography } from "@/constants/tokens";
 import { useRoom } from "@/contexts/survey-context";
+import { useLayout } from "@/hooks/use-layout";
 import type { OptionView } from "@/lib/engine";
 
 import { roomBeside, roomUnder, STRIP_ROOM, type BoardRoom } from "../parts/board-layout";
@@ -13,7 +12,7 @@ const PANEL = { leastRoom: 700, width: 280 };
 /** The room under a row of pens. */
 export function useRoomUnderPens(pens: readonly OptionView[]): BoardRoom {
   const room = useRoom();
-  const fontSize = typography.label.fontSize * useWindowDimensions().fontScale;
+  const fontSize = typography.label.fontSize * useLayout().fontScale;
   const widths = pens.map(({ label }) => textWidth(label, fontSize) + PEN_EDGES);
   const rows = wrappedLines(widths, PEN_GAP, room.width);
   const height = room.height - (room.besideText ? STRIP_ROOM : 0);

@@ -1,4 +1,4 @@
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import Svg, { Path } from "react-native-svg";
 
 import type { Size } from "@/components/gestures/geometry";
@@ -6,6 +6,7 @@ import { Text } from "@/components/ui";
 import { linesOf } from "@/components/ui/text-width";
 import { space, stroke, typography } from "@/constants/tokens";
 import { useTheme } from "@/contexts/theme-context";
+import { useLayout } from "@/hooks/use-layout";
 
 import { boxStyle } from "../parts/box-style";
 import { TENTHS } from "./area-backdrops";
@@ -15,7 +16,7 @@ const LARGEST_TEXT = 1.3;
 
 /** The room that a label needs beside an edge of that length, so that it never lies on the board. */
 export function useLabelMargin() {
-  const scale = Math.min(useWindowDimensions().fontScale, LARGEST_TEXT);
+  const scale = Math.min(useLayout().fontScale, LARGEST_TEXT);
   const { fontSize, lineHeight } = typography.label;
   return (text: string | undefined, length: number) =>
     text ? linesOf(text, fontSize * scale, length) * lineHeight * scale + space.xs : 0;

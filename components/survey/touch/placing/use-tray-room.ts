@@ -1,7 +1,6 @@
-import { useWindowDimensions } from "react-native";
-
 import { clamp } from "@/components/gestures/geometry";
 import { useRoom } from "@/contexts/survey-context";
+import { useLayout } from "@/hooks/use-layout";
 import type { OptionView } from "@/lib/engine";
 
 import { roomBeside, roomUnder, STRIP_ROOM, type BoardRoom } from "../parts/board-layout";
@@ -21,7 +20,7 @@ export function useTrayRoom(
 ): TrayAndBoard {
   const room = useRoom();
   const { width, height } = room;
-  const { fontScale } = useWindowDimensions();
+  const { fontScale } = useLayout();
   const beside = !level && width >= BESIDE.leastRoom && width > height * BESIDE.leastAspect;
   const size = beside
     ? { width: clamp(width * BESIDE.share, BESIDE.least, BESIDE.most), height }

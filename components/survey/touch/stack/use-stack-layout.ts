@@ -1,9 +1,8 @@
-import { useWindowDimensions } from "react-native";
-
 import { clamp } from "@/components/gestures/geometry";
 import { widthFor } from "@/components/ui/text-width";
 import { space, target, typography } from "@/constants/tokens";
 import { useRoom } from "@/contexts/survey-context";
+import { useLayout } from "@/hooks/use-layout";
 import type { QuestionView } from "@/lib/engine";
 
 import { balancedPerRow } from "../../basic/even-rows";
@@ -20,7 +19,7 @@ const STACK_SHARE = 0.42;
 /** Every rating is in view, since a hidden end of a scale is never chosen. The card gets the rest. */
 export function useStackLayout({ options, columns }: QuestionView<"stack_matrix">) {
   const room = useRoom();
-  const { fontScale } = useWindowDimensions();
+  const { fontScale } = useLayout();
   const pictured = options.some((item) => item.imageRef);
   const limits = pictured ? PICTURE_CARD : WORDS_CARD;
 
