@@ -38,11 +38,11 @@ export async function keepPublished(file: string): Promise<void> {
   const watch = memoize((saved: string) => watchFile(saved, { interval: 500 }, publishAgain));
 
   async function publish() {
-    const sound = await readOwnQuestionnaire(file);
+    const valid = await readOwnQuestionnaire(file);
     watch(file);
-    for (const [, list] of fileListsOf(sound.project)) watch(locationOf(list, sound.folder));
-    const published = await publishProject(emulatorHost(), { ...sound, confirm: async () => true });
-    if (!sound.project.assignments) return published;
+    for (const [, list] of fileListsOf(valid.project)) watch(locationOf(list, valid.folder));
+    const published = await publishProject(emulatorHost(), { ...valid, confirm: async () => true });
+    if (!valid.project.assignments) return published;
 
     const sheet = assignmentsBeside(file);
     if (sheet) watch(sheet);

@@ -201,7 +201,7 @@ describe("after a day in the field", () => {
 
     expect(exitCode).toBe(0);
     expect(err).toMatch(
-      /Interview bb: it is malformed[^]*Not whole on the server.*: 2 media files/,
+      /Interview bb: it is malformed[^]*Missing or incomplete on the server.*: 2 media files/,
     );
     expect(readCsv(out, "interviews.csv")).toMatchObject([
       { interview_id: "a", interviewer: "Anna", Q1: "1", OLD: "kept", PHOTO_1: "" },

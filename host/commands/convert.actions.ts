@@ -7,7 +7,7 @@ import { fileListsOf } from "@/lib/engine/lists/file-lists";
 import { countOf } from "@/utils/format";
 
 import { HostError } from "../host-error";
-import { requireSound, type Owner } from "../questionnaire/check-file";
+import { requireValidFile, type Owner } from "../questionnaire/check-file";
 import { isWorkbook } from "../questionnaire/read-questionnaire";
 import { print } from "../terminal/output";
 
@@ -24,7 +24,7 @@ async function copyList(from: string, to: string): Promise<void> {
 export async function convert(file: string, { out, ...owner }: Owner & { readonly out: string }) {
   if (!isWorkbook(file)) throw new HostError(`${file}: is not an XLSForm workbook (.xlsx)`);
   if (isWorkbook(out)) throw new HostError("--out must name a JSON file, such as form.json.");
-  const { definition, project, folder } = await requireSound(file, owner);
+  const { definition, project, folder } = await requireValidFile(file, owner);
 
   // A file is named by its path from the questionnaire, which may be written to another folder.
   const refs = new Set<unknown>(referencedFiles(project).map(({ ref }) => ref));

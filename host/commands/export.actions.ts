@@ -30,7 +30,9 @@ export async function exportData(projectId: string, options: ExportOptions) {
     note(oneLine(`Interview ${id}: ${cause}. See ${SET_ASIDE_FILE}.`));
   if (summary.missingFiles > 0) {
     const missing = countOf(summary.missingFiles, "media file");
-    note(`Not whole on the server, and marked [file_missing]: ${missing}. See "status".`);
+    note(
+      `Missing or incomplete on the server, and marked [file_missing]: ${missing}. See "status".`,
+    );
   }
 
   const files = summary.savedFiles > 0 ? ` and ${countOf(summary.savedFiles, "media file")}` : "";

@@ -16,8 +16,8 @@ export async function printQuestionnaire(
 ) {
   const { out } = options;
   if (!/\.docx$/i.test(out)) throw new HostError("--out must name a .docx file.");
-  const sound = await readProject(file);
-  const { languages = [firstLanguage(sound.project)] } = sound.project;
+  const valid = await readProject(file);
+  const { languages = [firstLanguage(valid.project)] } = valid.project;
   const language = languages.find(
     (code) => !options.language || code === languageCodeIn(options.language),
   );
@@ -26,7 +26,7 @@ export async function printQuestionnaire(
       `${file}: it has no language "${options.language}", only ${languages.join(", ")}`,
     );
 
-  const document = await printDocument(sound, language, today());
+  const document = await printDocument(valid, language, today());
   await mkdir(path.dirname(out), { recursive: true });
   await writeFile(out, document);
   print(`Wrote ${out} in "${language}".`);

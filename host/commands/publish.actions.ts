@@ -8,7 +8,7 @@ import type { Host } from "../connection";
 import { setUpDemo } from "../demo/set-up-demo";
 import { describeFieldState } from "../fieldwork/field-state";
 import { publishProject, type Published } from "../publish/publish-project";
-import type { SoundFile } from "../questionnaire/check-file";
+import type { ValidFile } from "../questionnaire/check-file";
 import { note, oneLine, print } from "../terminal/output";
 import { withProgressBar } from "../terminal/progress";
 import { askNewPassword, askYesOrNo } from "../terminal/prompts";
@@ -46,7 +46,7 @@ async function noteWhyNobodyCanStart(host: Host, project: Project): Promise<void
 }
 
 export async function publish(
-  { definition, project, folder, lists }: SoundFile,
+  { definition, project, folder, lists }: ValidFile,
   options: FirebaseOption & { readonly yes?: boolean; readonly note?: string },
 ) {
   const host = await openHost(options);

@@ -14,8 +14,10 @@ export function addPublishCommand(program: Command): void {
     .option("--note <text>", "tell interviewers what changed")
     .option("-y, --yes", "agree to changes that alter the meaning of collected answers")
     .action(async (file, options) => {
-      const sound = await (await import("../questionnaire/check-file")).requireSound(file, options);
-      await (await actions()).publish(sound, options);
+      const valid = await (
+        await import("../questionnaire/check-file")
+      ).requireValidFile(file, options);
+      await (await actions()).publish(valid, options);
     });
 }
 

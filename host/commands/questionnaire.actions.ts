@@ -11,10 +11,10 @@ import { note, print } from "../terminal/output";
 export async function check(files: readonly string[]) {
   let problems = 0;
   for (const file of files) {
-    const { sound, lines } = await checkFile(file);
+    const { valid, lines } = await checkFile(file);
     for (const line of lines) print(line);
     problems += lines.length;
-    if (!sound) process.exitCode = 1;
+    if (!valid) process.exitCode = 1;
   }
   if (problems === 0) note("No problems found.");
 }

@@ -33,13 +33,13 @@ const hasWords = ({ texts }: TextEntry) =>
   );
 
 async function openTexts(file: string, added: readonly string[]) {
-  const sound = await readProject(file);
+  const valid = await readProject(file);
   const source = await (isWorkbook(file)
     ? (await import("../translate/workbook-texts")).workbookTexts(file)
-    : jsonTexts(file, sound));
-  const own = sound.project.languages ?? [firstLanguage(sound.project)];
+    : jsonTexts(file, valid));
+  const own = valid.project.languages ?? [firstLanguage(valid.project)];
   const languages = [...new Set([...own, ...added])];
-  const entries = [...source.entries.filter(hasWords), ...phraseEntries(sound.project, languages)];
+  const entries = [...source.entries.filter(hasWords), ...phraseEntries(valid.project, languages)];
   // ODK lets rows share a name, and a place must lead back to one of them.
   const seen = new Map<string, number>();
   for (const entry of entries) {
@@ -47,7 +47,7 @@ async function openTexts(file: string, added: readonly string[]) {
     seen.set(entry.place, count);
     if (count > 1) Object.assign(entry, { place: `${entry.place} (${count})` });
   }
-  return { source, entries, own, languages, first: firstLanguage(sound.project) };
+  return { source, entries, own, languages, first: firstLanguage(valid.project) };
 }
 
 async function writeSheet(file: string, out: string, added: readonly string[]) {

@@ -1,7 +1,7 @@
 import { Document, Footer, Header, Packer, PageNumber, TextRun } from "docx";
 import { readFile } from "node:fs/promises";
 
-import type { SoundFile } from "../questionnaire/check-file";
+import type { ValidFile } from "../questionnaire/check-file";
 import { findLocalFiles } from "../questionnaire/local-files";
 import { createDesign } from "./design";
 import { createPictures } from "./pictures";
@@ -14,7 +14,7 @@ const MARGIN = { top: 1_500, bottom: 1_200, left: 1_133, right: 1_133 };
 
 /** The questionnaire as the bytes of a Word document. The client's font travels inside it. */
 export async function printDocument(
-  { project, folder }: SoundFile,
+  { project, folder }: ValidFile,
   language: string,
   today: string,
 ): Promise<Buffer> {

@@ -12,7 +12,7 @@ import { unsupportedFiles } from "./device-support";
 import { findLocalFiles } from "./local-files";
 import { readQuestionnaire } from "./read-questionnaire";
 
-export interface SoundFile {
+export interface ValidFile {
   readonly definition: unknown;
   /** With the rows of its lists from files. */
   readonly project: Project;
@@ -85,11 +85,11 @@ async function checkDefinition(file: string, owner?: Owner) {
   };
 }
 
-/** One line for each problem, each naming the file. `sound` is there if none is an error. */
+/** One line for each problem, each naming the file. `valid` is there if none is an error. */
 export async function checkFile(
   file: string,
   owner?: Owner,
-): Promise<{ lines: string[]; sound?: SoundFile }> {
+): Promise<{ lines: string[]; valid?: ValidFile }> {
   try {
     const { definition, project, lists, lines: found } = await checkDefinition(file, owner);
     if (!project) return { lines: textsOf(found) };
@@ -104,7 +104,7 @@ export async function checkFile(
       ...onDevices.map(({ severity, message }) => lineAt(file, severity, message)),
     ];
     const lines = textsOf(all);
-    return all.some(isError) ? { lines } : { lines, sound: { definition, project, folder, lists } };
+    return all.some(isError) ? { lines } : { lines, valid: { definition, project, folder, lists } };
   } catch (error) {
     if (error instanceof HostError) return { lines: [error.message] };
     throw error;
@@ -112,15 +112,15 @@ export async function checkFile(
 }
 
 /** Prints the warnings, or throws with every problem. */
-export async function requireSound(file: string, owner?: Owner): Promise<SoundFile> {
-  const { sound, lines } = await checkFile(file, owner);
-  if (!sound) throw new HostError(lines.join("\n"));
+export async function requireValidFile(file: string, owner?: Owner): Promise<ValidFile> {
+  const { valid, lines } = await checkFile(file, owner);
+  if (!valid) throw new HostError(lines.join("\n"));
   for (const line of lines) note(line);
-  return sound;
+  return valid;
 }
 
 /** For commands that only run the questionnaire. It prints what a conversion changed, and no other warning. */
-export async function readProject(file: string, owner?: Owner): Promise<SoundFile> {
+export async function readProject(file: string, owner?: Owner): Promise<ValidFile> {
   const { definition, project, lists, ofReading, lines } = await checkDefinition(file, owner);
   if (!project) throw new HostError(textsOf(lines.filter(isError)).join("\n"));
   for (const { text } of ofReading) note(text);

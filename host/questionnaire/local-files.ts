@@ -33,7 +33,7 @@ async function inspect(ref: string, folder: string): Promise<LocalFile | FilePro
 
   if (!found?.isFile()) return problem("not found beside the questionnaire");
   if (!PUBLISHABLE.test(contentType))
-    return problem("its ending is not that of a picture, sound, video or font");
+    return problem("its file extension is not that of a picture, sound, video or font");
   if (found.size === 0) return problem("is empty");
   if (found.size > LIMITS.stimulusBytes)
     return problem("is too large: the limit is 100 MB a stimulus file", "error");

@@ -6,7 +6,7 @@ import { isRecord } from "@/lib/engine/records";
 import { firstLanguage } from "@/lib/engine/text/languages";
 import { hasPipes, pipedExpressions } from "@/lib/engine/text/template";
 
-import type { SoundFile } from "../questionnaire/check-file";
+import type { ValidFile } from "../questionnaire/check-file";
 import { findTexts, type JsonPath } from "./find-texts";
 import type { Change, TextEntry, TranslatableFile, Translations } from "./translation.types";
 
@@ -79,7 +79,7 @@ function createEditor(source: string) {
 
 export async function jsonTexts(
   file: string,
-  { definition, project }: SoundFile,
+  { definition, project }: ValidFile,
 ): Promise<TranslatableFile> {
   const source = await readFile(file, "utf8");
   const first = firstLanguage(project);

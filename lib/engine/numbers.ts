@@ -19,13 +19,13 @@ export function add(a: number, b: number): number {
 
 export const sum = (numbers: readonly number[]) => numbers.reduce(add, 0);
 
-/** Equal but for the error of binary fractions, so that 0.1 + 0.2 is 0.3. */
+/** Equal apart from floating-point error, so that 0.1 + 0.2 equals 0.3. */
 export function nearlyEqual(a: number, b: number): boolean {
   if (Number.isInteger(a) && Number.isInteger(b)) return a === b;
   return Math.abs(a - b) <= Math.max(1e-9, 1e-14 * Math.abs(a));
 }
 
-/** Takes that error off a calculated number before it is shown or stored. */
+/** Removes floating-point error from a calculated number before it is shown or stored. */
 export function tidy(value: number): number {
   const tidied = Number.isInteger(value) ? value : Number(Number(value.toPrecision(15)).toFixed(9));
   return tidied === 0 ? 0 : tidied;

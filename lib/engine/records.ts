@@ -14,7 +14,7 @@ export function sameJson(a: unknown, b: unknown): boolean {
   return a === b || (typeof a === "object" && JSON.stringify(a) === JSON.stringify(b));
 }
 
-/** One empty list for all, so that an unchanged view keeps its identity. */
+/** A shared empty list, so that an unchanged view keeps its identity. */
 export const NONE: readonly never[] = [];
 
 /** The earlier one if the two are equal, so that whatever holds it need not redraw. */

@@ -94,8 +94,8 @@ test("a label has a column for each language, and falls back to the first", asyn
 
 test("every wrong cell is listed with its row and column", async () => {
   const rows = ["EAN,Product,Since", "4.00638E+12,Juice,", "7,,", "7,Tea,03/04/2027", ",{{P}},"];
-  const { lines, sound } = await checkFile(surveyWith(rows.join("\n")));
-  expect(sound).toBeUndefined();
+  const { lines, valid } = await checkFile(surveyWith(rows.join("\n")));
+  expect(valid).toBeUndefined();
   expect(
     lines
       .join()

@@ -114,7 +114,7 @@ describe.each([
       "phrase pointsLeftFew": { pl: "Zostały {count} punkty" },
     });
     await sendBack({ "phrase next": { pl: "Dalej" }, "phrase back": { pl: "Wstecz" } });
-    const { project } = (await checkFile(file)).sound;
+    const { project } = (await checkFile(file)).valid;
     const phrases = createPhrases(project, "pl");
 
     expect(rows.find((row) => row.place === "phrase pointsLeftFew").note).toContain("pl: 2, 3, 4");

@@ -27,8 +27,8 @@ export async function writeForm(sheets, files = {}) {
 /** What `check` says of a form, and a way to play respondents through it. */
 export async function convert(sheets, files?) {
   const file = await writeForm(sheets, files);
-  const { lines, sound } = await checkFile(file);
-  const project = sound?.project;
+  const { lines, valid } = await checkFile(file);
+  const project = valid?.project;
   return {
     project,
     lines: lines.map((line) => line.replace(`${file}, `, "")),

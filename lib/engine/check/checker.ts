@@ -11,7 +11,7 @@ import type { Path } from "./place";
 import type { Shape } from "./read-shape";
 import type { Report } from "./report";
 
-/** Where in the interview something is worked out, which decides what it may read. */
+/** The place in the interview where an expression is evaluated, which decides what it may read. */
 export interface Site {
   readonly path: Path;
   /** It may read the questions below this ordinal. */
@@ -41,7 +41,7 @@ export interface Checker {
   tryParse(source: string): Expression | null;
   /** Little can be said of its answers: a part of it is faulty, or its list is not loaded. */
   isPatched(placed: PlacedQuestion): boolean;
-  /** On arriving at a page or block, and on leaving it. */
+  /** The site on arriving at a page or block, and the one on leaving it. */
   siteBefore(part: Part, path: Path): Site;
   siteAfter(part: Part, path: Path): Site;
 }

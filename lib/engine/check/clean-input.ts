@@ -13,7 +13,7 @@ function dayOfTimestamp(value: Record<string, unknown>): string | undefined {
     : undefined;
 }
 
-/** A copy in which null means left out, as it does to a host who types into the console. */
+/** Copies the input without its null properties, since null in the console means "left out". */
 export function cleanInput(value: unknown): unknown {
   if (Array.isArray(value)) return value.map(cleanInput);
   if (!isRecord(value)) return value;
@@ -24,7 +24,8 @@ export function cleanInput(value: unknown): unknown {
   for (const [key, item] of Object.entries(value)) {
     if (item !== null && item !== undefined && key !== "__proto__") copy[key] = cleanInput(item);
   }
-  // Like every other keyword a type ignores case, but the schema tells questions apart by it.
+  // The schema tells questions apart by their type, so its case must be normalised before the
+  // schema runs.
   if (typeof copy.type === "string" && "text" in copy) copy.type = copy.type.trim().toLowerCase();
   return copy;
 }

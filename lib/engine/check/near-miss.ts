@@ -2,7 +2,7 @@ import { distance } from "fastest-levenshtein";
 
 const sortedLetters = (word: string) => [...word].sort().join("");
 
-/** The known word that was probably meant, if any is close enough to be a slip of the hand. */
+/** The known word that was probably meant, if one is close enough for a typo. */
 export function nearMiss(written: string, known: Iterable<string>): string | undefined {
   const word = written.toLowerCase();
   let best: string | undefined;

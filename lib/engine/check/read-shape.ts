@@ -7,7 +7,7 @@ import { chosenBranches, inPlainWords, reportIssue, reportUnknownKeys } from "./
 
 const MOST_ROUNDS = 6;
 
-/** Put where a needed field is missing or wrong, so that the rest of the file can be checked. */
+/** Placeholders for missing or wrong required fields, so that the rest of the file can be checked. */
 const FILLERS = new Map<PropertyKey | undefined, unknown>([
   ...["company", "title", "text", "label", "message"].map((key) => [key, "-"] as const),
   ...["when", "value", "rule"].map((key) => [key, "true"] as const),
@@ -28,7 +28,7 @@ const SHAPES_ANSWERS = new Set<PropertyKey | undefined>([
 
 const questionPath = (path: Path) => (path[2] === "questions" ? path.slice(0, 4).join("/") : "");
 
-/** Replaces or removes what is at the path; where nothing is there to remove, what holds it. */
+/** Replaces or removes the value at the path. If there is none, it does that to the parent. */
 function patch(project: unknown, path: Path, serial: number): void {
   const key = path.at(-1);
   const parent = path.slice(0, -1).reduce(childAt, project);
@@ -43,7 +43,9 @@ function patch(project: unknown, path: Path, serial: number): void {
 
 export interface Shape {
   readonly project: Project;
-  /** Whether a part of this question was patched, so that little can be said of its answers. */
+  /**
+   * Whether a part of this question was patched, so that checks of its answers would be unreliable.
+   */
   isPatched(path: Path): boolean;
 }
 

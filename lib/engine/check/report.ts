@@ -2,7 +2,9 @@ import { nearMiss } from "./near-miss";
 import { placeOf, type Path } from "./place";
 import type { Problem } from "./problem.types";
 
-/** Each looks through every known name, which a file with thousands of faults cannot wait for. */
+/**
+ * Each suggestion searches all known names, which is too slow for a file with thousands of faults.
+ */
 const MOST_SUGGESTIONS = 200;
 const LONGEST_PART = 400;
 

@@ -37,7 +37,7 @@ export const inPlainWords: z.core.$ZodErrorMap = (issue) => {
   }
 };
 
-/** The kinds of value that a field takes, if its only fault is being of none of them. */
+/** The types that a field accepts, if the only problem is that the value has another type. */
 function expectedKinds(issue: Issue | undefined): string[] {
   if (!issue || issue.path.length > 0) return [];
   if (issue.code === "invalid_type")
@@ -47,7 +47,7 @@ function expectedKinds(issue: Issue | undefined): string[] {
   return kinds.every((kind) => kind.length > 0) ? kinds.flat() : [];
 }
 
-/** A field may be written in several ways. This keeps the faults of the way that the host chose. */
+/** A field may have several forms. This keeps only the issues of the form that the host used. */
 export function chosenBranches(issue: Issue): Issue[] {
   if (issue.code !== "invalid_union" || issue.errors.length === 0) return [issue];
   const branch = issue.errors.find(([first]) => expectedKinds(first).length === 0);
@@ -59,7 +59,10 @@ export function chosenBranches(issue: Issue): Issue[] {
   return [{ ...issue, message: `must be ${[...kinds].join(" or ")}` }];
 }
 
-/** A slip in a key silently changes the questionnaire. Any other key may be the host's own note. */
+/**
+ * A typo in a key would silently change the questionnaire. Any other key may be the host's own
+ * note.
+ */
 export function reportUnknownKeys(issue: z.core.$ZodIssueUnrecognizedKeys, report: Report): void {
   for (const key of issue.keys) {
     const suggestion = report.suggest(key, issue.message.split(" "));

@@ -28,13 +28,13 @@ function passedLimit(project: unknown): string | undefined {
       const passed = visit(child, depth + 1);
       if (passed) return passed;
     }
-    // Firestore counts nothing for an empty one, but a million of them are still too many.
+    // An empty list or object counts as one byte here, so that a million of them pass the limit.
     return children.length === 0 ? visit(null, depth) : undefined;
   }
   return visit(project, 0);
 }
 
-/** Ahead of all other checks, so that an oversized file costs no time. */
+/** Runs before all other checks, so that an oversized file is refused quickly. */
 export function checkSizeLimits(project: unknown, report: Report): void {
   const count = listAt(project, "pages").reduce<number>(
     (sum, page) => sum + listAt(page, "questions").length,

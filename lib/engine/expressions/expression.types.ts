@@ -57,7 +57,10 @@ export interface Scope {
   /** A number from 0 up to 1, which is the same for this name throughout the interview. */
   draw(name: string): number;
   inRound(codes: readonly unknown[]): Scope;
-  /** One scope for each round in which these were asked, or this one if none is in a finished loop. */
+  /**
+   * One scope for each round in which these were asked. If none is in a finished loop, just this
+   * scope.
+   */
   eachRound(names: readonly string[]): readonly Scope[];
   /** As `eachRound`, but inside a loop it has all of that loop's rounds so far. */
   allRounds(names: readonly string[]): readonly Scope[];

@@ -24,7 +24,10 @@ const PIECES = new RegExp(
   "gi",
 );
 
-/** The left side of `not`, which jsep must treat as binary to bind it looser than `=`. */
+/**
+ * A dummy left operand for `not`. jsep must treat `not` as binary to give it lower precedence than
+ * `=`.
+ */
 export const NOTHING: jsep.Expression = { type: "Nothing" };
 
 jsep.removeAllBinaryOps();
@@ -40,14 +43,14 @@ jsep.addIdentifierChar(".");
 jsep.hooks.add("gobble-token", function (found) {
   if (this.char === "n" && STARTS_WITH_NOT.test(this.expr.slice(this.index))) found.node = NOTHING;
 });
-// Left to itself, jsep takes `Q1 = 1 Q2` and `[1 2]` for lists.
+// By default, jsep would read `Q1 = 1 Q2` and `[1 2]` as lists.
 jsep.hooks.add("after-expression", function () {
   if (!",)]".includes(this.char)) {
     this.throwError(`unexpected "${this.expr.slice(this.index).split(" ")[0]}"`);
   }
 });
 
-/** Evens out the case of keywords, and the quotes and spaces of a word processor. */
+/** Normalises the case of keywords, and the quotes and spaces that word processors insert. */
 function normalise(source: string): string {
   let depth = 0;
   return source.replace(PIECES, (piece, quoted?: string, keyword?: string) => {

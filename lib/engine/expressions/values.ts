@@ -47,7 +47,10 @@ const COMPARISONS = {
   ">=": (a: Scalar, b: Scalar) => compare(a, b) >= 0,
 };
 
-/** True when it holds for any value on the left and any on the right, so never when unanswered. */
+/**
+ * True if the test holds for any pair of a left and a right value. It is false if a side is
+ * unanswered.
+ */
 export function holdsForAny(operator: keyof typeof COMPARISONS, left: unknown, right: unknown) {
   const holds = COMPARISONS[operator];
   if (isScalar(left) && isScalar(right)) return holds(left, right);
@@ -57,7 +60,7 @@ export function holdsForAny(operator: keyof typeof COMPARISONS, left: unknown, r
 
 export const matches = (left: unknown, right: unknown) => holdsForAny("=", left, right);
 
-/** 0 is an answer like any other, so only unanswered and false do not hold, nor a list of those. */
+/** Only unanswered, false and a list of those count as false. 0 is an answer like any other. */
 export function isTrue(value: unknown): boolean {
   return Array.isArray(value) ? value.some(isTrue) : value !== null && value !== false;
 }

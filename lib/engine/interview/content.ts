@@ -29,7 +29,7 @@ function contentOfPages({ clock }: Session, pages: readonly OpenPage[]) {
   return { answers, mediaIds, flags, names };
 }
 
-/** What was given and cannot be told from the entries that would be sent. */
+/** The answers as given, where they cannot be restored from the entries that would be sent. */
 function setAsideOf(state: InterviewState): StoredAnswer[] {
   const setAside: StoredAnswer[] = [];
   state.given.forEach((given, key) => {

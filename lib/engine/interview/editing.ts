@@ -17,10 +17,12 @@ import type { Session } from "./session.types";
 import type { AskedQuestion, Context, LiveQuestion, OpenPage, Slot } from "./state.types";
 import { errorOf, messageOf, updateErrors } from "./validation";
 
-/** What the route may take, leaving room for the header, the variables and the note. */
+/**
+ * The most bytes that the route's answers may take. The rest is for the header, variables and note.
+ */
 export const ROUTE_BYTES = LIMITS.interviewBytes - 48 * 1024;
 
-/** Long answers stop earlier, so that the questions after them can still be answered. */
+/** Long answers have a lower limit, so that the questions after them can still be answered. */
 const LONG_ANSWERS_BYTES = ROUTE_BYTES - 96 * 1024;
 const LONG_ANSWER_BYTES = 1024;
 
@@ -85,7 +87,7 @@ function store(target: Target, edit: Edit, isChange: boolean, details?: AnswerDe
   return true;
 }
 
-/** Each question took one tap, so nobody can still be in the middle of an answer. */
+/** True only if every question takes one tap and has it, so that no answer can be half finished. */
 function isPageDone({ slots, context }: OpenPage): boolean {
   return slots.filter(isSlotShown).every((slot) => {
     const { live } = slot;
@@ -94,8 +96,8 @@ function isPageDone({ slots, context }: OpenPage): boolean {
   });
 }
 
-/** Building an answer up is no change. Taking part of it back, or returning to it later, is one. */
-function isChangeOfMind({ session, live }: Target, value: unknown): boolean {
+/** Adding to an answer is not a change. Removing part of it, or editing it again later, is one. */
+function countsAsChange({ session, live }: Target, value: unknown): boolean {
   const { draft, asked, given, key } = live;
   if (asked.type.measured) return false;
   if (given?.missing) return true;
@@ -104,7 +106,10 @@ function isChangeOfMind({ session, live }: Target, value: unknown): boolean {
   return asked.type.replaces !== undefined && (value === null || asked.type.replaces(draft, value));
 }
 
-/** A code that is merely filtered out is pruned; one that the question never has is a mistake. */
+/**
+ * A code that is only filtered out is pruned later. A code that the question never offers is an
+ * error.
+ */
 function hasUnknownCodes(context: Context, asked: AskedQuestion, value: unknown): boolean {
   const { type, question } = asked;
   if (!type.prune || sameJson(type.prune(value, asked), value)) return false;
@@ -152,7 +157,7 @@ export function answer(target: Target, given: unknown, details?: AnswerDetails):
     value = withSameRows(type.accept ? type.accept(checked, asked) : checked, draft);
   }
   if (value === null && type.measured && draft !== null) return false;
-  return store(target, { value }, isChangeOfMind(target, value), details);
+  return store(target, { value }, countsAsChange(target, value), details);
 }
 
 export function setOther(target: Target, code: string, text: string): boolean {
@@ -164,7 +169,10 @@ export function setOther(target: Target, code: string, text: string): boolean {
   return store(target, { value, other, retypedFrom, missing: given?.missing }, false);
 }
 
-/** A measurement or a recording stays beneath "Don't know", since a slip must not destroy it. */
+/**
+ * "Don't know" keeps a measurement or recording underneath, so that a wrong tap does not destroy
+ * it.
+ */
 export function setMissing(target: Target, missing: MissingReason | null): boolean {
   const { asked, draft, given } = target.live;
   if ((given?.missing ?? null) === missing) return true;

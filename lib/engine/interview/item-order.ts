@@ -55,7 +55,7 @@ export function orderOptions(
   const model = question.orderLike && context.state.questionnaire.questions.get(question.orderLike);
   if (!model) return rotateAs(context, items, question);
 
-  // The model's own rotation places what it did not show, and all of it if it was skipped.
+  // Items that the `orderLike` question did not show are placed by that question's rotation.
   const shown = liveQuestions(context, model.question.id)[0]?.asked.options ?? [];
   const isSorted = model.question.rotate === "alphabetical" && shown.length > 0;
   return arrangeLike(isSorted ? items : orderOptions(context, items, model.question), shown);

@@ -44,7 +44,7 @@ export function toItems(context: Context, candidates: readonly Selected[]): read
   return candidates.map((candidate) => toItem(candidate, resolver));
 }
 
-/** Of a question's candidates, those from its selection and then its own, as far as they are shown. */
+/** The items that a question offers now: first those from its selection, then its own. */
 export function offeredItems(
   context: Context,
   candidates: readonly Candidate[],

@@ -5,7 +5,10 @@ import { keyOf } from "../round-path";
 import { roundsMeant } from "./rounds-meant";
 import type { Context, LiveQuestion } from "./state.types";
 
-/** The question if it is on the route; from outside its loop, each of its rounds that is. */
+/**
+ * The question, if it is on the route. From outside its loop, one entry for each round on the
+ * route.
+ */
 export function liveQuestions(context: Context, id: string): readonly LiveQuestion[] {
   const { state } = context;
   const placed = state.questionnaire.questions.get(id);

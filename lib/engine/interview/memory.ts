@@ -66,7 +66,10 @@ function withCarried(
   return [...byKey.values()].filter((entry) => entry.value !== null);
 }
 
-/** Only a complete counts toward the balance and uses up its name; any other may be done again. */
+/**
+ * Only a complete interview counts toward the balance and takes its name. Any other may be
+ * repeated.
+ */
 export function remember(
   memory: DeviceMemory,
   state: InterviewState,

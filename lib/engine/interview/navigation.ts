@@ -64,8 +64,8 @@ function leaveUnchecked(page: OpenPage, now: string): void {
 }
 
 /**
- * After Back, pages that were answered lie ahead, perhaps beyond one that a changed answer has
- * brought up. Puts them on the route, and returns the last page before any such gap.
+ * After Back, answered pages lie ahead. A changed answer may have put an unseen page between them.
+ * This puts them on the route, and returns the last page before any such gap.
  */
 function reopenPagesAhead({ state, clock }: Session, now: string): OpenPage | undefined {
   const hasRoom = (page: OpenPage) => {

@@ -11,7 +11,7 @@ import { richWording } from "./wording";
 const EMPTY = {};
 
 /** The parts of a view that the question's own answer cannot change. */
-type Setting = Pick<
+type FixedViewParts = Pick<
   QuestionView,
   | "text"
   | "plainText"
@@ -30,7 +30,11 @@ export function missingChoicesOf({ dontKnow, noAnswer }: Question): QuestionView
   return noAnswer ? ["refused"] : NONE;
 }
 
-function settingOf(context: Context, { question, key }: Slot, asked: AskedQuestion): Setting {
+function fixedPartsOf(
+  context: Context,
+  { question, key }: Slot,
+  asked: AskedQuestion,
+): FixedViewParts {
   const text = richWording(context, question.text);
   return {
     text,
@@ -47,7 +51,12 @@ function settingOf(context: Context, { question, key }: Slot, asked: AskedQuesti
   };
 }
 
-function viewOf(context: Context, slot: Slot, live: LiveQuestion, setting: Setting): QuestionView {
+function viewOf(
+  context: Context,
+  slot: Slot,
+  live: LiveQuestion,
+  setting: FixedViewParts,
+): QuestionView {
   const { asked, given, key } = live;
   const { state } = context;
   const { reads } = state;
@@ -86,7 +95,7 @@ function viewOf(context: Context, slot: Slot, live: LiveQuestion, setting: Setti
   };
 }
 
-/** Keeps each part that is unchanged, and the earlier view itself if all are. */
+/** Reuses each unchanged part of the earlier view, or that whole view if nothing has changed. */
 function reuseParts<View extends object>(earlier: View | null, later: View): View {
   if (!earlier) return later;
   let changed = false;
@@ -106,7 +115,7 @@ export function questionView(context: Context, slot: Slot, live: LiveQuestion): 
   }
 
   const { reads } = context.state;
-  const setting = settingOf(context, slot, live.asked);
+  const setting = fixedPartsOf(context, slot, live.asked);
   slot.dependent ||= context.state.reads !== reads;
   slot.worded = true;
   slot.view = reuseParts(slot.view, viewOf(context, slot, live, setting));

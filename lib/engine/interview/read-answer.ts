@@ -7,14 +7,20 @@ import { firstLanguage, translate } from "../text/languages";
 import { chosenItems } from "./live-questions";
 import type { InterviewState, LiveQuestion } from "./state.types";
 
-/** What every question has after a dot, unless a row or an attribute has the same name. */
+/**
+ * The fields that can follow any question's id and a dot, unless a row or an attribute has the same
+ * name.
+ */
 export const ANSWER_DETAILS: Readonly<Record<string, (live: LiveQuestion) => unknown>> = {
   timingMs: (live) => (live.value === null ? null : live.given?.timingMs),
   missing: (live) => live.given?.missing,
   other: (live) => live.other && Object.values(live.other).join(", "),
 };
 
-/** In a condition an attribute reads in the first language, so that language never reroutes. */
+/**
+ * Conditions read attributes in the first language, so that a change of language never changes the
+ * route.
+ */
 export function attributeOf(
   item: Attributed,
   name: string,
@@ -43,7 +49,9 @@ function readChoice(live: LiveQuestion, key: string, state: InterviewState, lang
   return asked.type.kind === "code" ? attributes[0] : answeredOnes(attributes);
 }
 
-/** A row; or, of a grid or a list of marks, that field of every row. */
+/**
+ * Reads a row by its code. For a grid or a list of marks, it can also read one field of every row.
+ */
 export function readField(value: unknown, key: string): unknown {
   if (typeof value !== "object" || value === null) return null;
   const field = isRecord(value) ? own(value, key) : undefined;

@@ -167,7 +167,7 @@ export function calculate(context: Context, source: string): unknown {
   return evaluate(context.state.questionnaire.parse(source), scopeOf(context));
 }
 
-/** A condition that was left out holds. */
+/** A missing condition counts as true. */
 export function holds(context: Context, condition: string | undefined): boolean {
   return !condition || isTrue(calculate(context, condition));
 }

@@ -22,7 +22,7 @@ const offeredCodes = (live: LiveQuestion) => live.asked.options.map((item) => it
 const rowOf = ({ value }: LiveQuestion, code: string) =>
   isRecord(value) ? own(value, code) : null;
 
-/** Ties are settled by lot, since the file's order would favour the same items every time. */
+/** Ties are broken at random, since the file's order would favour the same items every time. */
 function bestFirst(live: LiveQuestion, seed: number): readonly string[] {
   if (Array.isArray(live.value)) return chosenCodes(live);
   const amounts = chosenCodes(live).map((code) => ({
@@ -51,7 +51,7 @@ function requiredSets(context: Context, rules: SelectionRules): Set<string>[] {
     chosenCodes(live).filter((code) => matches(rowOf(live, code), rules.ratings)),
   );
   within(rules.topOf, (live) => bestFirst(live, context.state.seed).slice(0, rules.top ?? 1));
-  // With nothing else to start from, "not chosen" means offered there and passed over.
+  // With no other source, "not chosen" means offered in that question and not chosen.
   if (!rules.list && !rules.roundsOf && sets.length === 0) within(rules.notChosenIn, offeredCodes);
   return sets;
 }
@@ -93,7 +93,7 @@ function judging(context: Context, option: Selected): Context {
 }
 
 /** Each outer round draws from its inner rounds by itself, so not everybody gets their second trip. */
-const chanceFor = ({ state, round }: Context, rules: SelectionRules): Chance =>
+const drawInputsFor = ({ state, round }: Context, rules: SelectionRules): Chance =>
   rules.roundsOf && round
     ? { balance: state.balance, seed: seedFor(state.seed, round.key) }
     : state;
@@ -130,7 +130,7 @@ export function select(
     eligible.filter((item) => !isFixed(item)),
     rules,
     owner,
-    chanceFor(context, rules),
+    drawInputsFor(context, rules),
     kept,
   );
   return eligible.filter((item) => isFixed(item) || drawn.has(item));

@@ -26,7 +26,7 @@ export interface Session {
   /** Undefined only if routing hides every page. */
   page: OpenPage | undefined;
   pageError: PhraseKey | null;
-  /** The question that is being answered: going on with it is no change of mind. */
+  /** The question that was edited last. Further edits to it do not count as a changed answer. */
   editing: string | null;
   advance: boolean;
   /** The page's time has run out, so Next no longer waits for its answers. */

@@ -20,7 +20,10 @@ export function languageView(project: Project, wanted = ""): LanguageView {
   return { code, rightToLeft: isRightToLeft(code), phrases: createPhrases(project, code) };
 }
 
-interface Beginning extends Pick<WorkingState, "today" | "interviewer" | "assignment" | "balance"> {
+interface StartValues extends Pick<
+  WorkingState,
+  "today" | "interviewer" | "assignment" | "balance"
+> {
   readonly seed: number;
   readonly language: string | undefined;
 }
@@ -31,7 +34,7 @@ const fixedQuestionsOf = memoizeWeakly(
 
 export function createState(
   project: Project,
-  { seed, today, interviewer, assignment, balance, language }: Beginning,
+  { seed, today, interviewer, assignment, balance, language }: StartValues,
 ): InterviewState {
   const questionnaire = openQuestionnaire(forAssignment(project, assignment?.id));
   return {
@@ -80,7 +83,7 @@ export function carryOver(
   }
 }
 
-/** Presets and skipped questions were never given: they follow from the other answers. */
+/** Presets and skipped questions are not restored, since they follow from the other answers. */
 const wasGiven = ({ value, missing, source }: StoredAnswer) =>
   (value !== null || missing !== undefined) && source !== "preset" && source !== "auto";
 

@@ -22,7 +22,7 @@ function storable(value: unknown): VariableValue {
   return isScalar(value) ? storableScalar(value) : scalarsOf(value).map(storableScalar);
 }
 
-/** An interview that ended ahead of Q1 has no `count(Q1)`: 0 would pass for an answer. */
+/** If an interview ended before Q1, `count(Q1)` is left empty, since 0 would look like an answer. */
 function valuesIn(state: InterviewState, reached: number, round?: Round) {
   const { questionnaire } = state;
   return questionnaire.variablesOf(round?.loop).map((variable) => {

@@ -43,7 +43,7 @@ export interface QuestionView<T extends QuestionTypeName = QuestionTypeName>
   readonly other: Readonly<Record<string, string>>;
   readonly missing: MissingReason | null;
   readonly source: AnswerSource | null;
-  /** Outlasts Back, being hidden, "Don't know" and a relaunch. */
+  /** It is kept through Back, hiding the question, "Don't know" and a relaunch. */
   readonly progress: QuestionProgress;
   /** Set once Next was refused, until it is put right. */
   readonly error: string | null;

@@ -23,7 +23,10 @@ const weightOf = (step: Step | undefined) => (step && !isRound(step) ? step.weig
 
 const conditionOf = (part: Part) => (part.kind === "page" ? part.page : part.block).showIf;
 
-/** A hidden part would use up a pick. A condition on the block's own answers must wait for them. */
+/**
+ * Hidden parts are not drawn, since they would use up a pick. A condition on the block's own
+ * answers cannot be judged yet.
+ */
 function canBeDrawn(context: Context, part: Part, from: BlockPart): boolean {
   if (part.anchor) return false;
   const showIf = conditionOf(part);

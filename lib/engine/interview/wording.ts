@@ -32,7 +32,7 @@ function inLanguage({ language, questionnaire }: InterviewState, text: Text): st
     : translate(text, language.code, firstLanguage(questionnaire.project));
 }
 
-function spell({ language }: InterviewState, value: Scalar, decimals?: number): string {
+function formatValue({ language }: InterviewState, value: Scalar, decimals?: number): string {
   if (typeof value === "boolean") return language.phrases(value ? "yes" : "no");
   return typeof value === "number"
     ? formatNumber(value, language.code, decimals)
@@ -48,14 +48,14 @@ function decimalsRead({ questionnaire }: InterviewState, expression: Expression)
 }
 
 /** A whole result may be a count, so only a fraction is written like the prices it comes from. */
-function spellCalculated({ state, row }: Context, value: unknown, from: Expression): string[] {
+function formatCalculated({ state, row }: Context, value: unknown, from: Expression): string[] {
   const source: Expression = row
     ? { kind: "reference", name: row.grid.asked.id, path: NONE }
     : from;
   return scalarsOf(value).map((one) => {
-    if (typeof one !== "number") return spell(state, one);
+    if (typeof one !== "number") return formatValue(state, one);
     const rounded = roundTo(one, CALCULATED_DECIMALS);
-    return spell(state, rounded, Number.isInteger(rounded) ? 0 : decimalsRead(state, source));
+    return formatValue(state, rounded, Number.isInteger(rounded) ? 0 : decimalsRead(state, source));
   });
 }
 
@@ -72,7 +72,8 @@ function answerInWords(
   const labelled = columns[0]?.type ? field?.options : columns;
   const decimals = toNumber((path.length === 0 ? question.params : field)?.decimals) ?? 0;
   return scalarsOf(readAnswer(live, path, state, state.language.code)).map(
-    (value) => labelled?.find(({ code }) => code === value)?.label ?? spell(state, value, decimals),
+    (value) =>
+      labelled?.find(({ code }) => code === value)?.label ?? formatValue(state, value, decimals),
   );
 }
 
@@ -95,10 +96,10 @@ function referenceInWords(context: Context, name: string, path: readonly string[
     return answerInWords(row.grid, [option.code, ...path], state);
   if (row && option && name === "option" && !key) return [inLanguage(state, option.label)];
   const value = read(context, name, path, state.language.code);
-  return spellCalculated(context, value, { kind: "reference", name, path: NONE });
+  return formatCalculated(context, value, { kind: "reference", name, path: NONE });
 }
 
-/** A code reads as its label, also when it comes out of `if` or `inRound`. */
+/** A code is written as its label, also when `if` or `inRound` returns it. */
 function inWords(context: Context, expression: Expression | undefined): string[] {
   if (!expression) return [];
   const scope = scopeOf(context);
@@ -117,12 +118,12 @@ function inWords(context: Context, expression: Expression | undefined): string[]
         expression.args.map(valueOf),
         context.state.language.code,
       );
-      return spellCalculated(context, found, expression);
+      return formatCalculated(context, found, expression);
     }
     if (called === FUNCTIONS.inRound)
       return inWords(inRound(context, expression.args.slice(1).map(valueOf)), first);
   }
-  return spellCalculated(context, valueOf(expression), expression);
+  return formatCalculated(context, valueOf(expression), expression);
 }
 
 function piped(context: Context, source: string): string {

@@ -14,7 +14,7 @@ export interface Ordering<Item> {
   readonly compare?: (a: Item, b: Item) => number;
 }
 
-/** Each item draws its own lot, so adding or hiding one never reorders the others. */
+/** Each item gets its own random number, so adding or hiding one never reorders the others. */
 export function shuffle<Item extends Orderable>(items: readonly Item[], seed: number): Item[] {
   return items
     .map((item) => ({ item, lot: seedFor(seed, item.code) }))

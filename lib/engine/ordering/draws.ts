@@ -13,8 +13,8 @@ export type DrawOwner = `${"options" | "columns" | "block" | "loop" | "split"}:$
 
 export const balanceKey = (owner: DrawOwner, code: string) => `${owner}:${code}`;
 
-const timesAsked = (chance: Chance, owner: DrawOwner, { code }: Orderable) =>
-  own(chance.balance, balanceKey(owner, code)) ?? 0;
+const timesAsked = (inputs: Chance, owner: DrawOwner, { code }: Orderable) =>
+  own(inputs.balance, balanceKey(owner, code)) ?? 0;
 
 /** The codes of the items that were already asked about. Called only if something must be left out. */
 export type KeptCodes = () => readonly string[];
@@ -35,30 +35,30 @@ export function firstOf<Item extends Orderable>(
   return items.filter((item) => chosen.has(item));
 }
 
-/** The first `pick` of an order of preference that no change of answers can alter. */
+/** Takes the first `pick` items of an order that is fixed for the interview, whatever the answers. */
 export function drawSome<Item extends Orderable>(
   items: readonly Item[],
   { pick, pickBy }: { readonly pick?: number; readonly pickBy?: "random" | "least_asked" },
   owner: DrawOwner,
-  chance: Chance,
+  inputs: Chance,
   kept: KeptCodes,
 ): Set<Item> {
-  const preferred = shuffle(items, seedFor(chance.seed, `pick ${owner}`));
+  const preferred = shuffle(items, seedFor(inputs.seed, `pick ${owner}`));
   if (pickBy === "least_asked") {
-    preferred.sort((a, b) => timesAsked(chance, owner, a) - timesAsked(chance, owner, b));
+    preferred.sort((a, b) => timesAsked(inputs, owner, a) - timesAsked(inputs, owner, b));
   }
   return new Set(firstOf(preferred, pick ?? Infinity, kept));
 }
 
-export function drawGroup({ id, groups, even }: Split, chance: Chance) {
+export function drawGroup({ id, groups, even }: Split, inputs: Chance) {
   const owner = `split:${id}` as const;
   if (even) {
-    // As seats go to parties: the next one to the group that is furthest behind its share.
+    // Gives the interview to the group that is furthest behind its share (the Sainte-Laguë method).
     const load = (group: Split["groups"][number]) =>
-      (timesAsked(chance, owner, group) + 0.5) / (group.weight ?? 1);
-    return shuffle(groups, seedFor(chance.seed, owner)).sort((a, b) => load(a) - load(b))[0];
+      (timesAsked(inputs, owner, group) + 0.5) / (group.weight ?? 1);
+    return shuffle(groups, seedFor(inputs.seed, owner)).sort((a, b) => load(a) - load(b))[0];
   }
   const total = groups.reduce((sum, group) => sum + (group.weight ?? 1), 0);
-  let left = fractionFor(chance.seed, owner) * total;
+  let left = fractionFor(inputs.seed, owner) * total;
   return groups.find((group) => (left -= group.weight ?? 1) < 0);
 }

@@ -4,19 +4,19 @@ import { xoroshiro128plus } from "pure-rand/generator/xoroshiro128plus";
 const UINT32 = 2 ** 32;
 
 /** MurmurHash3's finaliser: neighbouring inputs give unrelated outputs. */
-function scatter(input: number): number {
+function mixBits(input: number): number {
   const a = Math.imul(input ^ (input >>> 16), 0x85ebca6b);
   const b = Math.imul(a ^ (a >>> 13), 0xc2b2ae35);
   return b ^ (b >>> 16);
 }
 
-/** A seed of its own for one named thing, so that no draw depends on the draws before it. */
+/** Derives a seed from a name, so that no draw depends on the draws before it. */
 export function seedFor(seed: number, name: string): number {
-  let hash = scatter(seed ^ scatter(seed / UINT32 + 1));
+  let hash = mixBits(seed ^ mixBits(seed / UINT32 + 1));
   for (let at = 0; at < name.length; at++) {
     hash = Math.imul(hash ^ name.charCodeAt(at), 0x01000193);
   }
-  return scatter(hash) >>> 0;
+  return mixBits(hash) >>> 0;
 }
 
 /** A number from 0 up to 1 that follows from the seed and the name alone. */

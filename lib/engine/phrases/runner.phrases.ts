@@ -21,7 +21,7 @@ export const runnerPhrases = {
     de: "{label} · {number} von {total}",
     es: "{label} · {number} de {total}",
     fr: "{label} · {number} sur {total}",
-    // A Latin label in front would pull the first number into its own direction.
+    // In Arabic, a Latin label before a number would make that number run left to right with it.
     ar: "{number} من {total} · {label}",
   },
   secondsUntilNext: {

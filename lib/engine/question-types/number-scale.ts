@@ -40,7 +40,7 @@ export function resolveScale<Written extends NumberScale & { minLabel?: Text; ma
 // Sliders call the next four functions on the UI thread, so each is a worklet and may call only
 // worklets that are defined above it.
 
-/** Where the host set none: 1, 0.1 or 0.01, whichever first makes placing feel free. */
+/** If the host set no step, it is the largest of 1, 0.1 and 0.01 that gives enough stops. */
 export function stepOf({ min, max, step }: NumberScale): number {
   "worklet";
   return step ?? Math.min(1, 10 ** Math.floor(Math.log10((max - min) / FEWEST_FREE_STEPS)));

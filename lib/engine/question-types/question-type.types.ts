@@ -44,8 +44,8 @@ export interface Asked<Params = unknown> {
 }
 
 /**
- * Passing a param through one of these is what marks it. An interview translates and calculates
- * it, `check` examines its expressions, and publishing finds its files.
+ * Every param that is a text, an expression or a file must pass through this. That is how an
+ * interview translates and calculates it, `check` examines it, and publishing finds its files.
  */
 export interface ParamResolver {
   text(text: Text): string;
@@ -99,7 +99,7 @@ export interface ExportField {
 type Shown = AnswerDetails & { readonly columnOrder?: readonly string[] };
 
 export interface ExportColumn<Value = unknown> extends ExportField {
-  /** The option and the column that it tells of. It is "not asked" if either was not offered. */
+  /** The option and the column that it belongs to. It is "not asked" if either was not offered. */
   readonly option?: string;
   readonly column?: string;
   /** False where the rest of the answer meant that this part was not asked. */
@@ -145,7 +145,9 @@ export interface QuestionType<Written, Params, Value> {
     readonly columns?: number;
     readonly media?: number;
   };
-  /** Limits that nothing can meet. It sees all options, and no limit that an answer sets. */
+  /**
+   * Reports limits that no answer can meet. It sees all options, but no limit that an answer sets.
+   */
   checkDefinition?(question: Asked<Params>, isFiltered: boolean): readonly DefinitionProblem[];
   /** Earlier answers have set limits that nothing can meet, so the question is skipped. */
   allowsNoAnswer?(params: Params): boolean;
@@ -185,7 +187,10 @@ export interface QuestionType<Written, Params, Value> {
   settle?(value: Value, question: Asked<Params>): Value | null;
   /** Run by Next on every value, as it was given. The engine has dealt with `required`. */
   check(value: Value, question: Asked<Params>): AnswerProblem | null;
-  /** Run by Next when there is no value. After null, a required question gets the usual message. */
+  /**
+   * Run by Next when there is no value. If it returns null, a required question gets the usual
+   * message.
+   */
   unanswered?(question: Asked<Params>): AnswerProblem | null;
   /** Whether an edit takes back something given before, and so counts as a change. */
   replaces?(before: Value, after: Value): boolean;

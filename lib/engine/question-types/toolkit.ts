@@ -17,13 +17,16 @@ export function isOffered(code: string, options: readonly OptionView[]): boolean
   return findByCode(options, code) !== undefined;
 }
 
-/** The same list when all of it is offered. */
+/** Keeps the offered codes. It returns the same list if all are offered. */
 export function keepOffered(codes: string[], options: readonly OptionView[]): string[] {
   const kept = codes.filter((code) => isOffered(code, options));
   return kept.length === codes.length ? codes : kept;
 }
 
-/** The same record when all of it is offered. `keep` prunes each entry; null drops it. */
+/**
+ * Keeps the offered keys, and returns the same record if all are. `keep` prunes each entry, and
+ * null drops it.
+ */
 export function keepOfferedKeys<Entry>(
   record: Record<string, Entry>,
   options: readonly OptionView[],

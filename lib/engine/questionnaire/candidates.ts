@@ -60,7 +60,7 @@ function withHeadings(items: readonly Candidate[], { groups }: Question): readon
   });
 }
 
-/** What choosing it did in its own question does not come along. */
+/** A carried option loses the effects that it had in its own question, such as a jump. */
 function carryForward(candidate: Candidate): Candidate {
   if (!candidate.goTo && !candidate.end && !candidate.other) return candidate;
   const { goTo: _goTo, end: _end, other, ...item } = candidate;
@@ -83,7 +83,8 @@ export function createCandidates(
     return own(project.lists, selection) ? { list: selection } : { chosenIn: [selection] };
   };
 
-  // `check` also comes here, with questions that may take their options from one another.
+  // `check` also calls this, so it must cope with questions that take their options from one
+  // another.
   const underWay = new Set<unknown>();
   function itemsOf<Source>(
     source: Source | undefined,
@@ -121,7 +122,8 @@ export function createCandidates(
     return eachCodeOnce(listed ?? sources.flatMap(optionsOfSource)).flatMap((item) => {
       if (always?.includes(item.code)) return item.other ? item : carryForward(item);
       if (item.exclusive || (item.other && !followsChoices)) return [];
-      // Its own question has judged its condition, perhaps for a loop's item that is gone by now.
+      // Its condition was judged in its own question, perhaps for a loop's item that no longer
+      // applies.
       return carryForward(listed || !item.showIf ? item : { ...item, showIf: undefined });
     });
   });

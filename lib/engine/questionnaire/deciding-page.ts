@@ -6,13 +6,16 @@ import type { Questionnaire } from "./questionnaire";
 
 const decidedAfter = new WeakMap<Expression, number>();
 
-/** Pages of a block that rotates or repeats are all behind only once the block is. */
+/** A page in a block that rotates or repeats is certain to be passed only at the block's end. */
 function lastPageWith(part: Part): number {
   const mixed = blocksAround(part).filter(({ block }) => block.loop || rotates(block.rotate));
   return (mixed.at(-1) ?? part).last;
 }
 
-/** The last page that a cell or a variable must wait for, since `Q1 != 1` holds before Q1 too. */
+/**
+ * The last page that a cell or a variable must wait for. Judged earlier, `Q1 != 1` would always
+ * hold.
+ */
 export function decidingPage(questionnaire: Questionnaire, source: string): number {
   const expression = questionnaire.parse(source);
   let last = decidedAfter.get(expression);

@@ -87,7 +87,7 @@ function measure(part: Part): void {
   part.weight = totalWeight(parts) * share * expectedRounds(block);
 }
 
-/** Passes over what `check` reports: unknown parts, parts in two blocks, and blocks in a circle. */
+/** Ignores what `check` reports: unknown parts, parts in two blocks, and blocks in a circle. */
 function adopt(parent: BlockPart, part: Part | undefined): void {
   if (!part || part.parent || part === parent) return;
   if (blocksAround(parent).some((outer) => outer === part)) return;

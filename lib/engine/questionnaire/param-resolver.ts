@@ -6,7 +6,7 @@ import { toTime } from "../times";
 
 interface ParamReaders {
   text(text: Text): string;
-  /** Left out, a limit that depends on answers is no limit. */
+  /** Without this, a limit that depends on answers is ignored. */
   calculate?(expression: string, wanted: "number" | "day" | "time"): unknown;
   onFile?(ref: string): void;
 }

@@ -80,11 +80,11 @@ function isAlwaysAsked(question: Question): boolean {
 const isCertain = ({ page, parent }: PagePart) =>
   !parent && !page.showIf && page.questions.some(isAlwaysAsked);
 
-const maySteerUnseen = ({ page }: PagePart) =>
+const mayJumpUnseen = ({ page }: PagePart) =>
   (page.endIf || page.jumps) && !page.questions.some(isAlwaysAsked);
 
 function findLastCertainPage(pages: readonly PagePart[]): number {
-  const until = pages.find(maySteerUnseen)?.first ?? pages.length;
+  const until = pages.find(mayJumpUnseen)?.first ?? pages.length;
   return pages.findLastIndex((page) => page.first < until && isCertain(page));
 }
 

@@ -61,8 +61,8 @@ function warnOfFields({ assignment }: ReplayCase, path: Path, project: Project, 
   }
 }
 
-/** A slip in a name leaves its question unanswered, which may well pass for the route wanted. */
-function warnOfSlips(script: ReplayCase, path: Path, project: Project, report: Report): void {
+/** A typo in a name leaves its question unanswered, and the case might still seem to pass. */
+function warnOfTypos(script: ReplayCase, path: Path, project: Project, report: Report): void {
   const { questions, outline } = openQuestionnaire(project);
   for (const key of Object.keys(script).filter((key) => !Object.hasOwn(caseSchema.shape, key))) {
     const suggestion = report.suggest(key, Object.keys(caseSchema.shape));
@@ -95,7 +95,7 @@ export function checkCases(written: unknown, project: Project): CasesResult {
   const report = createReport(file);
   if (parsed.success) {
     const { cases } = parsed.data;
-    for (const warn of [warnOfSlips, warnOfFields])
+    for (const warn of [warnOfTypos, warnOfFields])
       cases.forEach((script, index) => warn(script, ["cases", index], project, report));
     return { ok: true, cases, problems: report.problems() };
   }

@@ -23,7 +23,7 @@ export interface PlayedInterview {
   readonly outcome: Outcome | "blocked";
   /** The keys of the pages shown. A roster's page of cards is listed once, after its rounds. */
   readonly pages: readonly string[];
-  /** As each was when its page was left. */
+  /** Each question as it was when its page was left. */
   readonly questions: readonly QuestionView[];
   /** By question key, or by page key when no question is the cause. */
   readonly errors: Readonly<Record<string, string>>;

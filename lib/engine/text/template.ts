@@ -2,7 +2,7 @@ import type { RichText, TextRun } from "../interview/view.types";
 
 const PIPE = /\{\{([^{}]*)\}\}/g;
 
-/** Stands for a piped value while the markup is read, so that no answer is ever taken for markup. */
+/** A placeholder for a piped value while the markup is read, so that no answer is read as markup. */
 const PIPED = "\ufffc";
 
 // A star inside a word or beside a space is just a star: "4* hotel", "Kund*innen", "2 * 3".

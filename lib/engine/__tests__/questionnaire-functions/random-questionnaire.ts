@@ -42,7 +42,7 @@ export function randomQuestionnaire(seed) {
   }
   const addHiddenBlock = (id) =>
     blocks.push({ id, showIf: condition({ known }), pages: [addPage(), addPage()] });
-  function addWayOut() {
+  function addEarlyExit() {
     addPage();
     const jumps = [{ if: seldom(), to: "last" }];
     const way = random.pick([{ jumps }, { endIf: seldom() }, { screenOutIf: seldom() }]);
@@ -50,7 +50,7 @@ export function randomQuestionnaire(seed) {
   }
 
   const always = [addLoop, addVariable, addPickedPages, () => addPage()];
-  const others = [addLoop, addVariable, addHiddenBlock, addWayOut];
+  const others = [addLoop, addVariable, addHiddenBlock, addEarlyExit];
   random
     .shuffle([...always, random.pick(others), random.pick(others)])
     .forEach((add, section) => add(`s${section}`));

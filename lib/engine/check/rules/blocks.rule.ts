@@ -14,7 +14,7 @@ function checkMembers(
   for (const id of owner.block[key] ?? []) {
     const part = known.get(id);
     if (!part) report.unknown(path, `"${id}" does not exist`, id, known.keys());
-    else if (!part.parent) report.error(path, `"${id}" holds this block in turn, which is a cycle`);
+    else if (!part.parent) report.error(path, `"${id}" also contains this block, which is a cycle`);
     else if (part.parent !== owner)
       report.error(path, `"${id}" is already in block "${part.parent.code}"`);
   }

@@ -54,7 +54,7 @@ function checkSide(checker: Checker, site: Site, node: Operation, answer: Expres
   }
 }
 
-/** Conditions that are well formed, but would always hold or never. */
+/** Reports conditions that are well formed, but would always be true or always be false. */
 export function checkOperation(checker: Checker, site: Site, node: Operation): void {
   checkMisleadingOperation(checker, site, node);
   for (const side of [node.left, node.right]) {

@@ -179,7 +179,7 @@ export function checkExpression(
   if (site.loop) for (const id of read.variables) checkVariableInLoop(checker, site, id);
 }
 
-/** An empty condition is no condition. */
+/** An empty condition counts as left out. */
 export function checkCondition(checker: Checker, site: Site, source: string | undefined): void {
   if (source) checkExpression(checker, site, source);
 }

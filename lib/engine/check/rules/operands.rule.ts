@@ -69,7 +69,7 @@ export function checkOperand(checker: Checker, site: Site, operand: Expression, 
   }
 }
 
-/** `count(Q9 = 3)` looks like the number of rows with a 3. */
+/** A host who writes `count(Q9 = 3)` probably means the number of rows with a 3. */
 function checkLoneCondition(checker: Checker, site: Site, counted: Expression): void {
   if (counted.kind === "not") return checkLoneCondition(checker, site, counted.operand);
   if (counted.kind !== "operation" || !isComparison(counted)) return;

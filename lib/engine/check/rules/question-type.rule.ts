@@ -26,7 +26,7 @@ function checkParams(checker: Checker, site: Site, { type, params }: Question): 
       return "";
     },
     calculate(source, wanted) {
-      // "2027-3-28" would pass for a subtraction.
+      // "2027-3-28" would be read as a subtraction.
       if (wanted !== "number" && /^\d/.test(source)) {
         checker.report.error(
           siteOf(source).path,

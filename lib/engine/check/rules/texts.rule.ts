@@ -58,7 +58,7 @@ export function checkText(checker: Checker, site: Site, text: Text | undefined):
   checkPipes(checker, site, text);
 }
 
-/** After all texts were seen. */
+/** Call this after all texts have been checked. */
 export function checkWording({ questionnaire: { project }, report, untranslated }: Checker): void {
   for (const key of Object.keys(project.phrases ?? {})) {
     if (Object.hasOwn(PHRASES, splitPhraseName(key).key)) continue;

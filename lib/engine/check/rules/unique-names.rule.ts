@@ -29,7 +29,7 @@ export function checkUniqueNames({ questionnaire: { project }, report }: Checker
   checkUnique(report, ["blocks"], project.blocks, "id");
   checkUnique(report, ["quotas"], project.quotas, "id");
 
-  // Expressions and the export know questions, variables and splits by the same kind of name.
+  // Questions, variables and splits share one set of names, in expressions and in the export.
   const names = new Set<string>();
   const hasLoop = project.blocks?.some((block) => block.loop);
   function checkNames(path: Path, items: readonly { readonly id: string }[] | undefined) {

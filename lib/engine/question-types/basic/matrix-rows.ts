@@ -71,7 +71,7 @@ const isRowFilled = (row: MatrixRow | undefined, columns: AskedMatrix["columns"]
     ? isTypedRowComplete(typedRowOf(row) ?? NO_CELLS, columns)
     : !isBlank(row);
 
-/** A row for "other" is there for those who have another, so it is never required. */
+/** Not everybody has an "other", so that row is never required. */
 export function openRows(value: MatrixValue, question: AskedMatrix): AnswerProblem | null {
   const { required, options, columns } = question;
   if (!required) return null;

@@ -13,7 +13,7 @@ import {
 } from "../number-scale";
 import { defineQuestionType } from "../toolkit";
 
-/** Each is a button. */
+/** Each point is a button, so there cannot be many. */
 const MOST_POINTS = 101;
 
 /** The numbers that can be chosen, lowest first. */

@@ -6,7 +6,7 @@ import { crossedLimits } from "../toolkit";
 
 export const DEFAULT_DECIMALS = 2;
 
-/** Beyond this a number would not be stored as it was typed. */
+/** A number with more digits would not be stored exactly. */
 const MOST_DIGITS = 15;
 const PLAIN_WHOLE = /^\d{1,15}$/;
 const TYPED_NUMBER = /^([+-]?)(\d*)[.,]?(\d*)$/;
@@ -20,7 +20,7 @@ export interface NumberRules {
   readonly unit?: string;
 }
 
-/** A unit such as "000 €" could be part of the number, and stays. */
+/** A unit such as "000 €" could be part of the number, so it is not removed. */
 function withoutUnit(typed: string, unit = ""): string {
   const [text, sign] = [typed.toLowerCase(), withLatinDigits(unit).trim().toLowerCase()];
   if (!sign || /[\d+-]/.test(sign)) return typed;

@@ -7,7 +7,7 @@ const KINDS = [
 ] as const;
 type StimulusKind = (typeof KINDS)[number][0];
 
-/** By its ending. A web address may have none. */
+/** Judged by the file's extension. A web address may have none. */
 export function stimulusKind(ref: string): StimulusKind | undefined {
   const path = ref.replace(/^(https?:[^?#]*).*/i, "$1");
   return KINDS.find(([, ending]) => ending.test(path))?.[0];

@@ -19,7 +19,7 @@ export const tachistoscope = defineQuestionType({
   measured: true,
   needs: { media: 1 },
   checkDefinition: ({ mediaRefs }) => checkStimuli(mediaRefs, ["picture"]),
-  // Whatever was measured stands, since the picture cannot be shown again.
+  // Any measurement is accepted, since the picture cannot be shown again.
   check: () => null,
   random: ({ params }, random) => ({ shownMs: params.durationMs + random.int(-8, 8) }),
   exportColumns: () => [

@@ -15,7 +15,7 @@ export function itemsWithout(
   return items.filter((item) => own(value, item.code) === undefined);
 }
 
-/** A required question needs every item; an optional one takes what it is given. */
+/** A required question needs every item. An optional one accepts any number of them. */
 export function checkEveryItem(
   value: Readonly<Record<string, unknown>>,
   { required, options }: Asked,
@@ -38,7 +38,7 @@ export function numberForEachItem(
   }));
 }
 
-/** Dealing with one more item is no change of mind. */
+/** Answering one more item does not count as a changed answer. */
 export function changesAnItem<Entry>(
   before: Readonly<Record<string, Entry>>,
   after: Readonly<Record<string, Entry>>,

@@ -15,7 +15,7 @@ import {
 import { passageWords } from "./passage-words";
 import { share, spot } from "./spot";
 
-/** A corner and a size that were each rounded may add up to a hair over 1. */
+/** A corner and a size that were each rounded may add up to slightly more than 1. */
 const FAR_EDGE = 1.0002;
 
 const passageMark = z.object({

@@ -37,7 +37,7 @@ export function unknownColorCodes({
     .map((code) => ({ property: "params.colors", cause: `no option has the code ${code}` }));
 }
 
-/** The same list when every mark's kind is offered. */
+/** Keeps the marks whose kind is offered. It returns the same list if all are. */
 export function keepOfferedMarks<Mark extends Coded>(marks: Mark[], kinds: readonly OptionView[]) {
   const kept = marks.filter(({ code }) => code === undefined || isOffered(code, kinds));
   return kept.length === marks.length ? marks : kept;

@@ -31,7 +31,7 @@ export const pointAllocation = defineQuestionType({
     if (typeof totalPoints === "number") return { totalPoints, step };
     const total = resolver.number(totalPoints);
     if (total === undefined) return { totalPoints: 0, step, isTotalUnknown: true };
-    // A total from an answer becomes whole steps, so that it can always be met.
+    // A total that comes from an answer is rounded to whole steps, so that it can always be met.
     const steps = Math.round(total / step);
     return { totalPoints: tidy(Math.max(0, steps) * step), step };
   },
@@ -54,7 +54,7 @@ export const pointAllocation = defineQuestionType({
       : { phrase: "useSteps", slots: { step } };
   },
   unanswered: ({ required, params }) => (required ? remainder(params.totalPoints) : null),
-  // Every option starts at 0 and is worked upward, so only taking points back is a change of mind.
+  // Every option starts at 0, so only taking points away counts as a changed answer.
   replaces: (before, after) =>
     Object.entries(before).some(([code, points]) => (own(after, code) ?? 0) < points),
   random({ params: { totalPoints, step }, options }, random) {
