@@ -20,7 +20,7 @@ export async function readCrossTables(file: string) {
     if (at < 0) throw new Error(`${file} has no row ${[title, ...labels].join(" > ")}`);
 
     const baseAt = lines.findLastIndex(
-      ({ label }, place) => place < at && /^(Base|All who were asked)$/.test(label),
+      ({ label }, place) => place < at && /^(Base|Base from here|All who were asked)$/.test(label),
     );
     const [first, ...below] = lines.slice(at, at + 6);
     const take = (kind: string) =>

@@ -63,7 +63,7 @@ function linesOf({ shown }: ShownTopic, blocks: readonly Block[]): Line[] {
       cellOf: (figure: (typeof figures)[number]) => string | number,
     ) => lines.push({ role, label, cells: figures.map(cellOf) });
     stateBases(
-      "Base",
+      "Base from here",
       figures.map(({ base }) => base),
     );
     if (row.format === "share") {

@@ -9,6 +9,8 @@ import { crossTablesOf, type CrossTable, type Line } from "./cross-tables";
 import { READING_NOTES, type Report } from "./report";
 
 const WIDTHS = { label: 52, figure: 13 };
+const LINE_HEIGHT = 14;
+const MAX_LINES = 12;
 const SIMULATED = `SIMULATED. ${SIMULATED_NOTE}`;
 
 type Look = Partial<Style>;
@@ -58,6 +60,12 @@ function lineWriter(sheet: Worksheet, styleOf: StyleOf) {
       cells.map((cell) => (cell === "" || Number.isNaN(cell) ? null : cell)),
     );
     cells.forEach((_, at) => (row.getCell(at + 1).style = styleOf(role, at, cells.length)));
+    // Not every program fits a row to its wrapped text.
+    const lines = cells.map((cell, at) =>
+      typeof cell === "string" ? Math.ceil(cell.length / (sheet.getColumn(at + 1).width ?? 1)) : 1,
+    );
+    if (cells.length > 1 && Math.max(...lines) > 1)
+      row.height = LINE_HEIGHT * Math.min(Math.max(...lines), MAX_LINES);
     return row;
   };
 }
@@ -86,7 +94,7 @@ function writeTable(
       if (length > 1) sheet.mergeCells(row.number, next, row.number, next + length - 1);
       next += length;
     }
-    row.height = 28;
+    row.height = 2 * LINE_HEIGHT;
   }
   write("banner", ["", ...columns.map(({ label }) => label)]);
   if (blocks.length > 1)

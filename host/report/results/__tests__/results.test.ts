@@ -55,6 +55,23 @@ describe("bases", () => {
     ]);
     expect(rows("C").slice(1)).toEqual(["Tea | 50% | 1 | 2*", "Mate | 100% | 1 | 1*"]);
   });
+
+  test("a matrix has no mean over versions whose scales have different lengths", async () => {
+    const asking = (points) =>
+      definition([
+        question("M", "matrix", {
+          options: options("Taste"),
+          params: { columns: options(...points) },
+        }),
+      ]);
+    const versions = { new: asking("1234567"), old: asking("12345") };
+    const [newer, older] = ["new", "old"].map((contentHash) => ({
+      contentHash,
+      answers: { M: { 1: "5" } },
+    }));
+    expect((await reported(versions, [newer])).text("M")).toContain("Mean (1 to 7)");
+    expect((await reported(versions, [newer, older])).text("M")).not.toContain("Mean");
+  });
 });
 
 describe("what a client must not see", () => {
@@ -93,6 +110,29 @@ describe("what a client must not see", () => {
     expect(ids).toEqual(["WHY", "CODE"]);
     expect(document.body.textContent).toContain("Tasty");
     expect(document.body.textContent).not.toMatch(/zora|annika|48\.25/i);
+  });
+
+  test("a loop compares its items, unless they are a personal answer", async () => {
+    const looping = (personal) =>
+      hash(
+        [
+          question("ILL", "multi", { personal, options: options("Gout", "Flu") }),
+          question("PAIN", "scale"),
+        ],
+        {
+          blocks: [{ id: "each", pages: ["page-PAIN"], loop: { over: "ILL" } }],
+        },
+      );
+    const answers = [5, 2].map((value, at) => ({
+      questionId: "PAIN",
+      value,
+      round: String(at + 1),
+    }));
+    expect((await reported(looping(false), [{ answers }])).rows("PAIN")[1]).toMatch(
+      /^Gout \| 5.00/,
+    );
+    const { markup } = await reported(looping(true), [{ answers }]);
+    expect(markup).not.toContain("Gout");
   });
 
   test.each(["NAME", "north", "TEAM"])("--by %s is refused", async (name) => {

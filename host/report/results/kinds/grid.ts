@@ -73,6 +73,10 @@ export const grid: SummaryKind<"grid"> = {
       .filter(({ code }) => answered.has(code))
       .map((option) => {
         const row = option.code;
+        // A mean or a top two makes no sense where some were shown fewer points than others.
+        const isOneScale = totals.every((tally) =>
+          scale.every(({ code }) => tally.timesOffered(row, code) === tally.countOf(ROWS, row)),
+        );
         const shares = part.columns.map((column): Row => ({
           ...{
             code: column.code,
@@ -87,7 +91,7 @@ export const grid: SummaryKind<"grid"> = {
         return {
           label: rowName(option),
           imageRef: option.imageRef,
-          rows: [...keyRows(row, scale), ...shares],
+          rows: [...keyRows(row, isOneScale ? scale : []), ...shares],
         };
       });
   },
@@ -97,7 +101,7 @@ export const grid: SummaryKind<"grid"> = {
       return isScale
         ? html`${divergingBars(view, scaleOf(part))}${allFigures(shadedGrid(view))}`
         : shadedGrid(view);
-    if (isScale)
+    if (isScale && new Set(view.tables.map(({ rows }) => rows[0]?.label)).size === 1)
       return html`${comparisonTable(firstRows(view))}${allFigures(comparisonTable(view))}`;
     return foldedIfLong(view);
   },
