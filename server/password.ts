@@ -5,8 +5,8 @@ const COST = { N: 2 ** 14, r: 8, p: 5 };
 const KEY_BYTES = 32;
 
 /** Each hash names its own cost, so raising `COST` leaves existing passwords valid. */
-const format = (salt: Buffer, key: Buffer) =>
-  ["scrypt", COST.N, COST.r, COST.p, salt.toString("base64"), key.toString("base64")].join("$");
+const format = (salt: Buffer, key: Buffer, { N, r, p } = COST) =>
+  ["scrypt", N, r, p, salt.toString("base64"), key.toString("base64")].join("$");
 
 /** No password matches it, and finding that out takes as long as for a real hash. */
 export const DECOY_HASH = format(randomBytes(16), randomBytes(KEY_BYTES));
@@ -21,9 +21,9 @@ function deriveKey(password: string, salt: Buffer, cost: ScryptOptions): Promise
   });
 }
 
-export async function hashPassword(password: string): Promise<string> {
+export async function hashPassword(password: string, cost = COST): Promise<string> {
   const salt = randomBytes(16);
-  return format(salt, await deriveKey(password, salt, COST));
+  return format(salt, await deriveKey(password, salt, cost), cost);
 }
 
 export async function verifyPassword(password: string, hash: string): Promise<boolean> {

@@ -6,6 +6,7 @@ import path from "node:path";
 
 import { EMULATOR_PROJECT_ID } from "@/dev/emulator-settings";
 import { handOutAssignments } from "@/dev/hand-out-assignments";
+import { addTestUser } from "@/dev/test-accounts";
 import { TEST_PASSWORDS } from "@/dev/test-logins";
 import { aimAtEmulators, ROOT } from "@/dev/tools/environment";
 import { planAssignments, saveAssignments } from "@/host/assignments/plan-assignments";
@@ -13,7 +14,6 @@ import { connectHost } from "@/host/connection";
 import { publishProject } from "@/host/publish/publish-project";
 import { readQuestionnaire } from "@/host/questionnaire/read-questionnaire";
 import { assignmentsBeside, sampleFile } from "@/host/samples-folder";
-import { addUser } from "@/host/users/user-accounts";
 
 export const SAMPLES = path.join(ROOT, "samples");
 
@@ -63,9 +63,10 @@ export async function createAgency() {
       const file = assignmentsBeside(sampleFile(name));
       if (file) await handOutAssignments(host, { projectId: project.id, file }, [userName]);
     },
-    async hire(userName = "interviewer") {
+    /** To time a sign-in, hand in the real `addUser`. */
+    async hire(userName = "interviewer", add = addTestUser) {
       const login = { ...owner, userName, password: TEST_PASSWORDS.first };
-      await addUser(host, login);
+      await add(host, login);
       return login;
     },
     projectDocument: (project) => host.db.doc(`projects/${project.id}`),

@@ -9,7 +9,7 @@ import { hashPassword } from "@/server/password";
 import type { Host } from "../connection";
 import { HostError } from "../host-error";
 
-interface NewUser extends AccountName {
+export interface NewUser extends AccountName {
   readonly password: string;
   readonly role?: Role;
 }
@@ -34,14 +34,22 @@ export async function findUser(host: Host, name: AccountName): Promise<Account |
   return stored.exists ? accountSchema.parse(stored.data()) : null;
 }
 
-export async function addUser(host: Host, user: NewUser): Promise<{ readonly userId: string }> {
+export async function addUser(host: Host, user: NewUser) {
   const { password, ...name } = checkedLogin(user);
+  return createAccount(host, { ...name, role: user.role }, await hashPassword(password));
+}
+
+export async function createAccount(
+  host: Host,
+  { role = "interviewer", ...name }: Omit<NewUser, "password">,
+  passwordHash: string,
+): Promise<{ readonly userId: string }> {
   const account: Account = {
     formatVersion: 1,
     ...name,
-    passwordHash: await hashPassword(password),
+    passwordHash,
     passwordVersion: Date.now(),
-    role: user.role ?? "interviewer",
+    role,
     disabled: false,
     hasGrants: true,
   };

@@ -1,6 +1,7 @@
 import { createHash, randomBytes } from "node:crypto";
 
 import { EMULATOR_PROJECT_ID, EMULATORS } from "@/dev/emulator-settings";
+import { addTestUser } from "@/dev/test-accounts";
 import { TEST_PASSWORDS } from "@/dev/test-logins";
 import { aimAtEmulators } from "@/dev/tools/environment";
 import { connectHost } from "@/host/connection";
@@ -43,7 +44,7 @@ export async function signIn(login) {
   return idToken;
 }
 
-export async function newUser({ role = "interviewer", ...changes } = {}) {
+export async function newUser({ role = "interviewer", ...changes } = {}, add = addUser) {
   const login = {
     licensee: 7,
     company: unique("Agency"),
@@ -51,10 +52,10 @@ export async function newUser({ role = "interviewer", ...changes } = {}) {
     password: TEST_PASSWORDS.first,
     ...changes,
   };
-  return { login, ...(await addUser(host, { ...login, role })) };
+  return { login, ...(await add(host, { ...login, role })) };
 }
 
 export async function signedInUser(changes?) {
-  const user = await newUser(changes);
+  const user = await newUser(changes, addTestUser);
   return { ...user, idToken: await signIn(user.login) };
 }
