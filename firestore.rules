@@ -84,11 +84,18 @@ service cloud.firestore {
       // Rules cannot filter a query, so only a query on `company` is allowed.
       allow list: if isActive() && isMyCompany(resource.data.licensee, resource.data.company);
 
+      // An id stays with the company that first got it, also if the project is moved in the console.
+      function isAnotherCompanys() {
+        let first = /databases/$(database)/documents/firstCompanies/$(projectId);
+        return exists(first) && !isMyCompany(get(first).data.licensee, get(first).data.company);
+      }
+
       // A grant holds whatever becomes of the project. App 1.0 may send before it has been given one.
       function takesMyWork() {
         return isActive()
           && (exists(/databases/$(database)/documents/users/$(request.auth.uid)/grants/$(projectId))
-            || isAssigned(get(/databases/$(database)/documents/projects/$(projectId)).data));
+            || (isAssigned(get(/databases/$(database)/documents/projects/$(projectId)).data)
+              && !isAnotherCompanys()));
       }
 
       function isCountedInThisBatch(id) {
@@ -161,8 +168,11 @@ service cloud.firestore {
             && isWithin(data.utcOffsetMin, 1440);
         }
 
+        // The erasure's record is deleted with the project. Its notice to the interviewer is not.
         function wasErased() {
-          return exists(/databases/$(database)/documents/projects/$(projectId)/erasures/$(interviewId));
+          let notice = /databases/$(database)/documents/users/$(request.auth.uid)/notices/$(interviewId);
+          return exists(/databases/$(database)/documents/projects/$(projectId)/erasures/$(interviewId))
+            || (exists(notice) && get(notice).data.get('decision', null) == 'erased');
         }
 
         allow create, update: if isSentByOwner(request.resource.data, interviewId)

@@ -5,7 +5,8 @@ import { paths } from "@/lib/protocol/paths";
 
 import type { AccountName } from "./account";
 import { archiveContent } from "./archive";
-import { ACCESS_FIELDS, isAssigned } from "./project-access";
+import { firstCompanyOf, reserveId } from "./first-company";
+import { ACCESS_FIELDS, isAssigned, isSameOwner } from "./project-access";
 
 interface Grantee extends AccountName {
   readonly userId: string;
@@ -23,11 +24,13 @@ const grantOf = ({ licensee, company }: Grantee, projectId: string) => ({
 
 /**
  * Call this before a user gets a project. It archives the questionnaire for the export and records
- * the grant on which sending rests. It returns the content hash.
+ * the grant on which sending rests. It returns the content hash, or false if the project's id is
+ * another company's.
  */
 export async function handOut(db: Firestore, user: Grantee, project: DocumentSnapshot) {
   const document = project.data();
   if (!document) throw new Error(`${project.id} was deleted just now`);
+  if (!(await reserveId(db, project.id, user))) return false;
   const contentHash = await archiveContent(db, project.id, document, { fielded: true });
   await db
     .doc(paths.grant(user.userId, project.id))
@@ -37,13 +40,15 @@ export async function handOut(db: Firestore, user: Grantee, project: DocumentSna
 
 /** Server 1.0 recorded no grants. Its archive shows which projects a user may have downloaded. */
 export async function grantEarlierProjects(db: Firestore, user: Grantee): Promise<void> {
-  const copies = await db
-    .collectionGroup("archive")
-    .where("licensee", "==", user.licensee)
-    .where("company", "in", companySpellings(user.company))
-    .select(...ACCESS_FIELDS, "archive.fielded")
-    .get();
-  const projectIds = copies.docs
+  const copiesIn = (collection: string) =>
+    db
+      .collectionGroup(collection)
+      .where("licensee", "==", user.licensee)
+      .where("company", "in", companySpellings(user.company))
+      .select(...ACCESS_FIELDS, "archive.fielded")
+      .get();
+  const projectIds = (await Promise.all(["archive", "spareCopies"].map(copiesIn)))
+    .flatMap(({ docs }) => docs)
     .filter((copy) => copy.get("archive.fielded") === true && isAssigned(user, copy.data()))
     .flatMap((copy) => copy.ref.parent.parent?.id ?? []);
 
@@ -61,5 +66,7 @@ export async function maySend(db: Firestore, user: Grantee, projectId: string): 
     db.doc(paths.project(projectId)),
     { fieldMask: ACCESS_FIELDS },
   );
-  return grant?.exists || isAssigned(user, project?.data() ?? {});
+  if (grant?.exists) return true;
+  const first = await firstCompanyOf(db, projectId);
+  return isAssigned(user, project?.data() ?? {}) && isSameOwner(first ?? user, user);
 }

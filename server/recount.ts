@@ -1,3 +1,4 @@
+import { chunk } from "es-toolkit/array";
 import {
   GrpcStatus,
   type DocumentData,
@@ -12,11 +13,12 @@ import { documentIdSchema, sha256Schema } from "@/lib/protocol/ids";
 import { paths } from "@/lib/protocol/paths";
 import { shortHash } from "@/utils/short-hash";
 
-import { archiveContent, archivedContent, readArchivedProject } from "./archive";
+import { archiveContent, archivedContent, readArchivedProject, restoreArchive } from "./archive";
 import { completesOf } from "./quota-counts";
 import { NOT_REVIEWED, recountRecord, type Recount, type Review } from "./recount-record";
 
 const PAGE_SIZE = 50;
+const IDS_IN_REQUEST = 1000;
 /** Another recount, or a review, wrote the record first. */
 const LOST_RACE = [GrpcStatus.ALREADY_EXISTS, GrpcStatus.FAILED_PRECONDITION, GrpcStatus.NOT_FOUND];
 
@@ -119,12 +121,13 @@ export async function openRecounter(db: Firestore, projectId: string, archivedHa
       return all - done;
     }
 
+    if (signal?.aborted) return;
     const late = await lacking();
     if (late === 0) return;
     // Those without a record are nearly always the last to have arrived.
     const newest = completes.orderBy("receivedAt", "desc");
     if (late > 0 && late <= PAGE_SIZE) await rewrite(await idsOf(newest.limit(late)));
-    if ((await lacking()) === 0) return;
+    if (signal?.aborted || (await lacking()) === 0) return;
 
     const [sentIds, recordedIds] = await Promise.all([idsOf(completes), idsOf(recorded)]);
     const unmatched = new Set(sentIds);
@@ -137,7 +140,7 @@ export async function openRecounter(db: Firestore, projectId: string, archivedHa
 
     /** Brings every record up to date. After `signal` has stopped it, the next call carries on. */
     async catchUp(signal?: AbortSignal): Promise<void> {
-      if (!currentKeys?.length) return;
+      if (!currentKeys?.length || signal?.aborted) return;
       await rewrite(await idsOf(records.where("basis", "!=", basis)), signal);
       const outdated = [...cellKeys].filter(([, keys]) =>
         currentKeys.some((key) => !keys?.includes(key)),
@@ -147,10 +150,27 @@ export async function openRecounter(db: Firestore, projectId: string, archivedHa
   };
 }
 
+/** A record outlives an interview that is deleted in the console, and would falsify the counts. */
+async function removeOrphans(db: Firestore, projectId: string, recordIds: readonly string[]) {
+  for (const ids of chunk(recordIds, IDS_IN_REQUEST)) {
+    const places = ids.map((id) => db.doc(paths.interview(projectId, id)));
+    for (const { id, exists } of await db.getAll(...places, { fieldMask: ["id"] }))
+      if (!exists) await db.doc(paths.recount(projectId, id)).delete();
+  }
+}
+
 /** How interviews count now, by their ids. One that is not listed counts as its document says. */
 export async function readRecounts(db: Firestore, projectId: string) {
+  await restoreArchive(db, projectId);
   await (await openRecounter(db, projectId)).catchUp();
-  const { docs } = await db.collection(paths.recounts(projectId)).select("counts", "cells").get();
+  const records = db.collection(paths.recounts(projectId));
+  const { docs } = await records.select("counts", "cells", "added", "removed").get();
+  const changing = docs.filter((doc) => doc.get("added").length + doc.get("removed").length > 0);
+  await removeOrphans(
+    db,
+    projectId,
+    changing.map(({ id }) => id),
+  );
   return new Map<string, Pick<Recount, "counts" | "cells">>(
     docs.map((record) => [record.id, { counts: record.get("counts"), cells: record.get("cells") }]),
   );

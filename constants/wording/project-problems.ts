@@ -98,6 +98,13 @@ const wording = defineWording({
     fr: "Le projet a été modifié pendant son téléchargement. Actualisez à nouveau.",
     ar: "عُدّل المشروع أثناء تنزيله. حدّث مجددًا.",
   },
+  "id-taken": {
+    en: "Another company has already used this project. Ask your project host to publish it under a new id.",
+    de: "Eine andere Firma hat dieses Projekt bereits verwendet. Bitten Sie die Projektleitung, es unter einer neuen ID zu veröffentlichen.",
+    es: "Otra empresa ya ha usado este proyecto. Pida al responsable del proyecto que lo publique con un identificador nuevo.",
+    fr: "Une autre société a déjà utilisé ce projet. Demandez au responsable du projet de le publier sous un nouvel identifiant.",
+    ar: "سبق أن استخدمت شركة أخرى هذا المشروع. اطلب من مسؤول المشروع نشره بمعرّف جديد.",
+  },
   "no-space": {
     en: "It needs {size} more free space. Delete sent local data in Settings, or free some space, and update again.",
     de: "Es fehlen {size} freier Speicher. Löschen Sie gesendete Daten in den Einstellungen oder geben Sie Speicher frei, und aktualisieren Sie erneut.",

@@ -12,6 +12,7 @@ const REPLIES: Record<Refusal["reason"], readonly [FunctionsErrorCode, string]> 
   "sign-in-lapsed": ["unauthenticated", "Sign in again"],
   "bad-request": ["invalid-argument", "The request is malformed"],
   "not-found": ["not-found", "Not found"],
+  "id-taken": ["failed-precondition", "The project's id is another company's"],
   "file-too-large": ["invalid-argument", "The file is larger than 50 MB"],
   "file-kind": ["invalid-argument", "The file is not a photo or a recording"],
   "file-damaged": ["invalid-argument", "The file does not match its checksum"],

@@ -25,6 +25,7 @@ export type ProjectProblem =
   | { readonly kind: "invalid"; readonly firstError: string; readonly errorCount: number }
   | { readonly kind: "needs-newer-app" }
   | { readonly kind: "being-edited" }
+  | { readonly kind: "id-taken" }
   | { readonly kind: "file"; readonly ref: string; readonly trouble: FileTrouble }
   | { readonly kind: "no-space"; readonly missingBytes: number }
   | { readonly kind: "not-saved" };

@@ -15,6 +15,8 @@ const refusalSchema = z.object({
     "bad-request",
     /** It does not exist, or it is not the caller's. */
     "not-found",
+    /** The project was moved here in the console, and its id is another company's. */
+    "id-taken",
     "file-too-large",
     /** The file is not a photo or a recording. */
     "file-kind",

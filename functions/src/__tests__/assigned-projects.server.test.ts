@@ -17,6 +17,7 @@ import { folderWith } from "@/host/__tests__/support";
 import { openProject, retireProject } from "@/host/fieldwork/published-projects";
 import { paths } from "@/lib/protocol/paths";
 import { projectFileQuery } from "@/lib/protocol/project-file";
+import { restoreArchive } from "@/server/archive";
 
 import { interviewBy, isAllowed } from "./rules-world";
 import { call, functionUrl, host, signedInUser, unique } from "./support";
@@ -35,12 +36,12 @@ beforeAll(async () => {
     firestore: { host: EMULATORS.host, port: EMULATORS.firestorePort },
   });
   agency = await createAgency();
-  [anna, ben, carl] = await Promise.all(["Anna", "Ben", "Carl"].map(hire));
+  [anna, ben, carl] = await Promise.all(["Anna", "Ben", "Carl"].map((name) => hire(name)));
 });
 afterAll(() => environment.cleanup());
 
-async function hire(userName) {
-  const user = await signedInUser({ licensee: agency.licensee, company: agency.company, userName });
+async function hire(userName, employer = agency.company) {
+  const user = await signedInUser({ licensee: agency.licensee, company: employer, userName });
   const { licensee, company, passwordVersion } = await host.auth.verifyIdToken(user.idToken);
   const claims = { licensee, company, passwordVersion };
   return { ...user, db: environment.authenticatedContext(user.userId, claims).firestore() };
@@ -129,16 +130,38 @@ test("interviewers added in the console hold in every function, and break no que
   expect(await isAllowed(queryOn("company", ben))).toBe(true);
 });
 
+test("a company to which a fielded project is moved gets no counts, and cannot send for it", async () => {
+  const company = unique("rival");
+  const [rival, fielded, unused] = await Promise.all([
+    hire("Rita", company),
+    publish({}),
+    publish({}),
+  ]);
+  await download(anna, fielded);
+  for (const project of [fielded, unused])
+    await agency.projectDocument(project).update({ company });
+
+  expect(await rightsOf(rival, fielded)).toEqual(["read", "list", "file"]);
+  expect(await rightsOf(rival, unused)).toEqual(ALL);
+  await publish({ id: fielded.id });
+  expect(await rightsOf(ben, fielded)).toEqual(ALL);
+});
+
 test("accounts of release 1.0 get grants for the projects that it gave their company", async () => {
   const [deleted, restricted] = await Promise.all([publish({}), publish({})]);
+  const archive = host.db.collection(paths.archive(deleted.id));
+  await archive.doc("earlier").set({ archive: { fielded: true } });
   await Promise.all([deleted, restricted].map((project) => progress(anna, project)));
   for (const { userId } of [ben, carl]) {
     await host.db.doc(paths.user(userId)).update({ hasGrants: FieldValue.delete() });
   }
 
-  await agency.projectDocument(deleted).delete();
+  await host.db.recursiveDelete(agency.projectDocument(deleted));
   expect(await rightsOf(ben, deleted)).toEqual(["send"]);
+  await restoreArchive(host.db, deleted.id);
+  expect((await archive.doc("earlier").get()).exists).toBe(true);
 
+  await host.db.recursiveDelete(host.db.collection(paths.spareCopies(restricted.id)));
   await publish({ id: restricted.id, interviewers: ["anna"] });
   expect((await host.db.doc(paths.grant(carl.userId, restricted.id)).get()).exists).toBe(true);
 });

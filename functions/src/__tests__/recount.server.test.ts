@@ -1,10 +1,11 @@
+import { EMULATOR_PROJECT_ID } from "@/dev/emulator-settings";
 import { madeUpInterview } from "@/dev/made-up-interviews";
 import { createAgency } from "@/e2e/support/agency";
 import { checkDocument, requireProjectDocument } from "@/host/fieldwork/published-projects";
 import { readFieldStatus } from "@/host/status/read-field-status";
 import { contentHash } from "@/lib/engine";
 import { paths } from "@/lib/protocol/paths";
-import { openRecounter } from "@/server/recount";
+import { openRecounter, readRecounts } from "@/server/recount";
 import { NOT_REVIEWED } from "@/server/recount-record";
 
 import { call, host, signedInUser, unique } from "./support";
@@ -103,4 +104,37 @@ test("a review changes the counts, and holds when the cells change afterwards", 
   expect(await field.counts()).toEqual({ total: 2, young: 2, own: 2 });
   await field.review("a", {});
   expect(await field.counts()).toEqual({ total: 3, young: 3, own: 3 });
+});
+
+test("a rejected interview that is deleted in the console is taken off only once", async () => {
+  const field = await startFieldwork(under(35));
+  await Promise.all(["a", "b", "c"].map((id) => field.receive(id, 20, { cells: ["young"] })));
+  await field.review("a", { rejected: true });
+  await field.interview("a").delete();
+  await readRecounts(host.db, field.project.id);
+  expect(await field.counts()).toEqual({ total: 2, young: 2, own: 2 });
+});
+
+test("a recount that is cut off after 10 s still answers, and the next call carries on", async () => {
+  const field = await startFieldwork([]);
+  await Promise.all(Array.from({ length: 60 }, (_, at) => field.receive(`i${at}`, 20)));
+  await agency.projectDocument(field.project).update({ quotas: under(35) });
+
+  // The function runs in this process, so that its time can run out as its first page is written.
+  process.env.GCLOUD_PROJECT = EMULATOR_PROJECT_ID;
+  const { db } = await import("../admin");
+  const { projectProgress } = await import("../projects/project-progress");
+  const time = new AbortController();
+  const timeout = jest.spyOn(AbortSignal, "timeout").mockReturnValueOnce(time.signal);
+  jest.spyOn(db, "bulkWriter").mockImplementationOnce(() => (time.abort(), db.bulkWriter()));
+  const reply = await projectProgress.run({
+    auth: { token: await host.auth.verifyIdToken(anna.idToken) },
+    data: { projects: [{ projectId: field.project.id, unconfirmedIds: [] }] },
+  });
+  await db.terminate();
+  expect(timeout.mock.calls[0]).toEqual([10_000]);
+  timeout.mockRestore();
+
+  expect(reply.projects[0].team).toEqual({ total: 60, cells: { young: 50 } });
+  expect(await field.counts()).toEqual({ total: 60, young: 60, own: 60 });
 });

@@ -29,6 +29,7 @@ const SERVER_ONLY = [
   "users/demo/allowances/interviews",
   "users/owner/grants/another",
   "users/owner/interviewParts/i1",
+  "firstCompanies/survey",
   "spareArchives/survey/spareCopies/hash",
   "projects/survey/closures/owner",
   "loginFailures/owner",

@@ -39,7 +39,7 @@ const cellsSchema = z
  * App 1.0 reads projects from Firestore and then calls this function, so its grant is recorded
  * here. The questionnaire is read only if it has changed since the user was last given it.
  */
-async function handedOutHash(caller: Caller, header: DocumentSnapshot): Promise<string> {
+async function handedOutHash(caller: Caller, header: DocumentSnapshot): Promise<string | false> {
   const grant = await db.doc(paths.grant(caller.userId, header.id)).get();
   if (grant.get("revision") === revisionOf(header)) return grant.get("contentHash");
   return handOut(db, caller, await header.ref.get());
@@ -61,6 +61,7 @@ async function progressOf(
 
   const cells = cellsSchema.parse(header.get("quotas"));
   const contentHash = await handedOutHash(caller, header).catch(carryOn);
+  if (contentHash === false) return null;
   const facts = { projectId, contentHash };
   // Strangers share the demonstration account, so each of its devices counts only its own work.
   if (caller.role === "demo") return { ...facts, team: NO_TALLY, own: NO_TALLY, countedIds: [] };
@@ -96,10 +97,12 @@ export const projectProgress = onCallerCall(async (caller, data): Promise<Projec
   const recountTime = AbortSignal.timeout(RECOUNT_MS);
   // Strangers share the demonstration account, so it has neither notices nor device reports.
   const isPerson = caller.role !== "demo";
+  // The app makes an empty call to learn why a request failed. That must not hide its last report.
+  const isSync = device !== undefined || projects.length > 0;
   const [found, noticePage] = await Promise.all([
     pMap(projects, (project) => progressOf(caller, project, recountTime), { concurrency: 10 }),
     isPerson && since !== undefined && noticesSince(db, caller.userId, since),
-    isPerson && recordContact(db, caller.userId, device).catch(logError),
+    isPerson && isSync && recordContact(db, caller.userId, device).catch(logError),
   ]);
   return {
     projects: found.filter((progress) => progress !== null),

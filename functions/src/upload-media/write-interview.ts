@@ -4,6 +4,7 @@ import { isDeepStrictEqual } from "node:util";
 import { acceptedInterviewSchema } from "@/lib/protocol/accepted-interview";
 import { paths } from "@/lib/protocol/paths";
 import { maySend } from "@/server/grants";
+import { isErased } from "@/server/notices";
 
 import { db } from "../admin";
 import type { Caller } from "../auth/caller";
@@ -32,7 +33,8 @@ export async function writeInterview(
   const writing = db.runTransaction(async (transaction) => {
     const erasure = db.doc(paths.erasure(projectId, interviewId));
     const [stored, erased] = (await transaction.getAll(doc, erasure)).map((found) => found.data());
-    if (erased) throw refusal({ reason: "bad-request" });
+    if (erased || (await isErased(db, caller.userId, interviewId)))
+      throw refusal({ reason: "bad-request" });
     if (stored && !isDeepStrictEqual(finalPart(stored), finalPart(fields))) {
       throw refusal({ reason: "bad-request" });
     }

@@ -153,6 +153,9 @@ describe.each(Object.keys(WAYS))("an interview sent by %s", (way) => {
     await eraseInterviews(agency.host, { projectId, reviewer: "Hana", reason: "" }, [interview.id]);
 
     expect(await send(way, interview)).toBe("refused");
+    // Deleting the project in the console deletes this record.
+    await agency.host.db.doc(paths.erasure(projectId, interview.id)).delete();
+    expect(await send(way, interview)).toBe("refused");
     expect(await stored(interview)).toBeUndefined();
   });
 
@@ -168,6 +171,10 @@ describe.each(Object.keys(WAYS))("an interview sent by %s", (way) => {
     expect(await send(way, orphan)).toBe("refused");
     await db.doc(paths.grant(userId, orphan.projectId)).set({});
     expect(await send(way, orphan)).toBe("accepted");
+
+    const moved = await agency.publish({ id: `moved-${way}`, pages: [pageAsking("Q1")] });
+    await db.doc(paths.firstCompany(moved.id)).set({ licensee: agency.licensee, company: "rival" });
+    expect(await send(way, interviewWith({ projectId: moved.id }))).toBe("refused");
 
     await db.doc(paths.user(userId)).update({ disabled: true });
     expect(await send(way, interviewWith())).toBe("refused");

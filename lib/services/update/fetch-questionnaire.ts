@@ -62,7 +62,9 @@ export function createQuestionnaireFetcher(backend: AccountBackend, signal: Abor
       await pause(0, signal);
       return check(id, content);
     } catch (error) {
-      if (toFailure(error).reason !== "not-found") throw error;
+      const { reason } = toFailure(error);
+      if (reason === "id-taken") return { problem: { kind: reason } };
+      if (reason !== "not-found") throw error;
       return { problem: { kind: "being-edited" } };
     }
   };

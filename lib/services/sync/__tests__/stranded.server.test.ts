@@ -5,6 +5,7 @@ import { fileWith, folderWith, readCsv, run } from "@/host/__tests__/support";
 import { closeProject, openProject } from "@/host/fieldwork/published-projects";
 import { photoBytes, storeInterview } from "@/lib/db/__tests__/interview-fixtures";
 import { paths } from "@/lib/protocol/paths";
+import { reserveId } from "@/server/first-company";
 
 import { openTablet, pageAsking } from "../../__tests__/tablet";
 
@@ -64,6 +65,31 @@ test.each([
     );
   },
 );
+
+test("a project that was moved here from another company says so, on the device and to the host", async () => {
+  const moved = await agency.publish({ id: "moved", pages: PAGES });
+  await reserveId(agency.host.db, moved.id, { licensee: 1, company: "Rival" });
+  expect((await tablet.update()).stop).toBeNull();
+  expect(tablet.card(moved)).toMatchObject({ snapshot: null, problem: { kind: "id-taken" } });
+  expect((await host("projects")).out).toMatch(new RegExp(`"${moved.id}" was moved .* "rival"`));
+  await agency.projectDocument(moved).delete();
+});
+
+test("a deleted project's last interview is flagged, erased twice and removed from the export", async () => {
+  const { contentHash } = tablet.card(project).snapshot;
+  const { id } = await store({
+    values: { Q1: "early" },
+    contentHash,
+    startedAt: Date.parse("2019-12-30"),
+  });
+  await agency.host.db.recursiveDelete(agency.projectDocument(project));
+  await sendData();
+  expect((await exported("quality_flags")).early).toContain("outside_field_period");
+
+  const erase = () => host("erase", project.id, id, "--yes");
+  expect([await erase(), await erase()]).toMatchObject([{ exitCode: 0 }, { exitCode: 0 }]);
+  expect(await exported("Q1")).toEqual({});
+});
 
 test("Send data tries again after a refusal, and an update or a sign-in clears what it disproves", async () => {
   async function refusedWhile(change, undo) {
