@@ -16,6 +16,9 @@ import path from "node:path";
 
 import type { ExportFolder } from "../../export/export-folder";
 
+/** The library would set 16 MB aside for each file. */
+const WRITE_BYTES = 256 * 1024;
+
 const INDEXED_FORMATS = new Map<string, OutputFormat>([
   [".aac", new Mp4OutputFormat()],
   [".webm", new WebMOutputFormat()],
@@ -34,7 +37,10 @@ export async function playableCopy(name: string, folder: ExportFolder): Promise<
 
   const partial = path.join(folder.scratch, randomUUID());
   const input = new Input({ source: new FilePathSource(folder.claim(name)), formats: ALL_FORMATS });
-  const output = new Output({ format, target: new FilePathTarget(partial) });
+  const output = new Output({
+    format,
+    target: new FilePathTarget(partial, { chunkSize: WRITE_BYTES }),
+  });
   try {
     await (await Conversion.init({ input, output, showWarnings: false })).execute();
   } catch {
