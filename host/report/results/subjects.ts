@@ -90,6 +90,7 @@ export const variableCodes = (value: unknown, labels: readonly OptionView[]) =>
 export function subjectsOf(project: Project): Subject[] {
   const { questions, variables, loops } = describeProject(project);
   const { candidates, questions: placed } = openQuestionnaire(project);
+  const fallback = firstLanguage(project);
   const optionsById = new Map(questions.map(({ id, options }) => [id, options]));
 
   function inLoop(id: string | null): Pick<Subject, "items" | "isRepeated"> {
@@ -117,6 +118,16 @@ export function subjectsOf(project: Project): Subject[] {
     return shown.find(Boolean) ?? mediaRefs[0];
   }
 
+  /** Options that stand for a roster's rounds read "Person 2", and not only "2". */
+  function withRoundNames(items: DescribedQuestion["options"]) {
+    const { itemName } = candidates.origin(items)?.block.loop ?? {};
+    if (!itemName) return items;
+    const name = translate(itemName, fallback, fallback);
+    return items.map((item) =>
+      item.fromLoop && item.label === item.code ? { ...item, label: `${name} ${item.code}` } : item,
+    );
+  }
+
   function ofQuestion(described: DescribedQuestion, question: Question): Subject {
     const type = questionType(described.type);
     const { id, text, options } = described;
@@ -130,7 +141,6 @@ export function subjectsOf(project: Project): Subject[] {
       hasUnorderedOptions: isShuffled(question.rotate) || options.some(({ fromFile }) => fromFile),
       hasUnorderedColumns: isShuffled(question.rotateColumns),
     };
-    const fallback = firstLanguage(project);
     // A respondent's number is no result, and a list of such names could identify people.
     const isIdentifier = question.namesInterview && options.length === 0;
     const inFirstLanguage = (isIdentifier ? [] : type.summary(described)).map((summary) => ({
@@ -192,7 +202,16 @@ export function subjectsOf(project: Project): Subject[] {
   return [
     ...questions.flatMap((described) => {
       const question = placed.get(described.id)?.question;
-      return question ? ofQuestion(described, question) : [];
+      return question
+        ? ofQuestion(
+            {
+              ...described,
+              options: withRoundNames(described.options),
+              columns: withRoundNames(described.columns),
+            },
+            question,
+          )
+        : [];
     }),
     ...variables.map(ofVariable),
   ];

@@ -12,9 +12,13 @@ test("the results count real completes that were not rejected, with corrections 
     .png()
     .toBuffer();
   const project = newProject({ "logo.png": logo });
-  await project.publish([question("Q1", "single", { options: options("Tea", "Coffee") })], {
-    theme: { logoUrl: "logo.png" },
-  });
+  const published = await project.publish(
+    [question("Q1", "single", { options: options("Tea", "Coffee") })],
+    {
+      theme: { logoUrl: "logo.png" },
+    },
+  );
+  expect(published.error).toBeUndefined();
   const kinds = {
     plain: {},
     corrected: {},

@@ -43,7 +43,8 @@ export function rangesFor(rows: readonly Row[], series: readonly Series[]): (row
   }
   return (row) => {
     const range = row.range ?? fitted.get(measureOf(row)) ?? ALL;
-    return row.format === "share" && range[1] > SMALL_SHARE ? ALL : range;
+    if (row.format !== "share") return range;
+    return range[1] > SMALL_SHARE ? ALL : [0, SMALL_SHARE];
   };
 }
 
