@@ -205,3 +205,30 @@ describe("leaving a page without Next", () => {
     }
   });
 });
+
+describe("a draw that answers its own question", () => {
+  const drawn = single("WHO", {
+    options: [],
+    optionsFrom: { chosenIn: "M", pick: 1 },
+    autoAnswer: true,
+  });
+  const winnersAfter = (answers) =>
+    overSeeds(20, [multi("M"), drawn, numeric("RATING")], {}, (i) => {
+      i.pass({ M: ["a"] })
+        .give(answers)
+        .back()
+        .relaunch();
+      return i
+        .pass({ M: ["a", "b", "c"] })
+        .relaunch()
+        .sent().WHO;
+    });
+
+  test("stays once later questions are answered", () => {
+    expect(new Set(winnersAfter({ RATING: 7 }))).toEqual(new Set(["a"]));
+  });
+
+  test("gives a forgotten candidate its chance until then", () => {
+    expect(new Set(winnersAfter({}))).toEqual(new Set(["a", "b", "c"]));
+  });
+});

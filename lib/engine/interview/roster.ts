@@ -1,6 +1,7 @@
 import { LIMITS } from "../limits";
 import { NONE } from "../records";
 import { keyOf } from "../round-path";
+import { keepAutomaticDraws } from "./automatic-draws";
 import { ROUTE_BYTES } from "./editing";
 import { placeOf, roundsEntered } from "./entered-rounds";
 import { forgetRound, hasAnswers } from "./forget-round";
@@ -61,6 +62,7 @@ export function openRound(session: Session, code: string): boolean {
   const { state } = session;
   const round = roundOnCard(session, code);
   if (!round) return false;
+  keepAutomaticDraws(session);
   state.openRounds = [...state.openRounds, round.key];
   return walkAgainFrom(session, placeOf(state, round));
 }
@@ -76,6 +78,7 @@ export function removeRound(session: Session, code: string): boolean {
 export function goBack(session: Session): boolean {
   const { state, page, ending, editing } = session;
   const round = page && rosterRoundAround(page);
+  keepAutomaticDraws(session);
   if (!page || !round || ending) return back(session);
 
   if (editing && warningsOf(page).length > 0) markRosterPage(page, "doubted");

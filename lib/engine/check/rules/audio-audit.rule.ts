@@ -1,3 +1,4 @@
+import { namesByRound } from "../../expressions/rounds";
 import { decidingPage } from "../../questionnaire/deciding-page";
 import { dependenciesOf } from "../../questionnaire/dependencies";
 import { findPart } from "../../questionnaire/outline";
@@ -24,6 +25,11 @@ export function checkAudioAudit(checker: Checker): void {
   if (read.every(isFilledIn)) {
     const cause = "must read a question that the respondent answers, with no preset and no carry";
     return report.error(path, cause);
+  }
+
+  for (const name of namesByRound(questionnaire.parse(audioAudit.consent))) {
+    const cause = `${name} is asked in a loop, where one yes would count for all; ask it outside the loop`;
+    if (questionnaire.questions.get(name)?.loop) return report.error(path, cause);
   }
 
   const consentPage = decidingPage(questionnaire, audioAudit.consent);

@@ -239,3 +239,10 @@ test.each([
   expect(problemsOf(PAGES, { audioAudit })).toContainEqual(expect.stringMatching(message));
   expect(() => checked(PAGES, { audioAudit })).toThrow();
 });
+
+test("check refuses a consent that one round of a loop could give for all", () => {
+  const blocks = [{ id: "people", pages: ["p1"], loop: { times: 2 } }];
+  const problems = (consent) => problemsOf(PAGES, { blocks, audioAudit: { consent } });
+  expect(problems("REC = 1")).toEqual([expect.stringContaining("REC is asked in a loop")]);
+  expect(problems("count(REC != 1) = 0")).toEqual([]);
+});
