@@ -12,7 +12,6 @@ import {
   assignmentsWording as wording,
 } from "@/constants/wording/assignments";
 import { commonWording } from "@/constants/wording/common";
-import { filterLabels } from "@/constants/wording/interviews";
 import { useAssignments } from "@/hooks/use-assignments";
 import { useNow } from "@/hooks/use-now";
 import { usePosition } from "@/hooks/use-position";
@@ -105,7 +104,7 @@ export default function AssignmentsScreen({ navigation, route }: ScreenProps<"As
             <>
               <CountedFilters<AssignmentFilter>
                 filters={[
-                  { code: "all", label: filterLabels.all, count: rows.length },
+                  { code: "all", label: wording.all, count: rows.length },
                   ...ASSIGNMENT_STATES.map((code) => {
                     return { code, label: assignmentStateLabels[code], count: list.counts[code] };
                   }),

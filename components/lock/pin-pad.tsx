@@ -2,7 +2,7 @@ import { useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { DirectionView, haptics, Icon, Text, Touchable } from "@/components/ui";
-import { maxWidth, radius, space, stroke, target } from "@/constants/tokens";
+import { maxWidth, radius, space, stroke, target, typography } from "@/constants/tokens";
 import { pinWording as wording } from "@/constants/wording/lock";
 import { useTheme } from "@/contexts/theme-context";
 import { useAnnouncement } from "@/hooks/use-announcement";
@@ -25,7 +25,8 @@ interface PinPadProps {
 /** An iPad has no numeric keyboard, and a phone's keyboard covers the screen when it lies on its side. */
 export function PinPad({ prompt, error, disabled, onEntered, footer }: PinPadProps) {
   const { colors } = useTheme();
-  const sideBySide = useLayout().height < STACKED_HEIGHT;
+  const { height, fontScale } = useLayout();
+  const sideBySide = height < STACKED_HEIGHT;
   const [typed, setTyped] = useState("");
   const shownError = typed === "" ? error : undefined;
   const keyStyle = [styles.key, sideBySide && styles.lowKey];
@@ -79,7 +80,8 @@ export function PinPad({ prompt, error, disabled, onEntered, footer }: PinPadPro
           variant="support"
           center
           color={shownError ? colors.danger.ink : colors.textMuted}
-          style={styles.prompt}
+          // Room for two lines keeps the keys still when the prompt changes.
+          style={{ minHeight: 2 * typography.support.lineHeight * fontScale }}
         >
           {shownError ?? prompt}
         </Text>
@@ -123,8 +125,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.round,
     borderWidth: stroke.control,
   },
-  // Room for two lines keeps the keys still when the prompt changes.
-  prompt: { minHeight: 40 },
   keys: { gap: space.sm, width: "100%", maxWidth: maxWidth.form },
   key: {
     flex: 1,

@@ -5,6 +5,7 @@ import { Icon, Text } from "@/components/ui";
 import { iconSize, space } from "@/constants/tokens";
 import { usePhrases } from "@/contexts/survey-context";
 import { useTheme } from "@/contexts/theme-context";
+import type { PageView } from "@/lib/engine";
 import { ROUND_SEPARATOR } from "@/lib/engine/interview/page-view";
 
 import { useLive, type LiveProps } from "./use-live";
@@ -15,6 +16,12 @@ const SHORT_NAME = 12;
 /** A sign that stands alone has no direction, so without this mark it is not mirrored. */
 const RIGHT_TO_LEFT_MARK = "\u200f";
 
+/** A round that is named by its number, such as "2" or "Pack 2", does not repeat the number. */
+function phraseFor({ code, label, number }: NonNullable<PageView["round"]>) {
+  if (label === String(number)) return "roundNumbered";
+  return code === String(number) && label.endsWith(` ${number}`) ? "roundNamed" : "roundOf";
+}
+
 /** Says which round of which loops the interview is in, such as "Maria › Trip 2". */
 export function RoundLine({ live }: LiveProps) {
   const { colors, direction } = useTheme();
@@ -24,7 +31,7 @@ export function RoundLine({ live }: LiveProps) {
   if (!round || !outerRounds) return null;
 
   const { label, number, count: total } = round;
-  const phrase = label === String(number) ? "roundNumbered" : "roundOf";
+  const phrase = phraseFor(round);
   const isCounted = total !== null && (total > 1 || phrase === "roundNumbered");
   const names = [...outerRounds, isCounted ? phrases(phrase, { label, number, total }) : label];
   return (

@@ -29,9 +29,9 @@ it.each([
 
 it("gives short durations in seconds and longer ones in minutes", () => {
   expect([0, 59_999, 60_000, 750_000].map(formatDuration)).toEqual([
-    "0 s",
-    "59 s",
-    "1 min",
-    "13 min",
+    "0\u00a0s",
+    "59\u00a0s",
+    "1\u00a0min",
+    "13\u00a0min",
   ]);
 });

@@ -84,6 +84,8 @@ test("dates and numbers follow the language and the device's region", () => {
     "Heute, 14:05",
     "1,5 MB",
   ]);
+  speak("fr-FR");
+  expect(formatBytes(1_500_000)).toBe("1,5 Mo");
   speak("en-US");
   expect(formatDay("2027-03-28")).toBe("Mar 28, 2027");
 });

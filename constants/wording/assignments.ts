@@ -10,6 +10,7 @@ export const assignmentStateLabels = defineWording({
 export const assignmentsWording = defineWording({
   title: { en: "Assignments", de: "Aufträge", es: "Asignaciones", fr: "Missions", ar: "المهام" },
   one: { en: "Assignment", de: "Auftrag", es: "Asignación", fr: "Mission", ar: "المهمة" },
+  all: { en: "All", de: "Alle", es: "Todas", fr: "Toutes", ar: "الكل" },
   toDo: {
     en: "{left} of {all} to do",
     de: "{left} von {all} offen",

@@ -89,8 +89,12 @@ const timeOfDay = dateFormat({ hour: "2-digit", minute: "2-digit" });
 
 export const formatList = (items: readonly string[]) => items.join(wording.comma);
 
-export const formatBytes = (bytes: number) =>
-  wording.size({ size: prettyBytes(bytes, { locale: appLocale.get().tag }) });
+export function formatBytes(bytes: number): string {
+  const { language, tag } = appLocale.get();
+  const size = prettyBytes(bytes, { locale: tag });
+  // French counts in octets: ko, Mo, Go.
+  return wording.size({ size: language === "fr" ? size.replace("B", "o") : size });
+}
 
 /** "28 Mar 2027" from "2027-03-28". */
 export const formatDay = (day: string) => fullDate(Date.parse(day));
@@ -114,9 +118,11 @@ export function formatAgo(time: number, now: number): string {
   return wording.daysAgo({ count: Math.floor(age / DAY_MS) });
 }
 
-/** "45 s", "12 min". */
+/** "45 s", "12 min". A line never breaks between the number and its unit. */
 export function formatDuration(ms: number): string {
-  return ms < MINUTE_MS
-    ? wording.seconds({ count: Math.floor(ms / 1000) })
-    : wording.minutes({ count: Math.round(ms / MINUTE_MS) });
+  const text =
+    ms < MINUTE_MS
+      ? wording.seconds({ count: Math.floor(ms / 1000) })
+      : wording.minutes({ count: Math.round(ms / MINUTE_MS) });
+  return text.replace(" ", "\u00a0");
 }

@@ -26,7 +26,9 @@ async function passPage(live) {
 /** A sample with every page on its route. Its pages and questions are otherwise unchanged. */
 export async function publishWholeSample(agency, name) {
   const { definition: sample } = await readQuestionnaire(sampleFile(name));
+  const withoutEndings = (key, value) => (key === "end" ? undefined : value);
   return agency.publishSample(name, {
+    ...JSON.parse(JSON.stringify({ lists: sample.lists }, withoutEndings)),
     pages: sample.pages.map(({ showIf: _showIf, ...page }) => page),
   });
 }

@@ -35,6 +35,16 @@ test("a refused Next closes the keyboard and has the problem read out", async ()
   );
 });
 
+test("a required note blocks Next, and does not look like a question", async () => {
+  const note = { id: "SUM", type: "note", text: "That makes 120%.", required: true };
+  const { next } = await renderInterview({ questions: [note] });
+  await next();
+  expect(screen.getByText(note.text)).toBeOnTheScreen();
+  expect(screen.getByText(/cannot go on/)).toBeOnTheScreen();
+  expect(screen.queryByRole("heading", { name: note.text })).toBeNull();
+  expect(screen.queryByText("Required")).toBeNull();
+});
+
 test("the system's picker keeps to the limits, and a late hour does not change the day", async () => {
   const params = { min: "2027-03-01", max: "2027-03-31" };
   const { question } = await renderInterview({

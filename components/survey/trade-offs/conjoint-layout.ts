@@ -22,13 +22,19 @@ export function conjointLayout(
   const perLine = Math.ceil(cards / lines);
   const besideWidth = Math.max(LABEL_WIDTH.least * fontScale, room.width * LABEL_WIDTH.shareOfRoom);
   const widthBeside = (room.width - besideWidth) / perLine / fontScale;
-  const labelWidth = widthBeside >= CARD_WIDTH.plain + space.sm ? besideWidth : 0;
+  // Names on every card nearly double its height, so a low screen takes narrower cards instead.
+  const leastBeside = room.besideText ? CARD_WIDTH.least : CARD_WIDTH.plain;
+  const labelWidth = widthBeside >= leastBeside + space.sm ? besideWidth : 0;
   const isRoomy = widthBeside >= CARD_WIDTH.roomy && room.height >= 64 * (attributes.length + 1);
   const gap = isRoomy ? space.md : perLine > 3 ? space.xs : space.sm;
   const padding = isRoomy ? space.sm + space.xxs : space.xxs;
   const gaps = gap * (labelWidth > 0 ? perLine : perLine - 1);
   const cardWidth = Math.min(CARD_WIDTH.most, (room.width - labelWidth - gaps) / perLine);
-  const textVariant = isRoomy ? "strong" : cardWidth >= CARD_WIDTH.plain ? "label" : "pill";
+  const textVariant = isRoomy
+    ? "strong"
+    : cardWidth >= CARD_WIDTH.plain * fontScale
+      ? "label"
+      : "pill";
 
   // Pictures take the height that the texts leave.
   const pictured = attributes.filter(({ levels }) =>

@@ -9,6 +9,13 @@ export const rosterPhrases = {
     fr: "Tour {number} sur {total}",
     ar: "الجولة {number} من {total}",
   },
+  roundNamed: {
+    en: "{label} of {total}",
+    de: "{label} von {total}",
+    es: "{label} de {total}",
+    fr: "{label} sur {total}",
+    ar: "{label} من {total}",
+  },
   rosterEntry: { en: "Entry", de: "Eintrag", es: "Registro", fr: "Fiche", ar: "سجل" },
   rosterAdd: {
     en: "Add an entry",
