@@ -118,14 +118,18 @@ ${[2, 3, 4, 5, 6, 7].map((column) => `.cards:has(th:nth-child(${column}) .on) tr
 mark { padding: 1px 3px; border-bottom: 2px solid var(--pen); background: var(--wash); color: inherit; }
 .rating-curve svg { display: block; width: 100%; height: 110px; overflow: visible; background: var(--ground); }
 .rating-curve polyline { fill: none; stroke: var(--accent); stroke-width: 2; stroke-linejoin: round; vector-effect: non-scaling-stroke; }
-@media screen and (max-width: 600px) { .answers :is(th, td) { padding-inline: 4px; } }
+@media screen and (max-width: 600px) {
+  .answers :is(th, td) { padding-inline: 4px; }
+  .answers th .thumbnail { display: block; }
+  .answers td .thumbnail { display: block; margin-inline: auto; }
+}
 `;
 
 const PRINT = `
 @media print {
   .interview .card { padding: 14px 0; border-bottom: 1px solid var(--rule); }
   #flags { margin-top: 14px; padding-inline: 14px; }
-  #decide, audio { display: none; }
+  #decide, audio, .beside > :has(audio) { display: none; }
   article, #history, #details { break-inside: avoid; }
   .asked header { break-after: avoid; }
   .recording { min-height: 0; }
