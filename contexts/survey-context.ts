@@ -23,6 +23,8 @@ export const StimuliContext = createContext<Stimuli>({});
 export const FilmShapesContext = createContext<Readonly<Record<string, number>>>({});
 export const MediaContext = createContext<MediaLibrary>({});
 export const RoomContext = createContext<Room>({ width: 0, height: 0 });
+/** How many of a question's options are drawn before a new page is showing. */
+export const FirstOptionsContext = createContext(Infinity);
 
 export function usePhrases(): Phrases {
   return use(LanguageContext).phrases;

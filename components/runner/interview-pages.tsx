@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useDeferredValue, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { KeyboardStickyView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -67,7 +67,8 @@ export function InterviewPages({ interview, onPause }: InterviewPagesProps) {
 
 function RouteProgress({ live }: LiveProps) {
   const phrases = usePhrases();
-  const percent = useLive(live, ({ page }) => Math.round(page.progress * 100));
+  // The bar starts to move once the new page is showing.
+  const percent = useDeferredValue(useLive(live, ({ page }) => Math.round(page.progress * 100)));
   return (
     <View style={styles.progress}>
       <ProgressBar value={percent / 100} label={phrases("interviewProgress")} style={styles.bar} />

@@ -3,8 +3,9 @@ import { Keyboard, StyleSheet, View } from "react-native";
 
 import { isWide, takesPage } from "@/components/survey/question-table";
 import { maxWidth, space } from "@/constants/tokens";
-import { RoomContext } from "@/contexts/survey-context";
+import { FirstOptionsContext, RoomContext } from "@/contexts/survey-context";
 import { useAnnouncement } from "@/hooks/use-announcement";
+import type { QuestionView } from "@/lib/engine";
 
 import { firstScreenful } from "./first-screenful";
 import { LiveQuestion } from "./live-question";
@@ -18,6 +19,10 @@ interface PageContentProps extends LiveProps {
   readonly scroll: PageScroll;
   readonly height: number;
 }
+
+/** A list that is whole from the start keeps one value, so that it is not rendered twice. */
+const drawnOptions = ({ options }: QuestionView, count = Infinity) =>
+  count < options.length ? count : Infinity;
 
 export function PageContent({ live, scroll, ...viewport }: PageContentProps) {
   const page = useLive(live, (state) => state.page);
@@ -37,7 +42,10 @@ export function PageContent({ live, scroll, ...viewport }: PageContentProps) {
   const shown = taker ? [taker] : page.questions;
   // Questions below the first screenful are drawn once the page is showing.
   const settled = useDeferredValue(page.key) === page.key;
-  const drawn = settled ? shown : firstScreenful(shown, height);
+  const optionCounts = settled
+    ? undefined
+    : firstScreenful(shown, viewport.height - padding, isShort);
+  const drawn = shown.slice(0, optionCounts?.length);
   const wholePage = shown.length === 1 ? { ...page, intro: <PageWords page={page} /> } : undefined;
   return (
     <View
@@ -53,17 +61,21 @@ export function PageContent({ live, scroll, ...viewport }: PageContentProps) {
         </RoomContext>
       )}
       {page.roster && <RosterCards key={`cards of ${page.key}`} live={live} roster={page.roster} />}
-      {drawn.map((question) => (
-        <LiveQuestion
+      {drawn.map((question, index) => (
+        <FirstOptionsContext
           key={question.key}
-          live={live}
-          scroll={scroll}
-          question={question}
-          width={isWide(question) ? fullWidth : readingWidth}
-          height={height}
-          bare={question === taker}
-          wholePage={wholePage}
-        />
+          value={drawnOptions(question, optionCounts?.[index])}
+        >
+          <LiveQuestion
+            live={live}
+            scroll={scroll}
+            question={question}
+            width={isWide(question) ? fullWidth : readingWidth}
+            height={height}
+            bare={question === taker}
+            wholePage={wholePage}
+          />
+        </FirstOptionsContext>
       ))}
     </View>
   );

@@ -34,25 +34,22 @@ export function QuestionFrame<T extends QuestionTypeName>(props: QuestionFramePr
   const { question, actions, bare, wholePage, ref, messageRef } = props;
   const { Input, Heading, hint, fullWidth } = componentsOf(question.type);
   const phrases = usePhrases();
-  const { instruction, error } = question;
+  const { text, help, source, required, instruction, error } = question;
   const [slots] = useState(createFrameSlots);
   const pictures = wholePage ? picturesOf(wholePage, question) : picturesOf(question);
   const alone = wholePage !== undefined && !wholePage.text && !pictures;
 
+  // Outside the head, so that an answer redraws the head only when one of these changes.
+  const ownHeading = Heading && <Heading question={question} />;
+  const ownHint = hint?.(question, phrases);
   const head = !bare && (
     <>
       {wholePage?.intro}
       {instruction && <Instruction runs={instruction} />}
-      {Heading ? (
-        <Heading question={question} />
-      ) : (
+      {ownHeading ?? (
         <>
-          <QuestionHeading text={question.text} help={question.help} source={question.source} />
-          <GuideLine
-            required={question.required}
-            refused={error !== null}
-            hint={hint?.(question, phrases)}
-          />
+          <QuestionHeading text={text} help={help} source={source} />
+          <GuideLine required={required} refused={error !== null} hint={ownHint} />
         </>
       )}
     </>

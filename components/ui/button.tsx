@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { Pressable, StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 import Animated, { useReducedMotion } from "react-native-reanimated";
 
@@ -52,52 +52,60 @@ function paint(variant: ButtonVariant, colors: Palette) {
 }
 
 export function Button(props: ButtonProps) {
-  const { label, variant = "filled", icon, trailingIcon, compact, busy, disabled } = props;
+  const { onPress, style, testID, "aria-label": name, ...face } = props;
+  return (
+    <Pressable
+      role="button"
+      aria-label={name ?? face.label}
+      aria-busy={face.busy}
+      disabled={face.disabled || face.busy}
+      onPress={singleTap(onPress)}
+      style={[styles.frame, style]}
+      testID={testID}
+    >
+      {({ pressed }) => <ButtonFace {...face} pressed={pressed} />}
+    </Pressable>
+  );
+}
+
+type ButtonFaceProps = Omit<ButtonProps, "onPress"> & { readonly pressed: boolean };
+
+/** An animated view is slow to render, so this redraws only when its look changes. */
+const ButtonFace = memo(function ButtonFace(props: ButtonFaceProps) {
+  const { label, variant = "filled", icon, trailingIcon, compact, busy, disabled, pressed } = props;
   const { fill, edge, ink } = paint(variant, useTheme().colors);
   const still = useReducedMotion();
   const glyph = compact ? iconSize.small : iconSize.medium;
   return (
-    <Pressable
-      role="button"
-      aria-label={props["aria-label"] ?? label}
-      aria-busy={busy}
-      disabled={disabled || busy}
-      onPress={singleTap(props.onPress)}
-      style={[styles.frame, props.style]}
-      testID={props.testID}
+    <Animated.View
+      style={[
+        styles.face,
+        compact && styles.compact,
+        {
+          backgroundColor: fill,
+          borderColor: edge,
+          opacity: disabled ? opacity.disabled : pressed && still ? opacity.pressed : 1,
+          transform: [{ scale: pressed && !still ? 0.95 : 1 }],
+          transitionProperty: "transform",
+          transitionDuration: duration.press,
+        },
+      ]}
     >
-      {({ pressed }) => (
-        <Animated.View
-          style={[
-            styles.face,
-            compact && styles.compact,
-            {
-              backgroundColor: fill,
-              borderColor: edge,
-              opacity: disabled ? opacity.disabled : pressed && still ? opacity.pressed : 1,
-              transform: [{ scale: pressed && !still ? 0.95 : 1 }],
-              transitionProperty: "transform",
-              transitionDuration: duration.press,
-            },
-          ]}
-        >
-          {props.backdrop}
-          {busy ? (
-            <View aria-hidden>
-              <Spinner size={glyph} color={ink} />
-            </View>
-          ) : (
-            icon && <Icon name={icon} size={glyph} color={ink} />
-          )}
-          <Text variant={compact ? "label" : "strong"} color={ink} center style={styles.label}>
-            {label}
-          </Text>
-          {trailingIcon && !busy && <Icon name={trailingIcon} size={glyph} color={ink} />}
-        </Animated.View>
+      {props.backdrop}
+      {busy ? (
+        <View aria-hidden>
+          <Spinner size={glyph} color={ink} />
+        </View>
+      ) : (
+        icon && <Icon name={icon} size={glyph} color={ink} />
       )}
-    </Pressable>
+      <Text variant={compact ? "label" : "strong"} color={ink} center style={styles.label}>
+        {label}
+      </Text>
+      {trailingIcon && !busy && <Icon name={trailingIcon} size={glyph} color={ink} />}
+    </Animated.View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   frame: { borderRadius: radius.card, maxWidth: "100%" },

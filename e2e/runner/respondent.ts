@@ -13,8 +13,11 @@ export const row = named("radiogroup");
 
 export const next = (page: Page) => button(page, /^(Next|Finish)$/).tap();
 
-export const labelsOf = (controls: Locator) =>
-  controls.evaluateAll((all) => all.map((control) => control.ariaLabel));
+export async function labelsOf(controls: Locator) {
+  // What lies below the fold is drawn after the page shows.
+  await controls.page().evaluate(() => scheduler.postTask(() => null, { priority: "background" }));
+  return controls.evaluateAll((all) => all.map((control) => control.ariaLabel));
+}
 
 /** From a fresh install to the first page of an interview, in airplane mode. */
 export async function begin({ app, agency }, project) {

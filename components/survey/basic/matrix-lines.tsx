@@ -1,7 +1,9 @@
+import { clamp } from "es-toolkit/math";
 import { useDeferredValue, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { radius, space, stroke } from "@/constants/tokens";
+import { radius, space, stroke, target } from "@/constants/tokens";
+import { useRoom } from "@/contexts/survey-context";
 import { useTheme } from "@/contexts/theme-context";
 import { own, type OptionView, type QuestionView } from "@/lib/engine";
 
@@ -15,8 +17,7 @@ interface MatrixLinesProps {
   readonly rows: readonly OptionView[];
 }
 
-/** Enough to fill a screen. The rest follow once the page is showing. */
-const FIRST_ROWS = 8;
+const MOST_FIRST_ROWS = 8;
 /** The column headings repeat after this many rows, so that they are never far out of view. */
 const ROWS_UNDER_ONE_HEAD = 8;
 
@@ -52,9 +53,16 @@ function linesOf({ question, matrix, rows }: MatrixLinesProps, count: number): R
   return lines;
 }
 
+/** Enough rows to fill the screen. The rest follow once the page is showing. */
+function firstRows({ layout, columns }: Matrix, height: number) {
+  if (layout.grid) return MOST_FIRST_ROWS;
+  const card = (1 + Math.ceil(columns.length / layout.perRow)) * (target.min + space.xs);
+  return clamp(Math.ceil(height / card), 1, MOST_FIRST_ROWS);
+}
+
 export function MatrixLines(props: MatrixLinesProps) {
   const { colors } = useTheme();
-  const count = useDeferredValue(Infinity, FIRST_ROWS);
+  const count = useDeferredValue(Infinity, firstRows(props.matrix, useRoom().height));
   return (
     <View
       style={

@@ -1,7 +1,7 @@
-import { Fragment } from "react";
+import { Fragment, use } from "react";
 
 import { space, target } from "@/constants/tokens";
-import { useRoom } from "@/contexts/survey-context";
+import { FirstOptionsContext, useRoom } from "@/contexts/survey-context";
 import { useLayout } from "@/hooks/use-layout";
 import { own, type OptionView, type QuestionView } from "@/lib/engine";
 
@@ -61,6 +61,9 @@ export function OptionList(props: ChoicesProps & { readonly options: readonly Op
   const compact = areRowsCompact(question.options.length, room.height);
   const width = room.width / useLayout().fontScale;
   const multiple = question.type === "multi";
+  const firstOptions = use(FirstOptionsContext);
+  const isOneColumn = display !== "pictures" && (optionColumns ?? 1) === 1;
+  const drawn = isOneColumn ? options.slice(0, firstOptions) : options;
 
   function perRow(stretch: Stretch) {
     if (!stretch.pictured) {
@@ -83,7 +86,7 @@ export function OptionList(props: ChoicesProps & { readonly options: readonly Op
     return Math.max(LEAST_PICTURE, Math.floor((room.height - others) / rows) - AROUND_PICTURE);
   }
 
-  return stretchesOf(options, display === "pictures").map((stretch, index) => {
+  return stretchesOf(drawn, display === "pictures").map((stretch, index) => {
     const last = stretch.options.at(-1);
     return (
       <Fragment key={index}>
