@@ -9,7 +9,7 @@ import type { AddressInfo } from "node:net";
 import { buffer } from "node:stream/consumers";
 
 import { EMULATORS } from "./emulator-settings";
-import { createLine, LOOPBACK } from "./faulty-proxy";
+import { createLink, LOOPBACK } from "./faulty-proxy";
 
 const STATUS = { deadlineExceeded: 4, unavailable: 14 };
 const MESSAGE_HEADER_BYTES = 5;
@@ -39,7 +39,7 @@ function messagesIn(body: Buffer): Buffer[] {
 export async function startFaultyFirestore(conditions: Conditions) {
   const { bitsPerSecond, deadlineBytes = Infinity, breaks } = conditions;
   const emulator = connect(`http://${EMULATORS.host}:${EMULATORS.firestorePort}`);
-  const down = createLine(() => bitsPerSecond);
+  const down = createLink(() => bitsPerSecond);
   const seen = { bytes: 0, broken: 0, timedOut: 0 };
 
   async function relay(call: ServerHttp2Stream, headers: IncomingHttpHeaders) {

@@ -8,7 +8,7 @@ import { setTimeout as sleep } from "node:timers/promises";
 import type { EmulatorAddress } from "@/lib/api/backend.types";
 
 type Fault =
-  /** The connection breaks before the server hears anything. */
+  /** The connection breaks before the request reaches the server. */
   | "drop"
   /** The server gets half of the request's body. */
   | "cut_request"
@@ -16,7 +16,7 @@ type Fault =
   | "lose_reply"
   /** The client gets half of the reply's body. */
   | "cut_reply"
-  /** Nothing answers, and the server hears nothing. */
+  /** The request never reaches the server, and gets no reply. */
   | "hang"
   /** The server does the work, and the reply never comes. */
   | "hang_reply"
@@ -75,8 +75,8 @@ function sendWebPage(response: ServerResponse, status: number, title: string) {
   response.end(`<!doctype html><title>${title}</title><h1>${title}</h1>`);
 }
 
-/** One direction of a link: slices of all transfers take turns on it. */
-export function createLine(bitsPerSecond: () => number | undefined) {
+/** One direction of the network. All transfers share its bandwidth, slice by slice. */
+export function createLink(bitsPerSecond: () => number | undefined) {
   let freeAt = 0;
   return async function* carry(bytes: Buffer): AsyncGenerator<Buffer, void, void> {
     const rate = bitsPerSecond();
@@ -99,8 +99,8 @@ export async function startFaultyProxy(
   let traffic: Traffic = { requests: 0, bytesUp: 0, bytesDown: 0 };
   let drops: ReturnType<typeof setInterval> | undefined;
   const agent = new Agent({ keepAlive: false });
-  const up = createLine(() => conditions.bitsPerSecond);
-  const down = createLine(() => conditions.bitsPerSecond);
+  const up = createLink(() => conditions.bitsPerSecond);
+  const down = createLink(() => conditions.bitsPerSecond);
   const oneWay = () => conditions.roundTripMs && sleep(conditions.roundTripMs / 2);
 
   async function relay(port: number, request: IncomingMessage, response: ServerResponse) {

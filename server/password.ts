@@ -1,6 +1,6 @@
 import { randomBytes, scrypt, timingSafeEqual, type ScryptOptions } from "node:crypto";
 
-/** One of OWASP's equivalent scrypt settings, chosen for its 16 MiB a sign-in. */
+/** One of the scrypt settings that OWASP recommends. It needs only 16 MiB for each sign-in. */
 const COST = { N: 2 ** 14, r: 8, p: 5 };
 const KEY_BYTES = 32;
 

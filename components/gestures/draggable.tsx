@@ -13,14 +13,14 @@ import type { Point } from "./geometry";
 import { freePan, sidewaysPan } from "./touch-slop";
 import { useDragEcho } from "./use-drag-echo";
 
-const LEFT_BEHIND = 0.25;
+const DRAGGED_SOURCE_OPACITY = 0.25;
 /** A drag that never gets further than this is a tap by an unsteady finger. */
 const LEAST_DRAG = 12;
 
 interface DraggableProps {
   readonly item: string;
   readonly label: string;
-  /** Picks it up, for those who cannot drag. Left out when the drop zones are buttons. */
+  /** Selects the item, for people who cannot drag. Left out when the drop zones are buttons. */
   readonly onPress?: () => void;
   readonly selected?: boolean;
   /** The point of this view that marks its place. Without one, that is where the finger is. */
@@ -34,7 +34,7 @@ interface DraggableProps {
 
 export function Draggable(props: DraggableProps) {
   const { item, onPress, selected = false } = props;
-  // As numbers, so that an equal point keeps the gesture.
+  // The point is split into numbers, so that an equal point does not create a new gesture.
   const { x: anchorX, y: anchorY } = props.anchor ?? {};
   const { holder, reach, addItem, lift, drop } = useDrag();
   const { noteDragEnd, isEcho } = useDragEcho();
@@ -46,8 +46,8 @@ export function Draggable(props: DraggableProps) {
   const landing = useSharedValue<Point | null>(null);
   useEffect(() => addItem(item), [addItem, item]);
 
-  // In the middle of a drag, a second finger can take this item away, as with Undo, and turning
-  // the device can move the zones.
+  // During a drag, a second finger can remove this item, as with Undo, and turning the device can
+  // move the zones.
   const screenWidth = useLayout().width;
   const letGo = useEffectEvent(() => {
     if (holder.get() !== id) return;
@@ -95,7 +95,7 @@ export function Draggable(props: DraggableProps) {
     });
 
   const dimmed = useAnimatedStyle(() => {
-    if (holder.get() === id) return { opacity: LEFT_BEHIND };
+    if (holder.get() === id) return { opacity: DRAGGED_SOURCE_OPACITY };
     return { opacity: touched.get() ? opacity.pressed : 1 };
   });
 

@@ -28,7 +28,7 @@ export function useSliderGesture(options: SliderGestureOptions) {
   const { scale, ceiling, minX, maxX, enabled, position, onSlide, onRelease, onCancel } = options;
   const reached = useSharedValue<number | null>(null);
   const held = useSharedValue(false);
-  // Turning the device moves the track under the finger, which then chooses nothing until it moves.
+  // Turning the device moves the track under the finger, so the value waits until the finger moves.
   const screenWidth = useLayout().width;
   useEffect(() => reached.set(null), [reached, screenWidth]);
 
@@ -69,7 +69,10 @@ export function useSliderGesture(options: SliderGestureOptions) {
       else scheduleOnRN(onCancel);
     });
 
-  /** Called once the outcome is drawn. Any sooner, a first answer would flash as none. */
+  /**
+   * Called once the new value is drawn. If it came sooner, a first answer would flicker as
+   * unanswered.
+   */
   const settleAt = (share: number) => {
     if (reached.get() !== null) return;
     held.set(false);

@@ -6,7 +6,7 @@ import { createSignal } from "@/utils/signal";
 export type PageScroll = ReturnType<typeof createPageScroll>;
 
 const MARGIN = space.lg;
-/** Leaves what is above a row in sight, such as the head of its grid. */
+/** Space above a row that is scrolled to, so that its grid's heading stays in view. */
 const ROW_LEAD = 96;
 
 const measure = (view: View) =>

@@ -59,7 +59,7 @@ export interface QuestionComponents<T extends QuestionTypeName> {
   readonly Heading?: ComponentType<{ readonly question: QuestionView<T> }>;
   /** A hint that follows from the question alone. Unlike a `Hint`, it needs no second render. */
   readonly hint?: (question: QuestionView<T>, phrases: Phrases) => HintProps | undefined;
-  /** Fills a tablet, where other questions keep to a reading width. */
+  /** Uses a tablet's full width. Other questions are limited to a reading width. */
   readonly wide?: boolean | ((question: QuestionView<T>) => boolean);
   /** Its text never stands beside it, since the control needs all of a low screen's width. */
   readonly fullWidth?: boolean;

@@ -42,7 +42,7 @@ interface OverlayProps {
 // react-native-modal reads a duration of 0 as "use the default".
 const INSTANT_MS = 1;
 
-/** The one modal, under sheets, dialogs and menus. It waits until a sibling has gone. */
+/** The modal that all sheets, dialogs and menus are built on. It waits until a sibling has closed. */
 export function Overlay(props: OverlayProps) {
   const { visible, onHidden } = props;
   const id = useId();

@@ -4,7 +4,7 @@ import path from "node:path";
 import firebaseConfig from "../../firebase.json";
 import { EMULATOR_PROJECT_ID, EMULATORS } from "../emulator-settings";
 import { launch, type Stop } from "./child-process";
-import { aimAtEmulators, ROOT } from "./environment";
+import { pointAtEmulators, ROOT } from "./environment";
 import { isListening, requireEmulatorTools, requireFreePort } from "./prerequisites";
 
 const PORTS = {
@@ -44,7 +44,7 @@ export async function requireRoomForEmulators(): Promise<void> {
 
 export async function startEmulators({ lan = false } = {}): Promise<Stop> {
   await requireRoomForEmulators();
-  aimAtEmulators();
+  pointAtEmulators();
   await launch({ name: "Bundling the functions", argv: ["npm", "run", "-s", "build:functions"] });
   return launch({
     name: "The Firebase emulators",
@@ -68,6 +68,6 @@ export async function startEmulators({ lan = false } = {}): Promise<Stop> {
 export async function ensureEmulators(): Promise<Stop> {
   const listening = await Promise.all(Object.values(PORTS).map(isListening));
   if (!listening.every(Boolean)) return startEmulators();
-  aimAtEmulators();
+  pointAtEmulators();
   return async () => {};
 }

@@ -14,7 +14,7 @@ export const OFFLINE_ENVIRONMENT = {
 };
 
 /** Points the Admin SDK in this process, and in its children, at the emulators. */
-export function aimAtEmulators(): void {
+export function pointAtEmulators(): void {
   Object.assign(process.env, OFFLINE_ENVIRONMENT, {
     FIRESTORE_EMULATOR_HOST: `${EMULATORS.host}:${EMULATORS.firestorePort}`,
     FIREBASE_AUTH_EMULATOR_HOST: `${EMULATORS.host}:${EMULATORS.authPort}`,

@@ -8,7 +8,7 @@ import { EMULATOR_PROJECT_ID } from "@/dev/emulator-settings";
 import { handOutAssignments } from "@/dev/hand-out-assignments";
 import { addTestUser } from "@/dev/test-accounts";
 import { TEST_PASSWORDS } from "@/dev/test-logins";
-import { aimAtEmulators, ROOT } from "@/dev/tools/environment";
+import { pointAtEmulators, ROOT } from "@/dev/tools/environment";
 import { planAssignments, saveAssignments } from "@/host/assignments/plan-assignments";
 import { connectHost } from "@/host/connection";
 import { publishProject } from "@/host/publish/publish-project";
@@ -21,7 +21,7 @@ let sharedHost;
 
 /** The host's side of a test: a company of its own, so that tests never meet. */
 export async function createAgency() {
-  aimAtEmulators();
+  pointAtEmulators();
   const host = await (sharedHost ??= connectHost({ projectId: EMULATOR_PROJECT_ID }));
   const owner = { licensee: 1000, company: `agency-${randomBytes(5).toString("hex")}` };
 

@@ -39,7 +39,7 @@ export function asRefusal(error: unknown): HttpsError {
   return refusal({ reason: "server-fault" });
 }
 
-export function markingFaults<In, Out>(handle: (request: In) => Promise<Out>) {
+export function withCrashMarker<In, Out>(handle: (request: In) => Promise<Out>) {
   return (request: In): Promise<Out> =>
     handle(request).catch((error: unknown) => {
       throw asRefusal(error);

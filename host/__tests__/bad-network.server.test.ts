@@ -6,7 +6,7 @@ import path from "node:path";
 import { EMULATOR_PROJECT_ID } from "@/dev/emulator-settings";
 import { startFaultyFirestore } from "@/dev/faulty-firestore";
 import { madeUpInterview } from "@/dev/made-up-interviews";
-import { aimAtEmulators } from "@/dev/tools/environment";
+import { pointAtEmulators } from "@/dev/tools/environment";
 import { factsOf, host } from "@/functions/src/__tests__/support";
 import { contentHash } from "@/lib/engine";
 import { paths } from "@/lib/protocol/paths";
@@ -34,7 +34,7 @@ async function exportThrough(conditions, projectId) {
   const network = await startFaultyFirestore(conditions);
   process.env.FIRESTORE_EMULATOR_HOST = network.address;
   const db = new Firestore({ projectId: EMULATOR_PROJECT_ID });
-  aimAtEmulators();
+  pointAtEmulators();
   const folder = folderWith();
   try {
     await exportProject({ ...host, db }, { projectId, format: "csv", folder });

@@ -95,7 +95,7 @@ export async function setPassword(host: Host, name: AccountName, password: strin
 
 interface UserList {
   readonly users: readonly Account[];
-  /** Documents that were edited into something that is no account. */
+  /** User documents that were edited so that they are no longer valid. */
   readonly damagedIds: readonly string[];
 }
 

@@ -12,7 +12,7 @@ import { Failure, isUnreadableReply, toFailure } from "./failure";
 import { functionUrl, openApp, openFunctions } from "./firebase-app";
 
 export interface SignedAttempt extends Attempt {
-  /** For our own functions alone. */
+  /** The account's token. Send it only to our own functions. */
   readonly token: string;
 }
 
@@ -77,7 +77,10 @@ export function openAccountBackend(settings: BackendSettings, userId: string): A
 
   const ping = () => httpsCallable(functions, FUNCTION_NAMES.projectProgress)({ projects: [] });
 
-  /** The rules refuse a disabled account and a changed password alike. A function says which. */
+  /**
+   * The rules give the same refusal for a disabled account and a changed password. A function tells
+   * them apart.
+   */
   async function explain(denial: Failure): Promise<Failure> {
     const answer = await ping().then(() => denial, toFailure);
     return answer.kind === "lapsed" || answer.kind === "refused" ? answer : denial;
@@ -97,7 +100,8 @@ export function openAccountBackend(settings: BackendSettings, userId: string): A
       let failure = await failureOf(error);
       if (failure.reason === "denied") failure = await explain(failure);
       if (failure.reason === "not-signed-in") {
-        // After the clock was set, a token can look valid here and not there.
+        // After the device's clock was changed, a token can look valid here while the server
+        // rejects it.
         if (!refresh) return signed(work, true);
         failure = new Failure("lapsed", { cause: failure });
       }

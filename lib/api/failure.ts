@@ -6,9 +6,9 @@ import { readRefusal, type Refusal } from "@/lib/protocol/refusal";
 type FailureKind =
   /** No network, no reply in time, or a reply from something else, such as a Wi-Fi login page. */
   | "connection"
-  /** The server was reached and has a fault of its own. */
+  /** The server was reached, and it failed. */
   | "server"
-  /** The server said no, and will again. */
+  /** The server refused, and trying again will not help. */
   | "refused"
   /** The account must give its password again. */
   | "lapsed"
@@ -16,7 +16,7 @@ type FailureKind =
   /** Nothing to do with the network: a full disk, a missing file. */
   | "device";
 
-/** Our functions' own word for a refusal, or `denied` from the rules, which give no reason. */
+/** The reason that our functions gave for a refusal. The rules give none, so theirs is `denied`. */
 export type FailureReason =
   | Refusal["reason"]
   | "denied"
@@ -66,13 +66,13 @@ const SDK_CODES: Readonly<Record<string, readonly [FailureKind, FailureReason?]>
 };
 
 /** Status 511 is left out, because a Wi-Fi network asks for its login with it. */
-export const isServerTrouble = (status: number) =>
+export const isServerFailure = (status: number) =>
   status === 429 || (status >= 500 && status !== 511);
 
 /** Google answers with a page of its own for a function that is missing, has crashed or is busy. */
 export function failureOfGooglePage(status: number, cause?: unknown): Failure | undefined {
   if (status === 404) return new Failure("server", { reason: "not-deployed", cause });
-  return isServerTrouble(status) ? new Failure("server", { cause }) : undefined;
+  return isServerFailure(status) ? new Failure("server", { cause }) : undefined;
 }
 
 /** Only the marker in `details` shows that one of our functions wrote the reply. */
@@ -93,7 +93,7 @@ export const isUnreadableReply = (error: unknown) =>
 export function toFailure(cause: unknown): Failure {
   if (cause instanceof Failure) return cause;
   if (cause instanceof FunctionsError) {
-    // Firebase turns a bad token down before our function runs, so that reply has no marker.
+    // Firebase rejects a bad token before our function runs, so that reply has no marker.
     const badToken = cause.code === "functions/unauthenticated" && { reason: "not-signed-in" };
     // The code is the same for a 500 and for no network. The SDK puts the status in the message.
     const status = Number(/\[(\d+)\]$/.exec(cause.message)?.[1]);

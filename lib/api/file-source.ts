@@ -4,7 +4,7 @@ import { projectFileQuery } from "@/lib/protocol/project-file";
 
 import type { AccountBackend } from "./account-backend";
 import { withDeadline, type Attempt } from "./deadline";
-import { Failure, isServerTrouble } from "./failure";
+import { Failure, isServerFailure } from "./failure";
 import { contentTypeOf, fetchOrFail, overNetwork } from "./http";
 
 export interface FileFacts {
@@ -62,7 +62,7 @@ function partOf(response: Response, askedOffset: number, facts: FileFacts, attem
 
 function failureOfStatus(status: number): Failure {
   if (status === 511) return new Failure("connection", { reason: "web-page" });
-  if (isServerTrouble(status)) return new Failure("server");
+  if (isServerFailure(status)) return new Failure("server");
   if (status === 416) return new Failure("refused", { reason: "damaged" });
   const denied = status === 401 || status === 403;
   return new Failure("refused", { reason: denied ? "denied" : "not-found" });

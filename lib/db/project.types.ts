@@ -10,7 +10,7 @@ export type ProjectTerms = Readonly<
   }
 >;
 
-export type FileTrouble =
+export type DownloadCause =
   | "connection"
   | "web-page"
   | "missing"
@@ -26,7 +26,7 @@ export type ProjectProblem =
   | { readonly kind: "needs-newer-app" }
   | { readonly kind: "being-edited" }
   | { readonly kind: "id-taken" }
-  | { readonly kind: "file"; readonly ref: string; readonly trouble: FileTrouble }
+  | { readonly kind: "file"; readonly ref: string; readonly trouble: DownloadCause }
   | { readonly kind: "no-space"; readonly missingBytes: number }
   | { readonly kind: "not-saved" };
 

@@ -26,7 +26,7 @@ export function nearlyEqual(a: number, b: number): boolean {
 }
 
 /** Removes floating-point error from a calculated number before it is shown or stored. */
-export function tidy(value: number): number {
+export function trimFloatError(value: number): number {
   const tidied = Number.isInteger(value) ? value : Number(Number(value.toPrecision(15)).toFixed(9));
   return tidied === 0 ? 0 : tidied;
 }
@@ -34,5 +34,7 @@ export function tidy(value: number): number {
 /** Halves go away from zero, as people round. */
 export function roundTo(value: number, decimals: number): number {
   const scale = 10 ** decimals;
-  return tidy((Math.sign(value) * Math.round(tidy(Math.abs(value) * scale))) / scale);
+  return trimFloatError(
+    (Math.sign(value) * Math.round(trimFloatError(Math.abs(value) * scale))) / scale,
+  );
 }

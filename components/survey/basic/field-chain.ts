@@ -19,7 +19,7 @@ export function createFieldChain() {
       else fields.delete(place);
     },
 
-    /** It goes no further than `lastRow`, since a row without a field may wait for its yes or no. */
+    /** It stops at `lastRow`, since a later row without a field may still need its yes or no. */
     focusAfter(place: Place, lastRow: number) {
       const [next] = [...fields]
         .filter(([other]) => compare(other, place) > 0 && other.row <= lastRow)

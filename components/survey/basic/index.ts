@@ -15,12 +15,12 @@ import { TimeQuestion, TimeReview } from "./time-question";
 
 const COLUMNS_IN_READING_WIDTH = 3;
 
-const spreadsOut = ({ params }: QuestionView<"single" | "multi">) =>
+const usesFullWidth = ({ params }: QuestionView<"single" | "multi">) =>
   params.display === "pictures" || (params.optionColumns ?? 1) > COLUMNS_IN_READING_WIDTH;
 
 export const basicComponents: QuestionTable<keyof typeof basicTypes> = {
-  single: { Input: SingleQuestion, Review: SingleReview, wide: spreadsOut },
-  multi: { Input: MultiQuestion, Review: MultiReview, hint: multiHint, wide: spreadsOut },
+  single: { Input: SingleQuestion, Review: SingleReview, wide: usesFullWidth },
+  multi: { Input: MultiQuestion, Review: MultiReview, hint: multiHint, wide: usesFullWidth },
   open: { Input: OpenQuestion, Review: OpenReview },
   numeric: { Input: NumericQuestion, Review: NumericReview },
   date: { Input: DateQuestion, Review: DateReview },

@@ -6,7 +6,7 @@ import { space } from "@/constants/tokens";
 import { usePhrases, useRoom } from "@/contexts/survey-context";
 import { useScaleText } from "@/hooks/use-number-text";
 import { own } from "@/lib/engine";
-import { tidy } from "@/lib/engine/numbers";
+import { trimFloatError } from "@/lib/engine/numbers";
 import { forEveryItem } from "@/lib/engine/question-types/touch/by-item";
 import { pointsLeft } from "@/lib/engine/question-types/touch/point-allocation";
 import { createSignal } from "@/utils/signal";
@@ -42,13 +42,13 @@ export function PointAllocationQuestion({ question, actions }: InputProps<"point
     if (extra === null) extras.current.delete(code);
     else extras.current.set(code, extra);
     const wanted = [...extras.current.values()].reduce((sum, each) => sum + each, 0);
-    const after = tidy(left - Math.min(wanted, Math.max(0, left)));
+    const after = trimFloatError(left - Math.min(wanted, Math.max(0, left)));
     during.set(extras.current.size > 0 ? remainderOf(phrases, after, params.totalPoints) : null);
   };
   const give = (code: string, points: number) => {
     // Two sliders that are moved at once may each have claimed the same remaining points.
     const free = Math.max(0, pointsLeft(withEntry(value, code, null), params.totalPoints));
-    const given = tidy(Math.min(points, Math.max(free, own(value, code) ?? 0)));
+    const given = trimFloatError(Math.min(points, Math.max(free, own(value, code) ?? 0)));
     const next = { ...forEveryItem(options, () => 0), ...value, [code]: given };
     change(Object.values(next).some((held) => held > 0) ? next : null);
   };

@@ -3,12 +3,12 @@ import { createHash, randomBytes } from "node:crypto";
 import { EMULATOR_PROJECT_ID, EMULATORS } from "@/dev/emulator-settings";
 import { addTestUser } from "@/dev/test-accounts";
 import { TEST_PASSWORDS } from "@/dev/test-logins";
-import { aimAtEmulators } from "@/dev/tools/environment";
+import { pointAtEmulators } from "@/dev/tools/environment";
 import { connectHost } from "@/host/connection";
 import { addUser } from "@/host/users/user-accounts";
 import { FUNCTIONS_REGION } from "@/lib/protocol/functions";
 
-aimAtEmulators();
+pointAtEmulators();
 export const host = connectHost({ projectId: EMULATOR_PROJECT_ID });
 afterAll(() => host.db.terminate());
 

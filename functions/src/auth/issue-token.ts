@@ -7,7 +7,7 @@ import { accountSchema, userIdOf } from "@/server/account";
 import { DECOY_HASH, verifyPassword } from "@/server/password";
 
 import { auth, db } from "../admin";
-import { markingFaults, refusal } from "../refuse";
+import { withCrashMarker, refusal } from "../refuse";
 import { loginThrottle } from "./login-throttle";
 
 /** Google's front end appends the last entry; a client can write any before it. */
@@ -29,7 +29,7 @@ export const issueToken = onCall(
     maxInstances: 10,
     timeoutSeconds: 30,
   },
-  markingFaults(
+  withCrashMarker(
     async ({ data, rawRequest }: CallableRequest<unknown>): Promise<IssueTokenReply> => {
       const login = issueTokenRequestSchema.safeParse(data).data;
       if (!login) throw refusal({ reason: "login-refused" });

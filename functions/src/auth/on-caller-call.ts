@@ -2,7 +2,7 @@ import { onCall, type CallableRequest } from "firebase-functions/https";
 
 import { FUNCTIONS_REGION } from "@/lib/protocol/functions";
 
-import { markingFaults } from "../refuse";
+import { withCrashMarker } from "../refuse";
 import { activeCaller, type Caller } from "./caller";
 
 /** A callable function for active users only. */
@@ -15,7 +15,7 @@ export function onCallerCall<Reply>(handle: (caller: Caller, data: unknown) => P
       maxInstances: 10,
       timeoutSeconds: 60,
     },
-    markingFaults(async ({ auth, data }: CallableRequest<unknown>) =>
+    withCrashMarker(async ({ auth, data }: CallableRequest<unknown>) =>
       handle(await activeCaller(auth?.token), data),
     ),
   );

@@ -1,4 +1,4 @@
-import { add, roundTo, tidy, toNumber } from "../numbers";
+import { add, roundTo, trimFloatError, toNumber } from "../numbers";
 import type { Arguments, ExpressionFunction } from "./expression.types";
 import { finite, holdsForAny, numbersOf } from "./values";
 
@@ -31,11 +31,13 @@ export const NUMBER_FUNCTIONS = {
     const bounds = numbersOf(args.values(1));
     return bounds.filter((bound) => holdsForAny(">=", number, bound)).length + 1;
   }),
-  floor: ofOne((number) => Math.floor(tidy(number))),
-  ceil: ofOne((number) => Math.ceil(tidy(number))),
-  trunc: ofOne((number) => Math.trunc(tidy(number))),
+  floor: ofOne((number) => Math.floor(trimFloatError(number))),
+  ceil: ofOne((number) => Math.ceil(trimFloatError(number))),
+  trunc: ofOne((number) => Math.trunc(trimFloatError(number))),
   /** The remainder has the sign of the divisor, as in a spreadsheet. */
-  mod: ofTwo((number, divisor) => add(number, -divisor * Math.floor(tidy(number / divisor)))),
+  mod: ofTwo((number, divisor) =>
+    add(number, -divisor * Math.floor(trimFloatError(number / divisor))),
+  ),
   power: ofTwo(Math.pow),
   sqrt: ofOne(Math.sqrt),
   exp: ofOne(Math.exp),

@@ -52,7 +52,7 @@ function toOperation(node: jsep.BinaryExpression, depth: number): Expression {
   return NEGATED.has(written) ? { kind: "not", operand: operation } : operation;
 }
 
-/** `depth` counts `not` and minus signs inside one another; brackets are counted beforehand. */
+/** `depth` counts nested `not` and minus signs. Brackets are counted before parsing. */
 function convert(written: jsep.Expression | null, depth: number): Expression {
   assertDepth(depth);
   const node = written as jsep.CoreExpression | null;

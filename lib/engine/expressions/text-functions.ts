@@ -1,4 +1,4 @@
-import { tidy, toNumber } from "../numbers";
+import { trimFloatError, toNumber } from "../numbers";
 import { containsText } from "../text/folding";
 import type { ExpressionFunction, Scalar } from "./expression.types";
 import { matchesPattern } from "./patterns";
@@ -7,7 +7,7 @@ import { isScalar, matches, scalarsOf } from "./values";
 /** Variables that join one another could otherwise double a text a hundred times. */
 const LONGEST_JOINED_TEXT = 100_000;
 
-const textOf = (value: Scalar) => String(typeof value === "number" ? tidy(value) : value);
+const textOf = (value: Scalar) => String(typeof value === "number" ? trimFloatError(value) : value);
 
 function join(separator: unknown, values: readonly unknown[]): string | null {
   const between = isScalar(separator) ? textOf(separator) : "";

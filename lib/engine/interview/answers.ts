@@ -39,7 +39,10 @@ function entryBytes(
   return asked.type.mediaIds ? bytes + 2 * storedSize(draft) : bytes;
 }
 
-/** Joins a question with what was given for it. What was given stays whole, so it can come back. */
+/**
+ * Joins a question with its answer. The answer as given is kept too, so that hidden parts can
+ * return.
+ */
 export function toLive(
   key: string,
   round: RoundPath | undefined,

@@ -1,10 +1,10 @@
-import { tidy } from "../numbers";
+import { trimFloatError } from "../numbers";
 import type { StoredOrder } from "../ordering/stored-order";
 import { seedFor } from "../ordering/random";
 import { questionType, type AnyQuestionType } from "../question-types";
 import type { ParamResolver } from "../question-types/question-type.types";
 import type { Candidate } from "../questionnaire/candidates";
-import { steers, type Item } from "../questionnaire/item";
+import { jumpsOrEnds, type Item } from "../questionnaire/item";
 import { NONE } from "../records";
 import { keyOf } from "../round-path";
 import type { Question } from "../schema/question.schema";
@@ -35,7 +35,7 @@ function hasNoRows({ state }: Context, selection: Selection | undefined, offered
 function calculatedPreset(context: Context, asked: AskedQuestion, source: string): unknown {
   const { type, params } = asked;
   let value = calculate(context, source);
-  if (typeof value === "number") value = type.fromNumber?.(value, params) ?? tidy(value);
+  if (typeof value === "number") value = type.fromNumber?.(value, params) ?? trimFloatError(value);
   const preset = parsePreset(value, type);
   const hasLimits = type.kind === "number" || type.kind === "day" || type.kind === "time";
   return hasLimits && preset !== undefined && type.check(preset, asked) ? undefined : preset;
@@ -46,7 +46,7 @@ function parsePreset(value: unknown, type: AnyQuestionType): unknown {
   return type.value.safeParse(type.kind === "codes" ? [value].flat() : value).data;
 }
 
-function standingAnswer(context: Context, asked: AskedQuestion): AskedQuestion["standing"] {
+function defaultAnswerOf(context: Context, asked: AskedQuestion): AskedQuestion["standing"] {
   const { question, type, options } = asked;
   const only = question.autoAnswer && options.length === 1 ? options[0] : undefined;
   if (only && !only.other) {
@@ -112,7 +112,7 @@ export function ask(
     order,
     columnOrder,
     orderBytes: orderBytes(order) + orderBytes(columnOrder),
-    steers: options.some(steers),
+    jumpsOrEnds: options.some(jumpsOrEnds),
     mediaRefs: imageFrom ? [...picturesFrom(context, imageFrom), ...mediaRefs] : mediaRefs,
     params,
     standing: undefined,
@@ -121,6 +121,6 @@ export function ask(
     asked.params = type.design(asked, seedFor(state.seed, keyOf(id, context.round?.path)));
     if (asked.params === null) return null;
   }
-  const standing = standingAnswer(context, asked);
+  const standing = defaultAnswerOf(context, asked);
   return standing ? { ...asked, standing } : asked;
 }

@@ -88,7 +88,7 @@ export function pageView(session: Session): PageView {
   if (!page) return NO_PAGE;
   if (earlier && !session.viewIsStale) return earlier;
 
-  // A page's own wording reads only earlier pages, so it stands while the page is open.
+  // A page's wording reads only earlier pages, so it cannot change while the page is open.
   const content = earlier ?? pageContentView(page, isSlotShown);
   const last = isLast(session, page);
   const { progress, round } = page.cursor;

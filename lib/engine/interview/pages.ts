@@ -11,7 +11,7 @@ import { resolverFor } from "./items";
 import { holds } from "./scope";
 import type { AskedQuestion, Context, Cursor, InterviewState, OpenPage, Slot } from "./state.types";
 
-/** Its entry in `pageTimes`. */
+/** The size of a page's entry in `pageTimes`. */
 const pageBytes = (key: string) => 26 + key.length;
 
 function place(context: Context, slot: Slot, asked: AskedQuestion | null): void {
@@ -27,7 +27,7 @@ function place(context: Context, slot: Slot, asked: AskedQuestion | null): void 
   slot.stale = true;
 }
 
-function askAnew(context: Context, slot: Slot, resolver: ParamResolver): void {
+function askAgain(context: Context, slot: Slot, resolver: ParamResolver): void {
   const { reads } = context.state;
   const asked = askOrReuse(context, slot.question, resolver);
   slot.dependent ||= context.state.reads !== reads;
@@ -41,10 +41,10 @@ function update(context: Context, slot: Slot, resolver: ParamResolver): void {
   const isShown = holds(context, slot.question.showIf);
   slot.conditional ||= context.state.reads !== reads;
   if (!isShown) place(context, slot, null);
-  else if (!slot.live || slot.dependent) askAnew(context, slot, resolver);
+  else if (!slot.live || slot.dependent) askAgain(context, slot, resolver);
 }
 
-const steers = ({ live }: Slot) => live?.asked.steers;
+const jumpsOrEnds = ({ live }: Slot) => live?.asked.jumpsOrEnds;
 
 function inShownOrder({ id, rotate }: Page, slots: readonly Slot[], seed: number): readonly Slot[] {
   if (!rotates(rotate)) return slots;
@@ -88,7 +88,7 @@ export function openPage(state: InterviewState, part: PagePart, cursor: Cursor):
     context,
     slots,
     shownOrder: inShownOrder(part.page, slots, state.seed),
-    steers: slots.some(steers),
+    jumpsOrEnds: slots.some(jumpsOrEnds),
     content: null,
   };
   state.bytes += pageBytes(key);
@@ -115,7 +115,7 @@ export function closePagesAbove(state: InterviewState, length: number): void {
   leaveRoundsFrom(state, length);
 }
 
-/** Takes in a changed answer, and asks anew whatever follows it on the page and read an answer. */
+/** Applies a changed answer, and works out again the page's later questions that read an answer. */
 export function refreshFrom(page: OpenPage, changed: Slot): void {
   const { context, slots } = page;
   page.content = null;
@@ -125,7 +125,7 @@ export function refreshFrom(page: OpenPage, changed: Slot): void {
     const slot = slots[at];
     if (!slot?.conditional && !slot?.dependent) continue;
     update(context, slot, (resolver ??= resolverFor(context)));
-    if (steers(slot)) page.steers = true;
+    if (jumpsOrEnds(slot)) page.jumpsOrEnds = true;
   }
 }
 

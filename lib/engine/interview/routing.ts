@@ -1,4 +1,4 @@
-import { steers, type Item } from "../questionnaire/item";
+import { jumpsOrEnds, type Item } from "../questionnaire/item";
 import { findPart, type Part } from "../questionnaire/outline";
 import { NONE } from "../records";
 import type { Option } from "../schema/option.schema";
@@ -19,9 +19,9 @@ export type Destination =
 
 /** The chosen options of a page that end the interview or jump. */
 function steeringChoices(page: OpenPage): readonly Item[] {
-  if (!page.steers) return NONE;
+  if (!page.jumpsOrEnds) return NONE;
   return page.slots.flatMap(({ live }) =>
-    live?.asked.steers ? chosenItems(live).filter(steers) : [],
+    live?.asked.jumpsOrEnds ? chosenItems(live).filter(jumpsOrEnds) : [],
   );
 }
 

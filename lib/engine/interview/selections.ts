@@ -3,7 +3,7 @@ import { LIMITS } from "../limits";
 import { memoize } from "../memoize";
 import { toNumber } from "../numbers";
 import { shuffle } from "../ordering/arrange";
-import { drawSome, type Chance, type DrawOwner, type KeptCodes } from "../ordering/draws";
+import { drawSome, type DrawInputs, type DrawOwner, type KeptCodes } from "../ordering/draws";
 import { seedFor } from "../ordering/random";
 import { selectionSources, type Candidate } from "../questionnaire/candidates";
 import type { Selected } from "../questionnaire/item";
@@ -93,7 +93,7 @@ function judging(context: Context, option: Selected): Context {
 }
 
 /** Each outer round draws from its inner rounds by itself, so not everybody gets their second trip. */
-const drawInputsFor = ({ state, round }: Context, rules: SelectionRules): Chance =>
+const drawInputsFor = ({ state, round }: Context, rules: SelectionRules): DrawInputs =>
   rules.roundsOf && round
     ? { balance: state.balance, seed: seedFor(state.seed, round.key) }
     : state;

@@ -1,5 +1,5 @@
 import type { Expression } from "../expressions/expression.types";
-import type { Chance } from "../ordering/draws";
+import type { DrawInputs } from "../ordering/draws";
 import type { AnyQuestionType } from "../question-types";
 import type { Asked } from "../question-types/question-type.types";
 import type { Candidate } from "../questionnaire/candidates";
@@ -45,10 +45,10 @@ export interface AskedQuestion extends Asked, Pick<StoredAnswer, "order" | "colu
   readonly options: readonly Item[];
   readonly columns: readonly Item[];
   /** Whether choosing one of its options ends the interview or jumps. */
-  readonly steers: boolean;
+  readonly jumpsOrEnds: boolean;
   /** What its two orders take in Firestore. */
   readonly orderBytes: number;
-  /** What it has until somebody answers: a preset, or the one option left. */
+  /** The answer until somebody gives one: a preset, or the only option left. */
   readonly standing: { readonly value: unknown; readonly source: "preset" | "auto" } | undefined;
 }
 
@@ -66,9 +66,9 @@ export interface LiveQuestion {
   readonly round: RoundPath | undefined;
   readonly asked: AskedQuestion;
   readonly given: StoredAnswer | undefined;
-  /** As given, less what is no longer offered. */
+  /** The value as given, without the options that are no longer offered. */
   readonly draft: unknown;
-  /** As conditions read it and as it is sent. */
+  /** The value that conditions read, and that is sent. */
   readonly value: unknown;
   readonly other: Readonly<Record<string, string>> | undefined;
   readonly bytes: number;
@@ -90,7 +90,7 @@ export interface Slot {
   /** Another part of it read such an answer, so it is asked anew when that changes. */
   dependent: boolean;
   error: Message | null;
-  /** Why the last value given was not taken. */
+  /** Why the last value given was refused. */
   refusal: Message | null;
   view: QuestionView | null;
   /** The view's wording and lists still hold. */
@@ -98,7 +98,7 @@ export interface Slot {
   stale: boolean;
 }
 
-/** A position in the outline. It never changes, so the page before is still there for Back. */
+/** A position in the outline. It is immutable, so that Back can return to an earlier one. */
 export interface Cursor {
   readonly parent: Cursor | null;
   /** The parts at this level in the order asked, or the rounds of a loop. */
@@ -126,11 +126,11 @@ export interface OpenPage {
   readonly key: string;
   readonly cursor: Cursor;
   readonly context: Context;
-  /** In the file's order, in which they depend on one another. */
+  /** In the file's order, since a question may depend on those before it. */
   readonly slots: readonly Slot[];
   readonly shownOrder: readonly Slot[];
-  /** Whether it has had a question that `steers` since it was opened. */
-  steers: boolean;
+  /** Whether it has had a question that `jumpsOrEnds` since it was opened. */
+  jumpsOrEnds: boolean;
   /** Null after each change to its questions, until it is next wanted. */
   content: PageContent | null;
 }
@@ -139,7 +139,7 @@ export interface OpenPage {
  * Conditions look only backwards, and answers change only on the current page. So the route is a
  * stack: Next opens a page on top, Back closes it, and nothing below ever needs working out again.
  */
-export interface InterviewState extends Chance {
+export interface InterviewState extends DrawInputs {
   readonly questionnaire: Questionnaire;
   readonly today: string;
   readonly interviewer: string | undefined;
@@ -165,19 +165,21 @@ export interface InterviewState extends Chance {
   readonly entered: { readonly round: Round; readonly place: number }[];
   /** Results that hold until the next change, by expression and then by round. */
   readonly calculated: Map<Expression, Map<string, unknown>>;
-  /** About what the route takes in Firestore. */
+  /** The route's approximate size in Firestore. */
   bytes: number;
-  /** Counts each look at a variable, or at an answer on the reader's own page. */
+  /** Counts the reads of variables, and of answers on the same page as the reader. */
   reads: number;
   /** Counts each expression that is worked out, piped ones too. */
   evaluations: number;
   /** Shared by all interviews of the questionnaire. */
   readonly fixedQuestions: Map<Question, FixedQuestion>;
-  /** Pages that were shown before are being opened again, and must come out as they were. */
+  /**
+   * True while pages that were shown before are opened again. They must then come out as they were.
+   */
   retracing: boolean;
 }
 
-/** Where an expression or a text stands. */
+/** The place in the interview where an expression or a text is evaluated. */
 export interface Context {
   readonly state: InterviewState;
   readonly page?: PagePart;

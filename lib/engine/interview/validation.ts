@@ -109,7 +109,7 @@ export function showErrors({ context, shownOrder }: OpenPage): Slot | undefined 
   return first;
 }
 
-/** Lets the errors that are showing follow the answers, and raises no new one before Next. */
+/** Updates or clears the errors that are showing. New errors appear only on Next. */
 export function updateErrors({ context, slots }: OpenPage): void {
   for (const slot of slots) if (slot.error && !slot.refusal) setError(slot, errorOf(context, slot));
 }

@@ -1,7 +1,7 @@
 import type { Scalar } from "../expressions/expression.types";
 import { isScalar, scalarsOf } from "../expressions/values";
 import { LIMITS } from "../limits";
-import { tidy } from "../numbers";
+import { trimFloatError } from "../numbers";
 import { drawGroup } from "../ordering/draws";
 import { decidingPage } from "../questionnaire/deciding-page";
 import { keyOf } from "../round-path";
@@ -14,7 +14,7 @@ import type { InterviewState, Round } from "./state.types";
 
 function storableScalar(value: Scalar): Scalar {
   if (typeof value === "string") return cleanText(value, LIMITS.variableLength);
-  return typeof value === "number" ? tidy(value) : value;
+  return typeof value === "number" ? trimFloatError(value) : value;
 }
 
 function storable(value: unknown): VariableValue {

@@ -4,7 +4,7 @@ import { shuffle, type Orderable } from "./arrange";
 import { fractionFor, seedFor } from "./random";
 
 /** Every draw follows from these two, which are fixed when the interview begins. */
-export interface Chance {
+export interface DrawInputs {
   readonly seed: number;
   readonly balance: Readonly<Record<string, number>>;
 }
@@ -13,7 +13,7 @@ export type DrawOwner = `${"options" | "columns" | "block" | "loop" | "split"}:$
 
 export const balanceKey = (owner: DrawOwner, code: string) => `${owner}:${code}`;
 
-const timesAsked = (inputs: Chance, owner: DrawOwner, { code }: Orderable) =>
+const timesAsked = (inputs: DrawInputs, owner: DrawOwner, { code }: Orderable) =>
   own(inputs.balance, balanceKey(owner, code)) ?? 0;
 
 /** The codes of the items that were already asked about. Called only if something must be left out. */
@@ -40,7 +40,7 @@ export function drawSome<Item extends Orderable>(
   items: readonly Item[],
   { pick, pickBy }: { readonly pick?: number; readonly pickBy?: "random" | "least_asked" },
   owner: DrawOwner,
-  inputs: Chance,
+  inputs: DrawInputs,
   kept: KeptCodes,
 ): Set<Item> {
   const preferred = shuffle(items, seedFor(inputs.seed, `pick ${owner}`));
@@ -50,7 +50,7 @@ export function drawSome<Item extends Orderable>(
   return new Set(firstOf(preferred, pick ?? Infinity, kept));
 }
 
-export function drawGroup({ id, groups, even }: Split, inputs: Chance) {
+export function drawGroup({ id, groups, even }: Split, inputs: DrawInputs) {
   const owner = `split:${id}` as const;
   if (even) {
     // Gives the interview to the group that is furthest behind its share (the Sainte-Laguë method).

@@ -16,7 +16,7 @@ export type Item = ColumnView &
   };
 
 /** Whether choosing it ends the interview or jumps. */
-export const steers = (item: Item) => item.goTo !== undefined || item.end !== undefined;
+export const jumpsOrEnds = (item: Item) => item.goTo !== undefined || item.end !== undefined;
 
 export function toItem(candidate: Selected, resolver: ParamResolver): Item {
   return {

@@ -1,5 +1,5 @@
 import { DAY_PATTERN } from "../days";
-import { tidy, toNumber } from "../numbers";
+import { trimFloatError, toNumber } from "../numbers";
 import type { ParamResolver } from "../question-types/question-type.types";
 import type { Text } from "../schema/fields.schema";
 import { toTime } from "../times";
@@ -22,7 +22,7 @@ export function createParamResolver({ text, calculate, onFile }: ParamReaders): 
     number(limit) {
       if (typeof limit !== "string") return limit;
       const value = toNumber(limit) ?? toNumber(limit && calculate?.(limit, "number"));
-      return value === null ? undefined : tidy(value);
+      return value === null ? undefined : trimFloatError(value);
     },
     day(limit) {
       const value = !limit || DAY_PATTERN.test(limit) ? limit : calculate?.(limit, "day");

@@ -13,7 +13,7 @@ import { playThrough, type PlayedInterview } from "./play-through";
 
 type ByKey<Value> = Readonly<Record<string, NonNullable<Value>>>;
 
-/** All after `errors` is there only when it has something to say. */
+/** The fields after `errors` are left out when they are empty. */
 export interface ReplayResult extends Partial<
   Pick<InterviewContent, "variables" | "cells" | "flags" | "label" | "endReason">
 > {

@@ -1,6 +1,6 @@
 import { toDay } from "../days";
 import { memoize } from "../memoize";
-import { tidy } from "../numbers";
+import { trimFloatError } from "../numbers";
 import type { Phrases } from "../phrases";
 
 const numberFormat = memoize((language: string) => new Intl.NumberFormat(language));
@@ -23,7 +23,7 @@ const PRICE_DECIMALS = 2;
  * two `decimals` it is a price, and keeps both: 1.50. It is never rounded.
  */
 export function formatNumber(number: number, language: string, decimals?: number): string {
-  const tidied = tidy(number);
+  const tidied = trimFloatError(number);
   const padded = decimals === PRICE_DECIMALS && tidied.toFixed(decimals);
   const plain = padded && Number(padded) === tidied ? padded : String(tidied);
   const usesComma = plain.includes(".") && numberFormat(language).format(0.5).includes(",");

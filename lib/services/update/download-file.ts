@@ -61,7 +61,7 @@ async function fetchRest({ source, facts }: Download, context: DownloadContext) 
   let furthest = 0;
 
   /** Returns whether the file is now complete. */
-  async function receive(part: FilePart, gotFurther: () => void): Promise<boolean> {
+  async function receive(part: FilePart, reportProgress: () => void): Promise<boolean> {
     facts = part.facts;
     if (part.offset !== (await stored())) {
       await discard();
@@ -84,7 +84,7 @@ async function fetchRest({ source, facts }: Download, context: DownloadContext) 
         pending.push(bytes);
         received += bytes.length;
         refuseOversize(received);
-        if (received > furthest) gotFurther();
+        if (received > furthest) reportProgress();
         furthest = Math.max(furthest, received);
         onProgress(received);
         if (received - written >= WRITE_BYTES) await flush();
@@ -97,11 +97,11 @@ async function fetchRest({ source, facts }: Download, context: DownloadContext) 
     return complete;
   }
 
-  await retrying(source.url, async (gotFurther) => {
+  await retrying(source.url, async (reportProgress) => {
     if (facts.version === null) await discard();
     let complete = (await stored()) === facts.sizeBytes;
     while (!complete) {
-      complete = await source.read(await stored(), (part) => receive(part, gotFurther), signal);
+      complete = await source.read(await stored(), (part) => receive(part, reportProgress), signal);
     }
   });
   return facts;

@@ -49,9 +49,9 @@ export function createQuestionnaireFetcher(backend: AccountBackend, signal: Abor
   const downloads = pLimit(DOWNLOADS_AT_ONCE);
 
   const download = (id: string) =>
-    retrying(backend.functionUrl(FUNCTION_NAMES.projectContent), async (gotFurther) => {
+    retrying(backend.functionUrl(FUNCTION_NAMES.projectContent), async (reportProgress) => {
       const content = await fetchProjectContent(backend, id, signal);
-      gotFurther();
+      reportProgress();
       return content;
     });
 

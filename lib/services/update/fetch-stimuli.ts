@@ -5,7 +5,7 @@ import { Failure, toFailure, type FailureReason } from "@/lib/api/failure";
 import { isWebAddress, publishedSource, webSource, type FileSource } from "@/lib/api/file-source";
 import type { AccountScope } from "@/lib/db/account-scope";
 import { createListRepository, LIST_PREFIX } from "@/lib/db/list.repository";
-import type { FileTrouble, ProjectProblem } from "@/lib/db/project.types";
+import type { DownloadCause, ProjectProblem } from "@/lib/db/project.types";
 import { createStimulusRepository } from "@/lib/db/stimulus.repository";
 import { referencedFiles, type Project, type ReferencedFile } from "@/lib/engine";
 import { fileListsOf } from "@/lib/engine/lists/file-lists";
@@ -20,7 +20,7 @@ const CHECKS_AT_ONCE = 32;
 /** An update leaves this much space free for the day's interviews. */
 const KEEP_FREE_BYTES = 50_000_000;
 
-const DOWNLOAD_CAUSES: Partial<Record<FailureReason, FileTrouble>> = {
+const DOWNLOAD_CAUSES: Partial<Record<FailureReason, DownloadCause>> = {
   "web-page": "web-page",
   "not-found": "missing",
   "too-large": "too-large",
@@ -72,9 +72,9 @@ export function createStimulusFetcher(
   }
 
   async function describe(source: FileSource) {
-    const facts = await retrying(source.url, async (gotFurther) => {
+    const facts = await retrying(source.url, async (reportProgress) => {
       const described = await source.describe(signal);
-      gotFurther();
+      reportProgress();
       return described;
     });
     refuseOversize(facts.sizeBytes);

@@ -16,14 +16,14 @@ const isRetryable = ({ kind, reason }: Failure) =>
 export function createRetrying(signal: AbortSignal, deadlineMs: number) {
   const servers = new Map<string, { signsOfLife: number; silence?: Failure }>();
 
-  return async function retrying<T>(url: string, work: (gotFurther: () => void) => Promise<T>) {
+  return async function retrying<T>(url: string, work: (reportProgress: () => void) => Promise<T>) {
     const origin = url.split("/", 3).join("/");
     const server = servers.get(origin) ?? { signsOfLife: 0 };
     servers.set(origin, server);
     let failures = 0;
     let signsAtStart = server.signsOfLife;
 
-    function gotFurther() {
+    function reportProgress() {
       failures = 0;
       server.signsOfLife += 1;
       server.silence = undefined;
@@ -32,7 +32,7 @@ export function createRetrying(signal: AbortSignal, deadlineMs: number) {
     for (;;) {
       if (server.silence?.reason === "timeout") throw server.silence;
       try {
-        return await work(gotFurther);
+        return await work(reportProgress);
       } catch (error) {
         const failure = toFailure(error);
         if (!isRetryable(failure)) throw failure;

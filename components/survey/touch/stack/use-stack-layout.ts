@@ -26,7 +26,7 @@ export function useStackLayout({ options, columns }: QuestionView<"stack_matrix"
   const word = widthFor(columns, typography.label.fontSize * fontScale) + space.md;
   const fitting = balancedPerRow(columns.length, room.width, Math.max(target.min, word), PILE_GAP);
   const inRow = fitting === columns.length;
-  // A long scale of mere numbers wraps, where ratings in words become a list.
+  // A long scale of plain numbers wraps. Ratings in words become a list.
   const perRow = inRow || columns.every(({ label }) => label.length <= 2) ? fitting : 1;
   const rows = Math.ceil(columns.length / perRow);
   const usual = inRow ? PILE_HEIGHT.inRow : target.min;

@@ -1,6 +1,6 @@
 import { range } from "es-toolkit/math";
 
-import { tidy } from "@/lib/engine/numbers";
+import { trimFloatError } from "@/lib/engine/numbers";
 import { stopAt, stopCount, type NumberScale } from "@/lib/engine/question-types/number-scale";
 
 import { quantileOf, roundStep } from "../statistics";
@@ -51,10 +51,10 @@ export function binsFor(sorted: Frequencies, scale: NumberScale | undefined): Bi
   const [start, end] = scale || low === high ? [least, most] : [low, high];
   const width = Math.max(roundStep(end - start, BINS), isWhole ? 1 : 0);
   const edges = range(Math.floor(start / width), Math.ceil(end / width)).map((at) =>
-    tidy(at * width),
+    trimFloatError(at * width),
   );
   return edges.map((from, at): Bin => {
-    const to = tidy(from + width);
+    const to = trimFloatError(from + width);
     const [isFirst, isLast] = [at === 0, at === edges.length - 1];
     const limits = { from: isFirst ? -Infinity : from, to: isLast ? Infinity : to };
     if (isLast && most > to) return { ...limits, label: `${written(from)} or more` };

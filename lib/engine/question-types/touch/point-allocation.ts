@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { add, tidy } from "../../numbers";
+import { add, trimFloatError } from "../../numbers";
 import { own } from "../../records";
 import { countLimit } from "../../schema/fields.schema";
 import type { AnswerProblem } from "../question-type.types";
@@ -9,10 +9,12 @@ import { forEveryItem, numberForEachItem } from "./by-item";
 const USUAL_TOTAL = 100;
 
 export function pointsLeft(value: Readonly<Record<string, number>> | null, total: number): number {
-  return tidy(Object.values(value ?? {}).reduce((left, points) => add(left, -points), total));
+  return trimFloatError(
+    Object.values(value ?? {}).reduce((left, points) => add(left, -points), total),
+  );
 }
 
-const divides = (step: number, points: number) => Number.isInteger(tidy(points / step));
+const divides = (step: number, points: number) => Number.isInteger(trimFloatError(points / step));
 
 function remainder(left: number): AnswerProblem | null {
   if (left === 0) return null;
@@ -33,7 +35,7 @@ export const pointAllocation = defineQuestionType({
     if (total === undefined) return { totalPoints: 0, step, isTotalUnknown: true };
     // A total that comes from an answer is rounded to whole steps, so that it can always be met.
     const steps = Math.round(total / step);
-    return { totalPoints: tidy(Math.max(0, steps) * step), step };
+    return { totalPoints: trimFloatError(Math.max(0, steps) * step), step };
   },
   allowsNoAnswer: ({ totalPoints }) => totalPoints === 0,
   value: z.record(z.string(), z.number().min(0)),
@@ -62,7 +64,7 @@ export const pointAllocation = defineQuestionType({
     const cuts = options.slice(1).map(() => random.int(0, steps));
     cuts.sort((a, b) => a - b);
     return forEveryItem(options, (index) =>
-      tidy(((cuts[index] ?? steps) - (cuts[index - 1] ?? 0)) * step),
+      trimFloatError(((cuts[index] ?? steps) - (cuts[index - 1] ?? 0)) * step),
     );
   },
   exportColumns: ({ options }) => numberForEachItem(options, 0),

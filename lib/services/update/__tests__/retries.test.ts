@@ -12,8 +12,8 @@ test.each([
   ["is given up on once the server falls silent", () => new Promise(() => {}), "timeout"],
 ])("a picture that waits behind a ten-minute download %s", async (_, reply, expected) => {
   const retrying = createRetrying(new AbortController().signal, DEADLINE_MS);
-  const film = retrying("http://127.0.0.1/film.mp4", async (gotFurther) => {
-    for (let second = 0; second < 600; second++) await after(1000).then(gotFurther);
+  const film = retrying("http://127.0.0.1/film.mp4", async (reportProgress) => {
+    for (let second = 0; second < 600; second++) await after(1000).then(reportProgress);
   });
   let end;
   void retrying("http://127.0.0.1/picture.jpg", () => withDeadline(() => reply(film))).then(
