@@ -27,7 +27,10 @@ const DROP_DOWNS: Record<string, readonly string[]> = {
   end: ["complete", "screened_out", "no_consent"],
   whenFull: ["end", "warn", "continue"],
   ...Object.fromEntries(
-    ["required", "dontKnow", "personal", "exclusive", "other"].map((name) => [name, YES_NO]),
+    ["required", "dontKnow", "personal", "exclusive", "other", "selfCompletion"].map((name) => [
+      name,
+      YES_NO,
+    ]),
   ),
 };
 

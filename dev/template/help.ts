@@ -36,6 +36,24 @@ const FIRST_STEPS = {
   Publish: "npm run host -- publish FILE.xlsx --licensee NUMBER --company NAME --firebase PROJECT",
 };
 
+const RECIPES = {
+  "Screen out": "Add a column screenOutIf, and write ${age} < 18 in it.",
+  "A quota": "On the quotas sheet: young, Under 35, ${age} < 35, 50, warn.",
+  "Each price or brand":
+    "Put the questions in a repeat named offer, and a list's name in its column loop.over. ${offer} shows the current item.",
+  "A household's members":
+    "Put the questions in a repeat named person. ${first_name} in its column loop.label names each card.",
+  "One adult at random":
+    'Add a second repeat with {"roundsOf": "person", "where": "age >= 18", "pick": 1} in its column loop.over.',
+  "A grid over the client's products":
+    "The type is matrix products.xlsx facts, with value=EAN label=Product in parameters. The list facts holds the columns. On the choices sheet, a column type makes each yes_no, numeric or open.",
+  "A rule for each row of a grid":
+    'In a column rowChecks: [{"rule": "row.price < 20", "message": "Is that right?", "warn": true}]',
+  "A conjoint": "The type is conjoint size price, with one list of levels for each attribute.",
+  "Assigned stores":
+    'On the settings sheet, write yes under assignments.only, and {"chain": "text"} under assignments.fields. Texts and conditions read ${assignment.label} and ${assignment.chain}.',
+};
+
 const ODK_COLUMNS = {
   name: "Names the answer in conditions and in the export. Use a letter, then letters, digits and _.",
   label:
@@ -69,6 +87,7 @@ const describe = (schema: z.core.$ZodType, prefix = "") =>
 /** The sections of the help sheet. Our own types and properties are described by their schemas. */
 export const helpRows = (): Record<string, string[][]> => ({
   "First steps": Object.entries(FIRST_STEPS),
+  "How to write": Object.entries(RECIPES),
   "XLSForm's types": Object.entries(ODK_TYPES),
   "XLSForm's columns": Object.entries(ODK_COLUMNS),
   "Fieldlark's types": QUESTION_TYPE_NAMES.map((name) => {

@@ -25,15 +25,13 @@ const TEMPLATE = {
     ["brands", "none", "None of these", "yes"],
   ],
   settings: [
-    "form_title form_id default_language fieldStart fieldEnd quotaTarget description theme.primaryColor theme.backgroundColor theme.logoUrl".split(
+    "form_title form_id default_language fieldStart fieldEnd quotaTarget selfCompletion description theme.primaryColor theme.backgroundColor theme.logoUrl".split(
       " ",
     ),
     ["My survey", "my-survey", "English (en)"],
   ],
-  quotas: [
-    ["id", "label", "when", "target", "whenFull"],
-    ["young", "Under 35", "${age} < 35", 50, "warn"],
-  ],
+  // An example on this sheet would be overlooked, and go into the field.
+  quotas: [["id", "label", "when", "target", "whenFull"]],
 };
 
 runScript(async () => {

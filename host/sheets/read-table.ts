@@ -63,7 +63,7 @@ function withAliases(row: SheetRow, { aliases = {} }: TableRequest): SheetRow {
 
 /** Finds a table in an XLSX or CSV file. It throws if the file cannot be read or has no header. */
 export async function readTable(file: string, request: TableRequest): Promise<Table> {
-  let nearest = { missing: Infinity, message: `${file}: is empty` };
+  let nearest = { missing: Infinity, width: 0, message: `${file}: is empty` };
   for await (const sheet of eachSheet(file, chooseSheets(request.sheet))) {
     const source = sheet.name ? `${file}, sheet "${sheet.name}"` : file;
     for (const written of sheet.rows.slice(0, MOST_TITLE_ROWS)) {
@@ -72,10 +72,12 @@ export async function readTable(file: string, request: TableRequest): Promise<Ta
       const keys = new Set(names.map(headerKey));
       const missing = request.required.filter((column) => !keys.has(headerKey(column)));
       if (missing.length === 0) return tableUnder(row, sheet, source);
-      if (missing.length >= nearest.missing) continue;
+      // A row with one text is a title, so the message names the row under it.
+      const followsTitle = missing.length === nearest.missing && nearest.width < 2 && keys.size > 1;
+      if (missing.length >= nearest.missing && !followsTitle) continue;
       const found = quoteAll(names).slice(0, 300);
       const message = `${source}: row ${row.number}: the header lacks ${quoteAll(missing)}; it has ${found}`;
-      nearest = { missing: missing.length, message };
+      nearest = { missing: missing.length, width: keys.size, message };
     }
   }
   throw new HostError(oneLine(nearest.message));

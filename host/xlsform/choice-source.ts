@@ -1,3 +1,5 @@
+import { nearMiss } from "@/lib/engine/check/near-miss";
+
 import { EXTERNAL, type ChoiceList, type ChoiceLists } from "./choice-lists";
 import type { FormNode, FormTree } from "./form-tree";
 import { parametersOf } from "./parameters";
@@ -10,7 +12,12 @@ export type ChoiceSource =
 
 export function nodeNamed({ byName }: FormTree, name: string): FormNode {
   const [node, other] = byName.get(name) ?? [];
-  if (!node) throw new Unconvertible(`no row has the name ${name}`);
+  if (!node) {
+    const meant = nearMiss(name, byName.keys());
+    throw new Unconvertible(
+      `no row has the name ${name}${meant ? ` (did you mean ${meant}?)` : ""}`,
+    );
+  }
   if (other)
     throw new Unconvertible(
       `rows ${node.row.source.number} and ${other.row.source.number} both have the name ${name}`,

@@ -81,6 +81,8 @@ function createIds() {
 function readNodes(rows: readonly FormRow[], findings: Findings): FormNode[] {
   const nodes: FormNode[] = [];
   const open: FormNode[] = [];
+  const reportUnended = ({ row, role }: FormNode) =>
+    findings.error(row, "type", `this ${role} has no end_${role}`);
 
   function add(own: Pick<FormNode, "row" | "name" | "type" | "role" | "appearance" | "otherOf">) {
     const parent = open.at(-1);
@@ -126,7 +128,8 @@ function readNodes(rows: readonly FormRow[], findings: Findings): FormNode[] {
       else if (row.text("name")) findings.error(row, "type", "is empty");
     } else if (type.role === "end") {
       const ended = /repeat/i.test(cell) ? "repeat" : "group";
-      if (open.at(-1)?.role === ended) open.pop();
+      const at = open.findLastIndex(({ role }) => role === ended);
+      if (at >= 0) open.splice(at).slice(1).forEach(reportUnended);
       else findings.error(row, "type", `there is no ${ended} to end here`);
     } else {
       const appearance = row.text("appearance").toLowerCase().split(/\s+/);
@@ -147,7 +150,7 @@ function readNodes(rows: readonly FormRow[], findings: Findings): FormNode[] {
       }
     }
   }
-  for (const { row, role } of open) findings.error(row, "type", `this ${role} has no end_${role}`);
+  open.forEach(reportUnended);
   return nodes;
 }
 

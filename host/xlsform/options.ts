@@ -159,6 +159,12 @@ function offered(
     }
 
     const { list } = source;
+    if (list.file && !headerOf(list, list.labelColumn))
+      findings.warning(
+        row,
+        "type",
+        `${list.file} has no column "${list.labelColumn}", so its codes are shown; write label=COLUMN in parameters`,
+      );
     const other =
       tree.offersOther(node) && !list.codes.has("other")
         ? [{ code: "other", label: usualText(conversion, "otherOption"), anchor: true }]

@@ -8,6 +8,7 @@ import { headerKey } from "../sheets/cells";
 import type { Conversion, Written } from "./conversion.types";
 import type { FormRow } from "./form-row";
 import { isNo, isYes, type FormNode } from "./form-tree";
+import { TURNED_ON } from "./places";
 import { readText } from "./texts";
 import { listName } from "./xpath/list-values";
 import { parseXPath } from "./xpath/parse-xpath";
@@ -36,9 +37,17 @@ export const propertiesOf = memoize(
 
 const takes = (schema: Schema, value: unknown) => z.safeParse(schema, value).success;
 const natureOf = memoize((schema: Schema) => ({
-  isWording: takes(schema, { en: "" }) && takes(schema, "") && !takes(schema, true),
+  isWording: takes(schema, { en: "" }) && takes(schema, "") && !takes(schema, []),
+  takesFlag: takes(schema, true),
   isDay: takes(schema, "2027-03-28") && !takes(schema, "day"),
 }));
+
+/** A conjoint's `none` is a text or a flag, and "yes" is then no text. */
+const isFlagForText = (schema: Schema, written: string) =>
+  natureOf(schema).isWording && natureOf(schema).takesFlag && (isYes(written) || isNo(written));
+
+/** The start of an object, or of a list of objects. */
+const JSON_OBJECT = /^(\[\s*)?\{(?!\{)/;
 
 function jsonIn(cell: string): unknown {
   const errors: ParseError[] = [];
@@ -56,11 +65,24 @@ export interface Cell {
 
 /** The first reading of a text that the schema takes. If it takes none, `check` will say why. */
 export function readValue(
-  { expressions }: Conversion,
+  { expressions, findings }: Conversion,
   { row, column, node }: Cell,
   schema: Schema,
   written: string,
 ): unknown {
+  if (isFlagForText(schema, written)) return isYes(written);
+  const json = jsonIn(written);
+  if (JSON_OBJECT.test(written)) {
+    if (json === undefined)
+      findings.error(row, column, "is not valid JSON; check its quotes, commas and brackets");
+    else if (written.includes("${"))
+      findings.error(
+        row,
+        column,
+        "in JSON, write ${age} as age in a condition, and as {{age}} in a text",
+      );
+    return json;
+  }
   if (written.includes("${")) {
     const site = expressions.siteAt(row, column, node, Infinity);
     return expressions.attempt(
@@ -75,17 +97,19 @@ export function readValue(
     : undefined;
   const flag = isYes(written) || (isNo(written) ? false : undefined);
   const list = written.split(/\s*[,;\n]\s*/).filter(Boolean);
-  const readings = [jsonIn(written), number, written, flag, list];
-  return (
-    readings.find((value) => value !== undefined && takes(schema, value)) ?? readings.find(Boolean)
-  );
+  const readings = [json, number, written, flag, list];
+  const taken = readings.find((value) => value !== undefined && takes(schema, value));
+  if (taken === undefined && flag !== undefined && takes(schema, TURNED_ON))
+    return flag ? TURNED_ON : undefined;
+  return taken ?? readings.find(Boolean);
 }
 
 function readCell(conversion: Conversion, cell: Cell, schema: Schema): unknown {
   const { row, column, node } = cell;
-  if (natureOf(schema).isWording) return readText(conversion, row, column, { node });
-  if (natureOf(schema).isDay) return row.table.date(row.source, row.header(column)) ?? undefined;
   const written = row.text(column);
+  if (natureOf(schema).isWording && !isFlagForText(schema, written))
+    return readText(conversion, row, column, { node });
+  if (natureOf(schema).isDay) return row.table.date(row.source, row.header(column)) ?? undefined;
   const namesLists = /(over|optionsfrom|columnsfrom)$/.test(column) || written.includes("lookup(");
   for (const name of namesLists
     ? written.split(/[^\p{L}\d_]+/u).filter(conversion.lists.isOnSheet)
@@ -102,20 +126,20 @@ export function withOwnProperties(
   { row, node }: Omit<Cell, "column">,
   schema: Schema,
   converted: Written,
-  isReadElsewhere: (key: string) => boolean = () => false,
+  isReadElsewhere: (key: string, column: string) => boolean = () => false,
 ): Written {
   const written = { ...converted };
   for (const column of new Set(row.columns.map(({ key }) => key))) {
     const [outerKey = "", innerKey] = column.split(".");
     const outer = propertiesOf(schema).get(outerKey);
-    if (!outer || isReadElsewhere(outerKey)) continue;
+    if (!outer || isReadElsewhere(outerKey, column)) continue;
     const inner = innerKey === undefined ? undefined : propertiesOf(outer.schema).get(innerKey);
     if (innerKey !== undefined && !inner)
       conversion.findings.error(row, column, `is not among the ${outer.name} here`);
     else {
       const value = readCell(conversion, { row, column, node }, (inner ?? outer).schema);
       const before = written[outer.name];
-      if (value === undefined) continue;
+      if (value === undefined || (value === TURNED_ON && before)) continue;
       if (inner)
         written[outer.name] = Object.assign({}, before instanceof Object ? before : {}, {
           [inner.name]: value,

@@ -7,7 +7,7 @@ import { isOnePage, isSection, type FormNode } from "./form-tree";
 import { conditionText } from "./options";
 import { propertiesOf, withOwnProperties } from "./own-properties";
 import { ANY_QUESTION, readQuestions, readWording } from "./questions";
-import { readLoop } from "./repeats";
+import { labelIsHeading, readLoop } from "./repeats";
 import { mapText, readFile, readText } from "./texts";
 import { readVariable } from "./variables";
 import { and, TRUE, type Formula } from "./xpath/formula";
@@ -158,16 +158,21 @@ export function readPages(conversion: Conversion) {
     const block = { id, showIf, pages: inner.pages, blocks: inner.blocks, ...looping };
     outer.blocks.push(id);
     blocks.push(
-      withOwnProperties(conversion, { row, node }, blockSchema, block, (key) => key === "id"),
+      withOwnProperties(
+        conversion,
+        { row, node },
+        blockSchema,
+        block,
+        (key, column) => key === "id" || column === "loop.label",
+      ),
     );
   }
 
   function add(node: FormNode, outer: Holder): void {
     if (node.otherOf) return;
-    const label =
-      node.role === "group"
-        ? readText(conversion, node.row, "label", { node, isLabel: true })
-        : undefined;
+    const label = labelIsHeading(node)
+      ? readText(conversion, node.row, "label", { node, isLabel: true })
+      : undefined;
     const holder = label ? { ...outer, title: label } : outer;
     if (isOnePage(node) && hasRepeat(node))
       findings.warning(

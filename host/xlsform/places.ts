@@ -29,13 +29,17 @@ const COLUMNS: Record<string, readonly string[]> = {
   imageRef: ["image"],
 };
 
+/** A feature such as `selfCompletion` with its usual settings. It is the one empty value that is kept. */
+export const TURNED_ON: Written = Object.freeze({});
+
 export type Places = ReturnType<typeof createPlaces>;
 
 /** Remembers the row of each part, so that a problem that `check` finds can name its cell. */
 export function createPlaces() {
   const rows = new WeakMap<object, FormRow>();
   const isEmpty = (value: unknown) =>
-    value === undefined || (typeof value === "object" && Object.keys(value ?? {}).length === 0);
+    value === undefined ||
+    (typeof value === "object" && value !== TURNED_ON && Object.keys(value ?? {}).length === 0);
 
   return {
     /** The part without its empty properties. */

@@ -10,6 +10,7 @@ import { readTable } from "../sheets/read-table";
 import type { Sheet } from "../sheets/sheet.types";
 import { Table } from "../sheets/table";
 import { formRows, readColumn, type FormRow } from "./form-row";
+import { parametersOf } from "./parameters";
 import { readType } from "./row-types";
 
 const FORM_LIMITS = { unpackedBytes: 50e6, surveyRows: 20_000 };
@@ -48,13 +49,20 @@ function rowsOf(file: string, { name, rows }: Sheet, marks: readonly string[]): 
 
 const FILE_IN_EXPRESSION = /(?:pulldata|instance)\s*\(\s*['"‘“]([^'"’”]+?)(?:\.csv)?['"’”]/gi;
 
-function filesNamedIn(row: FormRow): string[] {
-  const type = readType(row.text("type"));
-  const inExpressions = row.source.cells.flatMap((cell) =>
-    [...cellText(cell).matchAll(FILE_IN_EXPRESSION)].map(([, name]) => `${name}.csv`),
-  );
-  const inType = type?.lists.filter((name) => /\.(csv|xlsx)$/i.test(name)) ?? [];
-  return [...inType, ...inExpressions];
+/** Each file, with the column by which its header is found under a title. */
+function filesNamedIn(survey: readonly FormRow[]): Map<string, string[]> {
+  const files = new Map<string, string[]>();
+  for (const row of survey) {
+    readType(row.text("type"))?.lists.forEach((name, at) => {
+      if (/\.(csv|xlsx)$/i.test(name))
+        files.set(name, [(at === 0 && parametersOf(row).get("value")) || "name"]);
+    });
+    for (const cell of row.source.cells) {
+      for (const [, name] of cellText(cell).matchAll(FILE_IN_EXPRESSION))
+        if (!files.has(`${name}.csv`)) files.set(`${name}.csv`, []);
+    }
+  }
+  return files;
 }
 
 export async function readForm(file: string): Promise<Form> {
@@ -84,10 +92,10 @@ export async function readForm(file: string): Promise<Form> {
   const locate = (named: string) => folders.map((folder) => folder + named).find(exists) ?? named;
 
   const files = new Map<string, FormRow[]>();
-  for (const named of new Set(survey.flatMap(filesNamedIn))) {
+  for (const [named, required] of filesNamedIn(survey)) {
     // A form may come from a client, so it reads only what lies beside it.
     if (named !== path.basename(named) || !exists(locate(named))) continue;
-    files.set(named, formRows(await readTable(path.join(dir, locate(named)), { required: [] })));
+    files.set(named, formRows(await readTable(path.join(dir, locate(named)), { required })));
   }
   const tables = [...sheets.values(), ...files.values()].flatMap(([row]) => row?.table ?? []);
   return { name, tables, rows: (sheet) => sheets.get(sheet) ?? [], files, locate };

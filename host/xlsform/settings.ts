@@ -1,13 +1,11 @@
 import { projectSchema } from "@/lib/engine";
 
 import type { Conversion, Written } from "./conversion.types";
+import { NO_FIELD_PERIOD } from "./field-period";
 import type { FormRow } from "./form-row";
 import type { Languages } from "./languages";
 import { withOwnProperties } from "./own-properties";
 import type { Form } from "./read-form";
-
-/** An XLSForm has no field period. */
-const ALWAYS = { fieldStart: "2020-01-01", fieldEnd: "2099-12-31" };
 
 const LEFT_OUT = {
   public_key: "interviews are not encrypted with a key of their own",
@@ -25,7 +23,7 @@ export function readSettings(conversion: Conversion): Written {
     licensee: undefined,
     company: undefined,
     title: row?.text("form_title") || id,
-    ...ALWAYS,
+    ...NO_FIELD_PERIOD,
     languages: languages.all,
     location: undefined,
   };

@@ -61,6 +61,10 @@ function insertion(source: string, site: Site, { expressions, tree }: Conversion
   return formula === BLANK ? "" : `{{${formula.text}}}`;
 }
 
+/** Numbers and bare answers read the same in every language. */
+export const hasWords = (text: string) =>
+  /\p{L}/u.test(text.replace(/\{\{[^{}']*\}\}|\$\{[^{}]*\}/g, ""));
+
 /** Reads a column in all its languages. A label, unlike a question's text, takes no markup. */
 export function readText(
   conversion: Conversion,
@@ -83,8 +87,9 @@ export function readText(
     });
     texts[code] = withOurMarkup(bare, isLabel).replaceAll(INSERTED, () => inserted.shift() ?? "");
   }
-  const [first] = Object.values(texts);
-  return first === undefined || languages.all.length === 1 ? first : texts;
+  const [first, second] = Object.values(texts);
+  if (first === undefined || languages.all.length === 1) return first;
+  return second === undefined && !hasWords(first) ? first : texts;
 }
 
 /** One of the app's own phrases in the form's languages, for a text that ODK supplies itself. */

@@ -40,6 +40,10 @@ test.each([
     "text | q | Q | 1 +",
     "row 2, column D (relevant): `1 +` is not an expression that ODK can read",
   ],
+  [
+    "integer | age | Age\ntext | q | Q | ${Age} > 1",
+    "row 3, column D (relevant): no row has the name Age (did you mean age?)",
+  ],
   ["intger | q | Q", 'row 2, column A (type): "intger" is not a type (did you mean integer?)'],
   ["select_one cars | q | Q", 'row 2, column A (type): the choices sheet has no list "cars"'],
   ["begin group | g | G\ntext | q | Q", "row 2, column A (type): this group has no end_group"],

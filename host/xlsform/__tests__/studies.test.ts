@@ -1,0 +1,79 @@
+import { convert } from "./forms";
+
+const household = (over, endGroup = "end_group") =>
+  convert({
+    survey: `
+      type         | name   | label     | loop.label | loop.over
+      begin_repeat | person | People    | \${first}
+      begin_group  | about
+      text         | first  | Name
+      integer      | age    | Age
+      ${endGroup}
+      end_repeat
+      begin_repeat | chosen | One adult |            | ${over}
+      text         | job    | Job
+      end_repeat`,
+  });
+const ONE_ADULT = '{"roundsOf": "person", "where": "age >= 18", "pick": 1}';
+
+test("a roster names its rounds, and a labelled repeat asks one adult", async () => {
+  const form = await household(ONE_ADULT);
+
+  expect(form.lines).toEqual([]);
+  expect(form.project.blocks[0].loop.label).toBe("{{first}}");
+  expect(form.project.pages.at(-1).title).toBe("One adult");
+  const { pages } = form.play({ "age[1]": 9, "age[2]": 40 }, { rounds: { person: 2 } });
+  expect(pages.filter((id) => id.startsWith("job"))).toEqual(["job[2]"]);
+});
+
+test.each([
+  [[ONE_ADULT.replace("age", "${age}")], "in JSON, write ${age} as age"],
+  [[ONE_ADULT.replace("}", "")], "is not valid JSON"],
+  [[ONE_ADULT, ""], "row 3, column A (type): this group has no end_group"],
+])("one slip gives one message: %j", async (cells, message) => {
+  expect((await household(...cells)).lines).toEqual([expect.stringContaining(message)]);
+});
+
+test("yes turns a feature on and keeps its other settings, and no leaves it off", async () => {
+  const { project } = await convert({
+    survey: "type | name | label\ntext | q | Q",
+    settings: `
+      form_id | selfCompletion | assignments | location.required | location
+      stand   | yes            | no          | yes               | yes`,
+  });
+
+  expect([project.selfCompletion, project.assignments, project.location]).toEqual([
+    { idleSec: 90 },
+    undefined,
+    { required: true },
+  ]);
+});
+
+test.each([
+  ["value=EAN label=Product", []],
+  ["value=EAN", ['products.csv has no column "label"']],
+  ["value=GTIN", ['row 3: the header lacks "GTIN"; it has "EAN", "Product"']],
+])("a client's list has a title above its header: %s", async (parameters, messages) => {
+  const form = await convert(
+    {
+      survey: `type | name | label | parameters\nselect_one_from_file products.csv | q | Q | ${parameters}`,
+    },
+    { "products.csv": "Spring range;\n;\nEAN;Product\n0012;Juice\n0013;Tea\n" },
+  );
+
+  expect(form.lines).toEqual(messages.map((message) => expect.stringContaining(message)));
+});
+
+test.each([
+  ["none=yes", true],
+  ["none=no", false],
+  ["| TRUE", true],
+  ["| Neither", "Neither"],
+])("a conjoint's none is a flag or a text: %s", async (cells, none) => {
+  const form = await convert({
+    survey: `type | name | label | parameters | params.none\nconjoint a b | q | Q | ${cells}`,
+    choices: "list_name | name | label\na | 1 | A1\na | 2 | A2\nb | 1 | B1\nb | 2 | B2",
+  });
+
+  expect(form.question("q").params.none).toBe(none);
+});
