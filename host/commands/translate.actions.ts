@@ -14,6 +14,7 @@ import { phraseEntries } from "../translate/phrase-entries";
 import { readTranslationSheet, writeTranslationSheet } from "../translate/translation-sheet";
 import type { Change, TextEntry } from "../translate/translation.types";
 import { languageCodeIn } from "../xlsform/languages";
+import { hasWords } from "../xlsform/texts";
 
 const LISTED_PLACES = 20;
 
@@ -23,14 +24,8 @@ interface Options {
   readonly language?: readonly string[];
 }
 
-/** Numbers and bare answers read the same in every language. */
-const hasWords = ({ texts }: TextEntry) =>
-  Object.keys(texts).length > 1 ||
-  /\p{L}/u.test(
-    Object.values(texts)
-      .join()
-      .replace(/\{\{[^{}']*\}\}|\$\{[^{}]*\}/g, ""),
-  );
+const needsTranslating = ({ texts }: TextEntry) =>
+  Object.keys(texts).length > 1 || Object.values(texts).some(hasWords);
 
 async function openTexts(file: string, added: readonly string[]) {
   const valid = await readProject(file);
@@ -39,7 +34,10 @@ async function openTexts(file: string, added: readonly string[]) {
     : jsonTexts(file, valid));
   const own = valid.project.languages ?? [firstLanguage(valid.project)];
   const languages = [...new Set([...own, ...added])];
-  const entries = [...source.entries.filter(hasWords), ...phraseEntries(valid.project, languages)];
+  const entries = [
+    ...source.entries.filter(needsTranslating),
+    ...phraseEntries(valid.project, languages),
+  ];
   // ODK lets rows share a name, and a place must lead back to one of them.
   const seen = new Map<string, number>();
   for (const entry of entries) {

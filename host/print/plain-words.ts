@@ -131,6 +131,12 @@ function operationInWords(
   { operator, left, right }: Operation,
   isDenied = false,
 ): string {
+  // A loop's id holds in each of its rounds, so it adds nothing for a reader.
+  const isRound =
+    left.kind === "reference" &&
+    left.path.length === 0 &&
+    printing.questionnaire.loops.has(left.name);
+  if (operator === "and" && isRound) return inWords(printing, right);
   const items = operator === "=" && left.kind === "reference" ? itemsBehind(printing, left) : [];
   const [a, b] = [left, right].map((side) => {
     const [inner, outer] = [

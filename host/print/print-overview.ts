@@ -3,6 +3,7 @@ import ISO6391 from "iso-639-1";
 import { sum } from "@/lib/engine/numbers";
 import { formatDay } from "@/lib/engine/text/formats";
 
+import { NO_FIELD_PERIOD } from "../xlsform/field-period";
 import type { Content } from "./design";
 import type { Layout } from "./layout.types";
 import { expressionInWords, labelInWords } from "./plain-words";
@@ -69,11 +70,15 @@ export function printOverview(layout: Layout, today: string): Content[] {
     numbers,
     questionnaire: { project },
   } = layout;
-  const { audioAudit, description, languages = [language] } = project;
+  const { audioAudit, description, fieldStart, fieldEnd, languages = [language] } = project;
+  const isUndated =
+    fieldStart === NO_FIELD_PERIOD.fieldStart && fieldEnd === NO_FIELD_PERIOD.fieldEnd;
   const facts: [WordingKey, string | number | undefined][] = [
     [
       "fieldPeriod",
-      [project.fieldStart, project.fieldEnd].map((day) => formatDay(day, language)).join(" – "),
+      isUndated
+        ? undefined
+        : [fieldStart, fieldEnd].map((day) => formatDay(day, language)).join(" – "),
     ],
     ["target", project.quotaTarget],
     ["interviewerTarget", project.interviewerTarget],

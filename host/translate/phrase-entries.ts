@@ -4,6 +4,7 @@ import { splitPhraseName } from "@/lib/engine/phrases/project-phrases";
 import { baseLanguage, firstLanguage } from "@/lib/engine/text/languages";
 import type { PartialCatalogue } from "@/lib/engine/text/translator";
 
+import { neededPhrases } from "./needed-phrases";
 import type { TextEntry } from "./translation.types";
 
 const CATALOGUE: PartialCatalogue = PHRASES;
@@ -32,15 +33,16 @@ function pluralForms(languages: readonly string[]): Map<string, string[]> {
   return forms;
 }
 
-/** The project's own phrases, and all of the app's if it lacks one of the languages. */
+/** The project's own phrases, and the app's if it lacks one of the languages. */
 export function phraseEntries(project: Project, languages: readonly string[]): TextEntry[] {
   const lacking = languages.filter((language) => !isBuiltIn(language));
   const forms = pluralForms(lacking);
   const endings = [...forms.keys()]
     .filter((form) => form !== "other")
     .map((form) => form.replace(/./, (first) => first.toUpperCase()));
-  const ofApp = Object.entries(lacking.length > 0 ? CATALOGUE : {}).flatMap(([key, { en }]) =>
-    typeof en === "string" ? [key] : [...endings.map((ending) => key + ending), key],
+  const ofApp = Object.entries(lacking.length > 0 ? neededPhrases(project) : {}).flatMap(
+    ([key, { en }]) =>
+      typeof en === "string" ? [key] : [...endings.map((ending) => key + ending), key],
   );
 
   return [...new Set([...Object.keys(project.phrases ?? {}), ...ofApp])].map((name) => {

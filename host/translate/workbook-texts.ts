@@ -8,6 +8,7 @@ import { createFindings } from "../xlsform/findings";
 import { readColumn, type FormRow } from "../xlsform/form-row";
 import { readLanguages, TEXT_COLUMNS } from "../xlsform/languages";
 import { readForm } from "../xlsform/read-form";
+import { bareRoundLabel } from "../xlsform/repeats";
 import { textProperties } from "./find-texts";
 import type { Change, TextEntry, TranslatableFile } from "./translation.types";
 
@@ -25,6 +26,7 @@ export async function workbookTexts(file: string): Promise<TranslatableFile> {
       for (const key of new Set(row.columns.map((column) => column.key))) {
         if (!textColumns.has(key.replace(/.*\./, "")) || (sheet === "settings" && key === "title"))
           continue;
+        if (key === "loop.label" && bareRoundLabel(row)) continue;
         const { header = key, language = "" } = row.columns.find((one) => one.key === key) ?? {};
         const column = header.slice(0, header.length - language.length).replace(/[\s:]+$/, "");
         const name = [row.text("list_name"), row.text("name") || `row ${row.source.number}`]

@@ -4,6 +4,7 @@ import { fileWith, folderWith, run } from "@/host/__tests__/support";
 import { readProject } from "@/host/questionnaire/check-file";
 import { sampleFile, sampleNames } from "@/host/samples-folder";
 import { openXlsxPackage } from "@/host/sheets/xlsx-package";
+import { writeForm } from "@/host/xlsform/__tests__/forms";
 
 /** The paragraphs of the document. A Word file is packed as a workbook is. */
 async function printed(file, ...options) {
@@ -107,4 +108,17 @@ test.each(sampleNames())("every question of %s is printed", async (name) => {
   );
   expect(ids.filter((id) => !paragraphs.some((text) => text.startsWith(`${id} · `)))).toEqual([]);
   expect(paragraphs.filter((text) => /undefined|\[object|\{\w*\}/.test(text))).toEqual([]);
+});
+
+test("an XLSForm's document has no made-up field period, and counts rounds in plain words", async () => {
+  const survey = `
+    type         | name   | label | calculation
+    begin_repeat | person
+    integer      | age    | Age
+    end_repeat
+    calculate    | adults |       | count(\${person}[age >= 18])`;
+  const paragraphs = await printed(await writeForm({ survey }));
+
+  expect(paragraphs).not.toContain("Field period");
+  expect(paragraphs).toContain("the number of cases in which question 1 (age) is at least 18");
 });

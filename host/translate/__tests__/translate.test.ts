@@ -111,21 +111,45 @@ describe.each([
     await sendBack({
       [place]: { pl: "Ile?" },
       "phrase next": { pl: "Następna" },
-      "phrase pointsLeftFew": { pl: "Zostały {count} punkty" },
+      "phrase rosterTooFewFew": { pl: "Potrzebne są {count} wpisy" },
     });
     await sendBack({ "phrase next": { pl: "Dalej" }, "phrase back": { pl: "Wstecz" } });
     const { project } = (await checkFile(file)).valid;
     const phrases = createPhrases(project, "pl");
 
-    expect(rows.find((row) => row.place === "phrase pointsLeftFew").note).toContain("pl: 2, 3, 4");
+    expect(rows.find((row) => row.place === "phrase rosterTooFewFew").note).toContain(
+      "pl: 2, 3, 4",
+    );
     expect(project.pages[0].questions[0].text).toEqual({ en: "How many?", pl: "Ile?" });
-    expect([phrases("next"), phrases("back"), phrases("pointsLeft", { count: 22 })]).toEqual([
+    expect([phrases("next"), phrases("back"), phrases("rosterTooFew", { count: 22 })]).toEqual([
       "Dalej",
       "Wstecz",
-      "Zostały 22 punkty",
+      "Potrzebne są 22 wpisy",
     ]);
-    expect((await sendBack({ "phrase pointsLeft": { pl: "Zostało {liczba}" } })).error).toContain(
-      "lacks {count}",
-    );
+    expect(
+      (await sendBack({ "phrase rosterTooFew": { pl: "Potrzeba {liczba}" } })).error,
+    ).toContain("lacks {count}");
   });
+});
+
+test("the translator gets no phrase of an unused type, and no name of a question", async () => {
+  const file = await writeForm({
+    survey: `
+      type         | name   | label | loop.label
+      begin_repeat | person |       | first
+      text         | first  | Name
+      end_repeat
+      audio        | story  | Story
+      select_one n | price  | Price`,
+    choices: "list_name | name | label\nn | 1 | €1.49",
+  });
+  const { rows, sendBack } = await sheetOf(file, "sw");
+  const places = rows.map(({ place }) => place);
+  const own = places.filter((place) => !place.startsWith("phrase"));
+  await sendBack(Object.fromEntries(own.map((place) => [place, { sw: "Swali" }])));
+
+  expect(own).toEqual(["first", "story", "price"].map((name) => `survey, ${name}, label`));
+  expect(places).toContain("phrase retakeNew");
+  expect(places).not.toContain("phrase pointsLeft");
+  expect((await checkFile(file)).lines).toEqual([]);
 });

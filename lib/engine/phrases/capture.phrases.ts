@@ -80,4 +80,11 @@ export const capturePhrases = {
     fr: "Maintenir",
     ar: "إبقاء الموافقة",
   },
+  captureGoneForGood: {
+    en: "It cannot be brought back.",
+    de: "Das lässt sich nicht rückgängig machen.",
+    es: "No se podrá recuperar.",
+    fr: "Cette action est définitive.",
+    ar: "لا يمكن التراجع عن ذلك.",
+  },
 } satisfies Catalogue;

@@ -119,4 +119,18 @@ export const playerPhrases = {
       other: "شُغّل {count} مرة، بمجموع {time}",
     },
   },
+  stimulusLoading: {
+    en: "Loading",
+    de: "Wird geladen",
+    es: "Cargando",
+    fr: "Chargement",
+    ar: "جارٍ التحميل",
+  },
+  stimulusSeconds: {
+    en: "{seconds} s",
+    de: "{seconds} s",
+    es: "{seconds} s",
+    fr: "{seconds} s",
+    ar: "{seconds} ث",
+  },
 } satisfies Catalogue;

@@ -61,4 +61,12 @@ export const questionPhrases = {
     fr: "Impossible d’afficher cette image",
     ar: "تعذّر عرض هذه الصورة",
   },
+  undoStep: { en: "Undo", de: "Rückgängig", es: "Deshacer", fr: "Annuler", ar: "تراجع" },
+  useSteps: {
+    en: "Use steps of {step}",
+    de: "Bitte in Schritten von {step}",
+    es: "Use pasos de {step}",
+    fr: "Procédez par pas de {step}",
+    ar: "استخدم خطوات مقدارها {step}",
+  },
 } satisfies Catalogue;

@@ -126,13 +126,6 @@ export const recordingPhrases = {
     fr: "Supprimer cet enregistrement ?",
     ar: "هل تريد حذف هذا التسجيل؟",
   },
-  captureGoneForGood: {
-    en: "It cannot be brought back.",
-    de: "Das lässt sich nicht rückgängig machen.",
-    es: "No se podrá recuperar.",
-    fr: "Cette action est définitive.",
-    ar: "لا يمكن التراجع عن ذلك.",
-  },
   recordingReady: { en: "Ready", de: "Bereit", es: "Listo", fr: "Prêt", ar: "جاهز" },
   recordingNow: {
     en: "Recording",

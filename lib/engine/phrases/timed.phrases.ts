@@ -2,13 +2,6 @@ import type { Catalogue } from "../text/catalogue.types";
 
 /** Stimuli that are shown once and timed. */
 export const timedPhrases = {
-  stimulusLoading: {
-    en: "Loading",
-    de: "Wird geladen",
-    es: "Cargando",
-    fr: "Chargement",
-    ar: "جارٍ التحميل",
-  },
   stimulusStart: { en: "Start", de: "Starten", es: "Empezar", fr: "Démarrer", ar: "ابدأ" },
   stimulusOnce: {
     en: "It is shown only once",
@@ -30,13 +23,6 @@ export const timedPhrases = {
     es: "No se puede volver a mostrar.",
     fr: "Un nouvel affichage n’est pas possible.",
     ar: "لا يمكن عرضه مرة أخرى.",
-  },
-  stimulusSeconds: {
-    en: "{seconds} s",
-    de: "{seconds} s",
-    es: "{seconds} s",
-    fr: "{seconds} s",
-    ar: "{seconds} ث",
   },
   startFirst: {
     en: "Please tap Start",

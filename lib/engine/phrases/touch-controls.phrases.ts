@@ -2,7 +2,6 @@ import type { Catalogue } from "../text/catalogue.types";
 
 /** Buttons and screen-reader labels of the touch questions. */
 export const touchControlsPhrases = {
-  undoStep: { en: "Undo", de: "Rückgängig", es: "Deshacer", fr: "Annuler", ar: "تراجع" },
   startOver: {
     en: "Start over",
     de: "Neu beginnen",

@@ -16,13 +16,6 @@ export const touchStatusPhrases = {
     fr: "Réglé sur {value}",
     ar: "القيمة المحددة: {value}",
   },
-  useSteps: {
-    en: "Use steps of {step}",
-    de: "Bitte in Schritten von {step}",
-    es: "Use pasos de {step}",
-    fr: "Procédez par pas de {step}",
-    ar: "استخدم خطوات مقدارها {step}",
-  },
   pointsLeft: {
     en: { one: "1 point left", other: "{count} points left" },
     de: { one: "Noch 1 Punkt", other: "Noch {count} Punkte" },
