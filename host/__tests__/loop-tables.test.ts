@@ -10,6 +10,8 @@ import {
 } from "@/lib/engine/__tests__/questionnaire-functions/household";
 import { file, interview, multi, numeric, open, options } from "@/lib/engine/__tests__/scenario";
 
+import { cellText } from "../sheets/cells";
+import { readSheets } from "../sheets/read-sheets";
 import { exported } from "./exported";
 
 const sent = (i) => {
@@ -50,6 +52,13 @@ test("rosters and inner loops have a row for each round, and no columns in the m
     "i1,3,3_2,2,70",
   ]);
   expect(lines(table("personal_members_rounds")).at(-1)).toBe("i1,3,2,Ines,Dear Ines");
+
+  const { folder } = await exported({ hash: file(pages, more) }, sent(i), "xlsx");
+  const sheets = await readSheets(path.join(folder, "interviews.xlsx"));
+  for (const name of ["members_rounds", "trips_rounds"]) {
+    const { rows } = sheets.find((sheet) => sheet.name === name);
+    expect(rows.map(({ cells }) => cells.map(cellText).join())).toEqual(lines(table(name)));
+  }
 });
 
 test("a loop over a list keeps its columns, and gains a table in the order asked", async () => {
