@@ -4,6 +4,8 @@ import { pathToFileURL } from "node:url";
 import { readProject } from "@/host/questionnaire/check-file";
 import { openSimulatedReport } from "@/host/report/simulated-report";
 import { sampleFile } from "@/host/samples-folder";
+// Playwright cannot compile a module that is first loaded by import(), as this one would be.
+import "@/host/xlsform/convert-form";
 import { simulateInterview } from "@/lib/engine";
 
 /** Writes a sample's results for this many simulated completes, and returns the page's address. */

@@ -104,10 +104,11 @@ export function collectResults(versions: readonly Version[], by: readonly string
     const isEmpty = isBlank(answer.value);
     const shown = isEmpty ? undefined : subject.read(answer, respondent);
     for (const cell of cells) {
-      if (cell.lastRespondent !== respondents) cell.interviews++;
-      cell.lastRespondent = respondents;
-      if (shown) cell.answered++;
-      else countUp(cell.gaps, isEmpty ? (answer.missing ?? "skipped") : "unreadable");
+      if (shown) {
+        cell.answered++;
+        if (cell.lastRespondent !== respondents) cell.interviews++;
+        cell.lastRespondent = respondents;
+      } else countUp(cell.gaps, isEmpty ? (answer.missing ?? "skipped") : "unreadable");
     }
     if (!shown) return;
 

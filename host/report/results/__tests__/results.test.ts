@@ -35,6 +35,15 @@ describe("bases", () => {
     expect(rowAt("Q.", "Coffee")).toMatchObject({ bases: [1], counts: [1], marks: ["*"] });
   });
 
+  test("pooled rounds count answers, and the interviews that gave one", async () => {
+    const blocks = [{ id: "trips", pages: ["page-KM"], loop: { times: 2 } }];
+    const { text } = await reported(hash([question("KM", "numeric")], { blocks }), [
+      { answers: ["1", "2"].map((round) => ({ questionId: "KM", value: 5, round })) },
+      given("KM", null, { missing: "dont_know", round: "1" }),
+    ]);
+    expect(text("KM")).toContain("Base: 2 answers from 1 interview.");
+  });
+
   test("versions are added up by code, unless a scale has changed", async () => {
     const asking = (max, ...labels) =>
       definition([

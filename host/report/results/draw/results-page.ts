@@ -78,7 +78,7 @@ export async function drawResults(report: Report) {
     </li>`;
   const contents = html`<ol>
     ${hasSample && link(SAMPLE_ID, "", "The groups compared")}
-    ${topics.map(({ anchor, id, text }) => link(anchor, id, text))}
+    ${topics.map(({ anchor, id, text }) => link(anchor, id, text === id ? "" : text))}
     ${link(METHOD_ID, "", "How to read this report")}
   </ol>`;
   const empty = html`<div class="card">

@@ -108,7 +108,7 @@ export function drawSection(topic: ShownTopic, context: SectionContext, depth: D
   return html`<section class="card" id="${anchor}">
     <header>
       <div>
-        <p class="eyebrow">${id}</p>
+        ${text !== id && html`<p class="eyebrow">${id}</p>`}
         <h2 dir="auto">${text || id}</h2>
         <p class="base">
           Base: ${baseText(topic, context.completes)}.
