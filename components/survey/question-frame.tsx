@@ -17,7 +17,7 @@ import { componentsOf } from "./question-table";
 import type { InputProps } from "./question.types";
 
 export interface FramePlace {
-  /** The control alone, while it takes the page. */
+  /** Shows only the control, while the question takes over the page. */
   readonly bare: boolean;
   /** Set for a page's only question, whose frame also holds the page's own words and pictures. */
   readonly wholePage?: PageContentView & { readonly intro: ReactNode };

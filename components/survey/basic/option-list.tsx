@@ -18,8 +18,8 @@ export interface ChoicesProps {
   readonly onOther: (code: string, text: string) => void;
 }
 
-/** Neighbours that are laid out together. */
-interface Stretch {
+/** A run of options that are laid out together. */
+interface OptionRun {
   readonly heading: string | undefined;
   readonly pictured: boolean;
   readonly options: OptionView[];
@@ -33,24 +33,24 @@ const LEAST_PICTURE = 56;
 const AROUND_PICTURE = 64;
 
 /** "Other" and "None of these", for those who find nothing in the list. */
-export const isWayOut = (option: OptionView) => Boolean(option.other || option.exclusive);
+export const isOtherOrExclusive = (option: OptionView) => Boolean(option.other || option.exclusive);
 
-function stretchesOf(options: readonly OptionView[], asPictures: boolean): Stretch[] {
-  const stretches: Stretch[] = [];
+function optionRunsOf(options: readonly OptionView[], asPictures: boolean): OptionRun[] {
+  const runs: OptionRun[] = [];
   options.forEach((option, index) => {
     const pictured = asPictures && option.imageRef !== undefined;
-    const last = stretches.at(-1);
+    const last = runs.at(-1);
     const before = options[index - 1];
     const sameGroup = option.heading === before?.heading;
     if (last?.pictured === pictured && sameGroup && !before?.other) last.options.push(option);
     else
-      stretches.push({
+      runs.push({
         heading: sameGroup ? undefined : (option.heading ?? ""),
         pictured,
         options: [option],
       });
   });
-  return stretches;
+  return runs;
 }
 
 /** Options as rows, columns or a grid of pictures, under their headings. */
@@ -65,13 +65,13 @@ export function OptionList(props: ChoicesProps & { readonly options: readonly Op
   const isOneColumn = display !== "pictures" && (optionColumns ?? 1) === 1;
   const drawn = isOneColumn ? options.slice(0, firstOptions) : options;
 
-  function perRow(stretch: Stretch) {
-    if (!stretch.pictured) {
-      const wanted = stretch.options.every(isWayOut) ? 1 : (optionColumns ?? 1);
+  function perRow(run: OptionRun) {
+    if (!run.pictured) {
+      const wanted = run.options.every(isOtherOrExclusive) ? 1 : (optionColumns ?? 1);
       return Math.min(wanted, Math.floor(width / LEAST_ROW_WIDTH));
     }
     const usual = balancedPerRow(
-      stretch.options.length,
+      run.options.length,
       width,
       room.besideText ? LEAST_TILE_WIDTH : USUAL_TILE_WIDTH,
       space.sm,
@@ -80,28 +80,28 @@ export function OptionList(props: ChoicesProps & { readonly options: readonly Op
   }
 
   /** Pictures give way until all of them are in view, or until they would be too small to know. */
-  function pictureHeight(stretch: Stretch) {
-    const rows = Math.ceil(stretch.options.length / Math.max(1, perRow(stretch)));
-    const others = (options.length - stretch.options.length) * (target.option + space.sm);
+  function pictureHeight(run: OptionRun) {
+    const rows = Math.ceil(run.options.length / Math.max(1, perRow(run)));
+    const others = (options.length - run.options.length) * (target.option + space.sm);
     return Math.max(LEAST_PICTURE, Math.floor((room.height - others) / rows) - AROUND_PICTURE);
   }
 
-  return stretchesOf(drawn, display === "pictures").map((stretch, index) => {
-    const last = stretch.options.at(-1);
+  return optionRunsOf(drawn, display === "pictures").map((run, index) => {
+    const last = run.options.at(-1);
     return (
       <Fragment key={index}>
-        {stretch.heading !== undefined && <GroupHeading text={stretch.heading} />}
-        <EvenRows perRow={perRow(stretch)} gap={space.sm}>
-          {stretch.options.map(({ code, label, imageRef }, place) => {
+        {run.heading !== undefined && <GroupHeading text={run.heading} />}
+        <EvenRows perRow={perRow(run)} gap={space.sm}>
+          {run.options.map(({ code, label, imageRef }, place) => {
             const option = { code, label, imageRef, multiple, onChoose };
             // Keyed by place, so that a search changes the rows' words and mounts nothing.
-            return stretch.pictured ? (
+            return run.pictured ? (
               <OptionTile
                 key={code}
                 {...option}
                 chosen={chosen.includes(code)}
                 zoom={question.zoom}
-                maxPictureHeight={pictureHeight(stretch)}
+                maxPictureHeight={pictureHeight(run)}
               />
             ) : (
               <OptionRow key={place} {...option} compact={compact} chosen={chosen.includes(code)} />

@@ -22,8 +22,11 @@ interface ScaleSymbolProps {
 export const isDrawn = ({ display }: ParamsOf<"scale">) =>
   display === "stars" || display === "faces";
 
-export const isLit = (point: number, value: number | null, { display }: ParamsOf<"scale">) =>
-  value !== null && (display === "stars" ? point <= value : point === value);
+export const isHighlighted = (
+  point: number,
+  value: number | null,
+  { display }: ParamsOf<"scale">,
+) => value !== null && (display === "stars" ? point <= value : point === value);
 
 export function ScaleSymbol({ point, scale: { display, min, max }, lit, size }: ScaleSymbolProps) {
   const { colors } = useTheme();

@@ -11,7 +11,7 @@ import { scalePoints } from "@/lib/engine/question-types/basic/scale";
 import type { InputProps, ReviewProps } from "../question.types";
 import { balancedPerRow, EvenRows } from "./even-rows";
 import { GivenAnswer } from "./given-answer";
-import { isDrawn, isLit, ScalePoint, ScaleSymbol } from "./scale-point";
+import { isDrawn, isHighlighted, ScalePoint, ScaleSymbol } from "./scale-point";
 import { chosenAfterTap } from "./tapped-choice";
 
 const DIGIT_WIDTH = 13;
@@ -40,7 +40,7 @@ export function ScaleQuestion({ question, actions }: InputProps<"scale">) {
   const width = Math.min(room.width, perRow * WIDEST_POINT);
   const size = Math.min(LARGEST_SYMBOL, Math.floor((width / perRow) * 0.8));
   const { low, high } = endLabels(params, phrases);
-  // Over several rows the ends are no longer above their labels, so these name their points.
+  // When the scale wraps, its ends are no longer above their labels, so each label names its point.
   const wraps = perRow < points.length;
 
   function choose(point: number) {
@@ -58,7 +58,7 @@ export function ScaleQuestion({ question, actions }: InputProps<"scale">) {
             scale={params}
             size={size}
             chosen={point === value}
-            lit={isLit(point, value, params)}
+            lit={isHighlighted(point, value, params)}
             onChoose={choose}
           />
         ))}
@@ -89,7 +89,7 @@ export function ScaleReview({ question: { params }, value }: ReviewProps<"scale"
               point={point}
               scale={params}
               size={iconSize.tile}
-              lit={isLit(point, value, params)}
+              lit={isHighlighted(point, value, params)}
             />
           ))}
         </View>

@@ -9,7 +9,7 @@ import type { OptionView } from "@/lib/engine";
 import { findByCode } from "@/lib/engine/lists/find-item";
 import { memoizeWeakly } from "@/lib/engine/memoize";
 
-import { isWayOut, OptionList, type ChoicesProps } from "./option-list";
+import { isOtherOrExclusive, OptionList, type ChoicesProps } from "./option-list";
 import { searchOptions } from "./option-search";
 import { SearchField } from "./search-field";
 
@@ -18,8 +18,10 @@ const MORE_MATCHES = 40;
 /** Beyond this many further matches, the button does not say how many there are. */
 const COUNTED_MATCHES = 300;
 
-const waysOutOf = memoizeWeakly((options: readonly OptionView[]) => options.filter(isWayOut));
-const isListed = (option: OptionView) => !isWayOut(option);
+const waysOutOf = memoizeWeakly((options: readonly OptionView[]) =>
+  options.filter(isOtherOrExclusive),
+);
+const isListed = (option: OptionView) => !isOtherOrExclusive(option);
 
 /** A search never hides "Other" and "None of these". */
 export function SearchableOptions(props: ChoicesProps) {

@@ -57,7 +57,7 @@ function Viewfinder({ visible, formats, onScan, onClose }: ScannerProps) {
   const phrases = usePhrases();
   const { height } = useLayout();
   const { granted, denied } = usePermission(useDevice().camera.permission);
-  const [isLit, setLit] = useState(false);
+  const [isHighlighted, setLit] = useState(false);
   const [hasFailed, setFailed] = useState(false);
   const [refusal, setRefusal] = useState<string>();
   useAnnouncement(refusal ?? null);
@@ -82,7 +82,7 @@ function Viewfinder({ visible, formats, onScan, onClose }: ScannerProps) {
         {granted && (
           <CameraView
             facing="back"
-            enableTorch={isLit}
+            enableTorch={isHighlighted}
             barcodeScannerSettings={{ barcodeTypes: lookedFor(formats) }}
             onBarcodeScanned={take}
             onMountError={() => setFailed(true)}
@@ -91,10 +91,10 @@ function Viewfinder({ visible, formats, onScan, onClose }: ScannerProps) {
         )}
         <View style={styles.frame} />
         <IconButton
-          variant={isLit ? "filled" : "tonal"}
-          icon={isLit ? "flashlight" : "flashlight-outline"}
-          label={phrases(isLit ? "scanLightOff" : "scanLightOn")}
-          onPress={() => setLit(!isLit)}
+          variant={isHighlighted ? "filled" : "tonal"}
+          icon={isHighlighted ? "flashlight" : "flashlight-outline"}
+          label={phrases(isHighlighted ? "scanLightOff" : "scanLightOn")}
+          onPress={() => setLit(!isHighlighted)}
           style={styles.light}
         />
       </View>
