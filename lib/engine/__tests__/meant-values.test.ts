@@ -235,6 +235,9 @@ test.each([
   ["numeric", "G + N = 5000", "complete"],
   ["open", "length(G) = 13", "complete"],
   ["open", "contains(G, 'DE')", "complete"],
+  ["open", "matches(G, '^[A-Z]{2}\\d{4}$')", "complete"],
+  ["open", "matches(G, '(?i)^(ke|tz)-[0-9]+$')", "complete"],
+  ["time", "G >= '07:30' and G <= '07:31'", "complete"],
   ["date", "G <= today and G >= today - 2", "complete"],
   ["numeric", "G > 5 and G < 3", "blocked"],
 ])("simulated respondents at a %s with the rule %s end as %s", (type, source, outcome) => {

@@ -1,5 +1,7 @@
+import RandExp from "randexp";
 import { addDays, toDay } from "../days";
 import type { Expression, Scalar } from "../expressions/expression.types";
+import { findFunction, FUNCTIONS } from "../expressions/functions";
 import { operandsOf } from "../expressions/operands";
 import { scalarsOf } from "../expressions/values";
 import type { InterviewContent } from "../interview/content.types";
@@ -9,21 +11,25 @@ import type { Random } from "../ordering/random";
 import { questionType } from "../question-types";
 import { dependenciesOf } from "../questionnaire/dependencies";
 import type { Questionnaire } from "../questionnaire/questionnaire";
+import { minutesOf, timeAt, toTime } from "../times";
 
+const TEXTS_PER_PATTERN = 10;
+const MOST_REPEATS = 8;
 const LONGEST_GUESS = 500;
 const MOST_COMBINED = 4;
 
 const literalsOf = (expression: Expression): Scalar[] =>
   expression.kind === "literal" ? [expression.value] : operandsOf(expression).flatMap(literalsOf);
 
-/** The values that the hard rules on the question's page mention or read. */
-function cluesFor(questionnaire: Questionnaire, id: string, content: InterviewContent): Scalar[] {
-  const rules = (questionnaire.questions.get(id)?.page.page.questions ?? [])
+const hardRulesOnPage = (questionnaire: Questionnaire, id: string) =>
+  (questionnaire.questions.get(id)?.page.page.questions ?? [])
     .flatMap((question) => question.checks ?? [])
     .filter((check) => !check.warn)
     .map((check) => questionnaire.parse(check.rule));
 
-  return rules.flatMap((rule) => {
+/** The values that the hard rules on the question's page mention or read. */
+function cluesFor(questionnaire: Questionnaire, id: string, content: InterviewContent): Scalar[] {
+  return hardRulesOnPage(questionnaire, id).flatMap((rule) => {
     const { questions, variables } = dependenciesOf(questionnaire, rule);
     const ids = new Set([...questions].map(({ question }) => question.id));
     ids.delete(id);
@@ -50,6 +56,29 @@ function daysFrom(clues: readonly Scalar[], today: string, numbers: readonly num
   const days = [today, ...clues.flatMap((clue) => toDay(clue) ?? [])];
   const shifts = [0, ...numbers].flatMap((number) => [number, -number, -366 * number]);
   return shifts.flatMap((shift) => days.flatMap((day) => addDays(day, shift) ?? []));
+}
+
+function timesFrom(clues: readonly Scalar[], numbers: readonly number[]): string[] {
+  const times = clues.flatMap((clue) => toTime(clue) ?? []).map(minutesOf);
+  const shifts = numbers.flatMap((number) => [number, -number]);
+  return shifts.flatMap((shift) => times.map((minutes) => timeAt(minutes + shift)));
+}
+
+const patternsIn = (expression: Expression): Scalar[] =>
+  expression.kind === "call" && findFunction(expression.name) === FUNCTIONS.matches
+    ? literalsOf(expression).slice(-1)
+    : operandsOf(expression).flatMap(patternsIn);
+
+function textsMatching(pattern: Scalar, random: Random): string[] {
+  try {
+    // RE2 has inline flags such as (?i), which JavaScript's patterns lack.
+    const generator = new RandExp(String(pattern).replace(/\(\?[a-zU]+\)/g, ""));
+    generator.max = MOST_REPEATS;
+    generator.randInt = random.int;
+    return Array.from({ length: TEXTS_PER_PATTERN }, () => generator.gen());
+  } catch {
+    return [];
+  }
 }
 
 function textsFrom(clues: readonly Scalar[], numbers: readonly number[]): string[] {
@@ -82,7 +111,12 @@ export function guessAnswers(
   const { kind } = questionType(type);
   if (kind === "number") return numbers;
   if (kind === "day") return daysFrom(clues, content.working.today, numbers);
-  if (kind === "text") return textsFrom(clues, numbers);
+  if (kind === "time") return timesFrom(clues, numbers);
+  if (kind === "text") {
+    const patterns = hardRulesOnPage(questionnaire, id).flatMap(patternsIn);
+    const matching = patterns.flatMap((pattern) => textsMatching(pattern, random));
+    return [...random.shuffle(matching), ...textsFrom(clues, numbers)];
+  }
   const hasNumbers =
     kind === "byOption" && scalarsOf(value).some((part) => typeof part === "number");
   return hasNumbers ? numbers.map((number) => withNumber(value, number, random)) : [];
