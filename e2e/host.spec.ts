@@ -25,6 +25,8 @@ const CONCEPTS = {
 async function checkAStore(page, app, { lists }) {
   const [listed, ...unlisted] = PRODUCTS;
   await radio(row(page, `${listed.label}: Listed`), "Yes").tap();
+  await field(page, `${listed.label}: Price (€)`).fill("17,90");
+  await expect(page.getByText("Last wave it cost 1.89 € here.").first()).toBeInViewport();
   await field(page, `${listed.label}: Price (€)`).fill("1,79");
   await field(page, `${listed.label}: Facings`).fill("0");
   for (const [at, { label }] of unlisted.entries()) {
