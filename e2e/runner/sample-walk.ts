@@ -1,5 +1,4 @@
-import { readQuestionnaire } from "@/host/questionnaire/read-questionnaire";
-import { sampleFile } from "@/host/samples-folder";
+import { readSample } from "../support/agency";
 
 /** Runs in the page: the interview that the runner shows, found through React's own tree. */
 function findLiveInterview(node) {
@@ -25,7 +24,7 @@ async function passPage(live) {
 
 /** A sample with every page on its route. Its pages and questions are otherwise unchanged. */
 export async function publishWholeSample(agency, name) {
-  const { definition: sample } = await readQuestionnaire(sampleFile(name));
+  const sample = await readSample(name);
   const withoutEndings = (key, value) => (key === "end" ? undefined : value);
   return agency.publishSample(name, {
     ...JSON.parse(JSON.stringify({ lists: sample.lists }, withoutEndings)),

@@ -12,10 +12,17 @@ import { pointAtEmulators, ROOT } from "@/dev/tools/environment";
 import { planAssignments, saveAssignments } from "@/host/assignments/plan-assignments";
 import { connectHost } from "@/host/connection";
 import { publishProject } from "@/host/publish/publish-project";
-import { readQuestionnaire } from "@/host/questionnaire/read-questionnaire";
+import { isWorkbook, readQuestionnaire } from "@/host/questionnaire/read-questionnaire";
 import { assignmentsBeside, sampleFile } from "@/host/samples-folder";
+import { convertForm } from "@/host/xlsform/convert-form";
 
 export const SAMPLES = path.join(ROOT, "samples");
+
+/** Playwright cannot load the converter by `import()`, as `readQuestionnaire` does. */
+export async function readSample(name) {
+  const file = sampleFile(name);
+  return (await (isWorkbook(file) ? convertForm : readQuestionnaire)(file)).definition;
+}
 
 let sharedHost;
 
@@ -47,7 +54,7 @@ export async function createAgency() {
     publish,
     async publishSample(name, changes = {}) {
       const folder = path.join(SAMPLES, name);
-      const { definition: sample } = await readQuestionnaire(sampleFile(name));
+      const sample = await readSample(name);
       return publish({ ...sample, ...changes }, folder);
     },
     /** Loads a sheet of assignments with these rows. */
