@@ -25,11 +25,11 @@ interface ConjointSetProps {
 }
 
 function ConjointSet({ params, cards, chosen, onChoose }: ConjointSetProps) {
-  const { width, height } = useRoom();
+  const room = useRoom();
   const { fontScale } = useLayout();
   const phrases = usePhrases();
   const taken = SET_BAR_HEIGHT + space.sm + (params.none ? target.min + space.sm : 0);
-  const layout = conjointLayout(params, { width, height: height - taken }, fontScale);
+  const layout = conjointLayout(params, { ...room, height: room.height - taken }, fontScale);
   const { perLine, cardWidth, labelWidth, gap } = layout;
   const numbered = cards.map((levels, place) => ({ number: place + 1, levels }));
   const noneLabel = params.noneLabel ?? phrases("noCard");
