@@ -70,6 +70,5 @@ export const uploadedFileQuerySchema = z.object({
   mediaId: documentIdSchema,
   ask: z.literal("exists").optional(),
 });
-export type UploadedFileQuery = z.infer<typeof uploadedFileQuerySchema>;
 
 export const existsReplySchema = z.object({ exists: z.boolean() });

@@ -232,3 +232,20 @@ describe("a draw that answers its own question", () => {
     expect(new Set(winnersAfter({}))).toEqual(new Set(["a", "b", "c"]));
   });
 });
+
+test("an other that is only piped into a rated question is asked about too", () => {
+  const main = single("MAIN", { options: options("a", { code: "98", other: true }) });
+  const i = interview([
+    main,
+    numeric("RATE", { text: "How good is {{MAIN}}?" }),
+    numeric("AGE"),
+    numeric("LAST"),
+  ]);
+  i.give({ MAIN: "98" }).run.setOther("MAIN", "98", "Najjar");
+  i.pass({}, { RATE: 9 }, { AGE: 40 }).back().back().back();
+  i.run.setOther("MAIN", "98", "Lavazza");
+
+  expect(i.run.next()).toMatchObject({ status: "warned", about: "retyped" });
+  i.run.next({ keepAnswers: false });
+  expect(i.pass({}, {}, {}).sent()).toMatchObject({ RATE: null, AGE: 40 });
+});

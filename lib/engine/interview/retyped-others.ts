@@ -8,6 +8,7 @@ import { own, sameJson } from "../records";
 import { codesOfPath } from "../round-path";
 import type { Selection } from "../schema/selection.schema";
 import { fold } from "../text/folding";
+import { pipedExpressions } from "../text/template";
 import type { StoredAnswer } from "./content.types";
 import { refreshFrom } from "./pages";
 import type { InterviewState, OpenPage } from "./state.types";
@@ -44,6 +45,25 @@ function carries(
 
 const loopsAround = (placed: PlacedQuestion | undefined) => placed?.loop?.loops ?? [];
 
+/** Whether the question, or its page, shows the typed text, as "How good is {{MAIN}}?" does. */
+function pipes(
+  questionnaire: Questionnaire,
+  placed: PlacedQuestion,
+  { source }: OtherOption,
+): boolean {
+  const { title = "", text = "" } = placed.page.page;
+  return [placed.question.text, title, text]
+    .flatMap((written) => (typeof written === "string" ? written : Object.values(written)))
+    .flatMap(pipedExpressions)
+    .map((piped) => questionnaire.parse(piped))
+    .some(
+      (piped) =>
+        piped.kind === "reference" &&
+        piped.name === source.questionId &&
+        piped.path.every((key) => key.kind === "literal" && key.value === "other"),
+    );
+}
+
 /** An answer without what it says about the option. The same entry if it says nothing. */
 function withoutOption(
   questionnaire: Questionnaire,
@@ -60,7 +80,10 @@ function withoutOption(
   if (!placed || isInOtherRound) return entry;
 
   const isCarried = (selection: Selection | undefined) => carries(questionnaire, selection, option);
-  if (loops.some(({ block }, at) => codes[at] === option.code && isCarried(block.loop?.over))) {
+  const isItsRound = loops.some(
+    ({ block }, at) => codes[at] === option.code && isCarried(block.loop?.over),
+  );
+  if (isItsRound || pipes(questionnaire, placed, option)) {
     // The emptied entry keeps the round's place in a loop that has a `max`.
     const { questionId, round, answeredAt, value, missing } = entry;
     return value === null && !missing ? entry : { questionId, round, answeredAt, value: null };
