@@ -1,6 +1,7 @@
 import ExcelJS, { type Style, type Worksheet } from "exceljs";
 import { PassThrough } from "node:stream";
 import { buffer } from "node:stream/consumers";
+import { setImmediate } from "node:timers/promises";
 
 import type { Palette } from "@/constants/palette.types";
 
@@ -140,7 +141,7 @@ export async function tablesWorkbook(report: Report): Promise<Buffer> {
   for (const line of [...facts, ["Made on", report.madeOn], [], ...READING_NOTES, []])
     write("text", line);
 
-  tables.forEach((table, at) => {
+  for (const [at, table] of tables.entries()) {
     const name = `Table ${at + 1}`;
     const formula = `HYPERLINK("#Tables!A${writeTable(sheet, styleOf, table)}","${name}")`;
     write("text", [{ formula, result: name }, table.title]).getCell(1).style = styleOf(
@@ -148,7 +149,9 @@ export async function tablesWorkbook(report: Report): Promise<Buffer> {
       0,
       2,
     );
-  });
+    // Lets the rows be compressed, which would otherwise all wait in memory.
+    await setImmediate();
+  }
   await workbook.commit();
   return bytes;
 }

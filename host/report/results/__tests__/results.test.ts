@@ -152,7 +152,7 @@ describe("what a client must not see", () => {
 });
 
 test("texts of respondents and clients stay text in the page, its charts and the workbook", async () => {
-  const text = `=1+1"'></title></script></svg><img src=x onerror=alert(1)>$&<!--pictures-->`;
+  const text = `=1+1"'></title></script></svg><img src=x onerror=alert(1)>$&<!--filled in later-->`;
   const items = options(text, "<b>&amp;");
   const { document, markup, workbook, rows } = await reported(
     hash(

@@ -18,7 +18,7 @@ import { comparisonTable } from "./tables";
 const MAX_BYTES = { page: 14_500_000, sections: 10_000_000 };
 /** No question may have an id of this form. */
 const [SAMPLE_ID, METHOD_ID] = ["__sample__", "__method__"];
-const PICTURES_PLACE = "<!--pictures-->";
+const PLACE = "<!--filled in later-->";
 
 function drawSample({ sizes, banners }: Report, look: Look): Html {
   const completes = sizes.get(EVERYBODY) ?? 0;
@@ -38,11 +38,12 @@ function drawSample({ sizes, banners }: Report, look: Look): Html {
 }
 
 /** Draws every section in full, and then cuts the largest ones down until all fit. */
-function drawSections({ topics, progress }: Report, context: SectionContext): string[] {
+function drawSections({ topics, progress }: Report, context: SectionContext): Buffer[] {
   function draw(topic: Report["topics"][number], depth: Depth) {
     // The indentation of the templates would take up much of the file.
     const markup = String(drawSection(topic, context, depth)).replace(/\n\s*/g, " ");
-    return { topic, markup, bytes: Buffer.byteLength(markup) };
+    // As bytes it takes half the memory that a string does.
+    return { topic, markup: Buffer.from(markup), bytes: Buffer.byteLength(markup) };
   }
   const sections = topics.map((topic, at) => {
     progress?.("Drawing", at + 1, topics.length);
@@ -92,8 +93,7 @@ export async function drawResults(report: Report) {
       </details>
     </nav>
     <div class="sections">
-      ${completes === 0 && empty}${hasSample && drawSample(report, context)}
-      ${raw(drawSections(report, context).join("\n"))}
+      ${completes === 0 && empty}${hasSample && drawSample(report, context)} ${raw(PLACE)}
       <div class="card method" id="${METHOD_ID}">
         <h2>How to read this report</h2>
         <dl>
@@ -107,7 +107,7 @@ export async function drawResults(report: Report) {
         </dl>
       </div>
     </div>
-    ${raw(PICTURES_PLACE)}`;
+    ${raw(PLACE)}`;
 
   const openContents = `document.querySelector(".contents details").open = matchMedia("(min-width: 1000px)").matches;`;
   const page = renderPage({
@@ -115,6 +115,13 @@ export async function drawResults(report: Report) {
     css: SEARCH_STYLES + RESULTS_STYLES,
     script: openContents + SEARCH_SCRIPT,
   });
-  const { markup, missing } = await pictures.define(MAX_BYTES.page - Buffer.byteLength(page));
-  return { page: page.replace(PICTURES_PLACE, () => markup), missingPictures: missing };
+  const sections = Buffer.concat(drawSections(report, context));
+  const { markup, missing } = await pictures.define(
+    MAX_BYTES.page - Buffer.byteLength(page) - sections.length,
+  );
+  const [start = "", middle = "", end = ""] = page.split(PLACE);
+  return {
+    page: Buffer.concat([Buffer.from(start), sections, Buffer.from(middle + markup + end)]),
+    missingPictures: missing,
+  };
 }

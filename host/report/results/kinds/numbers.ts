@@ -1,4 +1,3 @@
-import { memoizeWeakly } from "@/lib/engine/memoize";
 import type { SummaryOf } from "@/lib/engine/question-types/summary.types";
 
 import { html } from "../../page/html";
@@ -18,9 +17,15 @@ const HIGHEST_DETRACTOR = 6;
 type Numbers = SummaryOf<"numbers">;
 
 const byValue = (a: Frequencies[number], b: Frequencies[number]) => a[0] - b[0];
-const inOrder = memoizeWeakly((counts: ReadonlyMap<unknown, number>): Frequencies =>
-  Array.from(counts, ([value, count]) => [Number(value), count] as const).sort(byValue),
-);
+const frequenciesIn = (
+  tally: Tally,
+  option: string,
+  score: (value: number) => number | boolean = Number,
+) =>
+  Array.from(
+    tally.countsIn(option),
+    ([value, count]) => [Number(score(Number(value))), count] as const,
+  );
 
 const hasPromoters = ({ scale, noPromoterScore }: Numbers) =>
   !noPromoterScore && scale?.min === 0 && scale.max === 10 && scale.step === 1;
@@ -31,7 +36,7 @@ const promotion = (value: number) =>
 
 /** Reads the mean of what `score` makes of each value. */
 const scored = (option: string, score: (value: number) => number | boolean) => (tally: Tally) =>
-  meanOf(inOrder(tally.countsIn(option)).map(([value, count]) => [Number(score(value)), count]));
+  meanOf(frequenciesIn(tally, option, score));
 
 function keyRows(part: Numbers, option: string): Row[] {
   const { scale, unit } = part;
@@ -54,7 +59,7 @@ function keyRows(part: Numbers, option: string): Row[] {
   if (points.length === 0) {
     const read = (tally: Tally) => ({
       ...scored(option, Number)(tally),
-      value: quantileOf(inOrder(tally.countsIn(option)), 0.5),
+      value: quantileOf(frequenciesIn(tally, option).sort(byValue), 0.5),
     });
     rows.push({ label: "Median", format: "plain", unit, range, read });
   }
@@ -86,7 +91,7 @@ export const numbers: SummaryKind<"numbers"> = {
   },
   tables(part, totals) {
     const valuesOf = ({ code }: { code: string }) =>
-      totals.flatMap((tally) => inOrder(tally.countsIn(code)));
+      totals.flatMap((tally) => frequenciesIn(tally, code));
     const options = (part.options ?? [{ code: WHOLE, label: "" }]).filter(
       (option) => valuesOf(option).length > 0,
     );
