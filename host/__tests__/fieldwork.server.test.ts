@@ -134,13 +134,14 @@ describe("after a day in the field", () => {
   let project;
 
   beforeAll(async () => {
-    const { userId: interviewerId } = await newUser();
+    const company = unique("Agency");
+    const { userId: interviewerId } = await newUser({ company });
     project = newProject();
     const quotas = [
       { id: "yes", label: "Said yes", when: "Q1 = 1", target: 2, interviewerTarget: 3 },
     ];
     const snapshot = question("PHOTO", "snapshot", { params: { maxPhotos: 3 } });
-    await project.publish([choice("Yes", "No"), question("OLD", "open")], { quotas });
+    await project.publish([choice("Yes", "No"), question("OLD", "open")], { company, quotas });
     await project.receive({
       id: "a",
       interviewerId,
@@ -149,7 +150,7 @@ describe("after a day in the field", () => {
       flags: ["too_fast"],
       utcOffsetMin: 13 * 60,
     });
-    await project.publish([choice("Yes", "No"), snapshot], { quotas, quotaTarget: 10 });
+    await project.publish([choice("Yes", "No"), snapshot], { company, quotas, quotaTarget: 10 });
 
     const mediaIds = ["whole", "absent", "damaged"];
     await project.receive({

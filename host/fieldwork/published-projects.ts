@@ -6,15 +6,8 @@ import { nearMiss } from "@/lib/engine/check/near-miss";
 import { documentIdSchema } from "@/lib/protocol/ids";
 import { paths } from "@/lib/protocol/paths";
 import { restoreArchive } from "@/server/archive";
-import { firstCompanyOf } from "@/server/first-company";
-import {
-  asStored,
-  asWritten,
-  isRestricted,
-  isRetired,
-  isSameOwner,
-  ownerOf,
-} from "@/server/project-access";
+import { otherCompanyOf } from "@/server/first-company";
+import { asStored, asWritten, isRestricted, isRetired, ownerOf } from "@/server/project-access";
 import { countCompletes } from "@/server/quota-counts";
 
 import type { Host } from "../connection";
@@ -76,12 +69,6 @@ export async function requireProjectDocument(
 export const checkDocument = (doc: ProjectDocument) =>
   checkProject({ ...asWritten(doc.data() ?? {}), id: doc.id });
 
-/** The company that keeps the id of a project that was moved in the console. */
-async function movedFrom({ db }: Host, doc: ProjectDocument) {
-  const first = await firstCompanyOf(db, doc.id);
-  return first && !isSameOwner(first, ownerOf(doc.data() ?? {})) ? first : undefined;
-}
-
 export async function listProjects(host: Host) {
   const { docs } = await host.db.collection(paths.projects).get();
   return pMap(
@@ -92,7 +79,7 @@ export async function listProjects(host: Host) {
       retired: isRetired(doc.data()),
       /** The whole company can still query it, because `interviewers` was added in the console. */
       exposed: isRestricted(doc.data()) && doc.get("company") !== undefined,
-      movedFrom: await movedFrom(host, doc),
+      movedFrom: await otherCompanyOf(host.db, doc.id, ownerOf(doc.data())),
       completes: await countCompletes(host.db, doc.id),
     }),
     { concurrency: 10 },

@@ -2,7 +2,7 @@ import type { DocumentData, Query } from "firebase-admin/firestore";
 
 import type { Project } from "@/lib/engine";
 import { paths } from "@/lib/protocol/paths";
-import { firstCompanyOf } from "@/server/first-company";
+import { firstCompanyOf, otherCompanyOf } from "@/server/first-company";
 import { ACCESS_FIELDS, isSameOwner, ownerOf, type Owner } from "@/server/project-access";
 
 import type { Host } from "../connection";
@@ -23,6 +23,8 @@ export async function requireOwnId(host: Host, published: DocumentData | undefin
 
   /** Server 1.0 recorded no first company. */
   async function earlierOwners(): Promise<Owner[]> {
+    const sender = await otherCompanyOf(db, next.id, next);
+    if (sender) return [sender];
     const granted = await ownersIn(db.collectionGroup("grants").where("projectId", "==", next.id));
     if (granted.length > 0 || !isUsed) return granted;
     return published ? [ownerOf(published)] : ownersIn(db.collection(paths.archive(next.id)));

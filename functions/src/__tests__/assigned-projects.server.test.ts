@@ -15,6 +15,7 @@ import { EMULATOR_PROJECT_ID, EMULATORS } from "@/dev/emulator-settings";
 import { createAgency } from "@/e2e/support/agency";
 import { folderWith } from "@/host/__tests__/support";
 import { openProject, retireProject } from "@/host/fieldwork/published-projects";
+import { requireOwnId } from "@/host/publish/require-own-id";
 import { paths } from "@/lib/protocol/paths";
 import { projectFileQuery } from "@/lib/protocol/project-file";
 import { restoreArchive } from "@/server/archive";
@@ -145,6 +146,19 @@ test("a company to which a fielded project is moved gets no counts, and cannot s
   expect(await rightsOf(rival, unused)).toEqual(ALL);
   await publish({ id: fielded.id });
   expect(await rightsOf(ben, fielded)).toEqual(ALL);
+});
+
+test("nor does it inherit what was sent to server 1.0, though it can send what it began then", async () => {
+  const company = unique("rival");
+  const [rival, project] = await Promise.all([hire("Rita", company), publish({})]);
+  await host.db.doc(paths.interview(project.id, "earlier")).set({ interviewerId: anna.userId });
+  await agency.projectDocument(project).update({ company });
+
+  const moved = { id: project.id, licensee: agency.licensee, company };
+  await expect(requireOwnId(host, moved, moved)).rejects.toThrow(agency.company);
+  expect(await rightsOf(rival, project)).toEqual(["read", "list", "file", "send"]);
+  // That interview shows that its fieldwork was under way.
+  expect(await rightsOf(rival, project)).toEqual(ALL);
 });
 
 test("accounts of release 1.0 get grants for the projects that it gave their company", async () => {

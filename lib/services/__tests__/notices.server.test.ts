@@ -119,6 +119,9 @@ test("status shows what the device reported as unsent, and an idle colleague", a
   await tablet.interview(project, { NAME: "Waits" });
   await tablet.interview(project, {});
   await tablet.update();
+  // After a refusal the app asks the server why, and that call carries no report.
+  const refused = await storeInterview(tablet.account(), { projectId: "not-ours" });
+  await tablet.account().sync.sending.retry(refused.id);
 
   const report = await host("status");
   expect(report).toMatch(/anna \d+ seconds? ago [\d.]+\S* 1 paused, 1 waiting/);
