@@ -1,5 +1,6 @@
 import { sampleNames } from "@/host/samples-folder";
 
+import { TABLET } from "../support/browser";
 import {
   expectFits,
   expectInView,
@@ -36,8 +37,14 @@ test("every page of every sample fits phones and tablets, either way up @layout"
   await app.signIn(login);
   await app.updateProjects();
 
-  for (const project of projects) {
+  // A phone's list draws only the cards that are near, and a tablet has room for all of them.
+  async function open(project) {
+    await resize(page, TABLET);
     await app.projectCard(project).tap();
+  }
+
+  for (const project of projects) {
+    await open(project);
     await app.startInterview(project);
     const visited = await walkPages(page, async ({ id, questions }, live) => {
       const [only] = questions.length === 1 ? questions : [];
@@ -57,7 +64,7 @@ test("every page of every sample fits phones and tablets, either way up @layout"
     await app.button("Go back").tap();
   }
 
-  await app.projectCard(projects[0]).tap();
+  await open(projects[0]);
   await app.button("New interview").tap();
   await resize(page, PHONE_ON_ITS_SIDE);
   await chooseFromOptions(page, "Break off");
