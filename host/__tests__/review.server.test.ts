@@ -54,6 +54,20 @@ async function exported(...flags) {
 const decisions = async (...flags) =>
   (await exported(...flags)).map((row) => `${row.interview_id} ${row.review_decision}`.trim());
 
+test("a store number names its interview, and never one whose id starts with it", async () => {
+  for (const [id, store] of [
+    ["c1", "0230"],
+    ["c2", "17"],
+    ["17f", "18"],
+  ]) {
+    const assignment = { id: store, label: "Store", fields: {} };
+    await project.receive({ id, interviewerId, answers: {}, assignment });
+  }
+
+  expect((await review("reject", "0230", "--reason", "x")).out).toBe("c1: rejected\n");
+  expect((await review("reject", "17", "--reason", "x")).error).toContain('"17" fits several');
+});
+
 test("a rejection leaves the quotas and the data set, is logged, and can be undone", async () => {
   const sent = await read(paths.interview(project.id, "b1"));
   expect((await review("reject", "b", "a", "--reason", "x")).error).toContain('"a" fits several');

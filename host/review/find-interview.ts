@@ -10,7 +10,7 @@ import { HostError } from "../host-error";
 import { entryOf } from "../maps";
 
 const LISTED_MATCHES = 6;
-const NAMING_FIELDS = ["label", "assignment.label"];
+const NAMING_FIELDS = ["label", "assignment.id", "assignment.label"];
 
 const labelKey = (label: string) => fold(label).replace(/\s+/g, " ").trim();
 
