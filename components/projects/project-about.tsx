@@ -10,6 +10,7 @@ import { projectWording as wording } from "@/constants/wording/project";
 import { newsWording } from "@/constants/wording/project-news";
 import { projectsWording } from "@/constants/wording/projects";
 import type { ProjectStatus } from "@/hooks/use-project-status";
+import { hasFieldPeriod } from "@/lib/engine/field-period";
 import type { ProjectCard } from "@/lib/db/project.types";
 
 interface ProjectAboutProps {
@@ -42,7 +43,7 @@ export function ProjectAbout({ project, status }: ProjectAboutProps) {
             value={evidenceWording.auditUse}
           />
         )}
-        {terms && (
+        {terms && hasFieldPeriod(terms) && (
           <FactRow
             icon="calendar-outline"
             label={wording.fieldPeriod}

@@ -1,9 +1,9 @@
 import ISO6391 from "iso-639-1";
 
+import { hasFieldPeriod } from "@/lib/engine/field-period";
 import { sum } from "@/lib/engine/numbers";
 import { formatDay } from "@/lib/engine/text/formats";
 
-import { NO_FIELD_PERIOD } from "../xlsform/field-period";
 import type { Content } from "./design";
 import type { Layout } from "./layout.types";
 import { expressionInWords, labelInWords } from "./plain-words";
@@ -71,14 +71,12 @@ export function printOverview(layout: Layout, today: string): Content[] {
     questionnaire: { project },
   } = layout;
   const { audioAudit, description, fieldStart, fieldEnd, languages = [language] } = project;
-  const isUndated =
-    fieldStart === NO_FIELD_PERIOD.fieldStart && fieldEnd === NO_FIELD_PERIOD.fieldEnd;
   const facts: [WordingKey, string | number | undefined][] = [
     [
       "fieldPeriod",
-      isUndated
-        ? undefined
-        : [fieldStart, fieldEnd].map((day) => formatDay(day, language)).join(" – "),
+      hasFieldPeriod(project)
+        ? [fieldStart, fieldEnd].map((day) => formatDay(day, language)).join(" – ")
+        : undefined,
     ],
     ["target", project.quotaTarget],
     ["interviewerTarget", project.interviewerTarget],

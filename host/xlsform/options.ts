@@ -9,7 +9,7 @@ import { headerOf, type ChoiceList } from "./choice-lists";
 import { choiceSourceOf } from "./choice-source";
 import type { Conversion, Written } from "./conversion.types";
 import type { FormRow } from "./form-row";
-import type { FormNode } from "./form-tree";
+import { isYes, type FormNode } from "./form-tree";
 import { propertiesOf, withOwnProperties } from "./own-properties";
 import { mapText, readFile, readText, usualText } from "./texts";
 import { and, BLANK, FALSE, literal, or, TRUE, when, type Formula } from "./xpath/formula";
@@ -56,6 +56,7 @@ function optionOf(conversion: Conversion, list: ChoiceList, code: string, row: F
     code,
     label: readText(conversion, row, list.labelColumn, { isLabel: true }) ?? code,
     imageRef: readFile(conversion, row, "image")[0],
+    anchor: (isProperty("other") && isYes(row.text("other"))) || undefined,
     attributes: Object.fromEntries(
       attributes.map(({ header }) => [header, row.table.text(row.source, header)]),
     ),

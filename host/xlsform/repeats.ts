@@ -40,12 +40,15 @@ export function readLoop(conversion: Conversion, node: FormNode): Written {
     .slice(node.order, last + 1)
     .find((inner) => inner.repeats.at(-1) === node && isChosenFrom(inner));
   const hasOwnRounds = row.columns.some(({ key }) => key === "loop.over" || key === "loop.times");
+  const isRoster = !hasOwnRounds && !row.text("repeat_count");
   const rounds = row.text("repeat_count")
     ? { times: timesOf(conversion, node) ?? 1 }
-    : !hasOwnRounds && { open: true, title: namesRounds(node) ? undefined : label };
+    : isRoster && { open: true, title: namesRounds(node) ? undefined : label };
   return conversion.places.from(undefined, {
     ...rounds,
-    ...(namesRounds(node) ? { label } : !labelIsHeading(node) && { itemName: label }),
+    ...(namesRounds(node)
+      ? { label }
+      : !labelIsHeading(node) && !(isRoster && roundLabel) && { itemName: label }),
     ...(naming && { label: naming.id }),
     ...(roundLabel && { label: bareRoundLabel(row) ?? roundLabel }),
   });

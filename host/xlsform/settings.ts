@@ -1,7 +1,7 @@
 import { projectSchema } from "@/lib/engine";
+import { NO_FIELD_PERIOD } from "@/lib/engine/field-period";
 
 import type { Conversion, Written } from "./conversion.types";
-import { NO_FIELD_PERIOD } from "./field-period";
 import type { FormRow } from "./form-row";
 import type { Languages } from "./languages";
 import { withOwnProperties } from "./own-properties";

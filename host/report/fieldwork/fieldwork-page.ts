@@ -1,3 +1,5 @@
+import { hasFieldPeriod } from "@/lib/engine/field-period";
+
 import { describeFieldState } from "../../fieldwork/field-state";
 import { html } from "../page/html";
 import { renderPage } from "../page/page";
@@ -75,7 +77,10 @@ export function fieldworkPage(fieldwork: Fieldwork): string {
     corner: "Not for the client",
     isCompact: true,
     facts: [
-      ["Field period", period(project.fieldStart, project.fieldEnd)],
+      [
+        "Field period",
+        hasFieldPeriod(project) ? period(project.fieldStart, project.fieldEnd) : "Not set",
+      ],
       ["State", inWords(describeFieldState(project))],
       ["Version", String(project.version)],
       ["As of", moment(new Date())],

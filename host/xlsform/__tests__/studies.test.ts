@@ -20,7 +20,7 @@ test("a roster names its rounds, and a labelled repeat asks one adult", async ()
   const form = await household(ONE_ADULT);
 
   expect(form.lines).toEqual([]);
-  expect(form.project.blocks[0].loop.label).toBe("{{first}}");
+  expect(form.project.blocks[0].loop).toEqual({ open: true, title: "People", label: "{{first}}" });
   expect(form.project.pages.at(-1).title).toBe("One adult");
   const { pages } = form.play({ "age[1]": 9, "age[2]": 40 }, { rounds: { person: 2 } });
   expect(pages.filter((id) => id.startsWith("job"))).toEqual(["job[2]"]);
@@ -76,4 +76,15 @@ test.each([
   });
 
   expect(form.question("q").params.none).toBe(none);
+});
+
+test("an other stays last when the choices are shuffled", async () => {
+  const form = await convert({
+    survey: "type | name | label | rotate\nselect_one water | q | Q | random",
+    choices:
+      "list_name | name | label | other\nwater | 1 | Tap\nwater | 2 | Well\nwater | 98 | Other | yes",
+  });
+  const orders = [1, 2, 3, 4, 5, 6, 7, 8].map((seed) => form.play({}, { seed }).order.q.join());
+
+  expect(new Set(orders)).toEqual(new Set(["1,2,98", "2,1,98"]));
 });

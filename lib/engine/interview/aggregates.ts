@@ -1,7 +1,7 @@
 import type { Expression } from "../expressions/expression.types";
 import { namesIn } from "../expressions/rounds";
 import type { BlockPart } from "../questionnaire/outline";
-import { loopOf } from "../questionnaire/questionnaire";
+import { loopOf } from "../questionnaire/names";
 import { NONE } from "../records";
 import { keyOf } from "../round-path";
 import { codesMeant, meansOneRound, roundsAt, roundsMeant } from "./rounds-meant";

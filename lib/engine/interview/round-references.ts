@@ -1,6 +1,6 @@
 import { hasAttribute } from "../lists/attributes";
 import type { Selected } from "../questionnaire/item";
-import { loopOf } from "../questionnaire/questionnaire";
+import { loopOf } from "../questionnaire/names";
 import { NONE } from "../records";
 import { chosenItems, liveQuestions } from "./live-questions";
 import { roundsMeant } from "./rounds-meant";

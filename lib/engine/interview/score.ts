@@ -2,7 +2,7 @@ import type { Score } from "../expressions/expression.types";
 import { scalarsOf } from "../expressions/values";
 import { sum } from "../numbers";
 import type { Item } from "../questionnaire/item";
-import { questionsNamed } from "../questionnaire/questionnaire";
+import { questionsNamed } from "../questionnaire/names";
 import { isRecord } from "../records";
 import { liveQuestions } from "./live-questions";
 import type { Context, LiveQuestion } from "./state.types";

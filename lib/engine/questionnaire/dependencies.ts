@@ -4,8 +4,9 @@ import { findFunction, FUNCTIONS } from "../expressions/functions";
 import { operandsOf } from "../expressions/operands";
 import { hasAttribute } from "../lists/attributes";
 import { listItems } from "../lists/file-lists";
+import { loopOf, questionsNamed } from "./names";
 import type { BlockPart } from "./outline";
-import { loopOf, questionsNamed, type PlacedQuestion, type Questionnaire } from "./questionnaire";
+import type { PlacedQuestion, Questionnaire } from "./questionnaire";
 
 export function isScoreCall(expression: Expression): boolean {
   const called = expression.kind === "call" && findFunction(expression.name);

@@ -5,7 +5,7 @@ import { namesByRound } from "../../expressions/rounds";
 import { hasNumberCodes } from "../../interview/rounds-meant";
 import { rotates } from "../../ordering/arrange";
 import { questionType } from "../../question-types";
-import { loopOf } from "../../questionnaire/questionnaire";
+import { loopOf } from "../../questionnaire/names";
 import type { Checker, Site } from "../checker";
 
 const SINGLE_VALUES = new Set<unknown>(["number", "code", "text", "day", "time"]);

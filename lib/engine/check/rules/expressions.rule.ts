@@ -4,7 +4,7 @@ import { operandsOf } from "../../expressions/operands";
 import { patternFault } from "../../expressions/patterns";
 import { choosesRounds, namesByRound } from "../../expressions/rounds";
 import { dependenciesOf, hasPoints, isScoreCall } from "../../questionnaire/dependencies";
-import { loopOf, questionsNamed } from "../../questionnaire/questionnaire";
+import { loopOf, questionsNamed } from "../../questionnaire/names";
 import type { Checker, Site } from "../checker";
 import { checkOperation } from "./comparisons.rule";
 import { checkCallInLoop, withoutEarlierRounds } from "./earlier-rounds.rule";

@@ -1,6 +1,6 @@
 import type { Candidate } from "../../questionnaire/candidates";
 import type { BlockPart } from "../../questionnaire/outline";
-import { loopOf } from "../../questionnaire/questionnaire";
+import { loopOf } from "../../questionnaire/names";
 import type { Checker, Site } from "../checker";
 
 type Within = Pick<Site, "loop" | "options">;
