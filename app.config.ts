@@ -18,11 +18,11 @@ const config: ExpoConfig = {
   orientation: "default",
   userInterfaceStyle: "automatic",
   icon: "./assets/icon.png",
-  ios: { bundleIdentifier: BUNDLE_ID, buildNumber: "1", supportsTablet: true },
+  ios: { bundleIdentifier: BUNDLE_ID, buildNumber: "2", supportsTablet: true },
   locales: permissionTexts,
   android: {
     package: BUNDLE_ID,
-    versionCode: 1,
+    versionCode: 2,
     // Respondents' answers must not reach the interviewer's own cloud account.
     allowBackup: false,
     blockedPermissions: [
