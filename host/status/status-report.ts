@@ -1,4 +1,5 @@
 import type { Project } from "@/lib/engine";
+import { hasFieldPeriod } from "@/lib/engine/field-period";
 
 import { describeFieldState } from "../fieldwork/field-state";
 import { section } from "../terminal/table";
@@ -28,7 +29,7 @@ function headline(project: Project, { outcomes, review }: FieldStatus): string {
     .filter(([outcome]) => outcome !== "complete")
     .map(([outcome, count]) => `${count} ${outcome.replace("_", " ")}`);
   return [
-    `${title} (${id}), version ${version}: ${describeFieldState(project)}, ${fieldStart} to ${fieldEnd}`,
+    `${title} (${id}), version ${version}: ${describeFieldState(project)}${hasFieldPeriod(project) ? `, ${fieldStart} to ${fieldEnd}` : ""}`,
     `Completes: ${against(completes, quotaTarget)}${share}`,
     ...(others.length > 0 ? [`Not counted: ${others.join(", ")}`] : []),
     ...(review.accepted + review.corrected > 0

@@ -3,7 +3,7 @@ import { nearMiss } from "@/lib/engine/check/near-miss";
 import { EXTERNAL, type ChoiceList, type ChoiceLists } from "./choice-lists";
 import type { FormNode, FormTree } from "./form-tree";
 import { parametersOf } from "./parameters";
-import { Unconvertible } from "./xpath/unconvertible";
+import { Mistake, Unconvertible } from "./xpath/unconvertible";
 
 /** `select_one ${name}` chooses among the answers to a question in a repeat. */
 export type ChoiceSource =
@@ -14,9 +14,7 @@ export function nodeNamed({ byName }: FormTree, name: string): FormNode {
   const [node, other] = byName.get(name) ?? [];
   if (!node) {
     const meant = nearMiss(name, byName.keys());
-    throw new Unconvertible(
-      `no row has the name ${name}${meant ? ` (did you mean ${meant}?)` : ""}`,
-    );
+    throw new Mistake(`no row has the name ${name}${meant ? ` (did you mean ${meant}?)` : ""}`);
   }
   if (other)
     throw new Unconvertible(

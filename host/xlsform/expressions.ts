@@ -9,7 +9,7 @@ import { and, BLANK, call, TRUE, when, word, type Formula } from "./xpath/formul
 import { parseXPath } from "./xpath/parse-xpath";
 import type { Site } from "./xpath/site.types";
 import { todayAt, translate, translateCondition } from "./xpath/translate";
-import { Unconvertible } from "./xpath/unconvertible";
+import { Mistake, Unconvertible } from "./xpath/unconvertible";
 import { constant, single, type Value } from "./xpath/values";
 
 /** ODK calculates a default that reads a row, calls a function or has spaces around an operator. */
@@ -175,7 +175,7 @@ export function createExpressions(tree: FormTree, lists: ChoiceLists, findings: 
       return convert();
     } catch (error) {
       if (!(error instanceof Unconvertible)) throw error;
-      if (use === "routing") findings.error(row, column, error.message);
+      if (use === "routing" || error instanceof Mistake) findings.error(row, column, error.message);
       else findings.warning(row, column, `left out: ${error.message}`);
       return undefined;
     }

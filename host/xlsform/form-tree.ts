@@ -182,11 +182,12 @@ export function buildTree(rows: readonly FormRow[], findings: Findings) {
   const chosenFrom = new Set(
     nodes.map(({ type }) => /^\$\{(.+)\}$/.exec(type.lists[0] ?? "")?.[1]),
   );
-  // ODK adds "other" to the list itself, so every question with that list offers it.
+  // ODK adds "other" to the list itself, so every unfiltered question with that list offers it.
   const withOther = new Set(
     nodes.filter(({ type }) => type.orOther).map(({ type }) => type.lists[0]),
   );
-  const offersOther = ({ type }: FormNode) => withOther.has(type.lists[0]);
+  const offersOther = ({ type, row }: FormNode) =>
+    type.orOther || (withOther.has(type.lists[0]) && !row.text("choice_filter"));
   return {
     nodes,
     chosenFrom,

@@ -37,7 +37,7 @@ const unsupported = (remark: string): RowType => ({ role: "unsupported", kind: "
 /** Each type with its other names, separated by commas. */
 const ODK_TYPES: Record<string, RowType> = {
   "text, string": asks("open", "text"),
-  phone: asks("open", "text"),
+  phone: asks("open", "text", { remark: "it takes a phone number of 6 to 15 digits" }),
   "integer, int": asks("numeric", "number", { isWhole: true }),
   decimal: asks("numeric", "number"),
   range: asks("slidebar", "number"),

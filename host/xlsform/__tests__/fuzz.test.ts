@@ -30,7 +30,7 @@ function expressions(values, operators, functions) {
   const typo = fc
     .tuple(any, fc.nat(30), fc.constantFrom(..."()[]'\",.$-\\{ “"))
     .map(([text, at, sign]) => text.slice(0, at) + sign + text.slice(at + 1));
-  return fc.oneof({ weight: 9, arbitrary: any }, { weight: 1, arbitrary: typo });
+  return fc.oneof({ weight: 29, arbitrary: any }, { weight: 1, arbitrary: typo });
 }
 
 test("any expression of our own is refused by check, or runs", () => {
@@ -139,7 +139,9 @@ test("the converter writes only expressions that check accepts, whatever the for
       });
       const errors = form.lines.filter((line) => !line.includes("warning: "));
       // ODK refuses these too.
-      const isBroken = errors.some((line) => /pattern cannot be used|cycle|circle/.test(line));
+      const isBroken = errors.some((line) =>
+        /ODK can read|no row has the name|pattern cannot be used|cycle|circle/.test(line),
+      );
       expect(isBroken ? [] : errors).toEqual([]);
       if (form.project) expect(play(form.project).content.answers.length).toBeGreaterThan(0);
     }),

@@ -44,6 +44,10 @@ test.each([
     "integer | age | Age\ntext | q | Q | ${Age} > 1",
     "row 3, column D (relevant): no row has the name Age (did you mean age?)",
   ],
+  [
+    "text | q | Q\ncalculate | c | | | ${q} *",
+    "row 3, column E (calculation): `${q} *` is not an expression that ODK can read",
+  ],
   ["intger | q | Q", 'row 2, column A (type): "intger" is not a type (did you mean integer?)'],
   ["select_one cars | q | Q", 'row 2, column A (type): the choices sheet has no list "cars"'],
   ["begin group | g | G\ntext | q | Q", "row 2, column A (type): this group has no end_group"],

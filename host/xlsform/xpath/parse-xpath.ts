@@ -2,7 +2,7 @@ import * as library from "xpath";
 
 import { LIMITS } from "@/lib/engine";
 
-import { Unconvertible } from "./unconvertible";
+import { Mistake, Unconvertible } from "./unconvertible";
 
 const OPERATIONS = [
   [library.OrOperation, "or"],
@@ -102,6 +102,6 @@ export function parseXPath(source: string): XPath {
     return convert(library.parse(normalise(source)).expression.expression);
   } catch (error) {
     if (error instanceof Unconvertible) throw error;
-    throw new Unconvertible(`\`${source.slice(0, 80)}\` is not an expression that ODK can read`);
+    throw new Mistake(`\`${source.slice(0, 80)}\` is not an expression that ODK can read`);
   }
 }
