@@ -76,6 +76,7 @@ test("every property that a host can write is documented", () => {
     "questionnaire-format.md",
     "question-types-touch.md",
     "question-types-media.md",
+    "assignments.md",
     "lists.md",
     TRADE_OFFS,
   ];

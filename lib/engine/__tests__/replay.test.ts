@@ -97,9 +97,9 @@ test('warns of a scripted "Don\'t know" that no respondent could give', () => {
 test.each(sampleNames())(
   "random respondents get through %s, and every answer has export columns",
   async (name) => {
-    const { sound, lines } = await checkFile(sampleFile(name));
+    const { valid, lines } = await checkFile(sampleFile(name));
     expect(lines).toEqual([]);
-    const { project } = sound;
+    const { project } = valid;
 
     const described = new Map(describeProject(project).questions.map((found) => [found.id, found]));
     for (const seed of seeds(8)) {
