@@ -32,7 +32,7 @@ export async function publishWholeSample(agency, name) {
   });
 }
 
-/** Visits each page once. Answering 28 types by touch would take minutes, and other tests do that. */
+/** Visits each page once. Answering every type by touch would take minutes, and other tests do that. */
 export async function walkPages(page, visit) {
   const live = await page.getByTestId("interview-page").evaluateHandle(findLiveInterview);
   const read = () =>

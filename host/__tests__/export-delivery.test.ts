@@ -7,7 +7,7 @@ import { writeExportFolder } from "../export/export-folder";
 import { EXPORT_FORMATS } from "../export/export-format";
 import { createLayout } from "../export/layout";
 import { requireValid } from "../questionnaire/require-valid";
-import { readSheets } from "../sheets/read-sheets";
+import { readSheets } from "../sheets/__tests__/all-sheets";
 import { exported } from "./exported";
 import { definition, options, question } from "./questionnaires";
 import { folderWith } from "./support";

@@ -11,7 +11,7 @@ import {
 import { file, interview, multi, numeric, open, options } from "@/lib/engine/__tests__/scenario";
 
 import { cellText } from "../sheets/cells";
-import { readSheets } from "../sheets/read-sheets";
+import { readSheets } from "../sheets/__tests__/all-sheets";
 import { exported } from "./exported";
 
 const sent = (i) => {

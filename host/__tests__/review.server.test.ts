@@ -6,7 +6,7 @@ import { paths } from "@/lib/protocol/paths";
 import { createChunkStore } from "@/server/chunk-store";
 import { countQuotas } from "@/server/quota-counts";
 
-import { readSheets } from "../sheets/read-sheets";
+import { readSheets } from "../sheets/__tests__/all-sheets";
 import { newProject, tool } from "./published-project";
 import { options, question } from "./questionnaires";
 import { fileWith, folderWith, readCsv } from "./support";

@@ -3,8 +3,6 @@ import { appendFile } from "node:fs/promises";
 
 const FLUSH_AT_LENGTH = 64 * 1024;
 
-export type JsonLinesFile<Line> = ReturnType<typeof jsonLinesFile<Line>>;
-
 /** Holds little in memory and keeps no file open, so an export can have any number of them. */
 export function jsonLinesFile<Line>(file: string) {
   let pending = "";

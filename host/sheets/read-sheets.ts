@@ -44,10 +44,3 @@ export async function* eachSheet(
     throw new HostError(`${file}: ${cause}`);
   }
 }
-
-/** All sheets of a workbook, or the one sheet of a CSV file. */
-export async function readSheets(file: string): Promise<Sheet[]> {
-  const sheets: Sheet[] = [];
-  for await (const sheet of eachSheet(file, (all) => all)) sheets.push(sheet);
-  return sheets;
-}

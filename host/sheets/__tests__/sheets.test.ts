@@ -3,7 +3,7 @@ import ExcelJS from "exceljs";
 import fc from "fast-check";
 
 import { fileWith } from "../../__tests__/support";
-import { readSheets } from "../read-sheets";
+import { readSheets } from "./all-sheets";
 import { readTable } from "../read-table";
 
 const csv = (text) => fileWith(text, "stores.csv");
