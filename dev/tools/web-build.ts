@@ -23,8 +23,8 @@ export async function ensureWebBuild({ minify = true } = {}): Promise<Stop> {
       "web",
       "--output-dir",
       "dist",
-      "dev",
       ...(minify ? [] : ["--no-minify"]),
+      "dev",
     ],
   });
   const server = createServer(sirv(path.join(ROOT, "dev", "dist"))).listen(0, "127.0.0.1");
