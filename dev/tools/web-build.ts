@@ -13,20 +13,8 @@ import { ROOT } from "./environment";
  */
 export async function ensureWebBuild({ minify = true } = {}): Promise<Stop> {
   if (process.env.FIELDLARK_APP_URL) return async () => {};
-  await launch({
-    name: "The web build",
-    argv: [
-      "npx",
-      "expo",
-      "export",
-      "--platform",
-      "web",
-      "--output-dir",
-      "dist",
-      ...(minify ? [] : ["--no-minify"]),
-      "dev",
-    ],
-  });
+  const flags = [...(minify ? [] : ["--no-minify"]), "--platform", "web", "--output-dir", "dist"];
+  await launch({ name: "The web build", argv: ["npx", "expo", "export", ...flags, "dev"] });
   const server = createServer(sirv(path.join(ROOT, "dev", "dist"))).listen(0, "127.0.0.1");
   await once(server, "listening");
   process.env.FIELDLARK_APP_URL = `http://127.0.0.1:${(server.address() as AddressInfo).port}`;
