@@ -3,7 +3,7 @@ import { once } from "node:events";
 import { connect } from "node:net";
 import which from "which";
 
-const CHROMIUM_NAMES = ["chromium", "chromium-browser", "google-chrome", "chromium-headless-shell"];
+const CHROMIUM_NAMES = ["chromium", "chromium-browser", "google-chrome"];
 
 export function requireEmulatorTools(): void {
   if (!which.sync("firebase", { nothrow: true })) {
