@@ -16,7 +16,7 @@ runScript(async () => {
   requireEmulatorTools();
   chromiumPath();
   // Both are slow to start, so they get ready during the unit tests. A failure shows when awaited.
-  const [emulators, webBuild] = [ensureEmulators(), ensureWebBuild({ minify: false })];
+  const [emulators, webBuild] = [ensureEmulators(), ensureWebBuild()];
   void Promise.allSettled([emulators, webBuild]);
 
   await runSuite("test:unit");

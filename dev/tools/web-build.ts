@@ -11,10 +11,12 @@ import { ROOT } from "./environment";
  * Serves an optimised web build of the dev entry and puts its address in FIELDLARK_APP_URL.
  * An address that is already there, such as that of `npm run dev`, is used as it is.
  */
-export async function ensureWebBuild({ minify = true } = {}): Promise<Stop> {
+export async function ensureWebBuild(): Promise<Stop> {
   if (process.env.FIELDLARK_APP_URL) return async () => {};
-  const flags = [...(minify ? [] : ["--no-minify"]), "--platform", "web", "--output-dir", "dist"];
-  await launch({ name: "The web build", argv: ["npx", "expo", "export", ...flags, "dev"] });
+  await launch({
+    name: "The web build",
+    argv: ["npx", "expo", "export", "--platform", "web", "--output-dir", "dist", "dev"],
+  });
   const server = createServer(sirv(path.join(ROOT, "dev", "dist"))).listen(0, "127.0.0.1");
   await once(server, "listening");
   process.env.FIELDLARK_APP_URL = `http://127.0.0.1:${(server.address() as AddressInfo).port}`;

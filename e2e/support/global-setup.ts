@@ -4,6 +4,6 @@ import { ensureWebBuild } from "@/dev/tools/web-build";
 
 export default async function startServers() {
   chromiumPath();
-  const stops = await Promise.all([ensureEmulators(), ensureWebBuild({ minify: false })]);
+  const stops = await Promise.all([ensureEmulators(), ensureWebBuild()]);
   return async () => void (await Promise.all(stops.map((stop) => stop())));
 }
