@@ -5,6 +5,7 @@ import { ANY_QUESTION } from "@/host/xlsform/questions";
 import { projectSchema, QUESTION_TYPE_NAMES } from "@/lib/engine";
 import { questionType } from "@/lib/engine/question-types";
 import { blockSchema } from "@/lib/engine/schema/block.schema";
+import { fileListSchema } from "@/lib/engine/schema/file-list.schema";
 import { optionSchema } from "@/lib/engine/schema/option.schema";
 import { pageSchema } from "@/lib/engine/schema/page.schema";
 
@@ -46,9 +47,12 @@ const RECIPES = {
   "One adult at random":
     'Add a second repeat with {"roundsOf": "person", "where": "age >= 18", "pick": 1} in its column loop.over.',
   "A grid over the client's products":
-    "The type is matrix products.xlsx facts, with value=EAN label=Product in parameters. The list facts holds the columns. On the choices sheet, a column type makes each yes_no, numeric or open.",
+    "On the files sheet: products, Product list.xlsx, EAN, Product. The type is matrix products facts, with search=yes scan=yes in parameters. The list facts holds the columns. On the choices sheet, a column type makes each yes_no, numeric or open.",
   "A rule for each row of a grid":
     'In a column rowChecks: [{"rule": "row.price < 20", "message": "Is that right?", "warn": true}]',
+  "Each store's last prices":
+    "On the files sheet, write prices, Last wave.xlsx and EAN, and the header of the stores' ids under assignmentColumn. A rule for each row reads lookup(prices, option, 'last_price').",
+  "A part of a grid": "${trust.tv} is a row's answer, and sum(${shelf.facings}) adds up a column.",
   "A conjoint": "The type is conjoint size price, with one list of levels for each attribute.",
   "Assigned stores":
     'On the settings sheet, write yes under assignments.only, and {"chain": "text"} under assignments.fields. Texts and conditions read ${assignment.label} and ${assignment.chain}.',
@@ -111,4 +115,9 @@ export const helpRows = (): Record<string, string[][]> => ({
     ...describe(projectSchema.shape.theme, "theme."),
   ],
   "Columns of the quotas sheet": describe(projectSchema.shape.quotas.unwrap().element),
+  "Columns of the files sheet": [
+    ["list_name", "Names the list, as on the choices sheet."],
+    ["code, label", "The headers of the file's columns with the codes and the labels."],
+    ...describe(fileListSchema),
+  ],
 });

@@ -32,6 +32,7 @@ const TEMPLATE = {
   ],
   // An example on this sheet would be overlooked, and go into the field.
   quotas: [["id", "label", "when", "target", "whenFull"]],
+  files: [["list_name", "file", "code", "label", "assignmentColumn"]],
 };
 
 runScript(async () => {

@@ -9,11 +9,13 @@ export interface ChoiceList {
   /** Its name in the questionnaire. */
   readonly id: string;
   readonly file: string | undefined;
+  /** Its row on the files sheet. Only `check` opens that file, so its rows and codes are unknown here. */
+  readonly filesRow?: FormRow;
   readonly codeColumn: string;
   readonly labelColumn: string;
   /** ODK lets several rows have one code. */
   readonly rowsByCode: ReadonlyMap<string, readonly [FormRow, ...FormRow[]]>;
-  readonly codes: ReadonlySet<string>;
+  readonly codes?: ReadonlySet<string>;
   readonly repeatsCodes: boolean;
   /** The headers of the columns that expressions read. */
   readonly readColumns: Set<string>;
@@ -27,7 +29,8 @@ export const EXTERNAL = "external ";
 export type ChoiceLists = ReturnType<typeof createChoiceLists>;
 
 /** The header, as it is written, of the column that an expression names. */
-export function headerOf({ rowsByCode }: ChoiceList, column: string): string | undefined {
+export function headerOf({ rowsByCode, filesRow }: ChoiceList, column: string): string | undefined {
+  if (filesRow) return column;
   const [rows] = rowsByCode.values();
   return rows?.[0].table.columns.find(
     (header) => readColumn(header).key === readColumn(column).key,
@@ -48,6 +51,27 @@ export function createChoiceLists(form: Form, { ids }: FormTree, findings: Findi
     }
   }
   const lists = new Map<string, ChoiceList>();
+  const idFor = (name: string) => ids.take(ids.isFree(name) ? name : `${name}_list`);
+
+  const onFilesSheet = new Map<string, ChoiceList>();
+  for (const row of form.rows("files").filter((one) => one.text("file"))) {
+    const name = row.text("list_name");
+    if (!name) findings.error(row, "file", "give it a name in a column list_name");
+    else if (onSheets.has(name) || onFilesSheet.has(name))
+      findings.error(row, "list_name", `another list has the name ${name}`);
+    else
+      onFilesSheet.set(name, {
+        id: idFor(name),
+        file: row.text("file"),
+        filesRow: row,
+        codeColumn: row.text("code") || "code",
+        labelColumn: row.text("label") || "label",
+        rowsByCode: new Map(),
+        repeatsCodes: false,
+        readColumns: new Set(),
+        isUsed: true,
+      });
+  }
 
   function rowsOf(source: string): readonly FormRow[] {
     const spelled = () =>
@@ -56,7 +80,7 @@ export function createChoiceLists(form: Form, { ids }: FormTree, findings: Findi
     if (rows) return rows;
     throw new Unconvertible(
       /\.(csv|xlsx)$/i.test(source)
-        ? `${source} is not beside the workbook`
+        ? `${source} is not beside the workbook; if its name has a space, put it on the files sheet`
         : `the choices sheet has no list "${source}"`,
     );
   }
@@ -76,10 +100,9 @@ export function createChoiceLists(form: Form, { ids }: FormTree, findings: Findi
 
     const file = form.files.has(source) ? source : undefined;
     const name = file?.replace(/\.\w+$/, "") ?? source;
-    const id = ids.take(ids.isFree(name) ? name : `${name}_list`);
     const codes = new Set(rowsByCode.keys());
     return {
-      id,
+      id: idFor(name),
       file,
       codeColumn,
       labelColumn,
@@ -94,6 +117,8 @@ export function createChoiceLists(form: Form, { ids }: FormTree, findings: Findi
   return {
     /** A list of the choices sheet, or a file. Another code column makes another list. */
     get(source: string, codeColumn = "name", labelColumn = "label"): ChoiceList {
+      const described = onFilesSheet.get(source);
+      if (described) return described;
       const key = [source, headerKey(codeColumn), headerKey(labelColumn)].join("\n");
       const list = lists.get(key) ?? read(source, codeColumn, labelColumn);
       lists.set(key, list);
@@ -101,10 +126,10 @@ export function createChoiceLists(form: Form, { ids }: FormTree, findings: Findi
     },
     /** What `instance('name')` and `pulldata('name', …)` read. */
     sourceOf: (name: string) =>
-      onSheets.has(name) && !form.files.has(`${name}.csv`)
+      onFilesSheet.has(name) || (onSheets.has(name) && !form.files.has(`${name}.csv`))
         ? name
         : name.replace(/(\.csv)?$/i, ".csv"),
     isOnSheet: (name: string) => onSheets.has(name),
-    used: () => [...lists.values()].filter(({ isUsed }) => isUsed),
+    used: () => [...onFilesSheet.values(), ...lists.values()].filter(({ isUsed }) => isUsed),
   };
 }

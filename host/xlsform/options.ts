@@ -1,6 +1,7 @@
 import type { z } from "zod";
 
 import { questionType } from "@/lib/engine/question-types";
+import { fileListSchema } from "@/lib/engine/schema/file-list.schema";
 import { optionSchema } from "@/lib/engine/schema/option.schema";
 import { translate as inLanguage } from "@/lib/engine/text/languages";
 
@@ -18,6 +19,7 @@ import { parseXPath } from "./xpath/parse-xpath";
 import { only } from "./xpath/paths";
 import type { Site } from "./xpath/site.types";
 import { translateCondition } from "./xpath/translate";
+import { Unconvertible } from "./xpath/unconvertible";
 import { isGiven } from "./xpath/values";
 
 const CHOICE_COLUMNS = new Set([
@@ -68,8 +70,12 @@ const optionsOf = (conversion: Conversion, list: ChoiceList) =>
   [...list.rowsByCode].map(([code, [row]]) => optionOf(conversion, list, code, row));
 
 /** A list as the columns of a grid or the levels of a conjoint, which have other properties than options. */
-export const itemsFor = (conversion: Conversion, list: ChoiceList, schema: z.ZodType) =>
-  [...list.rowsByCode].map(([code, [row]]) => {
+export function itemsFor(conversion: Conversion, list: ChoiceList, schema: z.ZodType) {
+  if (list.filesRow)
+    throw new Unconvertible(
+      `put ${list.id} on the choices sheet, since it holds columns or levels`,
+    );
+  return [...list.rowsByCode].map(([code, [row]]) => {
     const { label, imageRef } = optionOf(conversion, list, code, row);
     return withOwnProperties(
       conversion,
@@ -79,9 +85,23 @@ export const itemsFor = (conversion: Conversion, list: ChoiceList, schema: z.Zod
       (key) => key === "code" || key === "label",
     );
   });
+}
+
+function filesRowDefinition(conversion: Conversion, row: FormRow): Written {
+  const columns = row.translations("label");
+  const label =
+    columns.length > 1
+      ? Object.fromEntries(
+          columns.map(([language, header]) => [conversion.languages.codeOf(language), header]),
+        )
+      : columns[0]?.[1];
+  const list = { file: conversion.form.locate(row.text("file")), label };
+  return withOwnProperties(conversion, { row }, fileListSchema, list, (key) => key in list);
+}
 
 /** A list stays in its file, unless it needs more than a code, one plain label and attributes. */
 export function listDefinition(conversion: Conversion, list: ChoiceList): Written | Written[] {
+  if (list.filesRow) return filesRowDefinition(conversion, list.filesRow);
   const rows = conversion.form.files.get(list.file ?? "") ?? [];
   const code = headerOf(list, list.codeColumn);
   const label = headerOf(list, list.labelColumn) ?? code;
@@ -167,7 +187,7 @@ function offered(
         `${list.file} has no column "${list.labelColumn}", so its codes are shown; write label=COLUMN in parameters`,
       );
     const other =
-      tree.offersOther(node) && !list.codes.has("other")
+      tree.offersOther(node) && !list.codes?.has("other")
         ? [{ code: "other", label: usualText(conversion, "otherOption"), anchor: true }]
         : [];
     if (list.repeatsCodes && written) {

@@ -22,6 +22,7 @@ const SHEETS = {
   externalchoices: ["listname"],
   settings: ["formtitle", "formid", "defaultlanguage", "licensee"],
   quotas: ["when"],
+  files: ["file"],
   phrases: ["name"],
   entities: ["listname", "dataset"],
 };

@@ -88,3 +88,42 @@ test("an other stays last when the choices are shuffled", async () => {
 
   expect(new Set(orders)).toEqual(new Set(["1,2,98", "2,1,98"]));
 });
+
+const audit = (gridType = "matrix products facts") =>
+  convert(
+    {
+      survey: `
+        type                | name  | label | calculation                                      | rowChecks
+        ${gridType}         | shelf | Shelf |                                                  | [{"rule": "row.price <= 2 * lookup(prices, option, 'last_price')", "message": "Too dear"}]
+        calculate           | total |       | sum(\${shelf.price})
+        calculate           | juice |       | \${shelf.0012.price} > 1
+        select_one products | best  | Best
+        calculate           | last  |       | pulldata('prices', 'last_price', 'EAN', \${best})`,
+      choices: "list_name | name | label | type\nfacts | price | Price | numeric",
+      settings: "form_id | assignments\naudit | yes",
+      files: `
+        list_name | file             | code | label   | assignmentColumn
+        products  | Product list.csv | EAN  | Product
+        prices    | Last wave.csv    | EAN  |         | Store`,
+    },
+    {
+      "Product list.csv": "EAN;Product\n0012;Juice\n0013;Tea\n",
+      "Last wave.csv": "Store;EAN;Last price\nS1;0012;1,50\nS2;0012;0,50\n",
+    },
+  );
+
+test("the files sheet gives each store its prices, and a calculation reads parts of a grid", async () => {
+  const form = await audit();
+  const answers = { shelf: { "0012": { price: 2 }, "0013": { price: 3 } }, best: "0012" };
+  const at = (id) => form.play(answers, { assignment: { id } });
+
+  expect(form.lines).toEqual([]);
+  expect(at("S1").variables).toEqual({ total: 5, juice: true, last: 1.5 });
+  expect(JSON.stringify(at("S2").errors)).toContain("Too dear");
+});
+
+test("a file with a space in its name is sent to the files sheet", async () => {
+  expect((await audit("matrix Product list.csv facts")).lines).toContainEqual(
+    expect.stringContaining("if its name has a space, put it on the files sheet"),
+  );
+});

@@ -17,6 +17,7 @@ export function listName(list: ChoiceList): Formula {
 }
 
 function attribute(list: ChoiceList, column: string, { warn }: Site): string | undefined {
+  if (list.filesRow) return column;
   const header = headerOf(list, column);
   const isFilled =
     header && [...list.rowsByCode.values()].some((rows) => rows.some((row) => row.text(column)));
@@ -47,7 +48,9 @@ export function lookUp(
   site: Site,
 ): Value {
   const list = site.lists.get(site.lists.sourceOf(source), keyColumn);
-  const isLabel = column === "itextId" || sameColumn(column, "label");
+  if (!sameColumn(keyColumn, list.codeColumn))
+    throw new Unconvertible(`the rows of ${list.id} are found only by "${list.codeColumn}"`);
+  const isLabel = column === "itextId" || sameColumn(column, list.labelColumn);
   const wanted = sameColumn(column, keyColumn)
     ? "code"
     : isLabel

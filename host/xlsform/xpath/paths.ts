@@ -18,7 +18,7 @@ import {
 import { parseXPath, type XPath } from "./parse-xpath";
 import type { Selection, Site } from "./site.types";
 import { Unconvertible } from "./unconvertible";
-import { asCondition, asNumber, single, type Rounds, type Value } from "./values";
+import { asCondition, asNumber, single, text, type Rounds, type Value } from "./values";
 
 export const only = (node: FormNode | undefined, open: readonly FormNode[] = []): Selection => ({
   node,
@@ -188,7 +188,27 @@ export function valueOfSelection(selection: Selection, site: Site): Value {
 
 const startOf = (path: XPath): XPath => ("of" in path ? startOf(path.of) : path);
 
+/** `${grid.row}` reads a part of an answer, as our own expressions do. ODK has no such path. */
+function valueOfPart(path: XPath, site: Site): Value | undefined {
+  if (path.kind !== "row" || site.tree.byName.has(path.name)) return undefined;
+  const [name = "", ...keys] = path.name.split(".");
+  const [question] = site.tree.byName.get(name) ?? [];
+  if (question?.role !== "question") return undefined;
+  const rowValue: Site["rowValue"] = (node, at) => {
+    const whole = site.rowValue(node, at);
+    if (node !== question) return whole;
+    return text(
+      whole.formula === BLANK
+        ? BLANK
+        : keys.reduce((of, key) => member(of.text, key), word(node.id)),
+    );
+  };
+  return valueOfPath({ kind: "row", name }, { ...site, rowValue });
+}
+
 export function valueOfPath(path: XPath, site: Site): Value {
+  const part = valueOfPart(path, site);
+  if (part) return part;
   const rowsHere = (site.here ?? site).node?.children ?? site.tree.top;
   if (
     path.kind === "child" &&
