@@ -15,7 +15,13 @@ export async function pointIn(element: Locator, x = 0.5, y = 0.5) {
 const sendTouch = async (page: Page, type, touchPoints = []) =>
   (await devtoolsOf(page)).send("Input.dispatchTouchEvent", { type, touchPoints });
 
-export const liftAllFingers = (page: Page) => sendTouch(page, "touchEnd");
+/** A finger that lifts on the move flings, and Chromium spends the next tap on ending the fling. */
+const comeToRest = (page: Page) => page.waitForTimeout(REST_MS);
+
+export async function liftAllFingers(page: Page) {
+  await comeToRest(page);
+  await sendTouch(page, "touchEnd");
+}
 
 /** As the system does for an incoming call. */
 export const cancelTouches = (page: Page) => sendTouch(page, "touchCancel");
@@ -34,15 +40,16 @@ export async function fingerDown(page: Page, start, id = 0) {
         await send("touchMove");
       }
     },
-    lift: () => send("touchEnd"),
+    async lift() {
+      if (at !== start) await comeToRest(page);
+      await send("touchEnd");
+    },
   };
 }
 
 export async function drag(page: Page, from, to, steps = 8) {
   const finger = await fingerDown(page, from);
   await finger.moveTo(to, steps);
-  // A finger that lifts on the move flings, and Chromium spends the next tap on ending the fling.
-  await page.waitForTimeout(REST_MS);
   await finger.lift();
 }
 

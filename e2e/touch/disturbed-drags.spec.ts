@@ -21,13 +21,6 @@ async function turnAndLift(page, held, measured) {
   await expect.poll(widthNow).toBe(upright);
 }
 
-/** In Chromium, a tap that follows at once on lifting two fingers is sometimes ignored. The cause is unknown. */
-const nextAfterTwoFingers = (page, type) =>
-  expect(async () => {
-    await next(page);
-    await expect(page.getByTestId(`question-${type}`)).toBeVisible({ timeout: 5_000 });
-  }).toPass({ timeout: 15_000 });
-
 const DISTURBED_BY_TYPE = {
   async slidebar(hand, page) {
     const slider = hand.slider();
@@ -119,8 +112,7 @@ test(
     const questions = types.map((type) => questionOf(type, { required: false }));
     const project = await startInterview({ app, agency }, { pages: pagesOf(questions) });
     for (const type of types) {
-      if (type === "ranking") await nextAfterTwoFingers(page, type);
-      else if (type !== types[0]) await next(page);
+      if (type !== types[0]) await next(page);
       await DISTURBED_BY_TYPE[type](respondent(page, type), page);
     }
     expect(await finishAndRead({ app, agency }, project)).toEqual({

@@ -12,16 +12,11 @@ export const near = (x, y, rest = {}) => ({
 });
 
 const FIRST_MOVE = 20;
-/** Chromium takes a finger that lifts on the move for a fling, and spends the next tap on it. */
-const REST_MS = 120;
 
 export const finger = (page, id = 0) => ({
   press: (element) => element.tap(),
   pressAt: ({ x, y }) => page.touchscreen.tap(x, y),
-  async down(point) {
-    const { moveTo, lift } = await fingerDown(page, point, id);
-    return { moveTo, lift: () => page.waitForTimeout(REST_MS).then(lift) };
-  },
+  down: (point) => fingerDown(page, point, id),
 });
 
 export const mouse = (page) => ({
