@@ -23,6 +23,22 @@ export function nodeNamed({ byName }: FormTree, name: string): FormNode {
   return node;
 }
 
+const ANSWERS_TO = /^\$\{(.+)\}$/;
+/** The name from which one of our own selections takes its items. */
+const SELECTED_FROM =
+  /(?:^|(?:roundsOf|[cC]hosenIn|chosenInAll|shownIn|ratedIn|topOf)[^\p{L}_]+)([\p{L}\d_]+)/u;
+
+/** The earlier repeat whose rounds this repeat goes through, or this question offers. */
+export function sourceRepeatOf(node: FormNode, tree: FormTree): FormNode | undefined {
+  const [, name = ""] = ANSWERS_TO.exec(node.type.lists[0] ?? "") ?? [];
+  const answersTo = tree.byName.get(name)?.find(({ order }) => order < node.order);
+  if (answersTo) return answersTo.repeats.at(-1);
+  const selection = node.row.text(node.role === "repeat" ? "loop.over" : "optionsFrom");
+  const [, id] = SELECTED_FROM.exec(selection) ?? [];
+  const source = id ? tree.nodes.slice(0, node.order).find((one) => one.id === id) : undefined;
+  return source?.role === "question" ? sourceRepeatOf(source, tree) : source;
+}
+
 export function choiceSourceOf(
   { type, row, order }: FormNode,
   tree: FormTree,
@@ -30,7 +46,7 @@ export function choiceSourceOf(
 ): ChoiceSource | undefined {
   const [source] = type.lists;
   if (!source) return undefined;
-  const [, name] = /^\$\{(.+)\}$/.exec(source) ?? [];
+  const [, name] = ANSWERS_TO.exec(source) ?? [];
   if (!name) {
     const parameters = parametersOf(row);
     return {

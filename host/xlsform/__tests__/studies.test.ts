@@ -127,3 +127,29 @@ test("a file with a space in its name is sent to the files sheet", async () => {
     expect.stringContaining("if its name has a space, put it on the files sheet"),
   );
 });
+
+test.each([ONE_ADULT, "payer", '{"chosenIn": "payer"}'])(
+  "a repeat over %s reads that person's answers, and not the first person's",
+  async (over) => {
+    const form = await convert({
+      survey: `
+        type                 | name   | label | loop.over | relevant      | calculation
+        begin_repeat         | person
+        text                 | first  | Name
+        integer              | age    | Age
+        end_repeat
+        select_one \${first} | payer  | Payer
+        begin_repeat         | chosen |       | ${over}
+        text                 | job    | Job   |           | \${age} >= 30
+        text                 | size   | Size  |           | count(\${person}) = 2
+        text                 | kids   | Kids  |           | count(\${person}[\${age} < 18]) = 1
+        text                 | head   | Head  |           | indexed-repeat(\${age}, \${person}, 1) = 9
+        end_repeat`,
+    });
+    const answers = { "first[1]": "Kim", "age[1]": 9, "first[2]": "Ana", "age[2]": 40, payer: "2" };
+
+    expect(form.lines).toEqual([]);
+    const { pages } = form.play(answers, { rounds: { person: 2 } });
+    expect(pages.slice(-4)).toEqual(["job[2]", "size[2]", "kids[2]", "head[2]"]);
+  },
+);

@@ -1,6 +1,6 @@
 import { isReadableName } from "@/lib/engine/expressions/syntax";
 
-import { nodeNamed } from "../choice-source";
+import { nodeNamed, sourceRepeatOf } from "../choice-source";
 import { isSection, type FormNode } from "../form-tree";
 import {
   and,
@@ -37,10 +37,17 @@ export function positionIn(given: Value): Formula {
   return single(given).kind === "number" ? formula : arithmetic("*", formula, literal(1));
 }
 
+/** A repeat over another's rounds is in the round that it has come to, such as the chosen adult's. */
+const currentRepeats = (node: FormNode | undefined, site: Site): FormNode[] =>
+  repeatsOf(node).flatMap((repeat) => [
+    repeat,
+    ...currentRepeats(sourceRepeatOf(repeat, site.tree), site),
+  ]);
+
 /** `${name}` means the current round of each repeat that both rows are in. */
 function named(name: string, site: Site): Selection {
   const node = nodeNamed(site.tree, name);
-  const current = [...repeatsOf(site.node), ...repeatsOf(site.judging)];
+  const current = [site.node, site.judging].flatMap((one) => currentRepeats(one, site));
   return only(
     node,
     repeatsOf(node).filter((repeat) => repeat === node || !current.includes(repeat)),
@@ -119,12 +126,14 @@ export function countOfRounds(repeat: FormNode, site: Site): Value {
   return asNumber(site.translate(parseXPath(repeat.row.text("repeat_count")), ahead));
 }
 
-function roundsOf({ open, filter }: Selection, isInside: boolean, site: Site): Rounds | undefined {
+function roundsOf({ open, filter }: Selection, site: Site): Rounds | undefined {
   const repeat = open.at(-1);
   if (!repeat) return undefined;
+  const isInside = currentRepeats(site.node, site).some((current) => open.includes(current));
   if (isInside && open.length > 1)
     throw new Unconvertible("inside a repeat, it reads all rounds of two repeats");
-  const hasRoundsAhead = isInside && repeat.row.text("repeat_count") !== "";
+  const hasRoundsAhead =
+    repeatsOf(site.node).includes(repeat) && repeat.row.text("repeat_count") !== "";
   const everyRound = (formula: Formula) => {
     if (hasRoundsAhead)
       site.warn(`changed: inside ${repeat.name}, it reads only the rounds so far`);
@@ -176,8 +185,7 @@ export function valueOfSelection(selection: Selection, site: Site): Value {
         readsOtherRounds ? { ...site, before: Infinity, reach: { order: -1 } } : site,
       );
 
-  if (picks.length === 0)
-    return { ...value, row: node.name, rounds: roundsOf(selection, isInside, site) };
+  if (picks.length === 0) return { ...value, row: node.name, rounds: roundsOf(selection, site) };
   return {
     ...value,
     row: node.name,
