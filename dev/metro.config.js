@@ -1,8 +1,15 @@
 const { getDefaultConfig } = require("expo/metro-config");
 const path = require("node:path");
 
+const { version } = require("../package.json");
+
 const config = getDefaultConfig(__dirname);
 // The barcode decoder for browsers.
 config.resolver.assetExts.push("wasm");
 
-module.exports = { ...config, watchFolders: [path.join(__dirname, "..")] };
+module.exports = {
+  ...config,
+  // Expo writes the app's version into a module of the web build, and Metro caches that module.
+  cacheVersion: version,
+  watchFolders: [path.join(__dirname, "..")],
+};
