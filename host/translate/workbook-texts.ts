@@ -9,6 +9,7 @@ import { readColumn, type FormRow } from "../xlsform/form-row";
 import { readLanguages, TEXT_COLUMNS } from "../xlsform/languages";
 import { readForm } from "../xlsform/read-form";
 import { bareRoundLabel } from "../xlsform/repeats";
+import { readType } from "../xlsform/row-types";
 import { textProperties } from "./find-texts";
 import type { Change, TextEntry, TranslatableFile } from "./translation.types";
 
@@ -23,6 +24,8 @@ export async function workbookTexts(file: string): Promise<TranslatableFile> {
 
   for (const sheet of SHEETS) {
     for (const row of form.rows(sheet)) {
+      // No respondent reads the label of a calculation, and it has only one language.
+      if (sheet === "survey" && readType(row.text("type"))?.role === "calculation") continue;
       for (const key of new Set(row.columns.map((column) => column.key))) {
         if (!textColumns.has(key.replace(/.*\./, "")) || (sheet === "settings" && key === "title"))
           continue;

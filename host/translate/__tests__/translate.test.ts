@@ -132,14 +132,15 @@ describe.each([
   });
 });
 
-test("the translator gets no phrase of an unused type, and no name of a question", async () => {
+test("the translator gets no phrase of an unused type, no name of a question and no hidden label", async () => {
   const file = await writeForm({
     survey: `
-      type         | name   | label | loop.label
+      type         | name   | label | loop.label | default
       begin_repeat | person |       | first
       text         | first  | Name
       end_repeat
       audio        | story  | Story
+      hidden       | wave   | Wave  |            | 2
       select_one n | price  | Price`,
     choices: "list_name | name | label\nn | 1 | €1.49",
   });
