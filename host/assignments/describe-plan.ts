@@ -1,3 +1,4 @@
+import { SHEET_COLUMNS } from "@/lib/engine/assignments/assignment-values";
 import { countOf } from "@/utils/format";
 
 import { oneLine } from "../terminal/output";
@@ -5,6 +6,7 @@ import { section } from "../terminal/table";
 import { CHANGE_KINDS, type AssignmentChange, type AssignmentPlan } from "./plan-assignments";
 
 const LISTED_OF_A_KIND = 25;
+const IGNORED_COLUMNS = `Not loaded, since they are not in assignments.fields, nor named ${SHEET_COLUMNS.optional.join(", ")}`;
 
 /** `names` has each user's name by their id. */
 export function describePlan(plan: AssignmentPlan, names: ReadonlyMap<string, string>): string {
@@ -27,7 +29,7 @@ export function describePlan(plan: AssignmentPlan, names: ReadonlyMap<string, st
   const counts = CHANGE_KINDS.map((kind) => `${ofKind(kind).length} to ${kind}`).join(", ");
   return [
     tables,
-    remark("Not loaded, since assignments.fields does not declare them", plan.ignoredColumns),
+    remark(IGNORED_COLUMNS, plan.ignoredColumns),
     remark("Not loaded, since they were erased; delete their rows", plan.erasedIds),
     plan.changes.length > 0
       ? `${counts}, ${plan.unchanged} unchanged.`
