@@ -115,7 +115,7 @@ export function createStatusTally(project: Project) {
       count(interview, work);
       const name = { id, label: label ?? interview.assignment?.label ?? null, interviewer };
       const flags = [...storedFlags(interview), ...mockedLocations(interview)];
-      judged.set(id, { ...name, decision, flags });
+      judged.set(id, { decision, flags, ...name });
       for (const detector of detectors) detector.add(interview);
       if (missingFiles > 0)
         status.missingFiles.push({ ...name, missing: missingFiles, of: mediaIds.length });

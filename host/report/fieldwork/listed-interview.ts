@@ -15,10 +15,13 @@ import { positionsOf } from "./positions";
 
 export const OUTCOME_NAMES: Record<Outcome, string> = { complete: "Complete", ...OTHER_OUTCOMES };
 
-/** The little that stays in memory of each interview. */
+/**
+ * The little that stays in memory of each interview. Such records never begin with a spread,
+ * because Node 20 then gives each a hidden class of its own, which doubles their size.
+ */
 export const summaryOf = (interview: NamedInterview) => ({
+  id: interview.id,
   ...pick(interview, [
-    "id",
     "interviewer",
     "outcome",
     "practice",
@@ -56,10 +59,10 @@ export function listInterviews(
       const assignment = assignments.get(summary.assignmentId ?? "");
       const place = assignment && coordinatesOf(assignment);
       return {
-        ...summary,
-        flags: flags.get(summary.id) ?? summary.flags,
         assignment,
         distanceM: place && summary.start && Math.round(distanceM(place, summary.start)),
+        ...summary,
+        flags: flags.get(summary.id) ?? summary.flags,
       };
     })
     .sort((a, b) => b.startedAt.getTime() - a.startedAt.getTime());

@@ -20,20 +20,14 @@ export interface Position extends Coordinates {
 export function positionsOf(interview: NamedInterview): Position[] {
   const ends = (["start", "end"] as const).flatMap((kind): Position[] => {
     const fix = fixOf(interview.location?.[kind]);
-    return fix ? [{ ...fix, kind }] : [];
+    return fix ? [{ kind, ...fix }] : [];
   });
   const answers = interview.answers.flatMap(
     ({ questionId, round, value, answeredAt }): Position[] => {
       const fix = isRecord(value) && "latitude" in value && location.value.safeParse(value).data;
       if (!fix) return [];
-      return [
-        {
-          ...fix,
-          kind: "answer",
-          at: answeredAt.toISOString(),
-          question: keyOf(questionId, round),
-        },
-      ];
+      const question = keyOf(questionId, round);
+      return [{ kind: "answer", question, ...fix, at: answeredAt.toISOString() }];
     },
   );
   return [...ends, ...answers];

@@ -48,7 +48,7 @@ export function createTravelDetector(): Detector {
       const { id, interviewerId, location } = interview;
       for (const fix of [fixOf(location?.start), fixOf(location?.end)]) {
         if (!fix) continue;
-        const visit = { ...fix, ...deviceClockOf(interview), id, time: Date.parse(fix.at) };
+        const visit = { id, time: Date.parse(fix.at), ...fix, ...deviceClockOf(interview) };
         entryOf(byInterviewer, interviewerId, () => []).push(visit);
       }
     },

@@ -34,7 +34,7 @@ export function createOverlapDetector({ selfCompletion = false }): Detector {
       const activeMs = Math.min(durationMs, end - start);
       // One person can look after several tablets on which respondents answer by themselves.
       const worker = selfCompletion ? `${interviewerId} ${deviceId}` : interviewerId;
-      const span = { ...deviceClockOf(interview), id, start, end, activeMs };
+      const span = { id, start, end, activeMs, ...deviceClockOf(interview) };
       if (activeMs > 0) entryOf(byInterviewer, worker, () => []).push(span);
     },
 
