@@ -11,7 +11,7 @@ import { createInterviewFinder } from "../review/find-interview";
 import { planReviews, type NamedRequest } from "../review/plan-reviews";
 import { checkedReason, type ReviewRequest } from "../review/review-draft";
 import { readReviewSheet } from "../review/review-sheet";
-import type { ReviewStep } from "../review/review-steps";
+import { correctedName, type ReviewStep } from "../review/review-steps";
 import { saveReviews } from "../review/save-reviews";
 import { note, oneLine, print } from "../terminal/output";
 import { withProgressBar } from "../terminal/progress";
@@ -30,9 +30,10 @@ async function openProject(projectId: string, options: ReviewOptions) {
   return { host, reviewer: options.reviewer?.trim() || userInfo().username };
 }
 
-function describeStep({ action, question, before, after }: ReviewStep): string {
+function describeStep(step: ReviewStep): string {
+  const { action, question, before, after } = step;
   if (question)
-    return `${question} is now ${after || "not asked"}, and was ${before || "not asked"}`;
+    return `${correctedName(step)} is now ${after || "not asked"}, and was ${before || "not asked"}`;
   return action === "undo" ? `no longer ${before}${after && `, but ${after}`}` : after;
 }
 

@@ -2,7 +2,7 @@ import { Readable } from "node:stream";
 
 import { parseKey } from "@/lib/engine/round-path";
 
-import type { ReviewStep } from "../review/review-steps";
+import { correctedName, type ReviewStep } from "../review/review-steps";
 import type { ReviewLog } from "../review/reviewed-interviews";
 import { addToProfiles, withProfile } from "./column-profile";
 import type { Part, PersonalFilter } from "./personal";
@@ -27,7 +27,7 @@ const COLUMNS: readonly [
   ["reviewer", "Who did it", "text", (step) => step.reviewer],
   ["reviewed_at", "When it was done (UTC)", "moment", (step) => step.at],
   ["reason", "Why it was done", "text", (step) => step.reason],
-  ["question", "The corrected answer", "text", (step) => step.question],
+  ["question", "The corrected answer", "text", correctedName],
   ["earlier_value", "The decision or answer before", "text", (step) => step.before],
   ["new_value", "The decision or answer after", "text", (step) => step.after],
   ["effects", "What else changed", "text", (step) => step.effects?.join(" | ")],
@@ -55,7 +55,7 @@ export function reviewLogTable(
     const home = step.question ? filter.partOf(parseKey(step.question).id) : "data";
     if (home === part) return step;
     return part === "data"
-      ? { ...step, reason: KEPT_APART, before: KEPT_APART, after: KEPT_APART }
+      ? { ...step, part: undefined, reason: KEPT_APART, before: KEPT_APART, after: KEPT_APART }
       : [];
   });
   const rows = shown.map((step) => COLUMNS.map(([, , , read]) => read(step) || null));

@@ -2,6 +2,7 @@ import { CorrectionError, type openCorrections } from "@/lib/engine/correction/c
 
 import { HostError } from "../host-error";
 import {
+  correctedName,
   correctionsOf,
   isDecision,
   reviewState,
@@ -56,10 +57,17 @@ export function createReviewDraft(
         typed,
         now: signature.at,
       });
-      const { key, before, after, entry } = checked;
+      const { key, part, before, after, entry } = checked;
       if (before === after) return null;
       warnings.push(...checked.warnings);
-      return { action: "correct", question: key, before, after, entry: JSON.stringify(entry) };
+      return {
+        action: "correct",
+        question: key,
+        ...(part && { part }),
+        before,
+        after,
+        entry: JSON.stringify(entry),
+      };
     } catch (error) {
       throw error instanceof CorrectionError
         ? new HostError(`${question}: ${error.message}`)
@@ -69,14 +77,24 @@ export function createReviewDraft(
 
   function undo({ question, decision }: RequestFor<"undo">): Change {
     const isMeant = (step: ReviewStep) =>
-      question ? step.question === question.trim() : !decision || isDecision(step);
-    const last = standingSteps(steps).filter(isMeant).at(-1);
+      question
+        ? [step.question, correctedName(step)].includes(question.trim())
+        : !decision || isDecision(step);
+    const standing = standingSteps(steps);
+    const last = standing.findLast(isMeant);
     if (!last) {
       const what = question ? `correction of ${question}` : decision ? "decision" : "step";
       throw new HostError(`There is no ${what} to undo.`);
     }
+    // A correction stores the whole grid, so a later one would keep the value that is taken back.
+    const later = last.question && standing.findLast((step) => step.question === last.question);
+    if (later && later !== last)
+      throw new HostError(`Undo the later correction of ${correctedName(later)} first.`);
     const swapped = { before: last.after, after: last.before };
-    const corrected = last.question && { question: last.question };
+    const corrected = last.question && {
+      question: last.question,
+      ...(last.part && { part: last.part }),
+    };
     return { action: "undo", undoes: steps.indexOf(last), ...swapped, ...corrected };
   }
 

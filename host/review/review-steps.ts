@@ -10,7 +10,9 @@ const stepSchema = z.object({
   reason: z.string(),
   /** The key of the corrected answer, such as `AGE[2]`. */
   question: z.string().optional(),
-  /** The decision or the answer before and after the step. */
+  /** The corrected row or cell of a grid, such as `cola.price`. */
+  part: z.string().optional(),
+  /** The decision, the answer or its part, before and after the step. */
   before: z.string(),
   after: z.string(),
   effects: z.array(z.string()).optional(),
@@ -38,6 +40,10 @@ export interface ReviewState {
   /** The keys of the corrected answers. */
   readonly corrected: readonly string[];
 }
+
+/** What a step corrected, as `correct` names it. A decision has no such name. */
+export const correctedName = ({ question, part }: ReviewStep) =>
+  part ? `${question}.${part}` : question;
 
 export const isDecision = ({ action }: ReviewStep) => action === "accept" || action === "reject";
 

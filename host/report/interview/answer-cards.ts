@@ -1,3 +1,5 @@
+import { uniqBy } from "es-toolkit";
+
 import {
   describeProject,
   type AnswerSource,
@@ -68,19 +70,24 @@ function questionBlock(
       ${illustrations(question.illustrations, shown)}
     </article>`;
 
-  const correction = standingSteps(shown.steps).find((step) => step.question === key);
+  const corrections = uniqBy(
+    standingSteps(shown.steps).filter((step) => step.question === key),
+    ({ part }) => part,
+  );
   const tags = [
     shown.isPersonal(id) && pill("Personal"),
     source && pill(SOURCES[source]),
     changes ? pill(`Changed ${countOf(changes, "time")}`) : null,
-    correction && pill("Corrected", "info"),
+    corrections.length > 0 && pill("Corrected", "info"),
   ];
   const content = [
     instruction && html`<p class="remark">${rich(instruction)}</p>`,
     illustrations(question.illustrations, shown),
     drawAnswer(question, shown) ||
       html`<p class="absent">${missing ? MISSING[missing] : "Skipped"}</p>`,
-    correction && remark(`Before the correction: ${correction.before}`),
+    corrections.map(({ part, before }) =>
+      remark(`Before the correction${part ? ` of ${part}` : ""}: ${before}`),
+    ),
   ];
   return html`<article data-question="${key}" data-type="${type}">
     <p class="tags"><bdi>${key}</bdi>${tags}</p>

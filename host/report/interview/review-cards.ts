@@ -2,7 +2,7 @@ import type { NoLocationReason, Place } from "@/lib/protocol/evidence";
 
 import { clockErrorSec, hasWrongClock } from "../../fieldwork/interview-facts";
 import { MAX_REASON_LENGTH } from "../../review/review-draft";
-import { standingSteps, type ReviewStep } from "../../review/review-steps";
+import { correctedName, standingSteps, type ReviewStep } from "../../review/review-steps";
 import { describeClockError } from "../../status/status-tables";
 import { pageFile } from "../fieldwork/listed-interview";
 import { linkedReason } from "../fieldwork/parts";
@@ -86,8 +86,9 @@ export function historyCard({ interview, steps }: ShownInterview) {
     entry("Began", interview.startedAt),
     entry("Ended", interview.completedAt),
     entry("Arrived", interview.receivedAt),
-    ...steps.map(({ action, at, reviewer, reason, question, before, after, effects = [] }) => {
-      const subject = question ?? (action === "undo" ? "Decision" : undefined);
+    ...steps.map((step) => {
+      const { action, at, reviewer, reason, before, after, effects = [] } = step;
+      const subject = correctedName(step) ?? (action === "undo" ? "Decision" : undefined);
       const change = subject && `${subject}: ${before || "none"} → ${after || "none"}`;
       return entry(
         `${ACTIONS[action]} by ${reviewer}`,

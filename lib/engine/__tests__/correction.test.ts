@@ -42,7 +42,10 @@ const { project, problems } = checkProject({
     page("CUPS", "numeric", { showIf: "DRINKS = 2", preset: 2 }),
     page("CANS", "numeric", { showIf: "DRINKS = 1" }),
     page("SHELF", "matrix", {
-      options: [{ code: "cola", label: "Cola" }],
+      options: [
+        { code: "cola", label: "Cola" },
+        { code: "36000291452", label: "Tea" },
+      ],
       params: {
         columns: [
           { code: "listed", label: "Listed", type: "yes_no" },
@@ -75,11 +78,14 @@ function corrected(steps, answers = ANSWERS) {
   );
   const corrections = openCorrections(project, { ...content, today: TODAY });
   const entries = [];
-  for (const [question, typed] of Object.entries(steps))
-    entries.push(corrections.check(entries, { question, typed, now: TODAY }).entry);
+  let last;
+  for (const [question, typed] of Object.entries(steps)) {
+    last = corrections.check(entries, { question, typed, now: TODAY });
+    entries.push(last.entry);
+  }
   const result = corrections.apply([], entries);
   const byKey = result.content.answers.map((it) => [keyOf(it.questionId, it.round), it]);
-  return { ...result.content, effects: result.effects, byKey: Object.fromEntries(byKey) };
+  return { ...result.content, last, effects: result.effects, byKey: Object.fromEntries(byKey) };
 }
 
 test("variables and quota cells follow a correction", () => {
@@ -105,6 +111,17 @@ test.each([
   ["YEARS[1]", "5", { value: 5 }],
 ])("%s takes %j", (question, typed, entry) => {
   expect(corrected({ [question]: typed }).byKey[question.split(".")[0]]).toMatchObject(entry);
+});
+
+test.each([
+  ["SHELF.cola.price", "1,49", { part: "cola.price", before: "149", after: "1.49" }],
+  [
+    "SHELF.0036000291452.listed",
+    "no",
+    { part: "36000291452.listed", before: "[skipped]", after: "false" },
+  ],
+])("%s is logged with that cell's values alone", (question, typed, logged) => {
+  expect(corrected({ [question]: typed }).last).toMatchObject({ key: "SHELF", ...logged });
 });
 
 test.each([

@@ -1,3 +1,4 @@
+import { barcodeKey } from "../barcodes";
 import { nearMiss } from "../check/near-miss";
 import { scalarsOf } from "../expressions/values";
 import type { StoredAnswer } from "../interview/content.types";
@@ -10,7 +11,7 @@ import { sameJson } from "../records";
 import { parseKey } from "../round-path";
 import type { Project } from "../schema/project.schema";
 import { correctedContent, retraceSent, type Retraced } from "./retrace-sent";
-import { answerAsTyped, answerReadings, type AnswerEdit } from "./typed-answer";
+import { answerAsTyped, answerReadings, partAsTyped, type AnswerEdit } from "./typed-answer";
 
 const LISTED_CODES = 20;
 
@@ -20,6 +21,8 @@ export class CorrectionError extends Error {}
 export interface Correction {
   /** Such as `Q5` or `AGE[2]`. */
   readonly key: string;
+  /** The row or cell of a grid, such as `cola.price`. `before` and `after` are then its values. */
+  readonly part: string;
   readonly entry: StoredAnswer;
   readonly before: string;
   readonly after: string;
@@ -51,11 +54,13 @@ function findQuestion(retraced: Retraced, name: string) {
   if (name === slot.key) return { live: slot.live, path: [] };
 
   const part = name.slice(slot.key.length + 1);
-  const row =
+  const named =
     options.find(({ code }) => part === code) ??
     options.find(({ code }) => part.startsWith(`${code}.`));
+  const typedCode = named?.code ?? part.replace(/\..*/, "");
+  const row = named ?? options.find(({ code }) => barcodeKey(code) === barcodeKey(typedCode));
   if (!row || type.kind !== "byOption") throw new CorrectionError("the question has no such row");
-  const column = part.slice(row.code.length + 1);
+  const column = part.slice(typedCode.length + 1);
   return { live: slot.live, path: column ? [row.code, column] : [row.code] };
 }
 
@@ -94,7 +99,10 @@ function errorsOf(retraced: Retraced): Map<string, string> {
   );
 }
 
-const typedForm = (live: LiveQuestion) => answerAsTyped({ ...live, missing: live.given?.missing });
+function typedForm(live: LiveQuestion, path: readonly string[]): string {
+  const answer = { ...live, missing: live.given?.missing };
+  return path.length > 0 ? partAsTyped(answer, path) : answerAsTyped(answer);
+}
 
 /** What changes besides the corrected answers. The sentences name questions and hold no answers. */
 function sideEffects(before: Retraced, after: Retraced): string[] {
@@ -164,9 +172,10 @@ export function openCorrections(project: Project, sent: SentInterview) {
         );
         return {
           key,
+          part: path.join("."),
           entry,
-          before: before.unasked.has(key) ? "" : typedForm(live),
-          after: typedForm(after.state.live.get(key) ?? live),
+          before: before.unasked.has(key) ? "" : typedForm(live, path),
+          after: typedForm(after.state.live.get(key) ?? live, path),
           warnings: warns.filter((warning) => !warned.includes(warning)),
         };
       }

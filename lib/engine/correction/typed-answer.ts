@@ -21,6 +21,15 @@ export function answerAsTyped({ value, other = {}, missing }: AnswerEdit): strin
   return parts.map(String).map(withText).join(", ");
 }
 
+/** One row or cell of a grid, in the form in which it would be typed. */
+export function partAsTyped(answer: AnswerEdit, path: readonly string[]): string {
+  const partOf = (whole: unknown, key: string) => (isRecord(whole) ? own(whole, key) : undefined);
+  return answerAsTyped({
+    value: path.reduce(partOf, answer.value) ?? null,
+    missing: answer.missing,
+  });
+}
+
 /** A code may also be typed in another case, or as its label. */
 function codeOf(typed: string, items: readonly OptionView[]): string {
   if (items.some(({ code }) => code === typed)) return typed;
