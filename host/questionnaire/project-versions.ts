@@ -1,5 +1,3 @@
-import { memoize } from "es-toolkit/function";
-
 import { contentHash, type Project } from "@/lib/engine";
 import { withListRows } from "@/server/list-files";
 
@@ -7,21 +5,11 @@ import type { Host } from "../connection";
 import type { LayoutVersion } from "../export/layout";
 import { checkDocument, requireProjectDocument } from "../fieldwork/published-projects";
 import { HostError } from "../host-error";
-import { note, oneLine } from "../terminal/output";
 import { archivedQuestionnaires } from "./archived-questionnaires";
-import { roundedCodeWarnings } from "./rounded-codes";
-
-const warnOnce = memoize((warning: string) => note(oneLine(warning)));
-
-async function readDocument(host: Host, projectId: string) {
-  const doc = await requireProjectDocument(host, projectId);
-  for (const warning of roundedCodeWarnings(projectId, doc.data())) warnOnce(warning);
-  return doc;
-}
 
 /** The published version with its lists. Throws if an edit in the console has broken it. */
 export async function requireRunnableProject(host: Host, projectId: string): Promise<Project> {
-  const checked = checkDocument(await readDocument(host, projectId));
+  const checked = checkDocument(await requireProjectDocument(host, projectId));
   if (!checked.ok) {
     throw new HostError(
       `"${projectId}" has to be fixed or published again: ${checked.problems[0]?.message}`,
@@ -32,7 +20,7 @@ export async function requireRunnableProject(host: Host, projectId: string): Pro
 
 /** The published version, then every earlier one that has interviews or may still get some. */
 export async function versionsOf(host: Host, projectId: string): Promise<LayoutVersion[]> {
-  const doc = await readDocument(host, projectId);
+  const doc = await requireProjectDocument(host, projectId);
   const checked = checkDocument(doc);
   const versions: LayoutVersion[] = checked.ok
     ? [

@@ -8,6 +8,7 @@ import { HostError, messageOf } from "../host-error";
 
 const MAX_FILE_BYTES = 16e6;
 const DIALECT = { allowTrailingComma: true };
+const SIXTEEN_DIGITS = /^-?(\d\.?){16,}$/;
 const TEXT_COMMENT_OR_PADDING =
   /"[^"\\\n]*(?:\\.[^"\\\n]*)*"?|\/\/.*|\/\*[^]*?(?:\*\/|$)|([ \t]{256}[ \t]*)/g;
 
@@ -56,10 +57,11 @@ function scan(text: string, kind: Kind): string {
     {
       onObjectBegin: () => void keysOfOpenObjects.push(new Set()),
       onObjectEnd: () => keysOfOpenObjects.pop(),
-      onLiteralValue(value, offset, length) {
+      onLiteralValue(value, offset, length, _line, _column, pathOf) {
         count(value);
         const digits = typeof value === "number" && text.slice(offset, offset + length);
-        if (!isLongNumber(digits)) return;
+        const isLongCode = digits && SIXTEEN_DIGITS.test(digits) && pathOf().at(-1) === "code";
+        if (!isLongCode && !isLongNumber(digits)) return;
         quoted += `${text.slice(copied, offset)}"${digits}"`;
         copied = offset + length;
       },

@@ -13,6 +13,9 @@ export function cellText(cell: Cell = ""): string {
   return "date" in cell ? cell.date : cell.error;
 }
 
+/** Excel keeps 15 digits of a number. */
+export const isRounded = (number: number) => Math.abs(number) >= 1e15;
+
 export const isEmptyCell = (cell: Cell) => typeof cell === "string" && cellText(cell) === "";
 
 export { headerKey } from "@/lib/engine/lists/attributes";

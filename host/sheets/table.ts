@@ -2,7 +2,7 @@ import { countOf } from "@/utils/format";
 
 import { HostError } from "../host-error";
 import { oneLine } from "../terminal/output";
-import { cellText, columnLetters, headerKey } from "./cells";
+import { cellText, columnLetters, headerKey, isRounded } from "./cells";
 import type { Cell, Sheet, SheetRow } from "./sheet.types";
 import { dateReadings } from "./written-dates";
 import { findDecimalMark, numberReadings, type DecimalMark } from "./written-numbers";
@@ -11,8 +11,6 @@ const LISTED_PROBLEMS = 50;
 const LONGEST_QUOTE = 60;
 /** This is how Excel shows a number of 12 digits or more, and how it saves one in a CSV file. */
 const SHORTENED_NUMBER = /^\d([.,]\d+)?E\+(1[1-9]|[2-9]\d)$/i;
-/** Excel keeps 15 digits of a number. */
-const FIRST_ROUNDED_NUMBER = 1e15;
 const RETYPE = "format the column as text and enter it again";
 
 export interface NumberRange {
@@ -53,15 +51,17 @@ export class Table {
   /** "" if the cell is empty or the sheet has no such column. */
   text(row: SheetRow, column: string): string {
     const cell = this.cell(row, column);
-    if (typeof cell !== "object" || "date" in cell) return cellText(cell);
-    return this.report(row, column, `holds ${cell.error} instead of a value`) ?? "";
+    if (typeof cell === "object" && "error" in cell)
+      return this.report(row, column, `holds ${cell.error} instead of a value`) ?? "";
+    const text = cellText(cell);
+    if (typeof cell === "number" ? isRounded(cell) : SHORTENED_NUMBER.test(text))
+      return this.report(row, column, `${quote(text)} has lost digits; ${RETYPE}`) ?? "";
+    return text;
   }
 
   /** An id, a barcode or a phone number: text that a spreadsheet may have damaged. */
   code(row: SheetRow, column: string): string {
     const [cell, text] = [this.cell(row, column), this.text(row, column)];
-    if (typeof cell === "number" ? cell >= FIRST_ROUNDED_NUMBER : SHORTENED_NUMBER.test(text))
-      return this.report(row, column, `${quote(text)} has lost digits; ${RETYPE}`) ?? "";
     if (typeof cell === "object" && "date" in cell)
       return this.report(row, column, `was turned into the date ${text}; ${RETYPE}`) ?? "";
     return text;
@@ -72,7 +72,6 @@ export class Table {
     const [cell, text] = [this.cell(row, column), this.text(row, column)];
     if (text === "") return null;
     const refuse = (cause: string) => this.report(row, column, `${quote(text)} ${cause}`);
-    if (SHORTENED_NUMBER.test(text)) return refuse(`has lost digits; ${RETYPE}`);
 
     const readings =
       typeof cell === "number" ? [{ mark: ".", value: Number(text) }] : numberReadings(text);

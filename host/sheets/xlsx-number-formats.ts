@@ -1,3 +1,4 @@
+import { isRounded } from "./cells";
 import type { Cell } from "./sheet.types";
 import type { XlsxPackage } from "./xlsx-package";
 
@@ -19,7 +20,7 @@ function builtInPattern(id: number): string {
 function numberFormat(pattern: string, daysTo1970: number): NumberFormat {
   if (/^00+$/.test(pattern)) {
     return (value) =>
-      /^\d+$/.test(String(value)) && String(value).length < pattern.length
+      /^\d+$/.test(String(value)) && String(value).length < pattern.length && !isRounded(value)
         ? String(value).padStart(pattern.length, "0")
         : value;
   }

@@ -1,6 +1,7 @@
 import { parse, type ParseError } from "jsonc-parser";
 import { z } from "zod";
 
+import { isLongNumber } from "@/lib/engine/expressions/values";
 import { memoize } from "@/lib/engine/memoize";
 import { wrappedSchemas } from "@/lib/engine/schema/formats";
 
@@ -97,7 +98,7 @@ export function readValue(
     : undefined;
   const flag = isYes(written) || (isNo(written) ? false : undefined);
   const list = written.split(/\s*[,;\n]\s*/).filter(Boolean);
-  const readings = [json, number, written, flag, list];
+  const readings = [json, isLongNumber(written) ? undefined : number, written, flag, list];
   const taken = readings.find((value) => value !== undefined && takes(schema, value));
   if (taken === undefined && flag !== undefined && takes(schema, TURNED_ON))
     return flag ? TURNED_ON : undefined;

@@ -1,6 +1,7 @@
 import * as library from "xpath";
 
 import { LIMITS } from "@/lib/engine";
+import { isLongNumber } from "@/lib/engine/expressions/values";
 
 import { Mistake, Unconvertible } from "./unconvertible";
 
@@ -41,7 +42,7 @@ export type XPath =
 
 const LONGEST_SOURCE = 4 * LIMITS.expressionLength;
 const PIECES =
-  /'[^']*'|"[^"]*"|[‘’‚]([^'‘’]*)[‘’']|[“”„]([^"“”]*)[“”"]|\$\{\s*([^{}\s]+)\s*\}|([\w:-]+)(\s*\()?|\s/g;
+  /'[^']*'|"[^"]*"|[‘’‚]([^'‘’]*)[‘’']|[“”„]([^"“”]*)[“”"]|\$\{\s*([^{}\s]+)\s*\}|\d*\.\d*|([\w:-]+)(\s*\()?|\s/g;
 const OPERATOR_WORD = /^(and|or|div|mod)$/i;
 
 /** Evens out what ODK takes or a word processor makes, and what the parser would refuse. */
@@ -55,7 +56,9 @@ function normalise(source: string): string {
         throw new Unconvertible("last-saved works only as a question's own default");
       if (row) return ` $${row} `;
       if (!word) return piece.trim() || " ";
-      if (OPERATOR_WORD.test(word)) return ` ${piece.toLowerCase()} `;
+      // The parser would round a long code, so it is read as a text.
+      if (isLongNumber(piece)) return `'${piece}'`;
+      if (OPERATOR_WORD.test(word)) return ` ${word.toLowerCase()} ${bracket ?? ""}`;
       return bracket ? `${word.toLowerCase()}(` : word;
     },
   );

@@ -6,6 +6,7 @@ import { childAt } from "./place";
 import type { CheckOptions, CheckResult } from "./problem.types";
 import { readShape, type Shape } from "./read-shape";
 import { createReport, type Report } from "./report";
+import { checkRoundedNumbers } from "./rounded-numbers";
 import { checkAssignments } from "./rules/assignments.rule";
 import { checkAudioAudit } from "./rules/audio-audit.rule";
 import { checkBlocks } from "./rules/blocks.rule";
@@ -54,6 +55,7 @@ export function checkProject(written: unknown, options: CheckOptions = {}): Chec
 
   const input = cleanInput(written);
   const report = createReport(input);
+  checkRoundedNumbers(input, report);
   const shape = readShape(input, report, options);
   if (!shape) return refusal(report);
 
