@@ -79,8 +79,13 @@ export function archivedContent(copy: DocumentData) {
   };
 }
 
-export async function readArchivedProject(db: Firestore, projectId: string, hash: string) {
+export async function readArchivedQuestionnaire(db: Firestore, projectId: string, hash: string) {
   const copy = (await db.doc(paths.archived(projectId, hash)).get()).data();
-  const project = copy && readFieldedProject(archivedContent(copy));
+  return copy && readFieldedProject(archivedContent(copy));
+}
+
+/** The questionnaire with the rows of its lists. */
+export async function readArchivedProject(db: Firestore, projectId: string, hash: string) {
+  const project = await readArchivedQuestionnaire(db, projectId, hash);
   return project && withListRows(db, projectId, project);
 }

@@ -1,5 +1,6 @@
 import { FieldValue, type DocumentSnapshot, type Firestore } from "firebase-admin/firestore";
 
+import { roundedNumbersIn } from "@/lib/engine/check/rounded-numbers";
 import { companySpellings, nameKey } from "@/lib/protocol/login";
 import { paths } from "@/lib/protocol/paths";
 
@@ -8,14 +9,14 @@ import { archiveContent } from "./archive";
 import { firstCompanyOf, reserveId } from "./first-company";
 import { ACCESS_FIELDS, isAssigned, isSameOwner } from "./project-access";
 
-interface Grantee extends AccountName {
+export interface Grantee extends AccountName {
   readonly userId: string;
 }
 
 /** Changes with every edit of the document, also one in the console that keeps `version`. */
 export const revisionOf = (doc?: DocumentSnapshot) => doc?.updateTime?.valueOf() ?? "";
 
-const grantOf = ({ licensee, company }: Grantee, projectId: string) => ({
+export const grantOf = ({ licensee, company }: Grantee, projectId: string) => ({
   projectId,
   licensee,
   company: nameKey(company),
@@ -24,7 +25,7 @@ const grantOf = ({ licensee, company }: Grantee, projectId: string) => ({
 
 /**
  * Call this before a user gets a project. It archives the questionnaire for the export and records
- * the grant on which sending rests. It returns the content hash, or false if the project's id is
+ * the grant on which sending rests. It returns what was handed out, or false if the project's id is
  * another company's.
  */
 export async function handOut(db: Firestore, user: Grantee, project: DocumentSnapshot) {
@@ -32,10 +33,11 @@ export async function handOut(db: Firestore, user: Grantee, project: DocumentSna
   if (!document) throw new Error(`${project.id} was deleted just now`);
   if (!(await reserveId(db, project.id, user))) return false;
   const contentHash = await archiveContent(db, project.id, document, { fielded: true });
+  const handedOut = { contentHash, hasRoundedNumbers: roundedNumbersIn(document).length > 0 };
   await db
     .doc(paths.grant(user.userId, project.id))
-    .set({ ...grantOf(user, project.id), revision: revisionOf(project), contentHash });
-  return contentHash;
+    .set({ ...grantOf(user, project.id), revision: revisionOf(project), ...handedOut });
+  return handedOut;
 }
 
 /** Server 1.0 recorded no grants. Its archive shows which projects a user may have downloaded. */

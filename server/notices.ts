@@ -3,6 +3,8 @@ import { FieldValue, Timestamp, type Firestore, type Transaction } from "firebas
 import { hostNoticeSchema, type HostNotice, type NoticePage } from "@/lib/protocol/host-notice";
 import { paths } from "@/lib/protocol/paths";
 
+import { originalIdOf } from "./holding-ids";
+
 /** A write can become visible a little after its timestamp, so the newest are sent once more. */
 export const SETTLING_MS = 60_000;
 
@@ -15,6 +17,7 @@ export function postNotice(
 ): void {
   transaction.set(db.doc(paths.notice(userId, notice.interviewId)), {
     ...notice,
+    projectId: originalIdOf(notice.projectId),
     changedAt: FieldValue.serverTimestamp(),
   });
 }

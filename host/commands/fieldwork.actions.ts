@@ -1,3 +1,4 @@
+import { isHoldingId, originalIdOf } from "@/server/holding-ids";
 import type { Owner } from "@/server/project-access";
 
 import { describeFieldState } from "../fieldwork/field-state";
@@ -56,13 +57,22 @@ export async function projects(options: FirebaseOption) {
     ...section(
       'Deleted projects with interviews, which "status" and "export" still read',
       ["Id", "Title", "Licensee", "Company", "Interviews"],
-      deleted.map(({ id, title = "", licensee = "", company = "", interviews }) => [
-        id,
-        title,
-        licensee,
-        company,
-        interviews,
-      ]),
+      deleted
+        .filter(({ id }) => !isHoldingId(id))
+        .map(({ id, title = "", licensee = "", company = "", interviews }) => [
+          id,
+          title,
+          licensee,
+          company,
+          interviews,
+        ]),
+    ),
+    ...section(
+      'Held interviews: "export" reads them by this id, and publishing their project takes them in',
+      ["Id", "Licensee", "Company", "Interviews", "Sent for"],
+      deleted.flatMap(({ id, licensee, company, interviews }) =>
+        isHoldingId(id) ? [[id, licensee, company, interviews, originalIdOf(id)]] : [],
+      ),
     ),
     ...found.filter(({ exposed }) => exposed).map(({ id }) => describeExposed(id)),
     ...found.flatMap(({ id, movedFrom }) => (movedFrom ? describeMoved(id, movedFrom) : [])),

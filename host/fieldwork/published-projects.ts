@@ -6,7 +6,7 @@ import { nearMiss } from "@/lib/engine/check/near-miss";
 import { documentIdSchema } from "@/lib/protocol/ids";
 import { paths } from "@/lib/protocol/paths";
 import { restoreArchive } from "@/server/archive";
-import { otherCompanyOf } from "@/server/first-company";
+import { firstCompanyOf, otherCompanyOf } from "@/server/first-company";
 import { asStored, asWritten, isRestricted, isRetired, ownerOf } from "@/server/project-access";
 import { countCompletes } from "@/server/quota-counts";
 
@@ -56,8 +56,10 @@ export async function requireProjectDocument(
   const doc = await readDocument(host, projectId);
   if (doc.exists) return doc;
   const isUsed = (await hasInterviews(host, projectId)) || (await hasErasures(host, projectId));
-  if (!isUsed) return refuseUnknown(host, projectId);
+  return isUsed ? readDeleted(host, projectId) : refuseUnknown(host, projectId);
+}
 
+async function readDeleted(host: Host, projectId: string): Promise<ProjectDocument> {
   await restoreArchive(host.db, projectId);
   const archive = host.db.collection(paths.archive(projectId));
   const [newest] = (await archive.orderBy("archive.archivedAt", "desc").limit(1).get()).docs;
@@ -93,10 +95,9 @@ export async function listDeletedProjects(host: Host, publishedIds: readonly str
   for (const { id } of refs.filter((ref) => !publishedIds.includes(ref.id))) {
     const { count } = (await host.db.collection(paths.interviews(id)).count().get()).data();
     if (count === 0) continue;
-    const { title, licensee, company } = asWritten(
-      (await requireProjectDocument(host, id)).data() ?? {},
-    );
-    deleted.push({ id, title, licensee, company, interviews: count });
+    const project = asWritten((await readDeleted(host, id)).data() ?? {});
+    const { licensee, company } = (await firstCompanyOf(host.db, id)) ?? project;
+    deleted.push({ id, title: project.title, licensee, company, interviews: count });
   }
   return deleted;
 }

@@ -7,6 +7,7 @@ import { paths } from "@/lib/protocol/paths";
 import { MAX_NOTE_LENGTH } from "@/lib/protocol/project-list";
 import { archiveContent } from "@/server/archive";
 import { saveFilmShapes } from "@/server/film-shapes";
+import { releaseHeldWork } from "@/server/holding-area";
 import { asStored, isRetired, ownerOf } from "@/server/project-access";
 import { withNote } from "@/server/project-notes";
 import { openRecounter } from "@/server/recount";
@@ -139,6 +140,7 @@ export async function publishProject(host: Host, request: PublishRequest): Promi
     if (note)
       transaction.set(notesDoc, withNote(ownerOf(next), notes?.data(), { text: note, version }));
   });
+  await releaseHeldWork(host.db, project, project.id);
   if (published && project.quotas?.length) {
     await (await openRecounter(host.db, project.id, hash)).catchUp();
   }

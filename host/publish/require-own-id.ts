@@ -3,6 +3,7 @@ import type { DocumentData, Query } from "firebase-admin/firestore";
 import type { Project } from "@/lib/engine";
 import { paths } from "@/lib/protocol/paths";
 import { firstCompanyOf, otherCompanyOf } from "@/server/first-company";
+import { isHoldingId } from "@/server/holding-ids";
 import { ACCESS_FIELDS, isSameOwner, ownerOf, type Owner } from "@/server/project-access";
 
 import type { Host } from "../connection";
@@ -15,6 +16,8 @@ async function ownersIn(query: Query): Promise<Owner[]> {
 
 /** Refuses an id under which another company's interviews lie, or may still arrive. */
 export async function requireOwnId(host: Host, published: DocumentData | undefined, next: Project) {
+  if (isHoldingId(next.id))
+    throw new HostError(`The id "${next.id}" is reserved for held interviews. Choose another id.`);
   const { db } = host;
   const [first, isUsed] = await Promise.all([
     firstCompanyOf(db, next.id),

@@ -28,6 +28,6 @@ export function createFunctionMediaStore(
 
   return {
     upload: (...file) => upload(...file).catch((error) => Promise.reject(toFailure(error))),
-    exists: (mediaId) => server.exists({ mediaId }),
+    exists: async (mediaId) => (await server.find({ mediaId })).exists,
   };
 }

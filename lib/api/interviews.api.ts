@@ -36,6 +36,15 @@ interface InterviewOptions extends WriteOptions {
   onReply(): void;
 }
 
+type SendTo = (projectId: string) => Promise<void>;
+type Named = Pick<SentPlace, "id" | "projectId">;
+
+const interviewPlace = ({ id, projectId }: Named): SentPlace => ({
+  projectId,
+  collection: "interviews",
+  id,
+});
+
 const wireBytes = (fields: object) => storedSize(fields) * WIRE_BYTES_PER_STORED_BYTE;
 
 /** The same interview always gives the same bytes, so a later attempt can resume the upload. */
@@ -48,14 +57,19 @@ export function createInterviewsApi(backend: AccountBackend, uplink: Uplink, rol
   const { db, userId } = backend;
   const server = createUploadFunction(backend, uplink);
 
-  /** A sent document is final, so a refusal can mean that it has arrived before. */
-  async function deliver(place: SentPlace, signal: AbortSignal, writing: Promise<void>) {
+  /**
+   * A sent document is final, so a refusal can mean that it has arrived before. If its project
+   * cannot take it, the server names another id to send it under.
+   */
+  async function deliver(place: SentPlace, signal: AbortSignal, sendTo: SendTo) {
     try {
-      await writing;
+      await sendTo(place.projectId);
     } catch (error) {
       const { kind, reason } = toFailure(error);
-      const canAsk = kind === "refused" && reason !== "account-disabled";
-      if (!canAsk || !(await server.exists(place, signal))) throw error;
+      if (kind !== "refused" || reason === "account-disabled") throw error;
+      const { exists, holdingId } = await server.find(place, signal);
+      if (holdingId) await sendTo(holdingId);
+      else if (!exists) throw error;
     }
   }
 
@@ -72,33 +86,37 @@ export function createInterviewsApi(backend: AccountBackend, uplink: Uplink, rol
   }
 
   function write(place: SentPlace, fields: object, { signal }: WriteOptions) {
-    const writing = uplink.send(wireBytes(fields), () => commit(place, fields), signal);
-    return deliver(place, signal, writing);
+    return deliver(place, signal, (projectId) => {
+      const sent = place.mediaId ? fields : { ...fields, projectId };
+      return uplink.send(wireBytes(sent), () => commit({ ...place, projectId }, sent), signal);
+    });
   }
 
-  function writeDocument(
-    collection: SentCollection,
-    document: Pick<SentPlace, "id" | "projectId">,
-    options: WriteOptions,
-  ) {
+  function writeDocument(collection: SentCollection, document: Named, options: WriteOptions) {
     const place = { projectId: document.projectId, collection, id: document.id };
     return write(place, { ...document, receivedAt: serverTimestamp() }, options);
   }
 
   async function uploadInParts(interview: OutgoingInterview, options: InterviewOptions) {
     const { signal, isRepeat, onReply } = options;
-    const { projectId, id, sentAt } = interview;
-    const place: SentPlace = { projectId, collection: "interviews", id };
-    if (isRepeat && (await server.exists(place, signal))) return;
+    const { id, sentAt } = interview;
+    const place = interviewPlace(interview);
 
-    const bytes = packInterview(interview);
-    const upload = {
-      query: { projectId, interviewId: id, sentAt: sentAt.toISOString() },
-      sizeBytes: bytes.length,
-      md5: bytesToHex(md5(bytes)),
-      read: (offset: number, length: number) => bytes.slice(offset, offset + length),
+    const sendTo: SendTo = (projectId) => {
+      const bytes = packInterview({ ...interview, projectId });
+      const upload = {
+        query: { projectId, interviewId: id, sentAt: sentAt.toISOString() },
+        sizeBytes: bytes.length,
+        md5: bytesToHex(md5(bytes)),
+        read: (offset: number, length: number) => bytes.slice(offset, offset + length),
+      };
+      return server.upload(upload, { signal, onProgress: onReply });
     };
-    await deliver(place, signal, server.upload(upload, { signal, onProgress: onReply }));
+
+    const found = isRepeat ? await server.find(place, signal) : undefined;
+    // Trying the project first would discard the parts that have arrived under the other id.
+    if (found?.holdingId) await sendTo(found.holdingId);
+    else if (!found?.exists) await deliver(place, signal, sendTo);
   }
 
   return {
@@ -109,9 +127,12 @@ export function createInterviewsApi(backend: AccountBackend, uplink: Uplink, rol
         ? uploadInParts(interview, options)
         : writeDocument("interviews", interview, options),
 
+    hasInterview: async (interview: Named, { signal }: WriteOptions) =>
+      (await server.find(interviewPlace(interview), signal)).exists,
+
     writeMediaRecord(projectId: string, record: MediaDocument, options: WriteOptions) {
       const { interviewId: id, id: mediaId } = record;
-      return write({ projectId, collection: "interviews", id, mediaId }, record, options);
+      return write({ ...interviewPlace({ projectId, id }), mediaId }, record, options);
     },
   };
 }

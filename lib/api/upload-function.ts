@@ -66,11 +66,11 @@ export function createUploadFunction(backend: Pick<AccountBackend, "functionUrl"
     onProgress?.(sizeBytes);
   }
 
-  /** Whether the server has this file, or this document, from the signed-in user. */
-  async function exists(query: SentPlace | { mediaId: string }, signal?: AbortSignal) {
+  /** Asks whether the server has this file, or this document, from the signed-in user. */
+  function find(query: SentPlace | { mediaId: string }, signal?: AbortSignal) {
     const ask = call(urlOf({ ...query, ask: "exists" }), existsReplySchema);
-    return (await uplink.send(0, ask, signal)).exists;
+    return uplink.send(0, ask, signal);
   }
 
-  return { urlOf, upload, exists };
+  return { urlOf, upload, find };
 }

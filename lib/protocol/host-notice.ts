@@ -11,8 +11,14 @@ export const hostNoticeSchema = z.object({
   reason: z.string(),
   /** When the interview began, in milliseconds since 1970. It names one that has been purged. */
   startedAt: z.number(),
+  /** The assignment that was erased with it. Everyone who has had that assignment gets the notice. */
+  assignmentId: z.string().optional(),
 });
 export type HostNotice = z.infer<typeof hostNoticeSchema>;
+
+export const erasureNotice = (
+  erased: Pick<HostNotice, "projectId" | "interviewId" | "assignmentId">,
+): HostNotice => ({ ...erased, decision: "erased", reason: "", startedAt: 0 });
 
 export const noticePageSchema = z.object({
   notices: z.array(hostNoticeSchema),

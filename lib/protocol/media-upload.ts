@@ -71,4 +71,8 @@ export const uploadedFileQuerySchema = z.object({
   ask: z.literal("exists").optional(),
 });
 
-export const existsReplySchema = z.object({ exists: z.boolean() });
+export const existsReplySchema = z.object({
+  exists: z.boolean(),
+  /** The project id under which to send a document that its own project cannot take. */
+  holdingId: z.string().optional(),
+});

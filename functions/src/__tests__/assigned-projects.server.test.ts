@@ -161,6 +161,49 @@ test("nor does it inherit what was sent to server 1.0, though it can send what i
   expect(await rightsOf(rival, project)).toEqual(ALL);
 });
 
+test("work that a project cannot take is held for the sender's company alone, and opens nothing", async () => {
+  const rival = await hire("Rita", unique("rival"));
+  const id = `${unique("gone")}-${agency.company}`;
+  const write = ({ db, userId }, projectId) =>
+    isAllowed(
+      setDoc(
+        doc(db, paths.interview(projectId, userId)),
+        interviewBy(userId, userId, { projectId }),
+      ),
+    );
+  async function holdingIdFor({ idToken }, projectId = id) {
+    const query = new URLSearchParams({ projectId, collection: "interviews", id: "i" });
+    const headers = { Authorization: `Bearer ${idToken}` };
+    const reply = await fetch(`${functionUrl("uploadMedia")}?${query}`, { headers });
+    return (await reply.json()).holdingId;
+  }
+  const [ours, bens, theirs] = await Promise.all([anna, ben, rival].map((it) => holdingIdFor(it)));
+  expect(bens).toBe(ours);
+  expect([theirs, await holdingIdFor(rival, ours)]).not.toContain(ours);
+  expect({
+    own: [await write(anna, ours), await write(ben, ours), await write(rival, theirs)],
+    others: [await write(rival, ours), await write(anna, theirs)],
+    project: [await write(anna, id), await write(rival, id)],
+    read: await isAllowed(getDoc(doc(anna.db, paths.interview(ours, anna.userId)))),
+  }).toEqual({
+    own: [true, true, true],
+    others: [false, false],
+    project: [false, false],
+    read: false,
+  });
+
+  const project = await publish({ id, interviewers: ["anna"] });
+  const senders = async (id) => (await agency.interviews({ id })).map((it) => it.interviewerId);
+  expect(await Promise.all([id, ours, theirs].map(senders))).toEqual(
+    [anna, ben, rival].map(({ userId }) => [userId]),
+  );
+  expect(await rightsOf(rival, project)).toEqual([]);
+  expect([await holdingIdFor(anna), await write(anna, id)]).toEqual([undefined, true]);
+  await expect(requireOwnId(host, undefined, { ...agency, id: theirs })).rejects.toThrow(
+    "reserved",
+  );
+});
+
 test("accounts of release 1.0 get grants for the projects that it gave their company", async () => {
   const [deleted, restricted] = await Promise.all([publish({}), publish({})]);
   const archive = host.db.collection(paths.archive(deleted.id));

@@ -22,14 +22,14 @@ export const projectContent = onCallerRequest(
     const stored = project.data() ?? {};
     if (!isAssigned(caller, stored)) throw refusal({ reason: "not-found" });
 
-    const contentHash = await handOut(db, caller, project);
-    if (!contentHash) throw refusal({ reason: "id-taken" });
+    const handedOut = await handOut(db, caller, project);
+    if (!handedOut) throw refusal({ reason: "id-taken" });
 
     const { interviewers: _, ...document } = asWritten(stored);
     const [revision = ""] = await downloadRevisions(db, [project]);
     const content: ProjectContent = {
       revision,
-      contentHash,
+      contentHash: handedOut.contentHash,
       document,
       filmShapes: await readFilmShapes(db, projectId, stored),
     };

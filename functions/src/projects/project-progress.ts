@@ -12,6 +12,7 @@ import {
   type ProjectProgressRequest,
 } from "@/lib/protocol/project-progress";
 import { recordContact } from "@/server/device-reports";
+import { clearErasedAssignments } from "@/server/erased-assignments";
 import { handOut, revisionOf } from "@/server/grants";
 import { noticesSince } from "@/server/notices";
 import { ACCESS_FIELDS, isAssigned } from "@/server/project-access";
@@ -39,10 +40,16 @@ const cellsSchema = z
  * App 1.0 reads projects from Firestore and then calls this function, so its grant is recorded
  * here. The questionnaire is read only if it has changed since the user was last given it.
  */
-async function handedOutHash(caller: Caller, header: DocumentSnapshot): Promise<string | false> {
+async function handedOutHash(
+  caller: Caller,
+  header: DocumentSnapshot,
+): Promise<string | null | false> {
   const grant = await db.doc(paths.grant(caller.userId, header.id)).get();
-  if (grant.get("revision") === revisionOf(header)) return grant.get("contentHash");
-  return handOut(db, caller, await header.ref.get());
+  const isCurrent = grant.get("revision") === revisionOf(header);
+  const handedOut = isCurrent ? grant.data() : await handOut(db, caller, await header.ref.get());
+  if (!handedOut) return false;
+  // App 1.0 would store the rounded codes. It takes no questionnaire without its hash.
+  return handedOut.hasRoundedNumbers ? null : handedOut.contentHash;
 }
 
 async function progressOf(
@@ -104,6 +111,13 @@ export const projectProgress = onCallerCall(async (caller, data): Promise<Projec
     isPerson && since !== undefined && noticesSince(db, caller.userId, since),
     isPerson && isSync && recordContact(db, caller.userId, device).catch(logError),
   ]);
+  // The device has not heard of these erasures yet, so it may just have sent what they removed.
+  await pMap(
+    noticePage ? noticePage.notices : [],
+    async ({ projectId, assignmentId }) =>
+      assignmentId && clearErasedAssignments(db, projectId, [assignmentId]).catch(logError),
+    { concurrency: 10 },
+  );
   return {
     projects: found.filter((progress) => progress !== null),
     ...(noticePage && { noticePage }),

@@ -8,6 +8,7 @@ import {
 } from "@/lib/protocol/media-upload";
 import { paths } from "@/lib/protocol/paths";
 import { sentPath, sentPlaceSchema } from "@/lib/protocol/sent-documents";
+import { openHoldingArea } from "@/server/holding-area";
 import { isErased } from "@/server/notices";
 
 import { db } from "../admin";
@@ -30,10 +31,14 @@ function takePart(caller: Caller, request: Request): Promise<UploadReply> {
 }
 
 /** An erased interview did arrive once. The app stops sending it, and its notice then removes it. */
-async function hasSent({ userId }: Caller, request: Request): Promise<boolean> {
+async function findDocument(caller: Caller, request: Request) {
+  const { userId, role } = caller;
   const place = parseRequest(sentPlaceSchema, request.query);
   const [found] = await db.getAll(db.doc(sentPath(place)), { fieldMask: ["interviewerId"] });
-  return found?.get("interviewerId") === userId || isErased(db, userId, place.id);
+  const exists = found?.get("interviewerId") === userId || (await isErased(db, userId, place.id));
+  // Strangers share the demonstration account, so nothing is held for it.
+  if (exists || role === "demo") return { exists };
+  return { exists, holdingId: await openHoldingArea(db, caller, place) };
 }
 
 async function serveFile(caller: Caller, request: Request, response: Response) {
@@ -52,7 +57,7 @@ export const uploadMedia = onCallerRequest(
   async (caller, request, response) => {
     if (request.method === "POST") response.json(await takePart(caller, request));
     else if (request.method !== "GET") throw refusal({ reason: "bad-request" });
-    else if (namesProject(request)) response.json({ exists: await hasSent(caller, request) });
+    else if (namesProject(request)) response.json(await findDocument(caller, request));
     else await serveFile(caller, request, response);
   },
 );

@@ -34,7 +34,7 @@ test("Firebase's phone builds keep a sign-in, and tell no connection from a refu
   network.set({ fault: () => "drop" });
   const account = await launch();
   const own = await storeInterview(account, { projectId: project.id, photos: [photoBytes(900)] });
-  await storeInterview(account, { projectId: "not-ours" });
+  await storeInterview(account, { projectId: project.id, projectVersion: 1.5 });
   const causes = () => account.interviews.overview.get().unsent.map(({ cause }) => cause);
   await account.sync.sending.sendData();
   expect(causes()).toEqual(["offline", "offline"]);

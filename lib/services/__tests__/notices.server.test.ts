@@ -120,7 +120,10 @@ test("status shows what the device reported as unsent, and an idle colleague", a
   await tablet.interview(project, {});
   await tablet.update();
   // After a refusal the app asks the server why, and that call carries no report.
-  const refused = await storeInterview(tablet.account(), { projectId: "not-ours" });
+  const refused = await storeInterview(tablet.account(), {
+    projectId: project.id,
+    projectVersion: 1.5,
+  });
   await tablet.account().sync.sending.retry(refused.id);
 
   const report = await host("status");

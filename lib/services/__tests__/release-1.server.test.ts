@@ -5,9 +5,11 @@ import { EMULATORS } from "@/dev/emulator-settings";
 import { startFaultyProxy } from "@/dev/faulty-proxy";
 import { RELEASE_1, release1Device, restoreRelease1Documents } from "@/dev/release-1/restore";
 import { host } from "@/functions/src/__tests__/support";
-import { folderWith, readCsv } from "@/host/__tests__/support";
+import { folderWith, readCsv, run } from "@/host/__tests__/support";
 import { exportProject } from "@/host/export/export-project";
+import { publishProject } from "@/host/publish/publish-project";
 import { phoneServices } from "@/lib/api/__tests__/phone-build";
+import { paths } from "@/lib/protocol/paths";
 
 const { userId, projectId, sent, halfSent, paused, unsent } = RELEASE_1;
 
@@ -29,6 +31,41 @@ afterEach(async () => {
 afterAll(() => network.close());
 
 const launch = () => (services = phoneServices(device, network.emulators)).restore();
+
+describe("a project that was deleted under server 1.0", () => {
+  afterAll(() => restoreRelease1Documents(host.db));
+
+  test("still gets its interviews and their files", async () => {
+    const { db } = host;
+    const { files, ...definition } = (await db.doc(paths.project(projectId)).get()).data();
+    await db.recursiveDelete(db.doc(paths.project(projectId)));
+    await db.recursiveDelete(db.collection(paths.spareCopies(projectId)));
+    await db.doc(paths.firstCompany(projectId)).delete();
+
+    const { interviews, projects, sync } = await launch();
+    const version = await projects.openVersion(projects.card(projectId).snapshot.id);
+    await sync.sending.sendData();
+    expect(interviews.overview.get().unsent).toMatchObject([{ id: paused }]);
+
+    async function exported(id) {
+      const folder = folderWith();
+      const summary = await exportProject(host, { projectId: id, format: "csv", folder });
+      expect(summary).toMatchObject({ interviews: 2, savedFiles: 4, missingFiles: 0 });
+      return folder;
+    }
+    const listed = async () => (await run(["projects", "--firebase", "demo-fieldlark"])).out;
+    const [, heldId] = (await listed()).match(`(${projectId}\\S+) +\\d+ +${definition.company} +2`);
+    const whole = readFileSync(path.join(await exported(heldId), "set_aside.jsonl"), "utf8");
+    expect(whole).toContain("Größe 🙂");
+
+    const logo = readFileSync(path.join(device.folder, version.files[files[0].ref]));
+    await publishProject(host, { definition, folder: folderWith({ [files[0].ref]: logo }) });
+    expect(readCsv(await exported(projectId), "interviews.csv")).toContainEqual(
+      expect.objectContaining({ interview_id: unsent, AGE: "67", SAID: "Größe 🙂" }),
+    );
+    expect(await listed()).not.toContain(heldId);
+  });
+});
 
 test("what release 1 stored opens offline, resumes, is sent and is exported", async () => {
   network.set({ fault: () => "drop" });

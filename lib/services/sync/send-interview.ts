@@ -35,6 +35,11 @@ const failedWith = (cause: SendCause) => ({ state: "error", cause, lastError: ca
 const lacksAFile = ({ content, media }: Interview) =>
   content.mediaIds.some((mediaId) => !media.some(({ id }) => id === mediaId));
 
+const withNothingConfirmed = ({ media }: Interview): Partial<Interview> => ({
+  delivery: "unconfirmed",
+  media: media.map(({ cause: _, ...file }) => ({ ...file, remoteUrl: null, uploaded: false })),
+});
+
 /** Answers first, then each file and its record. Every confirmed part is stored before the next. */
 export function createSendInterview(dependencies: Dependencies): SendInterview {
   const { interviews, api, mediaStore, device, sender, beforeSent } = dependencies;
@@ -104,13 +109,26 @@ export function createSendInterview(dependencies: Dependencies): SendInterview {
       return null;
     }
 
+    async function sendFiles(interview: Interview): Promise<SendCause[]> {
+      const causes: SendCause[] = lacksAFile(interview) ? ["file-missing"] : [];
+      for (const file of interview.media.filter(({ uploaded }) => !uploaded)) {
+        const cause = signal.aborted ? "timeout" : await sendFile(interview.projectId, file);
+        if (cause) causes.push(cause);
+      }
+      return causes;
+    }
+
     const interview = signal.aborted ? await fail("timeout") : await sendAnswers();
     if (!interview) return null;
+    let causes = await sendFiles(interview);
 
-    const causes: SendCause[] = lacksAFile(interview) ? ["file-missing"] : [];
-    for (const file of interview.media.filter(({ uploaded }) => !uploaded)) {
-      const cause = signal.aborted ? "timeout" : await sendFile(interview.projectId, file);
-      if (cause) causes.push(cause);
+    // Deleting a project deletes the answers that have arrived, and no file is taken without them.
+    const hasAnswers = () => api.hasInterview(interview, { signal }).catch(() => true);
+    if (causes.includes("file-refused") && !(await hasAnswers())) {
+      await interviews.amend(id, withNothingConfirmed);
+      const again = await sendAnswers();
+      if (!again) return null;
+      causes = await sendFiles(again);
     }
     // If any file can still get through, the interview gets a cause that is retried automatically.
     const cause = causes.find(isRetryable) ?? causes[0];

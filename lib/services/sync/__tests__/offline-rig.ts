@@ -34,11 +34,13 @@ export function offlineRig() {
         withDeadline(({ keepAlive }) => reply(document, () => (keepAlive(), onReply())), {
           signal,
         }),
+      hasInterview: async () => true,
       writeMediaRecord: async () => {},
       writeDocument,
     };
     const sender = { interviewerId: "anna", deviceId: "tablet" };
-    const parts = { device, scope, interviews, mediaStore, api, sender, beforeSent, afterSending };
+    const hooks = { beforeSent, afterSending, isErased: () => false };
+    const parts = { device, scope, interviews, mediaStore, api, sender, ...hooks };
     const sendInterview = createSendInterview(parts);
     const outbox = createOutboxService(parts);
     const sending = createSendService({ ...parts, sendInterview, outbox, deadlineMs: DEADLINE_MS });

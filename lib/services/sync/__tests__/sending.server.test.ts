@@ -151,10 +151,10 @@ it("calls a photo that a power cut has emptied missing, not refused", async () =
 });
 
 it("names a refusal by the rules, and sends the other interviews", async () => {
-  const [foreign, own] = [await store({ projectId: "not-ours" }), await store()];
+  const [malformed, own] = [await store({ projectVersion: 1.5 }), await store()];
   await sendData();
   expect((await onDevice(own)).state).toBe("sent");
-  expect(await onDevice(foreign)).toMatchObject({ cause: "answers-refused", delivery: "unsent" });
+  expect(await onDevice(malformed)).toMatchObject({ cause: "answers-refused", delivery: "unsent" });
 });
 
 it("sends for a demonstration account, and none of the last user's work with it", async () => {

@@ -6,6 +6,7 @@ import { closeProject, openProject } from "@/host/fieldwork/published-projects";
 import { photoBytes, storeInterview } from "@/lib/db/__tests__/interview-fixtures";
 import { paths } from "@/lib/protocol/paths";
 import { reserveId } from "@/server/first-company";
+import { holdingIdOf } from "@/server/holding-ids";
 
 import { openTablet, pageAsking } from "../../__tests__/tablet";
 
@@ -73,6 +74,21 @@ test("a project that was moved here from another company says so, on the device 
   expect(tablet.card(moved)).toMatchObject({ snapshot: null, problem: { kind: "id-taken" } });
   expect((await host("projects")).out).toMatch(new RegExp(`"${moved.id}" was moved .* "rival"`));
   await agency.projectDocument(moved).delete();
+});
+
+test("a large interview for an id that another company now has is held, and can be erased there", async () => {
+  const projectId = `reused-${agency.company}`;
+  await reserveId(agency.host.db, projectId, { licensee: 1, company: "Rival" });
+  const values = { Q1: randomBytes(60_000).toString("base64") };
+  const { id } = await store({ projectId, values, photos: [photoBytes(900)] });
+  await sendData();
+  const held = { id: holdingIdOf(agency, projectId) };
+  expect([unsent(), (await agency.interviews(held)).map(valuesOf)]).toEqual([[], [values]]);
+  expect(await agency.interviews({ id: projectId })).toEqual([]);
+
+  expect(await host("erase", held.id, id, "--yes")).toMatchObject({ exitCode: 0 });
+  await tablet.update();
+  expect(await tablet.account().interviews.listSent(projectId, 1)).toEqual([]);
 });
 
 test("a deleted project's last interview is flagged, erased twice and removed from the export", async () => {

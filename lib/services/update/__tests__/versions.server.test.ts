@@ -1,3 +1,4 @@
+import { httpsCallable } from "firebase/functions";
 import { readFileSync, writeFileSync } from "node:fs";
 import path from "node:path";
 
@@ -217,4 +218,39 @@ test("a disk that fills up while the new version is written leaves the old one w
   await tablet.update();
   const { project: opened } = await tablet.account().projects.openVersion(current(project).id);
   expect(opened.pages).toHaveLength(2);
+});
+
+test("a version with a long code that the console stored as a number reaches no device", async () => {
+  const pagesWith = (code) => [
+    {
+      id: "p",
+      questions: [{ id: "Q", type: "single", text: "?", options: [{ code, label: "A" }] }],
+    },
+  ];
+  const project = await agency.publish({ pages: pagesWith(1) });
+  await tablet.update();
+  async function typeInConsole(code) {
+    await agency.projectDocument(project).update({ pages: pagesWith(code) });
+    await tablet.update();
+    const { projects, backend } = tablet.account();
+    const { pages } = (await projects.openVersion(current(project).id)).project;
+    const request = { projects: [{ projectId: project.id, unconfirmedIds: [] }] };
+    const { data } = await httpsCallable(backend.functions, "projectProgress")(request);
+    return {
+      code: pages[0].questions[0].options[0].code,
+      error: tablet.card(project).problem?.firstError,
+      // App 1.0 takes a questionnaire only if it is told its hash.
+      reachesFirstRelease: data.projects[0].contentHash !== null,
+    };
+  }
+
+  expect(await typeInConsole(BigInt("340123450000000017"))).toEqual({
+    code: "1",
+    error: expect.stringMatching(/question Q, .*code: a number of 16 or more digits/),
+    reachesFirstRelease: false,
+  });
+  expect(await typeInConsole("340123450000000017")).toEqual({
+    code: "340123450000000017",
+    reachesFirstRelease: true,
+  });
 });
