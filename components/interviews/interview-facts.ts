@@ -33,7 +33,7 @@ export function interviewName(
   { label, assignment, startedAt }: Pick<InterviewSummary, "label" | "assignment" | "startedAt">,
   now: number,
 ): string {
-  return label ?? assignment?.label ?? formatMoment(startedAt, now);
+  return label ?? (assignment?.label || formatMoment(startedAt, now));
 }
 
 export function interviewDetails(interview: InterviewSummary, now: number): string {

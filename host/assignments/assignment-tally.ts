@@ -9,6 +9,7 @@ import {
 } from "@/lib/protocol/assignment-state";
 import { paths } from "@/lib/protocol/paths";
 import { visitDocumentSchema, type VisitDocument } from "@/lib/protocol/visit-document";
+import { clearErasedAssignments } from "@/server/erased-assignments";
 
 import type { Host } from "../connection";
 import { allDocuments } from "../fieldwork/all-documents";
@@ -47,7 +48,9 @@ export async function openAssignmentTally(host: Host, project: Project) {
     allDocuments(host.db.collection(path(project.id)));
   const [stored, names] = await Promise.all([storedAssignments(host, project.id), userNames(host)]);
   const nameOf = (userId = "") => names.get(userId) ?? userId;
-  const erasedIds = new Set(stored.flatMap(({ id, erased }) => (erased ? id : [])));
+  const erasedIds = stored.flatMap(({ id, erased }) => (erased ? id : []));
+  // A device may have sent work after an erasure, and lost its connection before it was told.
+  await clearErasedAssignments(host.db, project.id, erasedIds);
   const deletedIds = new Set<string>();
   for await (const { id } of documents(paths.deletions)) deletedIds.add(id);
 
@@ -59,9 +62,7 @@ export async function openAssignmentTally(host: Host, project: Project) {
   for await (const { data } of documents(paths.visits)) {
     const visit = visitDocumentSchema.safeParse(data).data;
     if (!visit) continue;
-    // A visit may arrive after its assignment was erased.
-    const note = erasedIds.has(visit.assignmentId) ? null : visit.note;
-    visits.push({ ...visit, note, interviewer: nameOf(visit.interviewerId) });
+    visits.push({ ...visit, interviewer: nameOf(visit.interviewerId) });
     addEvent(visitEvent(visit));
   }
 

@@ -1,26 +1,39 @@
 import { pick } from "es-toolkit/object";
 import type { Firestore } from "firebase-admin/firestore";
 
-import { paths } from "@/lib/protocol/paths";
+import { erasureNotice } from "@/lib/protocol/host-notice";
+import { documentIdSchema } from "@/lib/protocol/ids";
 import { assignmentRef, openAssignmentWriter, storedAssignmentSchema } from "@/server/assignments";
+import { clearErasedAssignments } from "@/server/erased-assignments";
+import { postNotice } from "@/server/notices";
+
+interface Erasure {
+  readonly projectId: string;
+  readonly interviewId: string;
+  readonly assignmentId: string;
+}
 
 /**
- * Removes an assignment's personal details from it, its visits and its other interviews, and takes
- * it off its owner's devices. It is safe to repeat.
+ * Removes the personal details of an erased interview's assignment from the server, and tells the
+ * devices of everyone who has had it to do the same. It is safe to repeat.
  */
-export async function eraseAssignment(db: Firestore, projectId: string, id: string): Promise<void> {
-  await db.runTransaction(async (transaction) => {
-    const doc = await transaction.get(assignmentRef(db, projectId, id));
+export async function eraseAssignment(db: Firestore, erasure: Erasure): Promise<void> {
+  const { projectId, assignmentId } = erasure;
+  const holders = await db.runTransaction(async (transaction) => {
+    const doc = await transaction.get(assignmentRef(db, projectId, assignmentId));
     const writer = await openAssignmentWriter(db, transaction, projectId);
-    if (!doc.exists || doc.get("erased")) return;
+    if (!doc.exists) return [];
     const before = storedAssignmentSchema.parse(doc.data());
     const kept = pick(before, ["id", "fields", "due", "position", "holders", "reassigned"]);
-    writer.write([{ ...kept, label: "", interviewerId: null, erased: true }]);
+    if (!before.erased) writer.write([{ ...kept, label: "", interviewerId: null, erased: true }]);
+    return before.holders;
   });
 
-  const visits = db.collection(paths.visits(projectId)).where("assignmentId", "==", id);
-  for (const { ref } of (await visits.select().get()).docs) await ref.update({ note: null });
-  const interviews = db.collection(paths.interviews(projectId)).where("assignment.id", "==", id);
-  for (const { ref } of (await interviews.select().get()).docs)
-    await ref.update({ "assignment.label": "" });
+  const senders = await clearErasedAssignments(db, projectId, [assignmentId]);
+  await db.runTransaction(async (transaction) => {
+    for (const userId of new Set([...holders, ...senders])) {
+      if (documentIdSchema.safeParse(userId).success)
+        postNotice(db, transaction, userId, erasureNotice(erasure));
+    }
+  });
 }

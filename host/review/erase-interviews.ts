@@ -3,6 +3,7 @@ import pMap from "p-map";
 import { z } from "zod";
 
 import { LIMITS } from "@/lib/engine";
+import { erasureNotice } from "@/lib/protocol/host-notice";
 import { documentIdSchema } from "@/lib/protocol/ids";
 import { paths } from "@/lib/protocol/paths";
 import { postNotice } from "@/server/notices";
@@ -47,9 +48,8 @@ function replaceWithRecord(
       mediaIds: fileIdsSchema.parse(interview.mediaIds),
     });
     for (const path of [paths.interview, paths.review, paths.recount]) transaction.delete(at(path));
-    if (!interviewerId) return;
-    const notice = { projectId, interviewId, reason: "", startedAt: 0 };
-    postNotice(db, transaction, interviewerId, { ...notice, decision: "erased" });
+    if (interviewerId)
+      postNotice(db, transaction, interviewerId, erasureNotice({ projectId, interviewId }));
   });
 }
 
@@ -97,8 +97,11 @@ export async function eraseInterviews(
   );
   const found = await pMap(records, (record) => record.get(), AT_ONCE);
   await pMap(found, (record) => removeRemains(db, projectId, record), AT_ONCE);
-  for (const id of new Set<string>(found.flatMap((record) => record.get("assignmentId") ?? [])))
-    await eraseAssignment(db, projectId, id);
+  for (const record of found) {
+    const assignmentId: string | undefined = record.get("assignmentId");
+    if (assignmentId)
+      await eraseAssignment(db, { projectId, interviewId: record.id, assignmentId });
+  }
 
   const batch = db.batch();
   const gone = FieldValue.delete();

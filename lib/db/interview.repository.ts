@@ -99,6 +99,23 @@ export function createInterviewRepository(scope: AccountScope, device: DeviceFac
     index.forget(id);
   }
 
+  async function rewrite(id: string, change: (interview: Interview) => Promise<Interview>) {
+    const archived = await archive.get(id);
+    const changed = archived && (await change(archived));
+    if (changed && changed !== archived) await archive.replace(changed);
+
+    const stored = await readUnsent(id);
+    const interview = stored && (await change(stored));
+    if (interview && interview !== stored) {
+      const encoded = INTERVIEW_RECORD.encode(interview);
+      await keys.write(id, encoded);
+      unwritten.delete(id);
+      summaries.set(id, summarise(interview));
+      await copies.write(id, encoded);
+    }
+    index.publish();
+  }
+
   /** On a full disk they stay in the store, still listed as sent. */
   const archiveSent = () => inArchiveTurn(moveSentToArchive).catch(() => undefined);
 
@@ -162,6 +179,10 @@ export function createInterviewRepository(scope: AccountScope, device: DeviceFac
         await archive.remove(projectId, id);
         index.publish();
       }),
+
+    /** Changes an interview, sent or not, in every place that holds it. */
+    rewrite: (id: string, change: (interview: Interview) => Promise<Interview>) =>
+      inArchiveTurn(() => inTurn(id, () => rewrite(id, change))),
 
     /** Replaces a damaged record with its copy from the last page turn, Pause or its end. */
     recover: (id: string) =>

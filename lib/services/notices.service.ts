@@ -7,18 +7,22 @@ import { createNoticeRepository, type Rejection } from "@/lib/db/notice.reposito
 import type { HostNotice, NoticePage } from "@/lib/protocol/host-notice";
 import { createSignal, type Signal } from "@/utils/signal";
 
+import type { ErasedAssignments } from "./assignments/erased-assignments";
+
 /** This keeps the stored value well below the 2 MB that Android can read. */
 const MOST_REJECTIONS = 1000;
 
 interface Dependencies {
   readonly scope: AccountScope;
   readonly interviews: InterviewRepository;
+  readonly erasedAssignments: Pick<ErasedAssignments, "has" | "erase">;
   /** Resolves once nothing sends the interview any more, or shows it as just sent. */
   stopSending(interviewId: string): Promise<void>;
 }
 
 /** Applies what the host decided about this user's interviews. Applying a notice twice is harmless. */
-export function createNoticeService({ scope, interviews, stopSending }: Dependencies) {
+export function createNoticeService(dependencies: Dependencies) {
+  const { scope, interviews, erasedAssignments, stopSending } = dependencies;
   const repository = createNoticeRepository(scope);
   const memories = createDeviceMemoryRepository(scope);
   const current = createSignal<readonly Rejection[]>([]);
@@ -27,9 +31,12 @@ export function createNoticeService({ scope, interviews, stopSending }: Dependen
   let until = 0;
 
   async function removeErased(erased: readonly HostNotice[]) {
-    for (const { projectId, interviewId } of erased) {
+    for (const { projectId, interviewId, assignmentId } of erased) {
       await stopSending(interviewId);
       await interviews.removeErased(projectId, interviewId);
+      const sentIds = assignmentId ? await erasedAssignments.erase(projectId, assignmentId) : [];
+      // The report of the last sending still has the names that these interviews had.
+      for (const id of sentIds) await stopSending(id);
     }
     // A purged interview's label is unknown, so every label goes that no stored interview has.
     for (const projectId of new Set(erased.map((notice) => notice.projectId))) {
@@ -53,7 +60,14 @@ export function createNoticeService({ scope, interviews, stopSending }: Dependen
       const labels = memory.labels.filter((used) => used !== label);
       await memories.save(notice.projectId, { ...memory, labels });
     }
-    return { ...notice, label: label ?? interview?.assignment?.label ?? null };
+    const assignment = interview?.assignment;
+    return { ...notice, label: label ?? assignment?.label ?? null, assignmentId: assignment?.id };
+  }
+
+  function withoutErasedLabel(rejection: Rejection): Rejection {
+    const { projectId, assignmentId } = rejection;
+    const isErased = assignmentId && erasedAssignments.has(projectId, assignmentId);
+    return isErased ? { ...rejection, label: null } : rejection;
   }
 
   async function apply({ notices, until: reached }: NoticePage) {
@@ -65,7 +79,8 @@ export function createNoticeService({ scope, interviews, stopSending }: Dependen
     const next = current.get().filter(({ interviewId }) => !decided.has(interviewId));
     for (const notice of notices)
       if (notice.decision === "rejected") next.push(await newRejection(notice));
-    current.set(next.sort((a, b) => b.startedAt - a.startedAt).slice(0, MOST_REJECTIONS));
+    next.sort((a, b) => b.startedAt - a.startedAt);
+    current.set(next.slice(0, MOST_REJECTIONS).map(withoutErasedLabel));
     await repository.write({ until: reached, rejections: current.get() });
     until = reached;
   }

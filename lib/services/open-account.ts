@@ -8,6 +8,7 @@ import type { Session } from "@/lib/db/session.repository";
 import type { DeviceCore } from "@/lib/device/device.types";
 
 import { createAssignmentService } from "./assignments/assignment.service";
+import { createErasedAssignments } from "./assignments/erased-assignments";
 import { createVisitService } from "./assignments/visit.service";
 import { createRunnerService } from "./interview/runner.service";
 import { createLockService } from "./lock/lock.service";
@@ -40,9 +41,11 @@ export async function openAccount({ device, session, backend, mediaStore }: Acco
 
   const projects = createProjectService(scope);
   const assignments = createAssignmentService(scope);
+  const erasedAssignments = createErasedAssignments({ scope, interviews, assignments });
   const notices = createNoticeService({
     scope,
     interviews,
+    erasedAssignments,
     stopSending: (interviewId): Promise<void> => sync.sending.forget(interviewId),
   });
   const quotas = createQuotaService({
@@ -74,7 +77,11 @@ export async function openAccount({ device, session, backend, mediaStore }: Acco
     device,
     scope,
     interviewer: session.userName,
-    interviews,
+    interviews: {
+      ...interviews,
+      save: async (draft, options) =>
+        interviews.save(await erasedAssignments.withoutDetails(draft), options),
+    },
     projects,
     assignments,
     fullCells,
@@ -100,6 +107,7 @@ export async function openAccount({ device, session, backend, mediaStore }: Acco
     projects.load(),
     quotas.load(),
     notices.load(),
+    erasedAssignments.load(),
     updates.load(),
     lock.load(),
   ]);
@@ -110,6 +118,7 @@ export async function openAccount({ device, session, backend, mediaStore }: Acco
     role: session.role,
     interviews,
     mediaStore,
+    isErased: erasedAssignments.has,
     async beforeSent(interview) {
       await assignments.noteInterview(interview);
       await quotas.noteSent(interview);

@@ -61,6 +61,16 @@ export function createSentArchive({ store, files, key, path }: AccountScope) {
     return own(shelves, projectId) ?? { number, count: 0, lastSentAt: 0, snapshotIds: [] };
   }
 
+  async function findPage(projectIndex: ProjectIndex, id: string) {
+    if (isNewer) throw new NewerRecordError();
+    for (let upTo = projectIndex.count; upTo > 0; upTo -= upTo % PAGE_SIZE || PAGE_SIZE) {
+      const file = recordFile(PAGE_RECORD, files, pagePath(projectIndex, upTo));
+      const summaries = (await file.read()).record ?? [];
+      if (summaries.some((summary) => summary.id === id)) return { summaries, write: file.write };
+    }
+    return undefined;
+  }
+
   return {
     totals: (): Readonly<Record<string, SentTotals>> =>
       Object.fromEntries(
@@ -113,22 +123,25 @@ export function createSentArchive({ store, files, key, path }: AccountScope) {
       if (pageHasRoom) await files.remove(pagePath(projectIndex, projectIndex.count));
     },
 
+    async replace(interview: Interview) {
+      const { id, projectId } = interview;
+      const page = await findPage(projectIndexOf(projectId), id);
+      await page?.write(page.summaries.map((it) => (it.id === id ? summarise(interview) : it)));
+      await files.writeText(recordPath(id), INTERVIEW_RECORD.encode(interview));
+    },
+
     /** The record goes last, so that a second call finishes what a kill cut off. */
     async remove(projectId: string, id: string) {
       if ((await files.size(recordPath(id))) === null) return;
-      if (isNewer) throw new NewerRecordError();
       const projectIndex = projectIndexOf(projectId);
-      for (let upTo = projectIndex.count; upTo > 0; upTo -= upTo % PAGE_SIZE || PAGE_SIZE) {
-        const page = (await readPage(projectIndex, upTo)).record ?? [];
-        const others = page.filter((summary) => summary.id !== id);
-        if (others.length === page.length) continue;
+      const page = await findPage(projectIndex, id);
+      if (page) {
         const erasedIds = [...new Set([...(projectIndex.erasedIds ?? []), id])];
         await switchTo({
           ...archiveIndex,
           shelves: { ...archiveIndex.shelves, [projectId]: { ...projectIndex, erasedIds } },
         });
-        await files.writeText(pagePath(projectIndex, upTo), PAGE_RECORD.encode(others));
-        break;
+        await page.write(page.summaries.filter((summary) => summary.id !== id));
       }
       await files.remove(recordPath(id));
     },

@@ -88,6 +88,14 @@ export function createAssignmentService(scope: AccountScope) {
       return (await load(projectId)).assignments !== before.assignments;
     },
 
+    /** Takes an assignment off the device, ahead of the update that would. */
+    remove: (projectId: string, id: string) =>
+      withHeld(projectId, async (held) => {
+        const after = withDeltas(held, [{ removed: [id] }]);
+        await repository.save(projectId, after);
+        entryOf(projectId).current.set(after);
+      }),
+
     async keepOnly(projectIds: readonly string[]) {
       await repository.removeAllBut(projectIds);
       for (const id of opened) if (!projectIds.includes(id)) entryOf(id).current.set(NOTHING_HELD);

@@ -27,6 +27,7 @@ interface SyncDependencies {
   readonly interviews: InterviewRepository;
   /** Defaults to the store that posts to `uploadMedia`. */
   readonly mediaStore?: MediaStore;
+  isErased(projectId: string, assignmentId: string): boolean;
   /** The server has this interview's answers, and the device is about to stop listing it as unsent. */
   beforeSent(interview: InterviewSummary): Promise<void>;
   afterSending(projectIds: string[]): Promise<unknown>;
@@ -49,7 +50,7 @@ export async function openSync(dependencies: SyncDependencies) {
   const api = createInterviewsApi(backend, uplink, dependencies.role);
   const sender = { interviewerId: backend.userId, deviceId };
   const sendInterview = createSendInterview({ ...dependencies, mediaStore, api, sender });
-  const outbox = createOutboxService({ scope, api, device, sender });
+  const outbox = createOutboxService({ ...dependencies, api, sender });
   const { deadlineMs } = backend;
   const sending = createSendService({ ...dependencies, sendInterview, outbox, deadlineMs });
   const storage = createStorageService({ ...dependencies, sending, outbox });

@@ -18,6 +18,7 @@ interface Dependencies {
   readonly api: Pick<InterviewsApi, "writeDocument">;
   readonly device: Pick<DeviceCore, "clock">;
   readonly sender: Sender;
+  isErased(projectId: string, assignmentId: string): boolean;
 }
 
 /** `cause` says why the last attempt since launch failed. */
@@ -31,7 +32,7 @@ interface OutboxState {
 export type OutboxService = ReturnType<typeof createOutboxService>;
 
 /** Sends small documents other than interviews. Each stays until the server has confirmed it. */
-export function createOutboxService({ scope, api, device, sender }: Dependencies) {
+export function createOutboxService({ scope, api, device, sender, isErased }: Dependencies) {
   const repository = createOutboxRepository(scope);
   const current = createSignal<OutboxState>({ running: false, waiting: [] });
   const state: Signal<OutboxState> = current;
@@ -50,6 +51,11 @@ export function createOutboxService({ scope, api, device, sender }: Dependencies
     replace(entry, []);
   }
 
+  const fieldsOf = ({ collection, document }: OutboxEntry) =>
+    collection === "visits" && isErased(document.projectId, document.assignmentId)
+      ? { ...document, note: null }
+      : document;
+
   async function run(chosen: (entry: WaitingEntry) => boolean) {
     const entries = state.get().waiting.filter(chosen);
     if (entries.length === 0) return;
@@ -57,7 +63,7 @@ export function createOutboxService({ scope, api, device, sender }: Dependencies
 
     async function sendEntry(entry: WaitingEntry) {
       if (networkFailed) return;
-      const document = { ...entry.document, ...sender, sentAt: new Date(device.clock.now()) };
+      const document = { ...fieldsOf(entry), ...sender, sentAt: new Date(device.clock.now()) };
       try {
         await api.writeDocument(entry.collection, document, { signal: lifetime.signal });
         await remove(entry);

@@ -266,24 +266,92 @@ test("a move while the first owner is offline gives a double, and a rejection re
   expect(await stateOn(ben, "S1")).toBe("open");
 });
 
-test("erase removes the assignment's personal details, and the sheet does not bring them back", async () => {
-  const row = "E,Zora Veld,ben,North,0309999";
-  await assign(row, S2, S3);
-  await ben.update();
-  await visit(ben, "E", "nobody_there", { note: "Zora is away" });
-  await interview(ben, "E", { OK: "2" });
-  const id = await interview(ben, "E");
-  await ben.send();
-
-  await host("erase", id, "--yes");
-  expect(await assign(row, S2, S3)).toMatch(/erased.*: E\n/);
-  await ben.update();
-
+async function onServer() {
   const collections = await agency.projectDocument(project).listCollections();
   const found = await Promise.all(collections.map((collection) => collection.get()));
-  const onServer = JSON.stringify(found.flatMap(({ docs }) => docs.map((doc) => doc.data())));
-  expect(onServer).not.toMatch(/Zora|0309999/);
+  return JSON.stringify(found.flatMap(({ docs }) => docs.map((doc) => doc.data())));
+}
+const onDevice = ({ device, state }) =>
+  [textIn(device.folder), ...device.store.values.values(), JSON.stringify(state())].join();
+const detailsIn = (text) => text.match(/.{0,60}(Zora|0309999|48\.125)/g);
+
+test("erase removes the assignment's personal details from the server and from every device", async () => {
+  const NAME = { id: "NAME", type: "open", text: "Is it {{assignment.label}}?" };
+  const pages = [...SURVEY.pages, { id: "name", questions: [NAME] }];
+  await agency.publish({ ...project, pages, variables: [] });
+  const row = (owner) => `E,Zora Veld,${owner},North,0309999,48.125,11.5`;
+  await assign(row("anna"), S2, S3);
+  await anna.update();
+  const paused = await interview(anna, "E", { OK: "1" });
+
+  Object.assign(NAME, { presetFrom: "assignment.label", namesInterview: true });
+  await agency.publish({ ...project, pages });
+  await anna.update();
+  async function complete(tablet, more) {
+    const opened = await start(tablet, "E", more);
+    await answer(opened, { OK: "1", N: 3 });
+    await opened.live.next();
+    return answer(opened, {});
+  }
+  const late = await complete(anna);
+  await complete(anna, { practice: true });
+  await visit(anna, "E", "nobody_there", { note: "Zora is at work" });
+
+  await assign(row("ben"), S2, S3);
+  await ben.update();
+  await visit(ben, "E", "nobody_there", { note: "Zora is away" });
+  const erased = await interview(ben, "E", { OK: "2" });
+  const other = await complete(ben);
+  await ben.send();
+  await host("correct", other, "N", "4", "--reason", "Typo");
+  await host("reject", other, "--reason", "A double");
+  await ben.update();
+
+  await host("erase", erased, "--yes");
+  expect(await assign(row("ben"), S2, S3)).toMatch(/erased.*: E\n/);
+  expect(detailsIn(await onServer())).toBeNull();
+  await ben.account().quotas.refresh([project.id]);
   expect(Object.keys(await rowsOn(ben))).toEqual(["007"]);
-  await ben.account().sync.storage.deleteSent();
-  expect(textIn(ben.device.folder)).not.toMatch(/Zora|0309999/);
+  expect(detailsIn(onDevice(ben))).toBeNull();
+
+  // Anna has not heard of the erasure when she sends.
+  await anna.send();
+  await anna.update();
+  expect([detailsIn(await onServer()), detailsIn(onDevice(anna))]).toEqual([null, null]);
+  await anna.launch();
+  await answer(await anna.account().runner.resume(paused), { N: 5, NAME: "Yes" });
+  await anna.send();
+  expect([detailsIn(await onServer()), detailsIn(onDevice(anna))]).toEqual([null, null]);
+
+  const rows = readCsv(await exported("--rejected"), "interviews.csv");
+  expect(Object.fromEntries(rows.map((it) => [it.interview_id, [it.N, it.WEIGHTED]]))).toEqual({
+    [late]: ["3", "6"],
+    [other]: ["4", "8"],
+    [paused]: ["5", ""],
+  });
+});
+
+test("an open interview whose route reads the erased label keeps its answers, and ends without it", async () => {
+  const [consent, count] = SURVEY.pages;
+  const showIf = "contains(assignment.label, 'Veld')";
+  await agency.publish({ ...project, pages: [consent, { ...count, showIf }] });
+  await assign("E,Zora Veld,ben,North");
+  await ben.update();
+  const erased = await interview(ben, "E");
+  await ben.send();
+  const [document] = await agency.interviews(project);
+  const opened = await start(ben, "E");
+  await answer(opened, { OK: "1" });
+  await host("erase", erased, "--yes");
+  await ben.update();
+
+  await answer(opened, { N: 7 });
+  expect(detailsIn(onDevice(ben))).toBeNull();
+  await ben.send();
+  // This one arrives from a device that never calls again.
+  const interviews = agency.projectDocument(project).collection("interviews");
+  await interviews.doc("zz").set({ ...document, id: "zz" });
+  const folder = await exported("--personal");
+  expect(readCsv(folder, "interviews.csv")).toMatchObject([{ N: "7" }, { N: "3" }]);
+  expect([detailsIn(textIn(folder)), detailsIn(await onServer())]).toEqual([null, null]);
 });
