@@ -153,3 +153,33 @@ test.each([ONE_ADULT, "payer", '{"chosenIn": "payer"}'])(
     expect(pages.slice(-4)).toEqual(["job[2]", "size[2]", "kids[2]", "head[2]"]);
   },
 );
+
+test("after a repeat over items, a round is found by its place and not by its code", async () => {
+  const form = await convert({
+    survey: `
+      type         | name   | label | loop.over    | calculation
+      begin_repeat | person
+      integer      | age    | Age
+      end_repeat
+      begin_repeat | chosen |       | ${ONE_ADULT}
+      text         | job    | Job
+      end_repeat
+      calculate    | works  |       |              | \${job}
+      calculate    | years  |       |              | \${chosen.age}
+      begin_repeat | offer  |       | prices
+      integer      | packs  | Packs
+      end_repeat
+      calculate    | second |       |              | indexed-repeat(\${packs}, \${offer}, 2)`,
+    choices: "list_name | name | label\nprices | 149 | €1.49\nprices | 199 | €1.99",
+    quotas: "id | when | target\nolder | ${chosen.age} >= 35 | 1",
+  });
+  const answers = { "age[1]": 9, "age[2]": 40, job: "Baker", "packs[149]": 6, "packs[199]": 3 };
+  const play = (quotaCounts) => form.play(answers, { rounds: { person: 2 }, quotaCounts });
+
+  expect(form.lines).toEqual([]);
+  expect(play({})).toMatchObject({
+    variables: { works: "Baker", years: 40, second: 3 },
+    cells: ["older"],
+  });
+  expect(play({ older: 1 }).outcome).toBe("quota_full");
+});

@@ -31,10 +31,17 @@ export const only = (node: FormNode | undefined, open: readonly FormNode[] = [])
 export const repeatsOf = (node: FormNode | undefined) =>
   node?.role === "repeat" ? [...node.repeats, node] : (node?.repeats ?? []);
 
+/** What `inRound` takes for the round at a position. A round of `loop.over` has its item's code. */
+const roundAt = (repeat: FormNode, position: Formula) =>
+  repeat.row.text("loop.over")
+    ? calculated("nth", call("allRounds", word(repeat.id)), position)
+    : position;
+
 /** A roster takes a text for a round's code, and only a number for its position. */
-export function positionIn(given: Value): Formula {
-  const { formula } = asNumber(given);
-  return single(given).kind === "number" ? formula : arithmetic("*", formula, literal(1));
+export function pickedRound(repeat: FormNode, position: Value): Formula {
+  const { formula } = asNumber(position);
+  const isNumber = single(position).kind === "number";
+  return roundAt(repeat, isNumber ? formula : arithmetic("*", formula, literal(1)));
 }
 
 /** A repeat over another's rounds is in the round that it has come to, such as the chosen adult's. */
@@ -87,7 +94,11 @@ function filtered(selection: Selection, test: XPath, site: Site): Selection {
     isOneRound && wanted ? site : { ...site, here: only(node), judging, choice: undefined },
   );
   if (isOneRound && (wanted || (value.kind === "number" && !value.row)))
-    return { ...selection, open: open.slice(0, -1), picks: [...picks, positionIn(value)] };
+    return {
+      ...selection,
+      open: open.slice(0, -1),
+      picks: [...picks, pickedRound(judging, value)],
+    };
   if (value.kind === "number")
     throw new Unconvertible("write a round's number as [position() = 2] after the repeat's name");
   return { ...selection, filter: and(filter, asCondition(value)) };
@@ -154,11 +165,12 @@ function roundsOf({ open, filter }: Selection, site: Site): Rounds | undefined {
         : everyRound(isPlain ? value : when(holding(TRUE), value));
     },
     first(value) {
-      if (filter === TRUE) return calculated("inRound", value, ...open.map(() => literal(1)));
+      if (filter === TRUE)
+        return calculated("inRound", value, ...open.map((each) => roundAt(each, literal(1))));
       if (open.length > 1)
         throw new Unconvertible("it takes one value from the rounds of two repeats");
       const positions = everyRound(when(filter, member(repeat.id, "roundNumber")));
-      return calculated("inRound", value, call("min", positions));
+      return calculated("inRound", value, roundAt(repeat, call("min", positions)));
     },
   };
 }
@@ -196,20 +208,20 @@ export function valueOfSelection(selection: Selection, site: Site): Value {
 
 const startOf = (path: XPath): XPath => ("of" in path ? startOf(path.of) : path);
 
-/** `${grid.row}` reads a part of an answer, as our own expressions do. ODK has no such path. */
+/** `${grid.row}` and `${chosen.age}` read a part, as our own expressions do. ODK has no such path. */
 function valueOfPart(path: XPath, site: Site): Value | undefined {
   if (path.kind !== "row" || site.tree.byName.has(path.name)) return undefined;
   const [name = "", ...keys] = path.name.split(".");
-  const [question] = site.tree.byName.get(name) ?? [];
-  if (question?.role !== "question") return undefined;
+  const [owner] = site.tree.byName.get(name) ?? [];
+  if (owner?.role !== "question" && owner?.role !== "repeat") return undefined;
+  const part = keys.reduce((whole, key) => member(whole.text, key), word(owner.id));
+  if (owner.role === "repeat") {
+    const { rounds } = valueOfPath({ kind: "row", name }, site);
+    return { ...text(part), rounds: repeatsOf(site.node).includes(owner) ? undefined : rounds };
+  }
   const rowValue: Site["rowValue"] = (node, at) => {
     const whole = site.rowValue(node, at);
-    if (node !== question) return whole;
-    return text(
-      whole.formula === BLANK
-        ? BLANK
-        : keys.reduce((of, key) => member(of.text, key), word(node.id)),
-    );
+    return node === owner && whole.formula !== BLANK ? text(part) : whole;
   };
   return valueOfPath({ kind: "row", name }, { ...site, rowValue });
 }

@@ -6,7 +6,7 @@ import { ODK_FUNCTIONS } from "./functions";
 import { choiceValue, instanceValue, listName, lookUp } from "./list-values";
 import { calculate, compareValues, isComparison } from "./operators";
 import type { XPath } from "./parse-xpath";
-import { only, positionIn, select, valueOfPath, valueOfSelection } from "./paths";
+import { only, pickedRound, select, valueOfPath, valueOfSelection } from "./paths";
 import type { Site } from "./site.types";
 import { Unconvertible } from "./unconvertible";
 import { asCondition, condition, constant, tally, text, type Value } from "./values";
@@ -42,9 +42,10 @@ const PATH_FUNCTIONS: Record<string, (args: Arguments, site: Site) => Value | un
     const repeats = pairs
       .filter((_, at) => at % 2 === 0)
       .map((repeat) => select(repeat, site).node);
-    const picks = pairs
-      .filter((_, at) => at % 2 === 1)
-      .map((index) => positionIn(translate(index, site)));
+    const picks = repeats.flatMap((repeat, at) => {
+      const position = pairs[2 * at + 1];
+      return repeat && position ? pickedRound(repeat, translate(position, site)) : [];
+    });
     const innermost = node?.repeats.slice(-repeats.length);
     const isSound =
       picks.length > 0 &&
