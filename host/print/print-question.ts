@@ -128,10 +128,14 @@ export function printQuestion(layout: Layout, question: Question): Content[] {
     ...printAnswers(layout, question, params),
   ];
   const keepNext = below.length > 0;
+  const rules = design.rules(questionRules(layout, question), keepNext);
   return [
     design.paragraph([...number, ...richRuns(layout, question.text)], { heading: "Heading3" }),
-    design.paragraph(factsOf(layout, question, params), { style: "Facts", keepNext }),
-    ...design.rules(questionRules(layout, question), keepNext),
+    design.paragraph(factsOf(layout, question, params), {
+      style: "Facts",
+      keepNext: keepNext || rules.length > 0,
+    }),
+    ...rules,
     ...printAside(layout, "instruction", question.instruction, keepNext),
     ...printAside(layout, "help", question.help, keepNext),
     ...below,
