@@ -83,6 +83,25 @@ describe("bases", () => {
   });
 });
 
+test.each([
+  [24, "1 Jan 2027 | 8% | 2 | 25*", 24],
+  [25, "January 2027 | 100% | 26 | 26*", 1],
+  [800, "2027 | 46% | 366 | 801", 3],
+])("dates on %i days are counted in the shortest periods that fit", async (days, first, count) => {
+  const dayAt = (at) => new Date(Date.UTC(2027, 0, 1 + at)).toISOString().slice(0, 10);
+  const { rows } = await reported(
+    hash([question("DAY", "date")]),
+    [...Array(days).keys(), 0].map((at) => given("DAY", dayAt(at))),
+  );
+  expect(rows("DAY").slice(1)).toHaveLength(count);
+  expect(rows("DAY")[1]).toBe(first);
+});
+
+test("a stored date that is in no calendar is shown as it is", async () => {
+  const { rows } = await reported(hash([question("DAY", "date")]), [given("DAY", "2027-13-45")]);
+  expect(rows("DAY")[1]).toBe("2027-13-45 | 100% | 1 | 1*");
+});
+
 describe("what a client must not see", () => {
   const survey = (personal) =>
     definition(

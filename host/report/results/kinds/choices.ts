@@ -51,41 +51,52 @@ export const choices: SummaryKind<"choices"> = {
   draw: (view) => comparisonTable(view),
 };
 
-const dayText = (day: string, parts: Intl.DateTimeFormatOptions) =>
-  new Date(day).toLocaleDateString("en-GB", { ...parts, year: "numeric", timeZone: "UTC" });
+/** Each format holds memory outside the heap, and `toLocaleDateString` makes one at every call. */
+function dateText(parts: Intl.DateTimeFormatOptions) {
+  const { format } = new Intl.DateTimeFormat("en-GB", {
+    ...parts,
+    year: "numeric",
+    timeZone: "UTC",
+  });
+  return (date: string) => (Number.isNaN(Date.parse(date)) ? date : format(new Date(date)));
+}
 
-/** A period is the beginning of a value such as `2027-03-28` or `14:05`. The shortest come first. */
+/**
+ * A period is the beginning of a value such as `2027-03-28` or `14:05`. The table has the first kind
+ * of period that needs no more than `most` rows.
+ */
 const PERIODS = [
-  { pattern: /^\d\d:/, name: (hour: string) => `${hour}00 to ${hour}59` },
+  { pattern: /^\d\d:/, most: Infinity, name: (hour: string) => `${hour}00 to ${hour}59` },
   {
     pattern: /^\d{4}-\d\d-\d\d/,
-    name: (day: string) => dayText(day, { day: "numeric", month: "short" }),
+    most: MAX_PERIODS,
+    name: dateText({ day: "numeric", month: "short" }),
   },
-  { pattern: /^\d{4}-\d\d/, name: (month: string) => dayText(month, { month: "long" }) },
-  { pattern: /^\d{4}/, name: (year: string) => year },
-  { pattern: /^\d{3}/, name: (decade: string) => `${decade}0 to ${decade}9` },
+  { pattern: /^\d{4}-\d\d/, most: MAX_PERIODS, name: dateText({ month: "long" }) },
+  { pattern: /^\d{4}/, most: MAX_PERIODS, name: (year: string) => year },
+  { pattern: /^\d{3}/, most: Infinity, name: (decade: string) => `${decade}0 to ${decade}9` },
 ];
 
 export const periods: SummaryKind<"periods"> = {
   count(part, { value }, tally) {
-    for (const { pattern } of PERIODS) {
+    for (const { pattern, most } of PERIODS) {
+      if (tally.countsIn(pattern.source).size > most) continue;
       const [period] = pattern.exec(part.read(value)) ?? [];
       if (period) tally.count(pattern.source, period);
     }
   },
   tables(_part, totals) {
-    const found = PERIODS.map(({ pattern: { source }, name }) =>
-      keysIn(totals, source)
-        .sort()
-        .map((period): Row => ({
-          label: name(String(period)),
-          format: "share",
-          read: (tally) => shareOf(tally.countOf(source, period), tally.answered),
-        })),
-    ).filter((rows) => rows.length > 0);
-    return [
-      { label: "", rows: found.find((rows) => rows.length <= MAX_PERIODS) ?? found.at(-1) ?? [] },
-    ];
+    for (const { pattern, most, name } of PERIODS) {
+      const found = keysIn(totals, pattern.source).sort();
+      if (found.length === 0 || found.length > most) continue;
+      const rows = found.map((period): Row => ({
+        label: name(String(period)),
+        format: "share",
+        read: (tally) => shareOf(tally.countOf(pattern.source, period), tally.answered),
+      }));
+      return [{ label: "", rows }];
+    }
+    return [];
   },
   draw: (view) => comparisonTable(view),
 };
