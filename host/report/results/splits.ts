@@ -1,9 +1,10 @@
-import { uniqBy } from "es-toolkit/array";
+import { uniq, uniqBy } from "es-toolkit/array";
 
 import { own, type OptionView, type Project, type QuestionTypeName } from "@/lib/engine";
 import { nearMiss } from "@/lib/engine/check/near-miss";
 import { findByCode } from "@/lib/engine/lists/find-item";
 import { questionType, type AnyQuestionType } from "@/lib/engine/question-types";
+import { languageName } from "@/utils/language-name";
 
 import { HostError } from "../../host-error";
 import { VARIABLE, variableCodes, type Respondent, type Subject } from "./subjects";
@@ -64,6 +65,16 @@ const fieldSource = (field: string): Source => ({
   read: ({ assignment }) => own(assignment?.fields, field),
 });
 
+const languageSource = (versions: readonly Project[]): Source => ({
+  name: "language",
+  label: "The interview’s language",
+  options: uniq(versions.flatMap(({ languages = [] }) => languages)).map((code) => ({
+    code,
+    label: languageName(code),
+  })),
+  read: ({ language }) => language,
+});
+
 function createSplit({ name, label, options, read }: Source): Split {
   const seen = new Map<string, OptionView>();
   function groupOf(code: string): OptionView {
@@ -96,6 +107,7 @@ export function openSplits(
   withheld: ReadonlySet<string>,
 ): Split[] {
   const sources = new Map<string, () => Source>();
+  sources.set("interview_language", () => languageSource(versions));
   for (const field of versions.flatMap(({ assignments }) => Object.keys(assignments?.fields ?? {})))
     for (const name of [field, FIELD_PREFIX + field]) sources.set(name, () => fieldSource(field));
   for (const topic of topics) sources.set(topic.anchor, () => topicSource(topic));

@@ -41,7 +41,10 @@ function numberText({ decimals, format }: Row, value: number, like: number): str
 
 export function figureText(row: Row, value: number): string {
   if (row.format === "share" || Number.isNaN(value)) return percent(value);
-  return numberText(row, value, value) + (row.unit ? ` ${row.unit}` : "");
+  const [number, { unit }] = [numberText(row, value, value), row];
+  if (!unit) return number;
+  // The report is in English, where a currency's sign stands ahead of the digits.
+  return /^\p{Sc}$/u.test(unit) ? number.replace(/(?=\d)/, () => unit) : `${number} ${unit}`;
 }
 
 /** Half of a mean's 95% interval, or NaN for a figure that has none. */
