@@ -6,7 +6,8 @@ export const radius = { small: 8, field: 12, card: 14, dialog: 16, tile: 18, rou
 
 export const stroke = { card: 1, control: 1.5, chosen: 2 } as const;
 
-export const target = { min: 48, option: 56 } as const;
+/** `point` is the least width of a scale's point, so that seven fit one row of a small phone. */
+export const target = { point: 44, min: 48, option: 56 } as const;
 
 export const iconSize = { pill: 14, small: 18, medium: 22, bar: 24, tile: 32, hero: 48 } as const;
 
@@ -30,6 +31,9 @@ export const shadow = {
   low: "0 2px 6px rgba(0, 0, 0, 0.16)",
   high: "0 8px 28px rgba(0, 0, 0, 0.22)",
 } as const;
+
+/** Text in a bar that never scrolls grows no further than this, so that the content keeps its room. */
+export const LARGEST_BAR_TEXT = 1.4;
 
 export const WORDMARK_FONT = "Pacifico";
 

@@ -13,7 +13,7 @@ import { Instruction } from "./instruction";
 import { MissingChoices } from "./missing-choices";
 import { QuestionHeading } from "./question-heading";
 import { QuestionLayout } from "./question-layout";
-import { componentsOf } from "./question-table";
+import { componentsOf, needsFullWidth } from "./question-table";
 import type { InputProps } from "./question.types";
 
 export interface FramePlace {
@@ -32,7 +32,7 @@ interface QuestionFrameProps<T extends QuestionTypeName>
 /** What every question type has around its control. */
 export function QuestionFrame<T extends QuestionTypeName>(props: QuestionFrameProps<T>) {
   const { question, actions, bare, wholePage, ref, messageRef } = props;
-  const { Input, Heading, hint, fullWidth } = componentsOf(question.type);
+  const { Input, Heading, hint } = componentsOf(question.type);
   const phrases = usePhrases();
   const { text, help, source, required, instruction, error } = question;
   const [slots] = useState(createFrameSlots);
@@ -73,7 +73,8 @@ export function QuestionFrame<T extends QuestionTypeName>(props: QuestionFramePr
         testID={`question-${question.id}`}
         fits={wholePage !== undefined}
         pictures={bare ? undefined : pictures}
-        {...{ fullWidth, head, foot, message }}
+        fullWidth={needsFullWidth(question)}
+        {...{ head, foot, message }}
       >
         <Input question={question} actions={actions} alone={alone} />
       </QuestionLayout>

@@ -19,10 +19,19 @@ export function componentsOf<T extends QuestionTypeName>(type: T): QuestionCompo
   return table[type];
 }
 
-export function isWide<T extends QuestionTypeName>(question: QuestionView<T>): boolean {
-  const { wide = false } = componentsOf(question.type);
-  return typeof wide === "boolean" ? wide : wide(question);
+function hasTrait<T extends QuestionTypeName>(
+  question: QuestionView<T>,
+  name: "wide" | "fullWidth",
+) {
+  const trait = componentsOf(question.type)[name] ?? false;
+  return typeof trait === "boolean" ? trait : trait(question);
 }
+
+export const isWide = <T extends QuestionTypeName>(question: QuestionView<T>) =>
+  hasTrait(question, "wide");
+
+export const needsFullWidth = <T extends QuestionTypeName>(question: QuestionView<T>) =>
+  hasTrait(question, "fullWidth");
 
 export function takesPage<T extends QuestionTypeName>(question: QuestionView<T>): boolean {
   return componentsOf(question.type).takesPage?.(question) ?? false;

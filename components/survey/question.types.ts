@@ -62,7 +62,7 @@ export interface QuestionComponents<T extends QuestionTypeName> {
   /** Uses a tablet's full width. Other questions are limited to a reading width. */
   readonly wide?: boolean | ((question: QuestionView<T>) => boolean);
   /** Its text never stands beside it, since the control needs all of a low screen's width. */
-  readonly fullWidth?: boolean;
+  readonly fullWidth?: boolean | ((question: QuestionView<T>) => boolean);
   /** While this holds, the control is alone on the page, and Next and Back wait. */
   readonly takesPage?: (question: QuestionView<T>) => boolean;
 }

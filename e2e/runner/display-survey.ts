@@ -71,6 +71,7 @@ export const DISPLAY_PAGES = [
       text: "How do you feel about its price?",
       params: { display: "faces", minLabel: "Very unhappy", maxLabel: "Very happy" },
     },
+    { id: "AGREE", type: "scale", text: "Is it worth it?", params: { min: -3, max: 3 } },
     {
       id: "NPS",
       type: "scale",

@@ -2,6 +2,7 @@ import { mkdirSync, writeFileSync } from "node:fs";
 
 import { valuesOf } from "../support/agency";
 import { PHONE, SMALL_PHONE, WIDE_TABLET } from "../support/browser";
+import { LOW_PHONE, resize } from "../support/fit";
 import { expect, test } from "../support/fixtures";
 import { expectSoundLayout } from "../support/layout";
 import { DISPLAY_PAGES, pageOf, yesOrNo } from "./display-survey";
@@ -22,6 +23,23 @@ import {
 const PHONE_ON_ITS_SIDE = { width: PHONE.height, height: PHONE.width };
 
 const topOf = async (control) => (await control.boundingBox()).y;
+
+/** A tall phone has the wider margins, so it leaves a scale less room than a low one. */
+const NARROW_PHONE = { ...LOW_PHONE, height: 800 };
+
+async function expectOneRow(scale, size) {
+  const before = scale.page().viewportSize();
+  await resize(scale.page(), size);
+  await expect(async () => {
+    const boxes = await scale
+      .getByRole("radio")
+      .evaluateAll((points) => points.map((point) => point.getBoundingClientRect().toJSON()));
+    expect(new Set(boxes.map(({ top }) => top)).size).toBe(1);
+    expect(Math.min(...boxes.map(({ width }) => width))).toBeGreaterThanOrEqual(44);
+    expect(boxes.at(-1).right).toBeLessThan(size.width);
+  }).toPass();
+  await scale.page().setViewportSize(before);
+}
 
 /** Checks the screen at its present size and at the other one, where it then stays. */
 async function expectSoundOnPhoneAndTablet(page, screen) {
@@ -85,7 +103,10 @@ test("the seven basic types work in every display, in pale yellow, on phone and 
   await onPage("stars, faces and a recommendation scale", async () => {
     await radio(app.question("STARS"), "4 of 5").tap();
     await radio(app.question("FACES"), "2 of 5").tap();
+    await radio(page, "-2").tap();
     await radio(page, "10").tap();
+    await expectOneRow(app.question("AGREE"), NARROW_PHONE);
+    await expectOneRow(app.question("NPS"), { width: 740, height: 360 });
   });
 
   await onPage("a number, a date and texts", async () => {
@@ -106,6 +127,7 @@ test("the seven basic types work in every display, in pale yellow, on phone and 
 
   await onPage("opposites, and several answers a row", async () => {
     await radio(row(page, "Everyday – Luxurious"), "6").tap();
+    await expectOneRow(row(page, "Everyday – Luxurious"), NARROW_PHONE);
     for (const time of ["Never", "Morning", "Evening"]) await checkbox(page, time).first().tap();
   });
 
@@ -131,6 +153,7 @@ test("the seven basic types work in every display, in pale yellow, on phone and 
     STORE: "131",
     STARS: 4,
     FACES: 2,
+    AGREE: -2,
     NPS: 10,
     SPENT: 4.99,
     DAY: expect.stringMatching(/^\d{4}-\d\d-\d\d$/),

@@ -9,7 +9,7 @@ import { multiHint, MultiQuestion, MultiReview } from "./multi-question";
 import { NoteHeading } from "./note-heading";
 import { NumericQuestion, NumericReview } from "./numeric-question";
 import { OpenQuestion, OpenReview } from "./open-question";
-import { ScaleQuestion, ScaleReview } from "./scale-question";
+import { isLongScale, ScaleQuestion, ScaleReview } from "./scale-question";
 import { SingleQuestion, SingleReview } from "./single-question";
 import { TimeQuestion, TimeReview } from "./time-question";
 
@@ -25,7 +25,7 @@ export const basicComponents: QuestionTable<keyof typeof basicTypes> = {
   numeric: { Input: NumericQuestion, Review: NumericReview },
   date: { Input: DateQuestion, Review: DateReview },
   time: { Input: TimeQuestion, Review: TimeReview },
-  scale: { Input: ScaleQuestion, Review: ScaleReview },
+  scale: { Input: ScaleQuestion, Review: ScaleReview, fullWidth: isLongScale },
   note: { Input: () => null, Review: () => null, Heading: NoteHeading, fullWidth: true },
   matrix: {
     Input: MatrixQuestion,

@@ -86,7 +86,7 @@ const ChoiceCell = memo(function ChoiceCell(props: ChoiceCellProps) {
       style={[
         styles.cell,
         named && styles.onCard,
-        { width },
+        { width, borderColor: colors.card },
         chosen && { backgroundColor: colors.selected },
       ]}
     >
@@ -127,7 +127,7 @@ const styles = StyleSheet.create({
   // Extends into the card's padding, which makes room for one more column.
   strip: {
     flexDirection: "row",
-    marginHorizontal: space.xxs - space.md,
+    marginHorizontal: -space.md,
     marginBottom: -space.sm,
   },
   wrapping: { flexWrap: "wrap" },
@@ -142,7 +142,8 @@ const styles = StyleSheet.create({
   onCard: {
     justifyContent: "flex-start",
     gap: space.xs,
-    paddingHorizontal: space.xxs,
-    paddingVertical: space.sm,
+    paddingVertical: space.sm - space.xxs,
+    borderWidth: space.xxs,
+    borderRadius: radius.field,
   },
 });

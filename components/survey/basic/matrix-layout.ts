@@ -1,9 +1,9 @@
 import { textWidth, widthFor } from "@/components/ui/text-width";
-import { space, target, typography } from "@/constants/tokens";
+import { space, stroke, target, typography } from "@/constants/tokens";
 import type { ColumnView } from "@/lib/engine";
 import { hasTypedColumns } from "@/lib/engine/question-types/basic/matrix-cells";
 
-import { balancedPerRow } from "./even-rows";
+import { pointsPerRow } from "./even-rows";
 
 export interface MatrixLayout {
   /** A true grid, or else a card for each row. */
@@ -27,8 +27,8 @@ const FONT = { small: typography.pill.fontSize, large: typography.label.fontSize
 const LEAST = { rowLabel: 170, opposite: 136, number: 80, text: 160 };
 const WIDEST_CELL = 180;
 const CELLS_SHARE = 0.64;
-const CARD_EDGES = 2 * space.xxs + 2;
-const FIELD_CARD_EDGES = 2 * space.md + 2;
+const CARD_EDGES = 2 * stroke.card;
+const FIELD_CARD_EDGES = 2 * space.md + CARD_EDGES;
 const LONG_YES_OR_NO = "Nein";
 const MOST_TILES = 3;
 const LONGEST_TILE_LABEL = 10;
@@ -39,10 +39,13 @@ const LONGEST_POINT_LABEL = 3;
 export const showsTiles = ({ options = [] }: ColumnView) =>
   options.length <= MOST_TILES && options.every(({ label }) => label.length <= LONGEST_TILE_LABEL);
 
+const nameWidth = (columns: readonly ColumnView[], fontScale: number) =>
+  widthFor(columns, FONT.small * fontScale) + space.xs;
+
 function leastWidth(column: ColumnView, fontScale: number): number {
   const tiles = (count: number, word: number) =>
     count * (Math.max(target.min, word + space.md) + space.xs);
-  const head = widthFor([column], FONT.small * fontScale) + space.xs;
+  const head = nameWidth([column], fontScale);
   const { type, options = [] } = column;
   if (type === undefined) return Math.max(target.min, head);
   if (type === "yes_no")
@@ -81,7 +84,7 @@ export function matrixLayout(columns: readonly ColumnView[], room: MatrixSpace):
 
   const inner = width - CARD_EDGES;
   const arePoints = columns.every(({ label }) => label.length <= LONGEST_POINT_LABEL);
-  const perRow = balancedPerRow(count, inner, Math.max(...least), 0);
+  const perRow = pointsPerRow(count, inner, nameWidth(columns, fontScale), 0);
   // A scale between two words loses its meaning when it wraps, so it is shown vertically instead.
   const mayWrap = arePoints && !opposites;
   const roomy = columns.every((column) => fitsLarge(column, inner / perRow));

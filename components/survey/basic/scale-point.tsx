@@ -8,7 +8,7 @@ import { useTheme } from "@/contexts/theme-context";
 import { useNumberText } from "@/hooks/use-number-text";
 import type { ParamsOf } from "@/lib/engine";
 
-import { AnswerTile } from "./answer-tile";
+import { AnswerTile, type Segment } from "./answer-tile";
 import { Face } from "./face";
 
 interface ScaleSymbolProps {
@@ -46,11 +46,13 @@ export function ScaleSymbol({ point, scale: { display, min, max }, lit, size }: 
 
 interface ScalePointProps extends ScaleSymbolProps {
   readonly chosen: boolean;
+  readonly segment: Segment | undefined;
   readonly onChoose: (point: number) => void;
 }
 
 export const ScalePoint = memo(function ScalePoint({
   chosen,
+  segment,
   onChoose,
   ...symbol
 }: ScalePointProps) {
@@ -58,7 +60,14 @@ export const ScalePoint = memo(function ScalePoint({
   const phrases = usePhrases();
   const numberText = useNumberText();
   if (!isDrawn(scale)) {
-    return <AnswerTile text={numberText(point)} chosen={chosen} onPress={() => onChoose(point)} />;
+    return (
+      <AnswerTile
+        text={numberText(point)}
+        chosen={chosen}
+        segment={segment}
+        onPress={() => onChoose(point)}
+      />
+    );
   }
   return (
     <Touchable
@@ -66,7 +75,7 @@ export const ScalePoint = memo(function ScalePoint({
       aria-label={phrases("scalePoint", { value: point, max: scale.max })}
       aria-checked={chosen}
       onPress={() => onChoose(point)}
-      style={styles.symbol}
+      style={[styles.symbol, segment && styles.inRow]}
     >
       <ScaleSymbol {...symbol} />
     </Touchable>
@@ -80,4 +89,5 @@ const styles = StyleSheet.create({
     minHeight: target.option,
     borderRadius: radius.field,
   },
+  inRow: { flex: 1 },
 });

@@ -2,14 +2,15 @@ import { StyleSheet, View } from "react-native";
 
 import { haptics, Text } from "@/components/ui";
 import { ScaleEnds } from "@/components/ui/scale-ends";
-import { iconSize, space, target } from "@/constants/tokens";
+import { iconSize, space } from "@/constants/tokens";
 import { usePhrases, useRoom } from "@/contexts/survey-context";
 import { useLayout } from "@/hooks/use-layout";
-import type { ParamsOf, Phrases } from "@/lib/engine";
+import type { ParamsOf, Phrases, QuestionView } from "@/lib/engine";
 import { scalePoints } from "@/lib/engine/question-types/basic/scale";
 
 import type { InputProps, ReviewProps } from "../question.types";
-import { balancedPerRow, EvenRows } from "./even-rows";
+import { LARGEST_FIGURE, type Segment } from "./answer-tile";
+import { EvenRows, pointsPerRow } from "./even-rows";
 import { GivenAnswer } from "./given-answer";
 import { isDrawn, isHighlighted, ScalePoint, ScaleSymbol } from "./scale-point";
 import { chosenAfterTap } from "./tapped-choice";
@@ -18,6 +19,14 @@ const DIGIT_WIDTH = 13;
 const WIDEST_POINT = 104;
 const LARGEST_SYMBOL = 72;
 const TIGHT_WIDTH = 330;
+const MOST_POINTS_BESIDE_TEXT = 7;
+
+/** On a phone on its side, a scale from 0 to 10 fits one row only under its text. */
+export const isLongScale = ({ params }: QuestionView<"scale">) =>
+  scalePoints(params).length > MOST_POINTS_BESIDE_TEXT;
+
+const segmentAt = (index: number, count: number): Segment =>
+  index === 0 ? "first" : index === count - 1 ? "last" : "middle";
 
 function endLabels({ display, minLabel, maxLabel }: ParamsOf<"scale">, phrases: Phrases) {
   if (display !== "nps") return { low: minLabel, high: maxLabel };
@@ -34,13 +43,13 @@ export function ScaleQuestion({ question, actions }: InputProps<"scale">) {
 
   const points = scalePoints(params);
   const digits = Math.max(...points.map((point) => String(point).length));
-  const least = Math.max(target.min, digits * DIGIT_WIDTH * fontScale + space.sm);
+  const figure = digits * DIGIT_WIDTH * Math.min(fontScale, LARGEST_FIGURE) + space.xs;
   const gap = isDrawn(params) ? 0 : room.width < TIGHT_WIDTH ? space.xs : space.sm;
-  const perRow = balancedPerRow(points.length, room.width, least, gap);
+  const perRow = pointsPerRow(points.length, room.width, figure, gap);
   const width = Math.min(room.width, perRow * WIDEST_POINT);
   const size = Math.min(LARGEST_SYMBOL, Math.floor((width / perRow) * 0.8));
   const { low, high } = endLabels(params, phrases);
-  // When the scale wraps, its ends are no longer above their labels, so each label names its point.
+  // A wrapped scale has its ends on different rows, so each label stands by its point and names it.
   const wraps = perRow < points.length;
 
   function choose(point: number) {
@@ -48,28 +57,41 @@ export function ScaleQuestion({ question, actions }: InputProps<"scale">) {
     actions.update((chosen) => chosenAfterTap(point, chosen, !required));
   }
 
+  const drawnPoints = points.map((point, index) => (
+    <ScalePoint
+      key={point}
+      point={point}
+      scale={params}
+      size={size}
+      segment={wraps ? undefined : segmentAt(index, points.length)}
+      chosen={point === value}
+      lit={isHighlighted(point, value, params)}
+      onChoose={choose}
+    />
+  ));
   return (
     <View role="radiogroup" aria-label={question.plainText} style={[styles.scale, { width }]}>
-      <EvenRows perRow={perRow} gap={gap}>
-        {points.map((point) => (
-          <ScalePoint
-            key={point}
-            point={point}
-            scale={params}
-            size={size}
-            chosen={point === value}
-            lit={isHighlighted(point, value, params)}
-            onChoose={choose}
-          />
-        ))}
-      </EvenRows>
-      {(low ?? high) !== undefined && (
-        <ScaleEnds
-          muted
-          variant="support"
-          low={wraps ? withPoint(params.min, low) : low}
-          high={wraps ? withPoint(params.max, high) : high}
-        />
+      {wraps ? (
+        <>
+          {low ? (
+            <Text muted variant="support">
+              {withPoint(params.min, low)}
+            </Text>
+          ) : null}
+          <EvenRows lastAtEnd perRow={perRow} gap={gap}>
+            {drawnPoints}
+          </EvenRows>
+          {high ? (
+            <Text muted atEnd variant="support">
+              {withPoint(params.max, high)}
+            </Text>
+          ) : null}
+        </>
+      ) : (
+        <>
+          <View style={styles.row}>{drawnPoints}</View>
+          <ScaleEnds muted variant="support" low={low} high={high} />
+        </>
       )}
     </View>
   );
@@ -106,5 +128,6 @@ export function ScaleReview({ question: { params }, value }: ReviewProps<"scale"
 
 const styles = StyleSheet.create({
   scale: { gap: space.sm },
+  row: { flexDirection: "row" },
   symbols: { flexDirection: "row", flexWrap: "wrap", gap: space.xs },
 });

@@ -65,6 +65,7 @@ export function StackMatrixQuestion({ question, actions }: InputProps<"stack_mat
             ratings={columns}
             given={Object.values(value ?? {})}
             perRow={layout.perRow}
+            gap={layout.gap}
             height={layout.pileHeight}
             disabled={!top}
             onRate={(rating) => top && rate(top.code, rating)}
@@ -75,6 +76,7 @@ export function StackMatrixQuestion({ question, actions }: InputProps<"stack_mat
         <RatedCards
           question={question}
           pileWidth={layout.pileWidth}
+          gap={layout.gap}
           onTakeBack={(code) => change(withEntry(value, code, null))}
         />
       )}

@@ -9,7 +9,6 @@ import { own, type OptionView, type QuestionView } from "@/lib/engine";
 
 import { ItemRow } from "../parts/item-row";
 import { ItemToken } from "../parts/item-token";
-import { PILE_GAP } from "./use-stack-layout";
 
 const HIGHEST_CARD = 108;
 
@@ -24,11 +23,12 @@ interface RatedCardsProps {
   readonly question: QuestionView<"stack_matrix">;
   /** The width of each rating, when they stand side by side. */
   readonly pileWidth: number | null;
+  readonly gap: number;
   readonly onTakeBack: (code: string) => void;
 }
 
 /** Each card lies under its rating where its name fits there. Otherwise they are listed. */
-export function RatedCards({ question, pileWidth, onTakeBack }: RatedCardsProps) {
+export function RatedCards({ question, pileWidth, gap, onTakeBack }: RatedCardsProps) {
   const phrases = usePhrases();
   const { colors } = useTheme();
   const rated = ratedCards(question);
@@ -52,7 +52,7 @@ export function RatedCards({ question, pileWidth, onTakeBack }: RatedCardsProps)
     height: imageRef ? Math.min(pileWidth, HIGHEST_CARD) : target.option,
   });
   return (
-    <View style={styles.piles}>
+    <View style={[styles.piles, { gap }]}>
       {question.columns.map((pile) => (
         <View key={pile.code} style={styles.pile}>
           {rated
@@ -70,6 +70,6 @@ export function RatedCards({ question, pileWidth, onTakeBack }: RatedCardsProps)
 
 const styles = StyleSheet.create({
   listed: { paddingHorizontal: space.md, paddingVertical: space.sm },
-  piles: { flexDirection: "row", gap: PILE_GAP },
+  piles: { flexDirection: "row" },
   pile: { flex: 1, gap: space.sm },
 });

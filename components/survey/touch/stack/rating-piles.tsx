@@ -9,13 +9,13 @@ import type { OptionView } from "@/lib/engine";
 import { EvenRows } from "../../basic/even-rows";
 import { Badge } from "../parts/badge";
 import { ItemPicture } from "../parts/item-picture";
-import { PILE_GAP } from "./use-stack-layout";
 
 interface RatingPilesProps {
   readonly ratings: readonly OptionView[];
   /** The rating of each card so far. */
   readonly given: readonly string[];
   readonly perRow: number;
+  readonly gap: number;
   readonly height: number;
   readonly disabled: boolean;
   readonly onRate: (rating: string) => void;
@@ -25,6 +25,7 @@ export function RatingPiles({
   ratings,
   given,
   perRow,
+  gap,
   height,
   disabled,
   onRate,
@@ -37,8 +38,8 @@ export function RatingPiles({
     borderColor: colors.accent,
   };
   return (
-    <View style={styles.piles}>
-      <EvenRows perRow={perRow} gap={PILE_GAP}>
+    <View style={{ gap }}>
+      <EvenRows perRow={perRow} gap={gap}>
         {ratings.map((rating) => {
           const count = given.filter((code) => code === rating.code).length;
           return (
@@ -69,7 +70,6 @@ export function RatingPiles({
 }
 
 const styles = StyleSheet.create({
-  piles: { gap: PILE_GAP },
   row: { flexDirection: "row" },
   grow: { flexGrow: 1 },
   pile: {

@@ -5,10 +5,10 @@ import { useRoom } from "@/contexts/survey-context";
 import { useLayout } from "@/hooks/use-layout";
 import type { QuestionView } from "@/lib/engine";
 
-import { balancedPerRow } from "../../basic/even-rows";
+import { pointsPerRow } from "../../basic/even-rows";
 import { STRIP_ROOM } from "../parts/board-layout";
 
-export const PILE_GAP = 6;
+const PILE_GAP = 6;
 const PILE_HEIGHT = { inRow: 72, lowest: 36 };
 const PICTURE_CARD = { least: 130, most: 380 };
 const WORDS_CARD = { least: 64, most: 130, widest: 400 };
@@ -24,8 +24,10 @@ export function useStackLayout({ options, columns }: QuestionView<"stack_matrix"
   const limits = pictured ? PICTURE_CARD : WORDS_CARD;
 
   const word = widthFor(columns, typography.label.fontSize * fontScale) + space.md;
-  const fitting = balancedPerRow(columns.length, room.width, Math.max(target.min, word), PILE_GAP);
+  const fitting = pointsPerRow(columns.length, room.width, word, PILE_GAP);
   const inRow = fitting === columns.length;
+  const spare = room.width - columns.length * Math.max(target.point, word);
+  const gap = inRow ? Math.min(PILE_GAP, spare / columns.length) : PILE_GAP;
   // A long scale of plain numbers wraps. Ratings in words become a list.
   const perRow = inRow || columns.every(({ label }) => label.length <= 2) ? fitting : 1;
   const rows = Math.ceil(columns.length / perRow);
@@ -39,10 +41,11 @@ export function useStackLayout({ options, columns }: QuestionView<"stack_matrix"
   return {
     beside,
     perRow,
+    gap,
     card: { width: Math.min(widest, pictured ? height * 1.2 : WORDS_CARD.widest), height },
     pileHeight: beside
       ? clamp((room.height + PILE_GAP) / rows - PILE_GAP, PILE_HEIGHT.lowest, usual)
       : usual,
-    pileWidth: inRow ? (room.width + PILE_GAP) / perRow - PILE_GAP : null,
+    pileWidth: inRow ? (room.width + gap) / perRow - gap : null,
   };
 }
