@@ -8,7 +8,7 @@ import { CountedFilters } from "@/components/shared/counted-filters";
 import { Screen } from "@/components/shared/screen";
 import { Button, EmptyState, Spinner } from "@/components/ui";
 import {
-  assignmentStateLabels,
+  assignmentFilterLabels,
   assignmentsWording as wording,
 } from "@/constants/wording/assignments";
 import { commonWording } from "@/constants/wording/common";
@@ -104,9 +104,9 @@ export default function AssignmentsScreen({ navigation, route }: ScreenProps<"As
             <>
               <CountedFilters<AssignmentFilter>
                 filters={[
-                  { code: "all", label: wording.all, count: rows.length },
+                  { code: "all", label: assignmentFilterLabels.all, count: rows.length },
                   ...ASSIGNMENT_STATES.map((code) => {
-                    return { code, label: assignmentStateLabels[code], count: list.counts[code] };
+                    return { code, label: assignmentFilterLabels[code], count: list.counts[code] };
                   }),
                 ]}
                 value={filter}

@@ -2,15 +2,23 @@ import { defineWording } from "./define-wording";
 
 export const assignmentStateLabels = defineWording({
   open: { en: "Open", de: "Offen", es: "Abierta", fr: "À faire", ar: "مفتوحة" },
-  tried: { en: "Tried", de: "Versucht", es: "Intentada", fr: "Tentée", ar: "جرت محاولة" },
+  tried: { en: "Tried", de: "Versucht", es: "Intentada", fr: "Tentée", ar: "قيد المحاولة" },
   done: { en: "Done", de: "Erledigt", es: "Hecha", fr: "Faite", ar: "منجزة" },
   failed: { en: "Failed", de: "Ausfall", es: "Fallida", fr: "Échec", ar: "متعذّرة" },
+});
+
+/** A filter names several assignments. In Arabic, the feminine singular also serves a plural of things. */
+export const assignmentFilterLabels = defineWording({
+  all: { en: "All", de: "Alle", es: "Todas", fr: "Toutes", ar: "الكل" },
+  open: { en: "Open", de: "Offen", es: "Abiertas", fr: "À faire", ar: "مفتوحة" },
+  tried: { en: "Tried", de: "Versucht", es: "Intentadas", fr: "Tentées", ar: "قيد المحاولة" },
+  done: { en: "Done", de: "Erledigt", es: "Hechas", fr: "Faites", ar: "منجزة" },
+  failed: { en: "Failed", de: "Ausfälle", es: "Fallidas", fr: "Échecs", ar: "متعذّرة" },
 });
 
 export const assignmentsWording = defineWording({
   title: { en: "Assignments", de: "Aufträge", es: "Asignaciones", fr: "Missions", ar: "المهام" },
   one: { en: "Assignment", de: "Auftrag", es: "Asignación", fr: "Mission", ar: "المهمة" },
-  all: { en: "All", de: "Alle", es: "Todas", fr: "Toutes", ar: "الكل" },
   toDo: {
     en: "{left} of {all} to do",
     de: "{left} von {all} offen",
