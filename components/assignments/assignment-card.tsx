@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { Card, IconBadge, Pill, PillRow, Text } from "@/components/ui";
 import { space } from "@/constants/tokens";
 import { formatList } from "@/constants/wording/formats";
+import { useLayout } from "@/hooks/use-layout";
 import type { AssignmentRow } from "@/lib/services/assignments/assignment-list";
 
 import { assignmentLook, assignmentPills, type PillContext } from "./assignment-facts";
@@ -18,6 +19,9 @@ export const AssignmentCard = memo(function AssignmentCard(props: AssignmentCard
   const { id, label, address } = row.assignment;
   const details = address ? `${id} · ${address.replace(/\s*\n\s*/g, ", ")}` : id;
   const pills = assignmentPills(row, props);
+  // Large text gets the badge's room, and is not cut: two names may differ only at their ends.
+  const { hasLargeText } = useLayout();
+  const lines = hasLargeText ? undefined : 2;
   return (
     <Card
       testID="assignment-card"
@@ -25,13 +29,13 @@ export const AssignmentCard = memo(function AssignmentCard(props: AssignmentCard
       onPress={() => onOpen(id)}
       style={styles.card}
     >
-      <IconBadge {...assignmentLook(row)} />
+      {!hasLargeText && <IconBadge {...assignmentLook(row)} />}
       <View style={styles.body}>
         <View>
-          <Text variant="strong" numberOfLines={2}>
+          <Text variant="strong" numberOfLines={lines}>
             {label}
           </Text>
-          <Text variant="support" muted numberOfLines={2}>
+          <Text variant="support" muted numberOfLines={lines}>
             {details}
           </Text>
         </View>

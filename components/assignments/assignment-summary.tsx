@@ -4,6 +4,8 @@ import { SummaryCard } from "@/components/shared/summary-card";
 import { Button, IconBadge, Pill, PillRow, showToast, Text } from "@/components/ui";
 import { space } from "@/constants/tokens";
 import { assignmentsWording as wording } from "@/constants/wording/assignments";
+import { useTheme } from "@/contexts/theme-context";
+import { useLayout } from "@/hooks/use-layout";
 import type { AssignmentRow } from "@/lib/services/assignments/assignment-list";
 import { mapLink, phoneLink } from "@/lib/services/assignments/contact-links";
 
@@ -18,6 +20,9 @@ export function AssignmentSummary({
   ...context
 }: PillContext & { readonly row: AssignmentRow }) {
   const { assignment } = row;
+  const { hasLargeText } = useLayout();
+  // A pink or grey pill would not stand out from the card's tint.
+  const onTint = { backgroundColor: useTheme().colors.page };
   const links = [
     { icon: "map-outline", label: wording.map, link: mapLink(assignment, Platform.OS) } as const,
     { icon: "call-outline", label: wording.call, link: phoneLink(assignment) } as const,
@@ -28,7 +33,7 @@ export function AssignmentSummary({
   return (
     <SummaryCard>
       <View style={styles.head}>
-        <IconBadge {...assignmentLook(row)} />
+        {!hasLargeText && <IconBadge {...assignmentLook(row)} />}
         <View style={styles.words}>
           <Text role="heading" variant="heading" selectable>
             {assignment.label}
@@ -42,7 +47,7 @@ export function AssignmentSummary({
       </View>
       <PillRow>
         {assignmentPills(row, context).map((pill, place) => (
-          <Pill key={place} {...pill} />
+          <Pill key={place} {...pill} style={(!pill.tone || pill.tone === "brand") && onTint} />
         ))}
       </PillRow>
       {links.length > 0 && (

@@ -30,12 +30,14 @@ interface VisitSheetProps {
 
 type Draft = Record<"code" | "day" | "time", string | null> & { readonly note: string };
 const EMPTY: Draft = { code: null, day: null, time: null, note: "" };
+/** With less room than this beside it, Change goes under the chosen outcome. */
+const LEAST_OUTCOME_WIDTH = 150;
 
 /** Closing it keeps what was entered. Only saving empties it. */
 export function VisitSheet({ visible, outcomes, now, onClose, ...place }: VisitSheetProps) {
   const services = useServices();
   const attempt = useAttempt();
-  const { isShort } = useLayout();
+  const { isShort, fontScale } = useLayout();
   const [phrases] = useState(() => createPhrases({}, appLocale.get().language));
   const [draft, setDraft] = useState(EMPTY);
   const [step, setStep] = useState<"editing" | "refused" | "saved">("editing");
@@ -89,7 +91,11 @@ export function VisitSheet({ visible, outcomes, now, onClose, ...place }: VisitS
         <View
           role="radiogroup"
           aria-label={wording.question}
-          style={[styles.outcomes, isShort && styles.abreast]}
+          style={[
+            styles.outcomes,
+            { flexBasis: LEAST_OUTCOME_WIDTH * fontScale },
+            isShort && styles.abreast,
+          ]}
         >
           {(outcome && isAppointment ? [outcome] : outcomes).map((each) => (
             <OptionRow
@@ -145,7 +151,7 @@ export function VisitSheet({ visible, outcomes, now, onClose, ...place }: VisitS
 }
 
 const styles = StyleSheet.create({
-  choice: { flexDirection: "row", alignItems: "center", gap: space.sm },
-  outcomes: { flex: 1, gap: space.sm },
+  choice: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: space.sm },
+  outcomes: { flexGrow: 1, flexShrink: 1, gap: space.sm },
   abreast: { flexDirection: "row", flexWrap: "wrap" },
 });

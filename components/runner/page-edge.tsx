@@ -2,7 +2,7 @@ import { useEffect, useState } from "react";
 import { Keyboard, StyleSheet, View } from "react-native";
 
 import { haptics, Icon, Text } from "@/components/ui";
-import { iconSize, space } from "@/constants/tokens";
+import { iconSize, LARGEST_BAR_TEXT, space } from "@/constants/tokens";
 import { usePhrases } from "@/contexts/survey-context";
 import { useTheme } from "@/contexts/theme-context";
 import { useInterval } from "@/hooks/use-interval";
@@ -57,7 +57,12 @@ export function PageEdge({ live, scroll }: LiveProps & { readonly scroll: PageSc
       style={[styles.strip, { backgroundColor: fill, paddingHorizontal: side }]}
     >
       {message ? <Icon name="alert-circle" size={iconSize.small} color={ink} /> : null}
-      <Text variant={message ? "label" : "pill"} color={ink} style={styles.words}>
+      <Text
+        variant={message ? "label" : "pill"}
+        color={ink}
+        maxFontSizeMultiplier={LARGEST_BAR_TEXT}
+        style={styles.words}
+      >
         {message || phrases("moreBelow")}
       </Text>
       {hasMore && <Icon name="chevron-down" size={iconSize.pill} color={ink} />}

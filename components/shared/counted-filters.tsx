@@ -5,6 +5,7 @@ import { fixedColors } from "@/constants/palettes";
 import { radius, space, stroke, target } from "@/constants/tokens";
 import { interviewsWording } from "@/constants/wording/interviews";
 import { useTheme } from "@/contexts/theme-context";
+import { useLayout } from "@/hooks/use-layout";
 import { formatNumber } from "@/utils/app-language";
 
 interface CountedFiltersProps<Code> {
@@ -23,6 +24,7 @@ interface CountedFiltersProps<Code> {
 export function CountedFilters<Code extends string>(props: CountedFiltersProps<Code>) {
   const { filters, value, onChange } = props;
   const { colors } = useTheme();
+  const { isTablet, hasLargeText } = useLayout();
   return (
     <View
       role="radiogroup"
@@ -41,6 +43,7 @@ export function CountedFilters<Code extends string>(props: CountedFiltersProps<C
             onPress={() => onChange(code)}
             style={[
               styles.segment,
+              hasLargeText && !isTablet && styles.third,
               chosen && { backgroundColor: colors.page, borderColor: colors.accent },
             ]}
           >
@@ -70,4 +73,6 @@ const styles = StyleSheet.create({
     borderWidth: stroke.control,
     borderColor: fixedColors.clear,
   },
+  // Five then wrap as three and two, and none is left alone on a line.
+  third: { minWidth: "30%", paddingVertical: space.xs },
 });

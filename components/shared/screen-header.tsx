@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { IconButton, Text } from "@/components/ui";
-import { space, stroke, target } from "@/constants/tokens";
+import { LARGEST_BAR_TEXT, space, stroke, target } from "@/constants/tokens";
 import { commonWording } from "@/constants/wording/common";
 import { useTheme } from "@/contexts/theme-context";
 import { usePageMargins } from "@/hooks/use-page-margins";
@@ -40,11 +40,16 @@ export function ScreenHeader({ title, subtitle, onBack, leading, trailing }: Scr
         leading
       )}
       <View style={styles.titles}>
-        <Text role="heading" variant="heading" numberOfLines={2}>
+        <Text
+          role="heading"
+          variant="heading"
+          numberOfLines={2}
+          maxFontSizeMultiplier={LARGEST_BAR_TEXT}
+        >
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="support" muted numberOfLines={1}>
+          <Text variant="support" muted numberOfLines={1} maxFontSizeMultiplier={LARGEST_BAR_TEXT}>
             {subtitle}
           </Text>
         ) : null}

@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 
 import type { Tone } from "@/constants/palette.types";
 import { maxWidth, space } from "@/constants/tokens";
+import { useLayout } from "@/hooks/use-layout";
 
 import type { IconName } from "./icon";
 import { IconBadge } from "./icon-badge";
@@ -30,9 +31,19 @@ export function EmptyState({
   compact,
   children,
 }: EmptyStateProps) {
+  const { fontScale, isShort, isLow, hasLargeText } = useLayout();
+  // The icon gives way where it would push the next step off the screen.
+  const showsIcon = !compact && !isShort && !(isLow && hasLargeText);
   return (
-    <View style={[styles.state, compact && styles.compact]}>
-      {picture ?? (icon && !compact && <IconBadge large icon={icon} tone={tone} />)}
+    <View
+      style={[
+        styles.state,
+        { maxWidth: maxWidth.form * fontScale },
+        !showsIcon && styles.low,
+        compact && styles.compact,
+      ]}
+    >
+      {picture ?? (icon && showsIcon && <IconBadge large icon={icon} tone={tone} />)}
       <View style={styles.words}>
         <Text role="heading" variant="heading" center>
           {title}
@@ -53,11 +64,11 @@ const styles = StyleSheet.create({
     alignItems: "center",
     alignSelf: "center",
     width: "100%",
-    maxWidth: maxWidth.form,
     gap: 20,
     paddingHorizontal: space.lg,
     paddingVertical: space.xxl,
   },
-  compact: { gap: space.md, paddingHorizontal: 0, paddingVertical: space.xs },
+  low: { gap: space.md, paddingVertical: space.lg },
+  compact: { paddingHorizontal: 0, paddingVertical: space.xs },
   words: { alignSelf: "stretch", gap: space.sm },
 });

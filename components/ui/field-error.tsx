@@ -4,7 +4,7 @@ import { iconSize, space } from "@/constants/tokens";
 import { useTheme } from "@/contexts/theme-context";
 import { useAnnouncement } from "@/hooks/use-announcement";
 
-import { Icon } from "./icon";
+import { LineIcon } from "./line-icon";
 import { Text } from "./text";
 
 export function FieldError({ message }: { readonly message: string }) {
@@ -12,7 +12,7 @@ export function FieldError({ message }: { readonly message: string }) {
   useAnnouncement(message);
   return (
     <View role="alert" style={styles.row}>
-      <Icon name="alert-circle" size={iconSize.small} color={ink} />
+      <LineIcon name="alert-circle" size={iconSize.small} color={ink} />
       <Text variant="support" color={ink} style={styles.message}>
         {message}
       </Text>

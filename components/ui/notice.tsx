@@ -6,7 +6,8 @@ import { radius, space, stroke, target } from "@/constants/tokens";
 import { useTheme } from "@/contexts/theme-context";
 import { useAnnouncement } from "@/hooks/use-announcement";
 
-import { Icon, type IconName } from "./icon";
+import type { IconName } from "./icon";
+import { LineIcon } from "./line-icon";
 import { Text } from "./text";
 import { Touchable } from "./touchable";
 
@@ -42,7 +43,7 @@ export function Notice(props: NoticeProps) {
       style={[styles.notice, { backgroundColor: fill }, props.style]}
       testID={props.testID}
     >
-      <Icon name={icon ?? toneIcons[tone]} size={20} color={ink} />
+      <LineIcon name={icon ?? toneIcons[tone]} size={20} color={ink} />
       <View style={styles.words}>
         {title ? (
           <Text variant="label" color={ink}>

@@ -29,25 +29,34 @@ interface SheetProps {
 export function Sheet(props: SheetProps) {
   const { visible, title, subtitle, onClose, footer, scroll = true, children } = props;
   const { colors } = useTheme();
-  const { isTablet } = useLayout();
+  const { isTablet, isShort, hasLargeText } = useLayout();
   const insets = useSafeAreaInsets();
+  const isCard = isTablet && !isShort;
+  // With large text, fixed parts would leave the content only a slit, so they scroll with it.
+  const subtitleScrolls = scroll && hasLargeText;
+  const footerScrolls = subtitleScrolls && isShort;
+  const subtitleText = subtitle ? (
+    <Text variant="support" muted>
+      {subtitle}
+    </Text>
+  ) : null;
   return (
     <Overlay
       visible={visible}
       label={title}
       onDismiss={onClose}
       onHidden={props.onHidden}
-      motion={isTablet ? "fade" : "rise"}
+      motion={isCard ? "fade" : "rise"}
       style={[
-        { paddingTop: insets.top + space.xl },
-        isTablet ? [styles.centred, { paddingBottom: insets.bottom + space.xl }] : styles.docked,
+        { paddingTop: insets.top + (isShort ? space.sm : space.xl) },
+        isCard ? [styles.centred, { paddingBottom: insets.bottom + space.xl }] : styles.docked,
       ]}
     >
       <View
         style={[
           styles.sheet,
           { backgroundColor: colors.raised },
-          isTablet ? styles.card : { paddingBottom: insets.bottom },
+          isCard ? styles.card : { paddingBottom: insets.bottom },
         ]}
       >
         <View style={styles.header}>
@@ -55,11 +64,7 @@ export function Sheet(props: SheetProps) {
             <Text role="heading" variant="heading">
               {title}
             </Text>
-            {subtitle ? (
-              <Text variant="support" muted>
-                {subtitle}
-              </Text>
-            ) : null}
+            {!subtitleScrolls && subtitleText}
           </View>
           <IconButton
             icon="close"
@@ -75,12 +80,14 @@ export function Sheet(props: SheetProps) {
             style={styles.body}
             contentContainerStyle={styles.content}
           >
+            {subtitleScrolls && subtitleText}
             {children}
+            {footerScrolls && footer}
           </ScrollView>
         ) : (
           <View style={styles.body}>{children}</View>
         )}
-        {footer ? (
+        {footer && !footerScrolls ? (
           <View style={[styles.footer, { borderColor: colors.outline }]}>{footer}</View>
         ) : null}
       </View>

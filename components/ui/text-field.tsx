@@ -107,12 +107,12 @@ const styles = StyleSheet.create({
     flex: 1,
     minWidth: 0,
     paddingHorizontal: 14,
-    paddingVertical: space.md,
+    paddingVertical: space.xxs,
     // The box draws the focus ring.
     outlineStyle: "solid",
     outlineWidth: 0,
   },
-  multiline: { minHeight: 130, textAlignVertical: "top" },
+  multiline: { minHeight: 130, paddingVertical: space.md, textAlignVertical: "top" },
   trailing: {
     minWidth: target.min,
     alignItems: "center",

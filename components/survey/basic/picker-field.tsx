@@ -59,17 +59,19 @@ export function QuestionPicker({ question, write, onAnswer }: QuestionPickerProp
   // The system's picker cannot take limits that span midnight, so only Next checks those.
   const limits = min && max && min > max ? {} : { min, max };
   return (
-    <PickerField
-      type={question.type}
-      label={question.plainText}
-      value={question.value}
-      {...limits}
-      range={rangeText({ min, max }, write, phrases)}
-      invalid={question.error !== null}
-      phrases={phrases}
-      write={write}
-      onPick={onAnswer}
-    />
+    <View style={styles.form}>
+      <PickerField
+        type={question.type}
+        label={question.plainText}
+        value={question.value}
+        {...limits}
+        range={rangeText({ min, max }, write, phrases)}
+        invalid={question.error !== null}
+        phrases={phrases}
+        write={write}
+        onPick={onAnswer}
+      />
+    </View>
   );
 }
 
@@ -152,7 +154,8 @@ export function PickerField(props: PickerFieldProps) {
 }
 
 const styles = StyleSheet.create({
-  picker: { gap: space.sm, maxWidth: maxWidth.form },
+  form: { maxWidth: maxWidth.form },
+  picker: { gap: space.sm },
   row: { flexDirection: "row", alignItems: "center", gap: space.sm },
   field: {
     flex: 1,

@@ -5,6 +5,7 @@ import { Button, Chip, IconButton, Notice, Text } from "@/components/ui";
 import { space } from "@/constants/tokens";
 import { usePageControls } from "@/contexts/page-controls-context";
 import { usePhrases } from "@/contexts/survey-context";
+import { useLayout } from "@/hooks/use-layout";
 import type { OptionView, QuestionView } from "@/lib/engine";
 import { rowProgress } from "@/lib/engine/question-types/basic/matrix-rows";
 
@@ -22,6 +23,7 @@ interface SearchableMatrixProps {
 export function SearchableMatrix({ question, matrix }: SearchableMatrixProps) {
   const phrases = usePhrases();
   const { reveal } = usePageControls();
+  const { isTablet, hasLargeText } = useLayout();
   const grid = useRef<View>(null);
   const tools = useRef<View>(null);
   const { rows, typed, filter, scanned, skipped, hasMore, show, skip } = useShownRows(question);
@@ -39,6 +41,12 @@ export function SearchableMatrix({ question, matrix }: SearchableMatrixProps) {
     reveal(tools.current);
   }
 
+  const later = {
+    variant: "tonal",
+    label: phrases("laterRows"),
+    disabled: !hasMore,
+    onPress: () => turn(1),
+  } as const;
   return (
     <View ref={grid} style={styles.grid}>
       <View ref={tools} style={styles.tools}>
@@ -77,14 +85,11 @@ export function SearchableMatrix({ question, matrix }: SearchableMatrixProps) {
           <Text variant="support" muted center style={styles.range}>
             {phrases("rowRange", { from: skipped + 1, to: skipped + rows.length })}
           </Text>
-          <Button
-            compact
-            variant="tonal"
-            trailingIcon="chevron-down"
-            label={phrases("laterRows")}
-            disabled={!hasMore}
-            onPress={() => turn(1)}
-          />
+          {hasLargeText && !isTablet ? (
+            <IconButton {...later} icon="chevron-down" />
+          ) : (
+            <Button {...later} compact trailingIcon="chevron-down" />
+          )}
         </View>
       )}
     </View>

@@ -5,6 +5,7 @@ import { Button, Icon, TextField } from "@/components/ui";
 import { maxWidth, space } from "@/constants/tokens";
 import { usePhrases } from "@/contexts/survey-context";
 import { useTheme } from "@/contexts/theme-context";
+import { useLayout } from "@/hooks/use-layout";
 import { isProductFormat, productNumber, typedDigits } from "@/lib/engine/barcodes";
 import { readBarcode } from "@/lib/engine/question-types/capture/barcode";
 
@@ -15,6 +16,7 @@ import { BarcodeScanner } from "./barcode-scanner";
 export function BarcodeInput({ question, actions }: InputProps<"barcode">) {
   const phrases = usePhrases();
   const { colors } = useTheme();
+  const { hasLargeText } = useLayout();
   const [isScanning, setScanning] = useState(false);
   const { formats } = question.params;
   const text = question.value ?? "";
@@ -50,7 +52,9 @@ export function BarcodeInput({ question, actions }: InputProps<"barcode">) {
         enterKeyHint="done"
         hint={isVerified ? phrases("barcodeValid") : undefined}
         trailing={
-          isVerified && (
+          // Thirteen large digits need the whole field, and the hint says the same.
+          isVerified &&
+          !hasLargeText && (
             <View style={styles.mark}>
               <Icon name="checkmark-circle" color={colors.success.ink} />
             </View>

@@ -25,8 +25,8 @@ interface ScannerProps {
 }
 
 const TALLEST_VIEW = 320;
-/** The sheet's margin, title and message. */
-const AROUND_VIEW = 206;
+/** The height of the sheet's margins, and of one line each of its title and its message. */
+const AROUND_VIEW = { margins: 130, text: 44 };
 
 /** Platforms disagree on whether a 13-digit code that begins with 0 is an EAN or a UPC. */
 const lookedFor = (formats: readonly BarcodeFormat[]) => [
@@ -55,9 +55,10 @@ export function BarcodeScanner(props: ScannerProps) {
 
 function Viewfinder({ visible, formats, onScan, onClose }: ScannerProps) {
   const phrases = usePhrases();
-  const { height } = useLayout();
+  const { height, fontScale } = useLayout();
+  const free = height - AROUND_VIEW.margins - AROUND_VIEW.text * fontScale;
   const { granted, denied } = usePermission(useDevice().camera.permission);
-  const [isHighlighted, setLit] = useState(false);
+  const [isTorchOn, setTorchOn] = useState(false);
   const [hasFailed, setFailed] = useState(false);
   const [refusal, setRefusal] = useState<string>();
   useAnnouncement(refusal ?? null);
@@ -78,11 +79,11 @@ function Viewfinder({ visible, formats, onScan, onClose }: ScannerProps) {
   if (hasFailed) return <Notice tone="danger" message={phrases("scanFailed")} />;
   return (
     <>
-      <View style={[styles.view, { height: Math.min(TALLEST_VIEW, height - AROUND_VIEW) }]}>
+      <View style={[styles.view, { height: Math.min(TALLEST_VIEW, free) }]}>
         {granted && (
           <CameraView
             facing="back"
-            enableTorch={isHighlighted}
+            enableTorch={isTorchOn}
             barcodeScannerSettings={{ barcodeTypes: lookedFor(formats) }}
             onBarcodeScanned={take}
             onMountError={() => setFailed(true)}
@@ -91,10 +92,10 @@ function Viewfinder({ visible, formats, onScan, onClose }: ScannerProps) {
         )}
         <View style={styles.frame} />
         <IconButton
-          variant={isHighlighted ? "filled" : "tonal"}
-          icon={isHighlighted ? "flashlight" : "flashlight-outline"}
-          label={phrases(isHighlighted ? "scanLightOff" : "scanLightOn")}
-          onPress={() => setLit(!isHighlighted)}
+          variant={isTorchOn ? "filled" : "tonal"}
+          icon={isTorchOn ? "flashlight" : "flashlight-outline"}
+          label={phrases(isTorchOn ? "scanLightOff" : "scanLightOn")}
+          onPress={() => setTorchOn(!isTorchOn)}
           style={styles.light}
         />
       </View>
