@@ -9,6 +9,8 @@ import { madeUpInterview } from "@/dev/made-up-interviews";
 import { ROOT } from "@/dev/tools/environment";
 import { readProject } from "@/host/questionnaire/check-file";
 import { writeFieldwork } from "@/host/report/fieldwork/write-fieldwork";
+import { html } from "@/host/report/page/html";
+import { longTable, ROWS_PLACE, SEARCH_SCRIPT } from "@/host/report/page/searchable";
 import { sampleFile } from "@/host/samples-folder";
 import { contentHash } from "@/lib/engine";
 import { paths } from "@/lib/protocol/paths";
@@ -113,6 +115,25 @@ async function fieldStudy(agency) {
   return project;
 }
 
+/** The browser builds the rows after the first thousand only when it shows them. */
+async function expectWholeLongList(page) {
+  const last = `Zoë's --> <img src=x> &amp; Co`;
+  const names = [...Array.from({ length: 1000 }, (_, at) => `Name ${at}`), "Sample", last];
+  const { table, rows } = longTable("names", html`<th>Name</th>`, names, (name) => ({
+    cells: html`<td><bdi>${name}</bdi></td>`,
+  }));
+  const markup = String(table).replace(ROWS_PLACE, () => [...rows].join(""));
+  await page.setContent(`${markup}<script>${SEARCH_SCRIPT}</script>`);
+  for (const [typed, found] of [
+    ["bdi", []],
+    ["zoe's <img", [last]],
+    ["amp", ["Sample", last]],
+  ]) {
+    await page.locator("input").fill(typed);
+    await expect(page.locator("tr:not([hidden]) bdi")).toHaveText(found);
+  }
+}
+
 test("a host finds an interview, sees and hears it, rejects it and erases it", async ({
   page,
   agency,
@@ -174,6 +195,8 @@ test("a host finds an interview, sees and hears it, rejects it and erases it", a
   expect(readdirSync(folder, { recursive: true }).filter((name) => name.includes("far"))).toEqual(
     [],
   );
+
+  await expectWholeLongList(page);
 });
 
 for (const [name, count] of [

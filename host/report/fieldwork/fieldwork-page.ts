@@ -3,7 +3,7 @@ import { hasFieldPeriod } from "@/lib/engine/field-period";
 import { describeFieldState } from "../../fieldwork/field-state";
 import { html } from "../page/html";
 import { renderPage } from "../page/page";
-import { SEARCH_SCRIPT, SEARCH_STYLES } from "../page/searchable";
+import { ROWS_PLACE, SEARCH_SCRIPT, SEARCH_STYLES } from "../page/searchable";
 import type { Fieldwork } from "./fieldwork.types";
 import { locationSection } from "./location-section";
 import { breakOffSection, timeSection } from "./page-sections";
@@ -59,7 +59,8 @@ td summary { padding-block: 3px; font-size: 13px; }
 @media print { #progress, #quotas, #locations { break-inside: avoid; } }
 `;
 
-export function fieldworkPage(fieldwork: Fieldwork): string {
+/** Gives the page in pieces, since its lists grow with the fieldwork. */
+export function* fieldworkPage(fieldwork: Fieldwork): Generator<string> {
   const { project, theme } = fieldwork;
   const sections = SECTIONS.flatMap((section) => section(fieldwork) ?? []);
   const links = sections.map(({ id, title }) => html`<a href="#${id}">${title}</a>`);
@@ -70,7 +71,7 @@ export function fieldworkPage(fieldwork: Fieldwork): string {
         ${body}
       </section>`,
   );
-  return renderPage({
+  const page = renderPage({
     theme,
     title: project.title,
     kind: "Fieldwork",
@@ -90,4 +91,10 @@ export function fieldworkPage(fieldwork: Fieldwork): string {
     css: SEARCH_STYLES + STYLES,
     script: SEARCH_SCRIPT,
   });
+
+  const lists = sections.filter(({ rows }) => rows);
+  for (const [at, piece] of page.split(ROWS_PLACE).entries()) {
+    yield piece;
+    yield* lists[at]?.rows ?? [];
+  }
 }

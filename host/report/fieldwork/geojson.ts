@@ -48,15 +48,24 @@ const interviewPoints = (interview: ListedInterview) =>
     }),
   );
 
-/** Every assignment, and every position of a real interview. */
-export const geoJson = (
+function* points(
+  interviews: readonly ListedInterview[],
+  assignments: readonly AssignmentProgress[],
+) {
+  for (const assignment of assignments) yield* assignmentPoints(assignment);
+  for (const interview of interviews) if (!interview.practice) yield* interviewPoints(interview);
+}
+
+/** Gives the file in pieces: every assignment, and every position of a real interview. */
+export function* geoJson(
   interviews: readonly ListedInterview[],
   assignments: readonly AssignmentProgress[] = [],
-) =>
-  JSON.stringify({
-    type: "FeatureCollection",
-    features: [
-      ...assignments.flatMap(assignmentPoints),
-      ...interviews.filter(({ practice }) => !practice).flatMap(interviewPoints),
-    ],
-  });
+): Generator<string> {
+  yield '{"type":"FeatureCollection","features":[';
+  let separator = "";
+  for (const feature of points(interviews, assignments)) {
+    yield separator + JSON.stringify(feature);
+    separator = ",";
+  }
+  yield "]}";
+}

@@ -10,6 +10,8 @@ export interface Section {
   readonly id: string;
   readonly title: string;
   readonly body: Html;
+  /** The rows of the `longTable` in the body, if it has one. */
+  readonly rows?: Iterable<string>;
 }
 
 export type Tone = "success" | "warning" | "danger" | "info";

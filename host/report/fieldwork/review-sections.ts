@@ -2,7 +2,7 @@ import { countOf } from "@/utils/format";
 
 import { troubleTables, type StatusTable } from "../../status/status-tables";
 import { html } from "../page/html";
-import { searchableTable, type SearchableRow } from "../page/searchable";
+import { longTable, type SearchableRow } from "../page/searchable";
 import type { Fieldwork } from "./fieldwork.types";
 import type { ListedInterview } from "./listed-interview";
 import {
@@ -36,6 +36,20 @@ function troubleTable({ title, head, rows }: StatusTable, { byId }: Fieldwork) {
   );
 }
 
+function flagRow(interview: Fieldwork["toReview"][number], { byId }: Fieldwork): SearchableRow {
+  const { id, interviewer, flags } = interview;
+  const reasons = flags.map(
+    ({ code, why }) => html`<p><b>${inWords(code)}.</b> ${linkedReason(why, byId)}</p>`,
+  );
+  return {
+    words: [id, ...flags.map(({ code }) => code)].join(" "),
+    tags: flags.map(({ code }) => inWords(code)),
+    cells: html`<th scope="row">${interviewLink(interview)}</th>
+      <td>${interviewer}</td>
+      <td>${reasons}</td>`,
+  };
+}
+
 export function flagSection(fieldwork: Fieldwork): Section | null {
   const { status, byId, toReview } = fieldwork;
   if (byId.size + status.malformed.length === 0) return null;
@@ -43,30 +57,18 @@ export function flagSection(fieldwork: Fieldwork): Section | null {
     flags: { title },
     ...troubles
   } = troubleTables(status);
-  const rows = toReview.map(({ flags, ...interview }): SearchableRow => {
-    const reasons = flags.map(
-      ({ code, why }) => html`<p><b>${inWords(code)}.</b> ${linkedReason(why, byId)}</p>`,
-    );
-    return {
-      words: [interview.id, ...flags.map(({ code }) => code)].join(" "),
-      tags: flags.map(({ code }) => inWords(code)),
-      cells: html`<th scope="row">${interviewLink(interview)}</th>
-        <td>${interview.interviewer}</td>
-        <td>${reasons}</td>`,
-    };
-  });
   const accepted = status.flagged.length - toReview.length;
+  const head = columnHeads(["Interview", "Interviewer", "Why"]);
   const list =
-    rows.length > 0
-      ? [
-          lead(`${title}. A flag is a reason to look, and no proof.`),
-          searchableTable("flags", columnHeads(["Interview", "Interviewer", "Why"]), rows),
-        ]
-      : lead("No flagged interview waits for a decision.");
+    toReview.length > 0 ? longTable("flags", head, toReview, (it) => flagRow(it, fieldwork)) : null;
+  const waiting = list
+    ? [lead(`${title}. A flag is a reason to look, and no proof.`), list.table]
+    : lead("No flagged interview waits for a decision.");
   return {
     id: "flags",
     title: "Flags",
-    body: html`${list}${accepted > 0 && note(`You have accepted ${countOf(accepted, "flagged interview")}.`)}${Object.values(troubles).map((table) => troubleTable(table, fieldwork))}`,
+    rows: list?.rows,
+    body: html`${waiting}${accepted > 0 && note(`You have accepted ${countOf(accepted, "flagged interview")}.`)}${Object.values(troubles).map((table) => troubleTable(table, fieldwork))}`,
   };
 }
 
@@ -93,15 +95,15 @@ function interviewRow(interview: ListedInterview): SearchableRow {
 }
 
 export function interviewSection({ interviews }: Fieldwork): Section {
+  const section = { id: "interviews", title: "Interviews" };
+  if (interviews.length === 0)
+    return {
+      ...section,
+      body: lead(
+        "None has arrived yet. Each will have a page of its own, with its answers, photos and recordings.",
+      ),
+    };
   const head = columnHeads(["Interview", "Interviewer", "Began", "Length", "State"]);
-  return {
-    id: "interviews",
-    title: "Interviews",
-    body:
-      interviews.length > 0
-        ? searchableTable("interviews", head, interviews.map(interviewRow))
-        : lead(
-            "None has arrived yet. Each will have a page of its own, with its answers, photos and recordings.",
-          ),
-  };
+  const { table, rows } = longTable("interviews", head, interviews, interviewRow);
+  return { ...section, body: table, rows };
 }

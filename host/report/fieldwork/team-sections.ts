@@ -16,7 +16,7 @@ import {
 } from "../../status/status-tables";
 import { html } from "../page/html";
 import { tiles } from "../page/parts";
-import { searchableTable, type SearchableRow } from "../page/searchable";
+import { longTable, type SearchableRow } from "../page/searchable";
 import { percent } from "../results/draw/figure-text";
 import type { Fieldwork } from "./fieldwork.types";
 import { pageFile } from "./listed-interview";
@@ -111,16 +111,18 @@ export function assignmentSection({ project, status }: Fieldwork): Section | nul
   const labels = new Map(visitOutcomes(project.assignments).map((it) => [it.code, it.label]));
   const outcomeName = (code: string) =>
     translate(labels.get(code) ?? inWords(code), "en", firstLanguage(project));
-  const list = searchableTable(
+  const list = longTable(
     "assignments",
     columnHeads(["Assignment", "Interviewer", "State", "Visits and interviews"]),
-    assignments.map((assignment) => assignmentRow(assignment, outcomeName)),
+    assignments,
+    (assignment) => assignmentRow(assignment, outcomeName),
   );
   return {
     ...section,
     body: html`${standing.length > 0 && [tiles(figures), figureTable(title, head, rows)]}
       <h3>Each assignment</h3>
-      ${list}`,
+      ${list.table}`,
+    rows: list.rows,
   };
 }
 

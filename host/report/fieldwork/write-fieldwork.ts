@@ -1,5 +1,7 @@
-import { mkdir, writeFile } from "node:fs/promises";
+import { createWriteStream } from "node:fs";
+import { mkdir } from "node:fs/promises";
 import path from "node:path";
+import { pipeline } from "node:stream/promises";
 import pMap from "p-map";
 
 import type { Project } from "@/lib/engine";
@@ -79,11 +81,9 @@ export async function writeFieldwork(
       await pMap(spool.read(), writeAndReport, { concurrency: INTERVIEWS_AT_ONCE });
 
       await writeThemeFiles(source.theme, folder.finished, INTERVIEW_STYLES);
-      await writeFile(
-        path.join(folder.finished, GEOJSON_FILE),
-        geoJson(interviews, status.assignments?.assignments),
-      );
-      await writeFile(path.join(folder.finished, FIELDWORK_FILE), fieldworkPage(fieldwork));
+      const fileOf = (name: string) => createWriteStream(path.join(folder.finished, name));
+      await pipeline(geoJson(interviews, status.assignments?.assignments), fileOf(GEOJSON_FILE));
+      await pipeline(fieldworkPage(fieldwork), fileOf(FIELDWORK_FILE));
     } finally {
       await spool.close();
     }
