@@ -6,6 +6,7 @@ import { AssignmentHistory } from "@/components/assignments/assignment-history";
 import { AssignmentSummary } from "@/components/assignments/assignment-summary";
 import { StartButton } from "@/components/assignments/start-button";
 import { VisitSheet } from "@/components/assignments/visit-sheet";
+import { CentredPage } from "@/components/shared/centred-page";
 import { Screen } from "@/components/shared/screen";
 import { TwoPanes } from "@/components/shared/two-panes";
 import { Button, EmptyState, Notice } from "@/components/ui";
@@ -114,9 +115,11 @@ export default function AssignmentScreen({ navigation, route }: ScreenProps<"Ass
           onLogVisit={() => setLogging(true)}
         />
       ) : (
-        <EmptyState icon="archive-outline" {...runnerWording["assignment-gone"]}>
-          <Button label={wording.title} onPress={navigation.goBack} />
-        </EmptyState>
+        <CentredPage underHeader>
+          <EmptyState icon="archive-outline" {...runnerWording["assignment-gone"]}>
+            <Button label={wording.title} onPress={navigation.goBack} />
+          </EmptyState>
+        </CentredPage>
       )}
       {/* An automatic update can take the assignment away while its visit is being entered. */}
       <VisitSheet

@@ -18,6 +18,7 @@ import { useNow } from "@/hooks/use-now";
 import { useProjectInterviews } from "@/hooks/use-project-interviews";
 import { INTERVIEW_STATES, type InterviewSummary } from "@/lib/db/interview.types";
 import { useAppDispatch, useAppSelector } from "@/store/hooks";
+import { selectDamaged } from "@/store/interviews.slice";
 import { selectProject } from "@/store/projects.slice";
 import { retrySending } from "@/store/sync.slice";
 
@@ -28,6 +29,7 @@ export default function InterviewsScreen({ navigation, route }: ScreenProps<"Int
   const dispatch = useAppDispatch();
   const now = useNow();
   const projectTitle = useAppSelector((state) => selectProject(state, projectId)?.title);
+  const hasDamaged = useAppSelector((state) => selectDamaged(state).length > 0);
   const [filter, setFilter] = useState<InterviewFilter>("all");
   const [toDelete, setToDelete] = useState<InterviewSummary | null>(null);
   const { interviews, counts, loading, loadMore } = useProjectInterviews(projectId, filter);
@@ -66,7 +68,8 @@ export default function InterviewsScreen({ navigation, route }: ScreenProps<"Int
           loading ? (
             <Spinner />
           ) : (
-            <EmptyState icon="file-tray-outline" {...emptyInterviews[filter]} />
+            // "No interviews" would contradict the notice about those that cannot be read.
+            !hasDamaged && <EmptyState icon="file-tray-outline" {...emptyInterviews[filter]} />
           )
         }
       />

@@ -10,6 +10,7 @@ import { ProjectProblemNotice } from "@/components/projects/project-problem-noti
 import { ProjectProgress } from "@/components/projects/project-progress";
 import { QuotaCells } from "@/components/projects/quota-cells";
 import { RejectedInterviews } from "@/components/projects/rejected-interviews";
+import { CentredPage } from "@/components/shared/centred-page";
 import { Screen } from "@/components/shared/screen";
 import { TwoPanes } from "@/components/shared/two-panes";
 import { SelfCompletionButton } from "@/components/stand/self-completion-button";
@@ -90,9 +91,11 @@ export default function ProjectScreen({ navigation, route }: ScreenProps<"Projec
         <ProjectDetail project={project} navigation={navigation} />
       ) : (
         // An automatic update can withdraw the project while it is on screen.
-        <EmptyState icon="archive-outline" title={wording.gone} message={wording.goneHint}>
-          <Button label={wording.backToProjects} onPress={navigation.goBack} />
-        </EmptyState>
+        <CentredPage underHeader>
+          <EmptyState icon="archive-outline" title={wording.gone} message={wording.goneHint}>
+            <Button label={wording.backToProjects} onPress={navigation.goBack} />
+          </EmptyState>
+        </CentredPage>
       )}
     </Screen>
   );

@@ -1,6 +1,7 @@
 import { useState } from "react";
 import { RefreshControl } from "react-native";
 
+import { DamagedNotice } from "@/components/interviews/damaged-notice";
 import { FieldworkSummary } from "@/components/projects/fieldwork-summary";
 import { ProjectListCard } from "@/components/projects/project-list-card";
 import { SignOutDialog } from "@/components/projects/sign-out-dialog";
@@ -81,6 +82,7 @@ export default function ProjectsScreen({ navigation }: ScreenProps<"Projects">) 
         header={
           <>
             <LapsedSignIn />
+            <DamagedNotice />
             {projects.length > 0 && <FieldworkSummary />}
             <SyncBanner />
             {shown !== "update" && <ChangesBanner onPress={() => setShown("changes")} />}

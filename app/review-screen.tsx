@@ -1,7 +1,8 @@
-import { ScrollView, StyleSheet } from "react-native";
+import { StyleSheet } from "react-native";
 
 import { ReviewList } from "@/components/review/review-list";
 import { useReview } from "@/components/review/use-review";
+import { CentredPage } from "@/components/shared/centred-page";
 import { Screen } from "@/components/shared/screen";
 import { EmptyState, Pill, Spinner } from "@/components/ui";
 import { iconSize } from "@/constants/tokens";
@@ -24,13 +25,13 @@ export default function ReviewScreen({ navigation, route }: ScreenProps<"Review"
       {review ? (
         <ReviewList review={review} />
       ) : (
-        <ScrollView contentContainerStyle={styles.centred}>
+        <CentredPage underHeader>
           {review === null ? (
             <EmptyState icon="alert-circle-outline" tone="warning" {...wording.unreadable} />
           ) : (
             <Spinner size={iconSize.tile} />
           )}
-        </ScrollView>
+        </CentredPage>
       )}
     </Screen>
   );
@@ -38,5 +39,4 @@ export default function ReviewScreen({ navigation, route }: ScreenProps<"Review"
 
 const styles = StyleSheet.create({
   mark: { alignSelf: "center" },
-  centred: { flexGrow: 1, justifyContent: "center" },
 });

@@ -17,11 +17,14 @@ export default function RunnerScreen({ navigation, route }: ScreenProps<"Runner"
   useInterviewing();
 
   const leave = () => navigation.popTo("Project", { projectId });
+  const retry = () => setRequest({ ...request });
   const failed = opening !== undefined && opening.status !== "open";
   const locked = useLockedScreen(failed, leave);
 
   if (failed && locked) return <HandBackPage />;
-  if (opening?.status !== "open") return <OpeningState failure={opening} onLeave={leave} />;
+  if (opening?.status !== "open") {
+    return <OpeningState failure={opening} onRetry={retry} onLeave={leave} />;
+  }
   const { id, practice } = opening;
   const isAssigned = opening.assignmentId !== undefined;
   const distance = assignmentId && !knowsDistance && opening.evidence?.distanceOverLimit;

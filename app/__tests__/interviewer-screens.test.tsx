@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { Animated, RefreshControl, Switch } from "react-native";
 
+import { OpeningState } from "@/components/runner/opening-state";
 import { TEST_PASSWORDS } from "@/dev/test-logins";
 import { markSent, storeInterview } from "@/lib/db/__tests__/interview-fixtures";
 
@@ -70,6 +71,23 @@ describe("Projects", () => {
     await tap("Done");
     expect(button(/^Test survey, Version 3, 1 unsent/)).toBeOnTheScreen();
   });
+
+  it("reports an interview that cannot be read, and restores it", async () => {
+    tablet = await offlineTablet();
+    const { id } = await storeInterview(tablet);
+    const { values } = tablet.device.store;
+    values.set(
+      [...values.keys()].find((key) => key.endsWith(id)),
+      "{",
+    );
+    await expect(markSent(tablet, id)).rejects.toThrow("cannot be read");
+    await tablet.show(ProjectsScreen);
+
+    await see("1 interview on this device cannot be read");
+    await tap("Restore from backup");
+    await see("1 unsent");
+    expect(screen.queryByText(/cannot be read/)).toBeNull();
+  });
 });
 
 describe("Project detail", () => {
@@ -98,10 +116,22 @@ describe("Project detail", () => {
       await storeInterview(tablet, { ...parts, content: { cells: ["women"] } });
     }
     await tablet.show(ProjectScreen);
-    for (const text of ["2 of 50 interviews", "2 of 10", "2 of 2", "Full"]) {
+    expect(screen.getByTestId("team-count")).toHaveTextContent("2 of 50 interviews");
+    for (const text of ["2 of 10", "2 of 2", "Full"]) {
       expect(screen.getByText(text)).toBeOnTheScreen();
     }
   });
+});
+
+test("an interview that lacks a list offers the update, and then opens again", async () => {
+  tablet = await offlineTablet();
+  const onRetry = jest.fn();
+  await tablet.show(OpeningState, { failure: { status: "needs-rows" }, onRetry });
+
+  await tap("Update projects");
+  expect(onRetry).not.toHaveBeenCalled();
+  await tap("Done");
+  await waitFor(() => expect(onRetry).toHaveBeenCalledTimes(1), PATIENT);
 });
 
 describe("Interviews", () => {

@@ -3,7 +3,7 @@ import { damagedWording as wording } from "@/constants/wording/interviews";
 import { useAppDispatch, useAppSelector } from "@/store/hooks";
 import { recoverInterview, selectDamaged } from "@/store/interviews.slice";
 
-/** An unreadable record names no project, so every project's list reports it. */
+/** An unreadable record names no project, so Projects and every project's list report it. */
 export function DamagedNotice() {
   const dispatch = useAppDispatch();
   const damaged = useAppSelector(selectDamaged);

@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 
 import { SummaryCard } from "@/components/shared/summary-card";
 import { Pill, Text } from "@/components/ui";
-import { space, typography } from "@/constants/tokens";
+import { space } from "@/constants/tokens";
 import { formatAgo } from "@/constants/wording/formats";
 import { projectWording } from "@/constants/wording/project";
 import { describeFigure } from "@/constants/wording/projects";
@@ -48,15 +48,16 @@ export function ProjectProgress({ terms, status }: ProjectProgressProps) {
           </Text>
           <FieldStatePill terms={terms} status={status} />
         </View>
-        <Text variant="display" tabular>
-          {formatNumber(team.count)}
-          <Text muted style={styles.outOf}>
-            {" "}
+        <View accessible testID="team-count" style={styles.figure}>
+          <Text variant="display" tabular>
+            {formatNumber(team.count)}{" "}
+          </Text>
+          <Text muted>
             {team.target === null
               ? wording.complete({ count: team.count })
               : wording.outOf({ count: team.target })}
           </Text>
-        </Text>
+        </View>
       </View>
       <QuotaBar label={wording.team} figure={team} style={[styles.thick, onWash]} />
       {own.target !== null && (
@@ -88,8 +89,7 @@ const styles = StyleSheet.create({
     justifyContent: "space-between",
     columnGap: space.md,
   },
-  // On phones a nested text's line height would apply to the whole line, and clip the figure.
-  outOf: { lineHeight: typography.display.lineHeight },
+  figure: { flexDirection: "row", flexWrap: "wrap", alignItems: "baseline" },
   thick: { height: 10 },
   own: { gap: 6 },
 });

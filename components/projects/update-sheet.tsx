@@ -22,6 +22,7 @@ import { updateVerdict } from "./update-verdict";
 interface UpdateSheetProps {
   readonly visible: boolean;
   readonly onClose: () => void;
+  readonly onHidden?: () => void;
 }
 
 /** A manual update that ends after its sheet was closed says so in a toast, but never in front of a respondent. */
@@ -39,7 +40,7 @@ function useUpdateToast(ended: UpdateState | null, watched: boolean) {
 }
 
 /** Closing it stops nothing; Cancel does. */
-export function UpdateSheet({ visible, onClose }: UpdateSheetProps) {
+export function UpdateSheet({ visible, onClose, onHidden }: UpdateSheetProps) {
   const dispatch = useAppDispatch();
   const { colors } = useTheme();
   const update = useAppSelector(selectUpdate);
@@ -81,7 +82,13 @@ export function UpdateSheet({ visible, onClose }: UpdateSheetProps) {
   );
 
   return (
-    <Sheet visible={visible} title={wording.title} onClose={close} footer={footer}>
+    <Sheet
+      visible={visible}
+      title={wording.title}
+      onClose={close}
+      onHidden={onHidden}
+      footer={footer}
+    >
       <LapsedSignIn onRenewed={again} />
       {verdict && !lapsed && (
         <Notice tone={verdict.tone} title={verdict.title} message={verdict.message} />

@@ -20,7 +20,9 @@ export function updateVerdict({ stop, projects }: UpdateState): UpdateVerdict {
     return { tone: "info", title: wording.none, message: wording.noneHint, worthRetrying: false };
   }
   const message = describeChanges(projects) || wording.upToDate;
-  return projects.some(({ outcome }) => outcome?.problem)
-    ? { tone: "warning", title: wording.someFailed, message, worthRetrying: true }
-    : { tone: "success", title: wording.ready, message, worthRetrying: false };
+  const problems = projects.flatMap(({ outcome }) => outcome?.problem ?? []);
+  const worthRetrying = problems.some(({ kind }) => kind !== "needs-newer-app");
+  return problems.length > 0
+    ? { tone: "warning", title: wording.someFailed, message, worthRetrying }
+    : { tone: "success", title: wording.ready, message, worthRetrying };
 }

@@ -1,5 +1,5 @@
-import { ScrollView, StyleSheet } from "react-native";
-
+import { UpdateButton } from "@/components/projects/update-button";
+import { CentredPage } from "@/components/shared/centred-page";
 import { Button, EmptyState, Spinner } from "@/components/ui";
 import { iconSize } from "@/constants/tokens";
 import { evidenceWording } from "@/constants/wording/evidence";
@@ -11,6 +11,7 @@ import type { FailedOpening } from "@/lib/services/interview/runner.types";
 interface OpeningStateProps {
   /** Undefined while the interview is being opened. */
   readonly failure?: FailedOpening;
+  readonly onRetry: () => void;
   readonly onLeave: () => void;
 }
 
@@ -23,11 +24,12 @@ function describe(failure: FailedOpening) {
     : runnerWording[failure.status];
 }
 
-export function OpeningState({ failure, onLeave }: OpeningStateProps) {
+export function OpeningState({ failure, onRetry, onLeave }: OpeningStateProps) {
   const { openSettings } = useDevice();
   const needsSettings = failure?.status === "needs-location";
+  const needsUpdate = failure?.status === "needs-rows" || failure?.status === "unreadable";
   return (
-    <ScrollView contentContainerStyle={styles.centred}>
+    <CentredPage>
       {failure ? (
         <EmptyState icon="alert-circle-outline" tone="warning" {...describe(failure)}>
           {needsSettings && (
@@ -37,8 +39,9 @@ export function OpeningState({ failure, onLeave }: OpeningStateProps) {
               onPress={() => void openSettings()}
             />
           )}
+          {needsUpdate && <UpdateButton onClosed={onRetry} />}
           <Button
-            variant={needsSettings ? "plain" : "filled"}
+            variant={needsSettings || needsUpdate ? "plain" : "filled"}
             label={runnerWording.backToProject}
             onPress={onLeave}
           />
@@ -46,8 +49,6 @@ export function OpeningState({ failure, onLeave }: OpeningStateProps) {
       ) : (
         <Spinner size={iconSize.tile} label={runnerWording.opening} />
       )}
-    </ScrollView>
+    </CentredPage>
   );
 }
-
-const styles = StyleSheet.create({ centred: { flexGrow: 1, justifyContent: "center" } });

@@ -11,11 +11,11 @@ export const emptyInterviews = defineWording({
       ar: "لا توجد مقابلات على هذا الجهاز",
     },
     message: {
-      en: "Go back and tap New interview. Each one appears here from its first answer.",
-      de: "Gehen Sie zurück und tippen Sie auf „Neues Interview“. Jedes erscheint hier ab der ersten Antwort.",
-      es: "Vuelva atrás y toque Nueva entrevista. Cada una aparece aquí desde su primera respuesta.",
-      fr: "Revenez en arrière et touchez Nouvel entretien. Chacun apparaît ici dès sa première réponse.",
-      ar: "ارجع واضغط «مقابلة جديدة». تظهر كل مقابلة هنا بعد أول إجابة.",
+      en: "Go back and start an interview. Each one appears here from its first answer.",
+      de: "Gehen Sie zurück und starten Sie ein Interview. Jedes erscheint hier ab der ersten Antwort.",
+      es: "Vuelva atrás e inicie una entrevista. Cada una aparece aquí desde su primera respuesta.",
+      fr: "Revenez en arrière et commencez un entretien. Chacun apparaît ici dès sa première réponse.",
+      ar: "ارجع وابدأ مقابلة. تظهر كل مقابلة هنا بعد أول إجابة.",
     },
   },
   in_progress: {
