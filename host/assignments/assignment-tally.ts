@@ -62,7 +62,7 @@ export async function openAssignmentTally(host: Host, project: Project) {
   for await (const { data } of documents(paths.visits)) {
     const visit = visitDocumentSchema.safeParse(data).data;
     if (!visit) continue;
-    visits.push({ ...visit, interviewer: nameOf(visit.interviewerId) });
+    visits.push({ interviewer: nameOf(visit.interviewerId), ...visit });
     addEvent(visitEvent(visit));
   }
 
@@ -85,9 +85,9 @@ export async function openAssignmentTally(host: Host, project: Project) {
 
     result: (): AssignmentOverview => ({
       assignments: stored.map(({ interviewerId, holders, reassigned: _, ...assignment }) => ({
+        interviewer: nameOf(holders.at(-1)),
         ...assignment,
         ...assignmentStatus(events.get(assignment.id) ?? [], visitOutcomes(project.assignments)),
-        interviewer: nameOf(holders.at(-1)),
         withdrawn: interviewerId === null,
         completes: completes.get(assignment.id) ?? [],
       })),
