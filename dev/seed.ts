@@ -1,3 +1,4 @@
+import { omit } from "es-toolkit";
 import { watchFile } from "node:fs";
 
 import { connectHost } from "@/host/connection";
@@ -5,9 +6,10 @@ import { setUpDemo } from "@/host/demo/set-up-demo";
 import { messageOf } from "@/host/host-error";
 import { locationOf } from "@/host/lists/read-list";
 import { publishProject } from "@/host/publish/publish-project";
-import { readProject } from "@/host/questionnaire/check-file";
+import { readProject, type ValidFile } from "@/host/questionnaire/check-file";
 import { assignmentsBeside, sampleFile } from "@/host/samples-folder";
 import { addUser } from "@/host/users/user-accounts";
+import type { Project } from "@/lib/engine";
 import { fileListsOf } from "@/lib/engine/lists/file-lists";
 import { memoize } from "@/lib/engine/memoize";
 
@@ -30,8 +32,15 @@ export async function seedEmulators(): Promise<void> {
   for (const { projectId } of samples) await shareAssignments(projectId, sampleFile(projectId));
 }
 
-/** A host's own questionnaire, moved to the test company so that the test logins see it. */
-export const readOwnQuestionnaire = (file: string) => readProject(file, INTERVIEWER_LOGIN);
+/** A host's own questionnaire, given to the whole test company so that the test logins see it. */
+export async function readOwnQuestionnaire(file: string): Promise<ValidFile> {
+  const valid = await readProject(file, INTERVIEWER_LOGIN);
+  return {
+    ...valid,
+    definition: omit(valid.definition as Project, ["interviewers"]),
+    project: omit(valid.project, ["interviewers"]),
+  };
+}
 
 /** Publishes the file now, and again whenever it or one of its sheets is saved. */
 export async function keepPublished(file: string): Promise<void> {
