@@ -88,7 +88,7 @@ export function auditEvents({ id, audit }: NamedInterview, fileCell: FileCell): 
   const pages = audit?.parts.flatMap(({ mediaId, startedAt, pages }) =>
     pages.map((page) => {
       const at = new Date(Date.parse(startedAt) + page.atMs).toISOString();
-      return { ...page, at, file: fileCell(mediaId) };
+      return { ...page, at, file: mediaId ? fileCell(mediaId) : null };
     }),
   );
   return [...(pages ?? []), ...(audit?.gaps ?? [])]

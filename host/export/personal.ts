@@ -2,7 +2,7 @@ import type { Project } from "@/lib/engine";
 import { scalarsOf } from "@/lib/engine/expressions/values";
 import { personalData } from "@/lib/engine/questionnaire/personal";
 import { parseKey } from "@/lib/engine/round-path";
-import type { AuditPage, InterviewAudit } from "@/lib/protocol/evidence";
+import type { AuditPage, AuditPart, InterviewAudit } from "@/lib/protocol/evidence";
 import type { AnswerEntry } from "@/lib/protocol/interview-document";
 
 import type { NamedInterview } from "../fieldwork/interview-facts";
@@ -34,6 +34,12 @@ function withoutRounds(audit: InterviewAudit, pageIds: ReadonlySet<string>): Int
   return { ...audit, parts, gaps: audit.gaps.map(strip) };
 }
 
+/** The data set says when a personal audit file was recorded, and does not name the file. */
+function withoutFiles(audit: InterviewAudit, mediaIds: ReadonlySet<string>): InterviewAudit {
+  const parts = audit.parts.map((it) => (mediaIds.has(it.mediaId) ? { ...it, mediaId: "" } : it));
+  return { ...audit, parts };
+}
+
 /** What any version marks as personal is personal in all, so a forgotten mark can be added later. */
 export function createPersonalFilter(versions: readonly Project[]): PersonalFilter {
   const marked = new Set(versions.flatMap((project) => [...personalData(project).questions]));
@@ -49,22 +55,32 @@ export function createPersonalFilter(versions: readonly Project[]): PersonalFilt
   const isEmpty = ids.size === 0 && !hasAssignments;
   const partOf = (id: string) => (ids.has(id) ? "personal" : "data");
 
+  const spokenPageIds = new Set(
+    versions
+      .flatMap(({ pages }) => pages)
+      .filter((page) => page.questions.some(({ id, type }) => ids.has(id) && type !== "signature"))
+      .map(({ id }) => id),
+  );
+  // The audit of a very large interview lists no pages.
+  const mayHoldPersonalAnswer = ({ pages }: AuditPart) =>
+    pages.length === 0 ? spokenPageIds.size > 0 : pages.some((it) => spokenPageIds.has(it.pageId));
+
   const keep: PersonalFilter["keep"] = (part, interview) => {
     if (isEmpty && part === "data") return interview;
     const { answers, variables, mediaIds, label, assignment, pageTimes, audit } = interview;
     const sentIds = new Set(mediaIds);
-    const personalFiles = new Set(
-      answers.flatMap((answer) => (ids.has(answer.questionId) ? mediaIdsIn(answer, sentIds) : [])),
-    );
+    const personalFiles = new Set([
+      ...answers.flatMap((it) => (ids.has(it.questionId) ? mediaIdsIn(it, sentIds) : [])),
+      ...(audit?.parts ?? []).filter(mayHoldPersonalAnswer).map(({ mediaId }) => mediaId),
+    ]);
     return {
       ...interview,
       ...(part === "personal" && { location: undefined, audit: undefined }),
       ...(part === "data" && assignment && { assignment: { ...assignment, label: "" } }),
-      ...(part === "data" &&
-        pageIds.size > 0 && {
-          pageTimes: pageTimes.filter(({ pageId }) => !pageIds.has(pageId)),
-          audit: audit && withoutRounds(audit, pageIds),
-        }),
+      ...(part === "data" && {
+        pageTimes: pageTimes.filter(({ pageId }) => !pageIds.has(pageId)),
+        audit: audit && withoutFiles(withoutRounds(audit, pageIds), personalFiles),
+      }),
       label: isLabelPersonal && part === "data" ? null : label,
       answers: answers.filter(({ questionId }) => partOf(questionId) === part),
       variables: Object.fromEntries(
