@@ -1,4 +1,5 @@
-import { mkdir, rename, writeFile } from "node:fs/promises";
+import { lightFormat } from "date-fns/lightFormat";
+import { mkdir, readFile, rename, writeFile } from "node:fs/promises";
 import path from "node:path";
 
 import { firstLanguage, translationOf } from "@/lib/engine/text/languages";
@@ -78,6 +79,15 @@ function printMissing(entries: readonly TextEntry[], changes: readonly Change[],
     print("  and others, which are the empty cells of a new sheet from --out");
 }
 
+/** A workbook that is saved anew loses the parts with these names, so the original is kept. */
+async function keepOriginalIfNeeded(file: string) {
+  const original = await readFile(file);
+  if (!["xl/chart", "xl/pivot", "xl/vbaProject"].some((name) => original.includes(name))) return;
+  const copy = file.replace(/\.\w+$/, `.${lightFormat(Date.now(), "yyyy-MM-dd-HHmmss")}$&`);
+  await writeFile(copy, original, { flag: "wx" });
+  print(`The workbook as it was, with its charts, pivot tables and macros, is now ${copy}.`);
+}
+
 async function mergeSheet(file: string, sheet: string) {
   const table = await readTable(sheet, { required: ["place"] });
   const inSheet = table.columns.flatMap((header) => languageCodeIn(header) ?? []);
@@ -88,6 +98,7 @@ async function mergeSheet(file: string, sheet: string) {
   if (changes.length > 0) {
     // The questionnaire is replaced only once the new one is whole.
     await writeFile(`${file}.new`, await source.merged(changes, languages));
+    if (isWorkbook(file)) await keepOriginalIfNeeded(file);
     await rename(`${file}.new`, file);
   }
   print(

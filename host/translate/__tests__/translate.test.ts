@@ -1,3 +1,4 @@
+import { unzipSync, zipSync } from "fflate";
 import { readFileSync, writeFileSync } from "node:fs";
 import path from "node:path";
 
@@ -153,4 +154,16 @@ test("the translator gets no phrase of an unused type, no name of a question and
   expect(places).toContain("phrase retakeNew");
   expect(places).not.toContain("phrase pointsLeft");
   expect((await checkFile(file)).lines).toEqual([]);
+});
+
+test("a workbook with a chart is kept as it was beside the translated one", async () => {
+  const file = await writeForm({ survey: "type | name | label\ninteger | CUPS | How many?" });
+  const parts = { ...unzipSync(readFileSync(file)), "xl/charts/chart1.xml": new Uint8Array(1) };
+  const original = Buffer.from(zipSync(parts));
+  writeFileSync(file, original);
+  const { sendBack } = await sheetOf(file, "de");
+
+  const { out } = await sendBack({ "survey, CUPS, label": { de: "Wie viele?" } });
+  expect(readFileSync(/is now (.*)\./.exec(out)[1])).toEqual(original);
+  expect((await checkFile(file)).valid.project.pages[0].questions[0].text.de).toBe("Wie viele?");
 });
