@@ -1,3 +1,5 @@
+import { isPlainObject } from "es-toolkit/predicate";
+
 import type { Path } from "./place";
 import type { Report } from "./report";
 
@@ -14,12 +16,13 @@ export function roundedNumbersIn(project: unknown): Path[] {
 
   function visit(value: unknown, key: string | number): void {
     if (typeof value === "number") {
-      if (Math.abs(value) > Number.MAX_SAFE_INTEGER && !LIMIT.test(String(key)))
+      if (Number.isInteger(value) && !Number.isSafeInteger(value) && !LIMIT.test(String(key)))
         found.push([...path, key].slice(1));
-    } else if (typeof value === "object" && value !== null) {
+    } else if (Array.isArray(value) || isPlainObject(value)) {
+      // Other objects are skipped, because a Firestore reference has cycles.
       path.push(key);
       if (Array.isArray(value)) value.forEach(visit);
-      else for (const name in value) visit(value[name as keyof typeof value], name);
+      else for (const name in value) visit(value[name], name);
       path.pop();
     }
   }
