@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { Icon, Text } from "@/components/ui";
-import { iconSize, space } from "@/constants/tokens";
+import { iconSize, LARGEST_BAR_TEXT, space } from "@/constants/tokens";
 import { commonWording } from "@/constants/wording/common";
 import { useTheme } from "@/contexts/theme-context";
 import { selectOnline } from "@/store/connection.slice";
@@ -20,7 +20,12 @@ export function Screen({ children, ...header }: ScreenHeaderProps & { children: 
       {!online && (
         <View role="status" style={[styles.strip, { backgroundColor: fill }]}>
           <Icon name="cloud-offline-outline" size={iconSize.pill} color={ink} />
-          <Text variant="pill" color={ink} style={styles.stripText}>
+          <Text
+            variant="pill"
+            color={ink}
+            maxFontSizeMultiplier={LARGEST_BAR_TEXT}
+            style={styles.stripText}
+          >
             {commonWording.offline}
           </Text>
         </View>

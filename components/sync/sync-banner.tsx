@@ -4,6 +4,7 @@ import { Icon, Text, Touchable } from "@/components/ui";
 import { iconSize, radius, space, stroke } from "@/constants/tokens";
 import { syncWording } from "@/constants/wording/sync";
 import { useTheme } from "@/contexts/theme-context";
+import { useLayout } from "@/hooks/use-layout";
 import { selectOnline } from "@/store/connection.slice";
 import { useAppDispatch, useAppSelector } from "@/store/hooks";
 import { selectSendReport, sendData, syncSheetOpened } from "@/store/sync.slice";
@@ -22,9 +23,12 @@ export function SyncBanner() {
   const { tone, icon, title, ...headline } = useSendHeadline(report);
   const { ink, fill } = useTheme().colors[tone];
   const problemTitle = useProblemTitle();
+  const { isNarrow, hasLargeText } = useLayout();
   if (report.status === "empty" || report.status === "sent") return null;
 
   const tapSends = report.status === "waiting" && online;
+  // Between the ring and Send, large text would get one word to a line.
+  const showsRing = !(tapSends && isNarrow && hasLargeText);
   const causes = report.causes.map(problemTitle).join(" · ");
   return (
     <Touchable
@@ -32,9 +36,11 @@ export function SyncBanner() {
       onPress={() => (tapSends ? dispatch(sendData()) : dispatch(syncSheetOpened()))}
       style={[styles.banner, { backgroundColor: fill }]}
     >
-      <ProgressRing value={report.fraction} size={RING_SIZE} tone={tone}>
-        <Icon name={icon} size={iconSize.small} color={ink} />
-      </ProgressRing>
+      {showsRing && (
+        <ProgressRing value={report.fraction} size={RING_SIZE} tone={tone}>
+          <Icon name={icon} size={iconSize.small} color={ink} />
+        </ProgressRing>
+      )}
       <View style={styles.words}>
         <Text variant="label" color={ink}>
           {title}
