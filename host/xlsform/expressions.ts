@@ -66,13 +66,16 @@ export function createExpressions(tree: FormTree, lists: ChoiceLists, findings: 
     let relevance = relevanceOf(node, site.reach, before);
     for (let section = node.parent; section; section = section.parent)
       relevance = and(relevanceOf(section, site.reach, Math.min(before, section.order)), relevance);
-    const { kind, isWhole, codes } = result;
+    const { kind, isWhole, codes, mayBeDay, mayBeInfinite, isPart } = result;
     const value: Value = {
       kind: kind === "boolean" ? "flag" : kind,
       formula: when(relevance, result.formula),
       isNeverBlank: result.isNeverBlank && relevance === TRUE,
       isWhole,
       codes,
+      mayBeDay,
+      mayBeInfinite,
+      isPart,
     };
     return { value, reach: site.reach.order };
   }

@@ -171,7 +171,7 @@ function offered(
       const { answersTo, repeat } = source;
       const where = and(
         isGiven(site.rowValue(answersTo, { ...site, before: Infinity })),
-        filter({ here: only(repeat), judging: repeat }),
+        filter({ here: only(answersTo.parent), judging: repeat, passing: [repeat] }),
       );
       return {
         optionsFrom: places.from(undefined, { roundsOf: repeat.id, where: conditionText(where) }),

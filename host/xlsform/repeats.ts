@@ -2,7 +2,7 @@ import type { Conversion, Written } from "./conversion.types";
 import type { FormRow } from "./form-row";
 import type { FormNode } from "./form-tree";
 import { readText } from "./texts";
-import { countOfRounds } from "./xpath/paths";
+import { countOfRounds } from "./xpath/rounds";
 
 function timesOf({ expressions }: Conversion, node: FormNode) {
   const { row } = node;

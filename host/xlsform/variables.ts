@@ -4,6 +4,7 @@ import type { Conversion, Written } from "./conversion.types";
 import type { FormNode } from "./form-tree";
 import { withOwnProperties } from "./own-properties";
 import { BLANK } from "./xpath/formula";
+import { parseXPath } from "./xpath/parse-xpath";
 import { asText } from "./xpath/values";
 
 /** The variable of a row that calculates, unless it is left out. */
@@ -16,6 +17,16 @@ export function readVariable(conversion: Conversion, node: FormNode): Written | 
 
   const formula = expressions.attempt(row, column, "other", () => {
     const { value } = expressions.calculationOf(node);
+    const isDaySum =
+      value.kind === "day" &&
+      column === "calculation" &&
+      parseXPath(row.text(column)).kind === "operation";
+    if (isDaySum && node.type.kind !== "day")
+      findings.warning(
+        row,
+        column,
+        "changed: it is a day, where ODK has the days since 1970; put it in date()",
+      );
     return value.kind === "moment" || value.kind === "opaque" ? asText(value) : value.formula;
   });
   if (formula === BLANK && node.type.role === "calculation")

@@ -43,6 +43,8 @@ const CONDITIONS = [
   ["regex(${t}, '^\\d*$')", true, false],
   ["${d} <= today() - 18 * 365.25", false, false],
   ["${d} + 1 = date('2009-03-29')", false, true],
+  ["coalesce(${a}, ${b}) = ''", true, false],
+  ["if(${a} > 3, ${b}, '') != ''", false, true],
 ];
 
 const CALCULATIONS = [
@@ -52,6 +54,11 @@ const CALCULATIONS = [
   ["round(pow(${a}, 2) div 3, 2)", null, 16.33],
   ["concat(${t}, '/', ${a})", "/", "Ann Lee/7"],
   ["substr(${t}, 1, 3)", null, "nn"],
+  ["substr(${t}, -3, -1)", null, "Le"],
+  ["substr(${t}, ${b} + 5)", null, "ee"],
+  ["max(${t}, ${a})", null, null],
+  ["${d} - concat('2009-03-0', ${a})", null, 21],
+  ["decimal-date-time(concat('1970-01-0', ${a}))", null, 6],
   ["substring-after(${t}, ' ')", null, "Lee"],
   ["selected-at(${m}, 1)", null, "big"],
   ["jr:choice-name(${s}, '${s}')", null, "Sample"],

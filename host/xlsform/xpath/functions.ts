@@ -26,6 +26,7 @@ import {
   either,
   isGiven,
   number,
+  numberIn,
   single,
   tally,
   text,
@@ -69,14 +70,18 @@ const ofNumber =
   ({ arg }) =>
     number(calculated(name, numberOf(arg(0))), isWhole);
 
-/** Our own aggregates pass over a blank. In ODK one blank leaves them without a result. */
+/** Our own aggregates pass over a blank or a word. In ODK one of those leaves them without a result. */
 const aggregate =
   (name: string): OdkFunction =>
   ({ arg, args }) => {
     const parts = [arg(0), ...args.slice(1)].map(({ rounds, ...value }) => {
-      const blanks = rounds?.count(not(isGiven(value)));
+      const mayBeWord =
+        value.kind === "text" &&
+        !value.isPart &&
+        [...(value.codes ?? [""])].some((code) => Number.isNaN(numberIn(code)));
+      const isNumber = mayBeWord ? answered(arithmetic("*", numberOf(value), ONE)) : isGiven(value);
       const isComplete =
-        !blanks || value.isNeverBlank ? isGiven(value) : compare("=", blanks, ZERO);
+        rounds && isNumber !== TRUE ? compare("=", rounds.count(not(isNumber)), ZERO) : isNumber;
       return { isComplete, numbers: rounds?.each(numberOf(value)) ?? numberOf(value) };
     });
     const result = calculated(name, ...parts.map(({ numbers }) => numbers));
@@ -112,6 +117,9 @@ function codesOf(value: Value): Value {
   throw new Unconvertible("it takes a text for a list of choices");
 }
 
+const isPartOfDay = ({ kind, mayBeDay, constant: written }: Value) =>
+  kind === "day" || mayBeDay || /^\d*-[\d-]*$/.test(String(written));
+
 const DATE_PARTS = new Map([
   ["%Y", { from: 1, length: 4 }],
   ["%y", { from: 3, length: 2 }],
@@ -131,7 +139,17 @@ function formatDate({ arg }: Call): Value {
     const digits = call("substring", day.formula, literal(part.from), literal(part.length));
     return part.withoutZero ? arithmetic("+", digits, ZERO) : digits;
   });
-  return text(parts.length === 0 ? BLANK : when(answered(day.formula), call("concat", ...parts)));
+  const written =
+    parts.length === 0 ? BLANK : when(answered(day.formula), call("concat", ...parts));
+  return { ...text(written), mayBeDay: pieces.includes("-") };
+}
+
+/** `substr` counts from 0, and a place below 0 counts back from the end. */
+function placeIn(whole: Value, place: Value): Value {
+  const { constant: written, formula } = asNumber(place);
+  const fromEnd = arithmetic("+", lengthOf(whole), formula);
+  if (typeof written === "number") return number(written < 0 ? fromEnd : formula);
+  return number(when(compare("<", formula, ZERO), fromEnd, formula));
 }
 
 /** Every text holds, begins with and ends with the empty text. */
@@ -165,7 +183,8 @@ export const ODK_FUNCTIONS: Readonly<Record<string, OdkFunction>> = {
     const row = arg(1).row ?? writtenText(arg(1), "the question").replace(/^.*[{/]|[}\s]/g, "");
     const label = calculated("lookup", listOf(row), asText(arg(0)), literal("label"));
     // The choice that `or_other` adds is in no list.
-    return text(arg(0).codes?.has("other") ? orElse(label, asText(arg(0))) : label);
+    const other = when(compare("=", asText(arg(0)), literal("other")), literal("Other"));
+    return text(arg(0).codes?.has("other") ? orElse(label, other) : label);
   },
   "jr:itext": ({ arg }) => arg(0),
 
@@ -198,20 +217,27 @@ export const ODK_FUNCTIONS: Readonly<Record<string, OdkFunction>> = {
       ? number(arithmetic("*", numberOf(arg(0)), ONE))
       : asNumber(arg(0)),
 
-  string: ({ arg }) => text(calculated("concat", asText(arg(0)))),
+  string: ({ arg }) => ({
+    ...text(calculated("concat", asText(arg(0)))),
+    mayBeDay: isPartOfDay(arg(0)),
+  }),
   concat({ args }) {
     const parts = args.map(({ rounds, ...value }) =>
       rounds ? call("concat", rounds.each(asText(value))) : asText(value),
     );
     const given = parts.filter((part) => part !== BLANK);
-    return text(given.length > 0 ? call("concat", ...given) : BLANK);
+    return {
+      ...text(given.length > 0 ? call("concat", ...given) : BLANK),
+      mayBeDay: args.some(isPartOfDay),
+    };
   },
   join: ({ arg, args }) =>
     text(call("join", textsOf(single(arg(0))), ...[arg(1), ...args.slice(2)].map(textsOf))),
   "string-length": ({ arg }) => tally(lengthOf(arg(0))),
   substr({ arg, args: [, , end] }) {
-    const length = end ? [arithmetic("-", numberOf(end), numberOf(arg(1)))] : [];
-    return text(calculated("substring", asText(arg(0)), plus(arg(1), 1), ...length));
+    const start = placeIn(arg(0), arg(1));
+    const length = end ? [arithmetic("-", placeIn(arg(0), end).formula, start.formula)] : [];
+    return text(calculated("substring", asText(arg(0)), plus(start, 1), ...length));
   },
   substring: ({ arg, args }) =>
     text(calculated("substring", asText(arg(0)), ...[arg(1), ...args.slice(2, 3)].map(numberOf))),
@@ -239,7 +265,7 @@ export const ODK_FUNCTIONS: Readonly<Record<string, OdkFunction>> = {
   today: ({ today }) => ({ kind: "day", formula: today, isNeverBlank: true }),
   now: ({ today }) => ({ kind: "moment", formula: today, isNeverBlank: true }),
   date: ({ arg }) => asDay(arg(0)),
-  "decimal-date-time": ({ arg }) => asNumber(arg(0)),
+  "decimal-date-time": ({ arg }) => asNumber({ ...arg(0), mayBeDay: true }),
   "decimal-time"({ arg }) {
     if (arg(0).kind !== "time") throw new Unconvertible("decimal-time() needs a time question");
     const minutes = arithmetic("-", asText(arg(0)), literal("00:00"));

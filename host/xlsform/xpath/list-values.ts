@@ -1,7 +1,9 @@
+import { toDay } from "@/lib/engine/days";
+
 import { headerKey } from "../../sheets/cells";
 import { headerOf, type ChoiceList } from "../choice-lists";
 import { BLANK, calculated, literal, member, word, type Formula } from "./formula";
-import type { XPath } from "./parse-xpath";
+import { readsHere, type XPath } from "./parse-xpath";
 import type { Site } from "./site.types";
 import { Unconvertible } from "./unconvertible";
 import { asText, constant, text, type Value } from "./values";
@@ -56,7 +58,11 @@ export function lookUp(
     : isLabel
       ? "label"
       : attribute(list, column, site);
-  return text(wanted ? calculated("lookup", listName(list), asText(key), literal(wanted)) : BLANK);
+  if (!wanted) return text(BLANK);
+  return {
+    ...text(calculated("lookup", listName(list), asText(key), literal(wanted))),
+    mayBeDay: [...list.rowsByCode.values()].some(([row]) => toDay(row.text(column))),
+  };
 }
 
 /** `instance('list')/root/item[column = value]/column` */
@@ -76,6 +82,10 @@ export function instanceValue(path: XPath, site: Site): Value | undefined {
   if (source?.kind !== "constant" || !keyColumn || !key || more || (cell && cell.kind !== "child"))
     throw new Unconvertible(
       "instance() works only as instance('list')/root/item[column = value]/column",
+    );
+  if (readsHere(key))
+    throw new Unconvertible(
+      'in square brackets, "." is the row of the list; begin the path with current()',
     );
   const found = lookUp(
     String(source.value),

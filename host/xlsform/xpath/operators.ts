@@ -100,8 +100,12 @@ function equals(left: Value, right: Value, warn: Warn): Formula {
   }
   if (left.constant !== undefined && right.constant === undefined) return equals(right, left, warn);
   // A calculation without a result is NaN, which equals nothing. A row stores it as empty text.
-  const comparesNumbers = [left, right].some(({ kind, row }) => kind === "number" && !row);
-  const canBeBothBlank = !comparesNumbers && !left.isAbsentWhenBlank && !right.isAbsentWhenBlank;
+  const results = [left, right].filter(({ kind, row }) => kind === "number" && !row);
+  const comparesNumbers = results.length > 0;
+  const canBeBothBlank =
+    results.every(({ isChosen }) => isChosen) &&
+    !left.isAbsentWhenBlank &&
+    !right.isAbsentWhenBlank;
   const bothBlank = canBeBothBlank ? and(not(isGiven(left)), not(isGiven(right))) : FALSE;
   if (right.formula === BLANK || left.formula === BLANK) return bothBlank;
 
@@ -151,6 +155,11 @@ export function compareValues(
     const inRound = compareValues(operator, { ...left, rounds: undefined }, right, warn);
     return compare(">", left.rounds.count(inRound), literal(0));
   }
+  if (
+    (operator.startsWith(">") && left.mayBeInfinite) ||
+    (operator.startsWith("<") && right.mayBeInfinite)
+  )
+    warn("changed: after a division by 0 this does not hold, where ODK compares with Infinity");
   if (operator === "=") return equals(left, right, warn);
   if (operator !== "!=") return ordered(operator, left, right);
   const present = [left, right].filter((value) => value.isAbsentWhenBlank).map(isGiven);
@@ -166,7 +175,9 @@ const WORKED_OUT: Record<Arithmetic, (a: number, b: number) => number> = {
 };
 
 export function calculate(operator: Arithmetic, one: Value, other: Value): Value {
-  const [left, right] = [single(one), single(other)];
+  const read = (value: Value, beside: Value) =>
+    single(beside.kind === "day" && operator === "-" ? { ...value, mayBeDay: true } : value);
+  const [left, right] = [read(one, other), read(other, one)];
   if (left.kind === "day" && right.kind === "day" && operator === "-")
     return number(arithmetic("-", left.formula, right.formula), true);
   if (

@@ -40,6 +40,15 @@ export type XPath =
   | { readonly kind: "child"; readonly of: XPath; readonly name: string }
   | { readonly kind: "filtered"; readonly of: XPath; readonly test: XPath };
 
+export const startOf = (path: XPath): XPath => ("of" in path ? startOf(path.of) : path);
+
+/** Whether it reads `.`, which in square brackets is the round or the choice that is being tested. */
+export function readsHere(expression: XPath): boolean {
+  const start = startOf(expression);
+  if (start.kind === "operation") return readsHere(start.left) || readsHere(start.right);
+  return start.kind === "call" ? start.args.some(readsHere) : start.kind === "here";
+}
+
 const LONGEST_SOURCE = 4 * LIMITS.expressionLength;
 const PIECES =
   /'[^']*'|"[^"]*"|[‘’‚]([^'‘’]*)[‘’']|[“”„]([^"“”]*)[“”"]|\$\{\s*([^{}\s]+)\s*\}|\d*\.\d*|([\w:-]+)(\s*\()?|\s/g;

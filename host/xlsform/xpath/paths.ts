@@ -1,24 +1,11 @@
-import { isReadableName } from "@/lib/engine/expressions/syntax";
-
-import { nodeNamed, sourceRepeatOf } from "../choice-source";
+import { nodeNamed } from "../choice-source";
 import { isSection, type FormNode } from "../form-tree";
-import {
-  and,
-  arithmetic,
-  BLANK,
-  calculated,
-  call,
-  literal,
-  member,
-  TRUE,
-  when,
-  word,
-  type Formula,
-} from "./formula";
-import { parseXPath, type XPath } from "./parse-xpath";
+import { and, BLANK, calculated, member, TRUE, word } from "./formula";
+import { readsHere, startOf, type XPath } from "./parse-xpath";
+import { currentRepeats, pickedRound, repeatsOf, roundAmong, roundsOf } from "./rounds";
 import type { Selection, Site } from "./site.types";
 import { Unconvertible } from "./unconvertible";
-import { asCondition, asNumber, single, text, type Rounds, type Value } from "./values";
+import { asCondition, asNumber, text, type Value } from "./values";
 
 export const only = (node: FormNode | undefined, open: readonly FormNode[] = []): Selection => ({
   node,
@@ -27,34 +14,21 @@ export const only = (node: FormNode | undefined, open: readonly FormNode[] = [])
   filter: TRUE,
 });
 
-/** A repeat lies in its own rounds. */
-export const repeatsOf = (node: FormNode | undefined) =>
-  node?.role === "repeat" ? [...node.repeats, node] : (node?.repeats ?? []);
-
-/** What `inRound` takes for the round at a position. A round of `loop.over` has its item's code. */
-const roundAt = (repeat: FormNode, position: Formula) =>
-  repeat.row.text("loop.over")
-    ? calculated("nth", call("allRounds", word(repeat.id)), position)
-    : position;
-
-/** A roster takes a text for a round's code, and only a number for its position. */
-export function pickedRound(repeat: FormNode, position: Value): Formula {
-  const { formula } = asNumber(position);
-  const isNumber = single(position).kind === "number";
-  return roundAt(repeat, isNumber ? formula : arithmetic("*", formula, literal(1)));
-}
-
-/** A repeat over another's rounds is in the round that it has come to, such as the chosen adult's. */
-const currentRepeats = (node: FormNode | undefined, site: Site): FormNode[] =>
-  repeatsOf(node).flatMap((repeat) => [
-    repeat,
-    ...currentRepeats(sourceRepeatOf(repeat, site.tree), site),
-  ]);
-
 /** `${name}` means the current round of each repeat that both rows are in. */
 function named(name: string, site: Site): Selection {
   const node = nodeNamed(site.tree, name);
-  const current = [site.node, site.judging].flatMap((one) => currentRepeats(one, site));
+  // In `${person}[age = max(${age})]`, the aggregate is over all persons.
+  const isOverAll = site.isGathered && site.judging === node.repeats.at(-1);
+  const current = [site.node, isOverAll ? undefined : site.judging].flatMap((one) =>
+    currentRepeats(one, site),
+  );
+  if (site.isInBrackets && node.repeats.some((repeat) => current.includes(repeat))) {
+    const isAsked = node.repeats.every((repeat) => repeatsOf(site.node).includes(repeat));
+    const [round, path] = isAsked ? ["asked", `current()/../${name}`] : ["tested", name];
+    site.warn(
+      `changed: in square brackets, \${${name}} is that of the round being ${round}; ODK Web Forms needs a path such as ${path} for that`,
+    );
+  }
   return only(
     node,
     repeatsOf(node).filter((repeat) => repeat === node || !current.includes(repeat)),
@@ -87,18 +61,29 @@ function filtered(selection: Selection, test: XPath, site: Site): Selection {
   if (!judging) throw new Unconvertible("square brackets work only on the rounds of a repeat");
 
   const sides = test.kind === "operation" && test.operator === "=" ? [test.left, test.right] : [];
-  const wanted = sides.some(isPosition) ? sides.find((side) => !isPosition(side)) : undefined;
-  const isOneRound = node === judging && filter === TRUE;
-  const value = site.translate(
-    (isOneRound && wanted) || test,
-    isOneRound && wanted ? site : { ...site, here: only(node), judging, choice: undefined },
-  );
-  if (isOneRound && (wanted || (value.kind === "number" && !value.row)))
-    return {
-      ...selection,
-      open: open.slice(0, -1),
-      picks: [...picks, pickedRound(judging, value)],
-    };
+  const canPick = node === judging && (filter === TRUE || open.length === 1);
+  const wanted =
+    canPick &&
+    sides.some(isPosition) &&
+    sides.find((side) => !isPosition(side) && !readsHere(side));
+  const inBrackets = { ...site, isInBrackets: true, isGathered: false };
+  const value = wanted
+    ? site.translate(wanted, inBrackets)
+    : site.translate(test, {
+        ...inBrackets,
+        here: only(node),
+        judging,
+        passing: [...(site.passing ?? []), ...open],
+        isRenumbered: filter !== TRUE,
+        choice: undefined,
+      });
+  if (wanted || (canPick && value.kind === "number" && !value.row && !readsHere(test))) {
+    const pick =
+      filter === TRUE
+        ? pickedRound(judging, value)
+        : roundAmong(judging, filter, asNumber(value).formula);
+    return { node, open: open.slice(0, -1), picks: [...picks, pick], filter: TRUE };
+  }
   if (value.kind === "number")
     throw new Unconvertible("write a round's number as [position() = 2] after the repeat's name");
   return { ...selection, filter: and(filter, asCondition(value)) };
@@ -122,57 +107,6 @@ export function select(path: XPath, site: Site): Selection {
       if (path.kind === "call" && path.name === "current") return only(site.node);
       throw new Unconvertible("this path has no counterpart");
   }
-}
-
-/** ODK works a repeat's count out in a row ahead of it. */
-export function countOfRounds(repeat: FormNode, site: Site): Value {
-  const ahead = {
-    ...site,
-    node: { ...repeat, role: "calculation" as const },
-    here: undefined,
-    judging: undefined,
-    choice: undefined,
-    before: repeat.order,
-  };
-  return asNumber(site.translate(parseXPath(repeat.row.text("repeat_count")), ahead));
-}
-
-function roundsOf({ open, filter }: Selection, site: Site): Rounds | undefined {
-  const repeat = open.at(-1);
-  if (!repeat) return undefined;
-  const isInside = currentRepeats(site.node, site).some((current) => open.includes(current));
-  if (isInside && open.length > 1)
-    throw new Unconvertible("inside a repeat, it reads all rounds of two repeats");
-  const hasRoundsAhead =
-    repeatsOf(site.node).includes(repeat) && repeat.row.text("repeat_count") !== "";
-  const everyRound = (formula: Formula) => {
-    if (hasRoundsAhead)
-      site.warn(`changed: inside ${repeat.name}, it reads only the rounds so far`);
-    return call("allRounds", formula);
-  };
-  // An aggregate goes through the rounds that asked what it reads. The repeat's id is in all of them.
-  const holding = (condition: Formula) => and(word(repeat.id), filter, condition);
-  return {
-    count(condition = TRUE) {
-      if (hasRoundsAhead && and(filter, condition) === TRUE)
-        return countOfRounds(repeat, site).formula;
-      return call("count", isInside ? everyRound(holding(condition)) : holding(condition));
-    },
-    each(value) {
-      const isPlain = filter === TRUE && isReadableName(value.text);
-      return isPlain && !isInside
-        ? value
-        : everyRound(isPlain ? value : when(holding(TRUE), value));
-    },
-    first(value) {
-      if (filter === TRUE)
-        return calculated("inRound", value, ...open.map((each) => roundAt(each, literal(1))));
-      if (open.length > 1)
-        throw new Unconvertible("it takes one value from the rounds of two repeats");
-      const positions = everyRound(when(filter, member(repeat.id, "roundNumber")));
-      return calculated("inRound", value, roundAt(repeat, call("min", positions)));
-    },
-  };
 }
 
 export function valueOfSelection(selection: Selection, site: Site): Value {
@@ -206,8 +140,6 @@ export function valueOfSelection(selection: Selection, site: Site): Value {
   };
 }
 
-const startOf = (path: XPath): XPath => ("of" in path ? startOf(path.of) : path);
-
 /** `${grid.row}` and `${chosen.age}` read a part, as our own expressions do. ODK has no such path. */
 function valueOfPart(path: XPath, site: Site): Value | undefined {
   if (path.kind !== "row" || site.tree.byName.has(path.name)) return undefined;
@@ -221,7 +153,7 @@ function valueOfPart(path: XPath, site: Site): Value | undefined {
   }
   const rowValue: Site["rowValue"] = (node, at) => {
     const whole = site.rowValue(node, at);
-    return node === owner && whole.formula !== BLANK ? text(part) : whole;
+    return node === owner && whole.formula !== BLANK ? { ...text(part), isPart: true } : whole;
   };
   return valueOfPath({ kind: "row", name }, { ...site, rowValue });
 }
@@ -242,16 +174,24 @@ export function valueOfPath(path: XPath, site: Site): Value {
   }
   const selection = select(path, site);
   const value = valueOfSelection(selection, site);
-  const { judging, node } = site;
-  const meansOwnRound =
-    judging &&
-    !value.rounds &&
-    selection.picks.length === 0 &&
-    startOf(path).kind !== "here" &&
-    repeatsOf(node).includes(judging) &&
-    repeatsOf(selection.node).includes(judging);
-  // While other rounds are judged, `current()` and `${name}` still mean the round that is being asked.
-  return meansOwnRound
-    ? { ...value, formula: calculated("inRound", value.formula, word("item")) }
-    : value;
+  const asked = currentRepeats(site.node, site);
+  const passed = currentRepeats(selection.node, site).filter(
+    (repeat) =>
+      site.passing?.includes(repeat) && asked.includes(repeat) && !selection.open.includes(repeat),
+  );
+  const start = startOf(path).kind;
+  const meansTestedRound =
+    start === "here"
+      ? site.here
+      : start === "row" &&
+        site.judging &&
+        repeatsOf(selection.node).includes(site.judging) &&
+        !repeatsOf(site.node).includes(site.judging);
+  if (passed.length === 0 || selection.picks.length > 0 || meansTestedRound) return value;
+
+  // While other rounds are tested, `current()` and `${name}` still mean the round that is being asked.
+  const innermost = repeatsOf(site.node).at(-1);
+  if (value.rounds || passed.some((repeat) => innermost?.repeats.includes(repeat)))
+    throw new Unconvertible("it compares this round with the rounds of a repeat around it");
+  return { ...value, formula: calculated("inRound", value.formula, word("item")) };
 }

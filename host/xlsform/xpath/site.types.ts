@@ -27,6 +27,14 @@ export interface Site {
   readonly here?: Selection;
   /** The repeat whose rounds a filter is judging, one by one. */
   readonly judging?: FormNode;
+  /** The repeats whose rounds the expression around this one goes through. */
+  readonly passing?: readonly FormNode[];
+  /** Whether an earlier filter has taken rounds away, so that `position()` is no round's number. */
+  readonly isRenumbered?: boolean;
+  /** Whether this is an argument of `sum` or its like. */
+  readonly isGathered?: boolean;
+  /** Whether this stands in square brackets after a repeat. */
+  readonly isInBrackets?: boolean;
   /** The choice that a filter is judging: any of the list, or the one in this row. */
   readonly choice?: { readonly list: ChoiceList; readonly row?: FormRow };
   /** Questions from this position on have not been asked yet. */

@@ -1,5 +1,6 @@
 import { daysBetween, toDay } from "@/lib/engine/days";
 
+import type { FormNode } from "../form-tree";
 import {
   and,
   answered,
@@ -10,6 +11,7 @@ import {
   FALSE,
   literal,
   not,
+  orElse,
   TRUE,
   when,
   type Formula,
@@ -25,6 +27,7 @@ export type Kind =
 
 /** How a value ranges over the rounds of a repeat. */
 export interface Rounds {
+  readonly repeats: readonly FormNode[];
   /** The number of rounds in which the condition holds. */
   count(condition?: Formula): Formula;
   /** What to put into `sum` and its like. */
@@ -45,6 +48,14 @@ export interface Value {
   readonly row?: string;
   /** An empty cell of the choices sheet is no node at all, so no comparison with it holds. */
   readonly isAbsentWhenBlank?: boolean;
+  /** `if` and `coalesce` give a text, so a blank number from them equals `''`. */
+  readonly isChosen?: boolean;
+  /** A text that may spell a day, which then calculates as one. */
+  readonly mayBeDay?: boolean;
+  /** It divides by what may be 0. ODK has Infinity then, and we have a blank. */
+  readonly mayBeInfinite?: boolean;
+  /** A part of an answer, such as a grid's column, which may hold several values. */
+  readonly isPart?: boolean;
   readonly rounds?: Rounds;
 }
 
@@ -131,7 +142,10 @@ export function asNumber(given: Value): Value {
   if (kind === "number") return { ...value, row: undefined };
   if (typeof written === "string")
     return constant(kind === "day" ? daysBetween(EPOCH, written) : numberIn(written));
-  if (kind === "day") return number(calculated("daysBetween", literal(EPOCH), formula), true);
+  const days = () => calculated("daysBetween", literal(EPOCH), formula);
+  if (kind === "day") return number(days(), true);
+  if (kind === "text" && value.mayBeDay)
+    return number(orElse(days(), arithmetic("*", formula, literal(1))));
   if (kind === "boolean" || kind === "flag")
     return number(when(formula, literal(1), when(isGiven(value), literal(0))), true);
   return number(asText(value));
@@ -159,18 +173,21 @@ export function either(
 ): Value {
   const [a, b] = [single(one), single(other)];
   const known = [a, b].find(({ formula }) => formula === choose(a.formula, b.formula));
-  if (known) return { ...known, row: undefined };
+  if (known) return { ...known, row: undefined, isChosen: true };
   const given = [a, b].filter(({ formula }) => formula !== BLANK);
   const isNeverBlank = a.isNeverBlank && b.isNeverBlank;
   const codes = a.codes && b.codes && new Set([...a.codes, ...b.codes]);
   const kind = given[0]?.kind ?? "text";
+  const mayBeDay = given.some((value) => value.kind === "day" || value.mayBeDay);
   if (given.some((value) => value.kind !== kind))
-    return { ...text(choose(asText(a), asText(b))), isNeverBlank };
+    return { ...text(choose(asText(a), asText(b))), isNeverBlank, mayBeDay };
   return {
     kind: kind === "boolean" && !isNeverBlank ? "flag" : kind,
     formula: choose(a.formula, b.formula),
     isWhole: given.every((value) => value.isWhole),
     isNeverBlank,
+    isChosen: true,
+    mayBeDay,
     codes,
   };
 }

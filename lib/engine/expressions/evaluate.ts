@@ -28,6 +28,12 @@ function operate({ operator, left, right }: Operation, scope: Scope): unknown {
 const inEachRound = (expression: Expression, scope: Scope) =>
   scope.eachRound(namesByRound(expression)).map((round) => evaluate(expression, round));
 
+function inAllRounds({ args: [value, loop] }: Call, scope: Scope): unknown[] {
+  if (!value) return [];
+  const loopId = loop?.kind === "reference" ? loop.name : undefined;
+  return scope.allRounds(namesIn(value), loopId).map((round) => evaluate(value, round));
+}
+
 function call(expression: Call, scope: Scope): unknown {
   const { name, args } = expression;
   const called = findFunction(name);
@@ -41,13 +47,7 @@ function call(expression: Call, scope: Scope): unknown {
     overRounds: (reduce) =>
       scope.once(expression, (within) => reduce(args.flatMap((arg) => inEachRound(arg, within)))),
     inAllRounds: (reduce) =>
-      scope.once(expression, (within) =>
-        reduce(
-          within
-            .allRounds(namesIn(expression))
-            .flatMap((round) => args.map((arg) => evaluate(arg, round))),
-        ),
-      ),
+      scope.once(expression, (within) => reduce(inAllRounds(expression, within))),
     references: () =>
       args
         .filter((arg) => arg.kind === "reference")

@@ -62,8 +62,8 @@ export interface Scope {
    * scope.
    */
   eachRound(names: readonly string[]): readonly Scope[];
-  /** As `eachRound`, but inside a loop it has all of that loop's rounds so far. */
-  allRounds(names: readonly string[]): readonly Scope[];
+  /** As `eachRound`, but inside a loop it has all rounds so far: of `loop`, if one is named. */
+  allRounds(names: readonly string[], loop?: string): readonly Scope[];
   /** Works a call over rounds out once for each change of the answers. */
   once(call: Call, compute: (scope: Scope) => unknown): unknown;
 }
@@ -75,7 +75,7 @@ export interface Arguments {
   values(from?: number): unknown[];
   /** Reduces the values that the arguments have in each round below this one. */
   overRounds(reduce: (values: unknown[]) => unknown): unknown;
-  /** Reduces the values that the arguments have in all rounds of the loop around them. */
+  /** Reduces the first argument's values in all rounds of its loop, or of the loop in the second. */
   inAllRounds(reduce: (values: unknown[]) => unknown): unknown;
   /** The names themselves, as `Q5.row` gives `{ name: "Q5", path: ["row"] }`. */
   references(): { readonly name: string; readonly path: readonly string[] }[];

@@ -97,7 +97,7 @@ export const FUNCTIONS = {
     takes: [2, 1 + LIMITS.loopDepth],
     call: (args) => args.value(0, args.scope.inRound(args.values(1))),
   },
-  allRounds: { takes: [1, 1], format: 2, call: (args) => args.inAllRounds(listOf) },
+  allRounds: { takes: [1, 2], format: 2, call: (args) => args.inAllRounds(listOf) },
 } satisfies Record<string, ExpressionFunction>;
 
 const byLowerCase = new Map<string, ExpressionFunction>(

@@ -36,14 +36,21 @@ export function eachRound(context: Context, names: readonly string[]): Context[]
   return [...byPath.values()];
 }
 
-/** As `eachRound`, but inside a loop it goes through all of that loop's rounds so far. */
-export function allRounds(context: Context, names: readonly string[]): Context[] {
-  const [innermost] = loopsOf(context, names)
+/** Of the loops around these names, the innermost one that is in a single round here. */
+const innermostEntered = (context: Context, names: readonly string[]) =>
+  loopsOf(context, names)
     .flatMap((loop) => loop.loops[codesMeant(context, loop).length - 1] ?? NONE)
-    .sort((a, b) => depthOf(b) - depthOf(a));
-  if (!innermost) return eachRound(context, names);
-  const rounds = roundsAt(context.state, innermost, codesMeant(context, innermost).slice(0, -1));
-  return rounds.map((round) => withFocus(context, { kind: "judged", round }));
+    .sort((a, b) => depthOf(b) - depthOf(a))[0];
+
+/** As `eachRound`, but it goes through all rounds so far of the loop named, or of the one it is in. */
+export function allRounds(context: Context, names: readonly string[], loopId?: string): Context[] {
+  const loop = loopId
+    ? context.state.questionnaire.loops.get(loopId)
+    : innermostEntered(context, names);
+  if (!loop) return eachRound(context, names);
+  const outerCodes = codesMeant(context, loop).slice(0, depthOf(loop) - 1);
+  const rounds = roundsAt(context.state, loop, outerCodes);
+  return rounds.map((round) => withFocus(context, { kind: "judged", round, leavesInner: true }));
 }
 
 /** Works a result out once, and keeps it until an answer or the route changes. */
@@ -64,7 +71,9 @@ export function untilNextChange(
 }
 
 const focusKey = (focus: Focus) =>
-  focus.kind === "named" ? JSON.stringify(focus.codes) : `${focus.kind} ${focus.round.key}`;
+  focus.kind === "named"
+    ? JSON.stringify(focus.codes)
+    : `${focus.kind} ${"leavesInner" in focus} ${focus.round.key}`;
 
 /**
  * An aggregate inside another, as in `count(AGE > mean(AGE))`, starts again from all rounds, and

@@ -61,7 +61,10 @@ function refocus(state: InterviewState, codes: Codes, focus: Focus, loop: BlockP
     return named;
   }
   const found = codesFrom(state, focus.round, loop);
-  if (focus.kind === "judged") return found.every((code, at) => code === codes[at]) ? codes : found;
+  if (focus.kind === "judged") {
+    if (focus.leavesInner && loop.loops.includes(focus.round.loop)) return found;
+    return found.every((code, at) => code === codes[at]) ? codes : found;
+  }
 
   const focusDepth = focus.round.loop.loops.length;
   if (focus.kind === "outer" && focusDepth >= depth) return codes;

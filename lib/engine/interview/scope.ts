@@ -145,8 +145,8 @@ class InterviewScope implements Scope {
   eachRound(names: Keys) {
     return eachRound(this.context, names).map(scopeOf);
   }
-  allRounds(names: Keys) {
-    return allRounds(this.context, names).map(scopeOf);
+  allRounds(names: Keys, loop?: string) {
+    return allRounds(this.context, names, loop).map(scopeOf);
   }
   once(call: Call, compute: (scope: Scope) => unknown) {
     return aggregate(this.context, call, (within) => compute(scopeOf(within)));

@@ -33,8 +33,8 @@ export interface Round {
 export type Focus =
   /** Set by `inRound`. */
   | { readonly kind: "named"; readonly codes: readonly (string | number)[] }
-  /** Set by a selection's `where` and by `allRounds`. */
-  | { readonly kind: "judged"; readonly round: Round }
+  /** Set by a selection's `where` and by `allRounds`, which also leaves the rounds of inner loops. */
+  | { readonly kind: "judged"; readonly round: Round; readonly leavesInner?: boolean }
   /** Set by `sum` and its like. Inside a second such call it is `outer`, and holds only for inner loops. */
   | { readonly kind: "gathered" | "outer"; readonly round: Round };
 

@@ -53,6 +53,8 @@ test.each([
   ["member", "AGE - inRound(AGE, 1)", [0, -34, 10]],
   ["member", "AGE = max(allRounds(AGE))", [false, false, true]],
   ["member", "count(allRounds(AGE > item.AGE))", [1, 2, 0]],
+  ["member", "join('+', allRounds(KM * 2, trips))", ["4+4", null, "20+60"]],
+  ["trip", "sum(allRounds(count(trips), members))", [4, 4, 4, 4]],
   ["trip", "KM * AGE", [80, 80, 500, 1500]],
   ["trip", "KM / sum(allRounds(KM))", [0.5, 0.5, 0.25, 0.75]],
   ["trip", "inRound(KM, roundNumber - 1)", [null, 2, null, 10]],

@@ -104,6 +104,9 @@ function checkCall(checker: Checker, site: Site, call: Call): void {
   }
   if (called === FUNCTIONS.inRound || called === FUNCTIONS.allRounds)
     checkRoundsNamed(checker, site, call);
+  const namesLoop = second?.kind === "reference" && questionnaire.loops.has(second.name);
+  if (called === FUNCTIONS.allRounds && second && !namesLoop)
+    report.error(site.path, `${name}() takes a loop's id after the comma`);
 }
 
 function checkNode(checker: Checker, site: Site, node: Expression): void {
