@@ -1,49 +1,34 @@
 import { createPhrases, own } from "@/lib/engine";
-import type {
-  Call,
-  Expression,
-  Operation,
-  Reference,
-} from "@/lib/engine/expressions/expression.types";
+import type { Expression, Operation, Reference } from "@/lib/engine/expressions/expression.types";
 import { matches } from "@/lib/engine/expressions/values";
 import { questionType } from "@/lib/engine/question-types";
 import type { Text } from "@/lib/engine/schema/fields.schema";
 import { formatDay } from "@/lib/engine/text/formats";
 import { fillPipes } from "@/lib/engine/text/template";
 
-import type { Printing, WordingKey } from "./printing";
-
-type Labelled = readonly { readonly code: string; readonly label?: Text }[];
+import {
+  callInWords,
+  countedCondition,
+  isLiteral,
+  isLongCall,
+  type Labelled,
+} from "./calls-in-words";
+import { joinWords, type Printing } from "./printing";
 
 const SIGNS: Record<string, string> = { "+": "+", "-": "−", "*": "×", "/": "÷" };
 const BINDING: Record<string, number> = { or: 1, and: 1, "+": 3, "-": 3, "*": 4, "/": 4 };
 
-/** The functions that are worded over all their values, and those over a first value and the rest. */
-const OVER_ALL: Record<string, WordingKey> = {
-  answered: "answered",
-  shown: "shown",
-  sum: "sum",
-  mean: "mean",
-  min: "least",
-  max: "most",
-  age: "age",
-  length: "length",
-  today: "today",
-};
-const OF_FIRST: Record<string, WordingKey> = {
-  round: "round",
-  rank: "rank",
-  band: "band",
-  contains: "includes",
-  daysbetween: "daysBetween",
-  inround: "inRound",
-};
-const WORDS = ["item", "option", "today", "roundNumber", "assignment", "interviewer"] as const;
-
-export const joinWords = ({ say }: Printing, word: "and" | "or", parts: readonly string[]) =>
-  parts.length < 2
-    ? (parts[0] ?? "")
-    : say(word, { a: parts.slice(0, -1).join(", "), b: parts.at(-1) });
+/** A long call gets brackets in a comparison and in a sum, but not beside `and`. */
+const LONG_CALL_BINDING = 1.5;
+const WORDS = [
+  "item",
+  "option",
+  "row",
+  "today",
+  "roundNumber",
+  "assignment",
+  "interviewer",
+] as const;
 
 /** A code by its label, and any other value as it is. */
 export function valueInWords(printing: Printing, value: unknown, items: Labelled = []): string {
@@ -54,6 +39,7 @@ export function valueInWords(printing: Printing, value: unknown, items: Labelled
     {};
   // Putting a label's own placeholders into words could lead back to this label.
   if (label !== undefined) return say("quoted", { a: fillPipes(inLanguage(label), () => "…") });
+  if (value === "") return say("nothing");
   if (typeof value === "boolean") return createPhrases({}, language)(value ? "yes" : "no");
   return typeof value === "string"
     ? say("quoted", { a: formatDay(value, language) })
@@ -93,37 +79,15 @@ function referenceInWords(printing: Printing, { name, path }: Reference): string
   const question = questions.get(name)?.question;
   const parts = question ? [...candidates.options(question), ...candidates.columns(question)] : [];
   return path.reduce(
-    (a, key) => printing.say("partOf", { a, b: inWords(printing, key, parts) }),
+    (a, key) =>
+      printing.say("partOf", {
+        a,
+        b: isLiteral(key, "roundNumber")
+          ? printing.say("roundNumber")
+          : inWords(printing, key, parts),
+      }),
     nameInWords(printing, name),
   );
-}
-
-function callInWords(printing: Printing, { name, args }: Call): string {
-  const { say, questionnaire } = printing;
-  const [subject] = args;
-  const called = name.toLowerCase();
-  const placed =
-    subject?.kind === "reference" ? questionnaire.questions.get(subject.name) : undefined;
-  const loop = called === "inround" && placed?.loop?.block.loop;
-  const items = loop
-    ? questionnaire.candidates.rounds(loop)
-    : called === "rank" && placed
-      ? questionnaire.candidates.options(placed.question)
-      : [];
-  const words = args.map((arg) => inWords(printing, arg, items));
-  const [first = "", ...rest] = words;
-
-  const [overAll, ofFirst] = [own(OVER_ALL, called), own(OF_FIRST, called)];
-  if (overAll) return say(overAll, { a: joinWords(printing, "and", words) });
-  if (ofFirst) return say(ofFirst, { a: first, b: joinWords(printing, "and", rest) });
-  if (called === "count")
-    return say(subject?.kind === "reference" ? "count" : "countCases", { a: words.join("; ") });
-  if (called === "if") {
-    const a = say("if", { a: first, b: rest[0] });
-    return rest[1] ? say("otherwise", { a, b: rest[1] }) : a;
-  }
-  const title = called === "score" ? say("score") : called === "maxscore" ? say("maxScore") : name;
-  return words.length > 0 ? `${title} (${words.join(", ")})` : title;
 }
 
 function operationInWords(
@@ -131,16 +95,22 @@ function operationInWords(
   { operator, left, right }: Operation,
   isDenied = false,
 ): string {
-  // A loop's id holds in each of its rounds, so it adds nothing for a reader.
-  const isRound =
-    left.kind === "reference" &&
-    left.path.length === 0 &&
-    printing.questionnaire.loops.has(left.name);
-  if (operator === "and" && isRound) return inWords(printing, right);
+  // These only make a number of a text, so they add nothing for a reader.
+  if ((operator === "*" && isLiteral(right, 1)) || (operator === "+" && isLiteral(right, 0)))
+    return left.kind === "operation" ? `(${inWords(printing, left)})` : inWords(printing, left);
+  const counted = countedCondition(left);
+  if (counted && isLiteral(right, 0) && (operator === ">" || operator === "=")) {
+    const exists = (operator === ">") !== isDenied;
+    return printing.say(exists ? "someCase" : "noCase", { a: `(${inWords(printing, counted)})` });
+  }
   const items = operator === "=" && left.kind === "reference" ? itemsBehind(printing, left) : [];
   const [a, b] = [left, right].map((side) => {
     const [inner, outer] = [
-      side.kind === "operation" ? (own(BINDING, side.operator) ?? 2) : 5,
+      side.kind === "operation"
+        ? (own(BINDING, side.operator) ?? 2)
+        : isLongCall(side)
+          ? LONG_CALL_BINDING
+          : 5,
       own(BINDING, operator) ?? 2,
     ];
     const isSameKind = side.kind === "operation" && side.operator === operator;
@@ -171,7 +141,7 @@ function inWords(printing: Printing, expression: Expression, items: Labelled = [
     case "reference":
       return referenceInWords(printing, expression);
     case "call":
-      return callInWords(printing, expression);
+      return callInWords(printing, expression, (arg, named) => inWords(printing, arg, named));
     case "operation":
       return operationInWords(printing, expression);
     case "not": {

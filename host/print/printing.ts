@@ -11,13 +11,21 @@ import {
 } from "@/lib/engine/text/languages";
 import { createTranslators } from "@/lib/engine/text/translator";
 
+import { calculationWording } from "./wording/calculations";
 import { conditionWording } from "./wording/conditions";
 import { documentWording } from "./wording/document";
+import { functionWording } from "./wording/functions";
 import { paramWording } from "./wording/params";
 import { routingWording } from "./wording/routing";
 import { typeWording } from "./wording/types";
 
-const WORDING = { ...documentWording, ...routingWording, ...conditionWording };
+const WORDING = {
+  ...documentWording,
+  ...routingWording,
+  ...conditionWording,
+  ...functionWording,
+  ...calculationWording,
+};
 export type WordingKey = keyof typeof WORDING;
 
 export type Printing = ReturnType<typeof createPrinting>;
@@ -43,3 +51,8 @@ export function createPrinting(project: Project, language: string) {
     inLanguage: (text: Text) => translate(text, language, firstLanguage(project)),
   };
 }
+
+export const joinWords = ({ say }: Printing, word: "and" | "or", parts: readonly string[]) =>
+  parts.length < 2
+    ? (parts[0] ?? "")
+    : say(word, { a: parts.slice(0, -1).join(", "), b: parts.at(-1) });

@@ -11,12 +11,11 @@ import { formatDay } from "@/lib/engine/text/formats";
 import {
   expressionInWords,
   itemsBehind,
-  joinWords,
   labelInWords,
   nameInWords,
   valueInWords,
 } from "./plain-words";
-import type { Printing, WordingKey } from "./printing";
+import { joinWords, type Printing, type WordingKey } from "./printing";
 
 /** The sentences that apply. */
 export const sentences = (...all: unknown[]) =>

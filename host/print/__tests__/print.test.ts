@@ -122,3 +122,30 @@ test("an XLSForm's document has no made-up field period, and counts rounds in pl
   expect(paragraphs).not.toContain("Field period");
   expect(paragraphs).toContain("the number of cases in which question 1 (age) is at least 18");
 });
+
+test("calculations with lists, texts and rounds stand in words", async () => {
+  const survey = `
+    type                  | name   | label | calculation
+    select_multiple fruit | liked  | Liked
+    begin_repeat          | person
+    integer               | age    | Age
+    end_repeat
+    calculate             | best   |       | jr:choice-name(selected-at(\${liked}, 0), '\${liked}')
+    calculate             | adult  |       | \${person}[age >= 18]/age
+    calculate             | decade |       | int(coalesce(\${adult}, 0) div 10)
+    calculate             | young  |       | join('/', \${person}[age < 18]/age)
+    calculate             | senior |       | count(\${person}) > 1 and \${age} > 64`;
+  const choices = "list_name | name | label\n fruit | fig | Fig\n fruit | kiwi | Kiwi";
+
+  expect(await printed(await writeForm({ survey, choices }))).toEqual(
+    expect.arrayContaining([
+      "the name for (entry number 1 of question 1 (liked)) in the list “fruit”",
+      "question 2 (age) in the first round in which question 2 (age) is at least 18",
+      "((“adult”, or if that is empty, 0) ÷ 10) without its decimals",
+      "the number of rounds of “person” is above 1 and there is a case in which (question 2 (age) is above 64)",
+      expect.stringMatching(
+        /in each round in which question 2 \(age\) is below 18, separated by “\/”$/,
+      ),
+    ]),
+  );
+});
