@@ -6,6 +6,8 @@ const { version } = require("../package.json");
 const config = getDefaultConfig(__dirname);
 // The barcode decoder for browsers.
 config.resolver.assetExts.push("wasm");
+// Shorter names give most of the gain. Compressing is slow, and would save only another 5%.
+config.transformer.minifierConfig.compress = false;
 
 module.exports = {
   ...config,
