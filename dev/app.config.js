@@ -13,5 +13,5 @@ module.exports = {
   orientation,
   userInterfaceStyle,
   experiments,
-  web: { favicon: "../assets/favicon.png" },
+  web: { favicon: path.join(__dirname, "..", "assets", "favicon.png") },
 };
