@@ -89,6 +89,12 @@ export async function openApp(page: Page) {
     },
     goOnline: () => setOffline(page, false),
     /** Kills the app without warning and starts it again. */
-    relaunch: () => page.reload({ timeout: 0 }),
+    async relaunch() {
+      // A reload would first tell the app that it is being left, and it would start sending.
+      await page.evaluate(() =>
+        addEventListener("visibilitychange", (event) => event.stopPropagation(), true),
+      );
+      await page.reload({ timeout: 0 });
+    },
   };
 }
