@@ -9,6 +9,7 @@ import { HostError, messageOf } from "../host-error";
 const MAX_FILE_BYTES = 16e6;
 const DIALECT = { allowTrailingComma: true };
 const SIXTEEN_DIGITS = /^-?(\d\.?){16,}$/;
+const PADDING = /[ \t]{256}/;
 const TEXT_COMMENT_OR_PADDING =
   /"[^"\\\n]*(?:\\.[^"\\\n]*)*"?|\/\/.*|\/\*[^]*?(?:\*\/|$)|([ \t]{256}[ \t]*)/g;
 
@@ -22,8 +23,10 @@ type Kind = keyof typeof SIZES;
 const tooLarge = (kind: Kind) => new HostError(`is too large: the limit is ${SIZES[kind].limit}`);
 
 /** The parser needs 60 bytes of memory for each space of a run, so long runs are cut short. */
-const withoutPadding = (text: string) =>
-  text.replace(TEXT_COMMENT_OR_PADDING, (found, padding?: string) => (padding ? " " : found));
+function withoutPadding(text: string): string {
+  if (!PADDING.test(text)) return text;
+  return text.replace(TEXT_COMMENT_OR_PADDING, (found, padding) => (padding ? " " : found));
+}
 
 async function readText(file: string, kind: Kind): Promise<string> {
   const found = await stat(file).catch(() => null);
