@@ -5,6 +5,7 @@ import { connect } from "node:net";
 import { emulators } from "@/firebase.json";
 
 import { connectHost, type Host } from "../connection";
+import { collectGarbageSooner } from "../heap-growth";
 import { HostError, messageOf } from "../host-error";
 import { note } from "../terminal/output";
 
@@ -55,5 +56,7 @@ export async function openHost({ firebase }: FirebaseOption): Promise<Host> {
   } else {
     await requireCredentials();
   }
-  return connectHost({ projectId: firebase });
+  const host = await connectHost({ projectId: firebase });
+  collectGarbageSooner();
+  return host;
 }

@@ -4,7 +4,6 @@ import { countOf } from "@/utils/format";
 
 import { safeName } from "../export/unique-names";
 import { describeWritten } from "../report/describe-written";
-import { collectGarbageSooner } from "../report/heap-growth";
 import { reportProject } from "../report/report-project";
 import { note } from "../terminal/output";
 import { withProgressBar } from "../terminal/progress";
@@ -18,7 +17,6 @@ interface ReportOptions extends FirebaseOption {
 
 export async function report(projectId: string, options: ReportOptions) {
   const host = await openHost(options);
-  collectGarbageSooner();
   const folder = options.out ?? path.join("reports", safeName(projectId, 80, "-"));
   const result = await withProgressBar((report) =>
     reportProject(host, { ...options, projectId, folder, report }),
