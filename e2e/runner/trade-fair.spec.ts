@@ -27,6 +27,7 @@ test.beforeEach(async ({ app, agency }) => {
   project = await begin({ app, agency }, await agency.publishSample("trade-fair-visitors"));
 });
 
+/** The bar moves only after the new page is showing. */
 const progressOf = async (page) =>
   Number(await page.getByRole("progressbar", { name: "Progress" }).getAttribute("aria-valuenow"));
 
@@ -38,14 +39,16 @@ test("check 3: a page whose condition is false is skipped @acceptance @interview
   await next(page);
   await expect(app.question("Q4")).toBeVisible();
   await expect(app.question("Q2")).toHaveCount(0);
+  await expect.poll(() => progressOf(page)).toBeGreaterThan(0);
   const afterSkipping = await progressOf(page);
 
   await button(page, "Back").tap();
   await expect(radio(page, "No")).toBeChecked();
+  await expect.poll(() => progressOf(page)).toBe(0);
   await radio(page, "Yes").tap();
   await next(page);
   await expect(app.question("Q2")).toBeVisible();
-  expect(await progressOf(page)).toBeGreaterThan(0);
+  await expect.poll(() => progressOf(page)).toBeGreaterThan(0);
   expect(await progressOf(page)).toBeLessThan(afterSkipping);
 });
 
